@@ -1,0 +1,56 @@
+import { FACES, type FaceCode } from '../disciplines/faces';
+import { countRings } from '../scoring/totals';
+import type { CountedShot, CountedShots } from '../sessions/counted-shots';
+import { hasPosition } from '../sessions/shot';
+import { groupOf, type Group } from './group';
+import { potentialOf } from './potential';
+
+export interface FaceShots {
+  /** Null where the face is unknown. */
+  face: FaceCode | null;
+  shots: CountedShot[];
+}
+
+export interface FaceFigures {
+  face: FaceCode | null;
+  ringCounts: number[];
+  group: Group | null;
+  potential: number | null;
+}
+
+/** The scored shots on each face, in the order that the faces were shot. */
+export function shotsByFace({
+  discipline,
+  series
+}: Pick<CountedShots, 'discipline' | 'series'>): FaceShots[] {
+  const byFace = new Map<FaceCode | null, CountedShot[]>();
+
+  for (const shots of series) {
+    const face = discipline?.stages[shots[0]?.stage ?? 0]?.face ?? null;
+
+    byFace.set(face, (byFace.get(face) ?? []).concat(shots));
+  }
+
+  return Array.from(byFace, ([face, shots]) => ({ face, shots }));
+}
+
+export function faceFigures(
+  { face, shots }: FaceShots,
+  { discipline, scoring }: Pick<CountedShots, 'discipline' | 'scoring'>
+): FaceFigures {
+  const group = groupOf(shots.filter(hasPosition));
+
+  return {
+    face,
+    ringCounts: countRings(shots, discipline?.maxRing ?? 10),
+    group,
+    potential:
+      group && face && discipline
+        ? potentialOf(shots, group.centre, {
+            face: FACES[face],
+            gaugeMm: discipline.gaugeMm,
+            scoring
+          })
+        : null
+  };
+}

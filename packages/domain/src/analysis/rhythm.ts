@@ -1,0 +1,40 @@
+export interface Rhythm {
+  meanSec: number;
+  /** Sample standard deviation of the intervals. */
+  deviationSec: number;
+}
+
+/** From the intervals inside each series, so a rest between series never counts. */
+export function rhythmOf(
+  series: readonly (readonly { firedAt?: number }[])[]
+): Rhythm | null {
+  const intervals: number[] = [];
+
+  for (const shots of series) {
+    let previous: number | undefined;
+
+    for (const { firedAt } of shots) {
+      if (previous !== undefined && firedAt !== undefined) {
+        intervals.push(Math.abs(firedAt - previous) / 1000);
+      }
+
+      previous = firedAt;
+    }
+  }
+
+  if (intervals.length === 0) {
+    return null;
+  }
+
+  const meanSec =
+    intervals.reduce((sum, seconds) => sum + seconds, 0) / intervals.length;
+  const squares = intervals.reduce(
+    (sum, seconds) => sum + (seconds - meanSec) ** 2,
+    0
+  );
+
+  return {
+    meanSec,
+    deviationSec: Math.sqrt(squares / Math.max(1, intervals.length - 1))
+  };
+}

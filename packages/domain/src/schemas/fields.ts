@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { DISCIPLINE_CODES } from '../disciplines/disciplines';
+import { LIMITS } from '../limits';
+
+/** Any 8-4-4-4-12 hex id, so that ids made by other programs are welcome. */
+export const recordId = z.guid();
+
+export const freeText = z
+  .string()
+  .max(LIMITS.textCharacters, 'Text is limited to 10,000 characters.');
+
+export const requiredText = freeText.regex(/\S/, 'This must not be empty.');
+
+export const plainDate = z.iso.date();
+
+export const instant = z.iso.datetime({ offset: true });
+
+export const count = z.int().min(0).max(1_000_000_000);
+
+export const cents = z.int().min(0).max(100_000_000_000);
+
+export const disciplineCode = z.enum(DISCIPLINE_CODES);

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { freeText, plainDate, recordId } from './fields';
+
+const clicks = z.int().min(-10_000).max(10_000);
+
+/** Positive clicks move the group right and up. */
+export const sightSchema = z.object({
+  firearmId: recordId,
+  date: plainDate,
+  clicksH: clicks,
+  clicksV: clicks,
+  note: freeText.optional()
+});

@@ -1,0 +1,167 @@
+import { hasPosition, type Shot } from './shot';
+
+/**
+ * Six columns of integers joined by dots: runs, flags, tenths below 10.9, x and y in 0.01 mm, and
+ * milliseconds since the previous timed shot. A run is a series number, first index, stage plus one
+ * and length. Each character holds five bits of a number; a sixth bit says that more follow.
+ */
+export type PackedShots = string;
+
+const DIGITS =
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
+const DIGIT_VALUES = Int8Array.from({ length: 128 }, (_, code) =>
+  DIGITS.indexOf(String.fromCharCode(code))
+);
+const MORE = 32;
+const BEST_TENTHS = 109;
+const FLAG = { x: 1, warmup: 2, decimal: 4, position: 8, time: 16 };
+
+function encode(count: number): string {
+  if (!Number.isSafeInteger(count) || count < 0) {
+    throw new RangeError('A shot holds a number that is out of range.');
+  }
+
+  let text = '';
+  let left = count;
+
+  for (; left >= MORE; left = Math.floor(left / MORE)) {
+    text += DIGITS.charAt(MORE + (left % MORE));
+  }
+
+  return text + DIGITS.charAt(left);
+}
+
+function encodeSigned(value: number): string {
+  return encode(value < 0 ? -2 * value - 1 : 2 * value);
+}
+
+function continuesRun(previous: Shot, shot: Shot | undefined): boolean {
+  return (
+    shot?.seriesNo === previous.seriesNo &&
+    shot.stage === previous.stage &&
+    shot.index === previous.index + 1
+  );
+}
+
+export function packShots(shots: readonly Shot[]): PackedShots {
+  const column = { runs: '', flags: '', tenths: '', x: '', y: '', time: '' };
+  let runLength = 0;
+  let lastTime = 0;
+
+  shots.forEach((shot, place) => {
+    let flags =
+      (shot.isX ? FLAG.x : 0) |
+      (shot.isWarmup ? FLAG.warmup : 0) |
+      (shot.hasDecimal ? FLAG.decimal : 0);
+
+    if (hasPosition(shot)) {
+      flags |= FLAG.position;
+      column.x += encodeSigned(Math.round(shot.xMm * 100));
+      column.y += encodeSigned(Math.round(shot.yMm * 100));
+    }
+
+    if (shot.firedAt !== undefined) {
+      flags |= FLAG.time;
+      column.time += encodeSigned(Math.round(shot.firedAt) - lastTime);
+      lastTime = Math.round(shot.firedAt);
+    }
+
+    column.flags += encode(flags);
+    column.tenths += encode(BEST_TENTHS - Math.round(shot.value * 10));
+    runLength += 1;
+
+    if (!continuesRun(shot, shots[place + 1])) {
+      column.runs += [
+        shot.seriesNo,
+        shot.index - runLength + 1,
+        (shot.stage ?? -1) + 1,
+        runLength
+      ]
+        .map(encode)
+        .join('');
+      runLength = 0;
+    }
+  });
+
+  return Object.values(column).join('.');
+}
+
+export const NO_SHOTS = packShots([]);
+
+function damaged(): never {
+  throw new RangeError('The packed shots are damaged.');
+}
+
+function decodeColumn(text: string): number[] {
+  const numbers: number[] = [];
+  let value = 0;
+  let weight = 1;
+
+  for (let at = 0; at < text.length; at++) {
+    const digit = DIGIT_VALUES[text.charCodeAt(at)] ?? -1;
+
+    if (digit >= MORE) {
+      value += (digit - MORE) * weight;
+      weight *= MORE;
+    } else if (digit >= 0) {
+      numbers.push(value + digit * weight);
+      value = 0;
+      weight = 1;
+    } else {
+      damaged();
+    }
+  }
+
+  return weight === 1 ? numbers : damaged();
+}
+
+function signed(count: number): number {
+  return count % 2 ? -(count + 1) / 2 : count / 2;
+}
+
+export function unpackShots(packed: PackedShots): Shot[] {
+  const [runs, flags, tenths, x, y, time, extra] = packed
+    .split('.')
+    .map(decodeColumn);
+
+  if (!runs || !flags || !tenths || !x || !y || !time || extra) {
+    damaged();
+  }
+
+  const shots: Shot[] = [];
+  let positioned = 0;
+  let timed = 0;
+  let lastTime = 0;
+
+  for (let run = 0; run < runs.length; run += 4) {
+    const [seriesNo = 0, firstIndex = 0, stageNo = 0, length = damaged()] =
+      runs.slice(run, run + 4);
+
+    for (let step = 0; step < length; step++) {
+      const bits = flags[shots.length] ?? damaged();
+      const isPositioned = bits & FLAG.position;
+
+      shots.push({
+        seriesNo,
+        index: firstIndex + step,
+        value: (BEST_TENTHS - (tenths[shots.length] ?? damaged())) / 10,
+        hasDecimal: (bits & FLAG.decimal) > 0,
+        isX: (bits & FLAG.x) > 0,
+        isWarmup: (bits & FLAG.warmup) > 0,
+        stage: stageNo ? stageNo - 1 : undefined,
+        xMm: isPositioned
+          ? signed(x[positioned] ?? damaged()) / 100
+          : undefined,
+        yMm: isPositioned
+          ? signed(y[positioned++] ?? damaged()) / 100
+          : undefined,
+        firedAt:
+          bits & FLAG.time
+            ? (lastTime += signed(time[timed++] ?? damaged()))
+            : undefined
+      });
+    }
+  }
+
+  return shots.length === flags.length ? shots : damaged();
+}

@@ -1,0 +1,188 @@
+import {
+  faceFigures,
+  shotsByFace,
+  type FaceFigures,
+  type FaceShots
+} from '../analysis/face-figures';
+import { rhythmOf, type Rhythm } from '../analysis/rhythm';
+import {
+  bestShotTenths,
+  type DisciplineCode,
+  type ScoringMode
+} from '../disciplines/disciplines';
+import type { PlainDate } from '../dates/plain-date';
+import type { Session, SessionGear } from '../schemas/session.schema';
+import { sumOfTotals, totalOf } from '../scoring/totals';
+import { countShots, stageOf, type CountedShots } from './counted-shots';
+
+/** Raise this when a summary's fields or meaning change; stored ones are then rebuilt. */
+export const SUMMARY_VERSION = 1;
+
+export interface SeriesTotal {
+  stage: number;
+  shots: number;
+  total: number;
+}
+
+/** All that lists, records, charts and costs need of a session. Null means unknown. */
+export interface SessionSummary extends SessionGear {
+  id: string;
+  disciplineCode: DisciplineCode | null;
+  /** Milliseconds since 1970. */
+  shotAt: number;
+  day: PlainDate;
+  source: Session['source'];
+  origin?: Session['origin'];
+  isMatch: boolean;
+  /** A scoreboard's shots, changed by the user. */
+  isEdited: boolean;
+  /** Scored and unscored rounds, without warm-up. */
+  shotCount: number;
+  scoredShots: number;
+  warmupShots: number;
+  /** False for a session that counts only for cost and wear. */
+  countsForScore: boolean;
+  scoring: ScoringMode;
+  total: number | null;
+  maxTotal: number;
+  /** The total in the other scoring mode. */
+  otherTotal: number | null;
+  innerTens: number | null;
+  series: SeriesTotal[];
+  faces: FaceFigures[];
+  positionedShots: number;
+  meanRadiusMm: number | null;
+  potential: number | null;
+  rhythm: Rhythm | null;
+  lastShotAt: number | null;
+}
+
+function seriesTotalsOf(
+  session: Session,
+  { discipline, scoring, series }: CountedShots
+): SeriesTotal[] {
+  let coursePlace = 0;
+
+  if (!session.seriesTotals?.length) {
+    return series.map(shots => ({
+      stage: shots[0]?.stage ?? 0,
+      shots: shots.length,
+      total: totalOf(shots, scoring)
+    }));
+  }
+
+  return session.seriesTotals.map(({ shots, total, stage }) => {
+    coursePlace += shots;
+
+    return {
+      stage: stageOf(discipline, stage, coursePlace - shots),
+      shots,
+      total
+    };
+  });
+}
+
+/** Each shot is measured from the centre of its own face's group. */
+function groupFigures(byFace: FaceShots[], counted: CountedShots) {
+  const faces = byFace.map(shots => faceFigures(shots, counted));
+  const positionedShots = faces.reduce(
+    (sum, { group }) => sum + (group?.shots ?? 0),
+    0
+  );
+  const radii = faces.reduce(
+    (sum, { group }) => sum + (group ? group.meanRadiusMm * group.shots : 0),
+    0
+  );
+  const potentials = byFace.map(({ shots }, at) => ({
+    total: faces[at]?.potential ?? totalOf(shots, counted.scoring)
+  }));
+
+  return {
+    faces,
+    positionedShots,
+    meanRadiusMm: positionedShots > 0 ? radii / positionedShots : null,
+    potential: faces.some(({ potential }) => potential !== null)
+      ? sumOfTotals(potentials)
+      : null
+  };
+}
+
+export function summariseSession(id: string, session: Session): SessionSummary {
+  const counted = countShots(session);
+  const { discipline, scoring, warmups } = counted;
+  const shots = counted.series.flat();
+  const series = seriesTotalsOf(session, counted);
+  const scoredShots = series.reduce((sum, each) => sum + each.shots, 0);
+  const isSynced = session.source === 'scoreboard';
+  const knowsOtherTotal =
+    shots.length > 0 &&
+    (scoring === 'decimal' ||
+      (shots.some(shot => shot.hasDecimal) &&
+        shots.every(shot => shot.hasDecimal || shot.value === 0)));
+  const lastShotAt = shots
+    .concat(warmups)
+    .reduce((last, shot) => Math.max(last, shot.firedAt ?? 0), 0);
+
+  return {
+    id,
+    disciplineCode: discipline?.code ?? null,
+    shotAt: Date.parse(session.date),
+    day: session.day,
+    source: session.source,
+    origin: session.origin,
+    firearmId: session.firearmId,
+    ammoLotId: session.ammoLotId,
+    ammoProfileId: session.ammoProfileId,
+    pricePerRound: session.pricePerRound,
+    isMatch: session.isMatch ?? false,
+    isEdited:
+      isSynced &&
+      Boolean(
+        session.edits?.flippedWarmups?.length ||
+        counted.setAside.length ||
+        session.unscoredRounds
+      ),
+    shotCount: scoredShots + (session.unscoredRounds ?? 0),
+    scoredShots,
+    warmupShots: warmups.length + (session.extraWarmupRounds ?? 0),
+    countsForScore:
+      discipline !== null &&
+      scoredShots >= (isSynced ? discipline.shotsPerSeries : 1),
+    scoring,
+    total: scoredShots > 0 ? sumOfTotals(series) : null,
+    maxTotal:
+      (scoredShots * (discipline ? bestShotTenths(discipline, scoring) : 100)) /
+      10,
+    otherTotal: knowsOtherTotal
+      ? totalOf(shots, scoring === 'whole' ? 'decimal' : 'whole')
+      : null,
+    innerTens: shots.length > 0 ? shots.filter(shot => shot.isX).length : null,
+    series,
+    ...groupFigures(shotsByFace(counted), counted),
+    rhythm: rhythmOf(counted.series),
+    lastShotAt: lastShotAt || null
+  };
+}
+
+/** The totals of the stages that were shot, in the discipline's order. */
+export function stageTotalsOf(series: readonly SeriesTotal[]): SeriesTotal[] {
+  return [...new Set(series.map(({ stage }) => stage))]
+    .sort((a, b) => a - b)
+    .map(stage => {
+      const own = series.filter(each => each.stage === stage);
+
+      return {
+        stage,
+        shots: own.reduce((sum, { shots }) => sum + shots, 0),
+        total: sumOfTotals(own)
+      };
+    });
+}
+
+/** Newest first. The id breaks ties, so every device has the same order. */
+export function newestFirst(
+  a: Pick<SessionSummary, 'id' | 'shotAt'>,
+  b: Pick<SessionSummary, 'id' | 'shotAt'>
+): number {
+  return b.shotAt - a.shotAt || Number(a.id < b.id) - Number(a.id > b.id);
+}
