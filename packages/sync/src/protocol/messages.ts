@@ -1,0 +1,92 @@
+import { instant } from '@shooting/domain/schemas/fields';
+import { KINDS, type Kind } from '@shooting/domain/schemas/kinds';
+import { z } from 'zod';
+
+export const MAX_OPERATIONS = 1000;
+
+const rev = z.int().min(0);
+
+/** A record's content is checked with its operation, so that one bad record never stops a batch. */
+const stateSchema = z.object({
+  /** Null on a tombstone, except a scoreboard session's. */
+  data: z.record(z.string(), z.unknown()).nullable(),
+  deletedAt: instant.optional()
+});
+
+const operationSchema = stateSchema.extend({
+  opId: z.string().min(1).max(300),
+  kind: z.enum(KINDS),
+  id: z.string().max(64),
+  /** The edit that this one builds on; 0 for a new record. */
+  baseRev: rev,
+  /** Not an edit: the version `baseRev` itself, which a server restored from backup has lost. */
+  isRecovery: z.boolean().optional()
+});
+
+const revisionSchema = z.object({
+  /** Orders the user's changes. */
+  rev,
+  /** The user's last edit, when that is not `rev`: a scoreboard's update or a recovery is no edit. */
+  editRev: rev.optional()
+});
+
+const changeSchema = stateSchema.extend({
+  ...revisionSchema.shape,
+  kind: z.string(),
+  id: z.string()
+});
+
+const resultSchema = z.discriminatedUnion('outcome', [
+  /** `current` comes when the server's row is not what was sent. */
+  revisionSchema.extend({
+    outcome: z.literal('applied'),
+    current: changeSchema.optional()
+  }),
+  /** `superseded`: the server's row already holds or follows what was sent. */
+  z.object({
+    outcome: z.enum(['conflict', 'superseded']),
+    current: changeSchema
+  }),
+  z.object({
+    outcome: z.literal('rejected'),
+    code: z.string(),
+    message: z.string()
+  })
+]);
+
+export const syncRequestSchema = z.object({
+  /** Null on a device's first request. */
+  epoch: rev.nullable(),
+  cursor: rev,
+  operations: z.array(operationSchema).max(MAX_OPERATIONS)
+});
+
+export const syncResponseSchema = z.object({
+  /** 0 until a backup is restored; then a number above every rev before it and below every rev after. */
+  epoch: rev,
+  /** Only for a device of another epoch: nothing was applied, and what lies above this rev is lost. */
+  floor: rev.optional(),
+  /** One for each operation, in order. */
+  results: z.array(resultSchema),
+  /** Rows above the cursor in rev order, without those that the results already cover. */
+  changes: z.array(changeSchema),
+  cursor: rev,
+  /** How many rows still lie above the new cursor. */
+  remaining: rev
+});
+
+export type RecordState = z.infer<typeof stateSchema>;
+export type Operation = z.infer<typeof operationSchema>;
+export type Revision = z.infer<typeof revisionSchema>;
+export type Change = z.infer<typeof changeSchema>;
+export type OperationResult = z.infer<typeof resultSchema>;
+export type SyncRequest = z.infer<typeof syncRequestSchema>;
+export type SyncResponse = z.infer<typeof syncResponseSchema>;
+
+export function revisionOf(rev: number, editRev: number): Revision {
+  return editRev === rev ? { rev } : { rev, editRev };
+}
+
+export function recordKey({ kind, id }: { kind: Kind; id: string }): string {
+  return `${kind}/${id}`;
+}
