@@ -1,0 +1,64 @@
+import { KINDS } from '@shooting/domain/schemas/kinds';
+import type { Change } from '../protocol/messages';
+import { isSameState, stateOf } from '../protocol/record-state';
+import type { Batch, LocalDatabase } from '../store/local-database';
+import type { LocalRecord, RecordAddress } from '../store/store-format';
+
+/** A kind that only a later release knows is kept too, ready for the upgrade. */
+function addressOf({ kind, id }: Change): RecordAddress {
+  return { kind, id } as RecordAddress;
+}
+
+export function takeChange(
+  batch: Batch,
+  change: Change,
+  local: LocalRecord | undefined
+): void {
+  const record = {
+    ...stateOf(change),
+    rev: change.rev,
+    editRev: change.editRev
+  };
+
+  batch[local && isSameState(local, change) ? 'mark' : 'put'](
+    addressOf(change),
+    record
+  );
+}
+
+/** A dirty record is left alone: the answer to its own operation brings the server's copy. */
+export function takeChanges(batch: Batch, changes: readonly Change[]): void {
+  for (const change of changes) {
+    const local = batch.read(addressOf(change));
+
+    if (!local?.dirty && local?.rev !== change.rev) {
+      takeChange(batch, change, local);
+    }
+  }
+}
+
+/** After the server was restored from a backup: queues again every version that it lost. */
+export function queueLostVersions(
+  batch: Batch,
+  database: LocalDatabase,
+  floor: number
+): void {
+  for (const kind of KINDS) {
+    for (const id of database.ids(kind)) {
+      const record = batch.read({ kind, id });
+
+      if (record && record.rev > floor) {
+        batch.mark(
+          { kind, id },
+          {
+            ...stateOf(record),
+            rev: 0,
+            editRev: record.editRev ?? record.rev,
+            dirty: true,
+            needsRecovery: !record.dirty
+          }
+        );
+      }
+    }
+  }
+}

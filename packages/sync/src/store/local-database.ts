@@ -1,0 +1,249 @@
+import type { Kind } from '@shooting/domain/schemas/kinds';
+import { recordKey } from '../protocol/messages';
+import {
+  StorageError,
+  type Entry,
+  type KeyValueStore
+} from './key-value-store';
+import { Listeners } from './listeners';
+import {
+  KEY,
+  NewerStoreError,
+  PREFIX,
+  STORE_FORMAT,
+  type LocalRecord,
+  type RecordAddress
+} from './store-format';
+
+/** `restore` is the first download of an account's history onto this device. */
+export type ChangeCause = 'save' | 'remove' | 'undo' | 'pull' | 'restore';
+
+export interface Commit {
+  cause: ChangeCause;
+  /** The records whose content changed. */
+  changed: (RecordAddress & { record: LocalRecord | undefined })[];
+  /** The other keys that were written. */
+  valueKeys: string[];
+  isQueueChanged: boolean;
+}
+
+export interface QueuedRecord extends RecordAddress {
+  isDeletion: boolean;
+  problem?: string;
+}
+
+export interface Batch {
+  /** Sees what this batch has put. */
+  read(address: RecordAddress): LocalRecord | undefined;
+  /** Undefined forgets the record. */
+  put(address: RecordAddress, record: LocalRecord | undefined): void;
+  /** For a change to the sync state alone. */
+  mark(address: RecordAddress, record: LocalRecord): void;
+  /** Undefined removes the key. */
+  setValue(key: string, value: unknown): void;
+}
+
+function addressOf(key: string, prefix: string): RecordAddress {
+  const slash = key.indexOf('/', prefix.length);
+
+  return {
+    kind: key.slice(prefix.length, slash) as Kind,
+    id: key.slice(slash + 1)
+  };
+}
+
+/** Orders writes so that a kill between any two leaves a store that opens whole. */
+export class LocalDatabase {
+  readonly commits = new Listeners<Commit>();
+  /** The dirty records, oldest first. */
+  readonly queue = new Map<string, QueuedRecord>();
+  readonly conflictKeys = new Set<string>();
+  private readonly idsByKind = new Map<Kind, Set<string>>();
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  private constructor(private readonly device: KeyValueStore) {}
+
+  static async open(device: KeyValueStore): Promise<LocalDatabase> {
+    const database = new LocalDatabase(device);
+    const format = database.value<number>(KEY.format);
+
+    if (format !== undefined && format > STORE_FORMAT) {
+      throw new NewerStoreError(
+        'This data was saved by a newer version of the app.'
+      );
+    }
+
+    const upkeep: Entry[] =
+      format === undefined ? [[KEY.format, String(STORE_FORMAT)]] : [];
+
+    for (const key of device.keys()) {
+      if (key.startsWith(PREFIX.record)) {
+        const { kind, id } = addressOf(key, PREFIX.record);
+
+        database.ids(kind).add(id);
+      } else if (key.startsWith(PREFIX.anySummary)) {
+        if (!key.startsWith(PREFIX.summary)) {
+          upkeep.push([key, null]);
+        }
+      } else if (key.startsWith(PREFIX.queued)) {
+        const address = addressOf(key, PREFIX.queued);
+
+        database.index(address, database.read(address));
+      } else if (key.startsWith(PREFIX.conflict)) {
+        database.conflictKeys.add(key);
+      }
+    }
+
+    if (upkeep.length > 0) {
+      await device.write(upkeep);
+    }
+
+    return database;
+  }
+
+  /** Tombstones included. */
+  ids(kind: Kind): Set<string> {
+    const ids = this.idsByKind.get(kind) ?? new Set<string>();
+
+    this.idsByKind.set(kind, ids);
+
+    return ids;
+  }
+
+  value<T>(key: string): T | undefined {
+    const text = this.device.read(key);
+
+    return text === undefined ? undefined : (JSON.parse(text) as T);
+  }
+
+  read(address: RecordAddress): LocalRecord | undefined {
+    return this.value(PREFIX.record + recordKey(address));
+  }
+
+  /** Runs alone, after every earlier write, and resolves once the device holds the result. */
+  write<T>(cause: ChangeCause, fill: (batch: Batch) => T): Promise<T> {
+    const done = this.lastWrite.then(() => this.commit(cause, fill));
+
+    this.lastWrite = done.catch(() => undefined);
+
+    return done;
+  }
+
+  private index(
+    address: RecordAddress,
+    record: LocalRecord | undefined
+  ): boolean {
+    const { kind, id } = address;
+
+    this.ids(kind)[record ? 'add' : 'delete'](id);
+
+    if (!record?.dirty) {
+      return this.queue.delete(recordKey(address));
+    }
+
+    this.queue.set(recordKey(address), {
+      kind,
+      id,
+      isDeletion: Boolean(record.deletedAt),
+      problem: record.problem
+    });
+
+    return true;
+  }
+
+  private async commit<T>(
+    cause: ChangeCause,
+    fill: (batch: Batch) => T
+  ): Promise<T> {
+    const entries: Entry[] = [];
+    const valueKeys: string[] = [];
+    const touched = new Map<
+      string,
+      Commit['changed'][number] & { isChanged: boolean }
+    >();
+
+    const stage = (
+      { kind, id }: RecordAddress,
+      record: LocalRecord | undefined,
+      isChanged: boolean
+    ) => {
+      const key = recordKey({ kind, id });
+      const earlier = touched.get(key);
+      const isQueued = earlier ? earlier.record?.dirty : this.queue.has(key);
+
+      if (record?.dirty && !isQueued) {
+        entries.push([PREFIX.queued + key, '1']);
+      }
+
+      // A missing summary is rebuilt, but a stale one would be believed.
+      if (isChanged && kind === 'sessions' && this.ids(kind).has(id)) {
+        entries.push([PREFIX.summary + id, null]);
+      }
+
+      entries.push([
+        PREFIX.record + key,
+        record ? JSON.stringify(record) : null
+      ]);
+
+      if (isQueued && !record?.dirty) {
+        entries.push([PREFIX.queued + key, null]);
+      }
+
+      touched.set(key, {
+        kind,
+        id,
+        record,
+        isChanged: isChanged || Boolean(earlier?.isChanged)
+      });
+    };
+
+    const result = fill({
+      read: address =>
+        (touched.get(recordKey(address)) ?? { record: this.read(address) })
+          .record,
+      put: (address, record) => stage(address, record, true),
+      mark: (address, record) => stage(address, record, false),
+      setValue(key, value) {
+        valueKeys.push(key);
+        entries.push([key, value === undefined ? null : JSON.stringify(value)]);
+      }
+    });
+
+    if (entries.length === 0) {
+      return result;
+    }
+
+    try {
+      await this.device.write(entries);
+
+      return result;
+    } catch (error) {
+      // Part of the batch may have been written.
+      touched.forEach(entry => (entry.record = this.read(entry)));
+      throw new StorageError('The device could not store the change.', {
+        cause: error
+      });
+    } finally {
+      let isQueueChanged = false;
+
+      touched.forEach(
+        entry =>
+          (isQueueChanged = this.index(entry, entry.record) || isQueueChanged)
+      );
+
+      for (const key of valueKeys.filter(each =>
+        each.startsWith(PREFIX.conflict)
+      )) {
+        this.conflictKeys[this.device.read(key) ? 'add' : 'delete'](key);
+        isQueueChanged = true;
+      }
+
+      this.commits.emit({
+        cause,
+        changed: [...touched.values()].filter(entry => entry.isChanged),
+        valueKeys,
+        isQueueChanged
+      });
+    }
+  }
+}

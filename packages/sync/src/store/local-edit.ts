@@ -1,0 +1,28 @@
+import type { RecordState } from '../protocol/messages';
+import { isSameState, stateOf } from '../protocol/record-state';
+import type { Batch } from './local-database';
+import type { RecordAddress } from './store-format';
+
+/** Queues a new state for upload, without disturbing an operation that is already on its way. */
+export function editRecord(
+  batch: Batch,
+  address: RecordAddress,
+  state: RecordState
+): void {
+  const record = batch.read(address);
+
+  if (record && isSameState(record, state)) {
+    return;
+  }
+
+  batch.put(address, {
+    ...state,
+    rev: record?.rev ?? 0,
+    editRev: record?.editRev,
+    dirty: true,
+    sent: record?.sent && {
+      ...record.sent,
+      state: record.sent.state ?? stateOf(record)
+    }
+  });
+}

@@ -1,0 +1,61 @@
+import type { Kind } from '@shooting/domain/schemas/kinds';
+import { SUMMARY_VERSION } from '@shooting/domain/sessions/session-summary';
+import type { RecordState, Revision } from '../protocol/messages';
+
+export const STORE_FORMAT = 1;
+
+export const KEY = {
+  format: 'format',
+  position: 'position'
+} as const;
+
+export const PREFIX = {
+  record: 'r/',
+  /** Written before a record turns dirty and removed after, so start-up need not read every record. */
+  queued: 'q/',
+  conflict: 'c/',
+  local: 'l/',
+  anySummary: 's/',
+  summary: `s/${SUMMARY_VERSION}/`
+} as const;
+
+export interface RecordAddress {
+  kind: Kind;
+  id: string;
+}
+
+/** An operation that may have reached the server. It is sent again, unchanged, until answered. */
+interface Sent {
+  opId: string;
+  isRecovery?: boolean;
+  /** What it carried, kept once the record has changed again. */
+  state?: RecordState;
+}
+
+/** One key holds all of a record's state, because the device's store has no transactions. */
+export interface LocalRecord extends RecordState, Revision {
+  dirty?: boolean;
+  /** Dirty only because the server lost this version. */
+  needsRecovery?: boolean;
+  sent?: Sent;
+  /** Why the server refused it. It waits for the user. */
+  problem?: string;
+}
+
+/** A version of the user's that lost to the server's. */
+export interface Conflict extends RecordAddress {
+  conflictId: string;
+  mine: RecordState;
+}
+
+export interface SyncPosition {
+  epoch: number | null;
+  cursor: number;
+  /** This device has had all of the account's history once. */
+  isRestored: boolean;
+}
+
+/** The store was written by a later release, so this one must not touch it. */
+export class NewerStoreError extends Error {
+  override name = 'NewerStoreError';
+}
