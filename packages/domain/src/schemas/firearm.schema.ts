@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { count, freeText, plainDate, recordId, requiredText } from './fields';
+import {
+  count,
+  dayCount,
+  freeText,
+  plainDate,
+  recordId,
+  requiredText
+} from './fields';
 
 const clickSize = z.number().positive().max(1000);
 const clickSizes = z.object({ horizontal: clickSize, vertical: clickSize });
@@ -15,6 +22,17 @@ const clickValueSchema = z.discriminatedUnion('unit', [
 
 export type ClickValue = z.infer<typeof clickValueSchema>;
 
+/** A service falls due at whichever of the two comes first. */
+const serviceIntervalSchema = z.object({
+  kind: requiredText,
+  everyRounds: count.min(1).optional(),
+  everyDays: dayCount.optional(),
+  /** Counted from this day until the log has a service of this kind. */
+  since: plainDate
+});
+
+export type ServiceInterval = z.infer<typeof serviceIntervalSchema>;
+
 export const firearmSchema = z.object({
   name: requiredText,
   calibre: freeText,
@@ -25,5 +43,6 @@ export const firearmSchema = z.object({
   /** Sessions before this day are already in the opening count. */
   openingCountDate: plainDate.optional(),
   clickValue: clickValueSchema.optional(),
+  serviceIntervals: z.array(serviceIntervalSchema).max(20).optional(),
   isArchived: z.boolean().optional()
 });

@@ -1,7 +1,30 @@
 import { z } from 'zod';
-import { count, freeText, plainDate } from './fields';
+import { count, dayCount, freeText, plainDate, recordId } from './fields';
 
 export const LICENCE_CLASSES = ['F', 'E', 'D'] as const;
+
+const scopedLimit = z.object({
+  quantity: count,
+  firearmId: recordId.optional(),
+  calibre: freeText.optional(),
+  /** Covers every calibre but the one named. */
+  exceptsCalibre: z.boolean().optional()
+});
+
+export const limitSchema = z.discriminatedUnion('basis', [
+  scopedLimit.extend({ basis: z.literal('trailing'), days: dayCount }),
+  scopedLimit.extend({ basis: z.literal('calendar-year') }),
+  scopedLimit
+    .extend({ basis: z.literal('permit'), from: plainDate, to: plainDate })
+    .refine(permit => permit.to >= permit.from, {
+      path: ['to'],
+      message: 'The permit ends before it starts.'
+    }),
+  /** A cap on rounds held, not on rounds bought. */
+  scopedLimit.extend({ basis: z.literal('stock') })
+]);
+
+export type Limit = z.infer<typeof limitSchema>;
 
 export const licenceSchema = z
   .object({
@@ -10,7 +33,8 @@ export const licenceSchema = z
     issueDate: plainDate,
     expiryDate: plainDate,
     purchaseLimit: count.optional(),
-    limitPeriodDays: z.int().min(1).max(36_500).optional()
+    limitPeriodDays: dayCount.optional(),
+    extraLimits: z.array(limitSchema).max(50).optional()
   })
   .refine(licence => licence.expiryDate >= licence.issueDate, {
     path: ['expiryDate'],

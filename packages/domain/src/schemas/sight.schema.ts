@@ -9,5 +9,7 @@ export const sightSchema = z.object({
   date: plainDate,
   clicksH: clicks,
   clicksV: clicks,
+  /** The sights' position after this entry is the new zero. */
+  isZero: z.boolean().optional(),
   note: freeText.optional()
 });
