@@ -38,7 +38,7 @@ export class RecordStore {
     Kind,
     Map<string, Entity<Kind> | undefined>
   >();
-  private readonly lists = new Map<Kind, readonly Entity<Kind>[]>();
+  private readonly lists = new Map<Kind, readonly object[]>();
 
   private constructor(
     readonly database: LocalDatabase,
