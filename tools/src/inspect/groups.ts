@@ -1,0 +1,65 @@
+import { readFile } from 'node:fs/promises';
+import {
+  ellipseOf,
+  extremeSpreadOf,
+  groupOf
+} from '@shooting/domain/analysis/group';
+import { potentialOf } from '@shooting/domain/analysis/potential';
+import { FACE_CODES, FACES } from '@shooting/domain/disciplines/faces';
+import { LIMITS } from '@shooting/domain/limits';
+import { TOO_MANY_SHOTS } from '@shooting/domain/schemas/session.schema';
+import { scorePosition } from '@shooting/domain/scoring/score-position';
+import { totalOf } from '@shooting/domain/scoring/totals';
+import { z } from 'zod';
+import type { Inspector } from './inspector';
+
+const groupSchema = z.object({
+  name: z.string(),
+  face: z.string().trim().toLowerCase().pipe(z.enum(FACE_CODES)),
+  gaugeMm: z.number().positive(),
+  shotsMm: z
+    .array(z.tuple([z.number(), z.number()]))
+    .max(LIMITS.shotsPerSession, TOO_MANY_SHOTS)
+});
+
+function figuresOf({
+  name,
+  face: code,
+  gaugeMm,
+  shotsMm
+}: z.infer<typeof groupSchema>) {
+  const face = FACES[code];
+  const shots = shotsMm.map(([xMm, yMm]) => ({
+    xMm,
+    yMm,
+    ...scorePosition(face, gaugeMm, { xMm, yMm })
+  }));
+  const group = groupOf(shots);
+  const ellipse = group && ellipseOf(group);
+
+  return {
+    name,
+    centreMm: group && [group.centre.xMm, group.centre.yMm],
+    meanRadiusMm: group?.meanRadiusMm ?? null,
+    semiMajor2SigmaMm: ellipse?.semiMajorMm ?? null,
+    semiMinor2SigmaMm: ellipse?.semiMinorMm ?? null,
+    majorAxisDeg: ellipse?.majorAxisDeg ?? null,
+    extremeSpreadMm: extremeSpreadOf(shots),
+    total: totalOf(shots, 'whole'),
+    potential:
+      group &&
+      potentialOf(shots, group.centre, { face, gaugeMm, scoring: 'whole' })
+  };
+}
+
+export const inspectGroups: Inspector = async path => {
+  const groups = z
+    .array(groupSchema)
+    .safeParse(JSON.parse(new TextDecoder().decode(await readFile(path))));
+
+  if (groups.error) {
+    throw new Error(`Not a list of groups.\n${z.prettifyError(groups.error)}`);
+  }
+
+  return groups.data.map(figuresOf);
+};
