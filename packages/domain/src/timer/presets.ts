@@ -1,0 +1,62 @@
+import {
+  DISCIPLINES,
+  type DisciplineCode,
+  type StageCode
+} from '../disciplines/disciplines';
+
+export interface TimerPreset {
+  disciplineCode: DisciplineCode;
+  /** Untimed series, the whole course of fire, or one of its stages. */
+  part: 'free' | 'whole' | StageCode;
+  /** Where ranges differ: the times on offer, with the usual one first. */
+  fireChoicesSec?: readonly [number, number];
+}
+
+const AIR_MATCH_SEC = (DISCIPLINES['10m-air-pistol'].matchTimeMin ?? 0) * 60;
+const AIR_MATCH_ON_PAPER_SEC = 90 * 60;
+const PRECISION_CHOICES_SEC = [240, 300] as const;
+
+const PRESETS = {
+  'air-free': { disciplineCode: '10m-air-pistol', part: 'free' },
+  'air-match': {
+    disciplineCode: '10m-air-pistol',
+    part: 'whole',
+    fireChoicesSec: [AIR_MATCH_SEC, AIR_MATCH_ON_PAPER_SEC]
+  },
+  'standard-match': { disciplineCode: '25m-standard-pistol', part: 'whole' },
+  'standard-150s': { disciplineCode: '25m-standard-pistol', part: '150s' },
+  'standard-20s': { disciplineCode: '25m-standard-pistol', part: '20s' },
+  'standard-10s': { disciplineCode: '25m-standard-pistol', part: '10s' },
+  'pistol-match': {
+    disciplineCode: '25m-pistol',
+    part: 'whole',
+    fireChoicesSec: PRECISION_CHOICES_SEC
+  },
+  'pistol-precision': {
+    disciplineCode: '25m-pistol',
+    part: 'precision',
+    fireChoicesSec: PRECISION_CHOICES_SEC
+  },
+  'pistol-rapid': { disciplineCode: '25m-pistol', part: 'rapid' }
+} satisfies Record<string, TimerPreset>;
+
+export type TimerPresetId = keyof typeof PRESETS;
+
+export const TIMER_PRESETS: Record<TimerPresetId, TimerPreset> = PRESETS;
+
+export const TIMER_PRESET_IDS = Object.keys(PRESETS) as TimerPresetId[];
+
+export interface TimerSetup {
+  presetId: TimerPresetId;
+  /** One of the preset's `fireChoicesSec`. */
+  fireSec?: number;
+}
+
+export function defaultSetup(discipline: DisciplineCode | null): TimerSetup {
+  return {
+    presetId:
+      TIMER_PRESET_IDS.find(
+        id => TIMER_PRESETS[id].disciplineCode === discipline
+      ) ?? 'air-free'
+  };
+}
