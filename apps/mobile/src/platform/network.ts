@@ -1,0 +1,20 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+type Watch = (report: (isOn: boolean) => void) => () => void;
+
+export const watchConnection: Watch = report => {
+  const subscription = addNetworkStateListener(({ isConnected }) =>
+    report(isConnected !== false)
+  );
+
+  return () => subscription.remove();
+};
+
+export const watchForeground: Watch = report => {
+  const subscription = AppState.addEventListener('change', state =>
+    report(state === 'active')
+  );
+
+  return () => subscription.remove();
+};

@@ -1,0 +1,113 @@
+import { derivedId } from '@shooting/domain/schemas/derived-ids';
+import { ApiClient } from '@shooting/sync/client/api-client';
+import type { Grant } from '@shooting/sync/protocol/accounts';
+import { Listeners } from '@shooting/sync/store/listeners';
+import { RecordStore } from '@shooting/sync/store/record-store';
+import { secrets } from '@/platform/secrets';
+import { openDeviceStore } from '@/platform/storage';
+import { useAccountStore, type AccountState } from '@/store/account.store';
+import { queryClient } from '@/store/query-client';
+import { server } from '@/store/server';
+import { startSyncRunner } from '@/store/sync-runner';
+
+/** A user is leaving this device, so whatever shows on their behalf must go. */
+export const departures = new Listeners<{ userId: string }>();
+
+/** Named after the server, so that tokens never go to another one. */
+const signInSecret = () => `sign-in.${derivedId(server.url)}`;
+
+function switchTo(next: AccountState): void {
+  const { account } = useAccountStore.getState();
+
+  useAccountStore.setState(next, true);
+
+  if (account) {
+    account.sync.stop();
+    account.device.close();
+    queryClient.clear();
+  }
+}
+
+/** The user's data stays on the device unless their account was deleted. */
+export async function leaveAccount(
+  reason?: 'expired' | 'deleted'
+): Promise<void> {
+  const { account } = useAccountStore.getState();
+
+  if (!account) {
+    return;
+  }
+
+  switchTo({ status: 'opening' });
+  departures.emit({ userId: account.user.id });
+
+  try {
+    // The tokens go last: after a kill in between, the server says again that the account is gone.
+    if (reason === 'deleted') {
+      await account.device.destroy();
+    }
+
+    await secrets.remove(signInSecret());
+  } finally {
+    switchTo({
+      status: 'signed-out',
+      ended: reason && { reason, email: account.user.email }
+    });
+  }
+}
+
+function keepSignIn(grant: Grant): Promise<void> {
+  return secrets.write(signInSecret(), JSON.stringify(grant));
+}
+
+async function openAccount({ user, ...tokens }: Grant): Promise<void> {
+  // A slow answer may arrive after this user has left and another has signed in.
+  const isCurrent = () => useAccountStore.getState().account?.user === user;
+  const device = await openDeviceStore(
+    `user.${derivedId(server.url, user.id)}`,
+    () => switchTo({ status: 'displaced' })
+  );
+  const store = await RecordStore.open(device, () => Date.now());
+  const api = new ApiClient({
+    server,
+    tokens,
+    keepTokens: async renewed =>
+      isCurrent() ? keepSignIn({ ...renewed, user }) : undefined,
+    onSignInEnded: reason => void (isCurrent() && leaveAccount(reason))
+  });
+
+  switchTo({
+    status: 'signed-in',
+    account: { user, device, store, api, sync: startSyncRunner(store, api) }
+  });
+}
+
+/** Opens the account that was signed in last, with no network. */
+export async function resumeAccount(): Promise<void> {
+  switchTo({ status: 'opening' });
+
+  try {
+    const kept = await secrets.read(signInSecret());
+
+    if (kept) {
+      await openAccount(JSON.parse(kept) as Grant);
+    } else {
+      switchTo({ status: 'signed-out' });
+    }
+  } catch (error) {
+    switchTo({ status: 'failed', error });
+  }
+}
+
+export async function enterAccount(grant: Grant): Promise<void> {
+  // The keychain takes about 2 KB a value, so the one setting that can grow stays out.
+  const signIn = {
+    ...grant,
+    user: { ...grant.user, exerciseDisciplines: undefined }
+  };
+
+  await keepSignIn(signIn);
+  await openAccount(signIn).catch((error: unknown) =>
+    switchTo({ status: 'failed', error })
+  );
+}

@@ -1,0 +1,33 @@
+import type { ApiClient } from '@shooting/sync/client/api-client';
+import type { Grant } from '@shooting/sync/protocol/accounts';
+import type { RecordStore } from '@shooting/sync/store/record-store';
+import { create } from 'zustand';
+import type { DeviceStore } from '@/platform/storage.types';
+import type { SyncRunner } from '@/store/sync-runner';
+
+export interface OpenAccount {
+  /** As the server described it at sign-in. */
+  user: Grant['user'];
+  device: DeviceStore;
+  store: RecordStore;
+  api: ApiClient;
+  sync: SyncRunner;
+}
+
+export type AccountState = { account?: OpenAccount } & (
+  | { status: 'opening' }
+  | { status: 'signed-in'; account: OpenAccount }
+  /** `ended` says that the server, not the user, signed this device out. */
+  | {
+      status: 'signed-out';
+      ended?: { reason: 'expired' | 'deleted'; email: string };
+    }
+  /** Another browser tab has the store. `resumeAccount` takes it back. */
+  | { status: 'displaced' }
+  /** The device's store would not open. `resumeAccount` tries again. */
+  | { status: 'failed'; error: unknown }
+);
+
+export const useAccountStore = create<AccountState>(() => ({
+  status: 'opening'
+}));
