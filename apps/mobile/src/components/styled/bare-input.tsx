@@ -1,0 +1,41 @@
+import {
+  BottomSheetTextInput,
+  useBottomSheetInternal
+} from '@gorhom/bottom-sheet';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { FONT_FAMILY } from '@/theme/fonts';
+import { useColors } from '@/theme/use-theme';
+
+/** A themed input with no frame. In a sheet it keeps clear of the keyboard. */
+export function BareInput({ style, ...rest }: TextInputProps) {
+  const colors = useColors();
+  const inSheet = useBottomSheetInternal(true) !== null;
+  const Input =
+    inSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+
+  return (
+    <Input
+      placeholderTextColor={colors.muted}
+      selectionColor={colors.primary}
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[
+        {
+          flex: 1,
+          minWidth: 0,
+          minHeight: rest.multiline ? 96 : 46,
+          paddingVertical: 12,
+          paddingHorizontal: 0,
+          textAlignVertical: rest.multiline ? 'top' : 'center',
+          color: colors.ink,
+          fontFamily: FONT_FAMILY.regular,
+          // Below 16, Safari on a phone zooms the page on focus.
+          fontSize: 16,
+          outlineStyle: 'solid',
+          outlineWidth: 0
+        },
+        style
+      ]}
+    />
+  );
+}

@@ -1,0 +1,134 @@
+import {
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps
+} from '@gorhom/bottom-sheet';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+  PreventRemoveContext
+} from '@react-navigation/native';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View
+} from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackRequest } from '@/platform/back-request';
+import { MOTION, useCalmMotion } from '@/theme/motion';
+import { useColors } from '@/theme/use-theme';
+
+const WIDEST = 560;
+
+function Backdrop({
+  animatedIndex,
+  onPress
+}: BottomSheetBackdropProps & { onPress: () => void }) {
+  const colors = useColors();
+  const fade = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 0.75], 'clamp')
+  }));
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }, fade]}
+    >
+      <Pressable tabIndex={-1} className="flex-1" onPress={onPress} />
+    </Animated.View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return (
+    <View
+      style={[style, { pointerEvents: 'none' }]}
+      className="rounded-t-xl border border-b-0 border-line bg-card"
+    />
+  );
+}
+
+function Handle() {
+  return <View className="mt-3 h-1.5 w-12 self-center rounded-full bg-line" />;
+}
+
+interface Props {
+  /** Nine tenths of the screen, in place of the content's own height. */
+  tall: boolean;
+  canSwipeAway: boolean;
+  /** The backdrop, the back button or Escape. */
+  onCloseRequest: () => void;
+  onSwipedAway: () => void;
+  children: ReactNode;
+}
+
+/** Slides in when mounted and out when unmounted. */
+export function SheetModal({
+  tall,
+  canSwipeAway,
+  onCloseRequest,
+  onSwipedAway,
+  children
+}: Props) {
+  const modal = useRef<BottomSheetModal>(null);
+  const mounted = useRef(false);
+  const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const calm = useCalmMotion();
+
+  // The content is drawn in a portal, which would lose its screen's navigation.
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  const preventRemove = use(PreventRemoveContext);
+
+  useBackRequest(onCloseRequest);
+
+  useEffect(() => {
+    mounted.current = true;
+    Keyboard.dismiss();
+    modal.current?.present();
+
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top + 24}
+      style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
+      enableDynamicSizing={!tall}
+      snapPoints={tall ? ['90%'] : undefined}
+      keyboardBehavior={tall ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      enablePanDownToClose={canSwipeAway}
+      animationConfigs={{ duration: calm ? 1 : 240, easing: MOTION.easing }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      backdropComponent={props => (
+        <Backdrop {...props} onPress={onCloseRequest} />
+      )}
+      onDismiss={() => mounted.current && onSwipedAway()}
+    >
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <PreventRemoveContext value={preventRemove}>
+            {children}
+          </PreventRemoveContext>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,91 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ScrollView, View } from 'react-native';
+import type { ChoiceProps } from '@/components/ui/choice.types';
+import { Icon } from '@/components/ui/icon';
+import { Tappable, type TappableProps } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { classes } from '@/lib/classes';
+import { haptic } from '@/platform/haptics';
+
+interface ChipProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  /** Leave it out for a chip that is a plain button. */
+  selected?: boolean;
+  icon?: LucideIcon;
+}
+
+export function Chip({
+  label,
+  selected,
+  icon,
+  role = selected === undefined ? 'button' : 'checkbox',
+  className,
+  ...rest
+}: ChipProps) {
+  const tone = selected ? 'onPrimary' : 'soft';
+
+  return (
+    <Tappable
+      {...rest}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      className={classes('min-h-12 min-w-12 justify-center', className)}
+    >
+      <View
+        className={classes(
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
+          selected ? 'border-primary bg-primary' : 'border-line bg-card'
+        )}
+      >
+        {icon && <Icon icon={icon} size={14} tone={tone} />}
+        <Text variant="small" weight="medium" tone={tone}>
+          {label}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+/** One choice among chips. It scrolls out to the screen's edges, or wraps. */
+export function ChipRow<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap = false
+}: ChoiceProps<Value> & { wrap?: boolean }) {
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={classes('flex-row gap-x-2', wrap ? 'flex-wrap' : 'px-4')}
+    >
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => {
+            haptic('selection');
+            onChange(option.value);
+          }}
+        />
+      ))}
+    </View>
+  );
+
+  return wrap ? (
+    group
+  ) : (
+    <View className="-mx-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        {group}
+      </ScrollView>
+    </View>
+  );
+}

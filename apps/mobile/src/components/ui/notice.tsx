@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View, type ViewProps } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { classes } from '@/lib/classes';
+import { STATUS_COLORS, type StatusTone } from '@/theme/palette';
+import { useColors } from '@/theme/use-theme';
+
+export const STATUS_ICONS: Record<StatusTone, LucideIcon> = {
+  neutral: Info,
+  accent: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert
+};
+
+interface Props extends ViewProps {
+  message: string;
+  title?: string;
+  tone?: StatusTone;
+  icon?: LucideIcon;
+  actions?: readonly { label: string; onPress: () => void }[];
+}
+
+/** A banner in the page, for a state that lasts. */
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon = STATUS_ICONS[tone],
+  actions = [],
+  className,
+  children,
+  ...rest
+}: Props) {
+  const colors = useColors();
+  const status = STATUS_COLORS[tone];
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      {...rest}
+      className={classes('flex-row gap-3 rounded-md p-3', className)}
+      style={{ backgroundColor: colors[status.ground] }}
+    >
+      <Icon icon={icon} tone={status.tone} />
+      <View className="flex-1 justify-center gap-1">
+        {title !== undefined && <Text weight="semibold">{title}</Text>}
+        <Text variant="small" tone="soft">
+          {message}
+        </Text>
+        {children}
+        {actions.length > 0 && (
+          <View className="-mb-2 -ml-2 flex-row flex-wrap gap-x-2">
+            {actions.map(action => (
+              <Button
+                key={action.label}
+                {...action}
+                variant="ghost"
+                tone={status.tone}
+                className="px-2"
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

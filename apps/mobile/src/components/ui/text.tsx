@@ -1,0 +1,67 @@
+import { Text as PlainText, type TextProps } from 'react-native';
+import { classes } from '@/lib/classes';
+import { FONT_FAMILY, type FontWeight } from '@/theme/fonts';
+import type { Tone } from '@/theme/palette';
+
+const VARIANTS = {
+  display: { size: 'text-display', weight: 'bold' },
+  title: { size: 'text-title', weight: 'bold' },
+  heading: { size: 'text-heading', weight: 'semibold' },
+  subhead: { size: 'text-subhead', weight: 'medium' },
+  body: { size: 'text-body', weight: 'regular' },
+  small: { size: 'text-small', weight: 'regular' },
+  caption: { size: 'text-caption', weight: 'medium' },
+  label: { size: 'text-caption tracking-[0.6px] uppercase', weight: 'medium' },
+  micro: { size: 'text-micro', weight: 'semibold' }
+} as const;
+
+const TONES: Record<Tone, string> = {
+  ink: 'text-ink',
+  soft: 'text-soft',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  onPrimary: 'text-on-primary',
+  success: 'text-success',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  info: 'text-info',
+  decline: 'text-decline'
+};
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  weight?: FontWeight;
+  /** Digits of equal width, for figures that line up or tick. */
+  numeric?: boolean;
+  /** Marks a heading for screen readers. */
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  weight = VARIANTS[variant].weight,
+  numeric = false,
+  headingLevel,
+  className,
+  style,
+  ...rest
+}: Props) {
+  return (
+    <PlainText
+      maxFontSizeMultiplier={2}
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...rest}
+      className={classes(VARIANTS[variant].size, TONES[tone], className)}
+      style={[
+        {
+          fontFamily: FONT_FAMILY[weight],
+          includeFontPadding: false,
+          ...(numeric && { fontVariant: ['tabular-nums'] })
+        },
+        style
+      ]}
+    />
+  );
+}

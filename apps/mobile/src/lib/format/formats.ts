@@ -1,0 +1,110 @@
+import type { Preferences } from '@/lib/preferences.store';
+
+export interface FormatOptions extends Pick<Preferences, 'units' | 'currency'> {
+  numberLocale: string;
+  /** Month and day names follow the app's language. */
+  dateLocale: string;
+  weekStart: number;
+}
+
+type Instant = Date | number | string;
+
+const MM_PER_INCH = 25.4;
+const METRES_PER_FOOT = 0.3048;
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Making an Intl formatter is slow on Hermes, so each is made once. */
+function cached<Options, Formatter>(make: (options: Options) => Formatter) {
+  const made = new Map<string, Formatter>();
+
+  return (options: Options): Formatter => {
+    const key = JSON.stringify(options);
+    const formatter = made.get(key) ?? make(options);
+    made.set(key, formatter);
+
+    return formatter;
+  };
+}
+
+function decimals(least: number, most = least): Intl.NumberFormatOptions {
+  return { minimumFractionDigits: least, maximumFractionDigits: most };
+}
+
+export function createFormats(options: FormatOptions) {
+  const { numberLocale, dateLocale, units, currency, weekStart } = options;
+  const numbers = cached(
+    (style: Intl.NumberFormatOptions) =>
+      new Intl.NumberFormat(numberLocale, style)
+  );
+  const dates = cached(
+    (style: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(dateLocale, style)
+  );
+
+  const number = (value: number, digits = 0) =>
+    numbers(decimals(digits)).format(value);
+  const instant = (style: Intl.DateTimeFormatOptions) => (at: Instant) =>
+    dates(style).format(new Date(at));
+  const plain = (style: Intl.DateTimeFormatOptions) => (day: string) =>
+    dates({ ...style, timeZone: 'UTC' }).format(new Date(day));
+
+  const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+  const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+  const metric = units === 'metric';
+  const lengthUnit = metric ? 'mm' : 'in';
+  const speedUnit = metric ? 'm/s' : 'fps';
+  const mmPerLengthUnit = metric ? 1 : MM_PER_INCH;
+  const msPerSpeedUnit = metric ? 1 : METRES_PER_FOOT;
+
+  return {
+    locale: numberLocale,
+    /** 0 is Sunday, 1 is Monday. */
+    weekStart,
+    currency,
+    lengthUnit,
+    speedUnit,
+    mmPerLengthUnit,
+    msPerSpeedUnit,
+
+    /** With exactly `digits` decimals. */
+    number,
+    /** With its sign, for a change: +3, -1.5. */
+    signed: (value: number, digits = 0) =>
+      (value > 0 ? '+' : '') + number(value, digits),
+    /** As a user would type it into a field: no grouping, no padding. */
+    editable: (value: number, mostDigits = 4) =>
+      numbers({ ...decimals(0, mostDigits), useGrouping: false }).format(value),
+    /** From a share of one: 0.93 is 93%. */
+    percent: (share: number, digits = 0) =>
+      numbers({ style: 'percent', ...decimals(digits) }).format(share),
+    /** From cents. A price per round passes more digits, such as 4. */
+    money: (cents: number, mostDigits = 2) =>
+      numbers({
+        style: 'currency',
+        currency,
+        ...decimals(Math.min(2, mostDigits), mostDigits)
+      }).format(cents / 100),
+    length: (mm: number) =>
+      number(mm / mmPerLengthUnit, metric ? 1 : 2) +
+      NO_BREAK_SPACE +
+      lengthUnit,
+    speed: (metresPerSecond: number) =>
+      number(metresPerSecond / msPerSpeedUnit) + NO_BREAK_SPACE + speedUnit,
+
+    // Instants, in the device's time zone.
+    date: instant(DATE),
+    time: instant(TIME),
+    dateTime: instant({ ...DATE, ...TIME }),
+
+    // Plain dates (YYYY-MM-DD), the same in every time zone.
+    day: plain(DATE),
+    longDay: plain({ ...DATE, weekday: 'long', month: 'long' }),
+    shortDay: plain({ day: 'numeric', month: 'short' }),
+    weekday: plain({ weekday: 'short' }),
+    month: plain({ month: 'long', year: 'numeric' }),
+    shortMonth: plain({ month: 'short' }),
+    shortMonthYear: plain({ month: 'short', year: '2-digit' })
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;

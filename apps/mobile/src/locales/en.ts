@@ -1,0 +1,35 @@
+import { analysis } from '@/locales/en/analysis';
+import { auth } from '@/locales/en/auth';
+import { common } from '@/locales/en/common';
+import { costs } from '@/locales/en/costs';
+import { gear } from '@/locales/en/gear';
+import { home } from '@/locales/en/home';
+import { licences } from '@/locales/en/licences';
+import { progress } from '@/locales/en/progress';
+import { recommendations } from '@/locales/en/recommendations';
+import { rules } from '@/locales/en/rules';
+import { scan } from '@/locales/en/scan';
+import { scoreboard } from '@/locales/en/scoreboard';
+import { sessions } from '@/locales/en/sessions';
+import { settings } from '@/locales/en/settings';
+import { sync } from '@/locales/en/sync';
+import { timer } from '@/locales/en/timer';
+
+export const en = {
+  analysis,
+  auth,
+  common,
+  costs,
+  gear,
+  home,
+  licences,
+  progress,
+  recommendations,
+  rules,
+  scan,
+  scoreboard,
+  sessions,
+  settings,
+  sync,
+  timer
+};

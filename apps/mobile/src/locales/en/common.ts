@@ -1,0 +1,124 @@
+import type {
+  DisciplineCode,
+  StageCode
+} from '@shooting/domain/disciplines/disciplines';
+import type { FaceCode } from '@shooting/domain/disciplines/faces';
+
+/** Every namespace falls back to these keys. */
+export const common = {
+  appName: 'Shooting Sport Training',
+  action: {
+    add: 'Add',
+    back: 'Back',
+    cancel: 'Cancel',
+    clear: 'Clear',
+    close: 'Close',
+    continue: 'Continue',
+    delete: 'Delete',
+    dismiss: 'Dismiss',
+    done: 'Done',
+    edit: 'Edit',
+    moreActions: 'More actions',
+    retry: 'Try again',
+    save: 'Save',
+    search: 'Search',
+    seeAll: 'See all',
+    share: 'Share',
+    undo: 'Undo'
+  },
+  word: {
+    all: 'All',
+    choose: 'Choose',
+    date: 'Date',
+    discipline: 'Discipline',
+    loading: 'Loading…',
+    none: 'None',
+    notes: 'Notes',
+    optional: 'optional',
+    today: 'Today',
+    unknown: 'Unknown'
+  },
+  route: {
+    home: 'Home',
+    sessions: 'Sessions',
+    progress: 'Progress',
+    gear: 'Gear',
+    more: 'More',
+    session: 'Session',
+    newSession: 'New session',
+    licences: 'Licences',
+    costs: 'Costs',
+    timer: 'Timer',
+    scan: 'Scan',
+    recommendations: 'Recommendations',
+    rules: 'Rules',
+    scoreboard: 'Scoreboard link',
+    settings: 'Settings'
+  },
+  failure: {
+    action: 'That did not work. Try again.',
+    save: 'Could not save. What you entered is still here; try again.',
+    screenTitle: 'This screen could not be shown',
+    screenBody: 'Your data is safe. Try again, or go back.'
+  },
+  invalid: {
+    required: 'Fill this in.',
+    value: 'Check this value.',
+    tooLong: 'Use at most {{limit}} characters.',
+    tooShort: 'Use at least {{limit}} characters.',
+    atLeast: 'Enter {{limit}} or more.',
+    above: 'Enter more than {{limit}}.',
+    atMost: 'Enter {{limit}} or less.'
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing'
+  },
+  calendar: {
+    previousYear: 'Previous year',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    nextYear: 'Next year'
+  },
+  discipline: {
+    '10m-air-pistol': '10m Air Pistol',
+    '10m-air-rifle': '10m Air Rifle',
+    '25m-pistol': '25m Pistol',
+    '25m-standard-pistol': '25m Standard Pistol',
+    '25m-centre-fire': '25m Centre Fire Pistol',
+    '25m-rapid-fire': '25m Rapid Fire Pistol',
+    '50m-pistol': '50m Pistol',
+    '50m-rifle-prone': '50m Rifle Prone',
+    '50m-rifle-3p': '50m Rifle 3 Positions',
+    'bench-rest-50m': 'Bench Rest 50m',
+    'bench-rest-25m': 'Bench Rest 25m',
+    'f-class-50m': 'F-Class 50m',
+    'f-class-100m': 'F-Class 100m'
+  } satisfies Record<DisciplineCode, string>,
+  stage: {
+    match: 'Match',
+    precision: 'Precision',
+    rapid: 'Rapid fire',
+    '150s': '150 seconds',
+    '20s': '20 seconds',
+    '10s': '10 seconds',
+    'first-half': 'First half',
+    'second-half': 'Second half',
+    kneeling: 'Kneeling',
+    prone: 'Prone',
+    standing: 'Standing',
+    'first-card': 'First card',
+    'second-card': 'Second card'
+  } satisfies Record<StageCode, string>,
+  face: {
+    '10m-air-pistol': '10m air pistol target',
+    '10m-air-rifle': '10m air rifle target',
+    '25m-precision': '25/50m precision target',
+    '25m-rapid': '25m rapid fire target',
+    '50m-rifle': '50m rifle target',
+    'bench-rest-50m': '50m bench rest target',
+    'bench-rest-25m': '25m bench rest target'
+  } satisfies Record<FaceCode, string>
+};

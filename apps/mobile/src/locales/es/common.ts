@@ -1,0 +1,119 @@
+import type { common as english } from '@/locales/en/common';
+
+export const common: typeof english = {
+  appName: 'Shooting Sport Training',
+  action: {
+    add: 'Añadir',
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    clear: 'Borrar',
+    close: 'Cerrar',
+    continue: 'Continuar',
+    delete: 'Eliminar',
+    dismiss: 'Ocultar',
+    done: 'Hecho',
+    edit: 'Editar',
+    moreActions: 'Más acciones',
+    retry: 'Reintentar',
+    save: 'Guardar',
+    search: 'Buscar',
+    seeAll: 'Ver todo',
+    share: 'Compartir',
+    undo: 'Deshacer'
+  },
+  word: {
+    all: 'Todas',
+    choose: 'Elegir',
+    date: 'Fecha',
+    discipline: 'Modalidad',
+    loading: 'Cargando…',
+    none: 'Ninguna',
+    notes: 'Notas',
+    optional: 'opcional',
+    today: 'Hoy',
+    unknown: 'Sin datos'
+  },
+  route: {
+    home: 'Inicio',
+    sessions: 'Sesiones',
+    progress: 'Progreso',
+    gear: 'Equipo',
+    more: 'Más',
+    session: 'Sesión',
+    newSession: 'Nueva sesión',
+    licences: 'Licencias',
+    costs: 'Costes',
+    timer: 'Cronómetro',
+    scan: 'Escanear',
+    recommendations: 'Recomendaciones',
+    rules: 'Reglamentos',
+    scoreboard: 'Marcador electrónico',
+    settings: 'Ajustes'
+  },
+  failure: {
+    action: 'No ha funcionado. Inténtalo de nuevo.',
+    save: 'No se ha podido guardar. Tus datos siguen aquí; inténtalo de nuevo.',
+    screenTitle: 'No se ha podido mostrar esta pantalla',
+    screenBody: 'Tus datos están a salvo. Inténtalo de nuevo o vuelve atrás.'
+  },
+  invalid: {
+    required: 'Rellena este campo.',
+    value: 'Revisa este valor.',
+    tooLong: 'Usa {{limit}} caracteres como máximo.',
+    tooShort: 'Usa al menos {{limit}} caracteres.',
+    atLeast: 'Introduce {{limit}} o más.',
+    above: 'Introduce más de {{limit}}.',
+    atMost: 'Introduce {{limit}} o menos.'
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has introducido no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando'
+  },
+  calendar: {
+    previousYear: 'Año anterior',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    nextYear: 'Año siguiente'
+  },
+  discipline: {
+    '10m-air-pistol': 'Pistola Aire 10 m',
+    '10m-air-rifle': 'Carabina Aire 10 m',
+    '25m-pistol': 'Pistola Deportiva 25 m',
+    '25m-standard-pistol': 'Pistola Estándar 25 m',
+    '25m-centre-fire': 'Pistola Fuego Central 25 m',
+    '25m-rapid-fire': 'Pistola Velocidad 25 m',
+    '50m-pistol': 'Pistola 50 m',
+    '50m-rifle-prone': 'Carabina Tendido 50 m',
+    '50m-rifle-3p': 'Carabina 3 Posiciones 50 m',
+    'bench-rest-50m': 'Bench Rest 50 m',
+    'bench-rest-25m': 'Bench Rest 25 m',
+    'f-class-50m': 'F-Class 50 m',
+    'f-class-100m': 'F-Class 100 m'
+  },
+  stage: {
+    match: 'Competición',
+    precision: 'Precisión',
+    rapid: 'Duelo',
+    '150s': '150 segundos',
+    '20s': '20 segundos',
+    '10s': '10 segundos',
+    'first-half': 'Primera entrada',
+    'second-half': 'Segunda entrada',
+    kneeling: 'Rodilla',
+    prone: 'Tendido',
+    standing: 'De pie',
+    'first-card': 'Primer blanco',
+    'second-card': 'Segundo blanco'
+  },
+  face: {
+    '10m-air-pistol': 'Blanco de pistola aire 10 m',
+    '10m-air-rifle': 'Blanco de carabina aire 10 m',
+    '25m-precision': 'Blanco de precisión 25/50 m',
+    '25m-rapid': 'Blanco de velocidad 25 m',
+    '50m-rifle': 'Blanco de carabina 50 m',
+    'bench-rest-50m': 'Blanco de bench rest 50 m',
+    'bench-rest-25m': 'Blanco de bench rest 25 m'
+  }
+};

@@ -1,0 +1,3 @@
+import type { costs as english } from '@/locales/en/costs';
+
+export const costs: typeof english = {};

@@ -1,0 +1,3 @@
+import type { scoreboard as english } from '@/locales/en/scoreboard';
+
+export const scoreboard: typeof english = {};

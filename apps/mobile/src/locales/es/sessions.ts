@@ -1,0 +1,3 @@
+import type { sessions as english } from '@/locales/en/sessions';
+
+export const sessions: typeof english = {};

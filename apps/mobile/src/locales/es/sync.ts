@@ -1,0 +1,3 @@
+import type { sync as english } from '@/locales/en/sync';
+
+export const sync: typeof english = {};

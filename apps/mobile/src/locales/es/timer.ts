@@ -1,0 +1,3 @@
+import type { timer as english } from '@/locales/en/timer';
+
+export const timer: typeof english = {};

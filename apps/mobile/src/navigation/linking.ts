@@ -1,0 +1,78 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase
+} from '@react-navigation/native';
+import { STACK_ROUTES, TAB_ROUTES } from '@/navigation/route-tables';
+import type { AnyRoute } from '@/navigation/route.types';
+import { authRoutes, onboardingRoutes } from '@/navigation/routes/auth.routes';
+
+/** The part of the app that the account's state allows. */
+export type Area = 'auth' | 'onboarding' | 'main';
+
+type Linking = LinkingOptions<
+  Record<string, NavigatorScreenParams<ParamListBase>>
+>;
+
+const BASE = 'app';
+
+export const ROUTES_BY_AREA: Record<Area, Record<string, AnyRoute>> = {
+  auth: authRoutes,
+  onboarding: onboardingRoutes,
+  main: STACK_ROUTES
+};
+
+function pathsOf(routes: Record<string, AnyRoute>) {
+  return Object.fromEntries(
+    Object.entries(routes).map(([name, { path, alias, parse }]) => [
+      name,
+      { path, ...(alias && { alias }), ...(parse && { parse }) }
+    ])
+  );
+}
+
+// The initial route lies under a deep link, so there is always a way back.
+const CONFIGS: Record<Area, Linking['config']> = {
+  auth: {
+    path: BASE,
+    initialRouteName: 'SignIn',
+    screens: pathsOf(authRoutes)
+  },
+  onboarding: { path: BASE, screens: pathsOf(onboardingRoutes) },
+  main: {
+    path: BASE,
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: pathsOf(TAB_ROUTES) },
+      ...pathsOf(STACK_ROUTES)
+    }
+  }
+};
+
+let awaitedPath: string | undefined;
+
+/** Keeps an address to open as soon as the main screens are allowed. */
+export function openWhenSignedIn(path: string | undefined): void {
+  awaitedPath = path;
+}
+
+export function awaitedState() {
+  return awaitedPath === undefined
+    ? undefined
+    : getStateFromPath(awaitedPath, CONFIGS.main);
+}
+
+export function linkingFor(area: Area): Linking {
+  return {
+    prefixes: ['shootingsport://'],
+    config: CONFIGS[area],
+    getStateFromPath(path, config) {
+      if (area !== 'main' && getStateFromPath(path, CONFIGS.main)) {
+        openWhenSignedIn(path);
+      }
+
+      return getStateFromPath(path, config);
+    }
+  };
+}

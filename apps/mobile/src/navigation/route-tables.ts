@@ -1,0 +1,82 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { RouteTable } from '@/navigation/route.types';
+import type {
+  AuthParams,
+  OnboardingParams
+} from '@/navigation/routes/auth.routes';
+import {
+  gearRoutes,
+  gearTab,
+  type GearParams,
+  type GearTabParams
+} from '@/navigation/routes/gear.routes';
+import { homeTab, type HomeTabParams } from '@/navigation/routes/home.routes';
+import {
+  practiceRoutes,
+  type PracticeParams
+} from '@/navigation/routes/practice.routes';
+import {
+  progressRoutes,
+  progressTab,
+  type ProgressParams,
+  type ProgressTabParams
+} from '@/navigation/routes/progress.routes';
+import { scanRoutes, type ScanParams } from '@/navigation/routes/scan.routes';
+import {
+  scoreboardRoutes,
+  type ScoreboardParams
+} from '@/navigation/routes/scoreboard.routes';
+import {
+  sessionsRoutes,
+  sessionsTab,
+  type SessionsParams,
+  type SessionsTabParams
+} from '@/navigation/routes/sessions.routes';
+import {
+  settingsRoutes,
+  settingsTab,
+  type SettingsParams,
+  type SettingsTabParams
+} from '@/navigation/routes/settings.routes';
+
+export type TabParams = HomeTabParams &
+  SessionsTabParams &
+  ProgressTabParams &
+  GearTabParams &
+  SettingsTabParams;
+
+type StackParams = SessionsParams &
+  ProgressParams &
+  GearParams &
+  PracticeParams &
+  ScanParams &
+  ScoreboardParams &
+  SettingsParams;
+
+declare global {
+  // React Navigation types its hooks through this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams, AuthParams, OnboardingParams {
+      Tabs: NavigatorScreenParams<TabParams>;
+    }
+  }
+}
+
+export const TAB_ROUTES: RouteTable<TabParams> = {
+  ...homeTab,
+  ...sessionsTab,
+  ...progressTab,
+  ...gearTab,
+  ...settingsTab
+};
+
+export const STACK_ROUTES: RouteTable<StackParams> = {
+  ...sessionsRoutes,
+  ...progressRoutes,
+  ...gearRoutes,
+  ...practiceRoutes,
+  ...scanRoutes,
+  ...scoreboardRoutes,
+  ...settingsRoutes
+};

@@ -1,0 +1,71 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { ROUTES_BY_AREA, type Area } from '@/navigation/linking';
+import { RouteView } from '@/navigation/route-view';
+import { TabNavigator } from '@/navigation/tab-navigator';
+import { FONT_FAMILY } from '@/theme/fonts';
+import { useCalmMotion } from '@/theme/motion';
+import { useColors } from '@/theme/use-theme';
+
+const Stack = createNativeStackNavigator();
+
+export function StackNavigator({ area }: { area: Area }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const calm = useCalmMotion();
+
+  return (
+    <Stack.Navigator
+      screenOptions={({ navigation }) => ({
+        headerShadowVisible: false,
+        headerTintColor: colors.ink,
+        headerBackButtonDisplayMode: 'minimal',
+        headerBackTitle: t('action.back'),
+        headerTitleStyle: { fontFamily: FONT_FAMILY.semibold, fontSize: 17 },
+        // The browser's stock back arrow is too small for a thumb.
+        ...(Platform.OS === 'web' && {
+          headerLeft: () => (
+            <IconButton
+              icon={ArrowLeft}
+              label={t('action.back')}
+              className="ml-1"
+              onPress={() => navigation.goBack()}
+            />
+          )
+        })
+      })}
+    >
+      {area === 'main' && (
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ headerShown: false }}
+        />
+      )}
+      {Object.entries(ROUTES_BY_AREA[area]).map(([name, route]) => {
+        // Not a native modal, which would cover our sheets and the snackbar.
+        const animation =
+          route.kind === 'form' ? 'slide_from_bottom' : 'default';
+
+        return (
+          <Stack.Screen
+            key={name}
+            name={name}
+            options={{
+              title: route.title(t),
+              headerShown: route.kind !== 'bare',
+              animation: calm ? 'none' : animation
+            }}
+          >
+            {({ route: { params } }) => (
+              <RouteView route={route} params={params} />
+            )}
+          </Stack.Screen>
+        );
+      })}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,8 @@
+import type { Haptic } from '@/platform/haptics.types';
+
+/** A browser's motor is too coarse for small ticks, so only cues vibrate. */
+export function haptic(kind: Haptic): void {
+  if (kind === 'heavy' && 'vibrate' in navigator) {
+    navigator.vibrate(200);
+  }
+}

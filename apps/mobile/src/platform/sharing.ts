@@ -1,0 +1,26 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { SharedFile } from '@/platform/sharing.types';
+
+const outbox = () => new Directory(Paths.cache, 'shared');
+
+/** The receiving app may read a file late, so it stays until this is called. */
+export function clearSharedFiles(): void {
+  const folder = outbox();
+
+  if (folder.exists) {
+    folder.delete();
+  }
+}
+
+/** Opens the system's share sheet. */
+export async function shareFile({
+  name,
+  mimeType,
+  content
+}: SharedFile): Promise<void> {
+  const file = new File(outbox(), name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}

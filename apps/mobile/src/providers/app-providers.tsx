@@ -1,0 +1,27 @@
+import { useFonts } from 'expo-font';
+import type { PropsWithChildren } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider
+} from 'react-native-safe-area-context';
+import { i18n } from '@/locales/i18n';
+import { FONT_SOURCES } from '@/theme/fonts';
+import { ThemeProvider } from '@/theme/theme-provider';
+
+export function AppProviders({ children }: PropsWithChildren) {
+  const [fontsLoaded, fontError] = useFonts(FONT_SOURCES);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider>
+            {(fontsLoaded || fontError !== null) && children}
+          </ThemeProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+import { RenderGuard } from '@/components/ui/render-guard';
+
+/** Mounted once over the screens, for as long as a user is signed in. */
+const HOSTS: ComponentType[] = [
+  // One host a line.
+];
+
+export function SignedInHosts() {
+  return HOSTS.map((Host, index) => (
+    <RenderGuard key={index} fallback={() => null}>
+      <Host />
+    </RenderGuard>
+  ));
+}

@@ -1,0 +1,17 @@
+import { AccessibilityInfo } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { create } from 'zustand';
+
+export const MOTION = {
+  enterMs: 180,
+  easing: Easing.bezier(0.23, 1, 0.32, 1),
+  spring: { damping: 22, stiffness: 260, mass: 0.8 }
+};
+
+/** True while the user asks for reduced motion; it follows later changes. */
+export const useCalmMotion = create<boolean>(set => {
+  AccessibilityInfo.isReduceMotionEnabled().then(set, console.warn);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', set);
+
+  return false;
+});
