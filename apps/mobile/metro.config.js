@@ -8,4 +8,6 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true }
 });
 
-module.exports = withNativewind(config);
+module.exports = withNativewind(config, {
+  disableTypeScriptGeneration: true
+});
