@@ -1,0 +1,84 @@
+// Usage: npm test [-- STEP...]
+import { findChromium } from './chromium.mjs';
+import { buildWebIfStale } from './web-build.mjs';
+import { install, PNPM, run } from './workspace.mjs';
+
+const skipped = [];
+
+function skip(what) {
+  skipped.push(what);
+  console.warn(`\n*** SKIPPED: ${what} ***\n`);
+}
+
+async function browser() {
+  await buildWebIfStale();
+
+  if (findChromium()) {
+    await run('playwright test', { cwd: 'e2e' });
+  } else if (process.env.CI === 'true') {
+    throw new Error('No Chromium on PATH or in CHROMIUM.');
+  } else {
+    skip('every browser test. Put Chromium on PATH or name it in CHROMIUM');
+  }
+}
+
+async function unit() {
+  await run(
+    `${PNPM} -r --workspace-concurrency=1 --no-bail --filter=!@shooting/mobile run test`
+  );
+
+  if (!process.env.TEST_DATABASE_URL) {
+    skip('the tests on PostgreSQL. Set TEST_DATABASE_URL to run them');
+  }
+
+  if (!process.env.REAL_DATA_DIR) {
+    skip(
+      'the tests on real shots, range files and photos. Set REAL_DATA_DIR to run them'
+    );
+  }
+}
+
+const STEPS = {
+  types: () => run(`${PNPM} -r --no-bail run typecheck`),
+  lint: () => run('eslint --max-warnings 0 .'),
+  format: () => run('prettier --check .'),
+  unused: () => run('knip'),
+  unit,
+  native: () => run('jest', { cwd: 'apps/mobile' }),
+  browser,
+  export: () => run('npm run --silent export:native', { cwd: 'apps/mobile' })
+};
+
+const chosen =
+  process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
+const failed = [];
+
+await install();
+
+for (const name of chosen) {
+  const start = Date.now();
+
+  console.log(`\n=== ${name} ===`);
+
+  try {
+    if (!Object.hasOwn(STEPS, name)) {
+      throw new Error(`Choose from: ${Object.keys(STEPS).join(', ')}.`);
+    }
+
+    await STEPS[name]();
+  } catch (error) {
+    console.error(error.message);
+    failed.push(name);
+  }
+
+  console.log(
+    `=== ${name} took ${Math.round((Date.now() - start) / 1000)} s ===`
+  );
+}
+
+skipped.forEach(what => console.warn(`*** SKIPPED: ${what} ***`));
+failed.forEach(name => console.error(`*** FAILED: ${name} ***`));
+console.log(
+  `steps: ${chosen.length - failed.length} passed, ${failed.length} failed`
+);
+process.exitCode = failed.length > 0 ? 1 : 0;
