@@ -34,7 +34,8 @@ export const licenceSchema = z
     expiryDate: plainDate,
     purchaseLimit: count.optional(),
     limitPeriodDays: dayCount.optional(),
-    extraLimits: z.array(limitSchema).max(50).optional()
+    extraLimits: z.array(limitSchema).max(50).optional(),
+    isArchived: z.boolean().optional()
   })
   .refine(licence => licence.expiryDate >= licence.issueDate, {
     path: ['expiryDate'],

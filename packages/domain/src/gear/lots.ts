@@ -1,0 +1,87 @@
+import type { PlainDate } from '../dates/plain-date';
+import type { SessionGear } from '../schemas/session.schema';
+import { sumOf } from './collections';
+import type { GearBook, Purchase } from './gear-book';
+
+/** Bought, plus corrections, minus fired. It can be negative. */
+export function stockOf(
+  { usage }: GearBook,
+  lot: Pick<Purchase, 'id' | 'quantity' | 'corrections'>
+): number {
+  return (
+    lot.quantity +
+    sumOf(lot.corrections ?? [], ({ rounds }) => rounds) -
+    (usage.firedByLot.get(lot.id) ?? 0)
+  );
+}
+
+/** An overdrawn lot holds nothing, and takes nothing from the others. */
+export function roundsHeld(book: GearBook, lots: readonly Purchase[]): number {
+  return sumOf(lots, lot => Math.max(0, stockOf(book, lot)));
+}
+
+/** The lot with a correction that makes its stock what the user counted. */
+export function withCountedStock<Lot extends Purchase>(
+  book: GearBook,
+  lot: Lot,
+  counted: number,
+  date: PlainDate
+): Lot {
+  const rounds = counted - stockOf(book, lot);
+
+  return rounds === 0
+    ? lot
+    : { ...lot, corrections: [...(lot.corrections ?? []), { date, rounds }] };
+}
+
+/** In currency units and never rounded. */
+export function lotPricePerRound({
+  totalPriceCents,
+  quantity
+}: Pick<Purchase, 'totalPriceCents' | 'quantity'>): number | undefined {
+  return totalPriceCents === undefined
+    ? undefined
+    : totalPriceCents / (quantity * 100);
+}
+
+/** A lot's own price, or else the price that the session kept. */
+export function pricePerRoundOf(
+  book: GearBook,
+  { ammoLotId, pricePerRound }: SessionGear
+): number | undefined {
+  const lot = ammoLotId ? book.purchases.get(ammoLotId) : undefined;
+
+  return (lot && lotPricePerRound(lot)) ?? pricePerRound;
+}
+
+/**
+ * The ammunition fields of a session, for a lot's id or a profile's. Where no
+ * price was paid, the profile's is copied, so that a later one changes nothing.
+ */
+export function ammoChoiceOf(
+  book: GearBook,
+  id: string | undefined
+): Omit<SessionGear, 'firearmId'> {
+  const lot = id ? book.purchases.get(id) : undefined;
+  const profile = book.ammo.get(lot?.ammoProfileId ?? id ?? '');
+
+  return {
+    ammoLotId: lot?.id,
+    ammoProfileId: lot ? undefined : profile?.id,
+    pricePerRound:
+      lot?.totalPriceCents === undefined ? profile?.pricePerRound : undefined
+  };
+}
+
+/** Gear that can still be picked, at today's price: for a new session. */
+export function currentGear(book: GearBook, gear: SessionGear): SessionGear {
+  const firearm = book.firearms.get(gear.firearmId ?? '');
+  const lot = book.purchases.get(gear.ammoLotId ?? '');
+  const profile = book.ammo.get(lot?.ammoProfileId ?? gear.ammoProfileId ?? '');
+  const ammo = [lot, profile].find(each => each && !each.isArchived);
+
+  return {
+    firearmId: firearm?.isArchived ? undefined : firearm?.id,
+    ...ammoChoiceOf(book, profile?.isArchived ? undefined : ammo?.id)
+  };
+}

@@ -1,0 +1,37 @@
+import type { Sight } from './gear-book';
+
+export interface Clicks {
+  clicksH: number;
+  clicksV: number;
+}
+
+export interface SightStep {
+  entry: Sight;
+  /** Clicks from zero once this entry is made. */
+  net: Clicks;
+}
+
+export const ZERO_CLICKS: Clicks = { clicksH: 0, clicksV: 0 };
+
+/** Takes and gives a log that runs oldest first. */
+export function sightSteps(log: readonly Sight[]): SightStep[] {
+  let net = ZERO_CLICKS;
+
+  return log.map(entry => {
+    net = entry.isZero
+      ? ZERO_CLICKS
+      : {
+          clicksH: net.clicksH + entry.clicksH,
+          clicksV: net.clicksV + entry.clicksV
+        };
+
+    return { entry, net };
+  });
+}
+
+/** The sequence that puts a new entry after all others. */
+export function nextSequence(log: readonly Sight[]): number {
+  return (
+    log.reduce((last, entry) => Math.max(last, entry.sequence ?? 0), 0) + 1
+  );
+}

@@ -1,0 +1,102 @@
+import { addDays } from '../dates/calendar';
+import type { PlainDate } from '../dates/plain-date';
+import { instantAtWallClock, localDayAt } from '../dates/time-zone';
+import type { Licence } from '../gear/gear-book';
+import { expiryOf } from './expiry';
+
+const FIRE_TIME = '10:00:00';
+const CATCH_UP_MS = 60_000;
+
+/** iOS keeps 64 scheduled notifications in all, and the timer needs some. */
+export const MAX_SCHEDULED_REMINDERS = 30;
+
+/** For each reminder's key, the instant that it was scheduled for. Once that has passed, it was sent. */
+export type ReminderMarks = Readonly<Record<string, number>>;
+
+export interface Reminder {
+  /** One for each licence, expiry date and lead. */
+  key: string;
+  licence: Licence;
+  leadDays: number;
+  date: PlainDate;
+}
+
+export interface ScheduledReminder extends Reminder {
+  fireAt: number;
+}
+
+export interface ReminderRules {
+  licences: readonly Licence[];
+  leadDays: readonly number[];
+  marks: ReminderMarks;
+  now: number;
+  timeZone: string;
+}
+
+/** Earliest first. */
+export function remindersOf(
+  licence: Licence,
+  leadDays: readonly number[]
+): Reminder[] {
+  return [...new Set(licence.isArchived ? [] : leadDays)]
+    .sort((a, b) => b - a)
+    .map(lead => ({
+      key: `${licence.id}:${licence.expiryDate}:${lead}`,
+      licence,
+      leadDays: lead,
+      date: addDays(licence.expiryDate, -lead)
+    }));
+}
+
+function wasSent({ key }: Reminder, { marks, now }: ReminderRules): boolean {
+  return (marks[key] ?? Infinity) <= now;
+}
+
+/** The reminders to hand to the system, soonest first, and the marks to keep once it has taken them. */
+export function planReminders(rules: ReminderRules): {
+  scheduled: ScheduledReminder[];
+  marks: ReminderMarks;
+} {
+  const { licences, leadDays, marks, now, timeZone } = rules;
+  const today = localDayAt(now, timeZone);
+  const scheduled = licences
+    .flatMap(licence => remindersOf(licence, leadDays))
+    // One that is still awaited survives a flight that skips its day.
+    .filter(
+      each => (each.date >= today || marks[each.key]) && !wasSent(each, rules)
+    )
+    .map(reminder => {
+      const usual = instantAtWallClock(
+        Date.parse(`${reminder.date}T${FIRE_TIME}Z`),
+        timeZone
+      );
+      const soon = Math.min(marks[reminder.key] ?? Infinity, now + CATCH_UP_MS);
+
+      return { ...reminder, fireAt: usual > now ? usual : soon };
+    })
+    .sort((a, b) => a.fireAt - b.fireAt)
+    .slice(0, MAX_SCHEDULED_REMINDERS);
+
+  return {
+    scheduled,
+    marks: Object.fromEntries([
+      // Sent marks outlive their licence, so an undone delete or edit repeats nothing.
+      ...Object.entries(marks).filter(([, fireAt]) => fireAt <= now),
+      ...scheduled.map(({ key, fireAt }) => [key, fireAt] as const)
+    ])
+  };
+}
+
+/** For a device that cannot notify: each valid licence's latest reminder that has come up and was not yet seen. */
+export function unseenReminders(rules: ReminderRules): Reminder[] {
+  const today = localDayAt(rules.now, rules.timeZone);
+
+  return rules.licences
+    .filter(licence => expiryOf(licence, today).state !== 'expired')
+    .flatMap(licence =>
+      remindersOf(licence, rules.leadDays)
+        .filter(({ date }) => date <= today)
+        .slice(-1)
+    )
+    .filter(reminder => !wasSent(reminder, rules));
+}

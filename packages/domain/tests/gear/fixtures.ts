@@ -1,0 +1,90 @@
+import {
+  gearBookOf,
+  type GearRecords,
+  type Licence,
+  type Purchase
+} from '../../src/gear/gear-book';
+import { gearUsageOf, type Firing } from '../../src/gear/gear-usage';
+import { newestFirst } from '../../src/sessions/session-summary';
+
+export const SEED = { seed: 2026, numRuns: 300 };
+
+export const PISTOL = {
+  id: 'pistol',
+  name: 'Pistol',
+  calibre: '.22 LR',
+  type: 'Pistol'
+};
+export const RIMFIRE = { id: 'rimfire', name: 'Club', calibre: '.22 LR' };
+
+let lastId = 0;
+
+export function firing(
+  day: string,
+  shotCount: number,
+  rest: Partial<Firing> = {}
+): Firing {
+  return {
+    id: `session-${++lastId}`,
+    day,
+    shotAt: Date.parse(day),
+    shotCount,
+    warmupShots: 0,
+    firearmId: PISTOL.id,
+    ...rest
+  };
+}
+
+export function purchase(
+  date: string,
+  quantity: number,
+  rest: Partial<Purchase> = {}
+): Purchase {
+  return {
+    id: `purchase-${++lastId}`,
+    ammoProfileId: RIMFIRE.id,
+    licenceId: 'licence',
+    date,
+    quantity,
+    ...rest
+  };
+}
+
+export function service(
+  date: string,
+  rest: { costCents?: number; atRoundCount?: number; kind?: string } = {}
+) {
+  return {
+    id: `service-${++lastId}`,
+    firearmId: PISTOL.id,
+    date,
+    kind: 'Cleaning',
+    ...rest
+  };
+}
+
+export function licence(rest: Partial<Licence> = {}): Licence {
+  return {
+    id: 'licence',
+    class: 'F',
+    number: 'F-1',
+    issueDate: '2025-01-01',
+    expiryDate: '2030-01-01',
+    ...rest
+  };
+}
+
+export function bookOf(records: Partial<GearRecords>, sessions: Firing[] = []) {
+  return gearBookOf(
+    {
+      firearms: [PISTOL],
+      ammo: [RIMFIRE],
+      purchases: [],
+      maintenance: [],
+      sights: [],
+      licences: [],
+      ...records
+    },
+    gearUsageOf(sessions.slice().sort(newestFirst))
+  );
+}

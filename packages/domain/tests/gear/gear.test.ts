@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isInUse } from '../../src/gear/gear-book';
+import { lastUsedGear } from '../../src/gear/last-used-gear';
+import { compareLots } from '../../src/gear/lot-comparison';
+import { currentGear } from '../../src/gear/lots';
+import { isSameCalibre } from '../../src/gear/names';
+import { sightSteps } from '../../src/gear/sight-log';
+import { percentOfSoundSpeed, velocityBandOf } from '../../src/gear/velocity';
+import { bookOf, firing, PISTOL, purchase, RIMFIRE } from './fixtures';
+
+const disciplineCode = '25m-pistol' as const;
+
+test('acceptance check 9: 320 m/s is transonic', () => {
+  assert.deepEqual([314, 314.7, 320, 360.2, 361].map(velocityBandOf), [
+    'subsonic',
+    'transonic',
+    'transonic',
+    'transonic',
+    'supersonic'
+  ]);
+  assert.equal(Math.round(percentOfSoundSpeed(320)), 93);
+});
+
+test('calibres match as people type them', () => {
+  for (const typed of [
+    '22lr',
+    '22 L.R.',
+    '0.22 Long Rifle',
+    '.22',
+    'cal. 22'
+  ]) {
+    assert.equal(isSameCalibre('.22 LR', typed), true, typed);
+  }
+
+  assert.equal(isSameCalibre('4,5 mm', '4.5mm'), true);
+  assert.equal(isSameCalibre('.22', '.223 Rem'), false);
+  assert.equal(isSameCalibre('.22 LR', '.22 Short'), false);
+  assert.equal(isSameCalibre('.22 LR', ' '), undefined);
+});
+
+test("net clicks restart at a new zero, in the order of the day's entries", () => {
+  const entry = { firearmId: PISTOL.id, date: '2026-01-01' };
+  const sights = [
+    { ...entry, id: 'a', sequence: 3, clicksH: -1, clicksV: 4 },
+    { ...entry, id: 'b', sequence: 2, clicksH: 1, clicksV: 0, isZero: true },
+    { ...entry, id: 'c', sequence: 1, clicksH: 3, clicksV: -2 }
+  ];
+  const steps = sightSteps(
+    bookOf({ sights }).sightsByFirearm.get(PISTOL.id) ?? []
+  );
+
+  assert.deepEqual(
+    steps.map(({ net }) => [net.clicksH, net.clicksV]),
+    [
+      [3, -2],
+      [0, 0],
+      [-1, 4]
+    ]
+  );
+});
+
+test('a session takes the gear last used for its discipline on or before its day', () => {
+  const sessions = [
+    { ...firing('2026-03-01', 60, { ammoLotId: 'new' }), disciplineCode },
+    { ...firing('2026-01-01', 60, { ammoLotId: 'old' }), disciplineCode },
+    { ...firing('2026-04-01', 60, { firearmId: 'revolver' }), disciplineCode },
+    {
+      ...firing('2026-02-01', 60, { firearmId: 'air' }),
+      disciplineCode: '10m-air-pistol' as const
+    }
+  ];
+  const on = (day: string) => lastUsedGear(sessions, { disciplineCode, day });
+
+  assert.deepEqual(on('2025-12-31'), {});
+  assert.deepEqual(on('2026-02-28'), {
+    firearmId: PISTOL.id,
+    ammoLotId: 'old'
+  });
+  assert.deepEqual(on('2026-03-01'), {
+    firearmId: PISTOL.id,
+    ammoLotId: 'new'
+  });
+  assert.deepEqual(on('2026-04-02'), { firearmId: 'revolver' });
+});
+
+test("a new session drops archived gear and takes today's price", () => {
+  const lot = purchase('2026-01-01', 50, {
+    isArchived: true,
+    totalPriceCents: 500
+  });
+  const book = bookOf({
+    firearms: [{ ...PISTOL, isArchived: true }],
+    ammo: [{ ...RIMFIRE, pricePerRound: 0.3 }],
+    purchases: [lot]
+  });
+
+  assert.deepEqual(
+    currentGear(book, { firearmId: PISTOL.id, ammoLotId: lot.id }),
+    {
+      firearmId: undefined,
+      ammoLotId: undefined,
+      ammoProfileId: RIMFIRE.id,
+      pricePerRound: 0.3
+    }
+  );
+});
+
+test('gear that history names is in use', () => {
+  const lot = purchase('2026-01-01', 50);
+  const uses = (book: ReturnType<typeof bookOf>) => [
+    isInUse(book, 'firearms', PISTOL.id),
+    isInUse(book, 'ammo', RIMFIRE.id),
+    isInUse(book, 'purchases', lot.id),
+    isInUse(book, 'licences', 'licence')
+  ];
+
+  assert.deepEqual(uses(bookOf({})), [false, false, false, false]);
+  assert.deepEqual(
+    uses(
+      bookOf({ purchases: [lot] }, [
+        firing('2026-01-02', 1, { ammoLotId: lot.id })
+      ])
+    ),
+    [true, true, true, true]
+  );
+});
+
+function group(
+  ammoLotId: string,
+  positionedShots: number,
+  meanRadiusMm: number,
+  firearmId = PISTOL.id
+) {
+  return {
+    disciplineCode,
+    firearmId,
+    ammoLotId,
+    positionedShots,
+    meanRadiusMm
+  };
+}
+
+test("a lot's mean radius weighs each session by its shots", () => {
+  const [comparison] = compareLots([
+    group('a', 60, 10),
+    group('a', 20, 14),
+    group('a', 3, 1),
+    group('b', 20, 2)
+  ]);
+
+  assert.deepEqual(comparison?.lots, [
+    { lotId: 'a', shots: 80, meanRadiusMm: 11, hasEnoughShots: true },
+    { lotId: 'b', shots: 20, meanRadiusMm: 2, hasEnoughShots: false }
+  ]);
+  assert.equal(comparison.bestLotId, null);
+});
+
+test('a lot is called best only when its lead is beyond chance, from the same firearm', () => {
+  const best = (...groups: ReturnType<typeof group>[]) =>
+    compareLots(groups)[0]?.bestLotId;
+
+  assert.equal(best(group('a', 60, 10), group('b', 60, 11)), null);
+  assert.equal(best(group('a', 600, 10), group('b', 600, 11)), 'a');
+  assert.equal(
+    best(group('a', 600, 10), group('b', 600, 20, 'revolver')),
+    null
+  );
+});

@@ -1,0 +1,192 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { addDays } from '../../src/dates/calendar';
+import { sumOf } from '../../src/gear/collections';
+import type { Firearm, Maintenance } from '../../src/gear/gear-book';
+import { lineOf, roundsFired, type Firing } from '../../src/gear/gear-usage';
+import { stockOf, withCountedStock } from '../../src/gear/lots';
+import { roundCountOf } from '../../src/gear/round-count';
+import { pendingServices, serviceStandings } from '../../src/gear/service-due';
+import { bookOf, firing, PISTOL, purchase, SEED, service } from './fixtures';
+
+function count(firearm: Partial<Firearm>, sessions: Firing[], day?: string) {
+  return roundCountOf(
+    firearm,
+    lineOf(bookOf({}, sessions).usage, PISTOL.id),
+    day
+  );
+}
+
+test('acceptance check 2: save 65, edit to 45, delete: the count returns exactly', () => {
+  const saved = firing('2026-01-01', 60, { warmupShots: 5 });
+
+  assert.deepEqual(
+    [[saved], [{ ...saved, shotCount: 40 }], []].map(sessions =>
+      count({ openingRoundCount: 1200 }, sessions)
+    ),
+    [1265, 1245, 1200]
+  );
+});
+
+test('a dated opening count leaves earlier sessions out', () => {
+  const sessions = [
+    firing('2026-01-01', 60),
+    firing('2026-01-02', 40),
+    firing('2026-01-03', 5)
+  ];
+  const dated = { openingRoundCount: 1000, openingCountDate: '2026-01-02' };
+
+  assert.equal(count({ openingRoundCount: 1000 }, sessions), 1105);
+  assert.equal(count(dated, sessions), 1045);
+  assert.equal(count(dated, sessions, '2026-01-02'), 1040);
+});
+
+test('stock may go negative, and a count corrects it', () => {
+  const lot = purchase('2026-01-01', 50);
+  const book = bookOf({ purchases: [lot] }, [
+    firing('2026-01-02', 65, { ammoLotId: lot.id })
+  ]);
+  const counted = withCountedStock(book, lot, 10, '2026-01-03');
+
+  assert.equal(stockOf(book, lot), -15);
+  assert.deepEqual(counted.corrections, [{ date: '2026-01-03', rounds: 25 }]);
+  assert.equal(stockOf(book, counted), 10);
+});
+
+test('round count and stock follow any edit, and return after its reverse', () => {
+  const lot = purchase('2026-01-01', 500);
+  const opening = { openingRoundCount: 77, openingCountDate: '2026-01-05' };
+  const session = fc
+    .record({
+      day: fc.nat(10).map(at => addDays('2026-01-01', at)),
+      shotAt: fc.nat(),
+      shotCount: fc.nat(120),
+      warmupShots: fc.nat(20),
+      firearmId: fc.constantFrom(PISTOL.id, 'rifle', undefined),
+      ammoLotId: fc.constantFrom(lot.id, 'other', undefined)
+    })
+    .map(fields => firing(fields.day, 0, fields));
+  const figures = (sessions: Firing[]) => [
+    count(opening, sessions),
+    stockOf(bookOf({}, sessions), lot)
+  ];
+  const byHand = (sessions: Firing[]) => [
+    77 +
+      sumOf(
+        sessions.filter(
+          each =>
+            each.firearmId === PISTOL.id && each.day >= opening.openingCountDate
+        ),
+        roundsFired
+      ),
+    500 -
+      sumOf(
+        sessions.filter(each => each.ammoLotId === lot.id),
+        roundsFired
+      )
+  ];
+
+  fc.assert(
+    fc.property(
+      fc.array(session),
+      fc.nat(10),
+      fc.array(session, { maxLength: 1 }),
+      (sessions, place, replacement) => {
+        const before = figures(sessions);
+        const at = Math.min(place, sessions.length);
+        const edited = sessions.slice();
+        const removed = edited.splice(at, 1, ...replacement);
+
+        assert.deepEqual(figures(edited), byHand(edited));
+        edited.splice(at, replacement.length, ...removed);
+        assert.deepEqual(figures(edited), before);
+      }
+    ),
+    SEED
+  );
+});
+
+const SERVICED: Firearm = {
+  ...PISTOL,
+  serviceIntervals: [
+    { kind: 'Revisión', everyRounds: 100, everyDays: 30, since: '2026-01-01' }
+  ]
+};
+
+function standing(
+  maintenance: Maintenance[],
+  sessions: Firing[],
+  today: string,
+  firearm = SERVICED
+) {
+  const [found] = serviceStandings(
+    bookOf({ maintenance }, sessions),
+    firearm,
+    today
+  );
+
+  return [found?.state, found?.roundsSince];
+}
+
+test('a service falls due by rounds or by days, whichever comes first', () => {
+  assert.deepEqual(standing([], [firing('2026-01-02', 89)], '2026-01-03'), [
+    'ok',
+    89
+  ]);
+  assert.deepEqual(standing([], [firing('2026-01-02', 90)], '2026-01-03'), [
+    'soon',
+    90
+  ]);
+  assert.deepEqual(standing([], [firing('2026-01-02', 100)], '2026-01-03'), [
+    'due',
+    100
+  ]);
+  assert.deepEqual(standing([], [], '2026-01-30'), ['soon', 0]);
+  assert.deepEqual(standing([], [], '2026-01-31'), ['due', 0]);
+});
+
+test('only a past service of the same kind restarts the interval', () => {
+  const sessions = [firing('2026-01-02', 100)];
+  const after = (date: string, kind: string) =>
+    standing(
+      [service(date, { kind, atRoundCount: 100 })],
+      sessions,
+      '2026-01-03'
+    );
+
+  assert.deepEqual(after('2026-01-02', ' revision'), ['ok', 0]);
+  assert.deepEqual(after('2026-01-02', 'Cleaning'), ['due', 100]);
+  assert.deepEqual(after('2026-01-09', 'Revisión'), ['due', 100]);
+});
+
+test('old sessions that arrive later do not make a service due', () => {
+  const done = service('2026-01-02', { kind: 'Revisión', atRoundCount: 0 });
+
+  assert.deepEqual(
+    standing([done], [firing('2025-06-01', 900)], '2026-01-03'),
+    ['ok', 0]
+  );
+});
+
+test('rounds in the opening count that followed a service count toward the next', () => {
+  const done = service('2026-01-01', { kind: 'Revisión', atRoundCount: 4950 });
+
+  assert.deepEqual(
+    standing([done], [firing('2026-01-02', 60)], '2026-01-03', {
+      ...SERVICED,
+      openingRoundCount: 5000
+    }),
+    ['due', 110]
+  );
+});
+
+test('an archived firearm is never due', () => {
+  const due = (firearm: Firearm) =>
+    pendingServices(bookOf({ firearms: [firearm] }), '2027-01-01').length;
+
+  assert.deepEqual(
+    [due(SERVICED), due({ ...SERVICED, isArchived: true })],
+    [1, 0]
+  );
+});
