@@ -1,4 +1,5 @@
 import { FACES, type FaceCode } from '../disciplines/faces';
+import { packHeatCells } from '../progress/heat-cells';
 import { countRings } from '../scoring/totals';
 import type { CountedShot, CountedShots } from '../sessions/counted-shots';
 import { hasPosition } from '../sessions/shot';
@@ -16,6 +17,8 @@ export interface FaceFigures {
   ringCounts: number[];
   group: Group | null;
   potential: number | null;
+  /** The positions, coarsely, for the heat map. */
+  heatCells: string;
 }
 
 /** The scored shots on each face, in the order that the faces were shot. */
@@ -38,12 +41,14 @@ export function faceFigures(
   { face, shots }: FaceShots,
   { discipline, scoring }: Pick<CountedShots, 'discipline' | 'scoring'>
 ): FaceFigures {
-  const group = groupOf(shots.filter(hasPosition));
+  const positioned = shots.filter(hasPosition);
+  const group = groupOf(positioned);
 
   return {
     face,
     ringCounts: countRings(shots, discipline?.maxRing ?? 10),
     group,
+    heatCells: packHeatCells(face, positioned),
     potential:
       group && face && discipline
         ? potentialOf(shots, group.centre, {

@@ -48,6 +48,8 @@ export interface SessionSummary extends SessionGear {
   /** The total in the other scoring mode. */
   otherTotal: number | null;
   innerTens: number | null;
+  /** Only in a discipline of several stages. */
+  stageInnerTens?: number[];
   series: SeriesTotal[];
   faces: FaceFigures[];
   positionedShots: number;
@@ -157,6 +159,14 @@ export function summariseSession(id: string, session: Session): SessionSummary {
       ? totalOf(shots, scoring === 'whole' ? 'decimal' : 'whole')
       : null,
     innerTens: shots.length > 0 ? shots.filter(shot => shot.isX).length : null,
+    ...(discipline &&
+      discipline.stages.length > 1 &&
+      shots.length > 0 && {
+        stageInnerTens: discipline.stages.map(
+          (_, stage) =>
+            shots.filter(shot => shot.isX && shot.stage === stage).length
+        )
+      }),
     series,
     ...groupFigures(shotsByFace(counted), counted),
     rhythm: rhythmOf(counted.series),

@@ -1,0 +1,49 @@
+import { DISCIPLINES } from '../disciplines/disciplines';
+import type { SessionSummary } from '../sessions/session-summary';
+import { courseOf, leadingCourseFirst, type Course } from './course';
+import {
+  measureRange,
+  type Dated,
+  type Measure,
+  type Timeline
+} from './timeline';
+
+/** A session that counts for records, level and charts. */
+export interface Result extends Dated {
+  session: SessionSummary;
+  course: Course;
+  total: number;
+}
+
+/** One discipline's results. */
+export type Results = Timeline<Result>;
+
+export function resultOf(session: SessionSummary): Result | undefined {
+  const { id, shotAt, day, disciplineCode, total } = session;
+
+  if (!session.countsForScore || disciplineCode === null || total === null) {
+    return undefined;
+  }
+
+  const stageShots = DISCIPLINES[disciplineCode].stages.map(() => 0);
+
+  for (const { stage, shots } of session.series) {
+    stageShots[stage] = (stageShots[stage] ?? 0) + shots;
+  }
+
+  const course = courseOf(disciplineCode, session.scoring, stageShots);
+
+  return { id, shotAt, day, session, course, total };
+}
+
+export const COURSES: Measure<Result, Course[]> = {
+  key: 'courses',
+  grain: 64,
+  of: results => [...new Set(results.map(({ course }) => course))],
+  join: parts => [...new Set(parts.flat())]
+};
+
+/** Every course that has been shot, the leading one first. */
+export function coursesOf(results: Results): Course[] {
+  return [...measureRange(results, COURSES)].sort(leadingCourseFirst);
+}

@@ -1,0 +1,237 @@
+import {
+  dateOfDayNumber,
+  dayNumber,
+  type PlainDate
+} from '../dates/plain-date';
+import type { Course } from './course';
+import { meanRadiusOf } from './marks';
+import { RISES } from './records';
+import type { Result, Results } from './results';
+import {
+  ALL_TIME,
+  isInRange,
+  measureRange,
+  measureStretches,
+  type DayRange,
+  type Measure
+} from './timeline';
+
+export const TREND_PERIODS = ['month', 'quarter', 'year', 'all'] as const;
+export const SESSION_KINDS = ['all', 'match', 'training'] as const;
+
+export type TrendPeriod = (typeof TREND_PERIODS)[number];
+export type SessionKind = (typeof SESSION_KINDS)[number];
+export type TrendMetric = 'total' | 'perTen' | 'meanRadius';
+
+export interface TrendFilter {
+  course: Course;
+  /** Takes every length that is scored like the course. */
+  isAnyLength: boolean;
+  kind: SessionKind;
+}
+
+export interface TrendPoint {
+  result: Result;
+  /** Null is a gap. */
+  value: number | null;
+  average: number | null;
+  isRecord: boolean;
+}
+
+export interface Trend {
+  points: TrendPoint[];
+  /** The sessions that have a value, however many are drawn. */
+  sessions: number;
+  isThinned: boolean;
+  mean: number | null;
+  lowest: number | null;
+  highest: number | null;
+}
+
+/** Consecutive sessions, reduced to what a chart needs. */
+interface Stretch {
+  sessions: number;
+  values: number;
+  sum: number;
+  lowest: number;
+  highest: number;
+  /** The newest session with a value, or else the newest. */
+  last: Result | undefined;
+}
+
+export const MAX_TREND_POINTS = 100;
+export const ROLLING_SESSIONS = 5;
+const MAX_EXTRA_RECORDS = 20;
+const PERIOD_DAYS = { month: 31, quarter: 92, year: 366 };
+
+export function periodRange(period: TrendPeriod, today: PlainDate): DayRange {
+  return period === 'all'
+    ? ALL_TIME
+    : {
+        from: dateOfDayNumber(dayNumber(today) - PERIOD_DAYS[period] + 1),
+        to: ALL_TIME.to
+      };
+}
+
+export function passesFilter(result: Result, filter: TrendFilter): boolean {
+  return (
+    (filter.isAnyLength
+      ? result.course.scoring === filter.course.scoring
+      : result.course === filter.course) &&
+    (filter.kind === 'all' ||
+      result.session.isMatch === (filter.kind === 'match'))
+  );
+}
+
+function valueOf(result: Result, metric: TrendMetric): number | null {
+  if (metric === 'meanRadius') {
+    return meanRadiusOf(result);
+  }
+
+  return metric === 'total'
+    ? result.total
+    : (10 * result.total) / result.course.shots;
+}
+
+function joinStretches(parts: readonly Stretch[]): Stretch {
+  const joined: Stretch = {
+    sessions: 0,
+    values: 0,
+    sum: 0,
+    lowest: Infinity,
+    highest: -Infinity,
+    last: undefined
+  };
+
+  for (const part of parts) {
+    if (part.values > 0 || (part.last && joined.values === 0)) {
+      joined.last = part.last;
+    }
+
+    joined.sessions += part.sessions;
+    joined.values += part.values;
+    joined.sum += part.sum;
+    joined.lowest = Math.min(joined.lowest, part.lowest);
+    joined.highest = Math.max(joined.highest, part.highest);
+  }
+
+  return joined;
+}
+
+export function trendMeasure(
+  metric: TrendMetric,
+  filter: TrendFilter
+): Measure<Result, Stretch> {
+  const stretchOf = (result: Result): Stretch => {
+    const value = valueOf(result, metric);
+
+    return {
+      sessions: 1,
+      values: value === null ? 0 : 1,
+      sum: value ?? 0,
+      lowest: value ?? Infinity,
+      highest: value ?? -Infinity,
+      last: result
+    };
+  };
+
+  return {
+    key: `trend/${metric}/${filter.course.key}/${filter.isAnyLength}/${filter.kind}`,
+    of: results =>
+      joinStretches(
+        results.filter(result => passesFilter(result, filter)).map(stretchOf)
+      ),
+    join: joinStretches
+  };
+}
+
+/** Joins neighbours until each holds at least `size` sessions; the last may hold fewer. */
+function evenOut(stretches: readonly Stretch[], size: number): Stretch[] {
+  const evened: Stretch[] = [];
+  let start = 0;
+  let sessions = 0;
+
+  stretches.forEach((stretch, at) => {
+    sessions += stretch.sessions;
+
+    if (sessions >= size || (sessions > 0 && at === stretches.length - 1)) {
+      evened.push(joinStretches(stretches.slice(start, at + 1)));
+      start = at + 1;
+      sessions = 0;
+    }
+  });
+
+  return evened;
+}
+
+/** The sessions that beat the record of their own course. */
+function recordSetters(results: Results, metric: TrendMetric): Result[] {
+  const wanted = metric === 'meanRadius' ? metric : 'total';
+
+  return [...measureRange(results, RISES).values()]
+    .filter(([first]) => first?.metric === wanted)
+    .flatMap(rise => rise.slice(1))
+    .filter(mark => mark.course === mark.result.course)
+    .map(mark => mark.result)
+    .sort((a, b) => a.shotAt - b.shotAt);
+}
+
+/**
+ * A point for each session. Past 100, consecutive sessions share a point that shows the last of
+ * them; the average still counts them all, and records keep points of their own.
+ */
+export function trendOf(
+  results: Results,
+  metric: TrendMetric,
+  filter: TrendFilter,
+  range: DayRange
+): Trend {
+  const measure = trendMeasure(metric, filter);
+  const whole = measureRange(results, measure, range);
+  const size = Math.max(1, Math.ceil(whole.sessions / MAX_TREND_POINTS));
+  const stretches = evenOut(
+    measureStretches(results, measure, range, part => part.sessions <= size),
+    size
+  );
+  const unplaced = new Set(
+    recordSetters(results, metric).filter(
+      result => isInRange(result.day, range) && passesFilter(result, filter)
+    )
+  );
+  const window: Stretch[] = [];
+  const points: TrendPoint[] = [];
+
+  for (const stretch of stretches) {
+    if (stretch.values > 0 && window.push(stretch) > ROLLING_SESSIONS) {
+      window.shift();
+    }
+
+    if (stretch.last) {
+      const recent = joinStretches(window);
+
+      points.push({
+        result: stretch.last,
+        value: valueOf(stretch.last, metric),
+        average: stretch.values > 0 ? recent.sum / recent.values : null,
+        isRecord: unplaced.delete(stretch.last)
+      });
+    }
+  }
+
+  for (const result of [...unplaced].slice(-MAX_EXTRA_RECORDS)) {
+    const value = valueOf(result, metric);
+
+    points.push({ result, value, average: null, isRecord: true });
+  }
+
+  const hasValues = whole.values > 0;
+
+  return {
+    points: points.sort((a, b) => a.result.shotAt - b.result.shotAt),
+    sessions: whole.values,
+    isThinned: size > 1,
+    mean: hasValues ? whole.sum / whole.values : null,
+    lowest: hasValues ? whole.lowest : null,
+    highest: hasValues ? whole.highest : null
+  };
+}
