@@ -38,6 +38,7 @@ import {
   type SettingsParams,
   type SettingsTabParams
 } from '@/navigation/routes/settings.routes';
+import { syncRoutes, type SyncParams } from '@/navigation/routes/sync.routes';
 
 export type TabParams = HomeTabParams &
   SessionsTabParams &
@@ -51,7 +52,8 @@ type StackParams = SessionsParams &
   PracticeParams &
   ScanParams &
   ScoreboardParams &
-  SettingsParams;
+  SettingsParams &
+  SyncParams;
 
 declare global {
   // React Navigation types its hooks through this namespace.
@@ -78,5 +80,6 @@ export const STACK_ROUTES: RouteTable<StackParams> = {
   ...practiceRoutes,
   ...scanRoutes,
   ...scoreboardRoutes,
-  ...settingsRoutes
+  ...settingsRoutes,
+  ...syncRoutes
 };

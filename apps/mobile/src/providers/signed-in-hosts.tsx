@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 import { RenderGuard } from '@/components/ui/render-guard';
+import { SyncHost } from '@/features/sync/components/sync-host';
 
 /** Mounted once over the screens, for as long as a user is signed in. */
 const HOSTS: ComponentType[] = [
   // One host a line.
+  SyncHost
 ];
 
 export function SignedInHosts() {

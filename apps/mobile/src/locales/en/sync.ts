@@ -1,1 +1,51 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  syncNow: 'Sync now',
+  review: 'Review',
+  details: 'Details',
+  state: {
+    offline: 'Offline – will sync later',
+    storage:
+      'This device has no room for new data. Free some space; syncing then resumes by itself.',
+    upToDate: 'Everything is uploaded',
+    lastSync: 'Last sync: {{when}}',
+    restoring: 'Restoring your history…',
+    restored: '{{done}} of {{all}} records'
+  },
+  unsent_one: '{{count}} change is saved on this device and not uploaded yet.',
+  unsent_other:
+    '{{count}} changes are saved on this device and not uploaded yet.',
+  unsentTitle: 'Not uploaded yet',
+  deleted: 'Deleted',
+  conflict: {
+    notice_one: 'Another device changed this first, so its version was kept.',
+    notice_other:
+      'Another device changed {{count}} records first, so its versions were kept.',
+    title: 'Changed on another device',
+    mine: 'Your version',
+    theirs: 'Kept version',
+    restore: 'Restore my version',
+    keep: 'Keep this one'
+  },
+  refused: {
+    notice_one:
+      'The server refused {{count}} change. It is still on this device.',
+    notice_other:
+      'The server refused {{count}} changes. They are still on this device.',
+    reason: 'Refused: {{reason}}',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardMessage: 'The server’s copy, if there is one, takes its place.'
+  },
+  kind: {
+    settings: 'Setting',
+    sessions: 'Session',
+    firearms: 'Firearm',
+    ammo: 'Ammunition',
+    purchases: 'Purchase',
+    maintenance: 'Maintenance',
+    sights: 'Sight change',
+    licences: 'Licence',
+    recommendations: 'Recommendation'
+  }
+};

@@ -1,3 +1,55 @@
 import type { sync as english } from '@/locales/en/sync';
 
-export const sync: typeof english = {};
+export const sync: typeof english = {
+  title: 'Sincronización',
+  syncNow: 'Sincronizar ahora',
+  review: 'Revisar',
+  details: 'Detalles',
+  state: {
+    offline: 'Sin conexión – se sincronizará más tarde',
+    storage:
+      'No queda sitio en este dispositivo. Libera espacio y la sincronización seguirá sola.',
+    upToDate: 'Todo está subido',
+    lastSync: 'Última sincronización: {{when}}',
+    restoring: 'Recuperando tu historial…',
+    restored: '{{done}} de {{all}} registros'
+  },
+  unsent_one:
+    '{{count}} cambio está guardado en este dispositivo y aún no se ha subido.',
+  unsent_other:
+    '{{count}} cambios están guardados en este dispositivo y aún no se han subido.',
+  unsentTitle: 'Pendiente de subir',
+  deleted: 'Eliminado',
+  conflict: {
+    notice_one:
+      'Otro dispositivo lo cambió antes y se ha conservado su versión.',
+    notice_other:
+      'Otro dispositivo cambió antes {{count}} registros y se han conservado sus versiones.',
+    title: 'Cambiado en otro dispositivo',
+    mine: 'Tu versión',
+    theirs: 'Versión conservada',
+    restore: 'Restaurar mi versión',
+    keep: 'Dejar esta'
+  },
+  refused: {
+    notice_one:
+      'El servidor ha rechazado {{count}} cambio. Sigue en este dispositivo.',
+    notice_other:
+      'El servidor ha rechazado {{count}} cambios. Siguen en este dispositivo.',
+    reason: 'Rechazado: {{reason}}',
+    discard: 'Descartar',
+    discardTitle: '¿Descartar este cambio?',
+    discardMessage: 'Lo sustituirá la copia del servidor, si la hay.'
+  },
+  kind: {
+    settings: 'Ajuste',
+    sessions: 'Sesión',
+    firearms: 'Arma',
+    ammo: 'Munición',
+    purchases: 'Compra',
+    maintenance: 'Mantenimiento',
+    sights: 'Ajuste de miras',
+    licences: 'Licencia',
+    recommendations: 'Recomendación'
+  }
+};

@@ -1,0 +1,51 @@
+import type { Data, Kind } from '@shooting/domain/schemas/kinds';
+import { summariseSession } from '@shooting/domain/sessions/session-summary';
+import type { Formats } from '@/lib/format/formats';
+import { i18n } from '@/locales/i18n';
+
+type Facts = (string | false | null | undefined)[];
+
+const LONGEST_FACT = 80;
+
+const FACTS: { [K in Kind]: (data: Data<K>, format: Formats) => Facts } = {
+  settings: () => [],
+  sessions(session, format) {
+    const { disciplineCode, total, scoring } = summariseSession('', session);
+
+    return [
+      disciplineCode && i18n.t(`discipline.${disciplineCode}`),
+      format.day(session.day),
+      total !== null && format.number(total, scoring === 'decimal' ? 1 : 0),
+      session.notes
+    ];
+  },
+  firearms: ({ name, calibre, type }) => [name, calibre, type],
+  ammo: ({ name, calibre }) => [name, calibre],
+  purchases: ({ date, quantity, totalPriceCents }, format) => [
+    format.day(date),
+    format.number(quantity),
+    totalPriceCents !== undefined && format.money(totalPriceCents)
+  ],
+  maintenance: ({ date, note }, format) => [format.day(date), note],
+  sights: ({ date, clicksH, clicksV }, format) => [
+    format.day(date),
+    `${format.signed(clicksH)} / ${format.signed(clicksV)}`
+  ],
+  licences: (licence, format) => [
+    licence.class,
+    licence.number,
+    format.day(licence.expiryDate)
+  ],
+  recommendations: ({ text }) => [text]
+};
+
+/** Enough of any record for its owner to recognise it. */
+export function describeRecord<K extends Kind>(
+  kind: K,
+  data: Data<K>,
+  format: Formats
+): string {
+  return FACTS[kind](data, format)
+    .flatMap(fact => (fact ? fact.slice(0, LONGEST_FACT) : []))
+    .join(' · ');
+}
