@@ -47,7 +47,20 @@ export const sessionFields = sessionGearSchema.extend({
       externalId: z.string().min(1).max(200),
       exerciseName: freeText.optional(),
       /** Came with a first link, so it is history and never celebrated. */
-      isBackfill: z.boolean().optional()
+      isBackfill: z.boolean().optional(),
+      /** The stretches of range files that the shots came from, in the shots' order. */
+      parts: z
+        .array(
+          z.object({
+            key: z.string().max(40),
+            startNumber: z.int().min(0),
+            startedAt: z.int(),
+            fileRows: z.int().min(0),
+            shots: rounds
+          })
+        )
+        .max(LIMITS.shotsPerSession)
+        .optional()
     })
     .optional(),
   shots: z

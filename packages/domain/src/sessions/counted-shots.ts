@@ -4,6 +4,7 @@ import {
   type Discipline,
   type ScoringMode
 } from '../disciplines/disciplines';
+import { splitWhere } from '../group-by';
 import type { Session } from '../schemas/session.schema';
 import { unpackShots } from './packed-shots';
 import type { Shot } from './shot';
@@ -47,25 +48,6 @@ export function stageOf(
   return stated !== undefined && stated < discipline.stages.length
     ? stated
     : stageAtShot(discipline, coursePlace);
-}
-
-function splitWhere<T>(
-  items: T[],
-  startsGroup: (item: T, group: T[]) => boolean
-): T[][] {
-  const groups: T[][] = [];
-  let group: T[] | undefined;
-
-  for (const item of items) {
-    if (!group || startsGroup(item, group)) {
-      group = [];
-      groups.push(group);
-    }
-
-    group.push(item);
-  }
-
-  return groups;
 }
 
 function intoSeries(

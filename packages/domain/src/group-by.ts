@@ -1,0 +1,40 @@
+/** Groups in the order of their first items. */
+export function groupBy<T>(
+  items: readonly T[],
+  keyOf: (item: T) => unknown
+): T[][] {
+  const groups = new Map<unknown, T[]>();
+
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+
+  return [...groups.values()];
+}
+
+/** Cuts a list into runs of neighbours. */
+export function splitWhere<T>(
+  items: readonly T[],
+  startsGroup: (item: T, group: T[]) => boolean
+): T[][] {
+  const groups: T[][] = [];
+  let group: T[] | undefined;
+
+  for (const item of items) {
+    if (!group || startsGroup(item, group)) {
+      group = [];
+      groups.push(group);
+    }
+
+    group.push(item);
+  }
+
+  return groups;
+}

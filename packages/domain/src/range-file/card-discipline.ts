@@ -1,0 +1,93 @@
+import {
+  DISCIPLINES,
+  type Discipline,
+  type DisciplineCode
+} from '../disciplines/disciplines';
+import type { FaceCode } from '../disciplines/faces';
+import { agreeingRows, type ScoredRow } from './scored-rows';
+
+const DISCIPLINE_OF_PROGRAMME: Record<number, DisciplineCode> = {
+  5: '25m-rapid-fire',
+  6: '25m-pistol',
+  27: '25m-centre-fire',
+  28: '25m-standard-pistol'
+};
+
+function facesOf(rows: readonly ScoredRow[]): FaceCode[] {
+  const counted = rows.filter(row => row.phase !== 'sighter');
+
+  return [
+    ...new Set((counted.length ? counted : rows).flatMap(row => row.face ?? []))
+  ];
+}
+
+/** The disciplines that are shot on all of these rows' faces. */
+export function possibleDisciplines(
+  rows: readonly ScoredRow[]
+): DisciplineCode[] {
+  const faces = facesOf(rows);
+
+  return Object.values(DISCIPLINES)
+    .filter(
+      ({ stages, maxRing }) =>
+        rows.every(row => row.value < maxRing + 1) &&
+        faces.every(face => stages.some(stage => stage.face === face))
+    )
+    .map(({ code }) => code);
+}
+
+/** The calibre is not in the file, but it moves every ring's edge. */
+function isCentreFire(rows: readonly ScoredRow[]): boolean {
+  const fit = ({ gaugeMm, stages }: Discipline) =>
+    stages.reduce(
+      (sum, { face }) =>
+        sum +
+        (face
+          ? agreeingRows(
+              rows.filter(row => row.face === face),
+              face,
+              gaugeMm
+            )
+          : 0),
+      0
+    );
+
+  return fit(DISCIPLINES['25m-centre-fire']) > fit(DISCIPLINES['25m-pistol']);
+}
+
+/** Three positions is the only rifle match with sighters after twenty shots. */
+function changesPosition(rows: readonly ScoredRow[]): boolean {
+  let scored = 0;
+
+  return rows.some(({ phase }, at) => {
+    scored += Number(phase !== 'sighter');
+
+    return (
+      phase !== 'sighter' && scored === 21 && rows[at - 1]?.phase === 'sighter'
+    );
+  });
+}
+
+/** A first guess for the user to confirm; null on a target that the app does not know. */
+export function guessDiscipline(
+  rows: readonly ScoredRow[]
+): DisciplineCode | null {
+  const possible = possibleDisciplines(rows);
+  const named = DISCIPLINE_OF_PROGRAMME[rows[0]?.programme ?? -1];
+
+  if (named && possible.includes(named)) {
+    return named;
+  }
+
+  if (facesOf(rows).length === 0) {
+    return null;
+  }
+
+  if (possible.includes('25m-centre-fire') && isCentreFire(rows)) {
+    return '25m-centre-fire';
+  }
+
+  return possible.includes('50m-rifle-3p') && changesPosition(rows)
+    ? '50m-rifle-3p'
+    : (possible[0] ?? null);
+}

@@ -1,0 +1,146 @@
+import { DISCIPLINES } from '../disciplines/disciplines';
+import { FACES, type FaceCode } from '../disciplines/faces';
+import { groupBy } from '../group-by';
+import { scorePosition } from '../scoring/score-position';
+import type { ShotRow } from './shot-row';
+
+/** A row with its score on the ten-ring scale. */
+export interface ScoredRow extends ShotRow {
+  face: FaceCode | null;
+  value: number;
+  hasDecimal: boolean;
+  isX: boolean;
+  wasHundredRing: boolean;
+}
+
+const FACE_OF_TARGET: Record<number, FaceCode> = {
+  60: '10m-air-pistol',
+  61: '10m-air-rifle',
+  62: '25m-rapid',
+  63: '25m-precision',
+  64: '50m-rifle'
+};
+
+const ROWS_TO_FIT = 60;
+const FEWEST_ROWS_TO_FIT = 3;
+const LEAST_FIT = 0.8;
+
+/** How many of the device's scores this face and gauge reproduce. */
+export function agreeingRows(
+  rows: readonly ScoredRow[],
+  face: FaceCode,
+  gaugeMm: number
+): number {
+  return rows.filter(({ position, value, hasDecimal, isX }) => {
+    const ours = position && scorePosition(FACES[face], gaugeMm, position);
+
+    return (
+      ours?.isX === isX &&
+      (hasDecimal ? ours.value : Math.floor(ours.value)) === value
+    );
+  }).length;
+}
+
+function usualGaugeMm(face: FaceCode): number {
+  return (
+    Object.values(DISCIPLINES).find(({ stages }) =>
+      stages.some(stage => stage.face === face)
+    )?.gaugeMm ?? 0
+  );
+}
+
+/** Target codes are undocumented, so an unlisted one is told by its scores. */
+function fittedFace(rows: readonly ScoredRow[]): FaceCode | null {
+  const sample = rows
+    .filter(row => row.position && row.value > 0)
+    .slice(0, ROWS_TO_FIT);
+  const [best] = Object.values(FACES)
+    .map(({ code }) => ({
+      code,
+      fit: agreeingRows(sample, code, usualGaugeMm(code))
+    }))
+    .sort((a, b) => b.fit - a.fit);
+
+  return best &&
+    best.fit >= Math.max(FEWEST_ROWS_TO_FIT, LEAST_FIT * sample.length)
+    ? best.code
+    : null;
+}
+
+/** Rings 91 to 100 divide the ten, so each ring is a tenth: 92 is 10.1. */
+function fromHundredRings(score: number): number {
+  return score > 0 ? (score + 9) / 10 : 0;
+}
+
+/** A value up to ten fits either scale; then the position decides. */
+function provesHundredRings(row: ShotRow): boolean {
+  const { primaryScore, secondaryScore, position } = row;
+  const face = FACE_OF_TARGET[row.targetCode];
+
+  if (primaryScore >= 11) {
+    return true;
+  }
+
+  return (
+    primaryScore >= 3 &&
+    secondaryScore === 0 &&
+    face !== undefined &&
+    position !== undefined &&
+    scorePosition(FACES[face], usualGaugeMm(face), position).value ===
+      fromHundredRings(primaryScore)
+  );
+}
+
+/** Rows of one programme's stage on one target share a scale. */
+function scoreAlike(rows: readonly ShotRow[]): ScoredRow[] {
+  const isHundredRing = rows.some(provesHundredRings);
+  const isDecimal = rows.some(row => !Number.isInteger(row.primaryScore));
+
+  return rows.map(row => {
+    const { primaryScore, secondaryScore } = row;
+    // A 25 m final scores a hit as 1, with the ring beside it.
+    const isHitOrMiss = row.phase === 'final' && primaryScore <= 1;
+    const hasSecondary =
+      secondaryScore > 0 &&
+      secondaryScore < 11 &&
+      (isHitOrMiss || Math.floor(secondaryScore) === primaryScore);
+    const wasHundredRing =
+      isHundredRing && !hasSecondary && Number.isInteger(primaryScore);
+    const stated = wasHundredRing
+      ? fromHundredRings(primaryScore)
+      : hasSecondary
+        ? secondaryScore
+        : primaryScore;
+    const value = Math.min(109, Math.round(stated * 10)) / 10;
+
+    return {
+      ...row,
+      face: FACE_OF_TARGET[row.targetCode] ?? null,
+      value,
+      hasDecimal: hasSecondary || wasHundredRing || isDecimal,
+      isX: row.isInnerTen && value >= 10,
+      wasHundredRing
+    };
+  });
+}
+
+/** Keeps the device's scores. The result is in firing order within each lane. */
+export function scoreRows(rows: readonly ShotRow[]): ScoredRow[] {
+  const scored = groupBy(
+    rows,
+    row => `${row.programme} ${row.programmeStage} ${row.targetCode}`
+  ).flatMap(scoreAlike);
+
+  for (const unlisted of groupBy(
+    scored.filter(row => !row.face),
+    row => row.targetCode
+  )) {
+    const face = fittedFace(unlisted);
+
+    unlisted.forEach(row => (row.face = face));
+  }
+
+  return scored.sort(
+    (a, b) => a.msIntoYear - b.msIntoYear || a.eventNumber - b.eventNumber
+  );
+}
