@@ -91,6 +91,13 @@ export const sessionFields = sessionGearSchema.extend({
       flippedWarmups: shotPlaces.optional(),
       setAside: shotPlaces.optional()
     })
+    .optional(),
+  /** Offers about a scoreboard session that the user has turned down. */
+  declined: z
+    .object({
+      scoringSighters: z.boolean().optional(),
+      mergeWith: z.array(recordId).max(100).optional()
+    })
     .optional()
 });
 

@@ -1,0 +1,113 @@
+import { DAY_MS } from '../dates/plain-date';
+import { DISCIPLINES } from '../disciplines/disciplines';
+import type { Session } from '../schemas/session.schema';
+import type { SessionSummary } from '../sessions/session-summary';
+import { findDuplicates, type Duplicate } from './duplicates';
+
+/** After this long with no shot, a training is over. */
+export const QUIET_MS = 30 * 60_000;
+
+const SIGHTERS_OFFER_MS = 30 * DAY_MS;
+
+/** A question that only the user can answer. */
+export type ReviewItem =
+  | {
+      kind: 'discipline';
+      exerciseName: string | undefined;
+      sessions: SessionSummary[];
+    }
+  | { kind: 'sighters'; session: SessionSummary }
+  | ({ kind: 'duplicate' } & Duplicate);
+
+type Declined = (sessionId: string) => Session['declined'];
+
+/** At least a series of sighters and nothing scored. Fewer is an abandoned start. */
+export function isSightersOnly(session: SessionSummary): boolean {
+  return (
+    session.source === 'scoreboard' &&
+    session.disciplineCode !== null &&
+    session.scoredShots === 0 &&
+    session.warmupShots >= DISCIPLINES[session.disciplineCode].shotsPerSeries
+  );
+}
+
+/** One question for each unknown exercise name, however many sessions carry it. */
+export function disciplineQuestions(sessions: readonly SessionSummary[]) {
+  const questions = new Map<
+    string,
+    Extract<ReviewItem, { kind: 'discipline' }>
+  >();
+
+  for (const session of sessions) {
+    if (session.disciplineCode === null) {
+      const exerciseName = session.origin?.exerciseName || undefined;
+      const key = exerciseName ?? session.id;
+      const question = questions.get(key) ?? {
+        kind: 'discipline',
+        exerciseName,
+        sessions: []
+      };
+
+      question.sessions.push(session);
+      questions.set(key, question);
+    }
+  }
+
+  return [...questions.values()];
+}
+
+function mergeQuestions(
+  sessions: readonly SessionSummary[],
+  declined: Declined
+) {
+  return findDuplicates(sessions, ({ kept, extra }) =>
+    Boolean(declined(kept.id)?.mergeWith?.includes(extra.id))
+  ).map(pair => ({ kind: 'duplicate' as const, ...pair }));
+}
+
+function sighterQuestions(
+  sessions: readonly SessionSummary[],
+  declined: Declined
+) {
+  return sessions
+    .filter(
+      session =>
+        isSightersOnly(session) && !declined(session.id)?.scoringSighters
+    )
+    .map(session => ({ kind: 'sighters' as const, session }));
+}
+
+/** Every open question. Sighters are asked about only for a recent training that is over. */
+export function reviewItems(
+  sessions: readonly SessionSummary[],
+  declined: Declined,
+  now: number
+): ReviewItem[] {
+  const recent = sessions.filter(
+    ({ shotAt, lastShotAt }) =>
+      now - shotAt < SIGHTERS_OFFER_MS && now - (lastShotAt ?? 0) >= QUIET_MS
+  );
+
+  return [
+    ...disciplineQuestions(sessions),
+    ...mergeQuestions(sessions, declined),
+    ...sighterQuestions(recent, declined)
+  ];
+}
+
+export function reviewItemsOf(
+  session: SessionSummary,
+  sessions: readonly SessionSummary[],
+  declined: Declined
+): ReviewItem[] {
+  const isThis = ({ id }: SessionSummary) => id === session.id;
+  const sameDay = sessions.filter(({ day }) => day === session.day);
+
+  return [
+    ...disciplineQuestions(sessions).filter(item => item.sessions.some(isThis)),
+    ...mergeQuestions(sameDay, declined).filter(
+      ({ kept, extra }) => isThis(kept) || isThis(extra)
+    ),
+    ...sighterQuestions([session], declined)
+  ];
+}
