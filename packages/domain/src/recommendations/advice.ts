@@ -1,0 +1,116 @@
+import {
+  DISCIPLINES,
+  type Discipline,
+  type StageCode
+} from '../disciplines/disciplines';
+import type { Settings } from '../schemas/settings.schema';
+import type { Position } from '../scoring/score-position';
+import type { Drill, Fault, Finding } from './finding';
+
+/** Clockwise from twelve, each with what to check when a right-hander's pistol shots go there. */
+const WHEEL = [
+  ['high', 'wrist-up'],
+  ['high-right', 'heeling'],
+  ['right', 'thumb'],
+  ['low-right', 'tightening'],
+  ['low', 'wrist-down'],
+  ['low-left', 'jerking'],
+  ['left', 'trigger-finger'],
+  ['high-left', 'anticipation']
+] as const;
+
+export type Direction = (typeof WHEEL)[number][0];
+
+const CHECKS = {
+  'tall-group': ['breathing', 'sight-height'],
+  'wide-group': ['stance', 'trigger-finger'],
+  'weak-first-series': ['warm-up', 'sighters'],
+  'weak-last-series': ['long-holds', 'short-breaks'],
+  'weak-stage': ['stage-share', 'stage-change'],
+  'uneven-rhythm': ['same-routine', 'long-holds'],
+  'long-break': ['ease-back', 'gear-check'],
+  training: []
+} as const;
+
+export type Check =
+  | (typeof WHEEL)[number][1]
+  | (typeof CHECKS)[keyof typeof CHECKS][number]
+  | 'natural-aim';
+
+function sectorOf({ xMm, yMm }: Position) {
+  const eighths = Math.round((Math.atan2(xMm, yMm) / Math.PI) * 4);
+
+  return WHEEL[(eighths + WHEEL.length) % WHEEL.length] ?? WHEEL[0];
+}
+
+/** Where the group lies and where the sights must move it. Neither depends on the shooter's hand. */
+export function directionsOf({ xMm, yMm }: Position): {
+  group: Direction;
+  correction: Direction;
+} {
+  return {
+    group: sectorOf({ xMm, yMm })[0],
+    correction: sectorOf({ xMm: -xMm, yMm: -yMm })[0]
+  };
+}
+
+export function checksFor(
+  finding: Finding,
+  hand: Settings['hand']
+): readonly Check[] {
+  if (finding.rule !== 'off-centre') {
+    return CHECKS[finding.rule];
+  }
+
+  const { xMm, yMm, disciplineCode } = finding;
+
+  return DISCIPLINES[disciplineCode].weapon === 'pistol'
+    ? [sectorOf({ xMm: hand === 'left' ? -xMm : xMm, yMm })[1]]
+    : ['natural-aim'];
+}
+
+const STAGE_DRILLS: Partial<Record<StageCode, Drill>> = {
+  precision: 'blank-card',
+  '150s': 'blank-card',
+  '20s': 'one-rhythm',
+  '10s': 'first-shot',
+  rapid: 'duel-lifts',
+  kneeling: 'rebuild-position',
+  prone: 'rebuild-position',
+  standing: 'holding'
+};
+
+const FAULT_DRILLS: Record<Fault['rule'], Drill> = {
+  'off-centre': 'zero-check',
+  'tall-group': 'follow-through',
+  'wide-group': 'natural-aim',
+  'weak-first-series': 'match-start',
+  'weak-last-series': 'put-it-down',
+  'weak-stage': 'match-rehearsal',
+  'uneven-rhythm': 'put-it-down'
+};
+
+export function drillFor(fault: Fault): Drill {
+  const stage =
+    fault.rule === 'weak-stage' &&
+    DISCIPLINES[fault.disciplineCode].stages[fault.stage];
+
+  return (stage && STAGE_DRILLS[stage.code]) || FAULT_DRILLS[fault.rule];
+}
+
+/** What to work through, in turn, while no fault asks for a drill of its own. */
+export function basicDrills({ code, weapon, stages }: Discipline): Drill[] {
+  const basics: Drill[] = /^(bench-rest|f-class)/.test(code)
+    ? ['wind-card', 'rebuild-position', 'follow-through']
+    : weapon === 'rifle'
+      ? ['rebuild-position', 'call-the-shot', 'follow-through', 'natural-aim']
+      : ['dry-fire', 'blank-card', 'call-the-shot', 'holding'];
+
+  return [
+    ...new Set<Drill>([
+      ...basics,
+      ...stages.flatMap(stage => STAGE_DRILLS[stage.code] ?? []),
+      'match-rehearsal'
+    ])
+  ];
+}

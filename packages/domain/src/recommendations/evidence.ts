@@ -1,0 +1,41 @@
+/** One session's measure of a fault, with the variance that chance alone would give it. */
+export interface Measure {
+  value: number;
+  variance: number;
+}
+
+/** Several rules look at every history, so each must be this sure before it speaks. */
+const STANDARD_ERRORS = 2.9;
+
+export function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function mean(values: readonly number[]): number {
+  return sum(values) / values.length;
+}
+
+export function sumOfSquares(values: readonly number[]): number {
+  const middle = mean(values);
+
+  return sum(values.map(value => (value - middle) ** 2));
+}
+
+export function toTenths(value: number): number {
+  // Adding zero turns −0 into 0, as storing it would.
+  return Math.round(value * 10) / 10 + 0;
+}
+
+/**
+ * The sessions' mean, and whether it is clearly not zero. The error is the larger of
+ * chance's and that of the sessions' own disagreement, so one bad day proves nothing.
+ */
+export function weigh(measures: readonly Measure[]) {
+  const values = measures.map(({ value }) => value);
+  const byChance = mean(measures.map(({ variance }) => variance));
+  const betweenSessions = sumOfSquares(values) / Math.max(1, values.length - 1);
+  const error = Math.sqrt(Math.max(byChance, betweenSessions) / values.length);
+  const value = mean(values);
+
+  return { value, isClear: Math.abs(value) > STANDARD_ERRORS * error };
+}

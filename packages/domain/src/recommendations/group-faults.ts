@@ -1,0 +1,110 @@
+import type { Group } from '../analysis/group';
+import type { Discipline } from '../disciplines/disciplines';
+import type { FaceCode } from '../disciplines/faces';
+import type { SessionSummary } from '../sessions/session-summary';
+import { mean, toTenths, weigh } from './evidence';
+import type { Fault } from './finding';
+
+const FEWEST_SHOTS = 5;
+const FEWEST_SHOTS_FOR_SHAPE = 10;
+/** Sights get moved, so only the latest sessions say where they point now. */
+const OFFSET_SESSIONS = 5;
+/** In standard deviations of the group: a normal day's drift, and the least offset worth a word. */
+const DAILY_DRIFT = 0.2;
+const SMALLEST_OFFSET = 0.4;
+const SMALLEST_STRETCH = 1.25;
+
+const varianceOf = (group: Group) => (group.varianceX + group.varianceY) / 2;
+
+function groupsOn(
+  face: FaceCode | null,
+  sessions: readonly SessionSummary[]
+): Group[] {
+  const groupOn = ({ faces }: SessionSummary) =>
+    faces.find(each => each.face === face)?.group;
+  const usable = sessions.filter(
+    session => (groupOn(session)?.shots ?? 0) >= FEWEST_SHOTS
+  );
+
+  return usable
+    .filter(({ firearmId }) => firearmId === usable[0]?.firearmId)
+    .flatMap(session => groupOn(session) ?? [])
+    .slice(0, OFFSET_SESSIONS);
+}
+
+function offsetOf(groups: readonly Group[]) {
+  const xMm = mean(groups.map(({ centre }) => centre.xMm));
+  const yMm = mean(groups.map(({ centre }) => centre.yMm));
+  const distance = Math.hypot(xMm, yMm);
+  const along = groups.map(group => ({
+    value: (group.centre.xMm * xMm + group.centre.yMm * yMm) / distance,
+    variance: varianceOf(group) * (1 / group.shots + DAILY_DRIFT ** 2)
+  }));
+  const isStillThere = (along[0]?.value ?? 0) >= distance / 2;
+
+  return isStillThere &&
+    distance >= SMALLEST_OFFSET * Math.sqrt(mean(groups.map(varianceOf))) &&
+    weigh(along).isClear
+    ? { xMm: toTenths(xMm), yMm: toTenths(yMm) }
+    : null;
+}
+
+export function offCentre(
+  sessions: readonly SessionSummary[],
+  { code, stages }: Discipline
+): Fault | null {
+  const faces = [...new Set(stages.map(({ face }) => face))];
+
+  for (const face of faces) {
+    const groups = groupsOn(face, sessions);
+    const offset = groups.length > 0 && offsetOf(groups);
+
+    if (offset) {
+      return {
+        rule: 'off-centre',
+        disciplineCode: code,
+        sessions: groups.length,
+        ...offset,
+        ...(faces.length > 1 && {
+          stage: stages.findIndex(stage => stage.face === face)
+        })
+      };
+    }
+  }
+
+  return null;
+}
+
+export function stretchedGroup(
+  sessions: readonly SessionSummary[],
+  { code }: Discipline
+): Fault | null {
+  const bySession = sessions
+    .map(({ faces }) =>
+      faces.flatMap(({ group }) =>
+        group &&
+        group.shots >= FEWEST_SHOTS_FOR_SHAPE &&
+        group.varianceX * group.varianceY > 0
+          ? [group]
+          : []
+      )
+    )
+    .filter(groups => groups.length > 0);
+  const { value, isClear } = weigh(
+    bySession.flat().map(({ varianceX, varianceY, shots }) => ({
+      value: Math.log(varianceY / varianceX) / 2,
+      // A normal group would have 1 / (n − 1); real ones have more strays.
+      variance: 1.3 / (shots - 1)
+    }))
+  );
+  const ratio = Math.exp(Math.abs(value));
+
+  return isClear && ratio >= SMALLEST_STRETCH
+    ? {
+        rule: value > 0 ? 'tall-group' : 'wide-group',
+        disciplineCode: code,
+        sessions: bySession.length,
+        ratio: toTenths(ratio)
+      }
+    : null;
+}

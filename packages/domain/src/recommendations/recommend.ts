@@ -1,0 +1,236 @@
+import { DAY_MS, dayNumber, type PlainDate } from '../dates/plain-date';
+import {
+  DISCIPLINES,
+  type Discipline,
+  type DisciplineCode
+} from '../disciplines/disciplines';
+import { derivedId } from '../schemas/derived-ids';
+import type { Entity } from '../schemas/kinds';
+import type { SessionSummary } from '../sessions/session-summary';
+import { basicDrills, drillFor } from './advice';
+import { sum, toTenths } from './evidence';
+import { CATEGORY_OF_RULE, type Fault, type Finding } from './finding';
+import { offCentre, stretchedGroup } from './group-faults';
+import { unevenRhythm, weakSeries, weakStage } from './score-faults';
+
+export type Recommendation = Entity<'recommendations'>;
+
+export interface RecommendationInput {
+  /** Newest first. Only the most recent are read. */
+  sessions: readonly SessionSummary[];
+  stored: readonly Recommendation[];
+  mainDiscipline: DisciplineCode | null;
+  today: PlainDate;
+}
+
+const RECENT_SESSIONS = 100;
+/** Counted back from the newest session, so that a break does not empty the list. */
+const RECENT_DAYS = 180;
+const MOST_DISCIPLINES = 3;
+const SESSIONS_PER_DISCIPLINE = 12;
+const LONG_BREAK_DAYS = 21;
+
+/** New sessions needed before a closed topic may be raised again. */
+const FAULT_WAIT = { done: 3, dismissed: 10 };
+const TRAINING_WAIT = { done: 1, dismissed: 3 };
+
+/** The most pressing first. */
+const FAULT_RULES = {
+  'off-centre': offCentre,
+  'weak-stage': weakStage,
+  'weak-last-series': weakSeries('last'),
+  'weak-first-series': weakSeries('first'),
+  'group-shape': stretchedGroup,
+  'uneven-rhythm': unevenRhythm
+};
+
+function topicOf(finding: Finding): string {
+  if (finding.rule === 'long-break') {
+    return `long-break/${finding.lastDay}`;
+  }
+
+  const isShape = ['tall-group', 'wide-group'].includes(finding.rule);
+
+  return `${isShape ? 'group-shape' : finding.rule}/${finding.disciplineCode}`;
+}
+
+const timeOf = ({ createdAt }: Recommendation) =>
+  createdAt ? Date.parse(createdAt) : 0;
+
+function newestRecommendationFirst(a: Recommendation, b: Recommendation) {
+  return timeOf(b) - timeOf(a) || (a.id < b.id ? -1 : 1);
+}
+
+/** The stored recommendations on each topic, newest first. */
+type Topics = ReadonlyMap<string, readonly Recommendation[]>;
+
+function byTopic(stored: readonly Recommendation[]): Topics {
+  const topics = new Map<string, Recommendation[]>();
+
+  for (const each of stored) {
+    if (each.finding) {
+      const topic = topicOf(each.finding);
+      const earlier = topics.get(topic) ?? [];
+
+      earlier.push(each);
+      topics.set(topic, earlier);
+    }
+  }
+
+  return topics;
+}
+
+/** The sessions shot since the topic was last closed; none until there are enough. */
+function freshSessions(
+  sessions: readonly SessionSummary[],
+  earlier: readonly Recommendation[] = [],
+  wait: typeof FAULT_WAIT
+): readonly SessionSummary[] {
+  const [last] = earlier;
+
+  if (!last) {
+    return sessions;
+  }
+
+  const closedAt = timeOf(last);
+  const fresh = sessions.filter(({ shotAt }) => shotAt > closedAt);
+  const needed = last.status === 'done' ? wait.done : wait.dismissed;
+
+  return fresh.length < needed || earlier.some(each => each.status === 'open')
+    ? []
+    : fresh;
+}
+
+function training(
+  sessions: readonly SessionSummary[],
+  discipline: Discipline,
+  faults: readonly Fault[],
+  earlier: readonly Recommendation[] = []
+): Finding {
+  const last = earlier[0]?.finding;
+  const basics = basicDrills(discipline);
+  const turn = earlier.length % basics.length;
+  const drill = [
+    ...faults.map(drillFor),
+    ...basics.slice(turn),
+    ...basics
+  ].find(each => last?.rule !== 'training' || each !== last.drill);
+  const scored = sessions.filter(({ countsForScore }) => countsForScore);
+  const points = sum(scored.map(({ total }) => total ?? 0));
+  const possible = sum(scored.map(({ maxTotal }) => maxTotal));
+
+  return {
+    rule: 'training',
+    disciplineCode: discipline.code,
+    sessions: scored.length,
+    drill: drill ?? 'match-rehearsal',
+    ...(possible > 0 && { percent: toTenths((100 * points) / possible) })
+  };
+}
+
+function findingsIn(
+  sessions: readonly SessionSummary[],
+  discipline: Discipline,
+  topics: Topics
+): Finding[] {
+  const scored = sessions.filter(({ countsForScore }) => countsForScore);
+  const faults = Object.entries(FAULT_RULES).flatMap(([topic, rule]) => {
+    const earlier = topics.get(`${topic}/${discipline.code}`);
+    const fresh = freshSessions(scored, earlier, FAULT_WAIT);
+
+    return rule(fresh.slice(0, SESSIONS_PER_DISCIPLINE), discipline) ?? [];
+  });
+  const drills = topics.get(`training/${discipline.code}`);
+  const latest = sessions.slice(0, SESSIONS_PER_DISCIPLINE);
+
+  return freshSessions(sessions, drills, TRAINING_WAIT).length > 0
+    ? [...faults, training(latest, discipline, faults, drills)]
+    : faults;
+}
+
+/** Nothing here depends on the device or the moment, so two devices make the very same record. */
+function recommendationOf(
+  finding: Finding,
+  newest: SessionSummary,
+  topics: Topics
+): Recommendation {
+  const topic = topicOf(finding);
+  const taken = new Set(topics.get(topic)?.map(({ id }) => id));
+  let round = taken.size;
+  let id: string;
+
+  do {
+    id = derivedId('recommendation', topic, String(round++));
+  } while (taken.has(id));
+
+  return {
+    id,
+    category: CATEGORY_OF_RULE[finding.rule],
+    text: '',
+    createdAt: new Date(newest.shotAt).toISOString(),
+    status: 'open',
+    finding
+  };
+}
+
+function computed(
+  { sessions, mainDiscipline, today }: RecommendationInput,
+  topics: Topics
+): Recommendation[] {
+  // A session with a mistyped year would hold back every topic closed after it.
+  const past = sessions
+    .slice(0, RECENT_SESSIONS)
+    .filter(({ day }) => dayNumber(day) <= dayNumber(today) + 1);
+  const [newest] = past;
+
+  if (!newest) {
+    return [];
+  }
+
+  const recent = past.filter(
+    ({ shotAt }) => newest.shotAt - shotAt <= RECENT_DAYS * DAY_MS
+  );
+  const shot = [...new Set(recent.flatMap(each => each.disciplineCode ?? []))];
+  const main = shot.filter(code => code === mainDiscipline);
+  const codes = [...new Set([...main, ...shot])].slice(0, MOST_DISCIPLINES);
+  const findings = codes.flatMap(code =>
+    findingsIn(
+      recent.filter(({ disciplineCode }) => disciplineCode === code),
+      DISCIPLINES[code],
+      topics
+    )
+  );
+  const longBreak: Finding = { rule: 'long-break', lastDay: newest.day };
+
+  if (codes.length === 0 && mainDiscipline) {
+    findings.push(...findingsIn(recent, DISCIPLINES[mainDiscipline], topics));
+  }
+
+  if (
+    dayNumber(today) - dayNumber(newest.day) >= LONG_BREAK_DAYS &&
+    !topics.has(topicOf(longBreak))
+  ) {
+    findings.unshift(longBreak);
+  }
+
+  return findings.map(finding => recommendationOf(finding, newest, topics));
+}
+
+/**
+ * Open ones, the most pressing first, and closed ones, newest first. What the rules
+ * find is not stored until the shooter acts on it, and has no `text` before then.
+ */
+export function recommend(input: RecommendationInput): {
+  open: Recommendation[];
+  closed: Recommendation[];
+} {
+  const stored = [...input.stored].sort(newestRecommendationFirst);
+
+  return {
+    open: [
+      ...stored.filter(({ status }) => status === 'open'),
+      ...computed(input, byTopic(stored))
+    ],
+    closed: stored.filter(({ status }) => status !== 'open')
+  };
+}

@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DISCIPLINE_CODES } from '../../src/disciplines/disciplines';
+import {
+  recommend,
+  type Recommendation
+} from '../../src/recommendations/recommend';
+import { parseRecord } from '../../src/schemas/kinds';
+import { historyOf, openFor, rulesOf } from './shooters';
+
+const shooter = { bias: { x: 1.5, y: 0 } };
+const history = historyOf({ shooter });
+const later = (sessions: number) => [
+  ...historyOf({ shooter, sessions, firstDay: 12 }),
+  ...history
+];
+const closedAs = (status: Recommendation['status']) =>
+  openFor(history).map(each => ({ ...each, status }));
+
+test('there is nothing before the first session, and a drill from then on, in every discipline', () => {
+  assert.deepEqual(openFor([]), []);
+
+  for (const disciplineCode of DISCIPLINE_CODES) {
+    const open = openFor(
+      historyOf({ disciplineCode, sessions: 1, isTyped: true })
+    );
+
+    assert.deepEqual(rulesOf(open), ['training']);
+  }
+});
+
+test('a session of an unknown exercise brings a drill for the main discipline', () => {
+  const { open } = recommend({
+    sessions: historyOf({ sessions: 1 }).map(session => ({
+      ...session,
+      disciplineCode: null,
+      countsForScore: false
+    })),
+    stored: [],
+    mainDiscipline: '10m-air-rifle',
+    today: '2026-01-01'
+  });
+
+  assert.deepEqual(open[0]?.finding, {
+    rule: 'training',
+    disciplineCode: '10m-air-rifle',
+    sessions: 0,
+    drill: 'rebuild-position'
+  });
+});
+
+test('every recommendation can be stored as it is', () => {
+  const open = openFor(history, [], '2026-06-01');
+
+  assert.deepEqual(rulesOf(open), ['long-break', 'off-centre', 'training']);
+
+  for (const { id, ...data } of open) {
+    assert.deepEqual(parseRecord('recommendations', id, data), data);
+  }
+});
+
+test('two devices give one recommendation one id, even when one has a session more', () => {
+  assert.deepEqual(openFor(history, [], '2026-01-15'), openFor(history));
+  assert.deepEqual(
+    openFor(later(1)).map(({ id }) => id),
+    openFor(history).map(({ id }) => id)
+  );
+});
+
+test('a done fault returns only on the evidence of three new sessions, as a new record', () => {
+  const done = closedAs('done');
+  const [again] = openFor(later(3), done);
+
+  assert.deepEqual(openFor(history, done), []);
+  assert.deepEqual(rulesOf(openFor(later(2), done)), ['training']);
+  assert.ok(again?.finding?.rule === 'off-centre');
+  assert.equal(again.finding.sessions, 3);
+  assert.notEqual(again.id, done[0]?.id);
+});
+
+test('a dismissed fault stays away for ten sessions', () => {
+  const dismissed = closedAs('dismissed');
+
+  assert.deepEqual(rulesOf(openFor(later(9), dismissed)), ['training']);
+  assert.equal(rulesOf(openFor(later(10), dismissed))[0], 'off-centre');
+});
+
+test('a reopened one is listed once', () => {
+  assert.deepEqual(rulesOf(openFor(later(12), closedAs('open'))).sort(), [
+    'off-centre',
+    'training'
+  ]);
+});
+
+test('each done drill is followed by another after the next session', () => {
+  const sessions = historyOf({ sessions: 6, isTyped: true });
+  const stored: Recommendation[] = [];
+
+  for (let shot = 1; shot <= sessions.length; shot++) {
+    for (const each of openFor(sessions.slice(-shot), stored)) {
+      stored.push({ ...each, status: 'done' });
+    }
+  }
+
+  assert.deepEqual(
+    stored.map(({ finding }) => finding?.rule === 'training' && finding.drill),
+    [
+      'dry-fire',
+      'blank-card',
+      'call-the-shot',
+      'holding',
+      'match-rehearsal',
+      'dry-fire'
+    ]
+  );
+  assert.equal(new Set(stored.map(({ id }) => id)).size, 6);
+});
+
+test('a break is raised from its 21st day, and once', () => {
+  const [longBreak] = openFor(history, [], '2026-02-02');
+
+  assert.ok(
+    !rulesOf(openFor(history, [], '2026-02-01')).includes('long-break')
+  );
+  assert.ok(longBreak?.finding?.rule === 'long-break');
+  assert.deepEqual(
+    rulesOf(
+      openFor(history, [{ ...longBreak, status: 'dismissed' }], '2026-12-01')
+    ),
+    ['off-centre', 'training']
+  );
+});
+
+test('a session dated in the future is not evidence', () => {
+  const mistyped = historyOf({ sessions: 1, firstDay: 3650 });
+
+  assert.deepEqual(
+    openFor([...mistyped, ...history], [], '2026-01-12'),
+    openFor(history)
+  );
+});
+
+test('one written by another program comes first, with or without sessions', () => {
+  const written: Recommendation = {
+    id: 'written',
+    category: 'Suggested training',
+    text: 'Twenty dry shots',
+    status: 'open'
+  };
+
+  assert.deepEqual(openFor([], [written]), [written]);
+  assert.equal(openFor(history, [written])[0], written);
+});
+
+test('only the latest hundred sessions are read', () => {
+  const read = new Set<string | symbol>();
+  const sessions = new Proxy(
+    Array.from({ length: 800 }, () => history).flat(),
+    {
+      get(target, key) {
+        read.add(key);
+
+        return Reflect.get(target, key) as unknown;
+      }
+    }
+  );
+
+  openFor(sessions);
+
+  assert.ok(read.has('99') && !read.has('100'));
+});
