@@ -1,2 +1,3 @@
 /// <reference types="expo/types" />
 /// <reference types="react-native-css/types" />
+/// <reference types="jest" />

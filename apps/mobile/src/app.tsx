@@ -1,13 +1,14 @@
-import { AppNavigation } from '@/navigation/app-navigation';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { AccountGate } from '@/providers/account-gate';
 import { AppProviders } from '@/providers/app-providers';
-import { SignedInHosts } from '@/providers/signed-in-hosts';
+
+// The splash stays until the fonts are in and the account is open.
+preventAutoHideAsync().catch(console.warn);
 
 export function App() {
   return (
     <AppProviders>
-      <AppNavigation area="main">
-        <SignedInHosts />
-      </AppNavigation>
+      <AccountGate />
     </AppProviders>
   );
 }

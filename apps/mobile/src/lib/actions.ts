@@ -1,3 +1,5 @@
+import { UnreachableError } from '@shooting/sync/client/errors';
+import { StorageError } from '@shooting/sync/store/key-value-store';
 import { useRef, useState } from 'react';
 import { showSnack } from '@/components/ui/snackbar.store';
 import { i18n } from '@/locales/i18n';
@@ -6,6 +8,20 @@ import { i18n } from '@/locales/i18n';
 export class ExplainedError extends Error {}
 
 type Task = () => unknown;
+
+function knownCause(error: unknown): string | undefined {
+  if (error instanceof StorageError) {
+    return i18n.t('failure.storage');
+  }
+
+  if (error instanceof UnreachableError) {
+    return i18n.t(
+      error.code === 'rate_limited' ? 'failure.tooOften' : 'failure.unreachable'
+    );
+  }
+
+  return error instanceof ExplainedError ? error.message : undefined;
+}
 
 /** Runs a task, and says so in a snackbar if it fails. True means it worked. */
 export async function attempt(
@@ -17,15 +33,16 @@ export async function attempt(
 
     return true;
   } catch (error) {
-    if (error instanceof ExplainedError) {
-      showSnack({ tone: 'danger', message: error.message });
-    } else {
+    const cause = knownCause(error);
+
+    if (cause === undefined) {
       console.warn(error);
-      showSnack({
-        tone: 'danger',
-        message: failureMessage ?? i18n.t('failure.action')
-      });
     }
+
+    showSnack({
+      tone: 'danger',
+      message: cause ?? failureMessage ?? i18n.t('failure.action')
+    });
 
     return false;
   }

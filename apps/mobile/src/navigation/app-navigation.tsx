@@ -9,12 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmHost } from '@/components/ui/confirm-host';
 import { SnackbarHost } from '@/components/ui/snackbar-host';
-import {
-  awaitedState,
-  linkingFor,
-  openWhenSignedIn,
-  type Area
-} from '@/navigation/linking';
+import { openWhenSignedIn } from '@/lib/awaited-address';
+import { awaitedState, linkingFor, type Area } from '@/navigation/linking';
 import { StackNavigator } from '@/navigation/stack-navigator';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { useColors, useScheme } from '@/theme/use-theme';

@@ -4,6 +4,7 @@ import {
   type NavigatorScreenParams,
   type ParamListBase
 } from '@react-navigation/native';
+import { awaitedAddress, openWhenSignedIn } from '@/lib/awaited-address';
 import { STACK_ROUTES, TAB_ROUTES } from '@/navigation/route-tables';
 import type { AnyRoute } from '@/navigation/route.types';
 import { authRoutes, onboardingRoutes } from '@/navigation/routes/auth.routes';
@@ -50,17 +51,10 @@ const CONFIGS: Record<Area, Linking['config']> = {
   }
 };
 
-let awaitedPath: string | undefined;
-
-/** Keeps an address to open as soon as the main screens are allowed. */
-export function openWhenSignedIn(path: string | undefined): void {
-  awaitedPath = path;
-}
-
 export function awaitedState() {
-  return awaitedPath === undefined
-    ? undefined
-    : getStateFromPath(awaitedPath, CONFIGS.main);
+  const path = awaitedAddress();
+
+  return path === undefined ? undefined : getStateFromPath(path, CONFIGS.main);
 }
 
 export function linkingFor(area: Area): Linking {

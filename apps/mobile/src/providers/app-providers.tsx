@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import type { PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -7,19 +8,24 @@ import {
   SafeAreaProvider
 } from 'react-native-safe-area-context';
 import { i18n } from '@/locales/i18n';
+import { useAppliedSettings } from '@/providers/use-applied-settings';
+import { queryClient } from '@/store/query-client';
 import { FONT_SOURCES } from '@/theme/fonts';
 import { ThemeProvider } from '@/theme/theme-provider';
 
 export function AppProviders({ children }: PropsWithChildren) {
   const [fontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  useAppliedSettings();
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
-          <ThemeProvider>
-            {(fontsLoaded || fontError !== null) && children}
-          </ThemeProvider>
+          <QueryClientProvider client={queryClient}>
+            <ThemeProvider>
+              {(fontsLoaded || fontError !== null) && children}
+            </ThemeProvider>
+          </QueryClientProvider>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

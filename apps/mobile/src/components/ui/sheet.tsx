@@ -129,6 +129,7 @@ export function ListSheet<Item>({
           {header}
         </View>
         <BottomSheetFlatList
+          tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
           data={items}
           keyExtractor={keyOf}
           renderItem={({ item }: { item: Item }) => <>{renderItem(item)}</>}

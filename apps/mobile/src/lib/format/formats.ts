@@ -1,3 +1,4 @@
+import type { DecimalMark } from '@shooting/domain/export/csv';
 import type { Preferences } from '@/lib/preferences.store';
 
 export interface FormatOptions extends Pick<Preferences, 'units' | 'currency'> {
@@ -50,6 +51,7 @@ export function createFormats(options: FormatOptions) {
 
   const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+  const decimalMark: DecimalMark = number(0.5, 1).includes(',') ? ',' : '.';
   const metric = units === 'metric';
   const lengthUnit = metric ? 'mm' : 'in';
   const speedUnit = metric ? 'm/s' : 'fps';
@@ -61,6 +63,7 @@ export function createFormats(options: FormatOptions) {
     /** 0 is Sunday, 1 is Monday. */
     weekStart,
     currency,
+    decimalMark,
     lengthUnit,
     speedUnit,
     mmPerLengthUnit,

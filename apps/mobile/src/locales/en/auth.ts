@@ -1,1 +1,54 @@
-export const auth = {};
+export const auth = {
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least {{least}} characters.',
+  recoveryCode: 'Recovery code',
+  signIn: {
+    tagline: 'Your sessions, records and gear, with or without signal.',
+    submit: 'Sign in',
+    forgotten: 'Forgot your password?',
+    expired:
+      'You were signed out. Your data is still on this device; enter your password to go on.',
+    deleted: 'The account was deleted, and its data is gone from this device.'
+  },
+  signUp: {
+    title: 'Create an account',
+    intro:
+      'An account keeps your results safe and brings them to your next phone.',
+    submit: 'Sign up'
+  },
+  reset: {
+    title: 'Reset password',
+    intro:
+      'Enter the recovery code that you made in Settings. If you have none but are still signed in on another device, export your data there.',
+    codeHint: 'A code works once.',
+    submit: 'Set new password'
+  },
+  onboarding: {
+    title: 'What do you shoot most?',
+    subtitle:
+      'Home shows your level in this discipline. You can log any other, and change it later.',
+    pistol: 'Pistol',
+    rifle: 'Rifle',
+    link: 'Link a scoreboard account',
+    otherAccount: 'Use another account'
+  },
+  problem: {
+    email: 'Enter an address like shooter@example.com.',
+    emailTaken: 'This e-mail already has an account. Go back to sign in.',
+    wrongCredentials: 'Wrong e-mail or password.',
+    wrongRecoveryCode:
+      'This code does not match that e-mail, or was already used.'
+  },
+  displaced: {
+    title: 'Open in another tab',
+    message: 'To keep your data safe, the app works in one tab at a time.',
+    useHere: 'Use it here'
+  },
+  failed: {
+    title: 'Your data could not be opened',
+    message:
+      'Nothing was deleted. Check that this device has free space and that the app is up to date.'
+  }
+};

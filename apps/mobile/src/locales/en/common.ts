@@ -18,6 +18,8 @@ export const common = {
     dismiss: 'Dismiss',
     done: 'Done',
     edit: 'Edit',
+    hideTyping: 'Hide characters',
+    showTyping: 'Show characters',
     moreActions: 'More actions',
     retry: 'Try again',
     save: 'Save',
@@ -58,6 +60,11 @@ export const common = {
   failure: {
     action: 'That did not work. Try again.',
     save: 'Could not save. What you entered is still here; try again.',
+    storage:
+      'Could not save on this device. Free some space and try again; what you entered is still here.',
+    unreachable:
+      'The server cannot be reached. Check your connection and try again.',
+    tooOften: 'Too many attempts. Wait a few minutes and try again.',
     screenTitle: 'This screen could not be shown',
     screenBody: 'Your data is safe. Try again, or go back.'
   },

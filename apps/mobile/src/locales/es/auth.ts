@@ -1,3 +1,58 @@
 import type { auth as english } from '@/locales/en/auth';
 
-export const auth: typeof english = {};
+export const auth: typeof english = {
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  newPassword: 'Contraseña nueva',
+  passwordHint: 'Al menos {{least}} caracteres.',
+  recoveryCode: 'Código de recuperación',
+  signIn: {
+    tagline: 'Tus sesiones, récords y equipo, con o sin cobertura.',
+    submit: 'Iniciar sesión',
+    forgotten: '¿Has olvidado la contraseña?',
+    expired:
+      'Se ha cerrado tu acceso. Tus datos siguen en este dispositivo; introduce la contraseña para continuar.',
+    deleted:
+      'La cuenta se ha eliminado y sus datos ya no están en este dispositivo.'
+  },
+  signUp: {
+    title: 'Crear una cuenta',
+    intro:
+      'Con una cuenta, tus resultados quedan a salvo y pasan a tu próximo móvil.',
+    submit: 'Registrarme'
+  },
+  reset: {
+    title: 'Restablecer la contraseña',
+    intro:
+      'Introduce el código de recuperación que creaste en Ajustes. Si no tienes ninguno pero tu cuenta sigue abierta en otro dispositivo, exporta allí tus datos.',
+    codeHint: 'Cada código sirve una sola vez.',
+    submit: 'Guardar la contraseña nueva'
+  },
+  onboarding: {
+    title: '¿Cuál es tu modalidad?',
+    subtitle:
+      'Inicio muestra tu nivel en ella. Puedes registrar cualquier otra y cambiarla más tarde.',
+    pistol: 'Pistola',
+    rifle: 'Carabina y rifle',
+    link: 'Vincular un marcador electrónico',
+    otherAccount: 'Usar otra cuenta'
+  },
+  problem: {
+    email: 'Introduce una dirección como tirador@example.com.',
+    emailTaken:
+      'Este correo ya tiene una cuenta. Vuelve atrás para iniciar sesión.',
+    wrongCredentials: 'El correo o la contraseña no son correctos.',
+    wrongRecoveryCode: 'El código no corresponde a ese correo o ya se ha usado.'
+  },
+  displaced: {
+    title: 'Abierta en otra pestaña',
+    message:
+      'Para proteger tus datos, la aplicación funciona en una sola pestaña.',
+    useHere: 'Usarla aquí'
+  },
+  failed: {
+    title: 'No se han podido abrir tus datos',
+    message:
+      'No se ha borrado nada. Comprueba que el dispositivo tiene espacio libre y que la aplicación está actualizada.'
+  }
+};

@@ -13,6 +13,8 @@ export const common: typeof english = {
     dismiss: 'Ocultar',
     done: 'Hecho',
     edit: 'Editar',
+    hideTyping: 'Ocultar caracteres',
+    showTyping: 'Mostrar caracteres',
     moreActions: 'Más acciones',
     retry: 'Reintentar',
     save: 'Guardar',
@@ -53,6 +55,11 @@ export const common: typeof english = {
   failure: {
     action: 'No ha funcionado. Inténtalo de nuevo.',
     save: 'No se ha podido guardar. Tus datos siguen aquí; inténtalo de nuevo.',
+    storage:
+      'No se ha podido guardar en este dispositivo. Libera espacio e inténtalo de nuevo; tus datos siguen aquí.',
+    unreachable:
+      'No hay conexión con el servidor. Comprueba tu conexión e inténtalo de nuevo.',
+    tooOften: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
     screenTitle: 'No se ha podido mostrar esta pantalla',
     screenBody: 'Tus datos están a salvo. Inténtalo de nuevo o vuelve atrás.'
   },

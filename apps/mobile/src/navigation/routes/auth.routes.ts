@@ -1,19 +1,31 @@
-import { PendingScreen } from '@/navigation/pending-screen';
+import { OnboardingScreen } from '@/features/auth/screens/onboarding-screen';
+import { ResetPasswordScreen } from '@/features/auth/screens/reset-password-screen';
+import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
+import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
-export type AuthParams = { SignIn: undefined; SignUp: undefined };
+export type AuthParams = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+};
 
 export const authRoutes: RouteTable<AuthParams> = {
   SignIn: {
     path: 'sign-in',
-    screen: () => PendingScreen,
+    screen: () => SignInScreen,
     title: t => t('appName'),
     kind: 'bare'
   },
   SignUp: {
     path: 'sign-up',
-    screen: () => PendingScreen,
-    title: t => t('appName')
+    screen: () => SignUpScreen,
+    title: t => t('auth:signUp.title')
+  },
+  ResetPassword: {
+    path: 'reset-password',
+    screen: () => ResetPasswordScreen,
+    title: t => t('auth:reset.title')
   }
 };
 
@@ -22,8 +34,8 @@ export type OnboardingParams = { Onboarding: undefined };
 export const onboardingRoutes: RouteTable<OnboardingParams> = {
   Onboarding: {
     path: 'onboarding',
-    screen: () => PendingScreen,
-    title: t => t('appName'),
+    screen: () => OnboardingScreen,
+    title: t => t('auth:onboarding.title'),
     kind: 'bare'
   }
 };

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import {
+  emailProblem,
+  newPasswordProblem,
+  onRefusal,
+  requiredProblem,
+  unlessProblems
+} from '@/features/auth/credentials.utils';
+import { useForm } from '@/lib/forms/use-form';
+import { resetPassword, signIn, signUp } from '@/store/account.actions';
+import { useAccountStore } from '@/store/account.store';
+
+export function useSignInForm() {
+  const { t } = useTranslation('auth');
+  const ended = useAccountStore(state =>
+    state.status === 'signed-out' ? state.ended : undefined
+  );
+  const form = useForm({
+    guard: false,
+    initial: {
+      email: ended?.reason === 'expired' ? ended.email : '',
+      password: ''
+    },
+    check: draft =>
+      unlessProblems(draft, {
+        email: emailProblem(draft.email),
+        password: requiredProblem(draft.password)
+      }),
+    onSubmit: (credentials, refuse) =>
+      signIn(credentials).catch(
+        onRefusal('invalid_credentials', () =>
+          refuse({ password: t('problem.wrongCredentials') })
+        )
+      )
+  });
+
+  return { form, endedBecause: ended?.reason };
+}
+
+export function useSignUpForm() {
+  const { t } = useTranslation('auth');
+
+  return useForm({
+    guard: false,
+    initial: { email: '', password: '' },
+    check: draft =>
+      unlessProblems(draft, {
+        email: emailProblem(draft.email),
+        password: newPasswordProblem(draft.password)
+      }),
+    onSubmit: (credentials, refuse) =>
+      signUp(credentials).catch(
+        onRefusal('email_taken', () =>
+          refuse({ email: t('problem.emailTaken') })
+        )
+      )
+  });
+}
+
+export function useResetForm() {
+  const { t } = useTranslation('auth');
+
+  return useForm({
+    guard: false,
+    initial: { email: '', recoveryCode: '', newPassword: '' },
+    check: draft =>
+      unlessProblems(draft, {
+        email: emailProblem(draft.email),
+        recoveryCode: requiredProblem(draft.recoveryCode.trim()),
+        newPassword: newPasswordProblem(draft.newPassword)
+      }),
+    onSubmit: (reset, refuse) =>
+      resetPassword(reset).catch(
+        onRefusal('invalid_recovery_code', () =>
+          refuse({ recoveryCode: t('problem.wrongRecoveryCode') })
+        )
+      )
+  });
+}

@@ -1,0 +1,30 @@
+import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
+import { useState } from 'react';
+import { useAttempt } from '@/lib/actions';
+import { openWhenSignedIn } from '@/lib/awaited-address';
+import { signOut } from '@/store/account.actions';
+import { saveSetting } from '@/store/settings';
+import { useAccount } from '@/store/use-account';
+
+export function useOnboarding() {
+  const account = useAccount();
+  const [discipline, setDiscipline] =
+    useState<DisciplineCode>('10m-air-pistol');
+  const { run, busy } = useAttempt();
+
+  const finish = () =>
+    run(() => saveSetting(account.store, 'mainDiscipline', discipline));
+
+  return {
+    discipline,
+    setDiscipline,
+    busy,
+    finish,
+    finishAndLink() {
+      openWhenSignedIn('/app/scoreboard');
+
+      return finish();
+    },
+    leave: () => run(() => signOut(account))
+  };
+}

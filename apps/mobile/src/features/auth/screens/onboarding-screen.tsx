@@ -1,0 +1,60 @@
+import {
+  DISCIPLINE_CODES,
+  DISCIPLINES
+} from '@shooting/domain/disciplines/disciplines';
+import Link from 'lucide-react-native/icons/link';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { RowGroup } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { useOnboarding } from '@/features/auth/hooks/use-onboarding';
+
+const WEAPONS = ['pistol', 'rifle'] as const;
+
+export function OnboardingScreen() {
+  const { t } = useTranslation('auth');
+  const { discipline, setDiscipline, busy, finish, finishAndLink, leave } =
+    useOnboarding();
+
+  return (
+    <Screen
+      title={t('onboarding.title')}
+      subtitle={t('onboarding.subtitle')}
+      footer={
+        <>
+          <Button label={t('action.continue')} busy={busy} onPress={finish} />
+          <Button
+            variant="secondary"
+            icon={Link}
+            label={t('onboarding.link')}
+            onPress={finishAndLink}
+          />
+        </>
+      }
+    >
+      {WEAPONS.map(weapon => (
+        <Section key={weapon} title={t(`onboarding.${weapon}`)}>
+          <RowGroup role="radiogroup" aria-label={t(`onboarding.${weapon}`)}>
+            {DISCIPLINE_CODES.filter(
+              code => DISCIPLINES[code].weapon === weapon
+            ).map(code => (
+              <ChoiceRow
+                key={code}
+                title={t(`discipline.${code}`)}
+                selected={code === discipline}
+                onPress={() => setDiscipline(code)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+      <Button
+        variant="ghost"
+        label={t('onboarding.otherAccount')}
+        onPress={leave}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useOpenQuestion } from '@/components/ui/confirm.store';
+import { Screen } from '@/components/ui/screen';
+import { hideSnack } from '@/components/ui/snackbar.store';
+import { LoadingView } from '@/components/ui/states';
+import { StoreUnavailableScreen } from '@/features/auth/screens/store-unavailable-screen';
+import { useDeviceTimeZone } from '@/features/settings/hooks/use-device-time-zone';
+import { AppNavigation } from '@/navigation/app-navigation';
+import { notifications } from '@/platform/notifications';
+import { clearSharedFiles } from '@/platform/sharing';
+import { SignedInHosts } from '@/providers/signed-in-hosts';
+import { departures, resumeAccount } from '@/store/account-lifecycle';
+import { useAccountStore } from '@/store/account.store';
+import { useSettings } from '@/store/settings';
+import { AccountContext } from '@/store/use-account';
+
+/** Nothing of a user's may be left on show for whoever signs in next. */
+async function clearTracesOf(userId: string): Promise<void> {
+  hideSnack();
+  useOpenQuestion.getState()?.answer(false);
+  await notifications.cancelAll(userId).finally(clearSharedFiles);
+}
+
+function SignedInApp() {
+  const { mainDiscipline } = useSettings();
+  useDeviceTimeZone();
+
+  return mainDiscipline === null ? (
+    <AppNavigation key="onboarding" area="onboarding" />
+  ) : (
+    <AppNavigation key="main" area="main">
+      <SignedInHosts />
+    </AppNavigation>
+  );
+}
+
+/** Shows the part of the app that the account's state allows. */
+export function AccountGate() {
+  const state = useAccountStore();
+  const isOpening = state.status === 'opening';
+
+  useEffect(() => {
+    if (useAccountStore.getState().status === 'opening') {
+      void resumeAccount();
+    }
+
+    return departures.subscribe(({ userId }) => {
+      clearTracesOf(userId).catch(console.warn);
+    });
+  }, []);
+
+  useEffect(() => {
+    if (!isOpening) {
+      hideSplash();
+    }
+  }, [isOpening]);
+
+  switch (state.status) {
+    case 'opening':
+      return (
+        <Screen>
+          <LoadingView />
+        </Screen>
+      );
+    case 'signed-out':
+      return <AppNavigation area="auth" />;
+    case 'signed-in':
+      return (
+        <AccountContext key={state.account.user.id} value={state.account}>
+          <SignedInApp />
+        </AccountContext>
+      );
+    default:
+      return (
+        <StoreUnavailableScreen reason={state.status} onRetry={resumeAccount} />
+      );
+  }
+}

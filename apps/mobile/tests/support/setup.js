@@ -1,0 +1,44 @@
+/* global jest, beforeEach */
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  useBottomSheetInternal: () => null
+}));
+jest.mock('expo-audio', () => require('./fake-device').audio);
+jest.mock('expo-crypto', () => require('./fake-device').crypto);
+jest.mock('expo-localization', () => require('./fake-device').localization);
+jest.mock('expo-network', () => require('./fake-device').network);
+jest.mock('expo-notifications', () => require('./fake-device').notifications);
+jest.mock('expo-secure-store', () => require('./fake-device').secureStore);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null]
+}));
+// Without Nitro, MMKV uses its own in-memory store.
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+// FlashList draws only the rows that fit in what it measures.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = height => () => ({ x: 0, y: 0, width: 390, height });
+
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
+    ),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(64)
+  };
+});
+
+require('react-native-reanimated').setUpTests();
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 15_000
+});
+require('react-native-css/native').StyleCollection.inject(
+  JSON.parse(process.env.NATIVE_STYLES)
+);
+
+beforeEach(() => require('./fake-device').resetDevice());
