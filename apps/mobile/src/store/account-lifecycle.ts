@@ -4,11 +4,11 @@ import type { Grant } from '@shooting/sync/protocol/accounts';
 import { Listeners } from '@shooting/sync/store/listeners';
 import { RecordStore } from '@shooting/sync/store/record-store';
 import { secrets } from '@/platform/secrets';
-import { openDeviceStore } from '@/platform/storage';
 import { useAccountStore, type AccountState } from '@/store/account.store';
 import { queryClient } from '@/store/query-client';
 import { server } from '@/store/server';
 import { startSyncRunner } from '@/store/sync-runner';
+import { forgetUser, noteUser, openUserDevice } from '@/store/user-devices';
 
 /** A user is leaving this device, so whatever shows on their behalf must go. */
 export const departures = new Listeners<{ userId: string }>();
@@ -45,6 +45,7 @@ export async function leaveAccount(
     // The tokens go last: after a kill in between, the server says again that the account is gone.
     if (reason === 'deleted') {
       await account.device.destroy();
+      await forgetUser(account.user);
     }
 
     await secrets.remove(signInSecret());
@@ -63,9 +64,8 @@ function keepSignIn(grant: Grant): Promise<void> {
 async function openAccount({ user, ...tokens }: Grant): Promise<void> {
   // A slow answer may arrive after this user has left and another has signed in.
   const isCurrent = () => useAccountStore.getState().account?.user === user;
-  const device = await openDeviceStore(
-    `user.${derivedId(server.url, user.id)}`,
-    () => switchTo({ status: 'displaced' })
+  const device = await openUserDevice(user.id, () =>
+    switchTo({ status: 'displaced' })
   );
   const store = await RecordStore.open(device, () => Date.now());
   const api = new ApiClient({
@@ -106,6 +106,7 @@ export async function enterAccount(grant: Grant): Promise<void> {
     user: { ...grant.user, exerciseDisciplines: undefined }
   };
 
+  await noteUser(signIn.user);
   await keepSignIn(signIn);
   await openAccount(signIn).catch((error: unknown) =>
     switchTo({ status: 'failed', error })

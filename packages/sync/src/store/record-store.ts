@@ -7,7 +7,12 @@ import {
 import type { RecordState } from '../protocol/messages';
 import { tombstoneOf } from '../protocol/record-state';
 import type { KeyValueStore } from './key-value-store';
-import { LocalDatabase, type Batch, type Commit } from './local-database';
+import {
+  LocalDatabase,
+  type Batch,
+  type ChangeCause,
+  type Commit
+} from './local-database';
 import { editRecord } from './local-edit';
 import { LocalValues } from './local-values';
 import { Outbox } from './outbox';
@@ -143,8 +148,12 @@ export class RecordStore {
   }
 
   /** One batch, with one undo. If any record is invalid, nothing is written. */
-  async saveMany(writes: readonly RecordWrite[]): Promise<Undo> {
-    const cause = writes.every(({ data }) => data === null) ? 'remove' : 'save';
+  async saveMany(
+    writes: readonly RecordWrite[],
+    cause: ChangeCause = writes.every(({ data }) => data === null)
+      ? 'remove'
+      : 'save'
+  ): Promise<Undo> {
     const earlier = await this.database.write(cause, batch =>
       writes.map(({ kind, id, data }) => {
         const before = liveData(batch.read({ kind, id })) ?? null;

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  recordsOf,
+  sampleHistory
+} from '@shooting/domain/sample/sample-history';
+import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
+import { carryOver } from '../../src/store/carry-over';
+import { createMemoryStore } from '../../src/store/key-value-store';
+import { RecordStore } from '../../src/store/record-store';
+
+test('a lost account moves into a new one, with imports under the ids that a new link gives them', async () => {
+  const history = sampleHistory({ sessions: 12, seed: 3, today: '2026-06-01' });
+  const [kept, deleted] = history.sessions.map((session, at) => ({
+    ...session,
+    source: 'scoreboard' as const,
+    origin: { provider: 'sius', externalId: `e${at}` }
+  }));
+  const from = await RecordStore.open(createMemoryStore(), Date.now);
+  const to = await RecordStore.open(createMemoryStore(), Date.now);
+
+  await from.saveMany(recordsOf(history));
+  await from.save('sessions', kept!.id, kept!);
+  await from.save('sessions', deleted!.id, deleted!);
+  await from.remove('sessions', deleted!.id);
+  await from.save('recommendations', history.firearms[0]!.id, {
+    category: 'drill',
+    text: '',
+    status: 'done',
+    linkedSessionId: kept!.id
+  });
+  await from.save('settings', 'hand', { value: 'right' });
+  await to.save('settings', 'hand', { value: 'left' });
+
+  await carryOver(from, to, 'new user');
+  await carryOver(from, to, 'new user');
+
+  assert.equal(to.summaries.all().length, 11);
+  assert.deepEqual(to.list('firearms'), from.list('firearms'));
+  assert.equal(
+    to.list('recommendations')[0]?.linkedSessionId,
+    importedSessionId('new user', 'sius', 'e0')
+  );
+  assert.deepEqual(
+    to.restorableSessions().map(({ id }) => id),
+    [importedSessionId('new user', 'sius', 'e1')]
+  );
+  assert.equal(to.get('settings', 'hand')?.value, 'left');
+});
