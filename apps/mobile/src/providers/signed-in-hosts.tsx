@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
 import { RenderGuard } from '@/components/ui/render-guard';
+import { ScoreboardHost } from '@/features/scoreboard/components/scoreboard-host';
 import { SyncHost } from '@/features/sync/components/sync-host';
 
 /** Mounted once over the screens, for as long as a user is signed in. */
 const HOSTS: ComponentType[] = [
   // One host a line.
+  ScoreboardHost,
   SyncHost
 ];
 

@@ -1,0 +1,171 @@
+import { SCOREBOARD_DISCIPLINES } from '@shooting/domain/scoreboard/exercise-names';
+import type { ReviewItem } from '@shooting/domain/scoreboard/review';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Merge from 'lucide-react-native/icons/merge';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { SelectSheet } from '@/components/ui/select-field';
+import { Text } from '@/components/ui/text';
+import { useReviewAnswers } from '@/features/scoreboard/hooks/use-review';
+import { useSessionFacts } from '@/features/scoreboard/hooks/use-session-facts';
+import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+
+type ItemOf<Kind> = Extract<ReviewItem, { kind: Kind }>;
+
+interface QuestionProps {
+  icon: LucideIcon;
+  title: string;
+  facts: string;
+  message: string;
+  accept: { label: string; onPress: () => void };
+  decline?: { label: string; onPress: () => void };
+}
+
+function Question({
+  icon,
+  title,
+  facts,
+  message,
+  accept,
+  decline
+}: QuestionProps) {
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={icon} tone="info" />
+        <View className="flex-1 gap-1">
+          <Text weight="semibold">{title}</Text>
+          <Text variant="small" tone="muted">
+            {facts}
+          </Text>
+        </View>
+      </View>
+      <Text variant="small" tone="soft">
+        {message}
+      </Text>
+      <View className="flex-row flex-wrap gap-3">
+        {decline && (
+          <Button {...decline} variant="secondary" className="grow" />
+        )}
+        <Button
+          {...accept}
+          variant="secondary"
+          tone="accent"
+          className="grow"
+        />
+      </View>
+    </Card>
+  );
+}
+
+function DisciplineQuestion({ item }: { item: ItemOf<'discipline'> }) {
+  const { t } = useTranslation('scoreboard');
+  const answers = useReviewAnswers();
+  const factsOf = useSessionFacts();
+  const options = useDisciplineChoices(SCOREBOARD_DISCIPLINES);
+  const [open, setOpen] = useState(false);
+  const { exerciseName: name, sessions } = item;
+  const [only] = sessions.length === 1 ? sessions : [];
+
+  return (
+    <>
+      <Question
+        icon={CircleQuestionMark}
+        title={name ? t('review.whichNamed', { name }) : t('review.which')}
+        facts={
+          only
+            ? factsOf(only)
+            : t('review.sessions', { count: sessions.length })
+        }
+        message={t(name ? 'review.askedOnce' : 'review.needsDiscipline')}
+        accept={{ label: t('review.choose'), onPress: () => setOpen(true) }}
+      />
+      <SelectSheet
+        label={t('word.discipline')}
+        options={options}
+        value={null}
+        onChange={code => code && void answers.chooseDiscipline(item, code)}
+        open={open}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
+interface Props {
+  item: ReviewItem;
+  /** Gets the id of the session that is left. */
+  onMerged?: (keptId: string) => void;
+}
+
+export function ReviewCard({ item, onMerged }: Props) {
+  const { t } = useTranslation('scoreboard');
+  const answers = useReviewAnswers();
+  const factsOf = useSessionFacts();
+
+  if (item.kind === 'discipline') {
+    return <DisciplineQuestion item={item} />;
+  }
+
+  if (item.kind === 'sighters') {
+    const { id, warmupShots } = item.session;
+
+    return (
+      <Question
+        icon={Crosshair}
+        title={t('review.sightersTitle')}
+        facts={factsOf(item.session)}
+        message={t('review.sightersMessage', { shots: warmupShots })}
+        accept={{
+          label: t('review.score'),
+          onPress: () => void answers.scoreSighters(id)
+        }}
+        decline={{
+          label: t('review.leave'),
+          onPress: () => void answers.keepSighters(id)
+        }}
+      />
+    );
+  }
+
+  return (
+    <Question
+      icon={Merge}
+      title={t('review.duplicateTitle')}
+      facts={factsOf(item.kept)}
+      message={t(
+        item.extra.source === 'scoreboard'
+          ? 'review.duplicateOfFile'
+          : 'review.duplicateOfEntry'
+      )}
+      accept={{
+        label: t('review.merge'),
+        onPress: () =>
+          void answers
+            .merge(item)
+            .then(isMerged => isMerged && onMerged?.(item.kept.id))
+      }}
+      decline={{
+        label: t('review.keepBoth'),
+        onPress: () => void answers.keepBoth(item)
+      }}
+    />
+  );
+}
+
+export function keyOfItem(item: ReviewItem): string {
+  switch (item.kind) {
+    case 'discipline':
+      return `discipline ${item.exerciseName ?? item.sessions[0]?.id}`;
+    case 'sighters':
+      return `sighters ${item.session.id}`;
+    case 'duplicate':
+      return `duplicate ${item.extra.id}`;
+  }
+}

@@ -1,0 +1,55 @@
+import { isCloudSession } from '@shooting/domain/sessions/cloud-session';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import {
+  keyOfItem,
+  ReviewCard
+} from '@/features/scoreboard/components/review-card';
+import { useSessionReview } from '@/features/scoreboard/hooks/use-review';
+import { useAppNavigation } from '@/lib/use-app-navigation';
+
+/** For a session's detail: its open questions and, for a scoreboard's shots, the way to correct them. */
+export function ScoreboardSessionSection({ sessionId }: { sessionId: string }) {
+  const { t } = useTranslation('scoreboard');
+  const navigation = useAppNavigation();
+  const { summary, items } = useSessionReview(sessionId);
+
+  return (
+    <>
+      {items.map(item => (
+        <ReviewCard
+          key={keyOfItem(item)}
+          item={item}
+          onMerged={id => navigation.setParams({ id })}
+        />
+      ))}
+      {summary?.source === 'scoreboard' && (
+        <>
+          {!summary.countsForScore && items.length === 0 && (
+            <Notice tone="neutral" message={t('session.tooShort')} />
+          )}
+          <RowGroup>
+            <ListRow
+              icon={SlidersHorizontal}
+              title={t('edit.title')}
+              detail={[
+                t(
+                  isCloudSession(summary)
+                    ? 'session.fromCloud'
+                    : 'session.fromFile'
+                ),
+                summary.origin?.exerciseName,
+                summary.isEdited && t('session.edited')
+              ]}
+              onPress={() =>
+                navigation.navigate('ScoreboardShots', { id: sessionId })
+              }
+            />
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import type { Session } from '@shooting/domain/schemas/session.schema';
+import { unpackShots } from '@shooting/domain/sessions/packed-shots';
+import type { Shot } from '@shooting/domain/sessions/shot';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { classes } from '@/lib/classes';
+import { useFormat } from '@/lib/format/use-format';
+
+const LOOKS = {
+  scored: { frame: 'border-line bg-card', tone: 'ink' },
+  warmup: { frame: 'border-selected-line bg-selected', tone: 'accent' },
+  aside: { frame: 'border-line bg-page', tone: 'muted' }
+} as const;
+
+interface CellProps {
+  shot: Shot;
+  place: number;
+  state: keyof typeof LOOKS;
+  onToggle: (place: number) => void;
+}
+
+function ShotCell({ shot, place, state, onToggle }: CellProps) {
+  const { t } = useTranslation('scoreboard');
+  const value = useFormat().number(shot.value, shot.hasDecimal ? 1 : 0);
+  const { frame, tone } = LOOKS[state];
+
+  return (
+    <View className="w-1/5 p-1">
+      <Tappable
+        role="checkbox"
+        aria-checked={state === 'warmup'}
+        aria-label={t('edit.shotLabel', { number: place + 1, value })}
+        className={classes(
+          'min-h-12 items-center justify-center rounded-sm border',
+          frame
+        )}
+        onPress={() => onToggle(place)}
+      >
+        <Text weight="medium" tone={tone} numeric>
+          {value}
+        </Text>
+        {state !== 'scored' && (
+          <Text variant="micro" tone={tone} numberOfLines={1}>
+            {t(`edit.state.${state}`)}
+          </Text>
+        )}
+      </Tappable>
+    </View>
+  );
+}
+
+/** Grouped as the scoreboard sent them, so that no cell moves when it is tapped. */
+function groupsOf(packedShots: string) {
+  const groups: { first: Shot; start: number; shots: Shot[] }[] = [];
+
+  unpackShots(packedShots).forEach((shot, place) => {
+    const group = groups[groups.length - 1];
+
+    if (
+      group?.first.isWarmup === shot.isWarmup &&
+      group.first.seriesNo === shot.seriesNo
+    ) {
+      group.shots.push(shot);
+    } else {
+      groups.push({ first: shot, start: place, shots: [shot] });
+    }
+  });
+
+  return groups;
+}
+
+export function ShotFlagGrid({
+  session,
+  onToggle
+}: { session: Session } & Pick<CellProps, 'onToggle'>) {
+  const { t } = useTranslation('scoreboard');
+  const flipped = new Set(session.edits?.flippedWarmups);
+  const aside = new Set(session.edits?.setAside);
+
+  function stateOf(shot: Shot, place: number): CellProps['state'] {
+    if (shot.isWarmup !== flipped.has(place)) {
+      return 'warmup';
+    }
+
+    return aside.has(place) ? 'aside' : 'scored';
+  }
+
+  return groupsOf(session.shots).map(({ first, start, shots }) => (
+    <View key={start} className="gap-1">
+      <Text variant="caption" tone="muted">
+        {first.isWarmup
+          ? t('edit.sighters')
+          : t('edit.series', { number: first.seriesNo })}
+      </Text>
+      <View className="-mx-1 flex-row flex-wrap">
+        {shots.map((shot, at) => (
+          <ShotCell
+            key={at}
+            shot={shot}
+            place={start + at}
+            state={stateOf(shot, start + at)}
+            onToggle={onToggle}
+          />
+        ))}
+      </View>
+    </View>
+  ));
+}

@@ -1,0 +1,82 @@
+import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
+import type { Duplicate } from '@shooting/domain/scoreboard/duplicates';
+import {
+  reviewItems,
+  reviewItemsOf,
+  type ReviewItem
+} from '@shooting/domain/scoreboard/review';
+import type { Undo } from '@shooting/sync/store/record-store';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  answerDiscipline,
+  keepBoth,
+  keepSighters,
+  mergeDuplicate,
+  scoreSighters
+} from '@/features/scoreboard/review.repository';
+import { offerUndo, useAttempt } from '@/lib/actions';
+import { useUserStore } from '@/store/use-account';
+import { useSessionSummaries, useSessionSummary } from '@/store/use-records';
+
+const CLOCK_TICK_MS = 5 * 60_000;
+
+// A declined offer changes its session, and with it the summaries, so these reads never go stale.
+export function useReviewItems(): ReviewItem[] {
+  const store = useUserStore();
+  const sessions = useSessionSummaries();
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
+
+    return () => clearInterval(timer);
+  }, []);
+
+  return reviewItems(sessions, id => store.get('sessions', id)?.declined, now);
+}
+
+export function useSessionReview(sessionId: string) {
+  const store = useUserStore();
+  const sessions = useSessionSummaries();
+  const summary = useSessionSummary(sessionId);
+
+  return {
+    summary,
+    items: summary
+      ? reviewItemsOf(
+          summary,
+          sessions,
+          id => store.get('sessions', id)?.declined
+        )
+      : []
+  };
+}
+
+/** Each answer can be undone, and resolves to whether it was saved. */
+export function useReviewAnswers() {
+  const { t } = useTranslation('scoreboard');
+  const store = useUserStore();
+  const { run } = useAttempt();
+  const answer = (message: string, write: () => Promise<Undo>) =>
+    run(async () => offerUndo(message, await write()));
+
+  return {
+    chooseDiscipline: (
+      question: Extract<ReviewItem, { kind: 'discipline' }>,
+      code: DisciplineCode
+    ) =>
+      answer(
+        t('review.disciplineSet', { discipline: t(`discipline.${code}`) }),
+        () => answerDiscipline(store, question, code)
+      ),
+    scoreSighters: (id: string) =>
+      answer(t('review.scored'), () => scoreSighters(store, id)),
+    keepSighters: (id: string) =>
+      answer(t('review.keptSighters'), () => keepSighters(store, id)),
+    merge: (pair: Duplicate) =>
+      answer(t('review.merged'), () => mergeDuplicate(store, pair)),
+    keepBoth: (pair: Duplicate) =>
+      answer(t('review.keptBoth'), () => keepBoth(store, pair))
+  };
+}

@@ -1,0 +1,29 @@
+import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/lib/format/use-format';
+
+type Fact = 'day' | 'discipline' | 'total';
+
+/** One line that tells a session from its neighbours. Facts that it lacks are left out. */
+export function useSessionFacts() {
+  const { t } = useTranslation('scoreboard');
+  const format = useFormat();
+
+  return (
+    { day, disciplineCode, scoredShots, total, scoring }: SessionSummary,
+    wanted: Fact[] = ['day', 'discipline', 'total']
+  ): string => {
+    const facts = {
+      day: format.day(day),
+      discipline: disciplineCode && t(`discipline.${disciplineCode}`),
+      total:
+        total !== null &&
+        t('totalOfShots', {
+          total: format.number(total, scoring === 'decimal' ? 1 : 0),
+          count: scoredShots
+        })
+    };
+
+    return wanted.flatMap(fact => facts[fact] || []).join(' · ');
+  };
+}

@@ -1,0 +1,176 @@
+import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { simulateSession } from '@shooting/domain/sample/simulated-shooter';
+import type { Session } from '@shooting/domain/schemas/session.schema';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { newId } from '@/store/new-id';
+import { press } from '../../support/press';
+import { renderApp } from '../../support/render-app';
+
+const YESTERDAY = Date.now() - 86_400_000;
+
+function synced(shots: number, fields: Partial<Session> = {}) {
+  const data: Session = {
+    ...simulateSession(
+      seededRandom(1),
+      { spread: 1 },
+      {
+        disciplineCode: '10m-air-pistol',
+        startAt: YESTERDAY,
+        shots,
+        warmupShots: 10
+      }
+    ),
+    source: 'scoreboard',
+    origin: { provider: 'sius', externalId: 'one', exerciseName: 'Club night' },
+    ...fields
+  };
+
+  return { kind: 'sessions' as const, id: newId(), data };
+}
+
+test('an unknown name is asked once, and later sessions follow the answer', async () => {
+  const unknown = () => synced(20, { disciplineCode: null });
+  const firearmId = newId();
+  const [first, second, late] = [unknown(), unknown(), unknown()];
+  const { store } = await renderApp({
+    path: 'scoreboard',
+    records: [first, second, synced(30, { firearmId })]
+  });
+
+  expect(screen.getAllByText('Which discipline is “Club night”?')).toHaveLength(
+    1
+  );
+  await press('Choose discipline');
+  fireEvent.press(await screen.findByRole('radio', { name: '10m Air Pistol' }));
+  await screen.findByText('Counted as 10m Air Pistol');
+  await act(() => store.saveMany([late]));
+
+  for (const { id } of [first, second, late]) {
+    await waitFor(() =>
+      expect(store.summaries.get(id)).toMatchObject({
+        disciplineCode: '10m-air-pistol',
+        firearmId
+      })
+    );
+  }
+});
+
+test('a training of sighters is counted as scored in one tap', async () => {
+  const training = synced(0);
+  const { store } = await renderApp({
+    path: 'scoreboard',
+    records: [training]
+  });
+
+  await press('Count as scored');
+  await screen.findByText('Counted as scored');
+
+  expect(store.summaries.get(training.id)).toMatchObject({
+    scoredShots: 10,
+    warmupShots: 0,
+    countsForScore: true
+  });
+});
+
+test('a merge waits for the user, moves what they entered and can be undone', async () => {
+  const kept = synced(20);
+  const typed = synced(20, {
+    source: 'manual',
+    origin: undefined,
+    notes: 'Cold hands'
+  });
+  const adviceId = newId();
+  const { store } = await renderApp({
+    path: 'scoreboard',
+    records: [
+      kept,
+      typed,
+      {
+        kind: 'recommendations',
+        id: adviceId,
+        data: {
+          category: 'training',
+          text: 'Dry fire',
+          status: 'done',
+          linkedSessionId: typed.id
+        }
+      }
+    ]
+  });
+
+  expect(store.summaries.all()).toHaveLength(2);
+  await press('Merge');
+  await screen.findByText('Sessions merged');
+  expect(store.list('sessions')).toMatchObject([
+    { id: kept.id, notes: 'Cold hands' }
+  ]);
+  expect(store.get('recommendations', adviceId)?.linkedSessionId).toBe(kept.id);
+
+  await press('Undo');
+  await press('Keep both');
+  await screen.findByText('Both sessions kept');
+  expect(store.summaries.all()).toHaveLength(2);
+  expect(screen.queryByText('The same session twice?')).toBeNull();
+});
+
+test('an edit keeps the shots that arrive while the form is open', async () => {
+  const session = synced(30);
+  const { store } = await renderApp({
+    path: `sessions/${session.id}/shots`,
+    records: [session]
+  });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^Shot 11,/ }));
+  expect(screen.getByLabelText('Shot count')).toHaveDisplayValue('29');
+  await act(() => store.save('sessions', session.id, synced(60).data));
+  await press('Save');
+
+  await waitFor(() =>
+    expect(store.summaries.get(session.id)).toMatchObject({
+      shotCount: 59,
+      warmupShots: 11,
+      isEdited: true
+    })
+  );
+});
+
+test('a bad count is refused, and a reset brings the original back', async () => {
+  const session = synced(30, {
+    origin: { provider: 'range-file', externalId: 'card' },
+    edits: { flippedWarmups: [0] }
+  });
+  const { store } = await renderApp({
+    path: `sessions/${session.id}/shots`,
+    records: [session]
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Shot count'), '28');
+  expect(screen.getAllByText('set aside')).toHaveLength(3);
+  fireEvent.changeText(screen.getByLabelText('Shot count'), '1,5');
+  await press('Save');
+  await screen.findByText('Enter a whole number from 0 to 1,000.');
+  await press(/^Reset/);
+  await press('Save');
+
+  await waitFor(() =>
+    expect(store.summaries.get(session.id)).toMatchObject({
+      shotCount: 30,
+      isEdited: false
+    })
+  );
+});
+
+test('a deleted session can be restored', async () => {
+  const session = synced(20, { notes: 'Keep me' });
+  const { store } = await renderApp({
+    path: 'scoreboard/deleted',
+    records: [session]
+  });
+
+  expect(screen.getByText('No deleted sessions')).toBeVisible();
+  await act(() => store.remove('sessions', session.id));
+  await press('Restore');
+  await screen.findByText('Session restored');
+
+  expect(store.get('sessions', session.id)?.notes).toBe('Keep me');
+});
