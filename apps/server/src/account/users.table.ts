@@ -1,0 +1,29 @@
+import type { Restore } from '@shooting/sync/service/epochs';
+import { jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn, revColumn } from '../database/columns';
+
+export const users = pgTable('users', {
+  id: uuid('id').primaryKey(),
+  email: text('email').notNull().unique(),
+  passwordHash: text('password_hash').notNull(),
+  recoveryCodeHash: text('recovery_code_hash'),
+  /** Random, and the start of each of the user's tokens, so that one hash recognises them all. */
+  tokenPrefix: text('token_prefix').notNull(),
+  createdAt: instantColumn('created_at'),
+  lastRev: revColumn('last_rev').default(0),
+  epoch: revColumn('epoch').default(0),
+  restores: jsonb('restores').$type<Restore[]>().notNull().default([])
+});
+
+/** All that is left of a deleted account. */
+export const deletedAccounts = pgTable('deleted_accounts', {
+  tokenPrefixHash: text('token_prefix_hash').primaryKey()
+});
+
+export type User = typeof users.$inferSelect;
+
+/** The owner of a row, which goes when the account does. */
+export const ownerColumn = () =>
+  uuid('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });

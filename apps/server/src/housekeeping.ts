@@ -1,0 +1,17 @@
+import { lte } from 'drizzle-orm';
+import { attempts, grants } from './auth/auth.table';
+import { oldestLiveGrant } from './auth/grants';
+import type { ServerContext } from './context';
+import { receipts } from './records/records.table';
+
+export const PRUNE_EVERY_MS = 3_600_000;
+
+/** A receipt lasts as long as a device can stay away and still be signed in. */
+export async function pruneExpired(context: ServerContext): Promise<void> {
+  const { db, now } = context;
+  const oldest = oldestLiveGrant(context);
+
+  await db.delete(attempts).where(lte(attempts.endsAt, new Date(now())));
+  await db.delete(grants).where(lte(grants.issuedAt, oldest));
+  await db.delete(receipts).where(lte(receipts.createdAt, oldest));
+}

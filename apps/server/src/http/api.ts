@@ -1,0 +1,57 @@
+import compress from '@fastify/compress';
+import { invalidInput } from '@shooting/sync/service/api-error';
+import { parseInput } from '@shooting/sync/service/parse-input';
+import type { FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import { accountRoutes } from '../account/account.routes';
+import { authRoutes } from '../auth/auth.routes';
+import { requireUser } from '../auth/require-user';
+import type { Routes } from '../context';
+import { syncRoutes } from '../sync/sync.routes';
+import { healthRoutes } from './health.routes';
+
+const FEATURES: Routes[] = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  syncRoutes
+];
+
+/** Many clients name JSON on every call, also on those with no body. */
+function acceptJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text === '' ? done(null) : parseJson(request, text, done)
+  );
+}
+
+export const api: Routes = async (app, context) => {
+  await app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    onInvalidRequestPayload: () => invalidInput('The body is not valid gzip.')
+  });
+  acceptJson(app);
+  requireUser(app, context);
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => input => {
+    try {
+      return { value: parseInput(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  });
+  // Answers are typed by their schemas when compiled, so they are not checked again here.
+  app.setSerializerCompiler(() => answer => JSON.stringify(answer));
+  app.addHook('onSend', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  for (const routes of FEATURES) {
+    await app.register(routes, context);
+  }
+};

@@ -1,0 +1,7 @@
+import { fileURLToPath } from 'node:url';
+
+// The bundle lies in dist/, as deep as this file, so both find the same folders.
+const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export const MIGRATIONS_DIR = folder('../migrations');
+export const WEB_EXPORT_DIR = folder('../../mobile/dist-web');

@@ -1,0 +1,37 @@
+import type { Kind } from '@shooting/domain/schemas/kinds';
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { ownerColumn } from '../account/users.table';
+import { instantColumn, revColumn } from '../database/columns';
+
+export const records = pgTable(
+  'records',
+  {
+    userId: ownerColumn(),
+    kind: text('kind').$type<Kind>().notNull(),
+    id: text('id').notNull(),
+    rev: revColumn('rev'),
+    editRev: revColumn('edit_rev'),
+    forkRev: revColumn('fork_rev'),
+    /** JSON as text, because jsonb refuses NUL and lone surrogates. */
+    data: text('data'),
+    deletedAt: text('deleted_at')
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.id, table.kind] }),
+    index('records_by_rev').on(table.userId, table.rev)
+  ]
+);
+
+/** The outcome of each operation, so that one sent again is not applied again. */
+export const receipts = pgTable(
+  'receipts',
+  {
+    userId: ownerColumn(),
+    /** As a JSON string, for the same reason as a record's data. */
+    opId: text('op_id').notNull(),
+    rev: revColumn('rev'),
+    editRev: revColumn('edit_rev'),
+    createdAt: instantColumn('created_at')
+  },
+  table => [primaryKey({ columns: [table.userId, table.opId] })]
+);

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { WEB_EXPORT_DIR } from './paths';
+
+/** A fault that the operator can mend, so it is printed without a stack. */
+export class SetupError extends Error {
+  override name = 'SetupError';
+}
+
+const positive = z.coerce.number().int().min(1);
+const origin = z.url({ protocol: /^https?$/ });
+
+/** Each is read from the variable of the same name in capitals: `dataDir` from DATA_DIR. */
+const settingsSchema = z.object({
+  host: z.string().default('127.0.0.1'),
+  port: z.coerce.number().int().min(0).max(65_535).default(3000),
+  /** Null keeps the embedded database and the secret key in memory. */
+  dataDir: z.string().nullable().default('data'),
+  databaseUrl: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address.')
+    .optional(),
+  databaseConnections: positive.default(10),
+  secretKey: z
+    .string()
+    .regex(/^[\da-f]{64}$/i, 'Expected 64 hexadecimal digits.')
+    .optional(),
+  webDir: z.string().default(WEB_EXPORT_DIR),
+  /** Addresses or ranges, separated by commas, whose X-Forwarded-For is believed. */
+  trustProxy: z.string().optional(),
+  logLevel: z
+    .enum(['silent', 'error', 'warn', 'info', 'debug'])
+    .default('warn'),
+  accessTokenSeconds: positive.default(900),
+  refreshTokenDays: positive.default(400),
+  rateLimitMinutes: positive.default(15),
+  failuresPerAccountAndAddress: positive.default(10),
+  failuresPerAccount: positive.default(50),
+  failuresPerAddress: positive.default(300),
+  signUpsPerAddress: positive.default(1000),
+  siusClientId: z.string().optional(),
+  siusRedirectUri: z.string().optional(),
+  siusAuthUrl: origin.optional(),
+  siusApiUrl: origin.optional()
+});
+
+export type ServerSettings = z.infer<typeof settingsSchema>;
+
+function variableOf(setting: PropertyKey | undefined): string {
+  return String(setting).replace(/[A-Z]/g, '_$&').toUpperCase();
+}
+
+export function withDefaults(given: object): ServerSettings {
+  const { data, error } = settingsSchema.safeParse(given);
+
+  if (error) {
+    throw new SetupError(
+      error.issues
+        .map(issue => `${variableOf(issue.path[0])}: ${issue.message}`)
+        .join('\n')
+    );
+  }
+
+  return data;
+}
+
+/** An empty variable counts as not set. */
+export function settingsFromEnvironment(
+  environment: Record<string, string | undefined>
+): ServerSettings {
+  return withDefaults(
+    Object.fromEntries(
+      Object.keys(settingsSchema.shape).map(name => [
+        name,
+        environment[variableOf(name)]?.trim() || undefined
+      ])
+    )
+  );
+}

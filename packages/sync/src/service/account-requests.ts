@@ -1,0 +1,48 @@
+import { instant } from '@shooting/domain/schemas/fields';
+import { settingsSchema } from '@shooting/domain/schemas/settings.schema';
+import { z } from 'zod';
+import {
+  emailSchema,
+  newPasswordSchema,
+  PASSWORD_LENGTH
+} from '../protocol/accounts';
+
+const email = emailSchema.refine(
+  address => !/[\p{Cc}\p{Cs}]/u.test(address),
+  'Invalid email address'
+);
+const secret = z.string().max(PASSWORD_LENGTH.max);
+
+export const signUpSchema = z.object({ email, password: newPasswordSchema });
+
+export const signInSchema = z.object({ email, password: secret });
+
+export const refreshSchema = z.object({ refreshToken: secret });
+
+export const resetSchema = z.object({
+  email,
+  recoveryCode: secret,
+  newPassword: newPasswordSchema
+});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: secret,
+  newPassword: newPasswordSchema
+});
+
+export const settingsChangeSchema = settingsSchema.partial();
+
+export const profileSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  createdAt: instant,
+  hasRecoveryCode: z.boolean(),
+  ...settingsSchema.shape
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+
+/** People copy a code in either case, with or without its dashes. */
+export function plainRecoveryCode(typed: string): string {
+  return typed.toUpperCase().replace(/[^A-Z\d]/g, '');
+}

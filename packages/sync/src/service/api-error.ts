@@ -1,0 +1,40 @@
+/** A refusal, which travels as `{code, message}` and any details. */
+export class ApiError extends Error {
+  override name = 'ApiError';
+
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    private readonly details?: object
+  ) {
+    super(message);
+  }
+
+  get body() {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+const REFUSALS = {
+  invalid_credentials: [401, 'The e-mail or the password is wrong.'],
+  invalid_recovery_code: [401, 'The e-mail or the recovery code is wrong.'],
+  invalid_token: [401, 'The token is missing, expired or no longer valid.'],
+  wrong_password: [403, 'The current password is wrong.'],
+  not_found: [404, 'There is nothing at this address.'],
+  email_taken: [409, 'An account with this e-mail already exists.'],
+  account_deleted: [410, 'This account was deleted.'],
+  too_large: [413, 'A request is limited to 5 MB.'],
+  rate_limited: [429, 'Too many attempts. Try again later.'],
+  server_error: [500, 'The server failed. Try again later.']
+} as const;
+
+export function refusal(code: keyof typeof REFUSALS): ApiError {
+  const [status, message] = REFUSALS[code];
+
+  return new ApiError(status, code, message);
+}
+
+export function invalidInput(message: string): ApiError {
+  return new ApiError(400, 'invalid_input', message);
+}

@@ -1,0 +1,97 @@
+import type { Kind } from '@shooting/domain/schemas/kinds';
+import {
+  applyOperations,
+  type Receipt,
+  type Row
+} from '../protocol/apply-operations';
+import {
+  recordKey,
+  type Operation,
+  type OperationResult,
+  type RecordState
+} from '../protocol/messages';
+import type { Counter } from './epochs';
+
+export type RecordAddress = Pick<Row, 'kind' | 'id'>;
+
+/** A row with its content still as JSON text, so that a page can be sent without parsing it. */
+export interface StoredRow extends Omit<Row, keyof RecordState> {
+  data: string | null;
+  deletedAt: string | null;
+}
+
+export interface PageQuery {
+  after: number;
+  upTo: number;
+  limit: number;
+  kind?: Kind;
+}
+
+export interface Page {
+  /** In rev order. Fewer than the limit when they are large. */
+  rows: StoredRow[];
+  remaining: number;
+}
+
+/** One user's records, as the server and its fake both keep them. */
+export interface RecordReader {
+  readonly counter: Counter;
+  rows(addresses: readonly RecordAddress[]): Promise<Row[]>;
+  page(query: PageQuery): Promise<Page>;
+}
+
+/** The same while no one else can write. All that is saved through it commits together. */
+export interface RecordWriter extends RecordReader {
+  receipts(opIds: readonly string[]): Promise<Receipt[]>;
+  save(
+    counter: Counter,
+    rows: readonly Row[],
+    receipts: readonly Receipt[]
+  ): Promise<void>;
+}
+
+export interface UserRecords extends RecordReader {
+  write<T>(work: (writer: RecordWriter) => Promise<T>): Promise<T>;
+}
+
+export function storedRowOf(row: Row): StoredRow {
+  return {
+    ...row,
+    data: row.data && JSON.stringify(row.data),
+    deletedAt: row.deletedAt ?? null
+  };
+}
+
+export function rowOf({ data, deletedAt, ...row }: StoredRow): Row {
+  return {
+    ...row,
+    data: data === null ? null : (JSON.parse(data) as RecordState['data']),
+    ...(deletedAt && { deletedAt })
+  };
+}
+
+/** The one path of every write that a user makes. */
+export async function writeOperations(
+  writer: RecordWriter,
+  operations: readonly Operation[]
+): Promise<OperationResult[]> {
+  const { counter } = writer;
+  const rows = await writer.rows(operations);
+  const receipts = await writer.receipts(operations.map(({ opId }) => opId));
+  const outcome = applyOperations(
+    {
+      ...counter,
+      rows: new Map(rows.map(row => [recordKey(row), row])),
+      receipts: new Map(receipts.map(receipt => [receipt.opId, receipt]))
+    },
+    operations
+  );
+
+  await writer.save(
+    { ...counter, lastRev: outcome.lastRev },
+    outcome.rows,
+    outcome.receipts
+  );
+
+  return outcome.results;
+}
