@@ -5,7 +5,8 @@ import type { Inspector } from './inspector';
 /** Loaded on demand, so that one kind does not pay for another's libraries. */
 const INSPECTORS = new Map<string, () => Promise<Inspector>>([
   ['groups', async () => (await import('./groups')).inspectGroups],
-  ['range-file', async () => (await import('./range-file')).inspectRangeFile]
+  ['range-file', async () => (await import('./range-file')).inspectRangeFile],
+  ['photo', async () => (await import('./photo')).inspectPhoto]
 ]);
 
 const USAGE = `Usage: inspect ${[...INSPECTORS.keys()].join('|')} FILE... [--year YEAR] [--zone ZONE] [--face FACE]`;

@@ -1,0 +1,81 @@
+import { distance, type Picture } from '../picture';
+import type { FaceLayout } from './face-layout';
+import { fitRim } from './rim';
+import { trackRings, type Tracking } from './ring-tracking';
+import { findSeeds } from './seeds';
+import { positionToPixel, type TargetMap } from './target-map';
+
+export type FramingFault = 'no-target' | 'too-far' | 'cut-off';
+
+/** Shares of the face's ring lines seen in their places. */
+const LEAST_SUPPORT = 0.6;
+const CONVINCING_SUPPORT = 0.85;
+/** The rings' diameter as a share of the picture's short side. */
+const LEAST_FILL = 0.35;
+const SMALLEST_HOLE_PX = 4;
+const PROBES = 24;
+
+function framingFault(
+  picture: Picture,
+  layout: FaceLayout,
+  gaugeMm: number,
+  map: TargetMap
+): FramingFault | null {
+  const { width, height } = picture;
+  const circle = (radius: number) =>
+    Array.from({ length: PROBES }, (_, i) =>
+      positionToPixel(map, {
+        xMm: radius * Math.cos((2 * Math.PI * i) / PROBES),
+        yMm: radius * Math.sin((2 * Math.PI * i) / PROBES)
+      })
+    );
+  const outer = circle(layout.outerRadius);
+  const diameterPx = Math.max(
+    ...outer.map((point, i) =>
+      distance(point, outer[(i + PROBES / 2) % PROBES]!)
+    )
+  );
+  const holePx = (diameterPx * gaugeMm) / (2 * layout.outerRadius);
+
+  if (
+    diameterPx < LEAST_FILL * Math.min(width, height) ||
+    holePx < SMALLEST_HOLE_PX
+  ) {
+    return 'too-far';
+  }
+
+  // The outermost rings may be clipped, as a square card is by a narrow picture.
+  const isWhole = circle(layout.outerRadius * 0.6).every(
+    ({ x, y }) => x >= 0 && y >= 0 && x < width && y < height
+  );
+
+  return isWhole ? null : 'cut-off';
+}
+
+/** Yields the share of the whole scan that is done, up to 0.25. */
+export function* locateTarget(
+  picture: Picture,
+  layout: FaceLayout,
+  gaugeMm: number
+): Generator<number, TargetMap | FramingFault> {
+  let best: Tracking | null = null;
+
+  for (const [index, seed] of findSeeds(picture, layout).entries()) {
+    yield 0.08 + index * 0.04;
+    const rim = fitRim(picture, layout, seed);
+    yield 0.1 + index * 0.04;
+    const tracking = rim && trackRings(picture, layout, rim);
+
+    if (tracking && tracking.support > (best?.support ?? LEAST_SUPPORT)) {
+      best = tracking;
+    }
+
+    if (best && best.support > CONVINCING_SUPPORT) {
+      break;
+    }
+  }
+
+  return best
+    ? (framingFault(picture, layout, gaugeMm, best.map) ?? best.map)
+    : 'no-target';
+}

@@ -1,0 +1,125 @@
+import type { Point } from '../picture';
+
+/**
+ * A further disc must explain this much of a hole that the others leave uncovered.
+ * One hole often has a tail; in a group of three or more, shots hide each other.
+ */
+const NEW_AREA = { second: 0.38, later: 0.27 };
+/** Torn paper reaches a little past the hole itself. */
+const FRINGE = 1.08;
+const MOST_DISCS = 30;
+
+export interface Spot extends Point {
+  weight: number;
+}
+
+function weightWithin(spots: Spot[], centres: Point[], radius: number): number {
+  let sum = 0;
+
+  for (let i = 0; i < spots.length; i++) {
+    sum += nearestWithin(centres, spots[i]!, radius) < 0 ? 0 : spots[i]!.weight;
+  }
+
+  return sum;
+}
+
+function nearestWithin(
+  centres: Point[],
+  { x, y }: Point,
+  radius: number
+): number {
+  let nearest = -1;
+  let least = radius * radius;
+
+  for (let i = 0; i < centres.length; i++) {
+    const dx = centres[i]!.x - x;
+    const dy = centres[i]!.y - y;
+
+    if (dx * dx + dy * dy < least) {
+      least = dx * dx + dy * dy;
+      nearest = i;
+    }
+  }
+
+  return nearest;
+}
+
+/** Moves each disc to the middle of the spots that it is nearest to (k-means with a limited reach). */
+function settle(spots: Spot[], start: Point[], radius: number): Point[] {
+  let centres = start;
+
+  for (let round = 0; round < 6; round++) {
+    const sums = centres.map(({ x, y }) => ({
+      x: x / 100,
+      y: y / 100,
+      weight: 0.01
+    }));
+
+    for (let i = 0; i < spots.length; i++) {
+      const spot = spots[i]!;
+      const sum = sums[nearestWithin(centres, spot, radius * 1.2)];
+
+      if (sum) {
+        sum.x += spot.x * spot.weight;
+        sum.y += spot.y * spot.weight;
+        sum.weight += spot.weight;
+      }
+    }
+
+    centres = sums.map(({ x, y, weight }) => ({
+      x: x / weight,
+      y: y / weight
+    }));
+  }
+
+  return centres;
+}
+
+function densestPlace(spots: Spot[], radius: number): Point | null {
+  const stride = Math.ceil(spots.length / 24);
+  let best: Point | null = null;
+  let most = 0;
+
+  for (let i = 0; i < spots.length; i += stride) {
+    const weight = weightWithin(spots, [spots[i]!], radius);
+
+    if (weight > most) {
+      best = spots[i]!;
+      most = weight;
+    }
+  }
+
+  return best;
+}
+
+/** Covers a mark with as few discs as explain it. `filled` is the share of a disc that the first one holds. */
+export function coverWithDiscs(spots: Spot[], radius: number) {
+  const holeArea = Math.PI * radius * radius;
+  const reach = radius * FRINGE;
+  let centres: Point[] = [];
+  let covered = 0;
+  let filled = 0;
+
+  while (centres.length < MOST_DISCS) {
+    const open = spots.filter(spot => nearestWithin(centres, spot, reach) < 0);
+    const place = densestPlace(open, radius);
+
+    if (!place) {
+      break;
+    }
+
+    const trial = settle(spots, [...centres, place], radius);
+    const trialCovered = weightWithin(spots, trial, reach);
+
+    if (centres.length === 0) {
+      filled = weightWithin(spots, trial, radius) / holeArea;
+    } else if (trialCovered - covered < NEW_AREA[centres.length === 1 ? 'second' : 'later'] * holeArea) {
+      break;
+    }
+
+    centres = trial;
+    covered = trialCovered;
+  }
+
+  return { centres, filled };
+}

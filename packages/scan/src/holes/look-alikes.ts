@@ -1,0 +1,90 @@
+import type { Blob } from './blobs';
+import { CLEAR, type MarkedView } from './evidence';
+import { LINE } from './zones';
+
+export interface SizedView extends MarkedView {
+  /** In pixels of the front view. */
+  holeRadius: number;
+}
+
+const FAINTEST_PEAK = CLEAR * 1.6;
+const STRONG_PEAK = CLEAR * 2.5;
+/** As elongations: one hole, two in a row, and the longest run that shots make. */
+const ROUND = 1.55;
+const PAIR = 2.2;
+const LONGEST_CHAIN = 4;
+const MOST_CLUTTER = 0.07;
+const CLUTTER_PROBES = 96;
+
+export function holeAreasOf(blob: Blob, { holeRadius }: SizedView): number {
+  return blob.pixels.length / (Math.PI * holeRadius ** 2);
+}
+
+/** The card's edge, a thumb or a shadow runs out of the view; a hole has paper all round. */
+function runsOutOfView({ pixels }: Blob, { front }: SizedView): boolean {
+  const { size, luma, reach } = front;
+  const gap = 3;
+
+  return pixels.some(
+    at =>
+      Math.hypot((at % size) - reach, at / size - reach) > reach - gap ||
+      !(
+        luma[at - gap] &&
+        luma[at + gap] &&
+        luma[at - gap * size] &&
+        luma[at + gap * size]
+      )
+  );
+}
+
+/** A paster or a patch of glare is wide, and differs only a little from the card. */
+function isPatch(blob: Blob, view: SizedView): boolean {
+  return holeAreasOf(blob, view) > 1.5 && blob.strength < CLEAR * 1.55;
+}
+
+/** Sharpening, compression and creases leave weak marks, most of them along the lines. */
+function isArtefact(blob: Blob, view: SizedView): boolean {
+  if (blob.peak > STRONG_PEAK) {
+    return false;
+  }
+
+  const offLines =
+    blob.pixels.filter(at => (view.zones.kinds[at]! & LINE) === 0).length /
+    blob.pixels.length;
+  const leastArea = blob.elongation < 1.35 ? 0.175 : 0.45;
+
+  return (
+    blob.peak < FAINTEST_PEAK ||
+    blob.elongation > PAIR ||
+    blob.distinct < 0.6 ||
+    offLines < 0.5 ||
+    offLines * holeAreasOf(blob, view) < leastArea
+  );
+}
+
+export function isLookAlike(blob: Blob, view: SizedView): boolean {
+  return (
+    blob.elongation > LONGEST_CHAIN ||
+    isPatch(blob, view) ||
+    isArtefact(blob, view) ||
+    runsOutOfView(blob, view)
+  );
+}
+
+/** Round, with clean surroundings. A loop of handwriting has strokes that lead away from it. */
+export function standsAlone(
+  blob: Blob,
+  { front, evidence, holeRadius }: SizedView
+): boolean {
+  let marked = 0;
+
+  for (let probe = 0; probe < CLUTTER_PROBES; probe++) {
+    const angle = (2 * Math.PI * probe) / CLUTTER_PROBES;
+    const radius = holeRadius * (1.2 + (probe % 4) * 0.25);
+    const x = Math.floor(blob.x + Math.cos(angle) * radius);
+    const y = Math.floor(blob.y + Math.sin(angle) * radius);
+    marked += evidence[y * front.size + x]! > blob.strength * 0.55 ? 1 : 0;
+  }
+
+  return blob.elongation < ROUND && marked / CLUTTER_PROBES < MOST_CLUTTER;
+}

@@ -1,0 +1,81 @@
+import type { Face } from '@shooting/domain/disciplines/faces';
+import type { Position } from '@shooting/domain/scoring/score-position';
+import { faceLayout } from './geometry/face-layout';
+import { locateTarget, type FramingFault } from './geometry/locate-target';
+import type { TargetMap } from './geometry/target-map';
+import { findHoles } from './holes/find-holes';
+import type { Picture } from './picture';
+
+export interface ScanHit extends Position {
+  /** Faint, ragged or overlapping: worth a second look. */
+  doubtful: boolean;
+}
+
+export interface ScannedTarget {
+  map: TargetMap;
+  /** On the scale of the face, so larger than the calibre on a reduced card. */
+  holeDiameterMm: number;
+  hits: ScanHit[];
+}
+
+export type ScanRefusal = FramingFault | 'no-hits';
+
+export type ScanResult =
+  | { refusal: FramingFault; target: null }
+  | { refusal: 'no-hits' | null; target: ScannedTarget };
+
+function hundredths(millimetres: number): number {
+  return Math.round(millimetres * 100) / 100;
+}
+
+/** The scan in short steps. Each yields the share done, so that a caller can draw between them or stop. */
+export function* scanInSteps(
+  picture: Picture,
+  face: Face,
+  gaugeMm: number
+): Generator<number, ScanResult> {
+  if (picture.data.length !== picture.width * picture.height * 4) {
+    throw new RangeError('A picture must hold four bytes for each pixel.');
+  }
+
+  const layout = faceLayout(face);
+  const map = yield* locateTarget(picture, layout, gaugeMm);
+
+  if (typeof map === 'string') {
+    return { refusal: map, target: null };
+  }
+
+  const { holes, holeDiameterMm } = yield* findHoles(
+    picture,
+    map,
+    layout,
+    gaugeMm
+  );
+  const hits = holes
+    .map(hole => ({
+      ...hole,
+      xMm: hundredths(hole.xMm),
+      yMm: hundredths(hole.yMm)
+    }))
+    .sort((a, b) => Math.hypot(a.xMm, a.yMm) - Math.hypot(b.xMm, b.yMm));
+
+  return {
+    refusal: hits.length > 0 ? null : 'no-hits',
+    target: { map, holeDiameterMm, hits }
+  };
+}
+
+export function scanPicture(
+  picture: Picture,
+  face: Face,
+  gaugeMm: number
+): ScanResult {
+  const steps = scanInSteps(picture, face, gaugeMm);
+  let step = steps.next();
+
+  while (!step.done) {
+    step = steps.next();
+  }
+
+  return step.value;
+}

@@ -1,0 +1,154 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { FACES } from '@shooting/domain/disciplines/faces';
+import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { pixelToPosition, positionToPixel } from '../src/geometry/target-map';
+import { workingSize } from '../src/picture';
+import { scanInSteps, scanPicture } from '../src/scan-picture';
+import { drawAndScan, pairedGaps } from './cards';
+
+const PISTOL = FACES['10m-air-pistol'];
+const at = (xMm: number, yMm: number) => ({ xMm, yMm });
+const QUADRANTS = [at(12, 20), at(-41, 18), at(-9, -6), at(50, -44)];
+const pistolCard = (scene: Partial<Parameters<typeof drawAndScan>[1]>) =>
+  drawAndScan(
+    '10m-air-pistol',
+    { holes: QUADRANTS, holeDiameterMm: 4.5, ...scene },
+    4.5
+  );
+const tilted = pistolCard({ tiltDegrees: 30 });
+
+function assertFinds(
+  scan: typeof tilted,
+  holes: typeof QUADRANTS,
+  withinMm: number
+) {
+  const hits = scan.target?.hits ?? [];
+
+  assert.equal(hits.length, holes.length);
+  assert.equal(pairedGaps(hits, holes, withinMm).length, holes.length);
+}
+
+test('hits are in millimetres with y up, corrected for perspective', () => {
+  assertFinds(tilted, QUADRANTS, 0.3);
+});
+
+test('pixels and positions convert both ways', () => {
+  assert.ok(tilted.target);
+
+  for (const position of [at(0, 0), ...QUADRANTS, at(0, -90)]) {
+    const back = pixelToPosition(
+      tilted.target.map,
+      positionToPixel(tilted.target.map, position)
+    );
+
+    assert.ok(
+      Math.hypot(back.xMm - position.xMm, back.yMm - position.yMm) < 0.01
+    );
+  }
+});
+
+test('overlapping holes are split and marked doubtful', () => {
+  const holes = [at(4, 3), at(7, 4.5), at(-12, -12), at(-15, -10), at(-12, -8)];
+  const scan = pistolCard({ holes, backing: 'light' });
+
+  assertFinds(scan, holes, 0.8);
+  assert.ok(scan.target?.hits.every(hit => hit.doubtful));
+});
+
+test('holes on a numeral, on a line and across the edge of the black are found', () => {
+  const holes = [at(0, 25.75), at(-49.75, 0), at(15.4, -15.4), at(-21, 21)];
+
+  assertFinds(pistolCard({ holes }), holes, 0.6);
+});
+
+test('the size of a hole is learnt, so a large one is not taken for several', () => {
+  const scan = pistolCard({ holeDiameterMm: 9 });
+
+  assertFinds(scan, QUADRANTS, 0.5);
+  assert.ok(Math.abs((scan.target?.holeDiameterMm ?? 0) - 9) < 0.6);
+});
+
+test('a tight group on an air rifle card is split', () => {
+  const holes = [at(-1.6, 0.4), at(1.8, -0.6)];
+
+  assertFinds(
+    drawAndScan('10m-air-rifle', { holes, holeDiameterMm: 4.5, fill: 0.7 }),
+    holes,
+    0.5
+  );
+});
+
+test('an unshot card is refused, but its rings are located', () => {
+  const { refusal, target } = pistolCard({ holes: [], shadow: 0.6 });
+
+  assert.equal(refusal, 'no-hits');
+  assert.deepEqual(target?.hits, []);
+});
+
+test('a target that is small or half outside the picture is refused', () => {
+  assert.equal(pistolCard({ fill: 0.3 }).refusal, 'too-far');
+  assert.equal(pistolCard({ shift: 0.3 }).refusal, 'cut-off');
+});
+
+test('another face is refused and not scored wrongly', () => {
+  for (const code of [
+    '10m-air-rifle',
+    '25m-rapid',
+    '50m-rifle',
+    'bench-rest-50m'
+  ] as const) {
+    assert.equal(
+      scanPicture(tilted.picture, FACES[code], 5.6).refusal,
+      'no-target',
+      code
+    );
+  }
+});
+
+test('blank, noisy and tiny pictures hold no target', () => {
+  const random = seededRandom(5);
+
+  for (const [width, height] of [
+    [400, 300],
+    [1, 1],
+    [2000, 3]
+  ] as const) {
+    const blank = new Uint8Array(width * height * 4).fill(200);
+
+    for (const data of [blank, blank.map(() => random.int(0, 255))]) {
+      for (const face of Object.values(FACES)) {
+        assert.equal(
+          scanPicture({ width, height, data }, face, 4.5).refusal,
+          'no-target'
+        );
+      }
+    }
+  }
+});
+
+test('bytes that do not match the size are an error', () => {
+  assert.throws(
+    () =>
+      scanPicture(
+        { width: 2, height: 2, data: new Uint8Array(12) },
+        PISTOL,
+        4.5
+      ),
+    /four bytes/
+  );
+});
+
+test('progress only grows, and stays below one', () => {
+  const shares = [...scanInSteps(tilted.picture, PISTOL, 4.5)];
+
+  assert.ok(shares.length > 10);
+  assert.ok(
+    shares.every((share, i) => share >= (shares[i - 1] ?? 0) && share < 1)
+  );
+});
+
+test('large photos are decoded smaller, and small ones as they are', () => {
+  assert.deepEqual(workingSize(3000, 4000), { width: 1500, height: 2000 });
+  assert.deepEqual(workingSize(640, 480), { width: 640, height: 480 });
+});
