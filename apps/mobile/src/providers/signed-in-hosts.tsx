@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 import { RenderGuard } from '@/components/ui/render-guard';
+import { CelebrationHost } from '@/features/progress/components/celebration-host';
 import { ScoreboardHost } from '@/features/scoreboard/components/scoreboard-host';
 import { SyncHost } from '@/features/sync/components/sync-host';
 
 /** Mounted once over the screens, for as long as a user is signed in. */
 const HOSTS: ComponentType[] = [
   // One host a line.
+  CelebrationHost,
   ScoreboardHost,
   SyncHost
 ];

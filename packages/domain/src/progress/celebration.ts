@@ -142,3 +142,22 @@ export function checkRecords(
     )
   };
 }
+
+/** Adds to a celebration that is under way. A record beaten twice keeps its margin over the old one. */
+export function withLaterRecords(
+  earlier: readonly BeatenRecord[],
+  later: readonly BeatenRecord[]
+): BeatenRecord[] {
+  const records = new Map<string, BeatenRecord>();
+
+  for (const { mark, previous } of [...earlier, ...later]) {
+    const name = mark.course.disciplineCode + mark.key;
+
+    records.set(name, {
+      mark,
+      previous: records.get(name)?.previous ?? previous
+    });
+  }
+
+  return [...records.values()].sort((a, b) => weightiestFirst(a.mark, b.mark));
+}

@@ -19,6 +19,8 @@ export interface Level {
   next: LevelBand | undefined;
   /** Rounded down to a tenth, so it never reads as a level that is not reached. */
   percent: number;
+  /** The same share before rounding, from 0 to 1. */
+  share: number;
   sessions: number;
 }
 
@@ -41,15 +43,17 @@ export function levelOf(results: Results): Level | undefined {
     denominator *= maxTenths;
   }
 
-  const percent =
-    Number((BigInt(1000) * numerator) / (denominator * BigInt(latest.length))) /
-    10;
+  const billionths = Number(
+    (BigInt(1e9) * numerator) / (denominator * BigInt(latest.length))
+  );
+  const percent = Math.floor(billionths / 1e6) / 10;
   const reached = LEVELS.filter(({ fromPercent }) => percent >= fromPercent);
 
   return {
     band: reached.at(-1) ?? LEVELS[0],
     next: LEVELS[reached.length],
     percent,
+    share: billionths / 1e9,
     sessions: latest.length
   };
 }
@@ -59,4 +63,10 @@ export function averageNeeded(band: LevelBand, course: Course): number {
   return (
     Math.ceil((band.fromPercent * Math.round(course.maxTotal * 10)) / 100) / 10
   );
+}
+
+/** The level's share as an average over a course, rounded down to a tenth. */
+export function averageAt({ share }: Level, course: Course): number {
+  // The share was cut at nine digits, which must not cost an exact average its last tenth.
+  return Math.floor(share * course.maxTotal * 10 + 1e-4) / 10;
 }

@@ -56,10 +56,15 @@ export function progressAfter(
   return next;
 }
 
-/** The disciplines with a result, the most shot first. */
-export function shotDisciplines(progress: Progress): DisciplineCode[] {
+/** The disciplines with a result: the main one, then the most shot. */
+export function shotDisciplines(
+  progress: Progress,
+  main: DisciplineCode | null
+): DisciplineCode[] {
   return DISCIPLINE_CODES.filter(code => progress[code].count > 0).sort(
-    (a, b) => progress[b].count - progress[a].count
+    (a, b) =>
+      Number(b === main) - Number(a === main) ||
+      progress[b].count - progress[a].count
   );
 }
 
@@ -68,7 +73,5 @@ export function leadingDiscipline(
   progress: Progress,
   main: DisciplineCode | null
 ): DisciplineCode {
-  return main && progress[main].count > 0
-    ? main
-    : (shotDisciplines(progress)[0] ?? main ?? DISCIPLINE_CODES[0]);
+  return shotDisciplines(progress, main)[0] ?? main ?? DISCIPLINE_CODES[0];
 }

@@ -1,10 +1,14 @@
+import { addDays } from '../dates/calendar';
+import type { PlainDate } from '../dates/plain-date';
+import { leadingCourseFirst } from './course';
 import {
-  dateOfDayNumber,
-  dayNumber,
-  type PlainDate
-} from '../dates/plain-date';
-import { leadingCourseFirst, type Course } from './course';
-import { beats, marksOf, weightiestFirst, type Mark } from './marks';
+  beats,
+  marksOf,
+  RECORD_METRICS,
+  recordKey,
+  weightiestFirst,
+  type Mark
+} from './marks';
 import type { Result, Results } from './results';
 import {
   ALL_TIME,
@@ -88,16 +92,20 @@ export function standingMark(results: Results, key: string): Mark | undefined {
 }
 
 /** Every standing record, the weightiest first. */
-export function recordsOf(results: Results, range = ALL_TIME): RecordStep[] {
+export function standingRecords(
+  results: Results,
+  range = ALL_TIME
+): RecordStep[] {
   return [...measureRange(results, RISES, range).values()]
     .flatMap(rise => newestStepFirst(rise.slice(-2)).slice(0, 1))
     .sort((a, b) => weightiestFirst(a.mark, b.mark));
 }
 
+/** Led by the full match, or by the longest course until one is shot. */
 export interface RecordBoard {
-  /** The full match, or the longest course until one is shot. */
-  course: Course;
-  leading: RecordStep[];
+  total: RecordStep;
+  seriesBest: RecordStep | undefined;
+  meanRadius: RecordStep | undefined;
   others: RecordStep[];
 }
 
@@ -105,26 +113,24 @@ export function recordBoardOf(
   results: Results,
   range = ALL_TIME
 ): RecordBoard | undefined {
-  const records = recordsOf(results, range);
-  const [course] = records
-    .filter(({ mark }) => mark.metric === 'total')
-    .map(({ mark }) => mark.course)
-    .sort(leadingCourseFirst);
+  const records = standingRecords(results, range).sort((a, b) =>
+    leadingCourseFirst(a.mark.course, b.mark.course)
+  );
+  const total = records.find(({ mark }) => mark.metric === 'total');
 
-  if (!course) {
+  if (!total) {
     return undefined;
   }
 
-  const leads = ({ mark }: RecordStep) =>
-    mark.metric === 'seriesBest'
-      ? mark.course.scoring === course.scoring
-      : mark.course === course;
+  const leading = RECORD_METRICS.map(metric =>
+    records.find(
+      ({ mark }) => mark.key === recordKey(metric, total.mark.course)
+    )
+  );
+  const [, seriesBest, meanRadius] = leading;
+  const others = records.filter(record => !leading.includes(record));
 
-  return {
-    course,
-    leading: records.filter(leads),
-    others: records.filter(record => !leads(record))
-  };
+  return { total, seriesBest, meanRadius, others };
 }
 
 /** The marks must be oldest first, so that the older of two equals stays ahead. */
@@ -150,7 +156,7 @@ export function podiumOf(
   return measureRange(results, podiumMeasure(key), range);
 }
 
-export function podiumMeasure(key: string): Measure<Result, Mark[]> {
+function podiumMeasure(key: string): Measure<Result, Mark[]> {
   return {
     key: `podium/${key}`,
     of: some => bestFew(some.flatMap(marksOf).filter(mark => mark.key === key)),
@@ -163,11 +169,11 @@ export function recentRecordsOf(
   disciplines: readonly Results[],
   today: PlainDate
 ): RecordStep[] {
-  const from = dateOfDayNumber(dayNumber(today) - RECENT_DAYS + 1);
+  const from = addDays(today, 1 - RECENT_DAYS);
 
   return disciplines
     .filter(({ lastDay }) => lastDay >= from)
-    .flatMap(results => recordsOf(results))
+    .flatMap(results => standingRecords(results))
     .filter(({ mark, previous }) => previous && mark.result.day >= from)
     .sort(
       (a, b) =>

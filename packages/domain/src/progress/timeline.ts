@@ -221,7 +221,7 @@ export function* measureInSteps<Item extends Dated, Value>(
   timeline: Timeline<Item>,
   measure: Measure<Item, Value>
 ): Generator<void> {
-  if (timeline.count > FAN_OUT ** 2) {
+  if (timeline.count > FAN_OUT ** 2 && !timeline.measured?.has(measure.key)) {
     for (const child of timeline.children) {
       yield* measureInSteps(child, measure);
     }

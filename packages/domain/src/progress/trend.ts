@@ -1,8 +1,5 @@
-import {
-  dateOfDayNumber,
-  dayNumber,
-  type PlainDate
-} from '../dates/plain-date';
+import { addDays } from '../dates/calendar';
+import type { PlainDate } from '../dates/plain-date';
 import type { Course } from './course';
 import { meanRadiusOf } from './marks';
 import { RISES } from './records';
@@ -10,6 +7,7 @@ import type { Result, Results } from './results';
 import {
   ALL_TIME,
   isInRange,
+  latestItems,
   measureRange,
   measureStretches,
   type DayRange,
@@ -60,17 +58,27 @@ interface Stretch {
 }
 
 export const MAX_TREND_POINTS = 100;
-export const ROLLING_SESSIONS = 5;
+const ROLLING_SESSIONS = 5;
 const MAX_EXTRA_RECORDS = 20;
+const MAX_GEAR_CHANGES = 40;
 const PERIOD_DAYS = { month: 31, quarter: 92, year: 366 };
 
 export function periodRange(period: TrendPeriod, today: PlainDate): DayRange {
   return period === 'all'
     ? ALL_TIME
     : {
-        from: dateOfDayNumber(dayNumber(today) - PERIOD_DAYS[period] + 1),
+        from: addDays(today, 1 - PERIOD_DAYS[period]),
         to: ALL_TIME.to
       };
+}
+
+/** The last year, unless that would leave nothing to draw. */
+export function openingPeriod(results: Results, today: PlainDate): TrendPeriod {
+  const [, second] = latestItems(results, 2);
+
+  return second && second.day < periodRange('year', today).from
+    ? 'all'
+    : 'year';
 }
 
 export function passesFilter(result: Result, filter: TrendFilter): boolean {
@@ -234,4 +242,22 @@ export function trendOf(
     lowest: hasValues ? whole.lowest : null,
     highest: hasValues ? whole.highest : null
   };
+}
+
+/** The latest changes to the firearms that shot a trend's sessions, within its dates. */
+export function gearChangesIn<
+  Change extends { day: PlainDate; firearmId: string }
+>({ points }: Trend, changes: readonly Change[]): Change[] {
+  const firearms = new Set(
+    points.map(({ result }) => result.session.firearmId)
+  );
+  const range = {
+    from: points[0]?.result.day ?? '',
+    to: points.at(-1)?.result.day ?? ''
+  };
+
+  return changes
+    .filter(each => firearms.has(each.firearmId) && isInRange(each.day, range))
+    .sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day))
+    .slice(-MAX_GEAR_CHANGES);
 }

@@ -1,4 +1,8 @@
-import { PendingScreen } from '@/navigation/pending-screen';
+import { ProgressScreen } from '@/features/progress/screens/progress-screen';
+import {
+  RecordDetailScreen,
+  type RecordDetailProps
+} from '@/features/progress/screens/record-detail-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type ProgressTabParams = { Progress: undefined };
@@ -6,11 +10,17 @@ export type ProgressTabParams = { Progress: undefined };
 export const progressTab: RouteTable<ProgressTabParams> = {
   Progress: {
     path: 'progress',
-    screen: () => PendingScreen,
+    screen: () => ProgressScreen,
     title: t => t('route.progress')
   }
 };
 
-export type ProgressParams = Record<never, undefined>;
+export type ProgressParams = { RecordDetail: RecordDetailProps };
 
-export const progressRoutes: RouteTable<ProgressParams> = {};
+export const progressRoutes: RouteTable<ProgressParams> = {
+  RecordDetail: {
+    path: 'progress/records/:discipline/:record',
+    screen: () => RecordDetailScreen,
+    title: t => t('progress:records.record')
+  }
+};

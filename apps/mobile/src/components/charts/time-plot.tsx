@@ -1,0 +1,159 @@
+import {
+  Circle,
+  Line as Rule,
+  Rect,
+  Text as CanvasText
+} from '@shopify/react-native-skia';
+import { Fragment } from 'react';
+import { CartesianChart, Line, Scatter } from 'victory-native';
+import { timeTicks } from '@/components/charts/time-axis';
+import { useChartAxes } from '@/components/charts/use-chart-axes';
+import type { OnScales } from '@/components/charts/use-chart-scales';
+import { useFormat } from '@/lib/format/use-format';
+import { useColors } from '@/theme/use-theme';
+
+export type TimePoint = {
+  /** Days since 1970; a fraction orders the points of one day. */
+  at: number;
+  /** Null leaves a gap. */
+  value: number | null;
+  average: number | null;
+  isMarked: boolean;
+};
+
+export interface TimePlotProps {
+  /** In time order. */
+  points: TimePoint[];
+  /** Named ranges of values, each up to the next. */
+  bands?: readonly { from: number; label: string }[];
+  /** Day numbers to flag. */
+  flags?: readonly number[];
+  formatTick: (value: number) => string;
+}
+
+const Y_PADDING = 0.18;
+const X_PADDING = 0.03;
+const CROWDED_POINTS = 40;
+const BAND_LABEL_ROOM = 16;
+
+function domainOf(points: readonly TimePoint[]) {
+  const values = points
+    .flatMap(({ value, average }) => [value, average])
+    .filter(value => value !== null);
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const [first, last] = [points[0]?.at ?? 0, points.at(-1)?.at ?? 0];
+  const margin = Math.max(Y_PADDING * (high - low), 0.005 * high) || 1;
+  const slack = X_PADDING * (last - Math.floor(first)) + 0.25;
+
+  return {
+    x: [Math.floor(first) - slack, last + slack] as [number, number],
+    y: [Math.max(0, low - margin), high + margin] as [number, number]
+  };
+}
+
+export function TimePlot({
+  points,
+  bands = [],
+  flags = [],
+  formatTick,
+  onScales
+}: TimePlotProps & { onScales: OnScales }) {
+  const colors = useColors();
+  const axes = useChartAxes();
+  const domain = domainOf(points);
+  const ticks = timeTicks(...domain.x, useFormat());
+
+  return (
+    <CartesianChart
+      data={points}
+      xKey="at"
+      yKeys={['value', 'average']}
+      domain={domain}
+      padding={{ top: 6 }}
+      onScaleChange={onScales}
+      xAxis={{
+        ...axes.x,
+        tickCount: ticks.size,
+        tickValues: [...ticks.keys()],
+        formatXLabel: at => ticks.get(at) ?? ''
+      }}
+      yAxis={[{ ...axes.y, formatYLabel: value => formatTick(value ?? 0) }]}
+    >
+      {({ points: drawn, chartBounds, xScale, yScale }) => {
+        const { left, right, top, bottom } = chartBounds;
+        const heightOf = (value: number | undefined) =>
+          value === undefined
+            ? top
+            : Math.min(bottom, Math.max(top, yScale(value)));
+
+        return (
+          <>
+            {bands.map(({ from, label }, at) => {
+              const upper = heightOf(bands[at + 1]?.from);
+              const height = heightOf(from) - upper;
+
+              return (
+                <Fragment key={label}>
+                  <Rect
+                    x={left}
+                    y={upper}
+                    width={right - left}
+                    height={height}
+                    color={colors.ink}
+                    opacity={at % 2 ? 0.05 : 0}
+                  />
+                  {height >= BAND_LABEL_ROOM && (
+                    <CanvasText
+                      x={left + 6}
+                      y={upper + BAND_LABEL_ROOM - 4}
+                      text={label}
+                      font={axes.font}
+                      color={colors.muted}
+                    />
+                  )}
+                </Fragment>
+              );
+            })}
+            {flags.map(at => (
+              <Rule
+                key={at}
+                p1={{ x: xScale(at), y: bottom - 14 }}
+                p2={{ x: xScale(at), y: bottom }}
+                color={colors.info}
+                strokeWidth={2}
+              />
+            ))}
+            <Line
+              points={drawn.value}
+              color={colors.muted}
+              strokeWidth={1}
+              opacity={0.4}
+            />
+            <Scatter
+              points={drawn.value}
+              color={colors.muted}
+              radius={points.length > CROWDED_POINTS ? 2 : 3}
+            />
+            <Line
+              points={drawn.average}
+              connectMissingData
+              curveType="monotoneX"
+              color={colors.primary}
+              strokeWidth={2.5}
+              strokeCap="round"
+            />
+            {drawn.value.map(
+              ({ x, y }, at) =>
+                points[at]?.isMarked && (
+                  <Fragment key={at}>
+                    <Circle cx={x} cy={y ?? 0} r={5} color={colors.success} />
+                    <Circle cx={x} cy={y ?? 0} r={2.5} color={colors.card} />
+                  </Fragment>
+                )
+            )}
+          </>
+        );
+      }}
+    </CartesianChart>
+  );
+}

@@ -1,0 +1,103 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { Confetti } from '@/features/progress/components/confetti';
+import { Medal } from '@/features/progress/components/medal';
+import { useCelebration } from '@/features/progress/hooks/use-celebration';
+import { usePreparedProgress } from '@/features/progress/hooks/use-prepared-progress';
+import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+import { useCalmMotion } from '@/theme/motion';
+
+const MEDAL_SIZE = 96;
+/** Leaves the header and its buttons free. */
+const DROP = 88;
+const SWING = { damping: 6, stiffness: 110, mass: 0.8 };
+
+function SwingingMedal() {
+  const arrival = useSharedValue(0);
+  const swing = useAnimatedStyle(() => ({
+    transform: [
+      { scale: Math.min(1.1, arrival.get()) },
+      { rotate: `${50 * (1 - arrival.get())}deg` }
+    ]
+  }));
+
+  useEffect(() => {
+    arrival.set(withSpring(1, SWING));
+  }, [arrival]);
+
+  return (
+    <Animated.View style={[{ transformOrigin: 'top' }, swing]}>
+      <Medal size={MEDAL_SIZE} />
+    </Animated.View>
+  );
+}
+
+/** Floats over the screen without blocking it, since a synced record can arrive in the middle of a series. */
+export function CelebrationHost() {
+  const { t, words } = useProgressWords();
+  const { records, dismiss } = useCelebration();
+  const top = useSafeAreaInsets().top + DROP;
+  const calm = useCalmMotion();
+  const [headline] = records;
+
+  usePreparedProgress();
+
+  if (!headline) {
+    return null;
+  }
+
+  const { mark, previous } = headline;
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-0 items-center px-6"
+      style={{ paddingTop: top }}
+    >
+      <View
+        testID="celebration"
+        role="alert"
+        className="w-full max-w-form items-center gap-1 rounded-lg border border-line bg-raised px-6 pb-6"
+        style={{ boxShadow: '0 8px 32px #00000055' }}
+      >
+        <View testID="medal" className="mb-3">
+          {calm ? <Medal size={MEDAL_SIZE} /> : <SwingingMedal />}
+        </View>
+        <Text variant="label" tone="accent" className="text-center">
+          {t('celebration.title')}
+        </Text>
+        <Text variant="display" numeric>
+          {words.value(mark)}
+        </Text>
+        <Text weight="medium" className="text-center">
+          {words.discipline(mark.course)} · {words.record(mark)}
+        </Text>
+        <Text tone="success" className="text-center">
+          {words.beat(mark, previous)}
+        </Text>
+        {records.length > 1 && (
+          <Text variant="small" tone="soft" className="text-center">
+            {t('celebration.more', { count: records.length - 1 })}
+          </Text>
+        )}
+        <IconButton
+          icon={X}
+          label={t('action.close')}
+          tone="soft"
+          className="absolute top-1 right-1"
+          onPress={dismiss}
+        />
+      </View>
+      {!calm && <Confetti top={top + MEDAL_SIZE / 2} />}
+    </View>
+  );
+}

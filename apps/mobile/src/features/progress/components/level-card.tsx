@@ -1,0 +1,112 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
+import { fullMatchOf } from '@shooting/domain/progress/course';
+import {
+  averageAt,
+  averageNeeded,
+  LEVEL_MIN_SESSIONS,
+  levelOf,
+  LEVELS
+} from '@shooting/domain/progress/level';
+import { View } from 'react-native';
+import { Card, TappableCard } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import {
+  useLeadingDiscipline,
+  useProgress
+} from '@/features/progress/hooks/use-progress';
+import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+import { useAppNavigation } from '@/lib/use-app-navigation';
+
+interface Props {
+  discipline: DisciplineCode;
+}
+
+/** One bar for each level, filled as far as the shooter has come. */
+function LevelSteps({ percent }: { percent: number }) {
+  return (
+    <View aria-hidden className="flex-row gap-1">
+      {LEVELS.map(({ name, fromPercent }, at) => {
+        const toPercent = LEVELS[at + 1]?.fromPercent ?? 100;
+        const share = (percent - fromPercent) / (toPercent - fromPercent);
+
+        return (
+          <View
+            key={name}
+            className="h-2 flex-1 overflow-hidden rounded-full bg-fill"
+          >
+            {share >= 0 && percent > 0 && (
+              <View
+                className="h-full min-w-2 rounded-full bg-primary"
+                style={{ width: `${100 * Math.min(1, share)}%` }}
+              />
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function LevelFigures({ discipline }: Props) {
+  const { t, format, words } = useProgressWords();
+  const results = useProgress()[discipline];
+  const isFocused = useIsFocused();
+  const level = levelOf(results);
+  const match = fullMatchOf(discipline);
+
+  return (
+    <>
+      <View className="gap-1">
+        <Text variant="caption" tone="muted">
+          {t('level.title')} · {words.discipline(match)}
+        </Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          {/* Home and Progress both stay mounted, and only one may carry the id. */}
+          <Text variant="heading" testID={isFocused ? 'level' : undefined}>
+            {t(`level.${level?.band.name ?? 'unknown'}`)}
+          </Text>
+          {level && (
+            <Text variant="subhead" tone="accent" numeric>
+              {format.percent(level.percent / 100, 1)}
+            </Text>
+          )}
+        </View>
+      </View>
+      <LevelSteps percent={level?.percent ?? 0} />
+      <Text variant="small" tone="muted">
+        {level
+          ? t(level.next ? 'level.next' : 'level.top', {
+              sessions: level.sessions,
+              level: level.next && t(`level.${level.next.name}`),
+              needed:
+                level.next && format.editable(averageNeeded(level.next, match)),
+              average: format.editable(averageAt(level, match)),
+              max: format.editable(match.maxTotal)
+            })
+          : t('level.missing', { count: LEVEL_MIN_SESSIONS - results.count })}
+      </Text>
+    </>
+  );
+}
+
+export function LevelCard({ discipline }: Props) {
+  return (
+    <Card>
+      <LevelFigures discipline={discipline} />
+    </Card>
+  );
+}
+
+export function HomeLevelCard() {
+  const navigation = useAppNavigation();
+  const discipline = useLeadingDiscipline();
+
+  return (
+    <TappableCard
+      onPress={() => navigation.popTo('Tabs', { screen: 'Progress' })}
+    >
+      <LevelFigures discipline={discipline} />
+    </TappableCard>
+  );
+}

@@ -1,0 +1,111 @@
+import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
+import {
+  BREAKDOWN_MIN_SESSIONS,
+  FORM_SESSIONS,
+  lostPointsOf,
+  type LostPoints
+} from '@shooting/domain/progress/lost-points';
+import type { Results } from '@shooting/domain/progress/results';
+import type { TrendFilter } from '@shooting/domain/progress/trend';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MoveRight from 'lucide-react-native/icons/move-right';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { EmptyView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { PartAveragesCard } from '@/features/progress/components/part-averages-card';
+import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+
+const FORM_LOOKS = {
+  up: { icon: TrendingUp, iconTone: 'success' },
+  down: { icon: TrendingDown, iconTone: 'warning' },
+  steady: { icon: MoveRight }
+} as const;
+
+/** Less than this shows as 0.0. */
+const LEAST_GAIN = 0.05;
+
+function Verdicts({ form, potentialGap, sessions }: LostPoints) {
+  const { t, format } = useProgressWords();
+  const gapText = (gap: number) =>
+    gap < LEAST_GAIN
+      ? t('lost.centred')
+      : t('lost.potentialGap', { points: format.number(gap, 1) });
+
+  return (
+    <RowGroup>
+      <ListRow
+        {...(form ? FORM_LOOKS[form.direction] : { icon: Hourglass })}
+        title={t('lost.form')}
+        detail={
+          form
+            ? t(`lost.${form.direction}`, {
+                earlier: format.number(form.earlier, 1),
+                recent: format.number(form.recent, 1)
+              })
+            : t('lost.noForm', { sessions })
+        }
+      />
+      <ListRow
+        icon={Crosshair}
+        title={t('lost.potential')}
+        detail={
+          potentialGap === null ? t('lost.noPotential') : gapText(potentialGap)
+        }
+      />
+    </RowGroup>
+  );
+}
+
+export function LostPointsSection({
+  results,
+  filter
+}: {
+  results: Results;
+  filter: TrendFilter;
+}) {
+  const { t, words } = useProgressWords();
+  const lost = lostPointsOf(results, filter);
+  const { stages } = DISCIPLINES[filter.course.disciplineCode];
+
+  return (
+    <Section title={t('lost.title')}>
+      {lost.sessions < BREAKDOWN_MIN_SESSIONS ? (
+        <EmptyView
+          framed
+          icon={Hourglass}
+          tone="neutral"
+          title={t('lost.tooFew')}
+          message={t('lost.tooFewHint', { sessions: lost.sessions })}
+        />
+      ) : (
+        <>
+          <Text variant="small" tone="muted" className="-mt-2">
+            {t('lost.basis', {
+              course: words.course(filter.course),
+              sessions: Math.min(lost.sessions, FORM_SESSIONS)
+            })}
+          </Text>
+          <Verdicts {...lost} />
+          <PartAveragesCard
+            title={t('lost.byStage')}
+            parts={lost.byStage.map(part => ({
+              ...part,
+              name: t(`stage.${(stages[part.stage] ?? stages[0]).code}`)
+            }))}
+          />
+          <PartAveragesCard
+            title={t('lost.bySeries')}
+            parts={lost.bySeries.map((part, at) => ({
+              ...part,
+              name: t('lost.series', { number: at + 1 })
+            }))}
+          />
+        </>
+      )}
+    </Section>
+  );
+}

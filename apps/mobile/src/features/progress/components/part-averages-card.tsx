@@ -1,0 +1,66 @@
+import type { PartAverage } from '@shooting/domain/progress/lost-points';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+
+interface Props {
+  title: string;
+  parts: readonly (PartAverage & { name: string })[];
+}
+
+const FIGURE = 'min-w-12 text-right';
+
+/** Each series or stage with its average, and a bar for the points that it loses. */
+export function PartAveragesCard({ title, parts }: Props) {
+  const { t, format } = useProgressWords();
+  const mostLost = Math.max(...parts.map(({ lost }) => lost));
+  const weak = parts.find(({ isWeak }) => isWeak);
+
+  if (parts.length === 0) {
+    return null;
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-baseline gap-3">
+        <Text weight="medium" headingLevel={3} className="flex-1">
+          {title}
+        </Text>
+        {(['lost', 'average'] as const).map(column => (
+          <Text key={column} variant="caption" tone="muted" className={FIGURE}>
+            {t(`lost.${column}`)}
+          </Text>
+        ))}
+      </View>
+      {parts.map(({ name, average, lost, isWeak }) => (
+        <View key={name} accessible className="flex-row items-center gap-3">
+          <Text variant="small" tone="soft" className="w-[28%]">
+            {name}
+          </Text>
+          <ProgressBar
+            share={lost / mostLost}
+            label={`${name}, ${t('lost.lost')}`}
+            tone={isWeak ? 'primary' : 'muted'}
+            className="flex-1"
+          />
+          <Text
+            variant="small"
+            tone={isWeak ? 'accent' : 'muted'}
+            numeric
+            className="min-w-8 text-right"
+          >
+            {format.number(lost, 1)}
+          </Text>
+          <Text variant="small" weight="medium" numeric className={FIGURE}>
+            {format.number(average, 1)}
+          </Text>
+        </View>
+      ))}
+      <Text variant="small" tone="muted">
+        {weak ? t('lost.weak', { part: weak.name }) : t('lost.noWeakPart')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { progressWords } from '@/features/progress/progress-words.utils';
+import { useFormat } from '@/lib/format/use-format';
+
+export function useProgressWords() {
+  const { t } = useTranslation('progress');
+  const format = useFormat();
+
+  return { t, format, words: progressWords(t, format) };
+}

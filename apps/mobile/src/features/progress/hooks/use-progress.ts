@@ -1,0 +1,19 @@
+import {
+  leadingDiscipline,
+  type Progress
+} from '@shooting/domain/progress/progress';
+import { useSyncExternalStore } from 'react';
+import { progressTrackerOf } from '@/features/progress/progress.repository';
+import { useSettings } from '@/store/settings';
+import { useUserStore } from '@/store/use-account';
+
+export function useProgress(): Progress {
+  const tracker = progressTrackerOf(useUserStore());
+
+  return useSyncExternalStore(tracker.subscribe, tracker.current);
+}
+
+/** The discipline that Home shows and Progress opens on. */
+export function useLeadingDiscipline() {
+  return leadingDiscipline(useProgress(), useSettings().mainDiscipline);
+}

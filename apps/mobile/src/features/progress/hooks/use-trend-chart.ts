@@ -1,0 +1,78 @@
+import { DAY_MS, dayNumber } from '@shooting/domain/dates/plain-date';
+import { LEVELS } from '@shooting/domain/progress/level';
+import type { Results } from '@shooting/domain/progress/results';
+import type { DayRange } from '@shooting/domain/progress/timeline';
+import {
+  gearChangesIn,
+  trendOf,
+  type TrendFilter,
+  type TrendMetric
+} from '@shooting/domain/progress/trend';
+import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+
+export interface TrendQuery {
+  results: Results;
+  metric: TrendMetric;
+  filter: TrendFilter;
+  range: DayRange;
+}
+
+/** A trend as the chart takes it, in the user's units and words. */
+export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
+  const { t, format, words } = useProgressWords();
+  const gearEvents: { day: string; firearmId: string; label: string }[] = [];
+  const trend = trendOf(results, metric, filter, range);
+  const { course } = filter;
+  const isRadius = metric === 'meanRadius';
+  const perUnit = isRadius ? format.mmPerLengthUnit : 1;
+  const inUnits = (value: number | null) => value && value / perUnit;
+  const best =
+    metric === 'total'
+      ? course.maxTotal
+      : (10 * course.maxTotal) / course.shots;
+  const averageText = (value: number) =>
+    isRadius ? words.radius(value) : format.number(value, 1);
+  const valueText = (value: number) =>
+    metric === 'total' ? words.score(value, course) : averageText(value);
+  const valued = trend.points.filter(({ value }) => value !== null);
+  const [first, last] = [valued[0], valued.at(-1)];
+  const events = gearChangesIn(trend, gearEvents);
+
+  return {
+    trend,
+    events,
+    valueText,
+    averageText,
+    plot: {
+      points: trend.points.map(({ result, value, average, isRecord }) => ({
+        at: result.shotAt / DAY_MS,
+        value: inUnits(value),
+        average: inUnits(average),
+        isMarked: isRecord
+      })),
+      bands: isRadius
+        ? undefined
+        : LEVELS.map(({ name, fromPercent }) => ({
+            from: (best * fromPercent) / 100,
+            label: t(`level.${name}`)
+          })),
+      flags: [...new Set(events.map(({ day }) => dayNumber(day)))],
+      formatTick: (value: number) => format.editable(value, 2)
+    },
+    summary:
+      first && last
+        ? t('trend.summary', {
+            metric: t(`metric.${metric}`),
+            sessions: format.number(trend.sessions),
+            from: format.day(first.result.day),
+            to: format.day(last.result.day),
+            lowest: valueText(trend.lowest ?? 0),
+            highest: valueText(trend.highest ?? 0),
+            mean: averageText(trend.mean ?? 0),
+            latest: valueText(last.value ?? 0)
+          })
+        : ''
+  };
+}
+
+export type TrendChart = ReturnType<typeof useTrendChart>;

@@ -1,0 +1,85 @@
+import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
+import { hasUsualScoring, type Course } from '@shooting/domain/progress/course';
+import { marginOver, type Mark } from '@shooting/domain/progress/marks';
+import type { TFunction } from 'i18next';
+import type { Formats } from '@/lib/format/formats';
+
+/** How courses, records and margins read, the same on every screen and in a notification. */
+export function progressWords(t: TFunction<'progress'>, format: Formats) {
+  const score = (value: number, { scoring }: Course) =>
+    format.number(value, scoring === 'decimal' ? 1 : 0);
+
+  // A digit more than elsewhere, since a record can fall by 0.01 mm.
+  const radius = (mm: number) =>
+    `${format.number(mm / format.mmPerLengthUnit, format.lengthUnit === 'mm' ? 2 : 3)}\u00A0${format.lengthUnit}`;
+
+  const amount = (value: number, mark: Mark) =>
+    mark.metric === 'meanRadius' ? radius(value) : score(value, mark.course);
+
+  const withScoring = (name: string, course: Course) =>
+    hasUsualScoring(course)
+      ? name
+      : `${name} (${t(`course.${course.scoring}`)})`;
+
+  function lengthOf({ disciplineCode, isFullMatch, stageShots }: Course) {
+    const { stages } = DISCIPLINES[disciplineCode];
+
+    if (isFullMatch) {
+      return t('course.fullMatch');
+    }
+
+    return stages
+      .flatMap(({ code }, stage) => {
+        const count = stageShots[stage] ?? 0;
+        const shots = t('course.shots', { count });
+
+        if (count === 0) {
+          return [];
+        }
+
+        return stages.length > 1 ? `${t(`stage.${code}`)}, ${shots}` : shots;
+      })
+      .join(' + ');
+  }
+
+  const course = (of: Course) => withScoring(lengthOf(of), of);
+
+  /** Signed as the figure moved: up for a score, down for a radius. */
+  function margin(mark: Mark, previous: Mark): string {
+    const by = marginOver(mark, previous);
+
+    return by === 0
+      ? t('records.moreInnerTens')
+      : (mark.metric === 'meanRadius' ? '−' : '+') + amount(by, mark);
+  }
+
+  return {
+    score,
+    radius,
+    course,
+    margin,
+    value: (mark: Mark) => amount(mark.value, mark),
+    discipline: (of: Course) => t(`discipline.${of.disciplineCode}`),
+
+    /** The course is named unless it is the full match. */
+    record: ({ metric, course: of }: Mark) =>
+      of.isFullMatch
+        ? withScoring(t(`metric.${metric}`), of)
+        : `${t(`metric.${metric}`)} · ${course(of)}`,
+
+    /** The day, and what else is worth knowing about a mark. */
+    facts: ({ result, innerTens }: Mark) => [
+      format.day(result.day),
+      ...(innerTens ? [t('records.innerTens', { count: innerTens })] : []),
+      ...(result.session.isMatch ? [t('trend.match')] : [])
+    ],
+
+    beat: (mark: Mark, previous: Mark) =>
+      marginOver(mark, previous) === 0
+        ? t('celebration.beatOnInnerTens')
+        : t('celebration.beat', {
+            margin: margin(mark, previous),
+            previous: amount(previous.value, previous)
+          })
+  };
+}
