@@ -84,7 +84,10 @@ function cellMeans(front: FrontView, zones: Zones, zone: number, cell: number) {
  */
 function fillTornInk(ink: Background, paper: Background): void {
   const usual = (plane: Float32Array, share: number) =>
-    quantile(plane.filter(value => !Number.isNaN(value)), share);
+    quantile(
+      plane.filter(value => !Number.isNaN(value)),
+      share
+    );
   const planes = [ink.luma, ink.red, ink.blue, ink.grain];
   const colour = planes.map(plane => usual(plane, 0.5));
   const halfway = (usual(ink.luma, 0.5) + usual(paper.luma, 0.95)) / 2;

@@ -113,7 +113,10 @@ export function coverWithDiscs(spots: Spot[], radius: number) {
 
     if (centres.length === 0) {
       filled = weightWithin(spots, trial, radius) / holeArea;
-    } else if (trialCovered - covered < NEW_AREA[centres.length === 1 ? 'second' : 'later'] * holeArea) {
+    } else if (
+      trialCovered - covered <
+      NEW_AREA[centres.length === 1 ? 'second' : 'later'] * holeArea
+    ) {
       break;
     }
 

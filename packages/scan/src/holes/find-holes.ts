@@ -42,7 +42,7 @@ export function* findHoles(
 
   yield 0.48;
 
-for (const [index, means] of sampleZones(front, zones, cell).entries()) {
+  for (const [index, means] of sampleZones(front, zones, cell).entries()) {
     yield 0.52 + index * 0.08;
     const background = estimateBackground(means);
     yield 0.56 + index * 0.14;

@@ -21,14 +21,22 @@ function isPunched(blob: Blob): boolean {
 function spillOf(blob: Blob, size: number): number {
   const radius = radiusOf(blob);
   const outside = blob.pixels.filter(
-    at => Math.hypot((at % size) + 0.5 - blob.x, Math.floor(at / size) + 0.5 - blob.y) > radius
+    at =>
+      Math.hypot(
+        (at % size) + 0.5 - blob.x,
+        Math.floor(at / size) + 0.5 - blob.y
+      ) > radius
   );
 
   return outside.length / blob.pixels.length;
 }
 
 /** The radius of one hole, taken from the round marks. Without any it is the gauge's. */
-export function learnHoleRadius(blobs: Blob[], size: number, gaugeRadius: number): number {
+export function learnHoleRadius(
+  blobs: Blob[],
+  size: number,
+  gaugeRadius: number
+): number {
   const round = blobs.filter(
     blob =>
       blob.elongation < 1.4 &&
@@ -38,11 +46,16 @@ export function learnHoleRadius(blobs: Blob[], size: number, gaugeRadius: number
       radiusOf(blob) < gaugeRadius * LARGEST
   );
   const singles = round.filter(
-    blob => spillOf(blob, size) < (isPunched(blob) ? MOST_SPILL.punched : MOST_SPILL.torn)
+    blob =>
+      spillOf(blob, size) <
+      (isPunched(blob) ? MOST_SPILL.punched : MOST_SPILL.torn)
   );
-  const ofGaugeSize = singles.filter(blob => radiusOf(blob) < gaugeRadius * SAME_SIZE);
+  const ofGaugeSize = singles.filter(
+    blob => radiusOf(blob) < gaugeRadius * SAME_SIZE
+  );
   // Holes of the gauge's size show that the larger marks are tight groups.
-  const isFullSize = ofGaugeSize.some(isPunched) || ofGaugeSize.length * 2 >= singles.length;
+  const isFullSize =
+    ofGaugeSize.some(isPunched) || ofGaugeSize.length * 2 >= singles.length;
   const samples = isFullSize ? ofGaugeSize : singles;
 
   return Math.max(gaugeRadius, median(samples.map(radiusOf)) || 0);
