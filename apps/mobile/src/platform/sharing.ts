@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { writeInChunks } from '@/lib/write-in-chunks';
 import type { SharedFile } from '@/platform/sharing.types';
 
 const outbox = () => new Directory(Paths.cache, 'shared');
@@ -21,6 +22,12 @@ export async function shareFile({
 }: SharedFile): Promise<void> {
   const file = new File(outbox(), name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(content);
+
+  if (typeof content === 'string' || content instanceof Uint8Array) {
+    file.write(content);
+  } else {
+    await writeInChunks(content, chunk => file.write(chunk, { append: true }));
+  }
+
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

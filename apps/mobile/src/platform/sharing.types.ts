@@ -2,6 +2,6 @@ export interface SharedFile {
   /** With its extension, and without folders. */
   name: string;
   mimeType: string;
-  /** Text is written as UTF-8. */
-  content: string | Uint8Array;
+  /** Text is written as UTF-8. A long one comes in parts, from a generator. */
+  content: string | Uint8Array | Generator<string>;
 }

@@ -1,3 +1,4 @@
+import { writeInChunks } from '@/lib/write-in-chunks';
 import type { SharedFile } from '@/platform/sharing.types';
 
 const addresses: string[] = [];
@@ -12,9 +13,18 @@ export async function shareFile({
   mimeType,
   content
 }: SharedFile): Promise<void> {
-  const part = typeof content === 'string' ? content : new Uint8Array(content);
+  const parts: BlobPart[] = [];
+
+  if (typeof content === 'string') {
+    parts.push(content);
+  } else if (content instanceof Uint8Array) {
+    parts.push(new Uint8Array(content));
+  } else {
+    await writeInChunks(content, chunk => parts.push(chunk));
+  }
+
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([part], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   link.download = name;
   link.click();
   addresses.push(link.href);

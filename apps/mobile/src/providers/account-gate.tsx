@@ -5,7 +5,6 @@ import { Screen } from '@/components/ui/screen';
 import { hideSnack } from '@/components/ui/snackbar.store';
 import { LoadingView } from '@/components/ui/states';
 import { StoreUnavailableScreen } from '@/features/auth/screens/store-unavailable-screen';
-import { useDeviceTimeZone } from '@/features/settings/hooks/use-device-time-zone';
 import { AppNavigation } from '@/navigation/app-navigation';
 import { notifications } from '@/platform/notifications';
 import { clearSharedFiles } from '@/platform/sharing';
@@ -24,7 +23,6 @@ async function clearTracesOf(userId: string): Promise<void> {
 
 function SignedInApp() {
   const { mainDiscipline } = useSettings();
-  useDeviceTimeZone();
 
   return mainDiscipline === null ? (
     <AppNavigation key="onboarding" area="onboarding" />

@@ -29,22 +29,26 @@ function cellText(cell: CsvCell, decimalMark: DecimalMark): string {
   return isMisread ? `'${text}` : text;
 }
 
+type Rows = readonly (readonly CsvCell[])[];
+
+/** Lines to append to a file that `toCsv` began. */
+export function csvLines(rows: Rows, decimalMark: DecimalMark): string {
+  const lines = Papa.unparse(
+    rows.map(row => row.map(cell => cellText(cell, decimalMark))),
+    {
+      delimiter: decimalMark === ',' ? ';' : ',',
+      // So that another separator cannot split a formula out of some text.
+      quotes: (text: string) => /[;,\t]/.test(text) && !/^-?\d+,\d+$/.test(text)
+    }
+  );
+
+  return rows.length > 0 ? `${lines}\r\n` : '';
+}
+
 /**
  * CSV that a spreadsheet opens with a double click: accents intact, numbers as
  * numbers, and text as text, with a leading apostrophe where it needs one.
  */
-export function toCsv(
-  rows: readonly (readonly CsvCell[])[],
-  decimalMark: DecimalMark
-): string {
-  const table = rows.map(row => row.map(cell => cellText(cell, decimalMark)));
-
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse(table, {
-      delimiter: decimalMark === ',' ? ';' : ',',
-      // So that the other separator cannot split a formula out of some text.
-      quotes: (text: string) => /[;,\t]/.test(text) && !/^-?\d+,\d+$/.test(text)
-    })
-  );
+export function toCsv(rows: Rows, decimalMark: DecimalMark): string {
+  return BYTE_ORDER_MARK + csvLines(rows, decimalMark);
 }

@@ -1,6 +1,7 @@
 export const auth = {
   email: 'E-mail',
   password: 'Password',
+  currentPassword: 'Current password',
   newPassword: 'New password',
   passwordHint: 'At least {{least}} characters.',
   recoveryCode: 'Recovery code',
@@ -34,7 +35,25 @@ export const auth = {
     link: 'Link a scoreboard account',
     otherAccount: 'Use another account'
   },
+  change: {
+    intro: 'Your other devices will ask for the new password.',
+    done: 'Password changed'
+  },
+  recovery: {
+    offer:
+      'If you forget your password, only a recovery code gets you back in.',
+    decline: 'No, thanks',
+    intro:
+      'We send no e-mail, so a recovery code is the only way to reset a forgotten password.',
+    replaces: 'A new code replaces any earlier one.',
+    make: 'Make a recovery code',
+    shownOnce:
+      'The code is shown only now. Keep it away from this phone, for example with your licence.',
+    saveCopy: 'Save a copy',
+    file: 'recovery-code'
+  },
   problem: {
+    wrongPassword: 'That is not your current password.',
     email: 'Enter an address like shooter@example.com.',
     emailTaken: 'This e-mail already has an account. Go back to sign in.',
     wrongCredentials: 'Wrong e-mail or password.',

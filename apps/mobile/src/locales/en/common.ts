@@ -55,6 +55,7 @@ export const common = {
     recommendations: 'Recommendations',
     rules: 'Rules',
     scoreboard: 'Scoreboard link',
+    sync: 'Sync',
     settings: 'Settings'
   },
   failure: {

@@ -1,1 +1,97 @@
-export const settings = {};
+export const settings = {
+  more: {
+    group: { training: 'Training', paperwork: 'Paperwork', account: 'Account' },
+    recommendations: 'What to work on next',
+    rules: 'ISSF and Spanish firearms rules',
+    licences: 'Expiry dates and purchase limits',
+    costs: 'Per shot, session, week and month',
+    scoreboard: 'Bring in sessions from the range',
+    sync: 'What is not uploaded yet',
+    settings: 'Units, language, export, password',
+    waiting_one: '{{count}} waiting',
+    waiting_other: '{{count}} waiting'
+  },
+  shooting: 'Shooting',
+  mainDiscipline: 'Main discipline',
+  hand: { label: 'Shooting hand', right: 'Right', left: 'Left' },
+  display: 'Display',
+  units: {
+    label: 'Units',
+    metric: 'Metric (mm, m/s)',
+    imperial: 'Imperial (in, fps)'
+  },
+  currency: 'Currency',
+  language: 'Language',
+  theme: { label: 'Theme', light: 'Light', dark: 'Dark' },
+  followDevice: 'Same as the device',
+  reminders: {
+    title: 'Licence reminders',
+    intro: 'How long before a licence expires. Choose up to six.',
+    off: 'Reminders are off. Choose how long before a licence expires you want one.',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days'
+  },
+  account: 'Account',
+  changePassword: 'Change password',
+  recoveryCode: 'Recovery code',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Everything is uploaded. You will need a connection to sign in again.',
+    unsent_one:
+      '{{count}} change is not uploaded yet. It stays on this device, and is sent when you sign in here again.',
+    unsent_other:
+      '{{count}} changes are not uploaded yet. They stay on this device, and are sent when you sign in here again.'
+  },
+  erase: {
+    action: 'Delete my account and data',
+    title: 'Delete your account?',
+    message:
+      'Every session, record, firearm and licence of {{email}} is removed from the server and from your devices. This cannot be undone, so export your data first if you want a copy.',
+    confirm: 'Delete for good'
+  },
+  export: {
+    title: 'Export my data',
+    incomplete:
+      'This device has not finished downloading your history, so an export may lack older records. Sync first.',
+    copyTitle: 'Full copy',
+    copyIntro:
+      'Sessions with their shots, gear, licences and settings, in one file.',
+    tablesTitle: 'For a spreadsheet',
+    numbers: 'Your spreadsheet writes numbers as',
+    comma: '10,9 (Spanish)',
+    point: '10.9 (English)',
+    everything: { button: 'Everything (JSON)', file: 'shooting-data' },
+    sessions: { button: 'Sessions (CSV)', file: 'sessions' },
+    shots: { button: 'Shots (CSV)', file: 'shots' },
+    source: { scoreboard: 'Scoreboard', manual: 'Manual', scan: 'Scan' },
+    role: { scored: 'Scored', warmup: 'Warm-up', setAside: 'Set aside' },
+    column: {
+      day: 'Date',
+      time: 'Time',
+      discipline: 'Discipline',
+      source: 'Source',
+      shots: 'Shots',
+      warmupShots: 'Warm-up shots',
+      total: 'Total',
+      maxTotal: 'Maximum',
+      innerTens: 'Inner tens',
+      seriesTotals: 'Series',
+      potential: 'Potential',
+      meanRadius: 'Mean radius (mm)',
+      rhythm: 'Rhythm (s)',
+      firearm: 'Firearm',
+      ammunition: 'Ammunition',
+      notes: 'Notes',
+      sessionId: 'Session id',
+      role: 'Kind',
+      series: 'Series',
+      shot: 'Shot',
+      value: 'Value',
+      innerTen: 'Inner ten',
+      x: 'X (mm)',
+      y: 'Y (mm)'
+    }
+  }
+};

@@ -3,6 +3,7 @@ import type { auth as english } from '@/locales/en/auth';
 export const auth: typeof english = {
   email: 'Correo electrónico',
   password: 'Contraseña',
+  currentPassword: 'Contraseña actual',
   newPassword: 'Contraseña nueva',
   passwordHint: 'Al menos {{least}} caracteres.',
   recoveryCode: 'Código de recuperación',
@@ -37,7 +38,25 @@ export const auth: typeof english = {
     link: 'Vincular un marcador electrónico',
     otherAccount: 'Usar otra cuenta'
   },
+  change: {
+    intro: 'Tus otros dispositivos te pedirán la contraseña nueva.',
+    done: 'Contraseña cambiada'
+  },
+  recovery: {
+    offer:
+      'Si olvidas la contraseña, solo podrás entrar con un código de recuperación.',
+    decline: 'No, gracias',
+    intro:
+      'No enviamos correos, así que el código de recuperación es la única forma de restablecer una contraseña olvidada.',
+    replaces: 'Un código nuevo anula el anterior.',
+    make: 'Crear un código',
+    shownOnce:
+      'El código solo se muestra ahora. Guárdalo fuera de este móvil, por ejemplo con tu licencia.',
+    saveCopy: 'Guardar una copia',
+    file: 'codigo-de-recuperacion'
+  },
   problem: {
+    wrongPassword: 'Esa no es tu contraseña actual.',
     email: 'Introduce una dirección como tirador@example.com.',
     emailTaken:
       'Este correo ya tiene una cuenta. Vuelve atrás para iniciar sesión.',

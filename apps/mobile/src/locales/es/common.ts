@@ -50,6 +50,7 @@ export const common: typeof english = {
     recommendations: 'Recomendaciones',
     rules: 'Reglamentos',
     scoreboard: 'Marcador electrónico',
+    sync: 'Sincronización',
     settings: 'Ajustes'
   },
   failure: {

@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/navigation/pending-screen';
+import { HomeScreen } from '@/features/home/screens/home-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type HomeTabParams = { Home: undefined };
@@ -6,7 +6,7 @@ export type HomeTabParams = { Home: undefined };
 export const homeTab: RouteTable<HomeTabParams> = {
   Home: {
     path: 'home',
-    screen: () => PendingScreen,
+    screen: () => HomeScreen,
     title: t => t('route.home')
   }
 };

@@ -1,0 +1,55 @@
+import Link from 'lucide-react-native/icons/link';
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { EmptyView, LoadingView } from '@/components/ui/states';
+import { useLastSession } from '@/features/home/hooks/use-last-session';
+import { useAppNavigation } from '@/lib/use-app-navigation';
+
+export function LastSessionSection() {
+  const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
+  const { summary, isAwaited } = useLastSession();
+
+  if (summary) {
+    return (
+      <Section
+        title={t('lastSession')}
+        action={{
+          label: t('action.seeAll'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Sessions' })
+        }}
+      >
+        <RowGroup>
+          <ListRow
+            title={summary.day}
+            onPress={() =>
+              navigation.navigate('SessionDetail', { id: summary.id })
+            }
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
+
+  return isAwaited ? (
+    <LoadingView />
+  ) : (
+    <EmptyView
+      framed
+      icon={Target}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      className="gap-3 py-6"
+    >
+      <Button
+        variant="secondary"
+        icon={Link}
+        label={t('empty.link')}
+        onPress={() => navigation.navigate('Scoreboard')}
+      />
+    </EmptyView>
+  );
+}

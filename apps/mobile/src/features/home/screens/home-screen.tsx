@@ -1,0 +1,34 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { RecoveryOfferNotice } from '@/features/auth/components/recovery-offer-notice';
+import { LastSessionSection } from '@/features/home/components/last-session-section';
+import { QuickActions } from '@/features/home/components/quick-actions';
+import { useSyncButton } from '@/features/home/hooks/use-sync-button';
+import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const sync = useSyncButton();
+
+  return (
+    <Screen
+      title={t('route.home')}
+      action={
+        <Button
+          variant="secondary"
+          icon={RefreshCw}
+          label={t('sync')}
+          busy={sync.busy}
+          onPress={sync.start}
+        />
+      }
+    >
+      <QuickActions />
+      <SyncStatusBanner />
+      <LastSessionSection />
+      <RecoveryOfferNotice />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { localDayAt } from '@shooting/domain/dates/time-zone';
+import { accountJson } from '@shooting/domain/export/account-json';
+import type { DecimalMark } from '@shooting/domain/export/csv';
+import {
+  sessionsCsv,
+  shotsCsv,
+  type TableOptions
+} from '@shooting/domain/export/session-tables';
+import type { RecordStore } from '@shooting/sync/store/record-store';
+import { i18n } from '@/locales/i18n';
+import { deviceLocale } from '@/platform/device-locale';
+import type { SharedFile } from '@/platform/sharing.types';
+import type { OpenAccount } from '@/store/account.store';
+import { readSettings } from '@/store/settings';
+
+export type ExportKind = 'everything' | 'sessions' | 'shots';
+
+function* sessionsOldestFirst(store: RecordStore) {
+  for (const { id } of [...store.summaries.all()].reverse()) {
+    const session = store.get('sessions', id);
+
+    if (session) {
+      yield session;
+    }
+  }
+}
+
+function tableOptions(
+  store: RecordStore,
+  decimalMark: DecimalMark,
+  timeZone: string
+): TableOptions {
+  const t = i18n.getFixedT(null, 'settings');
+
+  return {
+    decimalMark,
+    timeZone,
+    heading: column => t(`export.column.${column}`),
+    disciplineName: code => t(`discipline.${code}`),
+    sourceName: source => t(`export.source.${source}`),
+    roleName: role => t(`export.role.${role}`),
+    gearName: id =>
+      id &&
+      (
+        store.get('firearms', id) ??
+        store.get('ammo', store.get('purchases', id)?.ammoProfileId ?? id)
+      )?.name
+  };
+}
+
+export function exportFile(
+  account: OpenAccount,
+  kind: ExportKind,
+  decimalMark: DecimalMark
+): SharedFile {
+  const { store, user } = account;
+  const { timeZone } = deviceLocale();
+  const now = new Date();
+  const stem = `${i18n.t(`export.${kind}.file`, { ns: 'settings' })}-${localDayAt(now.getTime(), timeZone)}`;
+
+  if (kind === 'everything') {
+    return {
+      name: `${stem}.json`,
+      mimeType: 'application/json',
+      content: accountJson({
+        email: user.email,
+        exportedAt: now.toISOString(),
+        settings: readSettings(account),
+        list: each => store.list(each)
+      })
+    };
+  }
+
+  const write = kind === 'sessions' ? sessionsCsv : shotsCsv;
+
+  return {
+    name: `${stem}.csv`,
+    mimeType: 'text/csv',
+    content: write(
+      sessionsOldestFirst(store),
+      tableOptions(store, decimalMark, timeZone)
+    )
+  };
+}

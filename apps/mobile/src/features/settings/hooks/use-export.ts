@@ -1,0 +1,35 @@
+import type { DecimalMark } from '@shooting/domain/export/csv';
+import { useState } from 'react';
+import {
+  exportFile,
+  type ExportKind
+} from '@/features/settings/export.service';
+import { useAttempt } from '@/lib/actions';
+import { useFormat } from '@/lib/format/use-format';
+import { shareFile } from '@/platform/sharing';
+import { useAccount } from '@/store/use-account';
+import { useSyncState } from '@/store/use-sync';
+
+export function useExport() {
+  const account = useAccount();
+  const format = useFormat();
+  const isComplete = useSyncState(state => state.isRestored);
+  const [decimalMark, setDecimalMark] = useState<DecimalMark>(
+    format.decimalMark
+  );
+  const [chosen, setChosen] = useState<ExportKind>();
+  const { run, busy } = useAttempt();
+
+  return {
+    decimalMark,
+    setDecimalMark,
+    isComplete,
+    running: busy ? chosen : undefined,
+    start: (kind: ExportKind) =>
+      run(() => {
+        setChosen(kind);
+
+        return shareFile(exportFile(account, kind, decimalMark));
+      })
+  };
+}

@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { accountJson } from '../../src/export/account-json';
+import {
+  sessionsCsv,
+  shotsCsv,
+  type TableOptions
+} from '../../src/export/session-tables';
+import { sampleHistory } from '../../src/sample/sample-history';
+import { KINDS, type Entity } from '../../src/schemas/kinds';
+import { DEFAULT_SETTINGS } from '../../src/schemas/settings.schema';
+import { packShots, unpackShots } from '../../src/sessions/packed-shots';
+
+const START = Date.parse('2026-10-31T23:30:00Z');
+
+const OPTIONS: TableOptions = {
+  decimalMark: ',',
+  timeZone: 'Europe/Madrid',
+  heading: column => column,
+  disciplineName: code => code,
+  sourceName: source => source,
+  roleName: role => role,
+  gearName: id => id && `name of ${id}`
+};
+
+const shot = (index: number, value: number, xMm: number, yMm: number) => ({
+  seriesNo: 1,
+  index,
+  value,
+  xMm,
+  yMm,
+  hasDecimal: false,
+  isX: false,
+  isWarmup: false,
+  firedAt: START + index * 30_000
+});
+
+const SESSION: Entity<'sessions'> = {
+  id: 's1',
+  disciplineCode: '10m-air-pistol',
+  date: new Date(START).toISOString(),
+  day: '2026-11-01',
+  source: 'manual',
+  firearmId: 'f1',
+  notes: '=cold; windy',
+  shots: packShots([
+    { ...shot(1, 7, -20.5, 1), firedAt: undefined, isWarmup: true },
+    shot(1, 10, 3, 4),
+    shot(2, 9, 11, 4),
+    shot(3, 8, 3, 20),
+    shot(4, 8, 11, 20)
+  ])
+};
+
+const linesOf = (parts: Iterable<string>) =>
+  [...parts].join('').trimEnd().split('\r\n');
+
+test('a session is one row of its figures, on its local day', () => {
+  assert.deepEqual(linesOf(sessionsCsv([SESSION], OPTIONS)).slice(1), [
+    `2026-11-01;00:30:00;10m-air-pistol;manual;4;1;35;40;0;35;36;8,94;30;name of f1;;"'=cold; windy";s1`
+  ]);
+});
+
+test('shots keep their order and say which ones count', () => {
+  const edited = { ...SESSION, edits: { setAside: [4] } };
+
+  assert.deepEqual(linesOf(shotsCsv([edited], OPTIONS)).slice(1), [
+    '2026-11-01;10m-air-pistol;warmup;1;1;7;0;-20,5;1;;s1',
+    '2026-11-01;10m-air-pistol;scored;1;1;10;0;3;4;00:30:30;s1',
+    '2026-11-01;10m-air-pistol;scored;1;2;9;0;11;4;00:31:00;s1',
+    '2026-11-01;10m-air-pistol;scored;1;3;8;0;3;20;00:31:30;s1',
+    '2026-11-01;10m-air-pistol;setAside;1;4;8;0;11;20;00:32:00;s1'
+  ]);
+});
+
+test('a session of series totals has a row, and no shots', () => {
+  const totals = {
+    ...SESSION,
+    shots: packShots([]),
+    scoring: 'decimal' as const,
+    seriesTotals: [
+      { shots: 10, total: 98.5 },
+      { shots: 10, total: 101 }
+    ]
+  };
+
+  assert.match(
+    linesOf(sessionsCsv([totals], OPTIONS))[1] ?? '',
+    /;199,5;218;;"98,5 \| 101";;;;/
+  );
+  assert.equal(linesOf(shotsCsv([totals], OPTIONS)).length, 1);
+});
+
+test('the JSON holds every record, with shots that can be read', () => {
+  const history = sampleHistory({ sessions: 12, seed: 3 });
+  const parts = accountJson({
+    email: 'shooter@example.com',
+    exportedAt: SESSION.date,
+    settings: DEFAULT_SETTINGS,
+    list: kind => history[kind]
+  });
+  const exported = JSON.parse([...parts].join('')) as Record<
+    string,
+    { shots?: unknown[] }[]
+  >;
+
+  assert.deepEqual(exported.settings, DEFAULT_SETTINGS);
+
+  for (const kind of KINDS.filter(
+    each => each !== 'settings' && each !== 'sessions'
+  )) {
+    assert.deepEqual(exported[kind], JSON.parse(JSON.stringify(history[kind])));
+  }
+
+  assert.deepEqual(
+    exported.sessions?.map(({ shots }) => shots?.length),
+    history.sessions.map(({ shots }) => unpackShots(shots).length)
+  );
+});
