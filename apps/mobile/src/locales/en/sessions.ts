@@ -1,1 +1,187 @@
-export const sessions = {};
+export const sessions = {
+  unknownDiscipline: 'Unknown discipline',
+  shots_one: '{{count}} shot',
+  shots_other: '{{count}} shots',
+  warmups_one: '{{count}} warm-up shot',
+  warmups_other: '{{count}} warm-up shots',
+  source: {
+    manual: 'Manual',
+    scoreboard: 'Scoreboard',
+    scan: 'Scan',
+    rangeFile: 'Range file'
+  },
+  badge: {
+    match: 'Match',
+    edited: 'Edited',
+    needsDiscipline: 'Needs a discipline',
+    unsent: 'Not synced yet'
+  },
+  list: {
+    count_one: '{{number}} session',
+    count_other: '{{number}} sessions',
+    source: 'Source',
+    withRangeFiles: 'Synced, or imported from a range file',
+    emptyTitle: 'No sessions yet',
+    emptyMessage: 'Tap in a score, or import the file from your range.',
+    noMatch: 'No session matches these filters',
+    clearFilters: 'Clear filters'
+  },
+  picker: {
+    title: 'Pick a session',
+    empty: 'Log or sync a session first.'
+  },
+  detail: {
+    missingTitle: 'Session not found',
+    missingMessage: 'It was deleted, or has not reached this device yet.',
+    toList: 'See all sessions',
+    outOf: 'of {{max}}',
+    noScore: 'No score',
+    costOnly: 'This session counts only for cost and wear.',
+    inDecimals: '{{total}} in decimals',
+    inRings: '{{total}} in whole rings',
+    unscored_one: '{{count}} unscored',
+    unscored_other: '{{count}} unscored',
+    share: 'Share the target',
+    shareFailed: 'The picture could not be shared. Try again.',
+    deleted: 'Session deleted'
+  },
+  form: {
+    editTitle: 'Edit session',
+    parts: 'Part of the form',
+    scores: 'Scores',
+    details: 'Gear and details',
+    method: 'How to enter the score',
+    methods: {
+      shots: 'Each shot',
+      totals: 'Series totals',
+      unscored: 'No score'
+    },
+    restored: 'Your unsaved entry is back as you left it.',
+    startOver: 'Start over',
+    draftFailed:
+      'This device could not store the draft. Keep this screen open until you have saved.',
+    locked:
+      'The shots come from a scoreboard. Change warm-up shots and the count on the session’s own screen.',
+    series: 'Series {{number}}',
+    seriesTotal: 'Series {{number}} total',
+    addSeries: 'Add a series',
+    course: 'Course',
+    stage: 'Stage',
+    allStages: 'Whole match',
+    seriesCount: 'Series',
+    shotsPerSeries: 'Shots per series',
+    fewer: 'Fewer: {{label}}',
+    more: 'More: {{label}}',
+    decimals: 'Decimal scores',
+    warmupShots: 'Warm-up shots',
+    warmupHint: 'Counted for cost and wear, not for the score.',
+    unscoredRounds: 'Unscored rounds',
+    unscoredHint: 'Other rounds that you fired.',
+    roundsFired: 'Rounds fired',
+    isMatch: 'This was a match',
+    dropScoresTitle: 'Save without the other scores?',
+    dropScoresMessage:
+      'You also entered scores in another way. Only “{{method}}” is saved.'
+  },
+  keypad: {
+    shot: 'Series {{series}}, shot {{shot}}',
+    cell: 'Series {{series}}, shot {{shot}}: {{value}}',
+    emptyCell: 'empty',
+    complete: 'All shots entered',
+    progress: '{{entered}} of {{planned}} shots',
+    undo: 'Undo the last shot',
+    erase: 'Erase this shot',
+    otherRing: 'Choose another ring',
+    useTarget: 'Place shots on the target',
+    useKeys: 'Use the keypad',
+    target: 'Tap where the shot landed'
+  },
+  problem: {
+    'no-shots': 'Enter at least one shot, series total or round.',
+    'not-a-count': 'Enter a whole number from 0 to 1,000.',
+    'too-many-shots': 'A session is limited to 1,000 shots.',
+    'notes-too-long': 'Notes are limited to 10,000 characters.',
+    'above-top-ring':
+      'Shot {{shot}} of series {{series}} is above {{best}}, the best ring of this discipline.',
+    'needs-decimal':
+      'Shot {{shot}} of series {{series}} has no decimal. Enter it again, or turn off decimal scores.',
+    'bad-total': 'Enter a total from 0 to {{best}}.',
+    'needs-whole-total':
+      'Enter whole rings, or turn on decimal scores under “Gear and details”.',
+    'needs-tenths': 'Use one decimal at most.'
+  },
+  import: {
+    short: 'Import',
+    title: 'Import a range file',
+    introTitle: 'Every hit, with its position and time',
+    intro:
+      'Ask your range for the day’s SIUSDATA file, named like 20260920.csv. It is read on this device, and only your card is kept.',
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    pickCard: 'Pick your card',
+    cards_one: '{{count}} card in {{name}}',
+    cards_other: '{{count}} cards in {{name}}',
+    search: 'Start number or lane',
+    noCard: 'No card has that number',
+    startNumber: 'Start number {{number}}',
+    lane: 'Lane {{number}}',
+    yours: 'Your last number',
+    final: 'Final',
+    imported: 'Imported',
+    dateHint: 'The file gives the day and month, but not the year.',
+    chooseDiscipline:
+      'The file does not name this target. Choose the discipline.',
+    hundredRings: 'The 100-ring scores on this card were converted to tenths.',
+    sightersOnly:
+      'This card has only warm-up shots. You can count them as scored after importing.',
+    join: 'Join with the other half',
+    joinDetail: '{{total}} on {{day}}, with the same start number',
+    known:
+      'This card is already among your sessions. Importing adds only what is new.',
+    wasDeleted:
+      'You deleted this session. It stays deleted unless you restore it.',
+    confirm: 'Import',
+    restore: 'Restore',
+    outcome: {
+      added: 'Session imported',
+      joined: 'The two halves are now one session',
+      updated: 'Session updated from the file',
+      unchanged: 'Already imported; nothing was added',
+      deleted: 'Session restored'
+    },
+    failed: 'This file was not imported',
+    error: {
+      unreadable:
+        'The file could not be opened. Save it to this device and try again.',
+      empty: 'The file is empty. Export it from the range computer again.',
+      'too-large': 'The file is larger than 20 MB, the limit for a range file.',
+      'not-a-range-file':
+        'This is not a SIUSDATA range file: it has no rows of 28 values. A workbook must be saved as CSV first.',
+      'corrections-file':
+        'This is a corrections file (_mod). Its rows are already in the main file; choose that one.',
+      'start-list':
+        'This is a start list (_stl), with names and no shots. Choose the main file.',
+      'too-many-shots':
+        'This card has more than 1,000 shots, the limit for a session.',
+      'cut-off':
+        'The file is cut off in line {{line}}. Copy it from the range computer again.',
+      'short-row': 'Line {{line}} has fewer than the 28 values of a shot.',
+      'rounded-time':
+        'A spreadsheet rounded the shot time in line {{line}}. Choose the original file.',
+      'bad-value': 'In line {{line}}, “{{value}}” is not a valid {{field}}.'
+    },
+    field: {
+      startNumber: 'start number',
+      score: 'score',
+      phase: 'phase',
+      lane: 'lane',
+      innerTen: 'inner-ten mark',
+      position: 'position',
+      programme: 'programme',
+      mark: 'mark',
+      series: 'series number',
+      time: 'time',
+      target: 'target code'
+    }
+  }
+};

@@ -1,3 +1,55 @@
 import type { analysis as english } from '@/locales/en/analysis';
 
-export const analysis: typeof english = {};
+export const analysis: typeof english = {
+  target: {
+    grid: 'Cuadrícula en milímetros',
+    gridStep:
+      'No se conocen las medidas de las zonas. Cada cuadro mide {{step}}.',
+    picture_one: '{{face}} con {{count}} impacto',
+    picture_other: '{{face}} con {{count}} impactos',
+    wholeFace: 'Ver el blanco entero',
+    zoomToGroup: 'Ampliar la agrupación',
+    faces: 'Blanco',
+    series: 'Serie',
+    allSeries: 'Todas las series',
+    seriesNumber: 'Serie {{number}}',
+    noPositions:
+      'Estos disparos no tienen posición, así que no hay agrupación que dibujar. Márcalos en el blanco al anotarlos, escanea el cartón o usa un marcador electrónico.',
+    unplaced_one: '{{count}} disparo no tiene posición y no se dibuja.',
+    unplaced_other: '{{count}} disparos no tienen posición y no se dibujan.'
+  },
+  figure: {
+    potential: 'Potencial',
+    meanRadius: 'Radio medio',
+    rhythm: 'Ritmo',
+    centre: 'Centro de la agrupación',
+    ellipse: 'Elipse (2σ)',
+    extremeSpread: 'Dispersión máxima',
+    alreadyCentred: 'Agrupación ya centrada',
+    ifCentred: '{{gain}} al centrar',
+    unknownFace: 'Zonas sin medidas',
+    needsPositions: 'Faltan posiciones',
+    needsTimes: 'Faltan tiempos',
+    fromGroupCentre: 'Desde su centro',
+    seconds: '{{seconds}} s',
+    deviation: '± {{seconds}} s'
+  },
+  offset: {
+    left: '{{length}} izquierda',
+    right: '{{length}} derecha',
+    up: '{{length}} alto',
+    down: '{{length}} bajo'
+  },
+  series: {
+    title: 'Series',
+    total: 'Total'
+  },
+  zones: {
+    title: 'Zonas',
+    ring: 'Zona',
+    shots: 'Disparos',
+    share: '%',
+    cumulative: 'Acum.',
+    row: 'Zona {{ring}}. Disparos: {{shots}}, {{share}}. Acumulado: {{cumulative}}.'
+  }
+};

@@ -1,3 +1,191 @@
 import type { sessions as english } from '@/locales/en/sessions';
 
-export const sessions: typeof english = {};
+export const sessions: typeof english = {
+  unknownDiscipline: 'Modalidad desconocida',
+  shots_one: '{{count}} disparo',
+  shots_other: '{{count}} disparos',
+  warmups_one: '{{count}} de ensayo',
+  warmups_other: '{{count}} de ensayo',
+  source: {
+    manual: 'Manual',
+    scoreboard: 'Marcador',
+    scan: 'Escaneo',
+    rangeFile: 'Archivo'
+  },
+  badge: {
+    match: 'Competición',
+    edited: 'Editada',
+    needsDiscipline: 'Falta la modalidad',
+    unsent: 'Sin sincronizar'
+  },
+  list: {
+    count_one: '{{number}} sesión',
+    count_other: '{{number}} sesiones',
+    source: 'Origen',
+    withRangeFiles: 'Sincronizadas o importadas de un archivo',
+    emptyTitle: 'Aún no hay sesiones',
+    emptyMessage: 'Anota una tirada o importa el archivo de tu galería.',
+    noMatch: 'Ninguna sesión cumple estos filtros',
+    clearFilters: 'Quitar los filtros'
+  },
+  picker: {
+    title: 'Elige una sesión',
+    empty: 'Antes, anota o sincroniza una sesión.'
+  },
+  detail: {
+    missingTitle: 'No se encuentra la sesión',
+    missingMessage: 'Se ha eliminado o aún no ha llegado a este dispositivo.',
+    toList: 'Ver todas las sesiones',
+    outOf: 'de {{max}}',
+    noScore: 'Sin puntuación',
+    costOnly: 'Esta sesión solo cuenta para el coste y el desgaste.',
+    inDecimals: '{{total}} con decimales',
+    inRings: '{{total}} en enteros',
+    unscored_one: '{{count}} sin puntuar',
+    unscored_other: '{{count}} sin puntuar',
+    share: 'Compartir el blanco',
+    shareFailed: 'No se ha podido compartir la imagen. Inténtalo de nuevo.',
+    deleted: 'Sesión eliminada'
+  },
+  form: {
+    editTitle: 'Editar sesión',
+    parts: 'Parte del formulario',
+    scores: 'Puntuación',
+    details: 'Equipo y detalles',
+    method: 'Cómo anotar la puntuación',
+    methods: {
+      shots: 'Cada disparo',
+      totals: 'Por series',
+      unscored: 'Sin puntuar'
+    },
+    restored: 'Lo que no guardaste sigue como lo dejaste.',
+    startOver: 'Empezar de nuevo',
+    draftFailed:
+      'Este dispositivo no ha podido conservar el borrador. No cierres esta pantalla hasta guardar.',
+    locked:
+      'Los disparos vienen de un marcador. Los de ensayo y el número de disparos se cambian en la pantalla de la sesión.',
+    series: 'Serie {{number}}',
+    seriesTotal: 'Total de la serie {{number}}',
+    addSeries: 'Añadir una serie',
+    course: 'Programa',
+    stage: 'Fase',
+    allStages: 'Tirada completa',
+    seriesCount: 'Series',
+    shotsPerSeries: 'Disparos por serie',
+    fewer: 'Menos: {{label}}',
+    more: 'Más: {{label}}',
+    decimals: 'Puntuación con decimales',
+    warmupShots: 'Disparos de ensayo',
+    warmupHint: 'Cuentan para el coste y el desgaste, no para la puntuación.',
+    unscoredRounds: 'Disparos sin puntuar',
+    unscoredHint: 'Otros disparos que hayas hecho.',
+    roundsFired: 'Disparos realizados',
+    isMatch: 'Fue una competición',
+    dropScoresTitle: '¿Guardar sin la otra puntuación?',
+    dropScoresMessage:
+      'También has anotado puntos de otra forma. Solo se guarda «{{method}}».'
+  },
+  keypad: {
+    shot: 'Serie {{series}}, disparo {{shot}}',
+    cell: 'Serie {{series}}, disparo {{shot}}: {{value}}',
+    emptyCell: 'vacío',
+    complete: 'Tirada completa',
+    progress: '{{entered}} de {{planned}} disparos',
+    undo: 'Deshacer el último disparo',
+    erase: 'Borrar este disparo',
+    otherRing: 'Elegir otra zona',
+    useTarget: 'Marcar los disparos en el blanco',
+    useKeys: 'Usar el teclado',
+    target: 'Toca donde ha dado el disparo'
+  },
+  problem: {
+    'no-shots': 'Anota al menos un disparo o el total de una serie.',
+    'not-a-count': 'Escribe un número entero de 0 a 1000.',
+    'too-many-shots': 'Una sesión admite 1000 disparos como máximo.',
+    'notes-too-long': 'Las notas admiten 10.000 caracteres como máximo.',
+    'above-top-ring':
+      'El disparo {{shot}} de la serie {{series}} pasa de {{best}}, la mejor zona de esta modalidad.',
+    'needs-decimal':
+      'El disparo {{shot}} de la serie {{series}} no tiene decimal. Vuelve a anotarlo o desactiva los decimales.',
+    'bad-total': 'Escribe un total de 0 a {{best}}.',
+    'needs-whole-total':
+      'Escribe un entero o activa los decimales en «Equipo y detalles».',
+    'needs-tenths': 'Usa un decimal como máximo.'
+  },
+  import: {
+    short: 'Importar',
+    title: 'Importar un archivo',
+    introTitle: 'Cada impacto, con su posición y su hora',
+    intro:
+      'Pide en tu galería el archivo de SIUSDATA del día, con un nombre como 20260920.csv. Se lee en este dispositivo y solo se conserva tu tirada.',
+    choose: 'Elegir un archivo',
+    chooseAnother: 'Elegir otro archivo',
+    pickCard: 'Elige tu tirada',
+    cards_one: '{{count}} tirada en {{name}}',
+    cards_other: '{{count}} tiradas en {{name}}',
+    search: 'Dorsal o puesto',
+    noCard: 'Ninguna tirada tiene ese número',
+    startNumber: 'Dorsal {{number}}',
+    lane: 'Puesto {{number}}',
+    yours: 'Tu último dorsal',
+    final: 'Final',
+    imported: 'Importada',
+    dateHint: 'El archivo indica el día y el mes, pero no el año.',
+    chooseDiscipline:
+      'El archivo no identifica este blanco. Elige la modalidad.',
+    hundredRings:
+      'Las puntuaciones sobre 100 de esta tirada se han pasado a décimas.',
+    sightersOnly:
+      'Esta tirada solo tiene disparos de ensayo. Podrás puntuarlos después de importarla.',
+    join: 'Unir con la otra mitad',
+    joinDetail: '{{total}} el {{day}}, con el mismo dorsal',
+    known: 'Esta tirada ya está entre tus sesiones. Solo se añadirá lo nuevo.',
+    wasDeleted:
+      'Eliminaste esta sesión. Seguirá eliminada salvo que la restaures.',
+    confirm: 'Importar',
+    restore: 'Restaurar',
+    outcome: {
+      added: 'Sesión importada',
+      joined: 'Las dos mitades son ya una sola sesión',
+      updated: 'Sesión actualizada con el archivo',
+      unchanged: 'Ya estaba importada; no se ha añadido nada',
+      deleted: 'Sesión restaurada'
+    },
+    failed: 'No se ha importado este archivo',
+    error: {
+      unreadable:
+        'No se ha podido abrir el archivo. Guárdalo en este dispositivo e inténtalo de nuevo.',
+      empty:
+        'El archivo está vacío. Vuelve a exportarlo en el ordenador de la galería.',
+      'too-large': 'El archivo pasa de 20 MB, que es el límite.',
+      'not-a-range-file':
+        'No es un archivo de SIUSDATA: no tiene filas de 28 valores. Si es un libro de cálculo, guárdalo antes como CSV.',
+      'corrections-file':
+        'Es un archivo de correcciones (_mod). Sus filas ya están en el archivo principal; elige ese.',
+      'start-list':
+        'Es una lista de participantes (_stl), sin disparos. Elige el archivo principal.',
+      'too-many-shots':
+        'Esta tirada pasa de 1000 disparos, el límite de una sesión.',
+      'cut-off':
+        'El archivo está cortado en la línea {{line}}. Vuelve a copiarlo del ordenador de la galería.',
+      'short-row':
+        'La línea {{line}} tiene menos de los 28 valores de un disparo.',
+      'rounded-time':
+        'Una hoja de cálculo ha redondeado la hora del disparo de la línea {{line}}. Elige el archivo original.',
+      'bad-value': 'En la línea {{line}}, «{{value}}» no vale como {{field}}.'
+    },
+    field: {
+      startNumber: 'dorsal',
+      score: 'puntuación',
+      phase: 'fase',
+      lane: 'puesto',
+      innerTen: 'marca de diez interior',
+      position: 'posición',
+      programme: 'programa',
+      mark: 'marca',
+      series: 'número de serie',
+      time: 'hora',
+      target: 'código de blanco'
+    }
+  }
+};

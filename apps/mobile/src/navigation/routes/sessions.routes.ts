@@ -1,3 +1,4 @@
+import { SessionsScreen } from '@/features/sessions/screens/sessions-screen';
 import { PendingScreen } from '@/navigation/pending-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
@@ -6,13 +7,14 @@ export type SessionsTabParams = { Sessions: undefined };
 export const sessionsTab: RouteTable<SessionsTabParams> = {
   Sessions: {
     path: 'sessions',
-    screen: () => PendingScreen,
+    screen: () => SessionsScreen,
     title: t => t('route.sessions')
   }
 };
 
 export type SessionsParams = {
   SessionForm: { id?: string } | undefined;
+  RangeFileImport: undefined;
   SessionDetail: { id: string };
 };
 
@@ -22,6 +24,11 @@ export const sessionsRoutes: RouteTable<SessionsParams> = {
     screen: () => PendingScreen,
     title: t => t('route.newSession'),
     kind: 'form'
+  },
+  RangeFileImport: {
+    path: 'sessions/import',
+    screen: () => PendingScreen,
+    title: t => t('sessions:import.title')
   },
   SessionDetail: {
     path: 'sessions/:id',

@@ -1,0 +1,33 @@
+import { Text } from '@shopify/react-native-skia';
+import { useTargetFont } from '@/features/analysis/hooks/use-target-font';
+
+const DIGIT_HEIGHT = 0.72;
+
+interface Props {
+  text: string;
+  x: number;
+  y: number;
+  size: number;
+  color: string;
+}
+
+export function CentredLabel({ text, x, y, size, color }: Props) {
+  const font = useTargetFont(size);
+
+  if (!font) {
+    return null;
+  }
+
+  // measureText is missing from Skia's web build.
+  const width = font
+    .getGlyphWidths(font.getGlyphIDs(text))
+    .reduce((sum, each) => sum + each, 0);
+
+  return (
+    <Text
+      {...{ text, font, color }}
+      x={x - width / 2}
+      y={y + (size * DIGIT_HEIGHT) / 2}
+    />
+  );
+}

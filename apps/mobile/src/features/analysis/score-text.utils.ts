@@ -1,0 +1,29 @@
+import type { ScoringMode } from '@shooting/domain/disciplines/disciplines';
+import type { ShotScore } from '@shooting/domain/scoring/score-position';
+import type { Formats } from '@/lib/format/formats';
+
+/** F-Class calls its centre a V. */
+export function innerTenSign(maxRing: number): string {
+  return maxRing === 5 ? 'V' : 'X';
+}
+
+export function totalText(
+  format: Formats,
+  total: number,
+  scoring: ScoringMode
+): string {
+  return format.number(total, scoring === 'decimal' ? 1 : 0);
+}
+
+/** As on a score sheet: X or the ring, or the decimal value. */
+export function shotText(
+  format: Formats,
+  { value, isX }: ShotScore,
+  scoring: ScoringMode
+): string {
+  if (scoring === 'decimal') {
+    return format.number(value, 1);
+  }
+
+  return isX ? innerTenSign(Math.floor(value)) : String(Math.floor(value));
+}

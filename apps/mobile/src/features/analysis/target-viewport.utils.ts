@@ -1,0 +1,64 @@
+import { FACES, type FaceCode } from '@shooting/domain/disciplines/faces';
+import type { Position } from '@shooting/domain/scoring/score-position';
+
+/** A square of `size` pixels that reaches `radiusMm` each way from the target's centre. */
+export interface Viewport {
+  size: number;
+  radiusMm: number;
+}
+
+const MARGIN = 1.12;
+const SMALLEST_GRID_RADIUS_MM = 10;
+
+export function pixelsPerMm({ size, radiusMm }: Viewport): number {
+  return size / 2 / radiusMm;
+}
+
+export function toPixels(viewport: Viewport, { xMm, yMm }: Position) {
+  const scale = pixelsPerMm(viewport);
+
+  return {
+    x: viewport.size / 2 + xMm * scale,
+    y: viewport.size / 2 - yMm * scale
+  };
+}
+
+export function toPosition(viewport: Viewport, x: number, y: number): Position {
+  const scale = pixelsPerMm(viewport);
+
+  return {
+    xMm: (x - viewport.size / 2) / scale,
+    yMm: (viewport.size / 2 - y) / scale
+  };
+}
+
+/** Shows the face out to a ring; by default, all of it. */
+export function radiusToRing(face: FaceCode, ring = 0): number {
+  const { ringDiametersMm, lowestRing } = FACES[face];
+
+  return (MARGIN * (ringDiametersMm[10 - Math.max(ring, lowestRing)] ?? 0)) / 2;
+}
+
+/** Zoomed to the hits, but never closer than the nine ring or wider than the face. */
+export function radiusAround(
+  face: FaceCode | null,
+  hits: readonly Position[],
+  gaugeMm: number
+): number {
+  const farthest = hits.reduce(
+    (most, { xMm, yMm }) => Math.max(most, Math.abs(xMm), Math.abs(yMm)),
+    0
+  );
+  const radiusMm = MARGIN * (farthest + gaugeMm / 2);
+
+  return face
+    ? Math.min(Math.max(radiusMm, radiusToRing(face, 9)), radiusToRing(face))
+    : Math.max(radiusMm, SMALLEST_GRID_RADIUS_MM);
+}
+
+/** 1, 2 or 5 times a power of ten, giving at most six squares from the centre to an edge. */
+export function gridStepMm(radiusMm: number): number {
+  const power = 10 ** Math.floor(Math.log10(radiusMm / 6));
+
+  return power * ([1, 2, 5].find(step => step * power * 6 >= radiusMm) ?? 10);
+}

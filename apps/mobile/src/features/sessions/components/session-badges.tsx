@@ -1,0 +1,26 @@
+import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/badge';
+
+interface Props {
+  summary: SessionSummary;
+  isUnsent: boolean;
+}
+
+export function SessionBadges({ summary, isUnsent }: Props) {
+  const { t } = useTranslation('sessions');
+  const { isMatch, isEdited, disciplineCode } = summary;
+
+  return isMatch || isEdited || isUnsent || !disciplineCode ? (
+    <View className="flex-row flex-wrap gap-1.5">
+      {isMatch && <Badge label={t('badge.match')} tone="accent" />}
+      {isEdited && <Badge label={t('badge.edited')} />}
+      {!disciplineCode && (
+        <Badge label={t('badge.needsDiscipline')} tone="warning" />
+      )}
+      {isUnsent && <Badge label={t('badge.unsent')} icon={CloudUpload} />}
+    </View>
+  ) : null;
+}

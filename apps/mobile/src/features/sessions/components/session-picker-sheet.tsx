@@ -1,0 +1,64 @@
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+import { ChipRow } from '@/components/ui/chip';
+import { ListSheet } from '@/components/ui/sheet';
+import { EmptyView } from '@/components/ui/states';
+import { SessionRow } from '@/features/sessions/components/session-row';
+import { useSessionFilter } from '@/features/sessions/hooks/use-session-filter';
+import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+
+interface Props {
+  open: boolean;
+  onClose: () => void;
+  /** Called after `onClose`. */
+  onPick: (sessionId: string) => void;
+  title?: string;
+}
+
+function OpenPicker({ onClose, onPick, title }: Props) {
+  const { t } = useTranslation('sessions');
+  const filter = useSessionFilter();
+  const disciplines = useDisciplineChoices(filter.disciplines);
+
+  return (
+    <ListSheet
+      open
+      onClose={onClose}
+      title={title ?? t('picker.title')}
+      items={filter.sessions}
+      keyOf={({ id }) => id}
+      header={
+        disciplines.length > 1 && (
+          <ChipRow
+            label={t('word.discipline')}
+            options={[{ value: null, label: t('word.all') }, ...disciplines]}
+            value={filter.discipline}
+            onChange={filter.setDiscipline}
+          />
+        )
+      }
+      empty={
+        <EmptyView
+          icon={Target}
+          title={t('list.emptyTitle')}
+          message={t('picker.empty')}
+        />
+      }
+      renderItem={summary => (
+        <SessionRow
+          summary={summary}
+          chevron={false}
+          onPress={() => {
+            onClose();
+            onPick(summary.id);
+          }}
+        />
+      )}
+    />
+  );
+}
+
+/** Any logged session, newest first. It reads them only while it is open. */
+export function SessionPickerSheet(props: Props) {
+  return props.open ? <OpenPicker {...props} /> : null;
+}

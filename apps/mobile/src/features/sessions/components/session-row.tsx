@@ -1,0 +1,41 @@
+import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
+import { View } from 'react-native';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { SessionBadges } from '@/features/sessions/components/session-badges';
+import { useSessionFacts } from '@/features/sessions/hooks/use-session-facts';
+import { useFormat } from '@/lib/format/use-format';
+
+interface Props extends Omit<ListRowProps, 'title'> {
+  summary: SessionSummary;
+}
+
+/** It may sit in a sheet, outside the navigator, so the caller says what a press does. */
+export function SessionRow({ summary, ...row }: Props) {
+  const format = useFormat();
+  const { title, source, shots, total, innerTens, isUnsent } =
+    useSessionFacts(summary);
+
+  return (
+    <ListRow
+      testID="session-row"
+      title={title}
+      detail={[format.day(summary.day), shots, source]}
+      trailing={
+        <View className="items-end">
+          <Text variant="subhead" weight="semibold" numeric>
+            {total ?? '–'}
+          </Text>
+          {innerTens !== null && (
+            <Text variant="caption" tone="muted" numeric>
+              {innerTens}
+            </Text>
+          )}
+        </View>
+      }
+      {...row}
+    >
+      <SessionBadges summary={summary} isUnsent={isUnsent} />
+    </ListRow>
+  );
+}
