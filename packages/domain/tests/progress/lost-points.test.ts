@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import type { DisciplineCode } from '../../src/disciplines/disciplines';
+import { fullMatchOf } from '../../src/progress/course';
+import { lostPointsOf } from '../../src/progress/lost-points';
+import { seededRandom } from '../../src/sample/seeded-random';
+import {
+  simulateSession,
+  type Shooter
+} from '../../src/sample/simulated-shooter';
+import {
+  summariseSession,
+  type SessionSummary
+} from '../../src/sessions/session-summary';
+import { resultsOf, scored } from './sessions';
+
+function lostIn(
+  sessions: SessionSummary[],
+  code: DisciplineCode = '10m-air-pistol'
+) {
+  return lostPointsOf(resultsOf(sessions, code), {
+    course: fullMatchOf(code),
+    kind: 'all'
+  });
+}
+
+function simulated(
+  seed: number,
+  shooterAt: (session: number) => Shooter,
+  disciplineCode: DisciplineCode = '10m-air-pistol'
+) {
+  const random = seededRandom(seed);
+
+  return lostIn(
+    Array.from({ length: 20 }, (_, at) =>
+      summariseSession(
+        `s${at}`,
+        simulateSession(random, shooterAt(at), { disciplineCode, startAt: at })
+      )
+    ),
+    disciplineCode
+  );
+}
+
+const matches = (count: number) =>
+  Array.from({ length: count }, (_, at) => scored(`s${at}`, at, 555));
+
+test('too few sessions claim nothing', () => {
+  assert.deepEqual(lostIn(matches(2)).bySeries, []);
+  assert.equal(lostIn(matches(19)).form, null);
+  assert.equal(lostIn(matches(20)).form?.direction, 'steady');
+  assert.equal(lostIn(matches(20)).potentialGap, null);
+});
+
+test('each series shows its average and what it loses', () => {
+  assert.deepEqual(
+    lostIn(matches(3)).bySeries.map(({ average, lost }) => [average, lost]),
+    [[100, 0], [95, 5], ...new Array(4).fill([90, 10])]
+  );
+});
+
+test('a weak series, a weak stage, an off-centre group and a change of form are found', () => {
+  const tiring = { spread: 1, seriesSpread: [1, 1, 1, 1, 1, 1.6] };
+  const hurried = { spread: 1, stageSpread: [1, 1, 1.5] };
+  const weakAt = (parts: { isWeak: boolean }[]) =>
+    parts.findIndex(({ isWeak }) => isWeak);
+
+  assert.equal(weakAt(simulated(1, () => tiring).bySeries), 5);
+  assert.equal(
+    weakAt(simulated(1, () => hurried, '25m-standard-pistol').byStage),
+    2
+  );
+  assert.ok(
+    (simulated(1, () => ({ spread: 1, bias: { x: 1, y: 0 } })).potentialGap ??
+      0) > 10
+  );
+  assert.equal(
+    simulated(1, at => ({ spread: at < 10 ? 1.2 : 1 })).form?.direction,
+    'up'
+  );
+  assert.equal(
+    simulated(1, at => ({ spread: at < 10 ? 1 : 1.2 })).form?.direction,
+    'down'
+  );
+});
+
+test('an even shooter is seldom told of a trend or a weak series', () => {
+  const runs = Array.from({ length: 100 }, (_, seed) =>
+    simulated(seed, () => ({ spread: 1 }))
+  );
+
+  assert.ok(
+    runs.filter(({ form }) => form?.direction !== 'steady').length <= 12
+  );
+  assert.ok(
+    runs.filter(({ bySeries }) => bySeries.some(({ isWeak }) => isWeak))
+      .length <= 12
+  );
+});
