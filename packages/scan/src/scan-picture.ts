@@ -13,6 +13,8 @@ export interface ScanHit extends Position {
 
 export interface ScannedTarget {
   map: TargetMap;
+  /** The target seen square on, centred, out to `radiusMm`. */
+  straightened: { picture: Picture; radiusMm: number };
   /** On the scale of the face, so larger than the calibre on a reduced card. */
   holeDiameterMm: number;
   hits: ScanHit[];
@@ -45,7 +47,7 @@ export function* scanInSteps(
     return { refusal: map, target: null };
   }
 
-  const { holes, holeDiameterMm } = yield* findHoles(
+  const { holes, ...measured } = yield* findHoles(
     picture,
     map,
     layout,
@@ -61,7 +63,7 @@ export function* scanInSteps(
 
   return {
     refusal: hits.length > 0 ? null : 'no-hits',
-    target: { map, holeDiameterMm, hits }
+    target: { ...measured, map, hits }
   };
 }
 

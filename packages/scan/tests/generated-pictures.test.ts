@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { seededRandom } from '@shooting/domain/sample/seeded-random';
 import { scatteredHoles } from '../src/generated/scattered-holes';
 import { median } from '../src/maths/order';
-import { drawAndScan, pairedGaps } from './cards';
+import { drawAndScan, pairedGaps } from './scan-support';
 
 const LARGE = { width: 1200, height: 1300 };
 const BULLS = { bullPitchMm: 50, fill: 0.7 };

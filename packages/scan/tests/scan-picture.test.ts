@@ -5,7 +5,7 @@ import { seededRandom } from '@shooting/domain/sample/seeded-random';
 import { pixelToPosition, positionToPixel } from '../src/geometry/target-map';
 import { workingSize } from '../src/picture';
 import { scanInSteps, scanPicture } from '../src/scan-picture';
-import { drawAndScan, pairedGaps } from './cards';
+import { drawAndScan, pairedGaps } from './scan-support';
 
 const PISTOL = FACES['10m-air-pistol'];
 const at = (xMm: number, yMm: number) => ({ xMm, yMm });

@@ -7,6 +7,7 @@ import { markDepartures } from './evidence';
 import {
   emptyFrontView,
   fillTileRow,
+  frontPicture,
   frontToPosition,
   packedPixels,
   TILE
@@ -62,7 +63,13 @@ export function* findHoles(
     holeRadius > gaugeRadius * 1.3 ? findBlobs(view, holeRadius) : marks;
   const holes = pickHoles(blobs, { ...view, layout, numerals, holeRadius });
 
+  yield 0.97;
+
   return {
+    straightened: {
+      picture: frontPicture(front),
+      radiusMm: front.reach / pxPerMm
+    },
     holeDiameterMm: (2 * holeRadius) / pxPerMm,
     holes: holes.map(({ x, y, doubtful }) => ({
       ...frontToPosition(front, x, y),

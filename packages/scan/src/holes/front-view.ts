@@ -123,3 +123,20 @@ export function fillTileRow(
     lower = nextLower;
   }
 }
+
+/** The front view in colour again, clear where the picture had nothing. */
+export function frontPicture({ size, luma, red, blue }: FrontView): Picture {
+  const data = new Uint8ClampedArray(size * size * 4);
+
+  for (let at = 0, to = 0; at < luma.length; at++, to += 4) {
+    if (luma[at] !== 0) {
+      const green = luma[at]! - ((red[at]! + blue[at]!) >> 2);
+      data[to] = green + red[at]!;
+      data[to + 1] = green;
+      data[to + 2] = green + blue[at]!;
+      data[to + 3] = 255;
+    }
+  }
+
+  return { width: size, height: size, data: new Uint8Array(data.buffer) };
+}
