@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import type { Session } from '@shooting/domain/schemas/session.schema';
+import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
+import { send, type Server } from '@shooting/sync/client/http';
+import { grantSchema } from '@shooting/sync/protocol/accounts';
+import { counterAfterRestore } from '@shooting/sync/service/epochs';
+import { rowOf } from '@shooting/sync/service/record-table';
+import { eq } from 'drizzle-orm';
+import { users } from '../../src/account/users.table';
+import { grants } from '../../src/auth/auth.table';
+import { receipts, records } from '../../src/records/records.table';
+import { withUserLock } from '../../src/records/user-records';
+import type { RunningServer } from '../../src/server';
+import { PASSWORD } from '../support/test-client';
+
+const HOUR_MS = 3_600_000;
+
+/** A new account on the real server, and the things that only the server's side can do to it. */
+export async function createFuzzAccount(
+  { app, context }: RunningServer,
+  clock: { nowMs: number }
+) {
+  const { db } = context;
+  const server: Server = {
+    url: '',
+    async fetch(url, { headers, body }) {
+      const response = await app.inject({ method: 'POST', url, headers, body });
+
+      return {
+        status: response.statusCode,
+        headers: new Headers(),
+        text: async () => response.body
+      };
+    }
+  };
+  const body = {
+    email: `shooter-${randomUUID()}@example.com`,
+    password: PASSWORD
+  };
+  const enter = (path: string) =>
+    send(server, { method: 'POST', path, body, answer: grantSchema });
+  const userId = (await enter('/auth/signup')).user.id;
+  const isUser = eq(users.id, userId);
+
+  return {
+    server,
+    signIn: () => enter('/auth/login'),
+    expireAccessTokens: () => void (clock.nowMs += HOUR_MS),
+    readSessions: async () =>
+      (await db.select().from(records).where(eq(records.userId, userId))).map(
+        rowOf
+      ),
+
+    writeFromScoreboard: (id: string, session: Session) =>
+      withUserLock(context, userId, async writer => {
+        const [row] = await writer.rows([{ kind: 'sessions', id }]);
+        const rev = writer.counter.lastRev + 1;
+        const data = withScoreboardData(row?.data ?? {}, session);
+
+        await writer.save(
+          { ...writer.counter, lastRev: rev },
+          [{ kind: 'sessions', id, editRev: 0, forkRev: 0, ...row, rev, data }],
+          []
+        );
+      }),
+
+    /** Only this user's rows, so that one database serves thousands of runs. */
+    async backUp() {
+      const [user] = await db.select().from(users).where(isUser);
+      const tables = await Promise.all(
+        [records, receipts, grants].map(async table => ({
+          table,
+          rows: await db.select().from(table).where(eq(table.userId, userId))
+        }))
+      );
+
+      return async () => {
+        await db.delete(users).where(isUser);
+        await db
+          .insert(users)
+          .values({ ...user!, ...counterAfterRestore(user!, clock.nowMs) });
+
+        for (const { table, rows } of tables.filter(
+          each => each.rows.length > 0
+        )) {
+          await db.insert(table).values(rows);
+        }
+      };
+    }
+  };
+}
+
+export type FuzzAccount = Awaited<ReturnType<typeof createFuzzAccount>>;
