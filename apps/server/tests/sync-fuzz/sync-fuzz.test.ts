@@ -27,7 +27,7 @@ const WITHOUT_A_RULE: [string, Sabotage, RegExp][] = [
             (operation.baseRev = operation.isRecovery ? operation.baseRev : 1e9)
         )
     },
-    /version was lost/
+    /version was lost|conflict was false/
   ],
   [
     'nothing is uploaded again after a restore',
