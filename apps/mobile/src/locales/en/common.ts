@@ -78,6 +78,13 @@ export const common = {
     above: 'Enter more than {{limit}}.',
     atMost: 'Enter {{limit}} or less.'
   },
+  invalidNumber: {
+    'not-a-number': 'Enter a number.',
+    'not-whole': 'Enter a whole number.',
+    ambiguous:
+      'This could mean thousands or decimals. Write it as 1250 or 1.25.',
+    'too-many-decimals': 'Use at most two decimals.'
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

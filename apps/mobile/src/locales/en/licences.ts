@@ -1,1 +1,122 @@
-export const licences = {};
+export const licences = {
+  name: 'Licence {{class}}',
+  one: 'Licence',
+  add: 'Add licence',
+  edit: 'Edit licence',
+  renew: 'Renew',
+  renewTitle: 'Renew licence',
+  renewHint: 'Enter the new dates. Purchases and limits stay with the licence.',
+  emptyTitle: 'No licences yet',
+  emptyBody:
+    'Add your F, E or D licence to be reminded before it expires and to see how much you may buy.',
+  class: 'Class',
+  number: 'Number',
+  issueDate: 'Issue date',
+  expiryDate: 'Expiry date',
+  expiryBeforeIssue: 'The expiry date is before the issue date.',
+  firearms: 'Firearms',
+  expiry: {
+    valid: 'Valid',
+    expired: 'Expired',
+    today: 'Expires today',
+    in_one: 'Expires in {{count}} day',
+    in_other: 'Expires in {{count}} days',
+    until: 'Valid until {{date}}',
+    since: 'Expired after {{date}}',
+    warning: '{{licence}} was valid only until {{date}}.'
+  },
+  limit: {
+    title: 'Purchase limits',
+    none: 'No limit set',
+    hint: 'Copy the figures from your own licence or permit. The app assumes none.',
+    set: 'Set a limit',
+    purchaseLimit: 'Purchase limit',
+    period: 'Period in days',
+    add: 'Add another limit',
+    addHint:
+      'For one firearm or calibre, a calendar year, a permit, or the stock that you may hold.',
+    one: 'Limit',
+    quantity: 'Rounds allowed',
+    countedBy: 'Counted by',
+    basis: {
+      trailing: 'Trailing days',
+      'calendar-year': 'Calendar year',
+      permit: 'Permit dates',
+      stock: 'Stock held'
+    },
+    from: 'First day',
+    to: 'Last day',
+    endsBeforeStart: 'The last day is before the first.',
+    firearm: 'Only for this firearm',
+    anyFirearm: 'Any firearm',
+    calibre: 'Only for this calibre',
+    except: 'Every calibre but this one',
+    label: {
+      trailing_one: '{{quantity}} per day',
+      trailing_other: '{{quantity}} per {{count}} days',
+      'calendar-year': '{{quantity}} per calendar year',
+      permit: '{{quantity}} from {{from}} to {{to}}',
+      stock: '{{quantity}} held at once',
+      except: 'all but {{calibre}}'
+    }
+  },
+  allowance: {
+    title: 'Allowed today',
+    remain_one: '{{amount}} remains',
+    remain_other: '{{amount}} remain',
+    used: '{{amount}} used',
+    held: '{{amount}} held',
+    over: '{{amount}} over the limit',
+    overLimit: 'Over a purchase limit',
+    notInForce: 'Not in force today',
+    stillAllowed: '{{amount}} still allowed',
+    after: '{{amount}} left after this purchase.',
+    exceeds_one: 'Over the limit: {{amount}} remains',
+    exceeds_other: 'Over the limit: {{amount}} remain',
+    exceedsBy: 'This purchase is {{amount}} too many.',
+    decidedBy: 'Limit: {{limit}}.',
+    next: '{{amount}} from {{date}}',
+    nextFrees: 'Rises to {{amount}} on {{date}}.',
+    notCovered: "None of this licence's limits covers this purchase.",
+    returns: 'Allowance returns',
+    available: '{{amount}} allowed',
+    counted: 'Purchases that count',
+    afterSync: "After syncing, a purchase is over its licence's limit.",
+    view: 'View'
+  },
+  reminder: {
+    title: 'Reminders',
+    lead_one: '{{count}} day before',
+    lead_other: '{{count}} days before',
+    onTheDay: 'On the day',
+    state: {
+      scheduled: 'Scheduled',
+      inApp: 'Scheduled in the app',
+      sent: 'Sent',
+      passed: 'Passed'
+    },
+    none: 'Reminders are off. Choose their lead days in Settings.',
+    heading: 'Time to renew your licence',
+    body: '{{licence}} expires on {{date}}.',
+    off: 'Notifications are off, so reminders show only in the app.',
+    turnOn: 'Turn on notifications',
+    failed:
+      'Licence reminders could not be scheduled. The app tries again when you reopen it.'
+  },
+  statement: {
+    export: 'Export statement (CSV)',
+    file: 'purchases-licence',
+    licence: 'Licence',
+    ammo: 'Ammunition',
+    calibre: 'Calibre',
+    lot: 'Lot number',
+    firearm: 'Firearm',
+    quantity: 'Quantity',
+    total: 'Total price',
+    currency: 'Currency',
+    atRange: 'Used at the range',
+    excess: 'Over the limit by',
+    yes: 'Yes',
+    no: 'No'
+  }
+};

@@ -73,6 +73,12 @@ export const common: typeof english = {
     above: 'Introduce más de {{limit}}.',
     atMost: 'Introduce {{limit}} o menos.'
   },
+  invalidNumber: {
+    'not-a-number': 'Escribe un número.',
+    'not-whole': 'Escribe un número entero.',
+    ambiguous: 'Podrían ser miles o decimales. Escríbelo como 1250 o 1,25.',
+    'too-many-decimals': 'Usa dos decimales como máximo.'
+  },
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Lo que has introducido no se ha guardado.',

@@ -1,3 +1,228 @@
 import type { gear as english } from '@/locales/en/gear';
 
-export const gear: typeof english = {};
+export const gear: typeof english = {
+  tab: {
+    firearms: 'Armas',
+    ammo: 'Munición',
+    purchases: 'Compras',
+    maintenance: 'Mantenimiento'
+  },
+  rounds_one: '{{amount}} cartucho',
+  rounds_other: '{{amount}} cartuchos',
+  shots_one: '{{amount}} disparo',
+  shots_other: '{{amount}} disparos',
+  days_one: '{{amount}} día',
+  days_other: '{{amount}} días',
+  name: 'Nombre',
+  calibre: 'Calibre',
+  licence: 'Licencia',
+  note: 'Nota',
+  perRound: '{{price}} por cartucho',
+  showMore: 'Ver más',
+  suggestions: 'Sugerencias: {{field}}',
+  record: {
+    archive: 'Archivar',
+    unarchive: 'Sacar del archivo',
+    archiveHint: 'Deja de ofrecerse. El historial lo conserva.',
+    inUseHint:
+      'Otros registros lo usan, así que se archiva en vez de eliminarse.',
+    archived: 'Archivado',
+    unarchived: 'Restaurado',
+    deleted: 'Eliminado',
+    saved: 'Cambios guardados',
+    missingTitle: 'Este registro no está aquí',
+    missingBody:
+      'Se ha eliminado o aún no se ha sincronizado con este dispositivo.'
+  },
+  firearm: {
+    one: 'Arma',
+    add: 'Añadir arma',
+    edit: 'Editar arma',
+    unknown: 'Arma desconocida',
+    emptyTitle: 'Aún no hay armas',
+    emptyBody: 'Añade una y cada sesión sumará sus disparos por ti.',
+    type: 'Tipo',
+    types: {
+      airPistol: 'Pistola de aire',
+      airRifle: 'Carabina de aire',
+      pistol: 'Pistola',
+      revolver: 'Revólver',
+      rifle: 'Carabina'
+    },
+    purchaseDate: 'Fecha de compra',
+    roundCount: 'Disparos totales',
+    sessions: 'Sesiones',
+    upkeep: 'Gasto en mantenimiento',
+    opening: 'Disparos iniciales',
+    openingHint: 'Disparos hechos antes de las sesiones registradas aquí.',
+    openingDate: 'Fecha del recuento',
+    openingDateHint: 'Las sesiones anteriores a este día no se suman.'
+  },
+  click: {
+    title: 'Valor del clic',
+    hint: 'Cuánto mueve un clic la agrupación. El escáner lo usa para dar la corrección en clics.',
+    horizontal: 'Clic horizontal',
+    vertical: 'Clic vertical',
+    same: 'Igual',
+    distance: 'A una distancia de',
+    at: '{{size}} a {{distance}} m',
+    unset: 'Sin indicar'
+  },
+  service: {
+    add: 'Anotar mantenimiento',
+    edit: 'Editar mantenimiento',
+    log: 'Registro de mantenimiento',
+    emptyTitle: 'Sin mantenimiento anotado',
+    emptyBody:
+      'Anota una limpieza o una reparación. Lo que pagues se reparte entre los disparos siguientes.',
+    needsFirearm:
+      'Añade primero un arma y anota aquí sus limpiezas y reparaciones.',
+    kind: 'Trabajo',
+    kinds: {
+      cleaning: 'Limpieza',
+      inspection: 'Revisión',
+      springs: 'Muelles',
+      seals: 'Juntas',
+      repair: 'Reparación'
+    },
+    atRoundCount: 'Disparos del arma',
+    atRounds: 'a los {{amount}}',
+    cost: 'Coste',
+    costHint:
+      'Se reparte entre los disparos posteriores, hasta el siguiente mantenimiento de pago.',
+    pending: 'Mantenimiento pendiente',
+    state: {
+      due: 'Pendiente',
+      soon: 'Próximo'
+    }
+  },
+  interval: {
+    title: 'Intervalos de mantenimiento',
+    one: 'Intervalo de mantenimiento',
+    add: 'Añadir intervalo',
+    empty:
+      'Fija uno por disparos o por días, e Inicio te avisará cuando toque.',
+    everyRounds: 'Cada (disparos)',
+    everyDays: 'Cada (días)',
+    hint: 'Vence con lo que llegue antes, desde el último mantenimiento de este tipo.',
+    needsOne: 'Indica disparos, días o ambos.',
+    rounds: '{{done}} de {{every}} disparos',
+    days: '{{done}} de {{every}} días'
+  },
+  sight: {
+    log: 'Registro de miras',
+    add: 'Anotar ajuste de miras',
+    edit: 'Editar ajuste de miras',
+    empty: 'Anota cada ajuste y siempre podrás volver al cero.',
+    net: 'Clics netos desde el cero',
+    atZero: 'En el cero',
+    newZero: 'Nuevo cero',
+    makeZero: 'Tomar como nuevo cero',
+    makeZeroHint: 'Los clics netos se cuentan desde aquí.',
+    then: 'Neto: {{clicks}}',
+    horizontal: 'Clics horizontales',
+    vertical: 'Clics verticales',
+    hint: 'Indica hacia dónde se mueve la agrupación, no hacia dónde gira el tornillo.',
+    needsClicks: 'Indica los clics de al menos una dirección.',
+    way: {
+      left: 'Izquierda',
+      right: 'Derecha',
+      down: 'Abajo',
+      up: 'Arriba'
+    },
+    clicks: {
+      left: '{{count}} a la izquierda',
+      right: '{{count}} a la derecha',
+      down: '{{count}} abajo',
+      up: '{{count}} arriba'
+    }
+  },
+  ammo: {
+    one: 'Munición',
+    add: 'Añadir munición',
+    edit: 'Editar munición',
+    unknown: 'Munición desconocida',
+    emptyTitle: 'Aún no hay munición',
+    emptyBody:
+      'Añade la que usas para seguir sus existencias, su coste y cómo agrupa.',
+    velocity: 'Velocidad',
+    band: {
+      subsonic: 'Subsónica',
+      transonic: 'Transónica',
+      supersonic: 'Supersónica'
+    },
+    ofSound: '{{percent}} de la velocidad del sonido',
+    price: 'Precio por cartucho',
+    priceHint:
+      'Para sesiones sin un lote con precio. Un precio nuevo no cambia las sesiones anteriores.',
+    lots: 'Lotes',
+    noLots: 'Cada compra es un lote, con sus existencias y su precio.'
+  },
+  lot: {
+    number: 'Número de lote',
+    named: '{{name}} · lote {{number}}',
+    none: 'Sin lote concreto',
+    stock: 'Existencias',
+    left: 'Quedan {{amount}}',
+    fired: 'Disparados',
+    overdrawn: 'Existencias: {{amount}}',
+    overdrawnBody:
+      'Hay más disparos anotados con este lote de los que tenía. Haz un recuento o pasa sesiones a otro lote.',
+    empty: 'A este lote no le quedan cartuchos. Puedes guardar igualmente.',
+    count: 'Hacer recuento',
+    counted: 'Cartuchos que quedan',
+    countHint:
+      'La diferencia se guarda como corrección. Los costes y los cupos de compra no cambian.',
+    corrections: 'Correcciones de existencias',
+    removeCorrection: 'Quitar la corrección del {{date}}'
+  },
+  compare: {
+    title: 'Agrupación por lote',
+    empty:
+      'Elige un lote en sesiones con posición de los disparos para ver aquí su radio medio.',
+    best: 'La más cerrada',
+    tooFew: 'Pocos disparos para saberlo',
+    noLeader:
+      'Pocos disparos para distinguirlos: la diferencia en cabeza puede ser azar.',
+    measure: 'Radio medio; cuanto menor, mejor.'
+  },
+  purchase: {
+    one: 'Compra',
+    add: 'Añadir compra',
+    edit: 'Editar compra',
+    emptyTitle: 'Aún no hay compras',
+    emptyBody:
+      'Anota lo que compras y verás cuánto más te permite tu licencia.',
+    quantity: 'Cantidad',
+    total: 'Precio total',
+    forFirearm: 'Comprada para',
+    noLicence: 'Sin licencia',
+    noLicenceHint: 'Balines, por ejemplo. No cuenta para ningún límite.',
+    atRange: 'Consumida en el campo de tiro',
+    atRangeHint: 'No sale de la instalación. No cuenta para ningún límite.',
+    over: '{{amount}} por encima del límite',
+    overBody:
+      'Con esta compra la licencia superó un límite. También cuentan las compras de tus otros dispositivos.',
+    saveAnyway: 'Guardar igualmente'
+  },
+  assign: {
+    title: 'Asignar equipo',
+    needed_one: '{{amount}} sesión no tiene arma o munición.',
+    needed_other: '{{amount}} sesiones no tienen arma o munición.',
+    toSessions: 'Asignar a sesiones',
+    hint: 'Elige un arma, una munición o ambas. Lo que dejes en Ninguno no cambia.',
+    onlyNeeded: 'Solo sesiones sin equipo',
+    from: 'Desde',
+    to: 'Hasta',
+    selectAll: 'Seleccionar todas',
+    selectNone: 'Quitar la selección',
+    needsGear: 'Falta equipo',
+    needsChoice: 'Elige antes un arma o una munición.',
+    emptyTitle: 'No hay sesiones que mostrar',
+    emptyBody: 'Cambia los filtros de arriba para ver otras.',
+    submit_one: 'Asignar a {{amount}} sesión',
+    submit_other: 'Asignar a {{amount}} sesiones',
+    done_one: 'Equipo asignado a {{amount}} sesión',
+    done_other: 'Equipo asignado a {{amount}} sesiones'
+  }
+};

@@ -1,0 +1,63 @@
+import { pricePerRoundOf } from '@shooting/domain/gear/lots';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { useSessionCost } from '@/features/costs/hooks/use-session-cost';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+
+export function SessionCostSection({ sessionId }: { sessionId: string }) {
+  const { t } = useTranslation('costs');
+  const gear = useGearText();
+  const found = useSessionCost(sessionId);
+
+  if (!found) {
+    return null;
+  }
+
+  const { book, format } = gear;
+  const { firearmId, ammoLotId, ammoProfileId } = found.session;
+  const { rounds, ammoCents, upkeepCents } = found.cost;
+  const lot = book.purchases.get(ammoLotId ?? '');
+  const totalCents = (ammoCents ?? 0) + upkeepCents;
+  const isPriced = ammoCents !== null;
+  const unpricedTotal =
+    upkeepCents > 0
+      ? t('atLeast', { amount: format.money(upkeepCents) })
+      : t('word.unknown');
+
+  return (
+    <Section title={t('session')} testID="session-cost">
+      <RowGroup>
+        <ListRow
+          title={t('ammo')}
+          detail={[
+            lot
+              ? gear.lotName(lot)
+              : ammoProfileId && gear.ammoName(ammoProfileId),
+            gear.perRound(pricePerRoundOf(book, found.session)) ?? t('noPrice')
+          ]}
+          value={isPriced ? format.money(ammoCents) : t('word.unknown')}
+        />
+        <ListRow
+          title={t('upkeep')}
+          detail={
+            firearmId ? gear.firearmName(firearmId) : gear.t('assign.needsGear')
+          }
+          value={firearmId ? format.money(upkeepCents) : t('word.unknown')}
+        />
+        <ListRow
+          title={t('total')}
+          detail={[
+            t('rounds', { rounds: gear.t('shots', gear.counted(rounds)) }),
+            isPriced &&
+              rounds > 0 &&
+              t('perShotNote', {
+                amount: gear.price(totalCents / rounds / 100)
+              })
+          ]}
+          value={isPriced ? format.money(totalCents) : unpricedTotal}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TextField } from '@/components/ui/text-field';
+import { SuggestField } from '@/features/gear/components/suggest-field';
+import { VelocityBadge } from '@/features/gear/components/velocity-badge';
+import { COMMON_CALIBRES } from '@/features/gear/gear.constants';
+import type { useAmmoForm } from '@/features/gear/hooks/use-ammo-form';
+import { useFormat } from '@/lib/format/use-format';
+
+export function AmmoFields({ form }: { form: ReturnType<typeof useAmmoForm> }) {
+  const { t } = useTranslation('gear');
+  const format = useFormat();
+
+  return (
+    <>
+      <TextField
+        label={t('name')}
+        autoCorrect={false}
+        {...form.field('name')}
+      />
+      <SuggestField
+        label={t('calibre')}
+        suggestions={COMMON_CALIBRES}
+        {...form.field('calibre')}
+      />
+      <View className="gap-2">
+        <TextField
+          label={t('ammo.velocity')}
+          optional
+          inputMode="decimal"
+          unit={format.speedUnit}
+          {...form.field('velocityMs')}
+        />
+        <VelocityBadge velocityMs={form.velocityMs} />
+      </View>
+      <TextField
+        label={t('ammo.price')}
+        hint={t('ammo.priceHint')}
+        optional
+        inputMode="decimal"
+        unit={format.currency}
+        {...form.field('pricePerRound')}
+      />
+    </>
+  );
+}

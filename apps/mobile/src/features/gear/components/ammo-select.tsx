@@ -1,0 +1,58 @@
+import type { Ammo } from '@shooting/domain/gear/gear-book';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ChoiceProps } from '@/components/ui/choice.types';
+import { FormFooter } from '@/components/ui/form-footer';
+import type { PickerFieldProps } from '@/components/ui/picker-field';
+import { SelectField } from '@/components/ui/select-field';
+import { Sheet } from '@/components/ui/sheet';
+import { AmmoFields } from '@/features/gear/components/ammo-fields';
+import { ADD_NEW } from '@/features/gear/gear.constants';
+import { useAmmoForm } from '@/features/gear/hooks/use-ammo-form';
+
+interface Props extends Omit<
+  ChoiceProps<string | null> & PickerFieldProps,
+  'label'
+> {
+  onAdd: (ammo: Ammo) => void;
+}
+
+function NewAmmo({
+  onAdd,
+  onClose
+}: Pick<Props, 'onAdd'> & { onClose: () => void }) {
+  const form = useAmmoForm(undefined, ammo => {
+    onClose();
+    onAdd(ammo);
+  });
+
+  return (
+    <>
+      <AmmoFields form={form} />
+      <FormFooter onCancel={onClose} onSave={form.submit} busy={form.busy} />
+    </>
+  );
+}
+
+/** A picker that can also add a profile without leaving the form around it. */
+export function AmmoSelect({ options, onChange, onAdd, ...field }: Props) {
+  const { t } = useTranslation('gear');
+  const [adding, setAdding] = useState(false);
+  const close = () => setAdding(false);
+
+  return (
+    <>
+      <SelectField
+        {...field}
+        label={t('ammo.one')}
+        options={[...options, { value: ADD_NEW, label: t('ammo.add') }]}
+        onChange={value =>
+          value === ADD_NEW ? setAdding(true) : onChange(value)
+        }
+      />
+      <Sheet open={adding} onClose={close} title={t('ammo.add')}>
+        <NewAmmo onAdd={onAdd} onClose={close} />
+      </Sheet>
+    </>
+  );
+}

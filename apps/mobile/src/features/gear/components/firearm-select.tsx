@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import type { ChoiceProps } from '@/components/ui/choice.types';
+import { FormFooter } from '@/components/ui/form-footer';
+import type { PickerFieldProps } from '@/components/ui/picker-field';
+import { SelectField } from '@/components/ui/select-field';
+import { Sheet } from '@/components/ui/sheet';
+import { FirearmFields } from '@/features/gear/components/firearm-fields';
+import { ADD_NEW } from '@/features/gear/gear.constants';
+import { joinFacts, listed, pickable } from '@/features/gear/gear.utils';
+import { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+
+interface Props
+  extends Omit<ChoiceProps<string | null>, 'options'>, PickerFieldProps {
+  /** Offers the choice of no firearm, under this name. */
+  noneLabel?: string;
+}
+
+function NewFirearm({
+  onAdd,
+  onClose
+}: {
+  onAdd: (id: string) => void;
+  onClose: () => void;
+}) {
+  const form = useFirearmForm(undefined, id => {
+    onClose();
+    onAdd(id);
+  });
+
+  return (
+    <>
+      <FirearmFields form={form} />
+      <FormFooter onCancel={onClose} onSave={form.submit} busy={form.busy} />
+    </>
+  );
+}
+
+/** A picker that can also add a firearm without leaving the form around it. */
+export function FirearmSelect({ noneLabel, onChange, ...field }: Props) {
+  const { t, book } = useGearText();
+  const [adding, setAdding] = useState(false);
+  const close = () => setAdding(false);
+  const options = [
+    ...pickable(listed(book.firearms), field.value).map(firearm => ({
+      value: firearm.id,
+      label: firearm.name,
+      detail: joinFacts(firearm.calibre, firearm.type)
+    })),
+    ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
+    { value: ADD_NEW, label: t('firearm.add') }
+  ];
+
+  return (
+    <>
+      <SelectField
+        {...field}
+        placeholder={field.value ? t('firearm.unknown') : undefined}
+        options={options}
+        onChange={value =>
+          value === ADD_NEW ? setAdding(true) : onChange(value)
+        }
+      />
+      <Sheet open={adding} onClose={close} title={t('firearm.add')}>
+        <NewFirearm onAdd={onChange} onClose={close} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { compareText } from '@shooting/domain/gear/collections';
+import { nameKey } from '@shooting/domain/gear/names';
+
+interface Archivable {
+  id: string;
+  isArchived?: boolean;
+}
+
+/** By name, with archived records last. */
+export function listed<T extends Archivable & { name: string }>(
+  records: ReadonlyMap<string, T>
+): T[] {
+  return [...records.values()].sort(
+    (a, b) =>
+      Number(a.isArchived ?? false) - Number(b.isArchived ?? false) ||
+      compareText(nameKey(a.name), nameKey(b.name))
+  );
+}
+
+/** An archived record is offered only while it is the chosen one. */
+export function pickable<T extends Archivable>(
+  records: readonly T[],
+  chosenId?: string | null
+): T[] {
+  return records.filter(each => !each.isArchived || each.id === chosenId);
+}
+
+export function reversed<T>(items: readonly T[] = []): T[] {
+  return items.slice().reverse();
+}
+
+/** The list with one item replaced, added (at no place) or removed (with no item). */
+export function withItem<T>(
+  items: readonly T[] = [],
+  place: number | undefined,
+  item?: T
+): T[] {
+  const changed = items.slice();
+
+  changed.splice(
+    place ?? items.length,
+    1,
+    ...(item === undefined ? [] : [item])
+  );
+
+  return changed;
+}
+
+export function joinFacts(...facts: (string | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,61 @@
+import { lotPricePerRound, stockOf } from '@shooting/domain/gear/lots';
+import { isSameCalibre } from '@shooting/domain/gear/names';
+import type { SessionGear } from '@shooting/domain/schemas/session.schema';
+import type { Choice } from '@/components/ui/choice.types';
+import {
+  joinFacts,
+  listed,
+  pickable,
+  reversed
+} from '@/features/gear/gear.utils';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+
+/** For each profile. Older ones are a tap away, through their own Assign to sessions. */
+const EMPTY_LOTS_OFFERED = 3;
+
+/** Each profile's lots and then the profile itself, with the firearm's calibre first. */
+export function useAmmoChoices({
+  firearmId,
+  ammoLotId,
+  ammoProfileId
+}: SessionGear): Choice<string>[] {
+  const { t, book, counted, lotName, perRound } = useGearText();
+  const calibre = book.firearms.get(firearmId ?? '')?.calibre;
+  const chosenLot = book.purchases.get(ammoLotId ?? '');
+  const misfit = (other: string) =>
+    Number(isSameCalibre(calibre, other) === false);
+  const profiles = pickable(
+    listed(book.ammo),
+    chosenLot?.ammoProfileId ?? ammoProfileId
+  ).sort((a, b) => misfit(a.calibre) - misfit(b.calibre));
+  const choices = profiles.flatMap(profile => {
+    const lots = pickable(
+      reversed(book.purchasesByAmmo.get(profile.id)),
+      ammoLotId
+    );
+    const spent = lots
+      .filter(lot => stockOf(book, lot) <= 0)
+      .filter((lot, at) => at < EMPTY_LOTS_OFFERED || lot === chosenLot);
+
+    return [
+      ...[...lots.filter(lot => stockOf(book, lot) > 0), ...spent].map(lot => ({
+        value: lot.id,
+        label: lotName(lot),
+        detail: joinFacts(
+          t('lot.left', counted(stockOf(book, lot))),
+          perRound(lotPricePerRound(lot))
+        )
+      })),
+      {
+        value: profile.id,
+        label: profile.name,
+        detail: joinFacts(t('lot.none'), perRound(profile.pricePerRound))
+      }
+    ];
+  });
+  const chosen = ammoLotId ?? ammoProfileId;
+
+  return chosen && !choices.some(({ value }) => value === chosen)
+    ? [{ value: chosen, label: t('ammo.unknown') }, ...choices]
+    : choices;
+}

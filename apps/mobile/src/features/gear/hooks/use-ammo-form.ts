@@ -1,0 +1,58 @@
+import type { Ammo } from '@shooting/domain/gear/gear-book';
+import { ammoSchema } from '@shooting/domain/schemas/ammo.schema';
+import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
+import { useFormat } from '@/lib/format/use-format';
+import { checkAgainst } from '@/lib/forms/form-check';
+import { fieldText, readFields } from '@/lib/forms/read-fields';
+import { useForm } from '@/lib/forms/use-form';
+
+/** No price per round has thousands, so "1.250" is one and a quarter. */
+const HIGHEST_PRICE = 999;
+
+export function useAmmoForm(
+  ammo: Ammo | undefined,
+  onSaved: (saved: Ammo) => void
+) {
+  const format = useFormat();
+  const writes = useGearWrites('ammo');
+  const initial = {
+    name: ammo?.name ?? '',
+    calibre: ammo?.calibre ?? '',
+    velocityMs: ammo?.velocityMs
+      ? format.editable(ammo.velocityMs / format.msPerSpeedUnit, 1)
+      : '',
+    pricePerRound: fieldText(ammo?.pricePerRound)
+  };
+
+  function read(draft: typeof initial) {
+    const fields = readFields(draft);
+    const speed = fields.decimal('velocityMs');
+
+    return {
+      errors: fields.errors,
+      candidate: {
+        name: fields.text('name'),
+        calibre: draft.calibre.trim(),
+        // Left alone, the value is not worn down by converting it back and forth.
+        velocityMs:
+          draft.velocityMs === initial.velocityMs
+            ? ammo?.velocityMs
+            : speed && speed * format.msPerSpeedUnit,
+        pricePerRound: fields.decimal('pricePerRound', HIGHEST_PRICE)
+      }
+    };
+  }
+
+  const form = useForm({
+    initial,
+    check: draft => {
+      const { candidate, errors } = read(draft);
+
+      return checkAgainst(ammoSchema, candidate, errors);
+    },
+    onSubmit: async value =>
+      onSaved({ ...value, id: await writes.save(ammo, value) })
+  });
+
+  return { ...form, velocityMs: read(form.draft).candidate.velocityMs };
+}

@@ -1,0 +1,79 @@
+import type { Firearm } from '@shooting/domain/gear/gear-book';
+import {
+  firearmSchema,
+  type ClickValue
+} from '@shooting/domain/schemas/firearm.schema';
+import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
+import { checkAgainst } from '@/lib/forms/form-check';
+import { fieldText, readFields } from '@/lib/forms/read-fields';
+import { useForm } from '@/lib/forms/use-form';
+
+/** Neither a click nor its distance has thousands, so "1.047" is a decimal. */
+const LARGEST_CLICK_FIGURE = 999;
+
+function draftOf(firearm: Firearm | undefined) {
+  const click = firearm?.clickValue;
+
+  return {
+    name: firearm?.name ?? '',
+    calibre: firearm?.calibre ?? '',
+    type: firearm?.type ?? '',
+    licenceId: firearm?.licenceId ?? null,
+    purchaseDate: firearm?.purchaseDate ?? '',
+    openingRoundCount: fieldText(firearm?.openingRoundCount),
+    openingCountDate: firearm?.openingCountDate ?? '',
+    unit: (click?.unit ?? null) as ClickValue['unit'] | null,
+    horizontal: fieldText(click?.horizontal),
+    vertical:
+      click?.vertical === click?.horizontal ? '' : fieldText(click?.vertical),
+    atDistanceM: fieldText(click?.unit === 'mm' ? click.atDistanceM : undefined)
+  };
+}
+
+function check(draft: ReturnType<typeof draftOf>) {
+  const fields = readFields(draft);
+  const figure = (name: 'horizontal' | 'vertical' | 'atDistanceM') =>
+    fields.decimal(name, LARGEST_CLICK_FIGURE);
+  const click = checkAgainst(
+    firearmSchema.shape.clickValue,
+    draft.unit
+      ? {
+          unit: draft.unit,
+          horizontal: figure('horizontal'),
+          vertical: figure('vertical') ?? figure('horizontal'),
+          atDistanceM: draft.unit === 'mm' ? figure('atDistanceM') : undefined
+        }
+      : undefined
+  );
+  const clickErrors = 'errors' in click ? click.errors : {};
+  const candidate = {
+    name: fields.text('name'),
+    calibre: draft.calibre.trim(),
+    type: draft.type.trim(),
+    licenceId: draft.licenceId ?? undefined,
+    purchaseDate: fields.text('purchaseDate'),
+    openingRoundCount: fields.whole('openingRoundCount'),
+    openingCountDate: fields.text('openingCountDate'),
+    clickValue: 'value' in click ? click.value : undefined
+  };
+
+  return checkAgainst(firearmSchema, candidate, {
+    ...clickErrors,
+    // An empty vertical click copies the horizontal one, whose error says enough.
+    vertical: fields.text('vertical') && clickErrors.vertical,
+    ...fields.errors
+  });
+}
+
+export function useFirearmForm(
+  firearm: Firearm | undefined,
+  onSaved: (id: string) => void
+) {
+  const writes = useGearWrites('firearms');
+
+  return useForm({
+    initial: draftOf(firearm),
+    check,
+    onSubmit: async value => onSaved(await writes.save(firearm, value))
+  });
+}

@@ -1,0 +1,51 @@
+import type { Purchase } from '@shooting/domain/gear/gear-book';
+import type { Clicks } from '@shooting/domain/gear/sight-log';
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/features/gear/gear.utils';
+import { useGearBook } from '@/features/gear/hooks/use-gear-book';
+import { useFormat } from '@/lib/format/use-format';
+
+const PRICE_DIGITS = 4;
+
+/** The gear book, with the words and formats that describe it. */
+export function useGearText() {
+  const { t } = useTranslation('gear');
+  const format = useFormat();
+  const book = useGearBook();
+
+  const counted = (count: number) => ({ count, amount: format.number(count) });
+  const ammoName = (id: string) => book.ammo.get(id)?.name ?? t('ammo.unknown');
+  const price = (perRound: number) =>
+    format.money(perRound * 100, PRICE_DIGITS);
+
+  return {
+    t,
+    format,
+    book,
+    /** Options for a plural key that shows `amount`. */
+    counted,
+    ammoName,
+    price,
+    perRound: (perRound: number | undefined) =>
+      perRound === undefined
+        ? undefined
+        : t('perRound', { price: price(perRound) }),
+    firearmName: (id: string) =>
+      book.firearms.get(id)?.name ?? t('firearm.unknown'),
+    lotName: ({ ammoProfileId, lotNumber, date }: Purchase) =>
+      lotNumber
+        ? t('lot.named', { name: ammoName(ammoProfileId), number: lotNumber })
+        : joinFacts(ammoName(ammoProfileId), format.day(date)),
+    clicks: ({ clicksH, clicksV }: Clicks) =>
+      joinFacts(
+        clicksH !== 0 &&
+          t(`sight.clicks.${clicksH > 0 ? 'right' : 'left'}`, {
+            count: Math.abs(clicksH)
+          }),
+        clicksV !== 0 &&
+          t(`sight.clicks.${clicksV > 0 ? 'up' : 'down'}`, {
+            count: Math.abs(clicksV)
+          })
+      )
+  };
+}

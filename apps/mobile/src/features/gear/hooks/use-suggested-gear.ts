@@ -1,0 +1,19 @@
+import {
+  lastUsedGear,
+  type GearUse
+} from '@shooting/domain/gear/last-used-gear';
+import { currentGear } from '@shooting/domain/gear/lots';
+import type { SessionGear } from '@shooting/domain/schemas/session.schema';
+import { readGearBook } from '@/features/gear/gear.repository';
+import { useUserStore } from '@/store/use-account';
+
+/** Gives a new session's gear: what was last used, less anything archived, at today's price. */
+export function useSuggestedGear() {
+  const store = useUserStore();
+
+  return (session: Pick<GearUse, 'disciplineCode' | 'day'>): SessionGear =>
+    currentGear(
+      readGearBook(store),
+      lastUsedGear(store.summaries.all(), session)
+    );
+}
