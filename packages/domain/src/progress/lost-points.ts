@@ -6,6 +6,11 @@ import { passesFilter, type TrendFilter } from './trend';
 export const FORM_SESSIONS = 10;
 export const BREAKDOWN_MIN_SESSIONS = 3;
 
+/** Student's t for two groups of ten: chance passes it once in twenty times. */
+const FORM_ERRORS = 2.1;
+/** One of several parts is always last, so the bar is higher than for a single comparison. */
+const WEAK_PART_ERRORS = 3;
+
 /** A series or a stage, averaged over recent sessions. */
 export interface PartAverage {
   stage: number;
@@ -80,11 +85,10 @@ function partAverages(
       stage,
       average: mean(own) * shots,
       lost: (bestShot - mean(own)) * shots,
-      // One of several parts is always last, so the bar is higher than for a single comparison.
       isWeak:
         mean(own) === lowest &&
         own.length >= FORM_SESSIONS / 2 &&
-        isClearlyAbove(rest, own, 3)
+        isClearlyAbove(rest, own, WEAK_PART_ERRORS)
     };
   });
 }
@@ -97,12 +101,12 @@ function formOf(latest: readonly Result[]): Form | null {
     return null;
   }
 
-  const fall = isClearlyAbove(earlier, recent, 2) ? 'down' : 'steady';
+  const fall = isClearlyAbove(earlier, recent, FORM_ERRORS) ? 'down' : 'steady';
 
   return {
     recent: mean(recent),
     earlier: mean(earlier),
-    direction: isClearlyAbove(recent, earlier, 2) ? 'up' : fall
+    direction: isClearlyAbove(recent, earlier, FORM_ERRORS) ? 'up' : fall
   };
 }
 
