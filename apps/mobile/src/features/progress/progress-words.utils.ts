@@ -2,12 +2,13 @@ import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { hasUsualScoring, type Course } from '@shooting/domain/progress/course';
 import { marginOver, type Mark } from '@shooting/domain/progress/marks';
 import type { TFunction } from 'i18next';
+import { innerTenSign, totalText } from '@/features/analysis/score-text.utils';
 import type { Formats } from '@/lib/format/formats';
 
 /** How courses, records and margins read, the same on every screen and in a notification. */
 export function progressWords(t: TFunction<'progress'>, format: Formats) {
   const score = (value: number, { scoring }: Course) =>
-    format.number(value, scoring === 'decimal' ? 1 : 0);
+    totalText(format, value, scoring);
 
   // A digit more than elsewhere, since a record can fall by 0.01 mm.
   const radius = (mm: number) =>
@@ -68,9 +69,13 @@ export function progressWords(t: TFunction<'progress'>, format: Formats) {
         : `${t(`metric.${metric}`)} · ${course(of)}`,
 
     /** The day, and what else is worth knowing about a mark. */
-    facts: ({ result, innerTens }: Mark) => [
+    facts: ({ result, innerTens, course: of }: Mark) => [
       format.day(result.day),
-      ...(innerTens ? [t('records.innerTens', { count: innerTens })] : []),
+      ...(innerTens
+        ? [
+            `${innerTens} ${innerTenSign(DISCIPLINES[of.disciplineCode].maxRing)}`
+          ]
+        : []),
       ...(result.session.isMatch ? [t('trend.match')] : [])
     ],
 

@@ -39,7 +39,6 @@ export const progress = {
     noneThisSeasonHint: 'Your first scored session of the year sets the mark.',
     noRadius: 'Needs ten shots with positions',
     others: 'Other lengths and stages',
-    innerTens: '{{count}} X',
     first: 'First mark',
     moreInnerTens: 'More inner tens',
     edited: 'Edited',
@@ -124,19 +123,16 @@ export const progress = {
   },
   heat: {
     title: 'Heat map',
-    target: 'Discipline and target',
+    discipline: 'Discipline of the heat map',
+    target: 'Target',
     summary: 'Heat map of {{shots}} shots. The table below gives each zone.',
-    drawn: '{{drawn}} of {{shots}} shots have a position',
+    drawn: '{{drawn}} of {{shots}} shots drawn',
     fewer: 'Fewer',
     more: 'More',
     noPositions: 'No shot positions yet',
     noPositionsHint:
       'A scoreboard, a scan or taps on the target give them. The table counts every ring that you entered.',
     noShots: 'No single shots yet',
-    noShotsHint: 'Series totals cannot be split into zones.',
-    zone: 'Zone',
-    shots: 'Shots',
-    share: 'Share',
-    cumulative: 'Cumulative'
+    noShotsHint: 'Series totals cannot be split into zones.'
   }
 };

@@ -41,7 +41,6 @@ export const progress: typeof english = {
     noneThisSeasonHint: 'Tu primera sesión puntuada del año fijará la marca.',
     noRadius: 'Necesita diez disparos con posición',
     others: 'Otras tiradas y fases',
-    innerTens: '{{count}} X',
     first: 'Primera marca',
     moreInnerTens: 'Más dieces interiores',
     edited: 'Editada',
@@ -127,20 +126,17 @@ export const progress: typeof english = {
   },
   heat: {
     title: 'Mapa de calor',
-    target: 'Modalidad y blanco',
+    discipline: 'Modalidad del mapa de calor',
+    target: 'Blanco',
     summary:
       'Mapa de calor de {{shots}} disparos. La tabla siguiente detalla cada zona.',
-    drawn: '{{drawn}} de {{shots}} disparos tienen posición',
+    drawn: '{{drawn}} de {{shots}} disparos',
     fewer: 'Menos',
     more: 'Más',
     noPositions: 'Aún no hay posiciones',
     noPositionsHint:
       'Las dan un marcador, un escaneo o los toques en el blanco. La tabla cuenta todos los valores que has introducido.',
     noShots: 'Aún no hay disparos sueltos',
-    noShotsHint: 'Los totales por serie no se pueden repartir por zonas.',
-    zone: 'Zona',
-    shots: 'Disparos',
-    share: 'Porcentaje',
-    cumulative: 'Acumulado'
+    noShotsHint: 'Los totales por serie no se pueden repartir por zonas.'
   }
 };

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { ChipRow } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { EmptyView } from '@/components/ui/states';
+import { HeatMapSection } from '@/features/progress/components/heat-map-section';
 import { LevelCard } from '@/features/progress/components/level-card';
 import { RecordsSection } from '@/features/progress/components/records-section';
 import { TrendsSection } from '@/features/progress/components/trends-section';
@@ -46,6 +47,11 @@ export function ProgressScreen() {
         <>
           <RecordsSection results={results} />
           <TrendsSection discipline={discipline} results={results} />
+          <HeatMapSection
+            key={discipline}
+            discipline={discipline}
+            disciplines={disciplines}
+          />
         </>
       ) : (
         <EmptyView

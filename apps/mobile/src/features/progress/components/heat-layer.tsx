@@ -1,0 +1,45 @@
+import { HEAT_SIDE } from '@shooting/domain/progress/heat-cells';
+import type { HeatMap } from '@shooting/domain/progress/heat-map';
+import { AlphaType, ColorType, Image, Skia } from '@shopify/react-native-skia';
+import {
+  pixelsPerMm,
+  type Viewport
+} from '@/features/analysis/target-viewport.utils';
+import { heatPixels } from '@/features/progress/heat-colors.utils';
+
+/** The cubic filter that rounds the cells off without ringing. */
+const B_SPLINE = { B: 1, C: 0 };
+
+/** The cells as one small picture stretched over the face, whatever the number of shots. */
+export function HeatLayer({
+  heat,
+  viewport
+}: {
+  heat: HeatMap;
+  viewport: Viewport;
+}) {
+  const side = HEAT_SIDE * heat.cellMm * pixelsPerMm(viewport);
+  const corner = (viewport.size - side) / 2;
+  const image = Skia.Image.MakeImage(
+    {
+      width: HEAT_SIDE,
+      height: HEAT_SIDE,
+      colorType: ColorType.RGBA_8888,
+      alphaType: AlphaType.Unpremul
+    },
+    Skia.Data.fromBytes(heatPixels(heat.density)),
+    4 * HEAT_SIDE
+  );
+
+  return (
+    <Image
+      image={image}
+      x={corner}
+      y={corner}
+      width={side}
+      height={side}
+      fit="fill"
+      sampling={B_SPLINE}
+    />
+  );
+}
