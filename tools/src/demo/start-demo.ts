@@ -1,0 +1,82 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { localDayAt } from '@shooting/domain/dates/time-zone';
+import {
+  recordsOf,
+  sampleHistory
+} from '@shooting/domain/sample/sample-history';
+import { startServer } from '@shooting/server/server';
+import { settingsFromEnvironment } from '@shooting/server/settings';
+import { startStandInScoreboard } from '@shooting/server/stand-in/stand-in-scoreboard';
+import { send } from '@shooting/sync/client/http';
+import { grantSchema } from '@shooting/sync/protocol/accounts';
+import { syncResponseSchema } from '@shooting/sync/protocol/messages';
+
+const TWO_YEARS = { sessions: 240, days: 730 };
+
+async function addSampleShooter(url: string) {
+  // Made afresh, since HOST may open the demo to a network.
+  const signIn = {
+    email: 'shooter@example.com',
+    password: `demo-${randomBytes(4).toString('hex')}`
+  };
+  const server = { url, fetch };
+  const { accessToken } = await send(server, {
+    method: 'POST',
+    path: '/auth/signup',
+    body: signIn,
+    answer: grantSchema
+  });
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const operations = recordsOf(
+    sampleHistory({ ...TWO_YEARS, today: localDayAt(Date.now(), timeZone) })
+  ).map(record => ({ ...record, opId: randomUUID(), baseRev: 0 }));
+  const { results } = await send(
+    server,
+    {
+      method: 'POST',
+      path: '/sync',
+      body: { epoch: null, cursor: 0, operations },
+      answer: syncResponseSchema
+    },
+    accessToken
+  );
+  const refused = results.find(({ outcome }) => outcome !== 'applied');
+
+  if (refused) {
+    throw new Error(`A sample record was refused: ${JSON.stringify(refused)}`);
+  }
+
+  return signIn;
+}
+
+/** Takes only HOST and PORT from the environment, so it can never reach a real database or scoreboard. */
+export async function startDemo({
+  HOST,
+  PORT
+}: Record<string, string | undefined>) {
+  const settings = settingsFromEnvironment({ HOST, PORT });
+  const standIn = await startStandInScoreboard();
+  const closers = [() => standIn.close()];
+
+  async function close() {
+    for (const closeOne of closers.splice(0)) {
+      await closeOne();
+    }
+  }
+
+  try {
+    const { url, close: closeServer } = await startServer({
+      ...settingsFromEnvironment(standIn.env),
+      host: settings.host,
+      port: settings.port,
+      dataDir: null
+    });
+
+    closers.unshift(closeServer);
+
+    return { url, signIn: await addSampleShooter(url), standIn, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

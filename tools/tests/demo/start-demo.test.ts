@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { send } from '@shooting/sync/client/http';
+import { grantSchema } from '@shooting/sync/protocol/accounts';
+import { syncResponseSchema } from '@shooting/sync/protocol/messages';
+import { startDemo } from '../../src/demo/start-demo';
+
+test('the demo ignores the database settings, and its shooter signs in to two years of sessions', async context => {
+  const demo = await startDemo({ PORT: '0', DATABASE_URL: 'not an address' });
+  const server = { url: demo.url, fetch };
+
+  context.after(demo.close);
+
+  const { accessToken, user } = await send(server, {
+    method: 'POST',
+    path: '/auth/login',
+    body: demo.signIn,
+    answer: grantSchema
+  });
+  const { changes } = await send(
+    server,
+    {
+      method: 'POST',
+      path: '/sync',
+      body: { epoch: null, cursor: 0, operations: [] },
+      answer: syncResponseSchema
+    },
+    accessToken
+  );
+
+  assert.equal(user.mainDiscipline, '10m-air-pistol');
+  assert.equal(changes.filter(({ kind }) => kind === 'sessions').length, 240);
+});
