@@ -38,9 +38,15 @@ const settingsSchema = z.object({
   failuresPerAddress: positive.default(300),
   signUpsPerAddress: positive.default(1000),
   siusClientId: z.string().optional(),
-  siusRedirectUri: z.string().optional(),
+  siusRedirectUri: z.url().optional(),
   siusAuthUrl: origin.optional(),
-  siusApiUrl: origin.optional()
+  siusApiUrl: origin.optional(),
+  scoreboardPollMinutes: positive.default(10),
+  /** For each server process. */
+  scoreboardRequestsPerSecond: positive.default(40),
+  scoreboardTimeoutMs: positive.default(10_000),
+  /** After this long, one user's import makes way for others and goes on later. */
+  scoreboardTurnMs: positive.default(15_000)
 });
 
 export type ServerSettings = z.infer<typeof settingsSchema>;

@@ -7,6 +7,7 @@ import { accountRoutes } from '../account/account.routes';
 import { authRoutes } from '../auth/auth.routes';
 import { requireUser } from '../auth/require-user';
 import type { Routes } from '../context';
+import { scoreboardRoutes } from '../scoreboard/scoreboard.routes';
 import { syncRoutes } from '../sync/sync.routes';
 import { healthRoutes } from './health.routes';
 
@@ -14,6 +15,7 @@ const FEATURES: Routes[] = [
   healthRoutes,
   authRoutes,
   accountRoutes,
+  scoreboardRoutes,
   syncRoutes
 ];
 

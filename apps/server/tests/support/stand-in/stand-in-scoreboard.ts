@@ -32,6 +32,8 @@ export interface StandInScoreboard {
   /** An account with no exercises. */
   addAccount(email?: string): StandInAccount;
   latencyMs: number;
+  /** No answer leaves until this settles. */
+  hold?: Promise<unknown>;
   fault: Fault | undefined;
   /** Every request so far. Empty it to count afresh. */
   requests: RequestKind[];
@@ -85,7 +87,7 @@ export async function startStandInScoreboard(): Promise<StandInScoreboard> {
 
       const reply = standIn.fault?.(kind) ?? service(request);
 
-      await sleep(standIn.latencyMs);
+      await Promise.all([standIn.hold, sleep(standIn.latencyMs)]);
 
       return reply;
     });

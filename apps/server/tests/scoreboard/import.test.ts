@@ -1,0 +1,305 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, test } from 'node:test';
+import { DAY_MS } from '@shooting/domain/dates/plain-date';
+import { toggleWarmup } from '@shooting/domain/scoreboard/shot-edits';
+import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
+import { deviceTotal } from '../support/stand-in/exercises';
+import { ENGINES } from '../support/test-server';
+import { MINUTE_MS, useRig } from './scoreboard-rig';
+
+const NOTHING = {
+  status: 'linked',
+  added: 0,
+  updated: 0,
+  more: false,
+  problem: null
+};
+
+for (const [engine, options] of ENGINES) {
+  describe(`importing on the ${engine} engine`, options, () => {
+    const rig = useRig(engine);
+
+    test('acceptance check 10: syncing twice adds exactly two sessions', async () => {
+      const shooter = await rig.shooter();
+      const shot = shooter.account.shootDaily(2);
+
+      assert.equal((await shooter.link()).status, 'linked');
+      assert.deepEqual(await shooter.sync(), { ...NOTHING, added: 2 });
+
+      const first = await shooter.sessions();
+
+      rig.standIn.requests = [];
+      assert.deepEqual(await shooter.sync(), NOTHING);
+      assert.deepEqual(rig.standIn.requests, ['list']);
+      assert.deepEqual(await shooter.sessions(), first);
+      assert.deepEqual(
+        first.map(({ summary, editRev }) => [
+          summary.total,
+          summary.shotCount,
+          summary.warmupShots,
+          editRev
+        ]),
+        shot.map(exercise => [deviceTotal(exercise), 60, 5, 0])
+      );
+    });
+
+    test('only the first import is history', async () => {
+      const shooter = await rig.shooter();
+
+      shooter.account.shootDaily(1);
+      await shooter.link();
+      await shooter.sync();
+      shooter.account.shoot();
+      await shooter.sync();
+
+      assert.deepEqual(
+        (await shooter.sessions()).map(({ data }) => data.origin?.isBackfill),
+        [true, undefined]
+      );
+    });
+
+    test('a late upload is imported once', async () => {
+      const shooter = await rig.linkedShooter();
+
+      await rig.skip(DAY_MS);
+      shooter.account.shoot({ startAt: rig.now - 2 * DAY_MS });
+
+      assert.equal((await shooter.sync()).added, 1);
+      assert.deepEqual(await shooter.sync(), NOTHING);
+    });
+
+    test('a session grows from 30 to 60 shots while the user edits it offline', async () => {
+      const shooter = await rig.linkedShooter();
+      const exercise = shooter.account.shoot({ shots: 30 });
+
+      await shooter.sync();
+
+      const [offline] = await shooter.sessions();
+
+      assert.ok(offline);
+      exercise.shots = 60;
+      assert.deepEqual(await shooter.sync(), { ...NOTHING, updated: 1 });
+      await shooter.upload(offline, {
+        data: { ...toggleWarmup(offline.data, 5), notes: 'Cold hands' }
+      });
+      exercise.shots = 70;
+      await shooter.sync();
+
+      assert.deepEqual(
+        (await shooter.sessions()).map(({ id, data, summary }) => [
+          id,
+          data.notes,
+          summary.shotCount,
+          summary.warmupShots
+        ]),
+        [[offline.id, 'Cold hands', 69, 6]]
+      );
+    });
+
+    test('a deleted session stays deleted through growth and relinking, until it is restored', async () => {
+      const shooter = await rig.linkedShooter();
+      const exercise = shooter.account.shoot({ shots: 30 });
+
+      await shooter.sync();
+
+      const [live] = await shooter.sessions();
+
+      assert.ok(live);
+      await shooter.upload(live, {
+        data: null,
+        deletedAt: new Date(rig.now).toISOString()
+      });
+      exercise.shots = 60;
+      assert.deepEqual(await shooter.sync(), NOTHING);
+      assert.equal((await shooter.unlink()).status, 'unlinked');
+      await shooter.link();
+      assert.deepEqual(await shooter.sync(), NOTHING);
+
+      const [deleted, ...others] = await shooter.sessions();
+
+      assert.ok(deleted?.deletedAt && others.length === 0);
+      await shooter.upload(deleted, { data: deleted.data });
+      assert.deepEqual(
+        (await shooter.sessions()).map(each => [
+          each.deletedAt,
+          each.summary.shotCount
+        ]),
+        [[undefined, 60]]
+      );
+    });
+
+    test('250 sessions come across pages, and old uploads with the weekly or a full re-check', async () => {
+      const shooter = await rig.shooter();
+      const uploadOld = () =>
+        shooter.account.shoot({ startAt: rig.now - 400 * DAY_MS });
+
+      shooter.account.shootDaily(250, { shots: 10 });
+      await shooter.link();
+      assert.deepEqual(await shooter.sync(), { ...NOTHING, added: 250 });
+      assert.equal((await shooter.sessions()).length, 250);
+      assert.deepEqual(
+        (await shooter.state()).history.map(({ added }) => added),
+        [250]
+      );
+
+      uploadOld();
+      rig.standIn.requests = [];
+      assert.deepEqual(await shooter.sync(), NOTHING);
+      assert.equal((await shooter.sync({ full: true })).added, 1);
+      assert.deepEqual(rig.standIn.requests, [
+        'list',
+        'list',
+        'list',
+        'list',
+        'shots'
+      ]);
+
+      uploadOld();
+      await rig.skip(7 * DAY_MS);
+      assert.equal((await shooter.sync()).added, 1);
+    });
+
+    test('a broken session blocks no other, is reported, and comes in once it is mended', async () => {
+      const shooter = await rig.linkedShooter();
+      const { account } = shooter;
+
+      account.shootDaily(3);
+      account.shoot({
+        name: 'Garbled',
+        brokenReply: { status: 200, body: '{"type":' }
+      });
+      account.shoot({
+        name: 'Failing',
+        brokenReply: { status: 500, body: '' }
+      });
+      account.shoot({
+        name: 'Forbidden',
+        brokenReply: { status: 403, body: '' }
+      });
+      account.shoot({ name: 'Never begun', shots: 0, sighters: 0 });
+
+      assert.deepEqual(await shooter.sync(), { ...NOTHING, added: 3 });
+      assert.deepEqual(
+        (await shooter.state()).skipped
+          .map(({ name, reason }) => `${name}: ${reason}`)
+          .sort(),
+        [
+          'Failing: unreachable',
+          'Forbidden: unreadable',
+          'Garbled: unreadable',
+          'Never begun: empty'
+        ]
+      );
+
+      account.exercises.forEach(exercise => delete exercise.brokenReply);
+      assert.deepEqual(await shooter.sync(), { ...NOTHING, added: 3 });
+      assert.equal((await shooter.state()).skippedCount, 1);
+    });
+
+    test('odd sessions are kept, and count only for cost and wear', async () => {
+      const shooter = await rig.linkedShooter();
+      const { account } = shooter;
+
+      account.shoot({ startAt: rig.now - 3 * DAY_MS, shots: 0, sighters: 40 });
+      account.shoot({ startAt: rig.now - 2 * DAY_MS, shots: 2, sighters: 0 });
+      account.shoot({
+        startAt: rig.now - DAY_MS,
+        name: 'Club night',
+        comment: 'Lane 7'
+      });
+      await shooter.sync();
+
+      assert.deepEqual(
+        (await shooter.sessions()).map(({ summary, data }) => [
+          summary.disciplineCode,
+          summary.shotCount + summary.warmupShots,
+          summary.countsForScore,
+          data.notes
+        ]),
+        [
+          ['10m-air-pistol', 40, false, undefined],
+          ['10m-air-pistol', 2, false, undefined],
+          [null, 65, false, 'Lane 7']
+        ]
+      );
+      assert.equal((await shooter.state()).history[0]?.toReview, 2);
+
+      await shooter.call('PATCH /account', {
+        exerciseDisciplines: { 'Club night': '50m-pistol' }
+      });
+      account.shoot({ name: 'Club night' });
+      await shooter.sync();
+      assert.equal(
+        (await shooter.sessions()).at(-1)?.data.disciplineCode,
+        '50m-pistol'
+      );
+    });
+
+    test('sighters are followed while the training lasts, though the list shows no change', async () => {
+      const shooter = await rig.linkedShooter();
+      const exercise = shooter.account.shoot({
+        startAt: rig.now - 10 * MINUTE_MS,
+        shots: 0
+      });
+
+      await shooter.sync();
+      exercise.sighters = 40;
+      await rig.skip(120 * MINUTE_MS);
+      assert.equal((await shooter.sync()).updated, 1);
+
+      rig.standIn.requests = [];
+      await shooter.sync();
+      assert.deepEqual(rig.standIn.requests, ['list']);
+    });
+
+    test('takes the gear last used on or before its day', async () => {
+      const shooter = await rig.linkedShooter();
+      const gear = { firearmId: randomUUID(), ammoLotId: randomUUID() };
+      const date = new Date(rig.now - 5 * DAY_MS).toISOString();
+
+      await shooter.upload(
+        { id: randomUUID(), rev: 0 },
+        {
+          data: {
+            ...gear,
+            disciplineCode: '10m-air-pistol',
+            date,
+            day: date.slice(0, 10),
+            source: 'manual',
+            shots: NO_SHOTS
+          }
+        }
+      );
+      shooter.account.shoot({ startAt: rig.now - 9 * DAY_MS });
+      shooter.account.shoot({ startAt: rig.now - 2 * DAY_MS });
+      shooter.account.shoot({ disciplineCode: '25m-pistol' });
+      await shooter.sync();
+
+      assert.deepEqual(
+        (await shooter.sessions()).map(
+          ({ data }) => data.firearmId && data.ammoLotId
+        ),
+        [undefined, gear.ammoLotId, gear.ammoLotId, undefined]
+      );
+    });
+
+    test("a session keeps its day in the account's time zone", async () => {
+      const shooter = await rig.linkedShooter();
+      const exercise = shooter.account.shoot({
+        startAt: Date.UTC(2025, 9, 31, 23, 30),
+        shots: 30
+      });
+
+      await shooter.sync();
+      await shooter.call('PATCH /account', { timeZone: 'Europe/London' });
+      exercise.shots = 60;
+      await shooter.sync();
+
+      assert.deepEqual(
+        (await shooter.sessions()).map(({ data }) => data.day),
+        ['2025-11-01']
+      );
+    });
+  });
+}
