@@ -1,5 +1,6 @@
 import { DAY_MS } from '../dates/plain-date';
 import { DISCIPLINES } from '../disciplines/disciplines';
+import { groupBy } from '../group-by';
 import type { Session } from '../schemas/session.schema';
 import type { SessionSummary } from '../sessions/session-summary';
 import { findDuplicates, type Duplicate } from './duplicates';
@@ -33,27 +34,14 @@ export function isSightersOnly(session: SessionSummary): boolean {
 
 /** One question for each unknown exercise name, however many sessions carry it. */
 export function disciplineQuestions(sessions: readonly SessionSummary[]) {
-  const questions = new Map<
-    string,
-    Extract<ReviewItem, { kind: 'discipline' }>
-  >();
-
-  for (const session of sessions) {
-    if (session.disciplineCode === null) {
-      const exerciseName = session.origin?.exerciseName || undefined;
-      const key = exerciseName ?? session.id;
-      const question = questions.get(key) ?? {
-        kind: 'discipline',
-        exerciseName,
-        sessions: []
-      };
-
-      question.sessions.push(session);
-      questions.set(key, question);
-    }
-  }
-
-  return [...questions.values()];
+  return groupBy(
+    sessions.filter(({ disciplineCode }) => disciplineCode === null),
+    ({ id, origin }) => origin?.exerciseName || id
+  ).map(named => ({
+    kind: 'discipline' as const,
+    exerciseName: named[0]?.origin?.exerciseName || undefined,
+    sessions: named
+  }));
 }
 
 function mergeQuestions(

@@ -6,6 +6,7 @@ import { RecoveryOfferNotice } from '@/features/auth/components/recovery-offer-n
 import { LastSessionSection } from '@/features/home/components/last-session-section';
 import { QuickActions } from '@/features/home/components/quick-actions';
 import { useSyncButton } from '@/features/home/hooks/use-sync-button';
+import { ScoreboardReviewSection } from '@/features/scoreboard/components/scoreboard-review-section';
 import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
 
 export function HomeScreen() {
@@ -27,6 +28,7 @@ export function HomeScreen() {
     >
       <QuickActions />
       <SyncStatusBanner />
+      <ScoreboardReviewSection />
       <LastSessionSection />
       <RecoveryOfferNotice />
     </Screen>

@@ -1,3 +1,4 @@
+import { splitWhere } from '@shooting/domain/group-by';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { unpackShots } from '@shooting/domain/sessions/packed-shots';
 import type { Shot } from '@shooting/domain/sessions/shot';
@@ -53,22 +54,11 @@ function ShotCell({ shot, place, state, onToggle }: CellProps) {
 
 /** Grouped as the scoreboard sent them, so that no cell moves when it is tapped. */
 function groupsOf(packedShots: string) {
-  const groups: { first: Shot; start: number; shots: Shot[] }[] = [];
-
-  unpackShots(packedShots).forEach((shot, place) => {
-    const group = groups[groups.length - 1];
-
-    if (
-      group?.first.isWarmup === shot.isWarmup &&
-      group.first.seriesNo === shot.seriesNo
-    ) {
-      group.shots.push(shot);
-    } else {
-      groups.push({ first: shot, start: place, shots: [shot] });
-    }
-  });
-
-  return groups;
+  return splitWhere(
+    unpackShots(packedShots).map((shot, place) => ({ ...shot, place })),
+    (shot, [first]) =>
+      first?.isWarmup !== shot.isWarmup || first.seriesNo !== shot.seriesNo
+  );
 }
 
 export function ShotFlagGrid({
@@ -87,20 +77,20 @@ export function ShotFlagGrid({
     return aside.has(place) ? 'aside' : 'scored';
   }
 
-  return groupsOf(session.shots).map(({ first, start, shots }) => (
-    <View key={start} className="gap-1">
+  return groupsOf(session.shots).map((shots, at) => (
+    <View key={at} className="gap-1">
       <Text variant="caption" tone="muted">
-        {first.isWarmup
+        {shots[0]?.isWarmup
           ? t('edit.sighters')
-          : t('edit.series', { number: first.seriesNo })}
+          : t('edit.series', { number: shots[0]?.seriesNo })}
       </Text>
       <View className="-mx-1 flex-row flex-wrap">
-        {shots.map((shot, at) => (
+        {shots.map(shot => (
           <ShotCell
-            key={at}
+            key={shot.place}
             shot={shot}
-            place={start + at}
-            state={stateOf(shot, start + at)}
+            place={shot.place}
+            state={stateOf(shot, shot.place)}
             onToggle={onToggle}
           />
         ))}

@@ -1,5 +1,6 @@
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
+import { totalText } from '@/features/analysis/score-text.utils';
 import { useFormat } from '@/lib/format/use-format';
 
 type Fact = 'day' | 'discipline' | 'total';
@@ -19,7 +20,7 @@ export function useSessionFacts() {
       total:
         total !== null &&
         t('totalOfShots', {
-          total: format.number(total, scoring === 'decimal' ? 1 : 0),
+          total: totalText(format, total, scoring),
           count: scoredShots
         })
     };

@@ -107,7 +107,7 @@ export function ScoreboardScreen() {
           icon={FileUp}
           title={t('file.title')}
           detail={t('file.detail')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Sessions' })}
+          onPress={() => navigation.navigate('RangeFileImport')}
         />
         <ListRow
           icon={ArchiveRestore}

@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { deviceTotal } from '@shooting/server/stand-in/exercises';
+import { expect } from '../support/fixtures';
+import { test } from '../support/scoreboard-fixtures';
+
+function press(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Every value in the browser's stores, as text. */
+async function deviceStore(page: Page): Promise<string> {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
+test('acceptance check 10: two new sessions, synced twice, are added once', async ({
+  page,
+  shooter,
+  account,
+  standIn
+}) => {
+  await shooter.open(page);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await press(page, 'Scoreboard link');
+  await page.getByLabel('SIUS e-mail').fill(account.email);
+  await page.getByLabel('SIUS password').fill('mistyped');
+  await press(page, 'Link account');
+  await expect(
+    page.getByText('The scoreboard refused this e-mail')
+  ).toBeVisible();
+  await page.getByLabel('SIUS password').fill(account.password);
+  await press(page, 'Link account');
+  await expect(page.getByTestId('scoreboard-status')).toHaveText('Linked');
+  await expect(page.getByText('Not yet')).toBeHidden();
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  const [older, newer] = account.shootDaily(2).map(deviceTotal);
+
+  await press(page, 'Sync');
+  await expect(page.getByText('Scoreboard: 2 added')).toBeVisible();
+  await press(page, 'Sync');
+  await expect(page.getByText('Nothing new on the scoreboard')).toBeVisible();
+
+  standIn.fault = () => ({ status: 503 });
+  await press(page, 'Sync');
+  await expect(page.getByText('Scoreboard unreachable').first()).toBeVisible();
+  await expect(page.getByText(/^Offline/)).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Sessions' }).click();
+  await expect(
+    page.getByTestId('session-row').filter({ visible: true })
+  ).toContainText([`${newer}`, `${older}`]);
+  expect(
+    (await shooter.call<{ items: unknown[] }>('GET', '/sessions')).items
+  ).toHaveLength(2);
+
+  const stored = await deviceStore(page);
+
+  expect(stored).toContain(account.email);
+
+  for (const secret of [
+    account.password,
+    account.refreshToken,
+    account.accessToken,
+    'mistyped'
+  ]) {
+    expect(stored).not.toContain(secret);
+  }
+});
+
+test('a training arrives on opening the app, and an offline edit survives its growth', async ({
+  page,
+  context,
+  shooter,
+  account
+}) => {
+  const { email, password } = account;
+  const training = account.shoot({ name: 'Club night', shots: 30 });
+
+  await shooter.call('POST', '/scoreboard/link', { email, password });
+  await shooter.open(page);
+  await press(page, 'Choose discipline');
+  await page.getByRole('radio', { name: '10m Air Pistol' }).click();
+  await page.getByTestId('session-row').first().click();
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: /^Adjust shots/ }).click();
+  await page.getByRole('checkbox', { name: /^Shot 6,/ }).click();
+  await press(page, 'Save');
+  await expect(page.getByText(/Edited by you/)).toBeVisible();
+
+  training.shots = 60;
+  await shooter.call('POST', '/scoreboard/sync');
+  await context.setOffline(false);
+
+  await expect
+    .poll(() => shooter.call('GET', '/sessions'))
+    .toMatchObject({
+      items: [
+        { disciplineCode: '10m-air-pistol', shotCount: 59, warmupShots: 6 }
+      ]
+    });
+  await page.getByRole('button', { name: /^Adjust shots/ }).click();
+  await expect(page.getByLabel('Shot count')).toHaveValue('59');
+});
