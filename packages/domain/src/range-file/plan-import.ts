@@ -1,4 +1,5 @@
 import { DISCIPLINES, fullMatchShots } from '../disciplines/disciplines';
+import { LIMITS } from '../limits';
 import { importedSessionId } from '../schemas/derived-ids';
 import { RANGE_FILE_PROVIDER, type Session } from '../schemas/session.schema';
 import {
@@ -6,6 +7,7 @@ import {
   type SessionSummary
 } from '../sessions/session-summary';
 import { sessionOfCard, withCardParts, type CardChoices } from './card-session';
+import { cardTotals } from './card-totals';
 import { LONGEST_INTERVAL_MS, type RangeCard } from './range-cards';
 
 /** The user's sessions, as far as an import needs them. */
@@ -31,6 +33,14 @@ function holds(
   return origin?.parts?.some(({ key }) => key === part.key) ?? false;
 }
 
+export function importedPartKeys(
+  sessions: readonly Pick<Session, 'origin'>[]
+): Set<string> {
+  return new Set(
+    sessions.flatMap(({ origin }) => origin?.parts?.map(({ key }) => key) ?? [])
+  );
+}
+
 /** The session that already has some of the card, live or deleted. */
 export function sessionHolding<T extends Pick<Session, 'origin'>>(
   card: RangeCard,
@@ -46,16 +56,24 @@ export function otherHalfOf(
   summaries: readonly SessionSummary[]
 ): SessionSummary | undefined {
   const discipline = DISCIPLINES[choices.disciplineCode];
+  const halfShots = fullMatchShots(discipline) / 2;
+  const { shotCount, warmupShots } = cardTotals(card);
+
+  if (
+    discipline.stages.length !== 2 ||
+    shotCount === 0 ||
+    shotCount > halfShots ||
+    warmupShots > LIMITS.shotsPerSession - halfShots
+  ) {
+    return undefined;
+  }
+
   const own = summariseSession(card.key, sessionOfCard(card, choices));
   const isHalf = ({ scoredShots, faces }: SessionSummary) =>
-    faces.length === 1 && scoredShots <= fullMatchShots(discipline) / 2;
+    faces.length === 1 && scoredShots <= halfShots;
   const isOneFace = discipline.stages[0].face === discipline.stages[1]?.face;
   const distance = ({ shotAt }: SessionSummary) =>
     Math.abs(shotAt - own.shotAt);
-
-  if (discipline.stages.length !== 2 || !isHalf(own)) {
-    return undefined;
-  }
 
   return summaries
     .filter(
@@ -63,6 +81,7 @@ export function otherHalfOf(
         other.origin?.parts?.[0]?.startNumber === card.startNumber &&
         other.disciplineCode === discipline.code &&
         distance(other) <= LONGEST_INTERVAL_MS &&
+        isHalf(own) &&
         isHalf(other) &&
         (isOneFace || other.faces[0]?.face !== own.faces[0]?.face)
     )
