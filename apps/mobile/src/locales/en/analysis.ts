@@ -16,6 +16,7 @@ export const analysis = {
     unplaced_other: '{{count}} shots have no position and are not drawn.'
   },
   figure: {
+    group: 'Group',
     potential: 'Potential',
     meanRadius: 'Mean radius',
     rhythm: 'Rhythm',
@@ -39,6 +40,8 @@ export const analysis = {
   },
   series: {
     title: 'Series',
+    shots_one: '{{count}} shot',
+    shots_other: '{{count}} shots',
     total: 'Total'
   },
   zones: {

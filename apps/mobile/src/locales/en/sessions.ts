@@ -36,7 +36,6 @@ export const sessions = {
     toList: 'See all sessions',
     outOf: 'of {{max}}',
     noScore: 'No score',
-    costOnly: 'This session counts only for cost and wear.',
     inDecimals: '{{total}} in decimals',
     inRings: '{{total}} in whole rings',
     unscored_one: '{{count}} unscored',
@@ -63,7 +62,6 @@ export const sessions = {
     locked:
       'The shots come from a scoreboard. Change warm-up shots and the count on the session’s own screen.',
     series: 'Series {{number}}',
-    seriesTotal: 'Series {{number}} total',
     addSeries: 'Add a series',
     course: 'Course',
     stage: 'Stage',
@@ -74,9 +72,8 @@ export const sessions = {
     more: 'More: {{label}}',
     decimals: 'Decimal scores',
     warmupShots: 'Warm-up shots',
-    warmupHint: 'Counted for cost and wear, not for the score.',
+    countsHint: 'These count for cost and wear, not for the score.',
     unscoredRounds: 'Unscored rounds',
-    unscoredHint: 'Other rounds that you fired.',
     roundsFired: 'Rounds fired',
     isMatch: 'This was a match',
     dropScoresTitle: 'Save without the other scores?',
@@ -84,10 +81,8 @@ export const sessions = {
       'You also entered scores in another way. Only “{{method}}” is saved.'
   },
   keypad: {
-    shot: 'Series {{series}}, shot {{shot}}',
     cell: 'Series {{series}}, shot {{shot}}: {{value}}',
     emptyCell: 'empty',
-    complete: 'All shots entered',
     progress: '{{entered}} of {{planned}} shots',
     undo: 'Undo the last shot',
     erase: 'Erase this shot',

@@ -19,10 +19,11 @@ export const analysis: typeof english = {
     unplaced_other: '{{count}} disparos no tienen posición y no se dibujan.'
   },
   figure: {
+    group: 'Agrupación',
     potential: 'Potencial',
     meanRadius: 'Radio medio',
     rhythm: 'Ritmo',
-    centre: 'Centro de la agrupación',
+    centre: 'Centro',
     ellipse: 'Elipse (2σ)',
     extremeSpread: 'Dispersión máxima',
     alreadyCentred: 'Agrupación ya centrada',
@@ -42,6 +43,8 @@ export const analysis: typeof english = {
   },
   series: {
     title: 'Series',
+    shots_one: '{{count}} disparo',
+    shots_other: '{{count}} disparos',
     total: 'Total'
   },
   zones: {

@@ -38,7 +38,6 @@ export const sessions: typeof english = {
     toList: 'Ver todas las sesiones',
     outOf: 'de {{max}}',
     noScore: 'Sin puntuación',
-    costOnly: 'Esta sesión solo cuenta para el coste y el desgaste.',
     inDecimals: '{{total}} con decimales',
     inRings: '{{total}} en enteros',
     unscored_one: '{{count}} sin puntuar',
@@ -65,7 +64,6 @@ export const sessions: typeof english = {
     locked:
       'Los disparos vienen de un marcador. Los de ensayo y el número de disparos se cambian en la pantalla de la sesión.',
     series: 'Serie {{number}}',
-    seriesTotal: 'Total de la serie {{number}}',
     addSeries: 'Añadir una serie',
     course: 'Programa',
     stage: 'Fase',
@@ -76,9 +74,8 @@ export const sessions: typeof english = {
     more: 'Más: {{label}}',
     decimals: 'Puntuación con decimales',
     warmupShots: 'Disparos de ensayo',
-    warmupHint: 'Cuentan para el coste y el desgaste, no para la puntuación.',
+    countsHint: 'Cuentan para el coste y el desgaste, no para la puntuación.',
     unscoredRounds: 'Disparos sin puntuar',
-    unscoredHint: 'Otros disparos que hayas hecho.',
     roundsFired: 'Disparos realizados',
     isMatch: 'Fue una competición',
     dropScoresTitle: '¿Guardar sin la otra puntuación?',
@@ -86,10 +83,8 @@ export const sessions: typeof english = {
       'También has anotado puntos de otra forma. Solo se guarda «{{method}}».'
   },
   keypad: {
-    shot: 'Serie {{series}}, disparo {{shot}}',
     cell: 'Serie {{series}}, disparo {{shot}}: {{value}}',
     emptyCell: 'vacío',
-    complete: 'Tirada completa',
     progress: '{{entered}} de {{planned}} disparos',
     undo: 'Deshacer el último disparo',
     erase: 'Borrar este disparo',

@@ -1,5 +1,10 @@
+import { RangeFileScreen } from '@/features/sessions/screens/range-file-screen';
+import { SessionDetailScreen } from '@/features/sessions/screens/session-detail-screen';
+import {
+  EditSessionScreen,
+  NewSessionScreen
+} from '@/features/sessions/screens/session-form-screen';
 import { SessionsScreen } from '@/features/sessions/screens/sessions-screen';
-import { PendingScreen } from '@/navigation/pending-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type SessionsTabParams = { Sessions: undefined };
@@ -13,26 +18,33 @@ export const sessionsTab: RouteTable<SessionsTabParams> = {
 };
 
 export type SessionsParams = {
-  SessionForm: { id?: string } | undefined;
+  SessionForm: undefined;
   RangeFileImport: undefined;
   SessionDetail: { id: string };
+  SessionEdit: { id: string };
 };
 
 export const sessionsRoutes: RouteTable<SessionsParams> = {
   SessionForm: {
     path: 'sessions/new',
-    screen: () => PendingScreen,
+    screen: () => NewSessionScreen,
     title: t => t('route.newSession'),
     kind: 'form'
   },
   RangeFileImport: {
     path: 'sessions/import',
-    screen: () => PendingScreen,
+    screen: () => RangeFileScreen,
     title: t => t('sessions:import.title')
   },
   SessionDetail: {
     path: 'sessions/:id',
-    screen: () => PendingScreen,
+    screen: () => SessionDetailScreen,
     title: t => t('route.session')
+  },
+  SessionEdit: {
+    path: 'sessions/:id/edit',
+    screen: () => EditSessionScreen,
+    title: t => t('sessions:form.editTitle'),
+    kind: 'form'
   }
 };

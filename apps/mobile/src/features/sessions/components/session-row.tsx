@@ -1,7 +1,6 @@
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
-import { View } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
+import { RowScore } from '@/features/sessions/components/row-score';
 import { SessionBadges } from '@/features/sessions/components/session-badges';
 import { useSessionFacts } from '@/features/sessions/hooks/use-session-facts';
 import { useFormat } from '@/lib/format/use-format';
@@ -21,18 +20,7 @@ export function SessionRow({ summary, ...row }: Props) {
       testID="session-row"
       title={title}
       detail={[format.day(summary.day), shots, source]}
-      trailing={
-        <View className="items-end">
-          <Text variant="subhead" weight="semibold" numeric>
-            {total ?? '–'}
-          </Text>
-          {innerTens !== null && (
-            <Text variant="caption" tone="muted" numeric>
-              {innerTens}
-            </Text>
-          )}
-        </View>
-      }
+      trailing={<RowScore {...{ total, innerTens }} />}
       {...row}
     >
       <SessionBadges summary={summary} isUnsent={isUnsent} />

@@ -1,0 +1,71 @@
+import { ellipseOf } from '@shooting/domain/analysis/group';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
+import { useFormat } from '@/lib/format/use-format';
+
+const ROW = 'min-h-12';
+
+/** The figures of the hits that the target shows. */
+export function GroupSection({ selection }: { selection: TargetSelection }) {
+  const { t } = useTranslation('analysis');
+  const format = useFormat();
+  const { group, extremeSpreadMm, seriesAt, unplacedShots, face } = selection;
+
+  if (!group) {
+    return null;
+  }
+
+  const { xMm, yMm } = group.centre;
+  const ellipse = ellipseOf(group);
+  const isPart = seriesAt !== null || selection.faces.length > 1;
+  const part =
+    seriesAt === null
+      ? face && t(`face.${face}`)
+      : t('target.seriesNumber', { number: seriesAt + 1 });
+  const offset = (side: 'left' | 'right' | 'up' | 'down', mm: number) =>
+    t(`offset.${side}`, { length: format.length(Math.abs(mm)) });
+
+  return (
+    <Section
+      testID="group-figures"
+      title={[t('figure.group'), ...(isPart ? [part] : [])].join(' · ')}
+    >
+      <RowGroup>
+        <ListRow
+          className={ROW}
+          title={t('figure.centre')}
+          value={`${offset(xMm < 0 ? 'left' : 'right', xMm)}\n${offset(yMm < 0 ? 'down' : 'up', yMm)}`}
+        />
+        {isPart && (
+          <ListRow
+            className={ROW}
+            title={t('figure.meanRadius')}
+            value={format.length(group.meanRadiusMm)}
+          />
+        )}
+        {extremeSpreadMm !== null && (
+          <ListRow
+            className={ROW}
+            title={t('figure.extremeSpread')}
+            value={format.length(extremeSpreadMm)}
+          />
+        )}
+        {ellipse && (
+          <ListRow
+            className={ROW}
+            title={t('figure.ellipse')}
+            value={`${format.length(2 * ellipse.semiMajorMm)} × ${format.length(2 * ellipse.semiMinorMm)}`}
+          />
+        )}
+      </RowGroup>
+      {unplacedShots > 0 && (
+        <Text variant="small" tone="muted">
+          {t('target.unplaced', { count: unplacedShots })}
+        </Text>
+      )}
+    </Section>
+  );
+}

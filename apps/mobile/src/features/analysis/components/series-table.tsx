@@ -1,0 +1,101 @@
+import type { CountedShots } from '@shooting/domain/sessions/counted-shots';
+import {
+  stageTotalsOf,
+  type SessionSummary
+} from '@shooting/domain/sessions/session-summary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RowGroup } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { shotText, totalText } from '@/features/analysis/score-text.utils';
+import { classes } from '@/lib/classes';
+import { useFormat } from '@/lib/format/use-format';
+
+const ROW = 'flex-row items-center gap-2 border-b border-line px-4 py-2.5';
+
+interface Props {
+  summary: SessionSummary;
+  counted: CountedShots;
+  /** The series that the target shows. */
+  highlighted?: number | null;
+}
+
+function SumRow({ label, total }: { label: string; total: string }) {
+  return (
+    <View accessible className={classes(ROW, 'bg-raised')}>
+      <Text variant="small" weight="semibold" tone="soft" className="flex-1">
+        {label}
+      </Text>
+      <Text weight="bold" numeric>
+        {total}
+      </Text>
+    </View>
+  );
+}
+
+/** A score sheet: each series with its shots, and a subtotal for each stage. */
+export function SeriesTable({ summary, counted, highlighted }: Props) {
+  const { t } = useTranslation('analysis');
+  const format = useFormat();
+  const { series, scoring } = summary;
+  const stages = stageTotalsOf(series);
+  const longest = Math.max(...series.map(({ shots }) => shots));
+  const across = scoring === 'whole' && longest > 5 ? 10 : 5;
+  const text = (total: number) => totalText(format, total, scoring);
+
+  const seriesRow = (total: number, at: number) => (
+    <View
+      key={at}
+      accessible
+      testID={`series-${at + 1}`}
+      className={classes(ROW, at === highlighted && 'bg-selected')}
+    >
+      <Text variant="small" tone="muted" numeric className="min-w-5">
+        {at + 1}
+      </Text>
+      <View className="flex-1 flex-row flex-wrap gap-y-1">
+        {counted.series[at]?.map(shot => (
+          <Text
+            key={shot.place}
+            numeric
+            maxFontSizeMultiplier={1.3}
+            weight={shot.isX ? 'semibold' : 'regular'}
+            tone={shot.isX ? 'accent' : 'soft'}
+            className="text-center"
+            style={{ width: `${99.9 / across}%` }}
+          >
+            {shotText(format, shot, scoring)}
+          </Text>
+        )) ?? (
+          <Text variant="small" tone="muted">
+            {t('series.shots', { count: series[at]?.shots ?? 0 })}
+          </Text>
+        )}
+      </View>
+      <Text weight="semibold" numeric className="min-w-10 text-right">
+        {text(total)}
+      </Text>
+    </View>
+  );
+
+  return (
+    <RowGroup>
+      {stages.map(({ stage, total }) => (
+        <View key={stage}>
+          {series.map(
+            (each, at) => each.stage === stage && seriesRow(each.total, at)
+          )}
+          {(counted.discipline?.stages.length ?? 1) > 1 && (
+            <SumRow
+              label={t(
+                `stage.${counted.discipline?.stages[stage]?.code ?? 'match'}`
+              )}
+              total={text(total)}
+            />
+          )}
+        </View>
+      ))}
+      <SumRow label={t('series.total')} total={text(summary.total ?? 0)} />
+    </RowGroup>
+  );
+}

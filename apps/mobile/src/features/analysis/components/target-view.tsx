@@ -1,0 +1,86 @@
+import type { CanvasRef } from '@shopify/react-native-skia';
+import { useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { TargetCanvas } from '@/features/analysis/components/target-canvas';
+import {
+  GroupMarks,
+  HitMarks
+} from '@/features/analysis/components/target-marks';
+import { ZoomButton } from '@/features/analysis/components/zoom-button';
+import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
+import {
+  gridStepMm,
+  radiusAround,
+  radiusToRing
+} from '@/features/analysis/target-viewport.utils';
+import { useFormat } from '@/lib/format/use-format';
+
+interface Props {
+  selection: TargetSelection;
+  gaugeMm: number;
+  canvasRef: RefObject<CanvasRef | null>;
+  /** False while the view is being photographed. */
+  showsControls: boolean;
+}
+
+/** The zoom follows all of the face's hits, so that it holds still from series to series. */
+export function TargetView({
+  selection,
+  gaugeMm,
+  canvasRef,
+  showsControls
+}: Props) {
+  const { t } = useTranslation('analysis');
+  const format = useFormat();
+  const [isWhole, setIsWhole] = useState(false);
+  const { face, faceHits, hits, group, seriesAt } = selection;
+  const radiusMm =
+    face && isWhole
+      ? radiusToRing(face)
+      : radiusAround(face, faceHits, gaugeMm);
+
+  return (
+    <View className="gap-2">
+      <TargetCanvas
+        {...{ face, radiusMm, canvasRef }}
+        label={t('target.picture', {
+          face: face ? t(`face.${face}`) : t('target.grid'),
+          count: hits.length
+        })}
+      >
+        {viewport => (
+          <>
+            {seriesAt !== null && (
+              <HitMarks
+                {...{ viewport, gaugeMm }}
+                hits={faceHits}
+                look="faded"
+              />
+            )}
+            <HitMarks
+              {...{ viewport, gaugeMm, hits }}
+              look={seriesAt === null ? 'plain' : 'numbered'}
+            />
+            {group && group.shots > 1 && (
+              <GroupMarks {...{ viewport, group }} />
+            )}
+          </>
+        )}
+      </TargetCanvas>
+      {face && showsControls && (
+        <ZoomButton
+          isWhole={isWhole}
+          onChange={setIsWhole}
+          className="absolute right-2 bottom-2"
+        />
+      )}
+      {!face && (
+        <Text variant="small" tone="muted">
+          {t('target.gridStep', { step: format.length(gridStepMm(radiusMm)) })}
+        </Text>
+      )}
+    </View>
+  );
+}

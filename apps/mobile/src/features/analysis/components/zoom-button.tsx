@@ -1,0 +1,24 @@
+import Maximize from 'lucide-react-native/icons/maximize';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/button';
+
+interface Props {
+  isWhole: boolean;
+  onChange: (isWhole: boolean) => void;
+  className?: string;
+}
+
+export function ZoomButton({ isWhole, onChange, className }: Props) {
+  const { t } = useTranslation('analysis');
+
+  return (
+    <IconButton
+      variant="secondary"
+      icon={isWhole ? ZoomIn : Maximize}
+      label={t(isWhole ? 'target.zoomToGroup' : 'target.wholeFace')}
+      className={className}
+      onPress={() => onChange(!isWhole)}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RowGroup } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { SessionGearFields } from '@/features/gear/components/session-gear-fields';
+import { EntryCountField } from '@/features/sessions/components/entry-count-field';
+import { EntryCourseSection } from '@/features/sessions/components/entry-course-section';
+import {
+  useEntry,
+  useEntryActions,
+  useFieldProblem
+} from '@/features/sessions/hooks/use-entry';
+
+/** `isLocked` is for a scoreboard's session, whose shots this form does not edit. */
+export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
+  const { t } = useTranslation('sessions');
+  const { change } = useEntryActions();
+  const gear = useEntry(state => state.draft.gear);
+  const isMatch = useEntry(state => state.draft.isMatch);
+  const notes = useEntry(state => state.draft.notes);
+  const isScored = useEntry(state => state.draft.scores.method !== 'unscored');
+  const notesProblem = useFieldProblem(({ field }) => field === 'notes');
+  const showsScoring = isScored && !isLocked;
+
+  return (
+    <View className="gap-5">
+      {isLocked && <Notice tone="neutral" message={t('form.locked')} />}
+      {showsScoring && (
+        <View className="gap-2">
+          <View className="flex-row gap-3">
+            <EntryCountField name="warmupShots" label={t('form.warmupShots')} />
+            <EntryCountField
+              name="unscoredRounds"
+              label={t('form.unscoredRounds')}
+            />
+          </View>
+          <Text variant="small" tone="muted">
+            {t('form.countsHint')}
+          </Text>
+        </View>
+      )}
+      <SessionGearFields
+        value={gear}
+        onChange={chosen => change({ gear: chosen }, { isGearChosen: true })}
+      />
+      <RowGroup>
+        <SwitchRow
+          label={t('form.isMatch')}
+          value={isMatch}
+          onChange={value => change({ isMatch: value })}
+        />
+      </RowGroup>
+      {showsScoring && <EntryCourseSection />}
+      <TextField
+        {...notesProblem}
+        label={t('word.notes')}
+        multiline
+        value={notes}
+        onChange={text => change({ notes: text })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,144 @@
+import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
+import { typedTotal } from '@shooting/domain/entry/draft-problems';
+import { ENTRY_METHODS } from '@shooting/domain/entry/session-draft';
+import { sumOfTotals } from '@shooting/domain/scoring/totals';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { ChipRow } from '@/components/ui/chip';
+import { DateField } from '@/components/ui/date-field';
+import { SelectField } from '@/components/ui/select-field';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { totalText } from '@/features/analysis/score-text.utils';
+import { EntryCountField } from '@/features/sessions/components/entry-count-field';
+import { EntrySeriesCard } from '@/features/sessions/components/entry-series-card';
+import {
+  useEntry,
+  useEntryActions,
+  useFieldProblem
+} from '@/features/sessions/hooks/use-entry';
+import { useEntryCourse } from '@/features/sessions/hooks/use-entry-course';
+import { useEntrySetup } from '@/features/sessions/hooks/use-entry-setup';
+import { useFormat } from '@/lib/format/use-format';
+import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+import { useToday } from '@/lib/use-today';
+
+function SeriesTotalField({ at }: { at: number }) {
+  const { t } = useTranslation('sessions');
+  const { setTotal } = useEntryActions();
+  const series = useEntry(state => state.draft.scores.series[at]);
+  const scoring = useEntry(state => state.draft.scores.scoring);
+  const { stages } = useEntry(
+    state => DISCIPLINES[state.draft.scores.disciplineCode]
+  );
+  const problem = useFieldProblem(
+    found => found.field === 'total' && found.series === at
+  );
+  const stage = stages.length > 1 ? stages[series?.stage ?? 0] : undefined;
+
+  return (
+    <TextField
+      {...problem}
+      label={t('form.series', { number: at + 1 })}
+      unit={
+        stage
+          ? t(`stage.${stage.code}`)
+          : t('shots', { count: series?.shots.length ?? 0 })
+      }
+      inputMode={scoring === 'decimal' ? 'decimal' : 'numeric'}
+      className="w-1/2 p-1.5"
+      value={series?.total ?? ''}
+      onChange={text => setTotal(at, text)}
+    />
+  );
+}
+
+export function SumOfSeries() {
+  const { t } = useTranslation('analysis');
+  const format = useFormat();
+  const scores = useEntry(state => state.draft.scores);
+  const total = sumOfTotals(
+    scores.series.map(each => ({ total: typedTotal(each, scores).value ?? 0 }))
+  );
+
+  return (
+    <View accessible className="flex-row items-baseline justify-between">
+      <Text tone="muted">{t('series.total')}</Text>
+      <Text variant="heading" numeric testID="running-total">
+        {totalText(format, total, scores.scoring)}
+      </Text>
+    </View>
+  );
+}
+
+export function EntryScoresSection() {
+  const { t } = useTranslation('sessions');
+  const today = useToday();
+  const disciplines = useDisciplineChoices();
+  const { discipline, day } = useEntrySetup();
+  const { changeScores } = useEntryActions();
+  const { seriesCount, mostSeries, change } = useEntryCourse();
+  const method = useEntry(state => state.draft.scores.method);
+  const places = Array.from({ length: seriesCount }, (_, at) => at);
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <SelectField
+          {...discipline}
+          label={t('word.discipline')}
+          options={disciplines}
+          className="flex-[4]"
+        />
+        <DateField
+          {...day}
+          label={t('word.date')}
+          max={today}
+          className="flex-[3]"
+        />
+      </View>
+      <ChipRow
+        label={t('form.method')}
+        options={ENTRY_METHODS.map(value => ({
+          value,
+          label: t(`form.methods.${value}`)
+        }))}
+        value={method}
+        onChange={chosen => changeScores({ method: chosen })}
+      />
+      {method === 'shots' &&
+        places.map(at => <EntrySeriesCard key={at} at={at} />)}
+      {method === 'totals' && (
+        <View className="-m-1.5 flex-row flex-wrap">
+          {places.map(at => (
+            <SeriesTotalField key={at} at={at} />
+          ))}
+        </View>
+      )}
+      {method === 'unscored' ? (
+        <>
+          <View className="flex-row gap-3">
+            <EntryCountField
+              name="unscoredRounds"
+              label={t('form.roundsFired')}
+            />
+            <EntryCountField name="warmupShots" label={t('form.warmupShots')} />
+          </View>
+          <Text variant="small" tone="muted">
+            {t('form.countsHint')}
+          </Text>
+        </>
+      ) : (
+        <Button
+          variant="ghost"
+          icon={Plus}
+          label={t('form.addSeries')}
+          disabled={seriesCount >= mostSeries}
+          onPress={() => change({ seriesCount: seriesCount + 1 })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { lastUsedGear } from '@shooting/domain/gear/last-used-gear';
+import {
+  otherHalfOf,
+  sessionHolding
+} from '@shooting/domain/range-file/plan-import';
+import { RangeFileError } from '@shooting/domain/range-file/range-file-error';
+import type { SessionGear } from '@shooting/domain/schemas/session.schema';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showSnack } from '@/components/ui/snackbar.store';
+import type { ListedCard } from '@/features/sessions/hooks/use-range-file';
+import { refusalText } from '@/features/sessions/range-file-words.utils';
+import { importCard } from '@/features/sessions/range-import.repository';
+import { ExplainedError, useAttempt } from '@/lib/actions';
+import { useAppNavigation } from '@/lib/use-app-navigation';
+import { useSettings } from '@/store/settings';
+import { useAccount } from '@/store/use-account';
+import { useSessionSummaries } from '@/store/use-records';
+
+function explained(error: unknown): never {
+  throw error instanceof RangeFileError
+    ? new ExplainedError(refusalText(error))
+    : error;
+}
+
+export function useCardImport({ card, day: fileDay }: ListedCard) {
+  const { t } = useTranslation('sessions');
+  const { store, user } = useAccount();
+  const { timeZone } = useSettings();
+  const navigation = useAppNavigation();
+  const summaries = useSessionSummaries();
+  const { run, busy } = useAttempt();
+  const [deleted] = useState(() =>
+    sessionHolding(card, store.restorableSessions())
+  );
+  const [disciplineCode, setDisciplineCode] = useState(card.disciplineCode);
+  const [day, setDay] = useState(fileDay);
+  const [chosenGear, setGear] = useState<SessionGear>();
+  const [isMatch, setIsMatch] = useState(card.isFinal);
+  const [joins, setJoins] = useState(true);
+  const [attention, setAttention] = useState(0);
+
+  const holder = sessionHolding(card, summaries);
+  const known = holder ?? deleted;
+  const code = known?.disciplineCode ?? disciplineCode;
+  const choices = code && { disciplineCode: code, day, timeZone };
+  const otherHalf =
+    choices && !known ? otherHalfOf(card, choices, summaries) : undefined;
+  const gear = chosenGear ?? lastUsedGear(summaries, { disciplineCode, day });
+
+  async function confirm() {
+    if (!choices) {
+      setAttention(attention + 1);
+
+      return;
+    }
+
+    await run(async () => {
+      const { id, outcome } = await importCard(store, user.id, {
+        ...choices,
+        card,
+        gear,
+        isMatch,
+        joinToId: joins ? otherHalf?.id : undefined
+      }).catch(explained);
+
+      navigation.replace('SessionDetail', { id });
+      showSnack({
+        tone: outcome === 'unchanged' ? 'info' : 'success',
+        message: t(`import.outcome.${outcome}`)
+      });
+    }, t('failure.save'));
+  }
+
+  return {
+    // The store shows the new session a moment before the screen leaves.
+    state: holder && !busy ? 'known' : deleted ? 'deleted' : 'new',
+    discipline: {
+      value: code,
+      onChange: setDisciplineCode,
+      error: !code && attention ? t('invalid.required') : undefined,
+      attention
+    },
+    day: { value: day, onChange: setDay },
+    gear: { value: gear, onChange: setGear },
+    isMatch: { value: isMatch, onChange: setIsMatch },
+    joins: { value: joins, onChange: setJoins },
+    otherHalf,
+    confirm,
+    busy
+  } as const;
+}

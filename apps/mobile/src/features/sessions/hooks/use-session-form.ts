@@ -1,0 +1,159 @@
+import {
+  dropsScores,
+  type DraftProblem
+} from '@shooting/domain/entry/draft-problems';
+import { draftProblems } from '@shooting/domain/entry/draft-session';
+import {
+  draftOfSession,
+  emptyScores
+} from '@shooting/domain/entry/session-draft';
+import { lastUsedGear } from '@shooting/domain/gear/last-used-gear';
+import type { Entity } from '@shooting/domain/schemas/kinds';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { askToConfirm, confirmDiscard } from '@/components/ui/confirm.store';
+import { showSnack } from '@/components/ui/snackbar.store';
+import { problemText } from '@/features/sessions/entry-words.utils';
+import {
+  dropKeptEntry,
+  isUnsaved,
+  keepEntry,
+  readKeptEntry,
+  saveEntry
+} from '@/features/sessions/session-entry.repository';
+import {
+  createEntryStore,
+  freshEntry,
+  type EntryStore
+} from '@/features/sessions/session-entry.store';
+import { attempt, useAttempt } from '@/lib/actions';
+import { useAppNavigation } from '@/lib/use-app-navigation';
+import { deviceToday } from '@/lib/use-today';
+import { haptic } from '@/platform/haptics';
+import { newId } from '@/store/new-id';
+import { useSettings } from '@/store/settings';
+import { useUserStore } from '@/store/use-account';
+
+function pointAt({ store }: EntryStore, problem: DraftProblem) {
+  const { saveAttempts, draft } = store.getState();
+  const isDetail =
+    problem.field === 'notes' ||
+    (problem.code === 'not-a-count' && draft.scores.method !== 'unscored');
+
+  store.setState({
+    saveAttempts: saveAttempts + 1,
+    firstProblem: problem,
+    part: isDetail ? 'details' : 'scores',
+    ...(problem.field === 'shot' && {
+      cursor: problem.cell,
+      followedSeries: problem.cell.series
+    })
+  });
+  haptic('warning');
+
+  if (problem.field === 'shot' || problem.field === 'session') {
+    showSnack({ tone: 'danger', message: problemText(problem) });
+  }
+}
+
+/** Opens, keeps and saves the form. Going back keeps the draft; only Cancel drops it. */
+export function useSessionForm(original: Entity<'sessions'> | undefined) {
+  const { t } = useTranslation('sessions');
+  const records = useUserStore();
+  const { mainDiscipline, timeZone } = useSettings();
+  const navigation = useAppNavigation();
+  const { run, busy } = useAttempt();
+
+  function startingEntry() {
+    if (original) {
+      return freshEntry(draftOfSession(original.id, original), true);
+    }
+
+    const disciplineCode = mainDiscipline ?? '10m-air-pistol';
+    const day = deviceToday();
+    const gear = lastUsedGear(records.summaries.all(), { disciplineCode, day });
+    const scores = emptyScores(disciplineCode);
+
+    return freshEntry(
+      { id: newId(), day, scores, gear, isMatch: false, notes: '' },
+      false
+    );
+  }
+
+  const [entry] = useState(() => {
+    const kept = readKeptEntry(records, original?.id);
+
+    return createEntryStore(kept ?? startingEntry(), kept !== undefined);
+  });
+  const { store } = entry;
+
+  useEffect(
+    () =>
+      store.subscribe((state, before) => {
+        const report = (isKeepingFailed: boolean) => () =>
+          store.setState({ isKeepingFailed });
+
+        if (state.draft !== before.draft) {
+          keepEntry(records, state).then(report(false), report(true));
+        }
+      }),
+    [records, store]
+  );
+
+  const mayDrop = async () =>
+    !isUnsaved(store.getState()) || (await confirmDiscard());
+
+  async function save() {
+    const state = store.getState();
+    const { scores, id } = state.draft;
+    const [problem] = draftProblems(state.draft, state.opened);
+
+    if (problem) {
+      return pointAt(entry, problem);
+    }
+
+    if (
+      dropsScores(scores) &&
+      !(await askToConfirm({
+        title: t('form.dropScoresTitle'),
+        message: t('form.dropScoresMessage', {
+          method: t(`form.methods.${scores.method}`)
+        }),
+        confirmLabel: t('action.save')
+      }))
+    ) {
+      return;
+    }
+
+    await run(async () => {
+      await saveEntry(records, state, original, timeZone);
+      // The session is safe, and a draft left behind is recognised as saved.
+      dropKeptEntry(records, original?.id).catch(console.warn);
+
+      if (original) {
+        navigation.popTo('SessionDetail', { id });
+      } else {
+        navigation.replace('SessionDetail', { id });
+      }
+    }, t('failure.save'));
+  }
+
+  async function cancel() {
+    if (await mayDrop()) {
+      await attempt(() => dropKeptEntry(records, original?.id));
+      navigation.goBack();
+    }
+  }
+
+  async function startOver() {
+    if (await mayDrop()) {
+      store.setState({
+        ...startingEntry(),
+        isRestored: false,
+        saveAttempts: 0
+      });
+    }
+  }
+
+  return { entry, save, cancel, startOver, busy };
+}

@@ -1,0 +1,86 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { VirtualList } from '@/components/styled/virtual-list';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen, ScreenTitle } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { EmptyView } from '@/components/ui/states';
+import { CardConfirmation } from '@/features/sessions/components/card-confirmation';
+import { RangeCardRow } from '@/features/sessions/components/range-card-row';
+import {
+  useRangeFile,
+  type ListedCard
+} from '@/features/sessions/hooks/use-range-file';
+
+export function RangeFileScreen() {
+  const { t } = useTranslation('sessions');
+  const { file, cards, refusal, query, setQuery, choose, isReading } =
+    useRangeFile();
+  const [picked, setPicked] = useState<ListedCard>();
+  const notice = refusal !== undefined && (
+    <Notice tone="danger" title={t('import.failed')} message={refusal} />
+  );
+  const chooseButton = (
+    <Button
+      icon={FileUp}
+      variant={file ? 'secondary' : 'primary'}
+      label={t(file ? 'import.chooseAnother' : 'import.choose')}
+      busy={isReading}
+      onPress={choose}
+    />
+  );
+
+  if (picked) {
+    return (
+      <CardConfirmation listed={picked} onCancel={() => setPicked(undefined)} />
+    );
+  }
+
+  if (!file) {
+    return (
+      <Screen footer={chooseButton}>
+        {notice}
+        <EmptyView
+          icon={FileUp}
+          title={t('import.introTitle')}
+          message={t('import.intro')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen scroll={false} footer={chooseButton}>
+      <VirtualList
+        data={cards}
+        keyExtractor={({ card }) => `${card.startNumber} ${card.key}`}
+        header={
+          <>
+            {notice}
+            <ScreenTitle
+              title={t('import.pickCard')}
+              subtitle={t('import.cards', {
+                count: file.cards.length,
+                name: file.name
+              })}
+            />
+            <SearchField
+              label={t('import.search')}
+              value={query}
+              onChange={setQuery}
+            />
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyView icon={Search} title={t('import.noCard')} />
+        }
+        renderItem={({ item }) => (
+          <RangeCardRow {...item} onPress={() => setPicked(item)} />
+        )}
+      />
+    </Screen>
+  );
+}

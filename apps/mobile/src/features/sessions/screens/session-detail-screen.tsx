@@ -1,0 +1,119 @@
+import { FACES } from '@shooting/domain/disciplines/faces';
+import { countRings, zonesOf } from '@shooting/domain/scoring/totals';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HeaderMenu } from '@/components/ui/action-sheet';
+import { Card } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { GroupSection } from '@/features/analysis/components/group-section';
+import { SeriesTable } from '@/features/analysis/components/series-table';
+import { SessionFigures } from '@/features/analysis/components/session-figures';
+import { TargetFilters } from '@/features/analysis/components/target-filters';
+import { TargetView } from '@/features/analysis/components/target-view';
+import { ZoneTable } from '@/features/analysis/components/zone-table';
+import { useTargetSelection } from '@/features/analysis/hooks/use-target-selection';
+import { SessionCostSection } from '@/features/costs/components/session-cost-section';
+import { SessionRecordBadges } from '@/features/progress/components/session-record-badges';
+import { ScoreboardSessionSection } from '@/features/scoreboard/components/scoreboard-session-section';
+import { MissingSession } from '@/features/sessions/components/missing-session';
+import { SessionHeadline } from '@/features/sessions/components/session-headline';
+import {
+  useSessionDetail,
+  type SessionDetail
+} from '@/features/sessions/hooks/use-session-detail';
+import { useShareTarget } from '@/features/sessions/hooks/use-share-target';
+
+/** For a scoreboard's session whose discipline is not known yet. */
+const USUAL_GAUGE_MM = 4.5;
+
+function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
+  const { t } = useTranslation(['sessions', 'analysis']);
+  const selection = useTargetSelection(counted);
+  const { viewRef, canvasRef, share, isSharing } = useShareTarget(summary);
+  const { discipline } = counted;
+  const shots = counted.series.flat();
+  const firstFace = discipline?.stages[0].face;
+
+  return (
+    <Screen className="pt-4">
+      <HeaderMenu
+        title={t('route.session')}
+        actions={[
+          { label: t('action.edit'), icon: Pencil, onPress: edit },
+          selection !== null && {
+            label: t('detail.share'),
+            icon: Share2,
+            onPress: share
+          },
+          {
+            label: t('action.delete'),
+            icon: Trash,
+            destructive: true,
+            onPress: remove
+          }
+        ]}
+      />
+      <View className="gap-3">
+        <View ref={viewRef} collapsable={false}>
+          <Card>
+            <SessionHeadline summary={summary} />
+            <SessionRecordBadges sessionId={summary.id} />
+            {selection && (
+              <TargetView
+                {...{ selection, canvasRef }}
+                gaugeMm={discipline?.gaugeMm ?? USUAL_GAUGE_MM}
+                showsControls={!isSharing}
+              />
+            )}
+          </Card>
+        </View>
+        {selection && <TargetFilters {...{ selection, discipline }} />}
+        {(selection ?? summary.rhythm) && <SessionFigures summary={summary} />}
+      </View>
+      <ScoreboardSessionSection sessionId={summary.id} />
+      {selection && <GroupSection selection={selection} />}
+      {summary.series.length > 0 && (
+        <Section title={t('analysis:series.title')}>
+          <SeriesTable
+            {...{ summary, counted }}
+            highlighted={selection?.seriesAt}
+          />
+        </Section>
+      )}
+      {shots.length > 0 && (
+        <Section title={t('analysis:zones.title')}>
+          <ZoneTable
+            zones={zonesOf(
+              countRings(shots, discipline?.maxRing ?? 10),
+              firstFace ? FACES[firstFace].lowestRing : undefined
+            )}
+          />
+          {!selection && (
+            <Text variant="small" tone="muted">
+              {t('analysis:target.noPositions')}
+            </Text>
+          )}
+        </Section>
+      )}
+      {notes ? (
+        <Section title={t('word.notes')}>
+          <Card>
+            <Text selectable>{notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
+      <SessionCostSection sessionId={summary.id} />
+    </Screen>
+  );
+}
+
+export function SessionDetailScreen({ id }: { id: string }) {
+  const detail = useSessionDetail(id);
+
+  return detail ? <Detail key={id} {...detail} /> : <MissingSession />;
+}

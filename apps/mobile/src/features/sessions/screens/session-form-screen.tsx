@@ -1,0 +1,92 @@
+import type { Entity } from '@shooting/domain/schemas/kinds';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { FormFooter } from '@/components/ui/form-footer';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
+import { EntryDetailsSection } from '@/features/sessions/components/entry-details-section';
+import { EntryPad } from '@/features/sessions/components/entry-pad';
+import {
+  EntryScoresSection,
+  SumOfSeries
+} from '@/features/sessions/components/entry-scores-section';
+import { MissingSession } from '@/features/sessions/components/missing-session';
+import { useEditedSession } from '@/features/sessions/hooks/use-edited-session';
+import { EntryContext } from '@/features/sessions/hooks/use-entry';
+import { useSessionForm } from '@/features/sessions/hooks/use-session-form';
+
+const PARTS = ['scores', 'details'] as const;
+
+function SessionForm({ original }: { original?: Entity<'sessions'> }) {
+  const { t } = useTranslation('sessions');
+  const { entry, save, cancel, startOver, busy } = useSessionForm(original);
+  const { store } = entry;
+  const isLocked = original?.source === 'scoreboard';
+  const part = useStore(store, state => (isLocked ? 'details' : state.part));
+  const method = useStore(store, state => state.draft.scores.method);
+  const isRestored = useStore(store, state => state.isRestored);
+  const isKeepingFailed = useStore(store, state => state.isKeepingFailed);
+  const showsScores = part === 'scores';
+
+  return (
+    <EntryContext value={entry}>
+      <View className="flex-1 bg-page">
+        <View className="w-full max-w-page gap-2 self-center px-4 pt-2">
+          {!isLocked && (
+            <Segments
+              label={t('form.parts')}
+              options={PARTS.map(value => ({
+                value,
+                label: t(`form.${value}`)
+              }))}
+              value={part}
+              onChange={chosen => store.setState({ part: chosen })}
+            />
+          )}
+          {isKeepingFailed && (
+            <Notice tone="warning" message={t('form.draftFailed')} />
+          )}
+        </View>
+        <Screen
+          key={part}
+          className="gap-3 py-3"
+          footer={
+            <>
+              {showsScores && method === 'shots' && <EntryPad />}
+              {showsScores && method === 'totals' && <SumOfSeries />}
+              <FormFooter onCancel={cancel} onSave={save} busy={busy} />
+            </>
+          }
+        >
+          {isRestored && (
+            <Notice
+              message={t('form.restored')}
+              actions={[{ label: t('form.startOver'), onPress: startOver }]}
+            />
+          )}
+          {showsScores ? (
+            <EntryScoresSection />
+          ) : (
+            <EntryDetailsSection isLocked={isLocked} />
+          )}
+        </Screen>
+      </View>
+    </EntryContext>
+  );
+}
+
+export function NewSessionScreen() {
+  return <SessionForm />;
+}
+
+export function EditSessionScreen({ id }: { id: string }) {
+  const original = useEditedSession(id);
+
+  return original ? (
+    <SessionForm key={id} original={original} />
+  ) : (
+    <MissingSession />
+  );
+}
