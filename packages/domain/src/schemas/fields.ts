@@ -3,7 +3,7 @@ import { DISCIPLINE_CODES } from '../disciplines/disciplines';
 import { LIMITS } from '../limits';
 
 /** Any 8-4-4-4-12 hex id, so that ids made by other programs are welcome. */
-export const recordId = z.guid();
+export const recordId = z.guid().toLowerCase();
 
 export const freeText = z
   .string()

@@ -41,6 +41,8 @@ export const sessionFields = sessionGearSchema.extend({
   /** The local day, which reports use. */
   day: plainDate,
   source: z.enum(SESSION_SOURCES),
+  /** Its id in the program that sent it through the API. An import has an origin instead. */
+  externalId: z.string().min(1).max(200).optional(),
   origin: z
     .object({
       provider: z.string().min(1).max(40),

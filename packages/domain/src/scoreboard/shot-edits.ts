@@ -6,7 +6,7 @@ import type { Shot } from '../sessions/shot';
 type Edits = NonNullable<Session['edits']>;
 
 /** Leaves out what is empty, so that an edit and its reverse give the original again. */
-function withEdits(session: Session, changes: Edits): Session {
+export function withEdits(session: Session, changes: Edits): Session {
   const { disciplineCode, flippedWarmups, setAside } = {
     ...session.edits,
     ...changes

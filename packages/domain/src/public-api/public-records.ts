@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { gearUsageOf, lineOf, type Firing } from '../gear/gear-usage';
+import { roundCountOf } from '../gear/round-count';
+import { KIND_SCHEMAS, type Data, type Kind } from '../schemas/kinds';
+import { SESSION_SHAPE } from './public-session';
+import {
+  plainShape,
+  shapeWithMoney,
+  type Fields,
+  type PublicShape
+} from './public-shape';
+
+/** Settings are part of the account instead. */
+export type PublicKind = Exclude<Kind, 'settings'>;
+
+export const PUBLIC_SHAPES: Record<PublicKind, PublicShape<Fields>> = {
+  sessions: SESSION_SHAPE,
+  firearms: plainShape(KIND_SCHEMAS.firearms, { roundCount: z.int() }),
+  ammo: plainShape(KIND_SCHEMAS.ammo),
+  purchases: shapeWithMoney(KIND_SCHEMAS.purchases, 'totalPrice'),
+  maintenance: shapeWithMoney(KIND_SCHEMAS.maintenance, 'cost'),
+  sights: plainShape(KIND_SCHEMAS.sights),
+  licences: plainShape(KIND_SCHEMAS.licences),
+  recommendations: plainShape(KIND_SCHEMAS.recommendations)
+};
+
+export const PUBLIC_KINDS = Object.keys(PUBLIC_SHAPES) as PublicKind[];
+
+/** Gives records as the API and the export show them. Round counts come from the sessions, newest first. */
+export function publicViewOf(sessions: readonly Firing[]) {
+  const usage = gearUsageOf(sessions);
+
+  return (kind: PublicKind, id: string, stored: Fields): Fields => ({
+    id,
+    ...PUBLIC_SHAPES[kind].toPublic(id, stored),
+    ...(kind === 'firearms' && {
+      roundCount: roundCountOf(stored as Data<'firearms'>, lineOf(usage, id))
+    })
+  });
+}
