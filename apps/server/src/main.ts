@@ -1,10 +1,21 @@
+import { backUpToFile, restoreFromFile } from './backup/backup-file';
 import { startServer } from './server';
-import { settingsFromEnvironment, SetupError } from './settings';
+import {
+  settingsFromEnvironment,
+  SetupError,
+  type ServerSettings
+} from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
-async function serve(): Promise<void> {
-  const server = await startServer(settingsFromEnvironment(process.env));
+const USAGE = `Usage: shooting-sport-training [COMMAND]
+  (none)         Start the server
+  backup FILE    Write all accounts and records to FILE
+  restore FILE   Replace all accounts and records with those in FILE
+Settings are environment variables: HOST, PORT, DATA_DIR, DATABASE_URL and others.`;
+
+async function serve(settings: ServerSettings): Promise<void> {
+  const server = await startServer(settings);
   let closing: Promise<void> | undefined;
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
@@ -21,8 +32,26 @@ async function serve(): Promise<void> {
   console.log(`Shooting Sport Training is at ${server.url}/app/`);
 }
 
+async function run([command, file, extra]: string[]): Promise<void> {
+  const settings = settingsFromEnvironment(process.env);
+
+  if (command === undefined) {
+    await serve(settings);
+  } else if (command === 'backup' && file && !extra) {
+    await backUpToFile(settings, file);
+    console.log(`Wrote ${file}.`);
+  } else if (command === 'restore' && file && !extra) {
+    await restoreFromFile(settings, file);
+    console.log(`Restored ${file}. Devices will upload what it lacks.`);
+  } else if (command === '--help') {
+    console.log(USAGE);
+  } else {
+    throw new SetupError(USAGE);
+  }
+}
+
 try {
-  await serve();
+  await run(process.argv.slice(2));
 } catch (error) {
   const isPlain =
     error instanceof SetupError ||

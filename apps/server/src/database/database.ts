@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 interface RowsResult extends PgQueryResultHKT {
@@ -16,3 +17,8 @@ export interface OpenDatabase {
 }
 
 export type ReportError = (error: unknown) => void;
+
+/** For what the query builder cannot say. The engines differ on bigint, so select none. */
+export async function rowsOf<Row>(db: Database, query: SQL): Promise<Row[]> {
+  return (await db.execute(query)).rows as Row[];
+}

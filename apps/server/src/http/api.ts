@@ -7,15 +7,18 @@ import { accountRoutes } from '../account/account.routes';
 import { authRoutes } from '../auth/auth.routes';
 import { requireUser } from '../auth/require-user';
 import type { Routes } from '../context';
+import { recordRoutes } from '../records/records.routes';
 import { scoreboardRoutes } from '../scoreboard/scoreboard.routes';
 import { syncRoutes } from '../sync/sync.routes';
 import { healthRoutes } from './health.routes';
+import { describeApi } from './openapi';
 
 const FEATURES: Routes[] = [
   healthRoutes,
   authRoutes,
   accountRoutes,
   scoreboardRoutes,
+  recordRoutes,
   syncRoutes
 ];
 
@@ -52,6 +55,8 @@ export const api: Routes = async (app, context) => {
   app.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+
+  await describeApi(app);
 
   for (const routes of FEATURES) {
     await app.register(routes, context);

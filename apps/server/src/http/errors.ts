@@ -4,7 +4,10 @@ import {
   refusal
 } from '@shooting/sync/service/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { RateLimitError } from '../auth/rate-limits';
+
+export const errorSchema = z.object({ code: z.string(), message: z.string() });
 
 function refusalFor(error: FastifyError): ApiError | undefined {
   const { statusCode = 500 } = error;

@@ -1,7 +1,11 @@
+import type { Server } from '@shooting/sync/client/http';
 import type { Grant } from '@shooting/sync/protocol/accounts';
+import {
+  syncResponseSchema,
+  type SyncRequest
+} from '@shooting/sync/protocol/messages';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import type { Server } from '@shooting/sync/client/http';
 
 export const PASSWORD = 'ten point nine';
 
@@ -53,7 +57,39 @@ export async function signUp(target: Target) {
 
   assert.equal(status, 201);
 
-  return { ...body, email, call: clientOf(target, body.accessToken) };
+  const call = clientOf(target, body.accessToken);
+  const sync = async (request: Partial<SyncRequest> = {}) =>
+    syncResponseSchema.parse(
+      (
+        await call('POST /sync', {
+          epoch: null,
+          cursor: 0,
+          operations: [],
+          ...request
+        })
+      ).body
+    );
+
+  return { ...body, email, call, sync };
 }
 
 export type Shooter = Awaited<ReturnType<typeof signUp>>;
+
+export function assertRefused(
+  answer: Answer<Json>,
+  status: number,
+  code: string,
+  message = /./
+): void {
+  assert.deepEqual([answer.status, answer.body.code], [status, code]);
+  assert.match(String(answer.body.message), message);
+}
+
+export function assertHolds(actual: unknown, expected: Json): void {
+  const held = Object.keys(expected).map(name => [
+    name,
+    (actual as Json)[name]
+  ]);
+
+  assert.deepEqual(Object.fromEntries(held), expected);
+}

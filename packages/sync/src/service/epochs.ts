@@ -11,9 +11,13 @@ export interface Counter {
   restores: Restore[];
 }
 
-/** The clock puts the new epoch above every rev that the lost history can have reached. */
-export function counterAfterRestore(counter: Counter, nowMs: number): Counter {
-  const epoch = Math.max(counter.lastRev + 1, nowMs * 1000);
+/** Where the last rev of the lost history is unknown, the clock puts the new epoch above it. */
+export function counterAfterRestore(
+  counter: Counter,
+  nowMs: number,
+  lostLastRev = 0
+): Counter {
+  const epoch = Math.max(counter.lastRev + 1, lostLastRev + 1, nowMs * 1000);
 
   return {
     epoch,

@@ -1,0 +1,45 @@
+import { getTableName, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { attempts, grants } from '../auth/auth.table';
+import { rowsOf, type Database } from '../database/database';
+
+export const FORMAT = 'shooting-sport-training backup';
+
+/** A backup is JSON lines: this header, then batches of rows, then the end mark. Either engine reads it. */
+export const headerSchema = z.object({
+  format: z.literal(FORMAT),
+  migrations: z.int()
+});
+
+export const batchSchema = z.object({
+  table: z.string(),
+  rows: z.array(z.looseObject({})).min(1)
+});
+
+export const END_MARK = '{"end":true}';
+
+/** An old copy of these would sign in again a device that has signed out since. */
+const LEFT_OUT: string[] = [getTableName(grants), getTableName(attempts)];
+
+/** Asked of the database, so that a new table cannot be forgotten. Each comes after those that it refers to. */
+export async function tablesToBackUp(db: Database): Promise<string[]> {
+  const tables = await rowsOf<{ name: string }>(
+    db,
+    sql`with recursive tables (id, depth) as (
+        select oid, 0 from pg_class
+        where relkind = 'r' and relnamespace = current_schema()::regnamespace
+        union
+        select conrelid, depth + 1 from pg_constraint join tables on confrelid = id
+        where conrelid <> confrelid)
+      select relname as name from tables join pg_class on oid = id
+      group by relname order by max(depth), relname`
+  );
+
+  return tables
+    .map(({ name }) => name)
+    .filter(name => !LEFT_OUT.includes(name));
+}
+
+export function migrationsApplied(db: Database): Promise<number> {
+  return db.$count(sql`drizzle.__drizzle_migrations`);
+}

@@ -1,0 +1,147 @@
+import {
+  PUBLIC_KINDS,
+  PUBLIC_SHAPES,
+  type PublicKind
+} from '@shooting/domain/public-api/public-records';
+import { instant } from '@shooting/domain/schemas/fields';
+import { listRecords, readRecord } from '@shooting/sync/service/read-records';
+import {
+  bodySchemasOf,
+  changeQuerySchema,
+  listQuerySchema,
+  recordParamsSchema as params,
+  writeHeadersSchema as headers
+} from '@shooting/sync/service/record-requests';
+import {
+  changeRecord,
+  createRecord,
+  deleteRecord
+} from '@shooting/sync/service/write-records';
+import { z } from 'zod';
+import type { User } from '../account/users.table';
+import type { Routes } from '../context';
+import { errorSchema } from '../http/errors';
+import { recordsOf } from './user-records';
+
+function answerSchemasOf(kind: PublicKind) {
+  const { sent, computed } = PUBLIC_SHAPES[kind];
+  const row = z.object({ id: z.string(), rev: z.int(), userId: z.string() });
+  const item: z.ZodType = z.union([
+    row.extend({ ...sent.shape, ...computed }),
+    row.extend({ deletedAt: instant })
+  ]);
+
+  return {
+    item,
+    page: z.object({
+      items: z.array(item),
+      cursor: z.int(),
+      more: z.boolean()
+    }),
+    conflict: errorSchema.extend({ current: item })
+  };
+}
+
+function routesOf(kind: PublicKind): Routes {
+  const tags = [kind];
+  const bodies = bodySchemasOf(kind);
+  const { item, page, conflict } = answerSchemasOf(kind);
+  const change = {
+    tags,
+    params,
+    headers,
+    querystring: changeQuerySchema,
+    response: { 200: item, 409: conflict }
+  };
+
+  return async (app, context) => {
+    const collectionOf = ({ user }: { user: User }) => ({
+      records: recordsOf(context, user),
+      userId: user.id,
+      kind
+    });
+    const writeOf = (
+      request: { user: User; headers: z.infer<typeof headers> },
+      id: string
+    ) => ({
+      ...collectionOf(request),
+      id,
+      idempotencyKey: request.headers['idempotency-key']
+    });
+
+    app.get(
+      `/${kind}`,
+      {
+        schema: {
+          tags,
+          summary: 'List what changed since a cursor, deletions included',
+          querystring: listQuerySchema,
+          response: { 200: page }
+        }
+      },
+      request => listRecords(collectionOf(request), request.query.since)
+    );
+
+    app.get(
+      `/${kind}/:id`,
+      {
+        schema: { tags, summary: 'Read one', params, response: { 200: item } }
+      },
+      request => readRecord(collectionOf(request), request.params.id)
+    );
+
+    app.post(
+      `/${kind}`,
+      {
+        schema: {
+          tags,
+          summary: 'Add one, with an id that the client makes',
+          headers,
+          body: bodies.create,
+          response: { 201: item, 409: conflict }
+        }
+      },
+      async (request, reply) => {
+        const { id, ...sent } = request.body;
+
+        return reply
+          .code(201)
+          .send(await createRecord(writeOf(request, id), sent));
+      }
+    );
+
+    app.patch(
+      `/${kind}/:id`,
+      {
+        schema: {
+          ...change,
+          summary: 'Change the fields that are sent; null clears one',
+          body: bodies.change
+        }
+      },
+      request =>
+        changeRecord(
+          writeOf(request, request.params.id),
+          request.query.baseRev,
+          request.body
+        )
+    );
+
+    app.delete(
+      `/${kind}/:id`,
+      { schema: { ...change, summary: 'Delete one' } },
+      request =>
+        deleteRecord(
+          writeOf(request, request.params.id),
+          request.query.baseRev,
+          context.now()
+        )
+    );
+  };
+}
+
+export const recordRoutes: Routes = async (app, context) => {
+  for (const kind of PUBLIC_KINDS) {
+    await app.register(routesOf(kind), context);
+  }
+};

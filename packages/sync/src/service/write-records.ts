@@ -1,0 +1,158 @@
+import { PUBLIC_SHAPES } from '@shooting/domain/public-api/public-records';
+import type { Fields } from '@shooting/domain/public-api/public-shape';
+import { ShotsLockedError } from '@shooting/domain/public-api/public-shots';
+import { derivedId } from '@shooting/domain/schemas/derived-ids';
+import { InvalidRecordError } from '@shooting/domain/schemas/kinds';
+import type { Row } from '../protocol/apply-operations';
+import type { RecordState } from '../protocol/messages';
+import { readSettings } from './account-settings';
+import { ApiError, invalidInput, refusal } from './api-error';
+import { readRecord, type Collection } from './read-records';
+import {
+  writeOperations,
+  type RecordWriter,
+  type UserRecords
+} from './record-table';
+
+export interface Write extends Collection<UserRecords> {
+  id: string;
+  idempotencyKey?: string;
+}
+
+interface Intent {
+  action: 'create' | 'change' | 'delete';
+  baseRev: number;
+  sent?: Fields;
+  wanted(row: Row | undefined, writer: RecordWriter): Promise<RecordState>;
+}
+
+/** Without a key the request names itself, so the same POST again is harmless even after an edit. */
+function opIdOf({ kind, id, idempotencyKey }: Write, intent: Intent): string {
+  return derivedId(
+    intent.action,
+    kind,
+    id,
+    idempotencyKey || JSON.stringify([intent.baseRev, intent.sent])
+  );
+}
+
+async function apply(
+  write: Write,
+  intent: Intent,
+  writer: RecordWriter
+): Promise<'done' | 'conflict'> {
+  const { kind, id } = write;
+  const { action, baseRev } = intent;
+  const opId = opIdOf(write, intent);
+  const [row] = await writer.rows([{ kind, id }]);
+
+  if (!row && action !== 'create') {
+    throw refusal('not_found');
+  }
+
+  const mayRepeat = write.idempotencyKey || action === 'create';
+
+  if (row && mayRepeat && (await writer.receipts([opId])).length > 0) {
+    return 'done';
+  }
+
+  const isStale = row && (baseRev < row.editRev || baseRev > row.rev);
+
+  if (isStale && action !== 'create') {
+    return 'conflict';
+  }
+
+  const [result] = await writeOperations(writer, [
+    { opId, kind, id, baseRev, ...(await intent.wanted(row, writer)) }
+  ]);
+
+  if (result?.outcome === 'rejected') {
+    throw invalidInput(result.message);
+  }
+
+  return result?.outcome === 'applied' ? 'done' : 'conflict';
+}
+
+function perform(write: Write, intent: Intent): Promise<Fields> {
+  return write.records.write(async writer => {
+    const outcome = await apply(write, intent, writer);
+    const current = await readRecord({ ...write, records: writer }, write.id);
+
+    if (outcome === 'conflict') {
+      throw new ApiError(409, 'conflict', 'The server has another version.', {
+        current
+      });
+    }
+
+    return current;
+  });
+}
+
+async function storedState(
+  { kind }: Write,
+  sent: Fields,
+  stored: Fields | undefined,
+  writer: RecordWriter
+): Promise<RecordState> {
+  const { timeZone } = await readSettings(writer);
+
+  try {
+    const data = PUBLIC_SHAPES[kind].toStored(sent, stored, timeZone);
+
+    // As it will be read back, so that a repeat compares equal.
+    return { data: JSON.parse(JSON.stringify(data)) as Fields };
+  } catch (error) {
+    if (error instanceof ShotsLockedError) {
+      throw new ApiError(400, 'shots_locked', error.message);
+    }
+
+    throw error instanceof InvalidRecordError
+      ? invalidInput(error.message)
+      : error;
+  }
+}
+
+export function createRecord(write: Write, sent: Fields): Promise<Fields> {
+  return perform(write, {
+    action: 'create',
+    baseRev: 0,
+    sent,
+    wanted: (_row, writer) => storedState(write, sent, undefined, writer)
+  });
+}
+
+export function changeRecord(
+  write: Write,
+  baseRev: number,
+  sent: Fields
+): Promise<Fields> {
+  const { deletedAt, ...changes } = sent;
+
+  return perform(write, {
+    action: 'change',
+    baseRev,
+    sent,
+    async wanted(row, writer) {
+      if (!row?.data || (row.deletedAt && deletedAt !== null)) {
+        throw refusal('not_found');
+      }
+
+      return storedState(write, changes, row.data, writer);
+    }
+  });
+}
+
+export function deleteRecord(
+  write: Write,
+  baseRev: number,
+  nowMs: number
+): Promise<Fields> {
+  return perform(write, {
+    action: 'delete',
+    baseRev,
+    wanted: async () => ({
+      data: null,
+      deletedAt: new Date(nowMs).toISOString()
+    })
+  });
+}
