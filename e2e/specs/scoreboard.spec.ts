@@ -20,7 +20,7 @@ test('acceptance check 10: two new sessions, synced twice, are added once', asyn
 }) => {
   await shooter.open(page);
   await page.getByRole('tab', { name: 'More' }).click();
-  await press(page, 'Scoreboard link');
+  await page.getByRole('button', { name: /^Scoreboard link/ }).click();
   await page.getByLabel('SIUS e-mail').fill(account.email);
   await page.getByLabel('SIUS password').fill('mistyped');
   await press(page, 'Link account');
@@ -81,7 +81,8 @@ test('a training arrives on opening the app, and an offline edit survives its gr
   await shooter.open(page);
   await press(page, 'Choose discipline');
   await page.getByRole('radio', { name: '10m Air Pistol' }).click();
-  await page.getByTestId('session-row').first().click();
+  await page.getByRole('tab', { name: 'Sessions' }).click();
+  await page.getByTestId('session-row').last().click();
 
   await context.setOffline(true);
   await page.getByRole('button', { name: /^Adjust shots/ }).click();
