@@ -55,7 +55,7 @@ export function BarChart({ bars, formatValue, accessibilityLabel }: Props) {
       <ScrubArea
         summary={accessibilityLabel}
         valueText={`${title}: ${formatValue(chosen.value)}`}
-        stops={scales ? places.map(place => scales.x(place)) : []}
+        stops={places.map(place => scales?.x(place) ?? 0)}
         selected={selected}
         onSelect={index => setChosenKey(bars[index]?.key)}
       >

@@ -51,7 +51,6 @@ export function ScrubArea({
     .onUpdate(({ x }) => select(nearest(stops, x)));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .enabled(stops.length > 0)
     .maxDistance(SLOP)
     .onStart(({ x }) => onTap(nearest(stops, x)));
 

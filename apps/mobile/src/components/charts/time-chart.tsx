@@ -24,7 +24,7 @@ export function TimeChart({
   return (
     <ScrubArea
       {...scrubbing}
-      stops={scales ? points.map(({ at }) => scales.x(at)) : []}
+      stops={points.map(({ at }) => scales?.x(at) ?? 0)}
     >
       <TimePlot
         points={points}
