@@ -61,9 +61,11 @@ function stageMarks(result: Result, fullShots: number[]): Mark[] {
 }
 
 /** To the 0.01 mm that positions are kept in, so that no record falls by an invisible margin. */
-export function meanRadiusOf({ session }: Result): number | null {
-  return session.meanRadiusMm !== null &&
-    session.positionedShots >= RADIUS_MIN_SHOTS
+export function meanRadiusOf(
+  { session }: Result,
+  minShots: number
+): number | null {
+  return session.meanRadiusMm !== null && session.positionedShots >= minShots
     ? Math.round(session.meanRadiusMm * 100) / 100
     : null;
 }
@@ -72,7 +74,7 @@ export function marksOf(result: Result): Mark[] {
   const { course, session, total } = result;
   const discipline = DISCIPLINES[course.disciplineCode];
   const fullShots = fullStageShots(discipline);
-  const meanRadius = meanRadiusOf(result);
+  const meanRadius = meanRadiusOf(result, RADIUS_MIN_SHOTS);
   const marks = [markOf(result, 'total', course, total, session.innerTens)];
   let bestSeries = -1;
 

@@ -59,6 +59,7 @@ interface Stretch {
 
 export const MAX_TREND_POINTS = 100;
 const ROLLING_SESSIONS = 5;
+const GROUP_MIN_SHOTS = 2;
 const MAX_EXTRA_RECORDS = 20;
 const MAX_GEAR_CHANGES = 40;
 const PERIOD_DAYS = { month: 31, quarter: 92, year: 366 };
@@ -93,7 +94,7 @@ export function passesFilter(result: Result, filter: TrendFilter): boolean {
 
 function valueOf(result: Result, metric: TrendMetric): number | null {
   if (metric === 'meanRadius') {
-    return meanRadiusOf(result);
+    return meanRadiusOf(result, GROUP_MIN_SHOTS);
   }
 
   return metric === 'total'
@@ -244,7 +245,7 @@ export function trendOf(
   };
 }
 
-/** The latest changes to the firearms that shot a trend's sessions, within its dates. */
+/** The latest changes to the firearms that shot a trend's sessions, within its dates. Oldest first, as given. */
 export function gearChangesIn<
   Change extends { day: PlainDate; firearmId: string }
 >({ points }: Trend, changes: readonly Change[]): Change[] {
@@ -258,6 +259,5 @@ export function gearChangesIn<
 
   return changes
     .filter(each => firearms.has(each.firearmId) && isInRange(each.day, range))
-    .sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day))
     .slice(-MAX_GEAR_CHANGES);
 }

@@ -2,15 +2,15 @@ type Rgba = readonly [number, number, number, number];
 
 /** From thin to dense. It brightens all the way, so it reads on the black and without colour vision. */
 export const HEAT_STOPS: readonly Rgba[] = [
-  [150, 30, 110, 150],
-  [215, 35, 60, 205],
-  [255, 77, 0, 220],
-  [255, 170, 20, 225],
-  [255, 243, 170, 230]
+  [150, 30, 110, 140],
+  [215, 35, 60, 190],
+  [255, 77, 0, 200],
+  [255, 170, 20, 200],
+  [255, 243, 170, 200]
 ];
 
 /** Below this density the colour fades out to the bare target. */
-const FADE_BELOW = 0.03;
+const FADE_BELOW = 0.05;
 const SHADES = 256;
 
 const RAMP = Array.from({ length: SHADES }, (_, shade) => {

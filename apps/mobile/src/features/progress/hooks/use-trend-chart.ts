@@ -8,6 +8,7 @@ import {
   type TrendFilter,
   type TrendMetric
 } from '@shooting/domain/progress/trend';
+import { useGearEvents } from '@/features/gear/hooks/use-gear-events';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 
 export interface TrendQuery {
@@ -20,7 +21,7 @@ export interface TrendQuery {
 /** A trend as the chart takes it, in the user's units and words. */
 export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
   const { t, format, words } = useProgressWords();
-  const gearEvents: { day: string; firearmId: string; label: string }[] = [];
+  const gearEvents = useGearEvents();
   const trend = trendOf(results, metric, filter, range);
   const { course } = filter;
   const isRadius = metric === 'meanRadius';
