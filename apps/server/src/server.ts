@@ -33,8 +33,16 @@ export interface RunningServer extends BuiltApp {
 /** Long enough for a full batch on a weak signal. */
 const REQUEST_TIMEOUT_MS = 120_000;
 
-/** The server without a port, for `app.inject`. */
-export async function buildApp({
+/** A connection that was busy at shutdown would otherwise be kept alive, and hold the process up. */
+function endConnectionsOnClose(app: FastifyInstance): void {
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) {
+      app.server.closeIdleConnections();
+    }
+  });
+}
+
+async function buildApp({
   now = Date.now,
   logStream,
   ...given
@@ -45,7 +53,9 @@ export async function buildApp({
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy,
-    frameworkErrors: sendError
+    frameworkErrors: sendError,
+    // A request that meets the shutdown is served, since the database closes last.
+    return503OnClosing: false
   });
   const report = (error: unknown) =>
     app.log.error({ err: error }, 'background work failed');
@@ -63,6 +73,7 @@ export async function buildApp({
     await stopPruning();
     await database.close();
   });
+  endConnectionsOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw refusal('not_found');

@@ -8,6 +8,13 @@ export class SetupError extends Error {
 
 const positive = z.coerce.number().int().min(1);
 const origin = z.url({ protocol: /^https?$/ });
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6()
+]);
 
 /** Each is read from the variable of the same name in capitals: `dataDir` from DATA_DIR. */
 const settingsSchema = z.object({
@@ -26,7 +33,14 @@ const settingsSchema = z.object({
     .optional(),
   webDir: z.string().default(WEB_EXPORT_DIR),
   /** Addresses or ranges, separated by commas, whose X-Forwarded-For is believed. */
-  trustProxy: z.string().optional(),
+  trustProxy: z
+    .string()
+    .refine(
+      list =>
+        list.split(',').every(entry => proxy.safeParse(entry.trim()).success),
+      "Expected the proxy's addresses or ranges, such as loopback or 10.0.0.0/8."
+    )
+    .optional(),
   logLevel: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('warn'),

@@ -75,7 +75,7 @@ export const accountRoutes: Routes = async (app, context) => {
     async ({ user, body, ip }) => {
       const signedIn = await limitGuesses(
         context,
-        { email: user.email, address: ip },
+        { account: user.email, secret: 'password', address: ip },
         () => changePassword(context, user, body)
       );
 

@@ -8,7 +8,7 @@ import { deletedAccounts, users, type User } from './users.table';
 export function deleteAccount(db: Database, user: User): Promise<void> {
   return db.transaction(async transaction => {
     await transaction.delete(users).where(eq(users.id, user.id));
-    await forgetGuesses(transaction, user.email);
+    await forgetGuesses(transaction, user);
     await transaction
       .insert(deletedAccounts)
       .values({ tokenPrefixHash: digestOf(user.tokenPrefix) })

@@ -45,8 +45,10 @@ export const authRoutes: Routes = async (app, context) => {
     '/auth/login',
     publicRoute('Sign in', signInSchema),
     async ({ body: { email, password }, ip }) => {
-      const signedIn = await limitGuesses(context, { email, address: ip }, () =>
-        signIn(context, email, password)
+      const signedIn = await limitGuesses(
+        context,
+        { account: email, secret: 'password', address: ip },
+        () => signIn(context, email, password)
       );
 
       if (!signedIn) {
@@ -80,8 +82,7 @@ export const authRoutes: Routes = async (app, context) => {
     async ({ body, ip }) => {
       const signedIn = await limitGuesses(
         context,
-        // Its own tally, so that forgetting the password does not block the way back in.
-        { email: body.email, address: ip, secret: 'recovery-code' },
+        { account: body.email, secret: 'recovery-code', address: ip },
         () => resetPassword(context, body)
       );
 

@@ -7,9 +7,18 @@ import { digestOf } from './secrets';
 
 const ANY = '*';
 const SIGN_UP = 'sign-up';
-const SECRETS = ['password', 'recovery-code'] as const;
+
+/** Each has its own tally, so that forgetting the password does not block the way back in. */
+const SECRETS = ['password', 'recovery-code', 'scoreboard'] as const;
 
 type Secret = (typeof SECRETS)[number];
+
+interface Guess {
+  /** The e-mail, or the user's id. */
+  account: string;
+  secret: Secret;
+  address: string;
+}
 
 interface Tally {
   subject: string;
@@ -24,8 +33,8 @@ export class RateLimitError extends ApiError {
   }
 }
 
-function subjectOf(email: string, secret: Secret): string {
-  return digestOf(`${secret} ${email}`);
+function subjectOf(account: string, secret: Secret): string {
+  return digestOf(`${secret} ${account}`);
 }
 
 function isTally({ subject, address }: Tally) {
@@ -72,21 +81,14 @@ export function countSignUp(
   );
 }
 
-/**
- * Runs a check of a password or recovery code, which gives undefined for a wrong one. The guess is
- * counted first, so guesses sent together cannot pass the limit, and a right one is taken back.
- */
-export async function limitGuesses<T>(
+async function countedCheck<T>(
   context: ServerContext,
-  guesser: { email: string; address: string; secret?: Secret },
+  own: Tally,
   check: () => Promise<T | undefined>
 ): Promise<T | undefined> {
   const { db, settings } = context;
-  const subject = subjectOf(guesser.email, guesser.secret ?? 'password');
-  const address = digestOf(guesser.address);
-  const own = { subject, address };
-  const ofAddress = { subject: ANY, address };
-  const ofAccount = { subject, address: ANY };
+  const ofAddress = { ...own, subject: ANY };
+  const ofAccount = { ...own, address: ANY };
 
   // Narrowest first: one address that keeps on trying never locks the owner out elsewhere.
   await count(context, own, settings.failuresPerAccountAndAddress);
@@ -109,8 +111,42 @@ export async function limitGuesses<T>(
   return result;
 }
 
-export async function forgetGuesses(db: Database, email: string) {
-  const subjects = SECRETS.map(secret => subjectOf(email, secret));
+/** Guesses at one secret wait their turn, so many right ones sent together never look like too many. */
+const lastGuess = new Map<string, Promise<unknown>>();
+
+/**
+ * Runs a check of a secret, which gives undefined for a wrong one. The guess is counted first, so
+ * that guesses sent to several processes cannot pass the limit, and a right one is taken back.
+ */
+export async function limitGuesses<T>(
+  context: ServerContext,
+  { account, secret, address }: Guess,
+  check: () => Promise<T | undefined>
+): Promise<T | undefined> {
+  const subject = subjectOf(account, secret);
+  const run = () =>
+    countedCheck(context, { subject, address: digestOf(address) }, check);
+  const guess = lastGuess.get(subject)?.then(run, run) ?? run();
+
+  lastGuess.set(subject, guess);
+
+  try {
+    return await guess;
+  } finally {
+    if (lastGuess.get(subject) === guess) {
+      lastGuess.delete(subject);
+    }
+  }
+}
+
+export async function forgetGuesses(
+  db: Database,
+  { id, email }: { id: string; email: string }
+): Promise<void> {
+  const subjects = SECRETS.flatMap(secret => [
+    subjectOf(id, secret),
+    subjectOf(email, secret)
+  ]);
 
   await db.delete(attempts).where(inArray(attempts.subject, subjects));
 }

@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import { invalidInput } from '@shooting/sync/service/api-error';
 import { parseInput } from '@shooting/sync/service/parse-input';
 import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
@@ -38,8 +37,7 @@ function acceptJson(app: FastifyInstance): void {
 export const api: Routes = async (app, context) => {
   await app.register(compress, {
     encodings: ['gzip'],
-    requestEncodings: ['gzip'],
-    onInvalidRequestPayload: () => invalidInput('The body is not valid gzip.')
+    requestEncodings: ['gzip']
   });
   acceptJson(app);
   requireUser(app, context);

@@ -16,6 +16,10 @@ function refusalFor(error: FastifyError): ApiError | undefined {
     return error;
   }
 
+  if (statusCode === 400 && /^Z_|INVALID_CONTENT$/.test(error.code)) {
+    return invalidInput('The body is not valid gzip.');
+  }
+
   switch (statusCode) {
     case 403:
     case 404:

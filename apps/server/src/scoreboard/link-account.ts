@@ -15,7 +15,7 @@ export async function linkAccount(
   // Refusals are limited, so that the server cannot be used to guess passwords at the provider.
   const answer = await limitGuesses(
     context,
-    { email: `scoreboard ${userId}`, address },
+    { account: userId, secret: 'scoreboard', address },
     () =>
       provider.signIn(credentials).catch((error: unknown) => {
         if (!(error instanceof ProviderError)) {

@@ -19,6 +19,8 @@ export const webRoutes: FastifyPluginAsync<{ webDir: string }> = async (
   await app.register(staticFiles, {
     root,
     serve: false,
+    // A missing build is reported to whoever asks for the page.
+    suppressWarning: true,
     cacheControl: false,
     // Assets of packages are exported under node_modules/.pnpm.
     dotfiles: 'allow'

@@ -1,46 +1,79 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 
 const ROOT = join(import.meta.dirname, '../../../..');
+const FROM_SOURCE = ['--import', 'tsx', 'apps/server/src/main.ts'];
+
+type Variables = Record<string, string | undefined>;
 
 export interface ServerProcess {
   url: string;
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  pid: number | undefined;
+  stop(signal?: NodeJS.Signals): Promise<unknown>;
 }
 
-/** The real server on a free port, started as an operator would, with no variables but these. */
-export async function spawnServer(
-  env: Record<string, string | undefined>
-): Promise<ServerProcess> {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'apps/server/src/main.ts'],
-    {
-      cwd: ROOT,
-      env: { PATH: process.env.PATH, PORT: '0', ...env },
-      stdio: ['ignore', 'pipe', 'inherit']
-    }
-  );
-  const exited = once(child, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', (chunk: Buffer) => {
-      const address = /http:\/\/127\.0\.0\.1:\d+/.exec(String(chunk));
+/** An empty folder that goes when this process ends. */
+export function scratchFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'shooting-'));
 
-      if (address) {
-        resolve(address[0]);
-      }
-    });
-    void exited.then(() =>
-      reject(new Error('The server stopped before it listened.'))
-    );
+  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
+
+  return folder;
+}
+
+/** The server's command on a free port, run as an operator would, with no variables but these. */
+export function runCommand(
+  env: Variables,
+  parameters: string[] = [],
+  entry = FROM_SOURCE
+) {
+  const child = spawn(process.execPath, [...entry, ...parameters], {
+    cwd: ROOT,
+    env: { PATH: process.env.PATH, PORT: '0', ...env }
   });
+  const errors: Buffer[] = [];
+  const ended = once(child, 'close').then(([code]) => ({
+    code: code as number | null,
+    errors: Buffer.concat(errors).toString()
+  }));
+  const firstLine = once(createInterface(child.stdout), 'line');
+
+  child.stderr.on('data', (chunk: Buffer) => errors.push(chunk));
 
   return {
-    url,
-    async stop(signal) {
+    child,
+    ended,
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
-      await exited;
+
+      return ended;
+    },
+    /** Its origin, once it listens. */
+    async address(): Promise<string> {
+      const first = await Promise.race([firstLine, ended]);
+      const [url] = /http:\/\/[^/]+/.exec(String(first)) ?? [];
+
+      if (!url) {
+        throw new Error(`The server did not start: ${JSON.stringify(first)}`);
+      }
+
+      return url;
     }
   };
+}
+
+export async function spawnServer(
+  env: Variables,
+  entry?: string[]
+): Promise<ServerProcess> {
+  const { child, address, stop } = runCommand(env, [], entry);
+  const url = await address();
+
+  createInterface(child.stderr).on('line', console.error);
+
+  return { url, pid: child.pid, stop };
 }

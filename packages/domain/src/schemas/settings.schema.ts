@@ -33,8 +33,8 @@ export const DEFAULT_SETTINGS: Settings = {
   startNumber: null
 };
 
-/** A setting's record: its id is the setting's key. */
-export const settingSchema = z.object({ value: z.json() });
+/** A setting's record: its id is the setting's key, whose schema above checks the value. */
+export const settingSchema = z.object({ value: z.custom<z.core.util.JSONType>() });
 
 export function isSettingKey(key: string): key is SettingKey {
   return Object.keys(DEFAULT_SETTINGS).includes(key);
