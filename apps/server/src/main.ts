@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { backUpToFile, restoreFromFile } from './backup/backup-file';
 import { startServer } from './server';
 import {

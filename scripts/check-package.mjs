@@ -1,0 +1,136 @@
+// Usage: node scripts/check-package.mjs [SOURCE]
+// Installs the package in an empty folder and does the main job with it. SOURCE is anything that
+// `npm install` takes, such as a git URL; by default the checkout is packed into a tarball.
+import assert from 'node:assert/strict';
+import { execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { ROOT } from './workspace.mjs';
+
+const folder = mkdtempSync(join(tmpdir(), 'shooting-package-'));
+const command = join(folder, 'node_modules/.bin/shooting-sport-training');
+const asOperator = {
+  cwd: folder,
+  env: { PATH: process.env.PATH, PORT: '0' },
+  stdio: ['ignore', 'pipe', 'inherit']
+};
+const credentials = { email: 'shooter@example.com', password: randomUUID() };
+
+function npm(cwd, ...parameters) {
+  execFileSync('npm', [...parameters, '--loglevel=error'], {
+    cwd,
+    stdio: 'inherit'
+  });
+}
+
+function pack() {
+  npm(ROOT, 'pack', '--pack-destination', folder);
+
+  return `./${readdirSync(folder).find(name => name.endsWith('.tgz'))}`;
+}
+
+async function withServer(work) {
+  const server = spawn(command, asOperator);
+  const exited = once(server, 'exit');
+
+  try {
+    const [line] = await Promise.race([
+      once(createInterface(server.stdout), 'line'),
+      exited
+    ]);
+    const [url] =
+      /http:\/\/[^/]+/.exec(line) ?? assert.fail('The server did not start.');
+
+    await work(url);
+  } finally {
+    server.kill();
+    await exited;
+  }
+
+  assert.equal(server.exitCode, 0);
+}
+
+async function call(url, { accessToken, body } = {}) {
+  const response = await fetch(url, {
+    method: body ? 'POST' : 'GET',
+    headers: {
+      'content-type': 'application/json',
+      authorization: `Bearer ${accessToken}`
+    },
+    body: JSON.stringify(body)
+  });
+
+  assert.ok(response.ok, `${url} answered ${response.status}.`);
+
+  return response;
+}
+
+/** npm leaves some names out of a package, so each file that the app names is asked for. */
+async function loadWebApp(url) {
+  const page = await (await call(url)).text();
+  const scripts = [...page.matchAll(/src="(\/app\/[^"]+)"/g)].map(
+    ([, path]) => path
+  );
+  const sources = await Promise.all(
+    scripts.map(async path => (await call(url + path)).text())
+  );
+  const assets = [
+    ...sources.join().matchAll(/"(\/app\/assets\/[^"]+\.\w+)"/g)
+  ].map(([, path]) => path);
+
+  assert.ok(assets.length > 0, 'The page names no script with assets.');
+
+  for (const path of ['/app/canvaskit.wasm', ...assets]) {
+    await (await call(url + path)).arrayBuffer();
+  }
+}
+
+async function logMatch(url) {
+  const { accessToken } = await (
+    await call(`${url}/auth/signup`, { body: credentials })
+  ).json();
+
+  await call(`${url}/sessions`, {
+    accessToken,
+    body: {
+      id: randomUUID(),
+      disciplineCode: '10m-air-pistol',
+      date: new Date().toISOString(),
+      source: 'manual',
+      shots: [10, 9, 8].map((value, at) => ({
+        seriesNo: 1,
+        index: at + 1,
+        value
+      }))
+    }
+  });
+}
+
+async function findMatch(url) {
+  const grant = await (
+    await call(`${url}/auth/login`, { body: credentials })
+  ).json();
+  const { items } = await (await call(`${url}/sessions`, grant)).json();
+
+  assert.deepEqual(
+    items.map(({ total }) => total),
+    [27]
+  );
+}
+
+try {
+  writeFileSync(join(folder, 'package.json'), '{"private":true}');
+  npm(folder, 'install', '--no-audit', '--no-fund', process.argv[2] ?? pack());
+  await withServer(url => loadWebApp(url).then(() => logMatch(url)));
+  execFileSync(command, ['backup', 'backup.gz'], asOperator);
+  rmSync(join(folder, 'data'), { recursive: true });
+  execFileSync(command, ['restore', 'backup.gz'], asOperator);
+  await withServer(findMatch);
+  console.log('The package installs, serves the app and keeps a session.');
+} finally {
+  rmSync(folder, { recursive: true, force: true });
+}
