@@ -31,7 +31,7 @@ function startOf({ startedAt }: Exercise, shots: readonly Shot[]): number {
 
 export function importedSession(
   provider: string,
-  { listing, isBackfill }: QueuedExercise,
+  { listing, isBackfill }: Pick<QueuedExercise, 'listing' | 'isBackfill'>,
   shots: readonly Shot[],
   { timeZone, exerciseDisciplines }: Settings
 ): Session {

@@ -98,6 +98,13 @@ test('the password is not sent to a page that is not the plain form', async () =
   }
 });
 
+test('a refused sign-in code is not taken for a wrong password', async () => {
+  standIn.fault = kind =>
+    kind === 'token' ? json(400, { error: 'invalid_grant' }) : undefined;
+
+  await assert.rejects(sius.signIn(standIn.account), { problem: 'unreadable' });
+});
+
 test('gives up on endless redirects', async () => {
   standIn.fault = () => redirect('/oauth2/consent');
 

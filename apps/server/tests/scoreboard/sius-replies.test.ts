@@ -21,7 +21,7 @@ import { StandInAccount } from '../support/stand-in/accounts';
 import { listLine, shotReply } from '../support/stand-in/exercises';
 
 const ZONE = 'Europe/Madrid';
-const { REAL_DATA_DIR } = process.env;
+const REAL_DATA_DIR = process.env.REAL_DATA_DIR;
 
 const parse = (reply: unknown) => parseShotReply(reply, '', ZONE);
 const replyOf = (...shots: object[]) => ({

@@ -1,4 +1,5 @@
 import { DISCIPLINES, fullMatchShots } from '../disciplines/disciplines';
+import { QUIET_MS } from '../scoreboard/review';
 import { isCloudSession } from '../sessions/cloud-session';
 import type { SessionSummary } from '../sessions/session-summary';
 import { beats, marksOf, weightiestFirst, type Mark } from './marks';
@@ -39,7 +40,6 @@ export interface CelebrationInput {
 
 export const EMPTY_MEMORY: CelebrationMemory = { waiting: [], retired: [] };
 
-const QUIET_MS = 30 * 60_000;
 const RETIRED_KEPT = 200;
 
 /** The session's marks that are the standing record. */

@@ -4,7 +4,12 @@ import { z } from 'zod';
 const count = z.int().min(0);
 
 export const credentialsSchema = z.object({
-  email: z.string().trim().min(1).max(254).regex(/^[^\0]*$/),
+  email: z
+    .string()
+    .trim()
+    .min(1)
+    .max(254)
+    .regex(/^[^\0]*$/),
   password: z.string().min(1).max(1024)
 });
 

@@ -64,10 +64,11 @@ function withUsualGear(
       };
 }
 
+/** With an exercise name, the answer is also kept for later sessions. */
 export function answerDiscipline(
   store: RecordStore,
   question: {
-    exerciseName: string | undefined;
+    exerciseName?: string;
     sessions: readonly { id: string }[];
   },
   code: DisciplineCode

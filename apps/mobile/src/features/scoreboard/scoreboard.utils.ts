@@ -9,7 +9,10 @@ const CHANGE_KINDS = ['added', 'updated', 'toReview'] as const;
 
 /** The server asks the scoreboard for these, even while its answers cannot be read. */
 export function isActive(link: ScoreboardLink | undefined): boolean {
-  return Boolean(link?.providerName) && (link?.status === 'linked' || link?.status === 'error');
+  return (
+    Boolean(link?.providerName) &&
+    (link?.status === 'linked' || link?.status === 'error')
+  );
 }
 
 /** Such as "2 added, 1 updated, 1 to review". Empty when nothing changed. */

@@ -127,8 +127,8 @@ export const scoreboard = {
   },
   review: {
     title: 'To review',
-    more_one: '{{count}} more after these',
-    more_other: '{{count}} more after these',
+    more_one: '{{count}} more to review',
+    more_other: '{{count}} more to review',
     sessions_one: '{{count}} session',
     sessions_other: '{{count}} sessions',
     which: 'Which discipline was this?',

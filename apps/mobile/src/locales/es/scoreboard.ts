@@ -37,9 +37,9 @@ export const scoreboard: typeof english = {
       'Tu contraseña se usa una sola vez para entrar en {{provider}} y nunca se guarda. La app solo lee tus resultados.',
     refused: 'El marcador ha rechazado este correo y esta contraseña.',
     captcha:
-      'La app no puede resolverlo. Inténtalo más tarde o importa un archivo de la galería.',
+      'La app no puede resolverlo. Inténtalo más tarde o importa el archivo de tu galería de tiro.',
     second_factor:
-      'Las cuentas con verificación en dos pasos no se pueden vincular. Puedes importar un archivo de la galería.',
+      'Las cuentas con verificación en dos pasos no se pueden vincular. Puedes importar el archivo de tu galería de tiro.',
     unreachable:
       'Tu conexión funciona, pero el marcador no responde. Inténtalo de nuevo en unos minutos.',
     unreadable:
@@ -59,7 +59,7 @@ export const scoreboard: typeof english = {
     second_factor: {
       title: 'El marcador pide un segundo factor',
       message:
-        'La sincronización se ha detenido. Importa archivos de la galería.'
+        'La sincronización se ha detenido. Importa el archivo de tu galería de tiro.'
     },
     unreachable: {
       title: 'El marcador no responde',
@@ -113,8 +113,8 @@ export const scoreboard: typeof english = {
     detail: 'Repasa de nuevo todo tu historial'
   },
   file: {
-    title: 'Importar archivo de galería',
-    detail: 'El CSV que guarda una galería SIUS'
+    title: 'Importar un archivo',
+    detail: 'El CSV que guarda una galería de tiro con SIUS'
   },
   unlink: {
     action: 'Desvincular',
@@ -163,7 +163,7 @@ export const scoreboard: typeof english = {
   },
   session: {
     fromCloud: 'Del marcador',
-    fromFile: 'De un archivo de galería',
+    fromFile: 'De un archivo',
     edited: 'Editada por ti',
     tooShort:
       'Con menos de una serie puntuada, esta sesión solo cuenta para el coste y el desgaste.'

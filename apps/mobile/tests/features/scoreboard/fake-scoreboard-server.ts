@@ -1,7 +1,4 @@
-import type {
-  ScoreboardLink,
-  ScoreboardSync
-} from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 
 export const UNLINKED: ScoreboardLink = {
   status: 'unlinked',
@@ -28,8 +25,7 @@ export const PASSWORD = 'scoreboard-password';
 export function fakeScoreboardServer(link: ScoreboardLink) {
   const server = {
     link,
-    calls: [] as string[],
-    result: {} as Partial<ScoreboardSync>
+    calls: [] as string[]
   };
 
   function answer(route: string, body: string): unknown {
@@ -47,8 +43,7 @@ export function fakeScoreboardServer(link: ScoreboardLink) {
           ...server.link,
           added: 0,
           updated: 0,
-          more: false,
-          ...server.result
+          more: false
         };
       default:
         throw new TypeError('Network request failed');

@@ -113,6 +113,19 @@ test('a merge waits for the user, moves what they entered and can be undone', as
   expect(screen.queryByText('The same session twice?')).toBeNull();
 });
 
+test("merging from the typed session's screen leads to the one that is left", async () => {
+  const typed = synced(20, { source: 'manual', origin: undefined });
+
+  await renderApp({
+    path: `sessions/${typed.id}`,
+    records: [synced(20), typed]
+  });
+  expect(screen.queryByText('Adjust shots')).toBeNull();
+  await press('Merge');
+
+  expect(await screen.findByText('Adjust shots')).toBeVisible();
+});
+
 test('an edit keeps the shots that arrive while the form is open', async () => {
   const session = synced(30);
   const { store } = await renderApp({

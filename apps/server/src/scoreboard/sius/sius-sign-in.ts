@@ -44,7 +44,8 @@ function createVisitor(http: ProviderHttp, settings: SiusSettings) {
       const cookie = await jar.getCookieString(url.href);
       const reply = await http({
         url,
-        headers: cookie ? { cookie } : undefined,
+        // A refusal is known by its English wording.
+        headers: { 'accept-language': 'en', ...(cookie && { cookie }) },
         form: hop === 0 ? form : undefined
       });
       const location = reply.headers.get('location');

@@ -35,8 +35,11 @@ export async function requestTokens(
       throw new ProviderError('unreadable', 'SIUS refuses SIUS_CLIENT_ID.');
     }
 
+    // A sign-in code is refused only after the password was accepted.
     const isRefusal =
-      [400, 401].includes(reply.status) || reply.text.includes('invalid_grant');
+      grant.refresh_token !== undefined &&
+      ([400, 401].includes(reply.status) ||
+        reply.text.includes('invalid_grant'));
 
     throw new ProviderError(
       isRefusal ? 'refused' : 'unreadable',

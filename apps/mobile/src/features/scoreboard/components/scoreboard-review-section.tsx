@@ -32,7 +32,7 @@ export function ScoreboardReviewSection() {
           <ImportProgress {...link.progress} />
         </Card>
       )}
-      <ReviewListSection most={2} />
+      <ReviewListSection most={1} />
     </>
   );
 }

@@ -68,7 +68,9 @@ export function useRememberedDisciplines(): void {
       );
 
       if (code) {
-        answerDiscipline(store, question, code).catch(console.warn);
+        answerDiscipline(store, { sessions: question.sessions }, code).catch(
+          console.warn
+        );
       }
     }
   }, [store, sessions, exerciseDisciplines]);
