@@ -56,7 +56,8 @@ function trailingTally(
   date: PlainDate
 ): Tally {
   const today = dayNumber(date);
-  const bought = dated(purchases).filter(({ day }) => day > today - days);
+  const freed = dateOfDayNumber(today - days);
+  const bought = dated(purchases.filter(each => each.date > freed));
   const windows = trailingWindows(bought, days);
   const { end, total } = windows.fullestContaining(today);
 

@@ -88,15 +88,18 @@ export function planReminders(rules: ReminderRules): {
 }
 
 /** For a device that cannot notify: each valid licence's latest reminder that has come up and was not yet seen. */
-export function unseenReminders(rules: ReminderRules): Reminder[] {
-  const today = localDayAt(rules.now, rules.timeZone);
-
-  return rules.licences
+export function unseenReminders(
+  licences: readonly Licence[],
+  leadDays: readonly number[],
+  seenKeys: readonly string[],
+  today: PlainDate
+): Reminder[] {
+  return licences
     .filter(licence => expiryOf(licence, today).state !== 'expired')
     .flatMap(licence =>
-      remindersOf(licence, rules.leadDays)
+      remindersOf(licence, leadDays)
         .filter(({ date }) => date <= today)
         .slice(-1)
     )
-    .filter(reminder => !wasSent(reminder, rules));
+    .filter(({ key }) => !seenKeys.includes(key));
 }

@@ -23,7 +23,7 @@ const clickValueSchema = z.discriminatedUnion('unit', [
 export type ClickValue = z.infer<typeof clickValueSchema>;
 
 /** A service falls due at whichever of the two comes first. */
-const serviceIntervalSchema = z.object({
+export const serviceIntervalSchema = z.object({
   kind: requiredText,
   everyRounds: count.min(1).optional(),
   everyDays: dayCount.optional(),

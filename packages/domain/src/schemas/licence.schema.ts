@@ -3,6 +3,8 @@ import { count, dayCount, freeText, plainDate, recordId } from './fields';
 
 export const LICENCE_CLASSES = ['F', 'E', 'D'] as const;
 
+export const MAX_EXTRA_LIMITS = 50;
+
 const scopedLimit = z.object({
   quantity: count,
   firearmId: recordId.optional(),
@@ -34,7 +36,7 @@ export const licenceSchema = z
     expiryDate: plainDate,
     purchaseLimit: count.optional(),
     limitPeriodDays: dayCount.optional(),
-    extraLimits: z.array(limitSchema).max(50).optional(),
+    extraLimits: z.array(limitSchema).max(MAX_EXTRA_LIMITS).optional(),
     isArchived: z.boolean().optional()
   })
   .refine(licence => licence.expiryDate >= licence.issueDate, {

@@ -112,16 +112,17 @@ test('only the soonest reminders are handed to the system', () => {
 });
 
 test('without notifications the latest reminder waits in the app until it is seen', () => {
-  const given = rules('2027-02-20', '2027-01-06T15:00Z');
-  const [reminder] = unseenReminders(given);
+  const unseen = (today: string, seen: string[] = []) =>
+    unseenReminders(
+      [licence({ expiryDate: '2027-02-20' })],
+      [60, 30, 7],
+      seen,
+      today
+    );
+  const [reminder] = unseen('2027-01-06');
 
   assert.equal(reminder?.leadDays, 60);
-
-  const seen = { ...given, marks: { [reminder.key]: given.now } };
-
-  assert.deepEqual(unseenReminders(seen), []);
-  assert.equal(
-    unseenReminders({ ...seen, now: Date.parse('2027-01-21') })[0]?.leadDays,
-    30
-  );
+  assert.deepEqual(unseen('2027-01-06', [reminder.key]), []);
+  assert.equal(unseen('2027-01-21', [reminder.key])[0]?.leadDays, 30);
+  assert.deepEqual(unseen('2027-02-21'), []);
 });

@@ -1,3 +1,7 @@
+import type { GearRecords } from '@shooting/domain/gear/gear-book';
+
+export type GearKind = keyof GearRecords;
+
 export const COMMON_CALIBRES = [
   '4.5 mm',
   '.22 LR',
@@ -19,3 +23,5 @@ export type GearTab = (typeof GEAR_TABS)[number];
 
 /** The value of a picker's last option, which adds a record instead of choosing one. */
 export const ADD_NEW = 'add-new';
+
+export const CLICK_UNITS = { mm: 'mm', moa: 'MOA', mrad: 'mrad' } as const;

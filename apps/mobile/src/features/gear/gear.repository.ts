@@ -12,8 +12,7 @@ import type {
   RecordWrite,
   Undo
 } from '@shooting/sync/store/record-store';
-
-export type GearKind = keyof GearRecords;
+import type { GearKind } from '@/features/gear/gear.constants';
 
 interface KeptBook {
   records: GearRecords;

@@ -52,7 +52,9 @@ export const gear = {
     opening: 'Opening round count',
     openingHint: 'Rounds fired before the sessions logged here.',
     openingDate: 'Counted on',
-    openingDateHint: 'Sessions before this day are then left out of the count.'
+    openingDateHint: 'Sessions before this day are then left out of the count.',
+    roundsCaption_one: 'round',
+    roundsCaption_other: 'rounds'
   },
   click: {
     title: 'Click value',
@@ -131,7 +133,9 @@ export const gear = {
       right: '{{count}} right',
       down: '{{count}} down',
       up: '{{count}} up'
-    }
+    },
+    noClicks: 'No clicks',
+    direction: 'Direction: {{field}}'
   },
   ammo: {
     one: 'Ammunition',
@@ -152,7 +156,8 @@ export const gear = {
     priceHint:
       'For sessions with no priced lot. A new price leaves earlier sessions alone.',
     lots: 'Lots',
-    noLots: 'Each purchase becomes a lot, with its own stock and price.'
+    noLots: 'Each purchase becomes a lot, with its own stock and price.',
+    each: 'Per round'
   },
   lot: {
     number: 'Lot number',
@@ -170,7 +175,9 @@ export const gear = {
     countHint:
       'The difference is kept as a correction. Costs and limits on purchases do not change.',
     corrections: 'Stock corrections',
-    removeCorrection: 'Remove the correction of {{date}}'
+    removeCorrection: 'Remove the correction of {{date}}',
+    stockCaption: 'in stock',
+    noCorrections: 'If the box and the app disagree, count what is left.'
   },
   compare: {
     title: 'Groups by lot',
@@ -180,7 +187,8 @@ export const gear = {
     tooFew: 'Too few shots to tell',
     noLeader:
       'Too few shots to tell these apart: the gap at the top could be chance.',
-    measure: 'Mean radius; smaller is better.'
+    measure: 'Mean radius; smaller is better.',
+    meanRadius: 'mean radius'
   },
   purchase: {
     one: 'Purchase',
@@ -198,7 +206,9 @@ export const gear = {
     over: '{{amount}} over the limit',
     overBody:
       'With this purchase the licence went past a limit. Purchases from your other devices count too.',
-    saveAnyway: 'Save anyway'
+    saveAnyway: 'Save anyway',
+    chooseLicence: 'Choose a licence, or No licence.',
+    anyFirearm: 'No particular firearm'
   },
   assign: {
     title: 'Assign gear',

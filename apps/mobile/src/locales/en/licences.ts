@@ -58,7 +58,9 @@ export const licences = {
       permit: '{{quantity}} from {{from}} to {{to}}',
       stock: '{{quantity}} held at once',
       except: 'all but {{calibre}}'
-    }
+    },
+    needsBoth: 'A limit needs both a quantity and a period.',
+    noneInForce: 'No limit is in force today'
   },
   allowance: {
     title: 'Allowed today',
@@ -82,7 +84,9 @@ export const licences = {
     available: '{{amount}} allowed',
     counted: 'Purchases that count',
     afterSync: "After syncing, a purchase is over its licence's limit.",
-    view: 'View'
+    view: 'View',
+    show: 'Show what counts',
+    hide: 'Hide what counts'
   },
   reminder: {
     title: 'Reminders',
@@ -118,5 +122,8 @@ export const licences = {
     excess: 'Over the limit by',
     yes: 'Yes',
     no: 'No'
-  }
+  },
+  none: 'No licence',
+  issued: 'Issued {{date}}',
+  addPurchase: 'Add purchase'
 };

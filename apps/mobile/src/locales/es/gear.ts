@@ -56,7 +56,9 @@ export const gear: typeof english = {
     opening: 'Disparos iniciales',
     openingHint: 'Disparos hechos antes de las sesiones registradas aquí.',
     openingDate: 'Fecha del recuento',
-    openingDateHint: 'Las sesiones anteriores a este día no se suman.'
+    openingDateHint: 'Las sesiones anteriores a este día no se suman.',
+    roundsCaption_one: 'disparo',
+    roundsCaption_other: 'disparos'
   },
   click: {
     title: 'Valor del clic',
@@ -135,7 +137,9 @@ export const gear: typeof english = {
       right: '{{count}} a la derecha',
       down: '{{count}} abajo',
       up: '{{count}} arriba'
-    }
+    },
+    noClicks: 'Sin clics',
+    direction: 'Dirección: {{field}}'
   },
   ammo: {
     one: 'Munición',
@@ -156,7 +160,8 @@ export const gear: typeof english = {
     priceHint:
       'Para sesiones sin un lote con precio. Un precio nuevo no cambia las sesiones anteriores.',
     lots: 'Lotes',
-    noLots: 'Cada compra es un lote, con sus existencias y su precio.'
+    noLots: 'Cada compra es un lote, con sus existencias y su precio.',
+    each: 'Por cartucho'
   },
   lot: {
     number: 'Número de lote',
@@ -174,7 +179,9 @@ export const gear: typeof english = {
     countHint:
       'La diferencia se guarda como corrección. Los costes y los cupos de compra no cambian.',
     corrections: 'Correcciones de existencias',
-    removeCorrection: 'Quitar la corrección del {{date}}'
+    removeCorrection: 'Quitar la corrección del {{date}}',
+    stockCaption: 'en existencias',
+    noCorrections: 'Si la caja y la app no coinciden, cuenta lo que queda.'
   },
   compare: {
     title: 'Agrupación por lote',
@@ -184,7 +191,8 @@ export const gear: typeof english = {
     tooFew: 'Pocos disparos para saberlo',
     noLeader:
       'Pocos disparos para distinguirlos: la diferencia en cabeza puede ser azar.',
-    measure: 'Radio medio; cuanto menor, mejor.'
+    measure: 'Radio medio; cuanto menor, mejor.',
+    meanRadius: 'radio medio'
   },
   purchase: {
     one: 'Compra',
@@ -203,7 +211,9 @@ export const gear: typeof english = {
     over: '{{amount}} por encima del límite',
     overBody:
       'Con esta compra la licencia superó un límite. También cuentan las compras de tus otros dispositivos.',
-    saveAnyway: 'Guardar igualmente'
+    saveAnyway: 'Guardar igualmente',
+    chooseLicence: 'Elige una licencia o Sin licencia.',
+    anyFirearm: 'Ningún arma en concreto'
   },
   assign: {
     title: 'Asignar equipo',

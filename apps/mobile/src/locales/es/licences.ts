@@ -61,7 +61,9 @@ export const licences: typeof english = {
       permit: '{{quantity}} del {{from}} al {{to}}',
       stock: '{{quantity}} almacenados a la vez',
       except: 'todo salvo {{calibre}}'
-    }
+    },
+    needsBoth: 'Un límite necesita cantidad y periodo.',
+    noneInForce: 'Hoy no hay ningún límite en vigor'
   },
   allowance: {
     title: 'Permitido hoy',
@@ -85,7 +87,9 @@ export const licences: typeof english = {
     available: '{{amount}} permitidos',
     counted: 'Compras que cuentan',
     afterSync: 'Tras sincronizar, una compra supera el límite de su licencia.',
-    view: 'Ver'
+    view: 'Ver',
+    show: 'Ver qué cuenta',
+    hide: 'Ocultar qué cuenta'
   },
   reminder: {
     title: 'Avisos',
@@ -121,5 +125,8 @@ export const licences: typeof english = {
     excess: 'Exceso sobre el límite',
     yes: 'Sí',
     no: 'No'
-  }
+  },
+  none: 'Sin licencia',
+  issued: 'Expedida el {{date}}',
+  addPurchase: 'Añadir compra'
 };

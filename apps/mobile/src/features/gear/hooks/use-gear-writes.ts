@@ -1,6 +1,7 @@
 import type { Data, Entity } from '@shooting/domain/schemas/kinds';
 import { useTranslation } from 'react-i18next';
-import { saveFields, type GearKind } from '@/features/gear/gear.repository';
+import type { GearKind } from '@/features/gear/gear.constants';
+import { saveFields } from '@/features/gear/gear.repository';
 import { attempt, offerUndo } from '@/lib/actions';
 import { haptic } from '@/platform/haptics';
 import { newId } from '@/store/new-id';

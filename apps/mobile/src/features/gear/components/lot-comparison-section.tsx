@@ -1,0 +1,118 @@
+import type { Purchase } from '@shooting/domain/gear/gear-book';
+import type { LotComparison } from '@shooting/domain/gear/lot-comparison';
+import { lotPricePerRound } from '@shooting/domain/gear/lots';
+import { View } from 'react-native';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { BadgeRow } from '@/features/gear/components/badge-row';
+import { EmptyHint } from '@/features/gear/components/empty-hint';
+import { FoldedRows } from '@/features/gear/components/folded-rows';
+import { RowFigure } from '@/features/gear/components/row-figure';
+import { joinFacts } from '@/features/gear/gear.utils';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useLotComparisons } from '@/features/gear/hooks/use-lot-comparisons';
+
+interface Props {
+  firearmId?: string;
+  /** Keeps the comparisons that one of these lots is part of. */
+  includesLot?: (lot: Purchase) => boolean;
+  /** Leaves their rivals out. */
+  isAlone?: boolean;
+}
+
+function Comparison({
+  comparison,
+  shows
+}: {
+  comparison: LotComparison;
+  shows: (lotId: string) => boolean;
+}) {
+  const { t, book, format, counted, firearmName, lotName, perRound } =
+    useGearText();
+  const { firearmId, disciplineCode, bestLotId } = comparison;
+  const lots = comparison.lots.filter(({ lotId }) => shows(lotId));
+  const isUndecided =
+    !bestLotId && lots.filter(lot => lot.hasEnoughShots).length > 1;
+
+  return (
+    <View className="gap-2">
+      <Text variant="small" weight="medium" tone="soft">
+        {joinFacts(
+          t(`discipline.${disciplineCode}`),
+          firearmId && firearmName(firearmId)
+        )}
+      </Text>
+      <FoldedRows items={lots}>
+        {({ lotId, shots, meanRadiusMm, hasEnoughShots }) => {
+          const lot = book.purchases.get(lotId);
+
+          return (
+            <ListRow
+              key={lotId}
+              title={lot ? lotName(lot) : t('ammo.unknown')}
+              detail={[
+                t('shots', counted(shots)),
+                lot && perRound(lotPricePerRound(lot))
+              ]}
+              trailing={
+                <RowFigure
+                  value={format.length(meanRadiusMm)}
+                  caption={t('compare.meanRadius')}
+                />
+              }
+            >
+              <BadgeRow
+                badges={[
+                  lotId === bestLotId && {
+                    label: t('compare.best'),
+                    tone: 'success'
+                  },
+                  !hasEnoughShots && { label: t('compare.tooFew') }
+                ]}
+              />
+            </ListRow>
+          );
+        }}
+      </FoldedRows>
+      {isUndecided && (
+        <Text variant="small" tone="muted">
+          {t('compare.noLeader')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function LotComparisonSection({
+  firearmId,
+  includesLot,
+  isAlone = false
+}: Props) {
+  const { t, book } = useGearText();
+
+  function isOwn(lotId: string) {
+    const lot = book.purchases.get(lotId);
+
+    return !includesLot || (lot !== undefined && includesLot(lot));
+  }
+
+  const comparisons = useLotComparisons().filter(
+    each =>
+      (!firearmId || each.firearmId === firearmId) &&
+      each.lots.some(({ lotId }) => isOwn(lotId))
+  );
+
+  return (
+    <Section title={t('compare.title')}>
+      {comparisons.length === 0 && <EmptyHint message={t('compare.empty')} />}
+      {comparisons.map(each => (
+        <Comparison
+          key={`${each.firearmId} ${each.disciplineCode}`}
+          comparison={each}
+          shows={lotId => !isAlone || isOwn(lotId)}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Purchase } from '@shooting/domain/gear/gear-book';
+import { stockOf } from '@shooting/domain/gear/lots';
+import { ListRow } from '@/components/ui/list-row';
+import { BadgeRow } from '@/features/gear/components/badge-row';
+import { RowFigure } from '@/features/gear/components/row-figure';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useExcesses } from '@/features/licences/hooks/use-excesses';
+import { useAppNavigation } from '@/lib/use-app-navigation';
+
+export function PurchaseRow({ purchase }: { purchase: Purchase }) {
+  const { t, book, format, counted, ammoName, lotName } = useGearText();
+  const navigation = useAppNavigation();
+  const excess = useExcesses().get(purchase.id);
+  const stock = stockOf(book, purchase);
+  const { id, date, quantity, totalPriceCents } = purchase;
+
+  return (
+    <ListRow
+      title={
+        purchase.lotNumber
+          ? lotName(purchase)
+          : ammoName(purchase.ammoProfileId)
+      }
+      detail={[
+        format.day(date),
+        totalPriceCents !== undefined && format.money(totalPriceCents)
+      ]}
+      trailing={
+        <RowFigure
+          value={format.number(quantity)}
+          caption={t('lot.left', counted(Math.max(0, stock)))}
+        />
+      }
+      onPress={() => navigation.navigate('PurchaseDetail', { id })}
+    >
+      <BadgeRow
+        isArchived={purchase.isArchived}
+        badges={[
+          excess !== undefined && {
+            label: t('purchase.over', counted(excess)),
+            tone: 'danger'
+          },
+          stock < 0 && {
+            label: t('lot.overdrawn', counted(stock)),
+            tone: 'warning'
+          },
+          purchase.isUsedAtRange && { label: t('purchase.atRange') }
+        ]}
+      />
+    </ListRow>
+  );
+}

@@ -1,0 +1,103 @@
+import type { Purchase } from '@shooting/domain/gear/gear-book';
+import { stockOf, withCountedStock } from '@shooting/domain/gear/lots';
+import { count } from '@shooting/domain/schemas/fields';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { z } from 'zod';
+import { IconButton } from '@/components/ui/button';
+import { FormFooter } from '@/components/ui/form-footer';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { FoldedRows } from '@/features/gear/components/folded-rows';
+import { withItem } from '@/features/gear/gear.utils';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
+import { attempt } from '@/lib/actions';
+import { checkAgainst } from '@/lib/forms/form-check';
+import { readFields, fieldText } from '@/lib/forms/read-fields';
+import { useForm } from '@/lib/forms/use-form';
+import { useToday } from '@/lib/use-today';
+
+const countSchema = z.object({ counted: count });
+
+function StockCount({ lot, onClose }: { lot: Purchase; onClose: () => void }) {
+  const { t, book } = useGearText();
+  const today = useToday();
+  const writes = useGearWrites('purchases');
+  const form = useForm({
+    initial: { counted: fieldText(Math.max(0, stockOf(book, lot))) },
+    check: draft => {
+      const fields = readFields(draft);
+
+      return checkAgainst(
+        countSchema,
+        { counted: fields.whole('counted') },
+        fields.errors
+      );
+    },
+    async onSubmit({ counted }) {
+      await writes.change(lot.id, {
+        corrections: withCountedStock(book, lot, counted, today).corrections
+      });
+      onClose();
+    }
+  });
+
+  return (
+    <>
+      <TextField
+        label={t('lot.counted')}
+        hint={t('lot.countHint')}
+        inputMode="numeric"
+        selectTextOnFocus
+        {...form.field('counted')}
+      />
+      <FormFooter onCancel={onClose} onSave={form.submit} busy={form.busy} />
+    </>
+  );
+}
+
+export function StockSection({ lot }: { lot: Purchase }) {
+  const { t, format } = useGearText();
+  const writes = useGearWrites('purchases');
+  const [counting, setCounting] = useState(false);
+  const close = () => setCounting(false);
+  const remove = (place: number) =>
+    attempt(() =>
+      writes.change(
+        lot.id,
+        { corrections: withItem(lot.corrections, place) },
+        t('record.deleted')
+      )
+    );
+
+  return (
+    <Section
+      title={t('lot.corrections')}
+      action={{ label: t('lot.count'), onPress: () => setCounting(true) }}
+    >
+      <FoldedRows items={lot.corrections ?? []} empty={t('lot.noCorrections')}>
+        {({ date, rounds }, place) => (
+          <ListRow
+            key={place}
+            title={format.signed(rounds)}
+            detail={format.day(date)}
+            trailing={
+              <IconButton
+                icon={Trash}
+                tone="muted"
+                label={t('lot.removeCorrection', { date: format.day(date) })}
+                onPress={() => remove(place)}
+              />
+            }
+          />
+        )}
+      </FoldedRows>
+      <Sheet open={counting} onClose={close} title={t('lot.count')}>
+        <StockCount lot={lot} onClose={close} />
+      </Sheet>
+    </Section>
+  );
+}

@@ -1,0 +1,131 @@
+import type { Purchase } from '@shooting/domain/gear/gear-book';
+import { allowanceFor } from '@shooting/domain/licences/allowance';
+import { expiryOf } from '@shooting/domain/licences/expiry';
+import { purchaseSchema } from '@shooting/domain/schemas/purchase.schema';
+import { askToConfirm } from '@/components/ui/confirm.store';
+import { useAfterSave } from '@/features/gear/hooks/use-after-save';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
+import {
+  suggestedAmmoId,
+  suggestedFirearmId,
+  suggestedLicenceId
+} from '@/features/gear/purchase-form.domain';
+import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { checkAgainst } from '@/lib/forms/form-check';
+import { readFields, fieldText } from '@/lib/forms/read-fields';
+import { useForm } from '@/lib/forms/use-form';
+import { useToday } from '@/lib/use-today';
+
+export interface PurchaseStart {
+  ammoId?: string;
+  licenceId?: string;
+}
+
+/** In the three pickers undefined follows the suggestion, and null is a chosen "none". */
+function draftOf(
+  purchase: Purchase | undefined,
+  start: PurchaseStart,
+  today: string
+) {
+  return {
+    ammoProfileId: (purchase?.ammoProfileId ?? start.ammoId) as
+      string | null | undefined,
+    licenceId: purchase ? (purchase.licenceId ?? null) : start.licenceId,
+    quantity: fieldText(purchase?.quantity),
+    date: purchase?.date ?? today,
+    totalPriceCents: fieldText(purchase?.totalPriceCents, 100),
+    firearmId: purchase && (purchase.firearmId ?? null),
+    lotNumber: purchase?.lotNumber ?? '',
+    isUsedAtRange: purchase?.isUsedAtRange ?? false
+  };
+}
+
+export function usePurchaseForm(
+  purchase: Purchase | undefined,
+  start: PurchaseStart
+) {
+  const { t, book } = useGearText();
+  const text = useLicenceText();
+  const today = useToday();
+  const writes = useGearWrites('purchases');
+  const afterSave = useAfterSave('PurchaseDetail', purchase);
+  const initial = draftOf(purchase, start, today);
+
+  function read(draft: typeof initial) {
+    const fields = readFields(draft);
+    const ammoProfileId = draft.ammoProfileId ?? suggestedAmmoId(book);
+    const licenceId =
+      draft.licenceId === undefined
+        ? suggestedLicenceId(book, ammoProfileId, draft.date)
+        : draft.licenceId;
+    const firearmId =
+      draft.firearmId === undefined
+        ? suggestedFirearmId(book, ammoProfileId)
+        : draft.firearmId;
+    const candidate = {
+      ammoProfileId,
+      licenceId: licenceId ?? undefined,
+      quantity: fields.whole('quantity'),
+      date: draft.date,
+      totalPriceCents: fields.cents('totalPriceCents'),
+      firearmId: firearmId ?? undefined,
+      lotNumber: fields.text('lotNumber'),
+      isUsedAtRange: draft.isUsedAtRange || undefined
+    };
+
+    return {
+      candidate,
+      licenceId,
+      errors: {
+        ...fields.errors,
+        licenceId:
+          licenceId === undefined ? t('purchase.chooseLicence') : undefined
+      }
+    };
+  }
+
+  function allowanceOf(candidate: Partial<Purchase> & { date: string }) {
+    const licence = book.licences.get(candidate.licenceId ?? '');
+
+    return (
+      licence && allowanceFor(book, licence, { ...candidate, id: purchase?.id })
+    );
+  }
+
+  const form = useForm({
+    initial,
+    check: draft => {
+      const { candidate, errors } = read(draft);
+
+      return checkAgainst(purchaseSchema, candidate, errors);
+    },
+    async onSubmit(value) {
+      const allowance = allowanceOf(value);
+      const mayGoOn =
+        !allowance ||
+        value.quantity <= allowance.allowed ||
+        (await askToConfirm({
+          ...text.excessWarning(allowance, value.quantity),
+          confirmLabel: t('purchase.saveAnyway')
+        }));
+
+      if (mayGoOn) {
+        afterSave(await writes.save(purchase, value));
+      }
+    }
+  });
+  const { candidate, licenceId } = read(form.draft);
+  const licence = book.licences.get(licenceId ?? '');
+
+  return {
+    form,
+    candidate,
+    licenceId,
+    licence,
+    allowance: allowanceOf(candidate) ?? null,
+    isExpired:
+      licence !== undefined &&
+      expiryOf(licence, candidate.date).state === 'expired'
+  };
+}

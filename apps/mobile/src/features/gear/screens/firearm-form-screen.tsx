@@ -1,0 +1,99 @@
+import type { Firearm } from '@shooting/domain/gear/gear-book';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipRow } from '@/components/ui/chip';
+import { DateField } from '@/components/ui/date-field';
+import { FieldFrame } from '@/components/ui/field-frame';
+import { TextField } from '@/components/ui/text-field';
+import { FirearmFields } from '@/features/gear/components/firearm-fields';
+import { FormScreen } from '@/features/gear/components/form-screen';
+import { FormGate } from '@/features/gear/components/record-gate';
+import { CLICK_UNITS } from '@/features/gear/gear.constants';
+import { useAfterSave } from '@/features/gear/hooks/use-after-save';
+import { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
+import { LicenceSelect } from '@/features/licences/components/licence-select';
+import { useToday } from '@/lib/use-today';
+
+const UNITS = ['mm', 'moa', 'mrad'] as const;
+
+function FirearmForm({ firearm }: { firearm: Firearm | undefined }) {
+  const { t } = useTranslation('gear');
+  const today = useToday();
+  const form = useFirearmForm(firearm, useAfterSave('FirearmDetail', firearm));
+  const { unit, openingRoundCount, openingCountDate } = form.draft;
+
+  return (
+    <FormScreen title={firearm && t('firearm.edit')} form={form}>
+      <FirearmFields form={form} />
+      <LicenceSelect {...form.field('licenceId')} />
+      <DateField
+        label={t('firearm.purchaseDate')}
+        optional
+        max={today}
+        {...form.field('purchaseDate')}
+      />
+      <TextField
+        label={t('firearm.opening')}
+        hint={t('firearm.openingHint')}
+        optional
+        inputMode="numeric"
+        {...form.field('openingRoundCount')}
+      />
+      {(openingRoundCount !== '' || openingCountDate !== '') && (
+        <DateField
+          label={t('firearm.openingDate')}
+          hint={t('firearm.openingDateHint')}
+          optional
+          max={today}
+          {...form.field('openingCountDate')}
+        />
+      )}
+      <FieldFrame label={t('click.title')} hint={t('click.hint')} optional>
+        <ChipRow
+          wrap
+          label={t('click.title')}
+          options={[
+            { value: null, label: t('click.unset') },
+            ...UNITS.map(value => ({ value, label: CLICK_UNITS[value] }))
+          ]}
+          {...form.field('unit')}
+        />
+      </FieldFrame>
+      {unit && (
+        <View className="flex-row gap-3">
+          <TextField
+            label={t('click.horizontal')}
+            inputMode="decimal"
+            unit={CLICK_UNITS[unit]}
+            className="flex-1"
+            {...form.field('horizontal')}
+          />
+          <TextField
+            label={t('click.vertical')}
+            placeholder={t('click.same')}
+            inputMode="decimal"
+            unit={CLICK_UNITS[unit]}
+            className="flex-1"
+            {...form.field('vertical')}
+          />
+        </View>
+      )}
+      {unit === 'mm' && (
+        <TextField
+          label={t('click.distance')}
+          inputMode="decimal"
+          unit="m"
+          {...form.field('atDistanceM')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function FirearmFormScreen({ id }: { id?: string }) {
+  return (
+    <FormGate kind="firearms" id={id}>
+      {firearm => <FirearmForm firearm={firearm} />}
+    </FormGate>
+  );
+}

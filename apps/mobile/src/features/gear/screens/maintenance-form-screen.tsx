@@ -1,0 +1,72 @@
+import type { Maintenance } from '@shooting/domain/gear/gear-book';
+import { DateField } from '@/components/ui/date-field';
+import { TextField } from '@/components/ui/text-field';
+import { FirearmSelect } from '@/features/gear/components/firearm-select';
+import { FormScreen } from '@/features/gear/components/form-screen';
+import { FormGate } from '@/features/gear/components/record-gate';
+import { SuggestField } from '@/features/gear/components/suggest-field';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useMaintenanceForm } from '@/features/gear/hooks/use-maintenance-form';
+import { useServiceKinds } from '@/features/gear/hooks/use-service-kinds';
+import { useToday } from '@/lib/use-today';
+
+interface Start {
+  firearmId?: string;
+  kind?: string;
+}
+
+function MaintenanceForm({
+  entry,
+  start
+}: {
+  entry: Maintenance | undefined;
+  start: Start;
+}) {
+  const { t, format } = useGearText();
+  const today = useToday();
+  const { form, roundsText } = useMaintenanceForm(entry, start);
+  const kinds = useServiceKinds(form.draft.firearmId);
+
+  return (
+    <FormScreen
+      title={entry && t('service.edit')}
+      form={form}
+      deletes={entry && { kind: 'maintenance', id: entry.id }}
+    >
+      <FirearmSelect label={t('firearm.one')} {...form.field('firearmId')} />
+      <SuggestField
+        label={t('service.kind')}
+        suggestions={kinds}
+        {...form.field('kind')}
+      />
+      <DateField label={t('word.date')} max={today} {...form.field('date')} />
+      <TextField
+        label={t('service.atRoundCount')}
+        optional
+        inputMode="numeric"
+        {...form.field('atRoundCount')}
+        value={roundsText}
+      />
+      <TextField
+        label={t('service.cost')}
+        hint={t('service.costHint')}
+        optional
+        inputMode="decimal"
+        unit={format.currency}
+        {...form.field('costCents')}
+      />
+      <TextField label={t('note')} optional multiline {...form.field('note')} />
+    </FormScreen>
+  );
+}
+
+export function MaintenanceFormScreen({
+  id,
+  ...start
+}: Start & { id?: string }) {
+  return (
+    <FormGate kind="maintenance" id={id}>
+      {entry => <MaintenanceForm entry={entry} start={start} />}
+    </FormGate>
+  );
+}

@@ -1,0 +1,122 @@
+import type { Purchase } from '@shooting/domain/gear/gear-book';
+import { lotPricePerRound } from '@shooting/domain/gear/lots';
+import { View } from 'react-native';
+import { DateField } from '@/components/ui/date-field';
+import { RowGroup } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { TextField } from '@/components/ui/text-field';
+import { AmmoSelect } from '@/features/gear/components/ammo-select';
+import { FirearmSelect } from '@/features/gear/components/firearm-select';
+import { FormScreen } from '@/features/gear/components/form-screen';
+import { FormGate } from '@/features/gear/components/record-gate';
+import { pickable, listed } from '@/features/gear/gear.utils';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import {
+  usePurchaseForm,
+  type PurchaseStart
+} from '@/features/gear/hooks/use-purchase-form';
+import { AllowanceNotice } from '@/features/licences/components/allowance-notice';
+import { LicenceSelect } from '@/features/licences/components/licence-select';
+import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+
+function PurchaseForm({
+  purchase,
+  start
+}: {
+  purchase: Purchase | undefined;
+  start: PurchaseStart;
+}) {
+  const { t, book, format, perRound } = useGearText();
+  const text = useLicenceText();
+  const { form, candidate, licenceId, licence, allowance, isExpired } =
+    usePurchaseForm(purchase, start);
+  const { ammoProfileId, quantity = 0, totalPriceCents } = candidate;
+  const profiles = pickable(listed(book.ammo), ammoProfileId);
+
+  return (
+    <FormScreen title={purchase && t('purchase.edit')} form={form}>
+      <AmmoSelect
+        {...form.field('ammoProfileId')}
+        value={ammoProfileId}
+        placeholder={ammoProfileId && t('ammo.unknown')}
+        options={profiles.map(({ id, name, calibre }) => ({
+          value: id,
+          label: name,
+          detail: calibre
+        }))}
+        onAdd={ammo => form.update({ ammoProfileId: ammo.id })}
+      />
+      <LicenceSelect
+        {...form.field('licenceId')}
+        value={licenceId}
+        noneDetail={t('purchase.noLicenceHint')}
+      />
+      {licence && isExpired && (
+        <Notice
+          tone="danger"
+          title={text.t('expiry.expired')}
+          message={text.expiredWarning(licence)}
+        />
+      )}
+      <View className="gap-3">
+        {licence && !candidate.isUsedAtRange && (
+          <AllowanceNotice
+            licence={licence}
+            allowance={allowance}
+            quantity={quantity}
+          />
+        )}
+        <TextField
+          label={t('purchase.quantity')}
+          inputMode="numeric"
+          {...form.field('quantity')}
+        />
+      </View>
+      <DateField label={t('word.date')} {...form.field('date')} />
+      <TextField
+        label={t('purchase.total')}
+        hint={
+          quantity > 0
+            ? perRound(lotPricePerRound({ quantity, totalPriceCents }))
+            : undefined
+        }
+        optional
+        inputMode="decimal"
+        unit={format.currency}
+        {...form.field('totalPriceCents')}
+      />
+      <FirearmSelect
+        {...form.field('firearmId')}
+        value={candidate.firearmId ?? null}
+        label={t('purchase.forFirearm')}
+        noneLabel={t('purchase.anyFirearm')}
+      />
+      <TextField
+        label={t('lot.number')}
+        optional
+        autoCorrect={false}
+        autoCapitalize="characters"
+        {...form.field('lotNumber')}
+      />
+      <RowGroup>
+        <SwitchRow
+          label={t('purchase.atRange')}
+          detail={t('purchase.atRangeHint')}
+          {...form.field('isUsedAtRange')}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
+}
+
+export function PurchaseFormScreen({
+  id,
+  ...start
+}: PurchaseStart & { id?: string }) {
+  return (
+    <FormGate kind="purchases" id={id}>
+      {purchase => <PurchaseForm purchase={purchase} start={start} />}
+    </FormGate>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Licence } from '@shooting/domain/gear/gear-book';
+import { limitStandings } from '@shooting/domain/licences/allowance';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import IdCard from 'lucide-react-native/icons/id-card';
+import { View } from 'react-native';
+import { TappableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { BadgeRow } from '@/features/gear/components/badge-row';
+import { LimitMeter } from '@/features/licences/components/limit-meter';
+import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { classes } from '@/lib/classes';
+import { useAppNavigation } from '@/lib/use-app-navigation';
+
+export function LicenceCard({ licence }: { licence: Licence }) {
+  const { t, book, today, fullName, expiry } = useLicenceText();
+  const navigation = useAppNavigation();
+  const { state, badge, date } = expiry(licence);
+  const all = limitStandings(book, licence, today);
+  const standings = all
+    .filter(({ applies }) => applies)
+    .sort((a, b) => a.remaining - b.remaining);
+
+  return (
+    <TappableCard
+      testID="licence-card"
+      className={classes('gap-4', state === 'expired' && 'border-danger')}
+      onPress={() => navigation.navigate('LicenceDetail', { id: licence.id })}
+    >
+      <View className="flex-row items-center gap-3">
+        <IconTile
+          icon={IdCard}
+          tone={state === 'valid' ? 'neutral' : badge.tone}
+        />
+        <View className="flex-1 gap-1">
+          <Text weight="semibold">{fullName(licence)}</Text>
+          <Text variant="small" tone={state === 'expired' ? 'danger' : 'muted'}>
+            {date}
+          </Text>
+          <BadgeRow
+            isArchived={licence.isArchived}
+            badges={[state !== 'valid' && badge]}
+          />
+        </View>
+        <Icon icon={ChevronRight} tone="muted" />
+      </View>
+      {standings.map((standing, place) => (
+        <LimitMeter key={place} standing={standing} />
+      ))}
+      {standings.length === 0 && (
+        <Text variant="small" tone="muted">
+          {t(all.length === 0 ? 'limit.none' : 'limit.noneInForce')}
+        </Text>
+      )}
+    </TappableCard>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ChoiceProps } from '@/components/ui/choice.types';
+import type { FieldProps } from '@/components/ui/field-frame';
+import { SelectField } from '@/components/ui/select-field';
+import { pickable } from '@/features/gear/gear.utils';
+import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { useLicences } from '@/features/licences/hooks/use-licences';
+
+interface Props
+  extends
+    Pick<ChoiceProps<string | null>, 'value' | 'onChange'>,
+    Pick<FieldProps, 'error' | 'attention'> {
+  /** What choosing no licence means. */
+  noneDetail?: string;
+}
+
+export function LicenceSelect({ noneDetail, ...field }: Props) {
+  const { t, fullName, expiry } = useLicenceText();
+  const licences = pickable(useLicences(), field.value);
+
+  return (
+    <SelectField
+      {...field}
+      label={t('one')}
+      placeholder={field.value ? t('word.unknown') : undefined}
+      options={[
+        ...licences.map(licence => ({
+          value: licence.id,
+          label: fullName(licence),
+          detail: expiry(licence).date
+        })),
+        { value: null, label: t('none'), detail: noneDetail }
+      ]}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { useExcessAlert } from '@/features/licences/hooks/use-excesses';
+import { useReminderScheduling } from '@/features/licences/hooks/use-reminders';
+
+export function LicencesHost() {
+  useReminderScheduling();
+  useExcessAlert();
+
+  return null;
+}

@@ -1,0 +1,70 @@
+import type { LimitStanding } from '@shooting/domain/licences/allowance';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { FoldedRows } from '@/features/gear/components/folded-rows';
+import { PurchaseRow } from '@/features/gear/components/purchase-row';
+import { reversed } from '@/features/gear/gear.utils';
+import { LimitMeter } from '@/features/licences/components/limit-meter';
+import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+
+/** A limit with the dates and purchases behind its figures, which unfold on request. */
+export function LimitCard({
+  standing,
+  startsOpen
+}: {
+  standing: LimitStanding;
+  startsOpen: boolean;
+}) {
+  const { t, format, counted } = useLicenceText();
+  const [isOpen, setIsOpen] = useState(startsOpen);
+  const { returns } = standing;
+  const hasDetail = standing.counted.length > 0;
+
+  return (
+    <View className="gap-3">
+      <Card>
+        <LimitMeter standing={standing} />
+        {hasDetail && (
+          <Button
+            variant="ghost"
+            aria-expanded={isOpen}
+            icon={isOpen ? ChevronUp : ChevronDown}
+            label={t(isOpen ? 'allowance.hide' : 'allowance.show')}
+            className="-my-2 -ml-2 self-start px-2"
+            onPress={() => setIsOpen(!isOpen)}
+          />
+        )}
+      </Card>
+      {hasDetail && isOpen && (
+        <View className="mt-1 mb-3 gap-5">
+          {returns.length > 0 && (
+            <Section title={t('allowance.returns')}>
+              <FoldedRows items={returns}>
+                {({ date, remaining }) => (
+                  <ListRow
+                    key={date}
+                    title={format.day(date)}
+                    value={t('allowance.available', counted(remaining))}
+                  />
+                )}
+              </FoldedRows>
+            </Section>
+          )}
+          <Section title={t('allowance.counted')}>
+            <FoldedRows items={reversed(standing.counted)}>
+              {purchase => (
+                <PurchaseRow key={purchase.id} purchase={purchase} />
+              )}
+            </FoldedRows>
+          </Section>
+        </View>
+      )}
+    </View>
+  );
+}

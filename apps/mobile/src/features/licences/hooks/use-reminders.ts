@@ -1,0 +1,115 @@
+import type { Licence } from '@shooting/domain/gear/gear-book';
+import {
+  remindersOf,
+  unseenReminders,
+  type ReminderMarks
+} from '@shooting/domain/licences/reminders';
+import { useState, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, Linking } from 'react-native';
+import { showSnack } from '@/components/ui/snackbar.store';
+import {
+  rebuildReminders,
+  refreshReminderPermission,
+  SEEN_MARKS,
+  SENT_MARKS,
+  useReminderPermission
+} from '@/features/licences/reminders.service';
+import { attempt } from '@/lib/actions';
+import { useToday } from '@/lib/use-today';
+import { notifications } from '@/platform/notifications';
+import { useSettings } from '@/store/settings';
+import { useAccount } from '@/store/use-account';
+import { useLocalValue, useRecords } from '@/store/use-records';
+
+/** Rebuilds the reminders on sign-in, on each return to the app, and when anything that they say changes. */
+export function useReminderScheduling(): void {
+  const { t } = useTranslation('licences');
+  const { store, user } = useAccount();
+  const licences = useRecords('licences');
+  const leadDays = useSettings().reminderLeadDays;
+  const permission = useReminderPermission();
+  const today = useToday();
+  const [returns, setReturns] = useState(0);
+  const userId = user.id;
+
+  useEffect(() => {
+    const refresh = () => refreshReminderPermission().catch(console.warn);
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        void refresh();
+        setReturns(count => count + 1);
+      }
+    });
+
+    void refresh();
+
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    let isStale = false;
+
+    if (permission && notifications.canSchedule) {
+      rebuildReminders({
+        store,
+        userId,
+        licences: permission === 'granted' ? licences : [],
+        leadDays,
+        isStale: () => isStale
+      }).catch((error: unknown) => {
+        if (!isStale) {
+          console.warn(error);
+          showSnack({ tone: 'warning', message: t('reminder.failed') });
+        }
+      });
+    }
+
+    return () => {
+      isStale = true;
+    };
+  }, [store, userId, licences, leadDays, permission, today, returns, t]);
+}
+
+/** The reminders that wait in the app because the device cannot notify. */
+export function useInAppReminders() {
+  const licences = useRecords('licences');
+  const leadDays = useSettings().reminderLeadDays;
+  const permission = useReminderPermission();
+  const today = useToday();
+  const [seen = [], setSeen] = useLocalValue<string[]>(SEEN_MARKS);
+  const isOff = permission !== undefined && permission !== 'granted';
+
+  return {
+    reminders: isOff ? unseenReminders(licences, leadDays, seen, today) : [],
+    dismiss: (key: string) => attempt(() => setSeen([...seen, key])),
+    /** Present where the user could let the system remind them. */
+    turnOn:
+      isOff && notifications.canSchedule
+        ? () =>
+            attempt(() =>
+              permission === 'denied'
+                ? Linking.openSettings()
+                : refreshReminderPermission({ ask: true })
+            )
+        : undefined
+  };
+}
+
+/** A licence's reminders, and what became or will become of each. */
+export function useLicenceReminders(licence: Licence) {
+  const leadDays = useSettings().reminderLeadDays;
+  const isGranted = useReminderPermission() === 'granted';
+  const today = useToday();
+  const [marks = {}] = useLocalValue<ReminderMarks>(SENT_MARKS);
+
+  return remindersOf(licence, leadDays).map(reminder => {
+    const past = reminder.key in marks ? 'sent' : 'passed';
+    const ahead = isGranted ? 'scheduled' : 'inApp';
+
+    return {
+      ...reminder,
+      state: reminder.date < today ? past : ahead
+    } as const;
+  });
+}

@@ -1,0 +1,114 @@
+import {
+  planReminders,
+  type ReminderMarks,
+  type ReminderRules
+} from '@shooting/domain/licences/reminders';
+import type { RecordStore } from '@shooting/sync/store/record-store';
+import { create } from 'zustand';
+import { currentFormat } from '@/lib/format/use-format';
+import { i18n } from '@/locales/i18n';
+import { deviceLocale } from '@/platform/device-locale';
+import { notifications } from '@/platform/notifications';
+import type { NotificationPermission } from '@/platform/notifications.types';
+
+export const SENT_MARKS = 'licence-reminders.sent';
+export const SEEN_MARKS = 'licence-reminders.seen';
+
+const ID_PREFIX = 'licence/';
+
+/** Undefined until the system has answered. A browser cannot schedule, so there it is denied. */
+export const useReminderPermission = create<NotificationPermission | undefined>(
+  () => undefined
+);
+
+export async function refreshReminderPermission({
+  ask = false
+} = {}): Promise<void> {
+  const known = notifications.canSchedule
+    ? await notifications.permission()
+    : 'denied';
+
+  useReminderPermission.setState(
+    ask && known === 'undetermined'
+      ? await notifications.requestPermission()
+      : known,
+    true
+  );
+}
+
+interface Rebuild extends Pick<ReminderRules, 'licences' | 'leadDays'> {
+  store: RecordStore;
+  userId: string;
+  /** True once a newer rebuild waits, or the user has left. */
+  isStale: () => boolean;
+}
+
+async function rebuild({
+  store,
+  userId,
+  licences,
+  leadDays,
+  isStale
+}: Rebuild): Promise<void> {
+  const pendingIds = await notifications.scheduledIds(userId);
+
+  if (isStale()) {
+    return;
+  }
+
+  const marks = store.local.get<ReminderMarks>(SENT_MARKS) ?? {};
+  const now = Date.now();
+  const plan = planReminders({
+    licences,
+    leadDays,
+    marks,
+    now,
+    timeZone: deviceLocale().timeZone
+  });
+  const isWanted = (key: string) =>
+    // Android may deliver late, so one whose time has passed is not withdrawn while it is true.
+    key in plan.marks &&
+    licences.some(({ id, expiryDate }) =>
+      key.startsWith(`${id}:${expiryDate}:`)
+    );
+  const t = i18n.getFixedT(null, 'licences');
+
+  // All at once, so that a sign-out that follows finds every one of them to cancel.
+  await Promise.all([
+    ...pendingIds
+      .filter(
+        id => id.startsWith(ID_PREFIX) && !isWanted(id.slice(ID_PREFIX.length))
+      )
+      .map(id => notifications.cancel(userId, id)),
+    ...plan.scheduled.map(({ key, licence, fireAt }) =>
+      notifications.schedule(
+        {
+          userId,
+          id: ID_PREFIX + key,
+          title: t('reminder.heading'),
+          // The class only: the number stays off the lock screen.
+          body: t('reminder.body', {
+            licence: t('name', { class: licence.class }),
+            date: currentFormat().day(licence.expiryDate)
+          })
+        },
+        new Date(fireAt)
+      )
+    )
+  ]);
+
+  if (JSON.stringify(plan.marks) !== JSON.stringify(marks)) {
+    await store.local.set(SENT_MARKS, plan.marks);
+  }
+}
+
+let lastRebuild: Promise<unknown> = Promise.resolve();
+
+/** Makes the system's licence reminders match the records. Rebuilds run one at a time. */
+export function rebuildReminders(request: Rebuild): Promise<void> {
+  const done = lastRebuild.then(() => rebuild(request));
+
+  lastRebuild = done.catch(() => undefined);
+
+  return done;
+}
