@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { RenderGuard } from '@/components/ui/render-guard';
+import { LicencesHost } from '@/features/licences/components/licences-host';
 import { CelebrationHost } from '@/features/progress/components/celebration-host';
 import { ScoreboardHost } from '@/features/scoreboard/components/scoreboard-host';
 import { SyncHost } from '@/features/sync/components/sync-host';
@@ -8,6 +9,7 @@ import { SyncHost } from '@/features/sync/components/sync-host';
 const HOSTS: ComponentType[] = [
   // One host a line.
   CelebrationHost,
+  LicencesHost,
   ScoreboardHost,
   SyncHost
 ];

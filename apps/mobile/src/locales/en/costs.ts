@@ -37,5 +37,6 @@ export const costs = {
     '{{count}} sessions have no ammunition price, so the totals leave their rounds out.',
   emptyTitle: 'No costs yet',
   emptyBody:
-    'Log a session with a firearm and a lot, and its cost appears here.'
+    'Log a session with a firearm and a lot, and its cost appears here.',
+  noSessions: 'No sessions in these dates.'
 };

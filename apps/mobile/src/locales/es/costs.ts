@@ -39,5 +39,6 @@ export const costs: typeof english = {
     '{{count}} sesiones no tienen precio de munición, así que los totales no incluyen sus disparos.',
   emptyTitle: 'Aún no hay costes',
   emptyBody:
-    'Registra una sesión con un arma y un lote, y su coste aparecerá aquí.'
+    'Registra una sesión con un arma y un lote, y su coste aparecerá aquí.',
+  noSessions: 'No hay sesiones en estas fechas.'
 };

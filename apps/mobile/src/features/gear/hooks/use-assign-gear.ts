@@ -5,7 +5,7 @@ import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import { useState } from 'react';
 import { assignGear } from '@/features/gear/gear.repository';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useAttempt, offerUndo } from '@/lib/actions';
+import { ExplainedError, useAttempt, offerUndo } from '@/lib/actions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useUserStore } from '@/store/use-account';
 import { useSessionSummaries } from '@/store/use-records';

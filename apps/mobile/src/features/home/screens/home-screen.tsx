@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { RecoveryOfferNotice } from '@/features/auth/components/recovery-offer-notice';
+import { ServiceDueSection } from '@/features/gear/components/service-due-section';
 import { LastSessionSection } from '@/features/home/components/last-session-section';
 import { QuickActions } from '@/features/home/components/quick-actions';
 import { useSyncButton } from '@/features/home/hooks/use-sync-button';
+import { ExpiringLicencesSection } from '@/features/licences/components/expiring-licences-section';
 import { ScoreboardReviewSection } from '@/features/scoreboard/components/scoreboard-review-section';
 import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
 
@@ -29,6 +31,8 @@ export function HomeScreen() {
       <QuickActions />
       <SyncStatusBanner />
       <ScoreboardReviewSection />
+      <ExpiringLicencesSection />
+      <ServiceDueSection />
       <LastSessionSection />
       <RecoveryOfferNotice />
     </Screen>
