@@ -5,6 +5,7 @@ import {
   type DisciplineCode,
   type ScoringMode
 } from '../disciplines/disciplines';
+import { compareText } from '../gear/collections';
 
 /** What was shot. Only sessions of one course are compared with each other. */
 export interface Course {
@@ -72,6 +73,6 @@ export function leadingCourseFirst(a: Course, b: Course): number {
     Number(b.isFullMatch) - Number(a.isFullMatch) ||
     Number(hasUsualScoring(b)) - Number(hasUsualScoring(a)) ||
     b.shots - a.shots ||
-    Number(a.key < b.key) - Number(a.key > b.key)
+    compareText(b.key, a.key)
   );
 }

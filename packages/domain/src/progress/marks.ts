@@ -1,6 +1,6 @@
 import { DISCIPLINES, fullStageShots } from '../disciplines/disciplines';
 import { stageTotalsOf } from '../sessions/session-summary';
-import { courseOf, hasUsualScoring, type Course } from './course';
+import { courseOf, leadingCourseFirst, type Course } from './course';
 import type { Result } from './results';
 
 export const RECORD_METRICS = ['total', 'seriesBest', 'meanRadius'] as const;
@@ -122,8 +122,6 @@ export function weightiestFirst(a: Mark, b: Mark): number {
   return (
     Number(b.course.isFullMatch) - Number(a.course.isFullMatch) ||
     RECORD_METRICS.indexOf(a.metric) - RECORD_METRICS.indexOf(b.metric) ||
-    Number(hasUsualScoring(b.course)) - Number(hasUsualScoring(a.course)) ||
-    b.course.shots - a.course.shots ||
-    Number(a.key < b.key) - Number(a.key > b.key)
+    leadingCourseFirst(a.course, b.course)
   );
 }

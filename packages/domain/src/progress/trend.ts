@@ -1,5 +1,6 @@
 import { addDays } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
+import { compareText } from '../gear/collections';
 import type { Course } from './course';
 import { meanRadiusOf } from './marks';
 import { RISES } from './records';
@@ -236,7 +237,10 @@ export function trendOf(
   const hasValues = whole.values > 0;
 
   return {
-    points: points.sort((a, b) => a.result.shotAt - b.result.shotAt),
+    points: points.sort(
+      ({ result: a }, { result: b }) =>
+        compareText(a.day, b.day) || a.shotAt - b.shotAt
+    ),
     sessions: whole.values,
     isThinned: size > 1,
     mean: hasValues ? whole.sum / whole.values : null,

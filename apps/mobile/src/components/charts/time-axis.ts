@@ -1,11 +1,25 @@
 import { startOfMonth } from '@shooting/domain/dates/calendar';
-import { dateOfDayNumber, dayNumber } from '@shooting/domain/dates/plain-date';
+import {
+  dateOfDayNumber,
+  dayNumber,
+  type PlainDate
+} from '@shooting/domain/dates/plain-date';
 import type { Formats } from '@/lib/format/formats';
 
 const MOST_TICKS = 5;
 const DAYS_PER_MONTH = 30.4;
 const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 6, 12];
+
+/** Day numbers for days in order. Points that share a day stand side by side around its tick. */
+export function axisPlaces(days: readonly PlainDate[]): number[] {
+  return days.map((day, at) => {
+    const first = days.indexOf(day);
+    const sharing = days.lastIndexOf(day) - first + 1;
+
+    return dayNumber(day) + (at - first + 0.5) / sharing - 0.5;
+  });
+}
 
 /** Ticks on whole days, months or years between two day numbers, with their labels. */
 export function timeTicks(

@@ -43,10 +43,10 @@ function domainOf(points: readonly TimePoint[]) {
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const [first, last] = [points[0]?.at ?? 0, points.at(-1)?.at ?? 0];
   const margin = Math.max(Y_PADDING * (high - low), 0.005 * high) || 1;
-  const slack = X_PADDING * (last - Math.floor(first)) + 0.25;
+  const slack = X_PADDING * (last - first) + 0.25;
 
   return {
-    x: [Math.floor(first) - slack, last + slack] as [number, number],
+    x: [first - slack, last + slack] as [number, number],
     y: [Math.max(0, low - margin), high + margin] as [number, number]
   };
 }

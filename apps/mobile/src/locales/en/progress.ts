@@ -108,7 +108,7 @@ export const progress = {
     average: 'Average',
     lost: 'Lost',
     weak: '{{part}} costs you the most.',
-    noWeakPart: 'None stands out from the rest yet.',
+    noWeakPart: 'No weak spot is certain yet.',
     potential: 'Total against potential',
     potentialGap:
       'Centring your group would add {{points}} points to a session.',

@@ -109,7 +109,7 @@ export const progress: typeof english = {
     average: 'Media',
     lost: 'Pérdida',
     weak: 'Donde más pierdes: {{part}}.',
-    noWeakPart: 'De momento ninguna destaca sobre las demás.',
+    noWeakPart: 'Aún no hay un punto débil seguro.',
     potential: 'Total frente a potencial',
     potentialGap:
       'Centrar la agrupación te daría {{points}} puntos más por sesión.',

@@ -1,4 +1,4 @@
-import { DAY_MS, dayNumber } from '@shooting/domain/dates/plain-date';
+import { dayNumber } from '@shooting/domain/dates/plain-date';
 import { LEVELS } from '@shooting/domain/progress/level';
 import type { Results } from '@shooting/domain/progress/results';
 import type { DayRange } from '@shooting/domain/progress/timeline';
@@ -8,6 +8,7 @@ import {
   type TrendFilter,
   type TrendMetric
 } from '@shooting/domain/progress/trend';
+import { axisPlaces } from '@/components/charts/time-axis';
 import { useGearEvents } from '@/features/gear/hooks/use-gear-events';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 
@@ -37,6 +38,7 @@ export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
     metric === 'total' ? words.score(value, course) : averageText(value);
   const valued = trend.points.filter(({ value }) => value !== null);
   const [first, last] = [valued[0], valued.at(-1)];
+  const places = axisPlaces(trend.points.map(({ result }) => result.day));
   const events = gearChangesIn(trend, gearEvents);
 
   return {
@@ -45,8 +47,8 @@ export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
     valueText,
     averageText,
     plot: {
-      points: trend.points.map(({ result, value, average, isRecord }) => ({
-        at: result.shotAt / DAY_MS,
+      points: trend.points.map(({ value, average, isRecord }, index) => ({
+        at: places[index] ?? 0,
         value: inUnits(value),
         average: inUnits(average),
         isMarked: isRecord
