@@ -1,0 +1,24 @@
+import type { Session } from '@shooting/domain/schemas/session.schema';
+import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
+import { newId } from '@/store/new-id';
+
+/** An Air Pistol match entered as series totals. Its best series is always 100. */
+export function match(total: number, extra: Partial<Session> = {}) {
+  const date = new Date().toISOString();
+  const data: Session = {
+    disciplineCode: '10m-air-pistol',
+    date,
+    day: date.slice(0, 10),
+    source: 'manual',
+    shots: NO_SHOTS,
+    seriesTotals: [100, 94, 94, 94, 94, total - 476].map(points => ({
+      shots: 10,
+      total: points
+    })),
+    ...extra
+  };
+
+  return { kind: 'sessions' as const, id: newId(), data };
+}
+
+export const LONG_AGO = { date: '2020-05-01T10:00:00Z', day: '2020-05-01' };

@@ -1,0 +1,90 @@
+import {
+  recordsOf,
+  sampleHistory
+} from '@shooting/domain/sample/sample-history';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { deviceToday } from '@/lib/use-today';
+import { press } from '../../support/press';
+import { renderApp } from '../../support/render-app';
+import { LONG_AGO, match } from './matches';
+
+test('with no session, Progress says how to begin', async () => {
+  await renderApp({ path: 'progress' });
+
+  expect(screen.getByTestId('level')).toHaveTextContent('Not enough data');
+  expect(
+    screen.getByText('Your progress starts with one session')
+  ).toBeOnTheScreen();
+});
+
+test('one session with no positions gives a record and claims no trend', async () => {
+  await renderApp({ path: 'progress', records: [match(560)] });
+
+  expect(screen.getByTestId('record-total')).toHaveTextContent('560');
+
+  for (const text of [
+    '2 more scored sessions give you a level.',
+    'Needs ten shots with positions',
+    'Not enough sessions for a chart',
+    'Too few sessions to tell',
+    'No single shots yet'
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('two sessions give a chart that a screen reader can hear and step through', async () => {
+  await renderApp({
+    path: 'progress',
+    records: [match(550, LONG_AGO), match(561)]
+  });
+
+  const chart = screen.getByRole('slider', {
+    name: /^Total in 2 sessions, from 1 May 2020 .* Lowest 550, highest 561, average 555.5, latest 561\.$/
+  });
+
+  expect(screen.getByTestId('readout-total')).toHaveTextContent('561');
+  fireEvent(chart, 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' }
+  });
+  expect(screen.getByTestId('readout-total')).toHaveTextContent('550');
+  expect(screen.getByText('No group sizes to chart')).toBeOnTheScreen();
+});
+
+test('the season has a record of its own, and a record opens its runners-up', async () => {
+  await renderApp({
+    path: 'progress',
+    records: [match(570, LONG_AGO), match(555), match(552)]
+  });
+
+  expect(screen.getByTestId('level')).toHaveTextContent('Competition');
+  expect(
+    screen.getByText(/average 559 out of 600. Elite starts at 564/)
+  ).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('tab', { name: /^Season/ }));
+  expect(screen.getByTestId('record-total')).toHaveTextContent('555');
+  await press(/^Total · Full match/);
+  expect(screen.getByText('Runners-up')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /552$/ })).toBeOnTheScreen();
+});
+
+test('an address that names no record says so', async () => {
+  await renderApp({ path: 'progress/records/constructor/nothing' });
+
+  expect(screen.getByText('No result holds this record')).toBeOnTheScreen();
+});
+
+test('1,000 sessions are thinned on the chart and all counted in the zones', async () => {
+  await renderApp({
+    path: 'progress',
+    records: recordsOf(
+      sampleHistory({ sessions: 1000, days: 365, today: deviceToday() })
+    )
+  });
+
+  expect(screen.getAllByText(/^Dots are a sample of/)).toHaveLength(2);
+  expect(
+    screen.getByText(/^\d\d,\d{3} of \d\d,\d{3} shots drawn$/)
+  ).toBeOnTheScreen();
+  expect(screen.getByTestId('zone-X')).toBeOnTheScreen();
+});

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import {
+  recordsOf,
+  sampleHistory
+} from '@shooting/domain/sample/sample-history';
+import { expect, test } from '../support/fixtures';
+import { chooseFromMenu, tapKeys } from '../support/session-form';
+
+/** Sixty shots of nine or ten that make the total. */
+function ringsOf(total: number): number[] {
+  return Array.from({ length: 60 }, (_, at) => (at < total - 540 ? 10 : 9));
+}
+
+function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+test('acceptance check 5: 565 beats 560 with confetti, a medal and a notification; acceptance check 6: deleting it falls back to 560', async ({
+  page,
+  shooter
+}) => {
+  const notified: string[] = [];
+
+  await page.exposeFunction('noteNotification', (text: string) =>
+    notified.push(text)
+  );
+  await page.addInitScript(`window.Notification = class {
+    static permission = 'granted';
+    constructor(title, { body }) { noteNotification(title + ': ' + body); }
+  }`);
+  await shooter.call('POST', '/sessions', {
+    id: randomUUID(),
+    disciplineCode: '10m-air-pistol',
+    date: '2026-01-10T10:00:00Z',
+    source: 'manual',
+    shots: ringsOf(560).map((value, at) => ({
+      seriesNo: Math.floor(at / 10) + 1,
+      index: (at % 10) + 1,
+      value
+    }))
+  });
+  await shooter.open(page, 'progress');
+  await expect(page.getByTestId('record-total')).toHaveText('560');
+  await expect(page.getByTestId('celebration')).toBeHidden();
+
+  await openTab(page, 'Home');
+  await page.getByRole('button', { name: 'New session' }).click();
+  await tapKeys(page, ringsOf(565));
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await Promise.all([
+    expect(page.getByTestId('confetti')).toBeVisible(),
+    expect(page.getByTestId('medal')).toBeVisible(),
+    expect(page.getByTestId('celebration')).toContainText(
+      '+5 on your previous best of 560'
+    )
+  ]);
+  await expect
+    .poll(() => notified)
+    .toEqual([
+      'New personal record: 10m Air Pistol, Total: 565. +5 on your previous best of 560.'
+    ]);
+  await expect(page.getByText('Record: Total')).toBeVisible();
+
+  await shooter.open(page, 'home');
+  await expect(page.getByRole('button', { name: /565 \+5$/ })).toBeVisible();
+  await openTab(page, 'Progress');
+  await expect(page.getByTestId('record-total')).toHaveText('565');
+
+  await page.getByTestId('record-total').click();
+  await page.getByRole('button', { name: 'Open the session' }).click();
+  await chooseFromMenu(page, 'Delete');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('record-total')).toHaveText('560');
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByTestId('record-total')).toHaveText('565');
+  await expect(page.getByTestId('celebration')).toBeHidden();
+});
+
+test('a restored history is quiet, and its chart scrubs, filters and opens a session', async ({
+  page,
+  shooter
+}) => {
+  const today = new Date().toISOString().slice(0, 10);
+  const history = sampleHistory({ sessions: 60, today });
+  const chart = page.getByTestId('chart-total');
+  const readout = page.getByTestId('readout-total');
+
+  await shooter.seed(recordsOf({ ...history, settings: [] }));
+  await shooter.open(page, 'progress');
+  await expect(chart).toHaveAccessibleName(/^Total in \d+ sessions/);
+  await expect(page.getByTestId('celebration')).toBeHidden();
+
+  await chart.hover();
+  await page.mouse.down();
+  await page.mouse.move(0, ((await chart.boundingBox())?.y ?? 0) + 96, {
+    steps: 8
+  });
+  await page.mouse.up();
+  await expect(chart).toHaveAttribute('aria-valuenow', '0');
+
+  const first = await readout.innerText();
+
+  await chart.click({ position: { x: 4, y: 96 } });
+  await expect(page.getByTestId('session-total')).toHaveText(first);
+  await page.goBack();
+
+  await page.getByRole('tab', { name: 'Per 10 shots' }).click();
+  await expect(page.getByTestId('readout-perTen')).toHaveText(/^\d\d\.\d$/);
+  await expect(
+    page.getByRole('button', { name: 'Length: All lengths' })
+  ).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Heat map of/ })).toBeVisible();
+});
