@@ -8,7 +8,7 @@ export const analysis = {
     zoomToGroup: 'Zoom to the group',
     faces: 'Target',
     series: 'Series',
-    allSeries: 'All series',
+    allSeries: 'All',
     seriesNumber: 'Series {{number}}',
     noPositions:
       'These shots have no positions, so there is no group to draw. Place shots on the target as you enter them, scan the card, or use a scoreboard.',
@@ -28,7 +28,6 @@ export const analysis = {
     unknownFace: 'Ring sizes unknown',
     needsPositions: 'Needs positions',
     needsTimes: 'Needs shot times',
-    fromGroupCentre: 'From group centre',
     seconds: '{{seconds}} s',
     deviation: '± {{seconds}} s'
   },

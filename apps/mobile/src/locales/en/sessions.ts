@@ -56,6 +56,7 @@ export const sessions = {
       unscored: 'No score'
     },
     restored: 'Your unsaved entry is back as you left it.',
+    draftKept: 'Not saved yet. Your entry is kept as a draft.',
     startOver: 'Start over',
     draftFailed:
       'This device could not store the draft. Keep this screen open until you have saved.',

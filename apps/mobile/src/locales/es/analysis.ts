@@ -11,7 +11,7 @@ export const analysis: typeof english = {
     zoomToGroup: 'Ampliar la agrupación',
     faces: 'Blanco',
     series: 'Serie',
-    allSeries: 'Todas las series',
+    allSeries: 'Todas',
     seriesNumber: 'Serie {{number}}',
     noPositions:
       'Estos disparos no tienen posición, así que no hay agrupación que dibujar. Márcalos en el blanco al anotarlos, escanea el cartón o usa un marcador electrónico.',
@@ -31,7 +31,6 @@ export const analysis: typeof english = {
     unknownFace: 'Zonas sin medidas',
     needsPositions: 'Faltan posiciones',
     needsTimes: 'Faltan tiempos',
-    fromGroupCentre: 'Desde su centro',
     seconds: '{{seconds}} s',
     deviation: '± {{seconds}} s'
   },

@@ -58,6 +58,7 @@ export const sessions: typeof english = {
       unscored: 'Sin puntuar'
     },
     restored: 'Lo que no guardaste sigue como lo dejaste.',
+    draftKept: 'Aún sin guardar. Queda como borrador.',
     startOver: 'Empezar de nuevo',
     draftFailed:
       'Este dispositivo no ha podido conservar el borrador. No cierres esta pantalla hasta guardar.',

@@ -60,6 +60,15 @@ export function GroupSection({ selection }: { selection: TargetSelection }) {
             value={`${format.length(2 * ellipse.semiMajorMm)} × ${format.length(2 * ellipse.semiMinorMm)}`}
           />
         )}
+        {isPart && selection.rhythm && (
+          <ListRow
+            className={ROW}
+            title={t('figure.rhythm')}
+            value={t('figure.seconds', {
+              seconds: format.number(selection.rhythm.meanSec, 1)
+            })}
+          />
+        )}
       </RowGroup>
       {unplacedShots > 0 && (
         <Text variant="small" tone="muted">

@@ -41,7 +41,10 @@ export function SessionFigures({ summary }: { summary: SessionSummary }) {
           icon: Radius,
           label: t('figure.meanRadius'),
           value: meanRadiusMm === null ? UNKNOWN : format.length(meanRadiusMm),
-          note: meanRadiusMm === null ? lacking : t('figure.fromGroupCentre')
+          note:
+            meanRadiusMm === null
+              ? lacking
+              : t('series.shots', { count: summary.positionedShots })
         },
         {
           testID: 'rhythm',

@@ -15,7 +15,7 @@ import {
 const SMALLEST_HIT_RADIUS = 2;
 const NUMBER_SIZE = 11;
 const CROSS_REACH = 7;
-/** Hits this wide overlap heavily, so they let the rings and each other show through. */
+/** Hits this wide overlap heavily, so their centres are marked too. */
 const WIDE_HIT_RADIUS = 22;
 
 interface HitsProps {
@@ -25,15 +25,24 @@ interface HitsProps {
   look?: 'plain' | 'numbered' | 'faded';
 }
 
-/** Holes at their true size. One beyond the picture is a ring at its edge. */
+function circles(centres: readonly { x: number; y: number }[], r: number) {
+  const half = (dx: number) => `a${r} ${r} 0 1 0 ${dx} 0`;
+
+  return centres
+    .map(({ x, y }) => `M${x - r} ${y}${half(2 * r)}${half(-2 * r)}Z`)
+    .join('');
+}
+
+/** Holes at their true size, as one shape that the rings show through. One beyond the picture is a ring at its edge. */
 export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
   const r = Math.max(
     SMALLEST_HIT_RADIUS,
     (gaugeMm / 2) * pixelsPerMm(viewport)
   );
   const isFaded = look === 'faded';
+  const isWide = r > WIDE_HIT_RADIUS;
+  const holdsNumber = r > NUMBER_SIZE * 0.7;
   const color = isFaded ? TARGET_COLORS.otherHit : TARGET_COLORS.hit;
-  const opacity = isFaded ? 0.25 : r > WIDE_HIT_RADIUS ? 0.3 : 0.85;
   const marks = hits.map(({ xMm, yMm, index }) => {
     const shrink = Math.max(
       1,
@@ -46,25 +55,38 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
 
     return { x, y, index, isOutside: shrink > 1 };
   });
-  const holdsNumber = r > NUMBER_SIZE * 0.7;
+  const inside = marks.filter(({ isOutside }) => !isOutside);
+  const outside = marks.filter(({ isOutside }) => isOutside);
+  const holes = circles(inside, r);
 
   return (
     <Group>
-      {marks.map(({ x, y, isOutside }, at) => (
-        <Group key={at}>
-          {!isOutside && <Circle cx={x} cy={y} {...{ r, color, opacity }} />}
-          {(isOutside || !isFaded) && (
-            <Circle
-              cx={x}
-              cy={y}
-              r={isOutside ? r + 3 : r}
-              style="stroke"
-              strokeWidth={isOutside ? 2 : 0.75}
-              color={isOutside ? color : TARGET_COLORS.hitEdge}
-            />
-          )}
+      {inside.length > 0 && (
+        <Path
+          path={holes}
+          color={color}
+          opacity={isFaded ? 0.3 : isWide ? 0.55 : holdsNumber ? 0.75 : 1}
+        />
+      )}
+      {inside.length > 0 && !isFaded && (
+        <Group color={TARGET_COLORS.hitEdge}>
+          <Path
+            path={holes}
+            style="stroke"
+            strokeWidth={0.75}
+            opacity={isWide ? 0.3 : 0.8}
+          />
+          {isWide && <Path path={circles(inside, 2)} />}
         </Group>
-      ))}
+      )}
+      {outside.length > 0 && (
+        <Path
+          path={circles(outside, r + 3)}
+          style="stroke"
+          strokeWidth={2}
+          color={color}
+        />
+      )}
       {look === 'numbered' &&
         marks.map(({ x, y, index }, at) => {
           const labelY = holdsNumber ? y : y - r - NUMBER_SIZE * 0.7;

@@ -1,5 +1,6 @@
 import { shotsByFace } from '@shooting/domain/analysis/face-figures';
 import { extremeSpreadOf, groupOf } from '@shooting/domain/analysis/group';
+import { rhythmOf } from '@shooting/domain/analysis/rhythm';
 import type { CountedShots } from '@shooting/domain/sessions/counted-shots';
 import { hasPosition } from '@shooting/domain/sessions/shot';
 import { useState } from 'react';
@@ -41,6 +42,11 @@ export function useTargetSelection(counted: CountedShots) {
     unplacedShots: shots.length - hits.length,
     group: groupOf(hits),
     extremeSpreadMm: extremeSpreadOf(hits),
+    rhythm: rhythmOf(
+      (seriesAt === null ? seriesOnFace : [seriesAt]).map(
+        at => counted.series[at] ?? []
+      )
+    ),
     chooseFace,
     chooseSeries
   };

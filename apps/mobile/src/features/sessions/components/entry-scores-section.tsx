@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { typedTotal } from '@shooting/domain/entry/draft-problems';
 import { ENTRY_METHODS } from '@shooting/domain/entry/session-draft';
 import { sumOfTotals } from '@shooting/domain/scoring/totals';
@@ -20,38 +19,32 @@ import {
   useFieldProblem
 } from '@/features/sessions/hooks/use-entry';
 import { useEntryCourse } from '@/features/sessions/hooks/use-entry-course';
+import { useEntrySeries } from '@/features/sessions/hooks/use-entry-series';
 import { useEntrySetup } from '@/features/sessions/hooks/use-entry-setup';
 import { useFormat } from '@/lib/format/use-format';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 import { useToday } from '@/lib/use-today';
 
 function SeriesTotalField({ at }: { at: number }) {
-  const { t } = useTranslation('sessions');
+  const format = useFormat();
   const { setTotal } = useEntryActions();
-  const series = useEntry(state => state.draft.scores.series[at]);
-  const scoring = useEntry(state => state.draft.scores.scoring);
-  const { stages } = useEntry(
-    state => DISCIPLINES[state.draft.scores.disciplineCode]
-  );
+  const { series, title, ...rules } = useEntrySeries(at);
   const problem = useFieldProblem(
     found => found.field === 'total' && found.series === at
   );
-  const stage = stages.length > 1 ? stages[series?.stage ?? 0] : undefined;
 
   return (
-    <TextField
-      {...problem}
-      label={t('form.series', { number: at + 1 })}
-      unit={
-        stage
-          ? t(`stage.${stage.code}`)
-          : t('shots', { count: series?.shots.length ?? 0 })
-      }
-      inputMode={scoring === 'decimal' ? 'decimal' : 'numeric'}
-      className="w-1/2 p-1.5"
-      value={series?.total ?? ''}
-      onChange={text => setTotal(at, text)}
-    />
+    series && (
+      <TextField
+        {...problem}
+        label={title}
+        unit={`/ ${format.editable(typedTotal(series, rules).best)}`}
+        inputMode={rules.scoring === 'decimal' ? 'decimal' : 'numeric'}
+        className="w-1/2 p-1.5"
+        value={series.total}
+        onChange={text => setTotal(at, text)}
+      />
+    )
   );
 }
 

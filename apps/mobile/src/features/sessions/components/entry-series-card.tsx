@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { shotFault } from '@shooting/domain/entry/draft-problems';
 import { enteredIn } from '@shooting/domain/entry/session-draft';
 import { totalOf } from '@shooting/domain/scoring/totals';
@@ -11,6 +10,7 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { shotText, totalText } from '@/features/analysis/score-text.utils';
 import { useEntry, useEntryActions } from '@/features/sessions/hooks/use-entry';
+import { useEntrySeries } from '@/features/sessions/hooks/use-entry-series';
 import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
 
@@ -29,16 +29,14 @@ function ScrollAnchor({ at }: { at: number }) {
     }
   }, [isFollowed]);
 
-  return <View ref={anchor} collapsable={false} className="absolute -top-12" />;
+  return <View ref={anchor} collapsable={false} className="absolute -top-11" />;
 }
 
 export function EntrySeriesCard({ at }: { at: number }) {
   const { t } = useTranslation('sessions');
   const format = useFormat();
   const { store } = useEntryActions();
-  const series = useEntry(state => state.draft.scores.series[at]);
-  const scoring = useEntry(state => state.draft.scores.scoring);
-  const disciplineCode = useEntry(state => state.draft.scores.disciplineCode);
+  const { series, scoring, disciplineCode, title } = useEntrySeries(at);
   const current = useEntry(({ cursor }) =>
     cursor?.series === at ? cursor.shot : null
   );
@@ -47,8 +45,6 @@ export function EntrySeriesCard({ at }: { at: number }) {
     return null;
   }
 
-  const { stages } = DISCIPLINES[disciplineCode];
-  const stage = stages.length > 1 ? stages[series.stage] : undefined;
   const entered = enteredIn(series);
 
   return (
@@ -56,8 +52,7 @@ export function EntrySeriesCard({ at }: { at: number }) {
       <ScrollAnchor at={at} />
       <View className="flex-row items-baseline gap-2">
         <Text variant="label" tone="muted" headingLevel={2} className="flex-1">
-          {t('form.series', { number: at + 1 })}
-          {stage && ` · ${t(`stage.${stage.code}`)}`}
+          {title}
         </Text>
         <Text weight="semibold" numeric tone={entered.length ? 'ink' : 'muted'}>
           {entered.length

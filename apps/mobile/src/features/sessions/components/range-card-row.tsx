@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
 import { totalText } from '@/features/analysis/score-text.utils';
 import { RowScore } from '@/features/sessions/components/row-score';
 import type { ListedCard } from '@/features/sessions/hooks/use-range-file';
@@ -41,8 +42,8 @@ export function RangeCardRow({
           : lane
       }
       detail={[
-        disciplineCode && t(`discipline.${disciplineCode}`),
-        `${format.shortDay(day)} ${clock}`,
+        format.shortDay(day),
+        clock,
         shotCount > 0
           ? t('shots', { count: shotCount })
           : t('warmups', { count: warmupShots })
@@ -55,6 +56,11 @@ export function RangeCardRow({
       }
       onPress={onPress}
     >
+      {disciplineCode && (
+        <Text variant="small" tone="muted">
+          {t(`discipline.${disciplineCode}`)}
+        </Text>
+      )}
       {(isYours || isImported || card.isFinal) && (
         <View className="flex-row flex-wrap gap-1.5">
           {isYours && <Badge label={t('import.yours')} tone="accent" />}

@@ -1,12 +1,11 @@
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import { usualCourse } from '@shooting/domain/entry/session-draft';
-import { lastUsedGear } from '@shooting/domain/gear/last-used-gear';
+import { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';
 import { useEntry, useEntryActions } from '@/features/sessions/hooks/use-entry';
-import { useUserStore } from '@/store/use-account';
 
 /** The discipline and the day. The gear follows them until the user picks some. */
 export function useEntrySetup() {
-  const records = useUserStore();
+  const gearFor = useSuggestedGear();
   const { store, change, setCourse } = useEntryActions();
   const disciplineCode = useEntry(state => state.draft.scores.disciplineCode);
   const day = useEntry(state => state.draft.day);
@@ -16,7 +15,7 @@ export function useEntrySetup() {
 
     if (!isGearChosen) {
       change({
-        gear: lastUsedGear(records.summaries.all(), {
+        gear: gearFor({
           disciplineCode: draft.scores.disciplineCode,
           day: draft.day
         })

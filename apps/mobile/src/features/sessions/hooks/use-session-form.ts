@@ -7,17 +7,16 @@ import {
   draftOfSession,
   emptyScores
 } from '@shooting/domain/entry/session-draft';
-import { lastUsedGear } from '@shooting/domain/gear/last-used-gear';
 import type { Entity } from '@shooting/domain/schemas/kinds';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm, confirmDiscard } from '@/components/ui/confirm.store';
 import { showSnack } from '@/components/ui/snackbar.store';
+import { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';
 import { problemText } from '@/features/sessions/entry-words.utils';
+import { useDraftKeeping } from '@/features/sessions/hooks/use-draft-keeping';
 import {
-  dropKeptEntry,
   isUnsaved,
-  keepEntry,
   readKeptEntry,
   saveEntry
 } from '@/features/sessions/session-entry.repository';
@@ -26,7 +25,7 @@ import {
   freshEntry,
   type EntryStore
 } from '@/features/sessions/session-entry.store';
-import { attempt, useAttempt } from '@/lib/actions';
+import { useAttempt } from '@/lib/actions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { deviceToday } from '@/lib/use-today';
 import { haptic } from '@/platform/haptics';
@@ -62,6 +61,7 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
   const records = useUserStore();
   const { mainDiscipline, timeZone } = useSettings();
   const navigation = useAppNavigation();
+  const gearFor = useSuggestedGear();
   const { run, busy } = useAttempt();
 
   function startingEntry() {
@@ -71,7 +71,7 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
 
     const disciplineCode = mainDiscipline ?? '10m-air-pistol';
     const day = deviceToday();
-    const gear = lastUsedGear(records.summaries.all(), { disciplineCode, day });
+    const gear = gearFor({ disciplineCode, day });
     const scores = emptyScores(disciplineCode);
 
     return freshEntry(
@@ -87,18 +87,7 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
   });
   const { store } = entry;
 
-  useEffect(
-    () =>
-      store.subscribe((state, before) => {
-        const report = (isKeepingFailed: boolean) => () =>
-          store.setState({ isKeepingFailed });
-
-        if (state.draft !== before.draft) {
-          keepEntry(records, state).then(report(false), report(true));
-        }
-      }),
-    [records, store]
-  );
+  const finish = useDraftKeeping(store, original?.id);
 
   const mayDrop = async () =>
     !isUnsaved(store.getState()) || (await confirmDiscard());
@@ -127,8 +116,7 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
 
     await run(async () => {
       await saveEntry(records, state, original, timeZone);
-      // The session is safe, and a draft left behind is recognised as saved.
-      dropKeptEntry(records, original?.id).catch(console.warn);
+      finish();
 
       if (original) {
         navigation.popTo('SessionDetail', { id });
@@ -140,7 +128,7 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
 
   async function cancel() {
     if (await mayDrop()) {
-      await attempt(() => dropKeptEntry(records, original?.id));
+      finish();
       navigation.goBack();
     }
   }

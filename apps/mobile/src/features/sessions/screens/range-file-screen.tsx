@@ -1,6 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VirtualList } from '@/components/styled/virtual-list';
 import { Button } from '@/components/ui/button';
@@ -10,16 +9,14 @@ import { SearchField } from '@/components/ui/search-field';
 import { EmptyView } from '@/components/ui/states';
 import { CardConfirmation } from '@/features/sessions/components/card-confirmation';
 import { RangeCardRow } from '@/features/sessions/components/range-card-row';
-import {
-  useRangeFile,
-  type ListedCard
-} from '@/features/sessions/hooks/use-range-file';
+import { usePickedCard } from '@/features/sessions/hooks/use-picked-card';
+import { useRangeFile } from '@/features/sessions/hooks/use-range-file';
 
 export function RangeFileScreen() {
   const { t } = useTranslation('sessions');
   const { file, cards, refusal, query, setQuery, choose, isReading } =
     useRangeFile();
-  const [picked, setPicked] = useState<ListedCard>();
+  const [picked, setPicked] = usePickedCard();
   const notice = refusal !== undefined && (
     <Notice tone="danger" title={t('import.failed')} message={refusal} />
   );

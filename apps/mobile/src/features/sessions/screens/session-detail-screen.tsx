@@ -62,7 +62,6 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
         <View ref={viewRef} collapsable={false}>
           <Card>
             <SessionHeadline summary={summary} />
-            <SessionRecordBadges sessionId={summary.id} />
             {selection && (
               <TargetView
                 {...{ selection, canvasRef }}
@@ -74,6 +73,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
         </View>
         {selection && <TargetFilters {...{ selection, discipline }} />}
         {(selection ?? summary.rhythm) && <SessionFigures summary={summary} />}
+        <SessionRecordBadges sessionId={summary.id} />
       </View>
       <ScoreboardSessionSection sessionId={summary.id} />
       {selection && <GroupSection selection={selection} />}

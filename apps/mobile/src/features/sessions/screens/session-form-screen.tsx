@@ -33,7 +33,7 @@ function SessionForm({ original }: { original?: Entity<'sessions'> }) {
   return (
     <EntryContext value={entry}>
       <View className="flex-1 bg-page">
-        <View className="w-full max-w-page gap-2 self-center px-4 pt-2">
+        <View className="w-full max-w-page gap-2 self-center px-4 py-2">
           {!isLocked && (
             <Segments
               label={t('form.parts')}
@@ -51,7 +51,7 @@ function SessionForm({ original }: { original?: Entity<'sessions'> }) {
         </View>
         <Screen
           key={part}
-          className="gap-3 py-3"
+          className="gap-3 pt-1 pb-3"
           footer={
             <>
               {showsScores && method === 'shots' && <EntryPad />}

@@ -7,10 +7,11 @@ import { View } from 'react-native';
 import { VirtualList } from '@/components/styled/virtual-list';
 import { Button, IconButton } from '@/components/ui/button';
 import { Screen, ScreenTitle } from '@/components/ui/screen';
-import { EmptyView } from '@/components/ui/states';
+import { EmptyView, LoadingView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { SessionFilterChips } from '@/features/sessions/components/session-filter-chips';
 import { SessionRow } from '@/features/sessions/components/session-row';
+import { useIsDownloading } from '@/features/sessions/hooks/use-is-downloading';
 import { usePullToSync } from '@/features/sessions/hooks/use-pull-to-sync';
 import { useSessionFilter } from '@/features/sessions/hooks/use-session-filter';
 import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
@@ -24,6 +25,7 @@ export function SessionsScreen() {
   const format = useFormat();
   const navigation = useAppNavigation();
   const filter = useSessionFilter();
+  const isDownloading = useIsDownloading();
   const pull = usePullToSync();
   const { sessions, hasSessions } = filter;
   const create = {
@@ -74,7 +76,9 @@ export function SessionsScreen() {
           </>
         }
         ListEmptyComponent={
-          hasSessions ? (
+          isDownloading ? (
+            <LoadingView />
+          ) : hasSessions ? (
             <EmptyView
               icon={ListFilter}
               title={t('list.noMatch')}
