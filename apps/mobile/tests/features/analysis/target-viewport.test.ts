@@ -1,0 +1,27 @@
+import {
+  gridStepMm,
+  radiusAround,
+  radiusToRing,
+  toPixels,
+  toPosition
+} from '@/features/analysis/target-viewport.utils';
+
+test('up and right on the target are up and right on the screen', () => {
+  const viewport = { size: 300, radiusMm: 30 };
+
+  expect(toPixels(viewport, { xMm: 10, yMm: 20 })).toEqual({ x: 200, y: 50 });
+  expect(toPosition(viewport, 200, 50)).toEqual({ xMm: 10, yMm: 20 });
+});
+
+test('the zoom holds every hit, between the nine ring and the whole face', () => {
+  const face = '10m-air-pistol';
+  const around = (xMm: number) => radiusAround(face, [{ xMm, yMm: 0 }], 4.5);
+
+  expect(around(0)).toBe(radiusToRing(face, 9));
+  expect(around(-30)).toBeGreaterThan(32.25);
+  expect(around(900)).toBe(radiusToRing(face));
+});
+
+test('the grid has round steps', () => {
+  expect([10, 25, 58, 130].map(gridStepMm)).toEqual([2, 5, 10, 50]);
+});

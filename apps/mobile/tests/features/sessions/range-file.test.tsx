@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { shotRows } from '../../../../../packages/domain/tests/support/range-file-text';
+import { press } from '../../support/press';
+import { renderApp } from '../../support/render-app';
+import { choose } from './session-fixtures';
+
+const mockCopy = { text: '', exists: true };
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({
+    assets: [{ name: '20250310.csv', uri: 'file:///cache/copy.csv' }]
+  })
+}));
+jest.mock('expo-file-system', () => ({
+  ...jest.requireActual('expo-file-system'),
+  File: jest.fn(() => ({
+    size: mockCopy.text.length,
+    exists: true,
+    bytes: async () => new TextEncoder().encode(mockCopy.text),
+    delete: () => (mockCopy.exists = false)
+  }))
+}));
+
+async function pickFile(rows: string[]) {
+  Object.assign(mockCopy, { text: rows.join('\n'), exists: true });
+  await press('Choose a file');
+}
+
+test('a card is imported, and the copy that holds other people’s shots is deleted', async () => {
+  const { store } = await renderApp({ path: 'sessions/import' });
+
+  await pickFile([
+    ...shotRows(30),
+    ...shotRows(5, { startNumber: 8, lane: 4 })
+  ]);
+  expect(mockCopy.exists).toBe(false);
+  await press(/Start number 7/);
+  await press('Import');
+
+  expect(await screen.findByTestId('session-total')).toHaveTextContent('270');
+  expect(store.summaries.all()).toMatchObject([{ day: '2025-03-10' }]);
+  expect(store.get('settings', 'startNumber')?.value).toBe(7);
+});
+
+test('a card on an unknown target waits for its discipline', async () => {
+  const { store } = await renderApp({ path: 'sessions/import' });
+
+  await pickFile(shotRows(5, { programme: 99, target: 200, x: '400.0' }));
+  await press(/Start number 7/);
+  await press('Import');
+  expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
+  await press('Discipline: Choose');
+  await choose('radio', '50m Pistol');
+  await press('Import');
+
+  expect(store.summaries.all()).toMatchObject([
+    { disciplineCode: '50m-pistol' }
+  ]);
+});
+
+test('a refusal is in the user’s language', async () => {
+  await renderApp({ path: 'sessions/import', settings: { language: 'es' } });
+  mockCopy.text = shotRows(1, { primary: 'n/a' }).join('');
+  await press('Elegir un archivo');
+
+  expect(
+    await screen.findByText('En la línea 1, «n/a» no vale como puntuación.')
+  ).toBeOnTheScreen();
+});

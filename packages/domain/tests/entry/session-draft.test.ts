@@ -1,0 +1,293 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import {
+  DISCIPLINE_CODES,
+  type DisciplineCode
+} from '../../src/disciplines/disciplines';
+import { dropsScores } from '../../src/entry/draft-problems';
+import {
+  draftProblems,
+  editedSession,
+  sessionOfDraft
+} from '../../src/entry/draft-session';
+import {
+  courseOf,
+  draftOfSession,
+  emptyScores,
+  enteredIn,
+  onCourse,
+  usualCourse,
+  type DraftScores,
+  type SessionDraft
+} from '../../src/entry/session-draft';
+import {
+  keyedShot,
+  nextEmptyCell,
+  placedShot,
+  withShot,
+  type Key
+} from '../../src/entry/shot-entry';
+import { seededRandom } from '../../src/sample/seeded-random';
+import { simulateSession } from '../../src/sample/simulated-shooter';
+import { sessionSchema } from '../../src/schemas/session.schema';
+import { countShots } from '../../src/sessions/counted-shots';
+import { summariseSession } from '../../src/sessions/session-summary';
+
+const ZONE = 'Europe/Madrid';
+const NOW = Date.parse('2026-11-01T00:30:00+01:00');
+const FIRST = { series: 0, shot: 0 };
+
+const rings = (count: number, ring: number, isX = false): Key[] =>
+  Array.from({ length: count }, () => ({ ring, isX }));
+
+function tap(scores: DraftScores, keys: Key[]): DraftScores {
+  return keys.reduce((soFar, key) => {
+    const cell = nextEmptyCell(soFar.series);
+
+    assert.ok(cell);
+
+    return withShot(soFar, cell, keyedShot(soFar, cell, key));
+  }, scores);
+}
+
+function draftOf(scores: DraftScores, day = '2026-11-01'): SessionDraft {
+  return { id: 'a', day, scores, gear: {}, isMatch: false, notes: '' };
+}
+
+function saved(scores: DraftScores) {
+  assert.deepEqual(draftProblems(draftOf(scores)), []);
+
+  return summariseSession(
+    'a',
+    sessionSchema.parse(sessionOfDraft(draftOf(scores), NOW, ZONE))
+  );
+}
+
+const codesOf = (scores: DraftScores) =>
+  draftProblems(draftOf(scores)).map(({ code }) => code);
+
+function totals(code: DisciplineCode, texts: string[]): DraftScores {
+  const scores = emptyScores(code);
+
+  return {
+    ...scores,
+    method: 'totals',
+    series: scores.series.map((each, at) => ({
+      ...each,
+      total: texts[at] ?? ''
+    }))
+  };
+}
+
+const simulated = (disciplineCode: DisciplineCode, shots?: number) =>
+  simulateSession(
+    seededRandom(3),
+    { spread: 1 },
+    { disciplineCode, startAt: NOW, warmupShots: 5, shots }
+  );
+
+test('10 X, 20 tens, 29 nines and a miss are 561, without the warm-up', () => {
+  const keys = [
+    ...rings(10, 10, true),
+    ...rings(20, 10),
+    ...rings(29, 9),
+    ...rings(1, 0)
+  ];
+  const summary = saved({
+    ...tap(emptyScores('10m-air-pistol'), keys),
+    warmupShots: '5'
+  });
+
+  assert.deepEqual(
+    [summary.total, summary.innerTens, summary.shotCount, summary.warmupShots],
+    [561, 10, 60, 5]
+  );
+  assert.deepEqual([summary.rhythm, summary.meanRadiusMm], [null, null]);
+});
+
+test('an earlier day keeps the time of day, across a clock change', () => {
+  const scores = tap(emptyScores('10m-air-pistol'), rings(1, 9));
+  const dateOn = (day: string) =>
+    sessionOfDraft(draftOf(scores, day), NOW, ZONE).date;
+
+  assert.equal(dateOn('2026-11-01'), '2026-10-31T23:30:00.000Z');
+  assert.equal(dateOn('2026-10-01'), '2026-09-30T22:30:00.000Z');
+});
+
+test('a tenth decides the inner ten, except on its edge, where the key does', () => {
+  const isX = (code: DisciplineCode, tenth: number, keyIsX: boolean) =>
+    keyedShot(emptyScores(code), FIRST, { ring: 10, tenth, isX: keyIsX }).isX;
+
+  assert.equal(isX('10m-air-rifle', 2, false), true);
+  assert.equal(isX('10m-air-rifle', 1, true), false);
+  assert.equal(isX('10m-air-pistol', 5, false), true);
+  assert.equal(isX('10m-air-pistol', 4, false), false);
+  assert.equal(isX('10m-air-pistol', 4, true), true);
+  assert.equal(isX('10m-air-pistol', 3, true), false);
+});
+
+test('a single stage is scored on its own face', () => {
+  const rapid = onCourse(
+    emptyScores('25m-pistol'),
+    usualCourse('25m-pistol', 1)
+  );
+  const shot = placedShot(rapid, FIRST, { xMm: 60, yMm: 0 });
+  const summary = saved(withShot(rapid, FIRST, shot));
+
+  assert.equal(rapid.series.length, 6);
+  assert.deepEqual([summary.total, summary.faces[0]?.face], [9, '25m-rapid']);
+});
+
+test('a position is left out on another face, and is back on its own', () => {
+  const pistol = emptyScores('10m-air-pistol');
+  const placed = withShot(
+    pistol,
+    FIRST,
+    placedShot(pistol, FIRST, { xMm: 3, yMm: 4 })
+  );
+  const rifle = onCourse(placed, usualCourse('10m-air-rifle'));
+
+  assert.equal(saved(rifle).positionedShots, 0);
+  assert.equal(
+    saved(onCourse(rifle, usualCourse('10m-air-pistol'))).positionedShots,
+    1
+  );
+});
+
+test('series totals take either decimal mark and skip empty series', () => {
+  const summary = saved(totals('10m-air-rifle', ['103,4', '', ' 99.9 ']));
+
+  assert.deepEqual([summary.total, summary.shotCount], [203.3, 20]);
+});
+
+test('unscored rounds count without a total', () => {
+  const summary = saved({
+    ...emptyScores('25m-pistol'),
+    method: 'unscored',
+    unscoredRounds: '1.000'
+  });
+
+  assert.deepEqual([summary.total, summary.shotCount], [null, 1000]);
+});
+
+test('each impossible entry has a problem that names it', () => {
+  const nine = tap(emptyScores('10m-air-pistol'), rings(1, 9));
+
+  assert.deepEqual(codesOf(emptyScores('10m-air-pistol')), ['no-shots']);
+  assert.deepEqual(
+    codesOf(totals('10m-air-pistol', ['101', '95,5', 'x', '-1'])),
+    ['bad-total', 'needs-whole-total', 'bad-total', 'bad-total']
+  );
+  assert.deepEqual(codesOf(totals('10m-air-rifle', ['99.95'])), [
+    'needs-tenths'
+  ]);
+  assert.deepEqual(codesOf({ ...nine, warmupShots: '1,5' }), ['not-a-count']);
+  assert.deepEqual(codesOf({ ...nine, scoring: 'decimal' }), ['needs-decimal']);
+  assert.deepEqual(codesOf(onCourse(nine, usualCourse('f-class-50m'))), [
+    'above-top-ring'
+  ]);
+  assert.equal(dropsScores(nine), false);
+  assert.equal(dropsScores({ ...nine, method: 'totals' }), true);
+});
+
+test('no change of course loses or reorders a shot', () => {
+  const course = fc.record({
+    disciplineCode: fc.constantFrom(...DISCIPLINE_CODES),
+    stage: fc.constantFrom(null, 0),
+    seriesCount: fc.integer({ min: 1, max: 14 }),
+    shotsPerSeries: fc.integer({ min: 1, max: 12 })
+  });
+
+  fc.assert(
+    fc.property(
+      fc.array(fc.nat(5), { minLength: 1, maxLength: 60 }),
+      fc.array(course, { maxLength: 4 }),
+      (values, courses) => {
+        const keys = values.map(ring => ({ ring, isX: false }));
+        const scores = courses.reduce(
+          onCourse,
+          tap(emptyScores('10m-air-pistol'), keys)
+        );
+
+        assert.deepEqual(
+          scores.series.flatMap(enteredIn).map(({ value }) => value),
+          values
+        );
+        assert.equal(
+          saved(scores).total,
+          values.reduce((sum, value) => sum + value)
+        );
+      }
+    ),
+    { seed: 60 }
+  );
+});
+
+test('an edit keeps the positions and times of every shot that it does not touch', () => {
+  for (const code of DISCIPLINE_CODES) {
+    const session = simulated(code);
+    const opened = draftOfSession('a', session);
+    const miss = keyedShot(opened.scores, FIRST, { ring: 0, isX: false });
+    // As it comes back from the device after a restart.
+    const draft = JSON.parse(
+      JSON.stringify({
+        ...opened,
+        scores: withShot(opened.scores, FIRST, miss)
+      })
+    ) as SessionDraft;
+    const [before, after] = [
+      session,
+      sessionSchema.parse(editedSession(session, draft, opened, ZONE))
+    ].map(each => {
+      const { series, warmups } = countShots(each);
+
+      return [...series.flat(), ...warmups].map(
+        ({ value, isX, xMm, yMm, firedAt, stage }) => [
+          firedAt,
+          stage,
+          value,
+          isX,
+          xMm,
+          yMm
+        ]
+      );
+    });
+
+    assert.deepEqual(after?.slice(1), before?.slice(1), code);
+    assert.deepEqual(after?.[0], [
+      before?.[0]?.[0],
+      0,
+      0,
+      false,
+      undefined,
+      undefined
+    ]);
+  }
+});
+
+test('an edit of the notes leaves alone what another device changed', () => {
+  const opened = draftOfSession('a', simulated('10m-air-pistol', 30));
+  const latest = { ...simulated('10m-air-pistol'), isMatch: true };
+
+  assert.deepEqual(
+    editedSession(latest, { ...opened, notes: 'Tired' }, opened, ZONE),
+    { ...latest, notes: 'Tired' }
+  );
+});
+
+test('a saved stage or sheet of totals opens as it was entered', () => {
+  const rapid = onCourse(
+    emptyScores('25m-pistol'),
+    usualCourse('25m-pistol', 1)
+  );
+  const reopened = (scores: DraftScores) =>
+    draftOfSession('a', sessionOfDraft(draftOf(scores), NOW, ZONE)).scores;
+  const sheet = totals('10m-air-pistol', ['95', '96', '93', '94', '97', '90']);
+
+  assert.deepEqual(
+    courseOf(reopened(tap(rapid, rings(30, 9)))),
+    courseOf(rapid)
+  );
+  assert.deepEqual(reopened(sheet), sheet);
+});
