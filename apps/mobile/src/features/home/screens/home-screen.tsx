@@ -8,6 +8,8 @@ import { LastSessionSection } from '@/features/home/components/last-session-sect
 import { QuickActions } from '@/features/home/components/quick-actions';
 import { useSyncButton } from '@/features/home/hooks/use-sync-button';
 import { ExpiringLicencesSection } from '@/features/licences/components/expiring-licences-section';
+import { HomeLevelCard } from '@/features/progress/components/level-card';
+import { RecentRecordsSection } from '@/features/progress/components/recent-records-section';
 import { ScoreboardReviewSection } from '@/features/scoreboard/components/scoreboard-review-section';
 import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
 
@@ -33,7 +35,9 @@ export function HomeScreen() {
       <ScoreboardReviewSection />
       <ExpiringLicencesSection />
       <ServiceDueSection />
+      <HomeLevelCard />
       <LastSessionSection />
+      <RecentRecordsSection />
       <RecoveryOfferNotice />
     </Screen>
   );
