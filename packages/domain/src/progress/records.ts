@@ -164,7 +164,7 @@ function podiumMeasure(key: string): Measure<Result, Mark[]> {
   };
 }
 
-/** Standing records that beat an earlier one in the last 30 days, newest first. */
+/** Standing records that beat an earlier one in the last 30 days: full matches first, then the newest. */
 export function recentRecordsOf(
   disciplines: readonly Results[],
   today: PlainDate
@@ -177,6 +177,7 @@ export function recentRecordsOf(
     .filter(({ mark, previous }) => previous && mark.result.day >= from)
     .sort(
       (a, b) =>
+        Number(b.mark.course.isFullMatch) - Number(a.mark.course.isFullMatch) ||
         b.mark.result.shotAt - a.mark.result.shotAt ||
         weightiestFirst(a.mark, b.mark)
     );

@@ -249,7 +249,7 @@ export function trendOf(
   };
 }
 
-/** The latest changes to the firearms that shot a trend's sessions, within its dates. Oldest first, as given. */
+/** Changes to the firearms that shot a trend's sessions, within its dates; none if too many to tell apart. */
 export function gearChangesIn<
   Change extends { day: PlainDate; firearmId: string }
 >({ points }: Trend, changes: readonly Change[]): Change[] {
@@ -261,7 +261,9 @@ export function gearChangesIn<
     to: points.at(-1)?.result.day ?? ''
   };
 
-  return changes
-    .filter(each => firearms.has(each.firearmId) && isInRange(each.day, range))
-    .slice(-MAX_GEAR_CHANGES);
+  const own = changes.filter(
+    each => firearms.has(each.firearmId) && isInRange(each.day, range)
+  );
+
+  return own.length > MAX_GEAR_CHANGES ? [] : own;
 }

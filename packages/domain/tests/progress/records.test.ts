@@ -162,6 +162,20 @@ test('recent records leave out first results and those over 30 days old', () => 
   assert.deepEqual(valuesOn(31), []);
 });
 
+test('a recent full-match record goes before a newer one of another length', () => {
+  const results = resultsOf([
+    scored('a', 0, 560),
+    scored('b', 1, 565),
+    scored('c', 2, 180, { shots: 20 }),
+    scored('d', 3, 185, { shots: 20 })
+  ]);
+
+  assert.deepEqual(
+    recentRecordsOf([results], dayAt(3)).map(({ mark }) => mark.value),
+    [565, 185]
+  );
+});
+
 test('a session is honoured as record, season best or former record', () => {
   const sessions = [
     scored('first', -400, 550),

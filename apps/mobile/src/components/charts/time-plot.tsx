@@ -1,14 +1,10 @@
-import {
-  Circle,
-  Line as Rule,
-  Rect,
-  Text as CanvasText
-} from '@shopify/react-native-skia';
+import { Circle, Line as Rule } from '@shopify/react-native-skia';
 import { Fragment } from 'react';
 import { CartesianChart, Line, Scatter } from 'victory-native';
 import { timeTicks } from '@/components/charts/time-axis';
 import { useChartAxes } from '@/components/charts/use-chart-axes';
 import type { OnScales } from '@/components/charts/use-chart-scales';
+import { ValueBands, type ValueBand } from '@/components/charts/value-bands';
 import { useFormat } from '@/lib/format/use-format';
 import { useColors } from '@/theme/use-theme';
 
@@ -24,8 +20,7 @@ export type TimePoint = {
 export interface TimePlotProps {
   /** In time order. */
   points: TimePoint[];
-  /** Named ranges of values, each up to the next. */
-  bands?: readonly { from: number; label: string }[];
+  bands?: readonly ValueBand[];
   /** Day numbers to flag. */
   flags?: readonly number[];
   formatTick: (value: number) => string;
@@ -34,7 +29,6 @@ export interface TimePlotProps {
 const Y_PADDING = 0.18;
 const X_PADDING = 0.03;
 const CROWDED_POINTS = 40;
-const BAND_LABEL_ROOM = 16;
 
 function domainOf(points: readonly TimePoint[]) {
   const values = points
@@ -80,40 +74,18 @@ export function TimePlot({
       yAxis={[{ ...axes.y, formatYLabel: value => formatTick(value ?? 0) }]}
     >
       {({ points: drawn, chartBounds, xScale, yScale }) => {
-        const { left, right, top, bottom } = chartBounds;
-        const heightOf = (value: number | undefined) =>
-          value === undefined
-            ? top
-            : Math.min(bottom, Math.max(top, yScale(value)));
+        const { bottom } = chartBounds;
 
         return (
           <>
-            {bands.map(({ from, label }, at) => {
-              const upper = heightOf(bands[at + 1]?.from);
-              const height = heightOf(from) - upper;
-
-              return (
-                <Fragment key={label}>
-                  <Rect
-                    x={left}
-                    y={upper}
-                    width={right - left}
-                    height={height}
-                    color={colors.ink}
-                    opacity={at % 2 ? 0.05 : 0}
-                  />
-                  {height >= BAND_LABEL_ROOM && (
-                    <CanvasText
-                      x={left + 6}
-                      y={upper + BAND_LABEL_ROOM - 4}
-                      text={label}
-                      font={axes.font}
-                      color={colors.muted}
-                    />
-                  )}
-                </Fragment>
-              );
-            })}
+            <ValueBands
+              bands={bands}
+              bounds={chartBounds}
+              yScale={yScale}
+              line={drawn.average}
+              font={axes.font}
+              colors={colors}
+            />
             {flags.map(at => (
               <Rule
                 key={at}

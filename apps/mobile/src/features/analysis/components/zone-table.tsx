@@ -59,7 +59,10 @@ export function ZoneTable({ zones }: { zones: readonly Zone[] }) {
               <Text weight="semibold" numeric className="min-w-6">
                 {row.ring}
               </Text>
-              <View aria-hidden className="-mr-6 flex-1">
+              <View
+                aria-hidden
+                className={most < 1000 ? '-mr-6 flex-1' : 'flex-1'}
+              >
                 <ProgressBar share={shots / most} label={row.ring} />
               </View>
               <Text numeric className={FIGURE}>

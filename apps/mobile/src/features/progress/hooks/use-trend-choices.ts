@@ -12,7 +12,7 @@ import { useToday } from '@/lib/use-today';
 
 export const ANY_LENGTH = 'any';
 
-export type ScoreMetric = 'total' | 'perTen';
+type ScoreMetric = 'total' | 'perTen';
 
 /** What the charts show. Totals compare within one length only, so all lengths means per ten shots. */
 export function useTrendChoices(discipline: DisciplineCode, results: Results) {
