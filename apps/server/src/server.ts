@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import { LIMITS } from '@shooting/domain/limits';
 import { refusal } from '@shooting/sync/service/api-error';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -11,7 +10,6 @@ import { loggerOptions, type LogStream } from './http/logging';
 import { repeat } from './repeat';
 import { loadSecretKey } from './secret-key';
 import { withDefaults, type ServerSettings } from './settings';
-import { SECURITY_HEADERS } from './web/security-headers';
 import { webRoutes } from './web/web.routes';
 
 export interface ServerOptions extends Partial<ServerSettings> {
@@ -78,7 +76,6 @@ async function buildApp({
   app.setNotFoundHandler(() => {
     throw refusal('not_found');
   });
-  app.register(helmet, SECURITY_HEADERS);
   app.register(webRoutes, settings);
   app.register(api, context);
   await app.ready();

@@ -50,8 +50,12 @@ export const api: Routes = async (app, context) => {
   });
   // Answers are typed by their schemas when compiled, so they are not checked again here.
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));
+  // The page's other headers mean nothing for JSON, and would double the size of an idle sync.
   app.addHook('onSend', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff'
+    });
   });
 
   await describeApi(app);

@@ -1,9 +1,11 @@
+import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import { ApiError } from '@shooting/sync/service/api-error';
 import type { FastifyPluginAsync } from 'fastify';
 import { existsSync } from 'node:fs';
 import { extname, join, resolve } from 'node:path';
 import { gzipOnce } from './gzip-once';
+import { SECURITY_HEADERS } from './security-headers';
 
 const PAGE = 'index.html';
 
@@ -16,6 +18,7 @@ export const webRoutes: FastifyPluginAsync<{ webDir: string }> = async (
 ) => {
   const root = resolve(webDir);
 
+  await app.register(helmet, SECURITY_HEADERS);
   await app.register(staticFiles, {
     root,
     serve: false,

@@ -64,12 +64,17 @@ export function syncContract({ target, backUp, advanceClock }: Subject): void {
   it('rejects a bad record and applies the rest', async () => {
     const { sync, call } = await signUp(target);
     const { results } = await sync({
-      operations: [newAmmo(''), { ...newAmmo(), id: '\0' }, newAmmo()]
+      operations: [
+        newAmmo(''),
+        { ...newAmmo(), id: '\0' },
+        { ...newAmmo(), id: 'ABCDEF00-0000-4000-8000-000000000000' },
+        newAmmo()
+      ]
     });
 
     assert.deepEqual(
       results.map(({ outcome }) => outcome),
-      ['rejected', 'rejected', 'applied']
+      ['rejected', 'rejected', 'rejected', 'applied']
     );
     assertRefused(
       await call('POST /sync', {

@@ -47,7 +47,10 @@ function parsed<T>(result: z.ZodSafeParseResult<T>, field: string): T {
 
 export function assertRecordId(kind: Kind, id: string): void {
   if (kind !== 'settings') {
-    parsed(recordId.safeParse(id), 'id');
+    // References are stored in lower case, so none could name any other id.
+    if (parsed(recordId.safeParse(id), 'id') !== id) {
+      throw new InvalidRecordError('id: Expected lower case.');
+    }
   } else if (!isSettingKey(id)) {
     throw new InvalidRecordError('id: Unknown setting.');
   }

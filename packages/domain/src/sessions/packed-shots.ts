@@ -165,3 +165,8 @@ export function unpackShots(packed: PackedShots): Shot[] {
 
   return shots.length === flags.length ? shots : damaged();
 }
+
+/** Without unpacking them: a shot's flags always fit one character. */
+export function packedShotCount(packed: PackedShots): number {
+  return packed.split('.', 2)[1]?.length ?? 0;
+}

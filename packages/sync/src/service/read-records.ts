@@ -1,20 +1,19 @@
+import type { Firing } from '@shooting/domain/gear/gear-usage';
 import {
   publicViewOf,
   type PublicKind
 } from '@shooting/domain/public-api/public-records';
 import type { Fields } from '@shooting/domain/public-api/public-shape';
+import { firingOf } from '@shooting/domain/public-api/session-firing';
 import type { Session } from '@shooting/domain/schemas/session.schema';
-import {
-  newestFirst,
-  summariseSession,
-  type SessionSummary
-} from '@shooting/domain/sessions/session-summary';
+import { newestFirst } from '@shooting/domain/sessions/session-summary';
 import type { Row } from '../protocol/apply-operations';
 import { refusal } from './api-error';
 import { rowOf, type RecordReader } from './record-table';
 
 /** A session with its shots as objects is about 10 KB. */
 const PAGE_ITEMS = 200;
+const SESSIONS_AT_ONCE = 2000;
 
 export interface Collection<Records extends RecordReader = RecordReader> {
   records: Records;
@@ -22,39 +21,36 @@ export interface Collection<Records extends RecordReader = RecordReader> {
   kind: PublicKind;
 }
 
-async function sessionsFiredWith(
-  reader: RecordReader,
-  firearms: readonly Row[]
-): Promise<SessionSummary[]> {
-  const summaries: SessionSummary[] = [];
-  let after = firearms.length > 0 ? 0 : undefined;
+async function readFirings(reader: RecordReader): Promise<Firing[]> {
+  const firings: Firing[] = [];
+  let after: number | undefined = 0;
 
   while (after !== undefined) {
     const { rows, remaining } = await reader.page({
       kind: 'sessions',
       after,
       upTo: reader.counter.lastRev,
-      limit: PAGE_ITEMS
+      limit: SESSIONS_AT_ONCE
     });
 
     for (const { id, data, deletedAt } of rows) {
-      if (!deletedAt && firearms.some(firearm => data?.includes(firearm.id))) {
-        summaries.push(summariseSession(id, JSON.parse(data ?? '') as Session));
+      if (data && !deletedAt) {
+        firings.push(firingOf(id, JSON.parse(data) as Session));
       }
     }
 
     after = remaining > 0 ? rows.at(-1)?.rev : undefined;
   }
 
-  return summaries.sort(newestFirst);
+  return firings.sort(newestFirst);
 }
 
-export async function publicItems(
+async function publicItems(
   { records, userId, kind }: Collection,
   rows: readonly Row[]
 ): Promise<Fields[]> {
-  const firearms = rows.filter(row => row.kind === 'firearms' && row.data);
-  const view = publicViewOf(await sessionsFiredWith(records, firearms));
+  const hasFirearm = kind === 'firearms' && rows.some(row => row.data);
+  const view = publicViewOf(hasFirearm ? await readFirings(records) : []);
 
   return rows.map(({ id, rev, data, deletedAt }) => ({
     id,

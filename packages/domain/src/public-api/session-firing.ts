@@ -1,0 +1,26 @@
+import type { Firing } from '../gear/gear-usage';
+import type { Session } from '../schemas/session.schema';
+import { packedShotCount } from '../sessions/packed-shots';
+import { summariseSession } from '../sessions/session-summary';
+
+/**
+ * Enough of a session for a round count, where no summary is at hand and making 10,000 would take
+ * a second. Flagged warm-up shots may be among `shotCount`: only the sum of the two is right.
+ */
+export function firingOf(id: string, session: Session): Firing {
+  if (session.edits?.setAside) {
+    return summariseSession(id, session);
+  }
+
+  return {
+    id,
+    day: session.day,
+    shotAt: Date.parse(session.date),
+    firearmId: session.firearmId,
+    shotCount: (session.seriesTotals ?? []).reduce(
+      (rounds, series) => rounds + series.shots,
+      packedShotCount(session.shots) + (session.unscoredRounds ?? 0)
+    ),
+    warmupShots: session.extraWarmupRounds ?? 0
+  };
+}
