@@ -2,6 +2,7 @@ import { FACES, type FaceCode } from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/domain/sample/seeded-random';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import { drawCard, type CardScene } from '../src/generated/draw-card';
+import { pairNearest } from '../src/generated/pair-nearest';
 import { scanPicture } from '../src/scan-picture';
 
 export function drawAndScan(
@@ -18,31 +19,13 @@ export function drawAndScan(
   return { picture, ...scanPicture(picture, face, gaugeMm) };
 }
 
-/** Pairs hits with holes one to one, nearest first, and gives each pair's gap. */
+/** How far each hole that was found lies from its hit. */
 export function pairedGaps(
   hits: readonly Position[],
   holes: readonly Position[],
   reachMm: number
 ): number[] {
-  const taken = new Set<Position>();
-
-  return hits
-    .flatMap(hit =>
-      holes.map(hole => ({
-        hit,
-        hole,
-        gap: Math.hypot(hit.xMm - hole.xMm, hit.yMm - hole.yMm)
-      }))
-    )
-    .sort((a, b) => a.gap - b.gap)
-    .filter(({ hit, hole, gap }) => {
-      const isPair = gap <= reachMm && !taken.has(hit) && !taken.has(hole);
-
-      if (isPair) {
-        taken.add(hit).add(hole);
-      }
-
-      return isPair;
-    })
-    .map(({ gap }) => gap);
+  return pairNearest(hits, holes, reachMm, (hit, hole) =>
+    Math.hypot(hit.xMm - hole.xMm, hit.yMm - hole.yMm)
+  ).map(({ gap }) => gap);
 }

@@ -34,6 +34,8 @@ interface Search extends MarkedView {
 const FIRST_THRESHOLD = CLEAR * 0.85;
 /** A mark is outlined at this share of its strength, so that blur does not fatten a strong one. */
 const OUTLINE_SHARE = 0.36;
+/** Any higher would cut off the shaded half of a bright hole. */
+const HIGHEST_OUTLINE = CLEAR * 3.5;
 const SOFTEST_HALO = 0.36;
 const LEAST_DISTINCT = 0.45;
 
@@ -184,7 +186,7 @@ function outline(
     const isVague = blob.halo > SOFTEST_HALO || blob.distinct < LEAST_DISTINCT;
     const higher = isVague
       ? threshold * 1.5
-      : weakerSide(search, blob) * OUTLINE_SHARE;
+      : Math.min(HIGHEST_OUTLINE, weakerSide(search, blob) * OUTLINE_SHARE);
 
     return higher > threshold * 1.2
       ? outline(

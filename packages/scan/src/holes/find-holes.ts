@@ -56,7 +56,7 @@ export function* findHoles(
   yield 0.88;
 
   const marks = findBlobs(view, gaugeRadius);
-  const holeRadius = learnHoleRadius(marks, size, gaugeRadius);
+  const holeRadius = learnHoleRadius(marks, view, gaugeRadius);
   yield 0.94;
 
   const blobs =

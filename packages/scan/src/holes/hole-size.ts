@@ -1,13 +1,14 @@
 import { median } from '../maths/order';
 import type { Blob } from './blobs';
-import { CLEAR } from './evidence';
+import { CLEAR, type MarkedView } from './evidence';
+import { PAPER } from './zones';
 
 /** As multiples of the gauge. Reduced cards and larger calibres both enlarge a hole against the rings. */
 const SMALLEST = 0.85;
 const LARGEST = 3.4;
 const SAME_SIZE = 1.25;
 /** A hole keeps nearly all of itself within a circle of its own area; a cloverleaf does not. */
-const MOST_SPILL = { punched: 0.05, torn: 0.1 };
+const MOST_SPILL = { clean: 0.05, wiped: 0.14 };
 
 function radiusOf(blob: Blob): number {
   return Math.sqrt(blob.pixels.length / Math.PI);
@@ -18,45 +19,75 @@ function isPunched(blob: Blob): boolean {
   return blob.strength > CLEAR * 2.5 && blob.strength > blob.peak * 0.8;
 }
 
-function spillOf(blob: Blob, size: number): number {
-  const radius = radiusOf(blob);
-  const outside = blob.pixels.filter(
-    at =>
-      Math.hypot(
-        (at % size) + 0.5 - blob.x,
-        Math.floor(at / size) + 0.5 - blob.y
-      ) > radius
+/** Petals and fibres, as a round-nosed bullet leaves in the black. */
+function isTorn(blob: Blob): boolean {
+  return (
+    blob.strength < blob.peak * 0.7 &&
+    blob.peak > CLEAR * 2.5 &&
+    blob.solidity < 0.9
   );
-
-  return outside.length / blob.pixels.length;
 }
 
-/** The radius of one hole, taken from the round marks. Without any it is the gauge's. */
+function shareOf(blob: Blob, isCounted: (at: number) => boolean): number {
+  return blob.pixels.filter(isCounted).length / blob.pixels.length;
+}
+
+/** The radius that half of all the marked area has at most, so that crumbs count for little. */
+function typicalRadius(radii: number[]): number {
+  let area = radii.reduce((sum, radius) => sum + radius ** 2, 0) / 2;
+
+  return (
+    radii.sort((a, b) => a - b).find(radius => (area -= radius ** 2) <= 0) ?? 0
+  );
+}
+
+/**
+ * The radius of one hole, from the best marks that the card has: punched holes
+ * of the gauge's size, then other round holes, then the width of tears.
+ */
 export function learnHoleRadius(
   blobs: Blob[],
-  size: number,
+  { front, zones }: MarkedView,
   gaugeRadius: number
 ): number {
-  const round = blobs.filter(
+  const { size } = front;
+  const sized = blobs.filter(
     blob =>
-      blob.elongation < 1.4 &&
-      blob.strength > CLEAR * 1.5 &&
-      blob.solidity > 0.75 &&
       radiusOf(blob) > gaugeRadius * SMALLEST &&
       radiusOf(blob) < gaugeRadius * LARGEST
   );
-  const singles = round.filter(
+  const isOnPaper = (blob: Blob) =>
+    shareOf(blob, at => zones.kinds[at] === PAPER) > 0.4;
+  const spillOf = (blob: Blob) =>
+    shareOf(
+      blob,
+      at =>
+        Math.hypot(
+          (at % size) + 0.5 - blob.x,
+          Math.floor(at / size) + 0.5 - blob.y
+        ) > radiusOf(blob)
+    );
+  const clean = sized.filter(
+    blob => blob.strength > CLEAR * 1.5 && spillOf(blob) < MOST_SPILL.clean
+  );
+  const ofGaugeSize = clean.filter(
+    blob => isPunched(blob) && radiusOf(blob) < gaugeRadius * SAME_SIZE
+  );
+  const wiped = sized.filter(
     blob =>
-      spillOf(blob, size) <
-      (isPunched(blob) ? MOST_SPILL.punched : MOST_SPILL.torn)
+      isOnPaper(blob) &&
+      blob.strength > CLEAR * 1.5 &&
+      blob.solidity > 0.75 &&
+      spillOf(blob) < MOST_SPILL.wiped
   );
-  const ofGaugeSize = singles.filter(
-    blob => radiusOf(blob) < gaugeRadius * SAME_SIZE
-  );
-  // Holes of the gauge's size show that the larger marks are tight groups.
-  const isFullSize =
-    ofGaugeSize.some(isPunched) || ofGaugeSize.length * 2 >= singles.length;
-  const samples = isFullSize ? ofGaugeSize : singles;
+  const round = [...new Set([...clean, ...wiped])];
+  const tears = sized.filter(blob => isTorn(blob) && blob.elongation < 2);
+  const radius =
+    median(ofGaugeSize.map(radiusOf)) ||
+    median(round.map(radiusOf)) ||
+    typicalRadius(
+      tears.map(blob => radiusOf(blob) / Math.sqrt(blob.elongation))
+    );
 
-  return Math.max(gaugeRadius, median(samples.map(radiusOf)) || 0);
+  return Math.max(gaugeRadius, radius);
 }

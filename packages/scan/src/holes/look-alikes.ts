@@ -1,6 +1,6 @@
 import type { Blob } from './blobs';
 import { CLEAR, type MarkedView } from './evidence';
-import { LINE } from './zones';
+import { LINE, PAPER } from './zones';
 
 export interface SizedView extends MarkedView {
   /** In pixels of the front view. */
@@ -8,7 +8,7 @@ export interface SizedView extends MarkedView {
 }
 
 const FAINTEST_PEAK = CLEAR * 1.6;
-const STRONG_PEAK = CLEAR * 2.5;
+const STRONG_PEAK = CLEAR * 2.9;
 /** As elongations: one hole, two in a row, and the longest run that shots make. */
 const ROUND = 1.55;
 const PAIR = 2.2;
@@ -51,7 +51,8 @@ function isArtefact(blob: Blob, view: SizedView): boolean {
   const offLines =
     blob.pixels.filter(at => (view.zones.kinds[at]! & LINE) === 0).length /
     blob.pixels.length;
-  const leastArea = blob.elongation < 1.35 ? 0.175 : 0.45;
+  const leastArea =
+    blob.elongation < 1.45 && blob.peak > CLEAR * 2 ? 0.15 : 0.45;
 
   return (
     blob.peak < FAINTEST_PEAK ||
@@ -69,6 +70,19 @@ export function isLookAlike(blob: Blob, view: SizedView): boolean {
     isArtefact(blob, view) ||
     runsOutOfView(blob, view)
   );
+}
+
+/** Short thin marks on the paper, of which a note leaves many and a shot few. */
+export function isWrittenOn(blobs: Blob[], view: SizedView): boolean {
+  const strokes = blobs.filter(
+    blob =>
+      blob.elongation > PAIR &&
+      blob.strength > CLEAR * 1.5 &&
+      holeAreasOf(blob, view) < 1 &&
+      view.zones.kinds[blob.pixels[0]!] === PAPER
+  );
+
+  return strokes.length >= 5;
 }
 
 /** Round, with clean surroundings. A loop of handwriting has strokes that lead away from it. */

@@ -5,6 +5,7 @@ import { coverWithDiscs, type Spot } from './disc-cover';
 import {
   holeAreasOf,
   isLookAlike,
+  isWrittenOn,
   standsAlone,
   type SizedView
 } from './look-alikes';
@@ -26,11 +27,15 @@ interface Scene extends SizedView {
  * the last ring there is printing too.
  */
 const LEAST_FILL = {
-  ink: { any: 0.3, alone: 0.18 },
+  ink: { any: 0.3, alone: 0.15 },
   inkNumeral: { any: 0.35, alone: 0.3 },
   paper: { any: 0.76, alone: 0.36 },
-  paperNumeral: { any: 0.45, alone: 0.4 },
+  paperNumeral: { any: 0.45, alone: 0.33 },
   margin: { any: 0.85, alone: 0.55 }
+};
+const LEAST_FILL_AMONG_WRITING = {
+  ...LEAST_FILL,
+  paper: { any: 0.82, alone: 0.65 }
 };
 const SURE_FILL = 0.6;
 
@@ -83,7 +88,7 @@ function placeOf(
   return isOnNumeral ? 'paperNumeral' : 'paper';
 }
 
-function holesIn(blob: Blob, scene: Scene): Hole[] {
+function holesIn(blob: Blob, scene: Scene, least: typeof LEAST_FILL): Hole[] {
   if (isLookAlike(blob, scene)) {
     return [];
   }
@@ -97,12 +102,15 @@ function holesIn(blob: Blob, scene: Scene): Hole[] {
     centres.length > 1 || filled < SURE_FILL || holeAreasOf(blob, scene) > 1.4;
 
   return centres
-    .filter(centre => filled >= LEAST_FILL[placeOf(centre, scene)][company])
+    .filter(centre => filled >= least[placeOf(centre, scene)][company])
     .map(centre => ({ ...centre, doubtful }));
 }
 
 export function pickHoles(blobs: Blob[], scene: Scene): Hole[] {
   const kept: Hole[] = [];
+  const least = isWrittenOn(blobs, scene)
+    ? LEAST_FILL_AMONG_WRITING
+    : LEAST_FILL;
   const largestFirst = [...blobs].sort(
     (a, b) => b.pixels.length - a.pixels.length
   );
@@ -110,7 +118,7 @@ export function pickHoles(blobs: Blob[], scene: Scene): Hole[] {
   for (const blob of largestFirst) {
     // The petals of one torn hole may come apart as separate marks.
     kept.push(
-      ...holesIn(blob, scene).filter(hole =>
+      ...holesIn(blob, scene, least).filter(hole =>
         kept.every(other => distance(hole, other) > scene.holeRadius * 1.5)
       )
     );

@@ -5,30 +5,35 @@ import { LINE, type Band } from './zones';
 
 const PROBES = 48;
 
-/** Evidence that the line alone does not reach. */
-function aboveLine(
+const STEP_PX = 0.5;
+
+/** For each step across a band, the evidence that the line alone does not reach. */
+function ceilingsAcross(
   evidence: Uint16Array,
   { size, reach }: FrontView,
   { inner, outer }: Band
-): number {
-  const peaks = Array.from({ length: PROBES }, (_, probe) => {
-    const x = Math.cos((2 * Math.PI * (probe + 0.5)) / PROBES);
-    const y = Math.sin((2 * Math.PI * (probe + 0.5)) / PROBES);
-    let peak = 0;
+): number[] {
+  const steps = Math.ceil((outer - inner) / STEP_PX) + 3;
+  const levels = Array.from({ length: steps }, (_, step) => {
+    const radius = inner + step * STEP_PX;
+    const around = Array.from({ length: PROBES }, (_, probe) => {
+      const angle = (2 * Math.PI * (probe + 0.5)) / PROBES;
 
-    for (let radius = inner; radius <= outer; radius += 0.5) {
-      peak = Math.max(
-        peak,
-        evidence[
-          ((reach + y * radius) | 0) * size + ((reach + x * radius) | 0)
-        ]!
-      );
-    }
+      return evidence[
+        ((reach + Math.sin(angle) * radius) | 0) * size +
+          ((reach + Math.cos(angle) * radius) | 0)
+      ]!;
+    });
 
-    return peak;
+    return quantile(around, 0.8);
   });
 
-  return quantile(peaks, 0.8) * 1.25 + CLEAR / 2;
+  // The line wanders by a step or so.
+  return levels.map(
+    (level, step) =>
+      Math.max(level, levels[step - 1] ?? 0, levels[step + 1] ?? 0) * 1.3 +
+      CLEAR
+  );
 }
 
 /** Calls `visit` with each pixel of a band and its place from the centre. */
@@ -62,17 +67,20 @@ export function eraseRingLines({ evidence, front, zones }: MarkedView): void {
   const beside = new Uint16Array(evidence);
 
   for (const band of bands) {
-    const ceiling = aboveLine(beside, front, band);
+    const ceilings = ceilingsAcross(beside, front, band);
     // A band with no inside, such as the dot of a ten, is bridged across the centre.
     const inward = band.inner > 1 ? band.inner - 0.8 : -band.outer - 0.8;
     const outward = band.outer + 0.8;
 
     eachBandPixel(front, band, (at, x, y) => {
+      const radius = Math.sqrt(x * x + y * y);
+      const ceiling =
+        ceilings[((radius - band.inner) / STEP_PX + 0.5) | 0] ?? Infinity;
+
       if ((kinds[at]! & LINE) === 0 || beside[at]! > ceiling) {
         return;
       }
 
-      const radius = Math.sqrt(x * x + y * y);
       const inside =
         beside[
           ((reach + (y * inward) / radius) | 0) * size +
