@@ -1,4 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { deletePhotoFiles } from '@/platform/photo-files';
 import { AccountGate } from '@/providers/account-gate';
 import { AppProviders } from '@/providers/app-providers';
 
@@ -6,6 +8,9 @@ import { AppProviders } from '@/providers/app-providers';
 preventAutoHideAsync().catch(console.warn);
 
 export function App() {
+  // A crash during a scan may have left its photo in the cache.
+  useEffect(() => deletePhotoFiles(), []);
+
   return (
     <AppProviders>
       <AccountGate />

@@ -1,1 +1,111 @@
-export const scan = {};
+export const scan = {
+  access: {
+    needed: 'Scan a paper target',
+    denied: 'The camera is not allowed',
+    reason:
+      'The camera is needed to find the hits on your target. The photo is read on this device, and is neither stored nor sent.',
+    reasonInBrowser:
+      'The camera is needed to find the hits on your target; the photo is neither stored nor sent. Allow it in your browser’s settings for this site.',
+    allow: 'Allow the camera',
+    settings: 'Open settings'
+  },
+  capture: {
+    stage: 'Stage',
+    hint: 'Hold the card upright and fill the circle with its rings. A light sheet behind it shows the holes in the black.',
+    hintBull:
+      'Hold the card upright and fill the circle with one bull. Each bull is a photo of its own.',
+    take: 'Take photo',
+    pick: 'Library',
+    working: 'Finding the hits…',
+    failed: 'The photo could not be taken. Try again.',
+    noCamera: 'The camera did not start',
+    noCameraAdvice:
+      'Close any other app that uses it, or pick a photo from the library.',
+    byHand: 'Mark the hits myself',
+    back: 'Back to the hits'
+  },
+  unknownFace: {
+    title: 'This target’s rings are unknown',
+    advice:
+      'F-Class targets cannot be scanned. Enter the scores as a new session.'
+  },
+  refusal: {
+    'no-hits': {
+      title: 'No hits found, retake',
+      advice: 'Put a light sheet behind the card and avoid glare.'
+    },
+    'no-target': {
+      title: 'No target found',
+      advice:
+        'Check the discipline, lay the card flat and take the photo square on.'
+    },
+    'too-far': {
+      title: 'The target must fill the guide',
+      advice: 'Move closer, until the outer ring meets the circle.'
+    },
+    'cut-off': {
+      title: 'Part of the target is cut off',
+      advice: 'Move back and centre it, so that every ring is in the circle.'
+    },
+    'too-large': {
+      title: 'The photo is too large',
+      advice: 'A photo is limited to {{limit}} megapixels.'
+    },
+    unreadable: {
+      title: 'The photo could not be read',
+      advice: 'Choose a JPEG, PNG or WebP picture.'
+    }
+  },
+  hits: {
+    board_one: 'The target, with {{count}} hit',
+    board_other: 'The target, with {{count}} hits',
+    one: 'Hit {{number}}: {{value}}',
+    doubtfulOne: 'Hit {{number}}: {{value}}, to be checked',
+    hint: 'Tap a hit to move or remove it, or tap a hole to add one.',
+    hintDoubtful:
+      'Check the dashed hits. Tap one to move or remove it, or tap a hole to add one.',
+    add: 'Add a hit',
+    remove: 'Remove the hit',
+    move: {
+      left: 'Move left',
+      right: 'Move right',
+      up: 'Move up',
+      down: 'Move down'
+    },
+    closeUp: 'Zoom in',
+    whole: 'Show the whole target'
+  },
+  score: {
+    estimate: 'Estimated score',
+    thisCard: 'This card',
+    shots_one: '{{count}} shot',
+    shots_other: '{{count}} shots',
+    tooMany: 'A session is limited to {{limit}} shots. Remove some hits.'
+  },
+  sights: {
+    title: 'Sight correction',
+    titleInClicks: 'Sight correction in clicks',
+    left: '{{amount}} left',
+    right: '{{amount}} right',
+    up: '{{amount}} up',
+    down: '{{amount}} down',
+    centred: 'No correction needed',
+    basis_one: 'The way to move the group, from {{count}} shot.',
+    basis_other: 'The way to move the group, from {{count}} shots.',
+    fewShots: 'Fire at least five before you trust it.',
+    needsFirearm: 'Choose a firearm below to see this in clicks.',
+    needsClickValue: 'Enter this firearm’s click value to see this in clicks.',
+    setClickValue: 'Enter the click value',
+    log: 'Write to the sight log',
+    logged:
+      'Written to the sight log. The next correction starts from the next card.'
+  },
+  card: {
+    all: 'Cards',
+    numbered: 'Card {{number}}',
+    next: 'Next card',
+    retake: 'Retake this card',
+    discard: 'Discard the scan',
+    save: 'Save session'
+  }
+};

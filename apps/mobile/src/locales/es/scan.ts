@@ -1,3 +1,115 @@
 import type { scan as english } from '@/locales/en/scan';
 
-export const scan: typeof english = {};
+export const scan: typeof english = {
+  access: {
+    needed: 'Escanea un blanco de papel',
+    denied: 'La cámara no tiene permiso',
+    reason:
+      'La cámara hace falta para encontrar los impactos en tu blanco. La foto se analiza en este dispositivo; no se guarda ni se envía.',
+    reasonInBrowser:
+      'La cámara hace falta para encontrar los impactos en tu blanco; la foto no se guarda ni se envía. Permítela en los ajustes del navegador para este sitio.',
+    allow: 'Permitir la cámara',
+    settings: 'Abrir ajustes'
+  },
+  capture: {
+    stage: 'Fase',
+    hint: 'Mantén el blanco derecho y llena el círculo con sus anillos. Una hoja clara detrás deja ver los impactos en el negro.',
+    hintBull:
+      'Mantén el blanco derecho y llena el círculo con una sola diana. Cada diana lleva su foto.',
+    take: 'Hacer foto',
+    pick: 'Galería',
+    working: 'Buscando los impactos…',
+    failed: 'No se pudo hacer la foto. Inténtalo de nuevo.',
+    noCamera: 'La cámara no se ha iniciado',
+    noCameraAdvice:
+      'Cierra cualquier otra aplicación que la use o elige una foto de la galería.',
+    byHand: 'Marcarlos a mano',
+    back: 'Volver a los impactos'
+  },
+  unknownFace: {
+    title: 'Se desconocen las medidas de este blanco',
+    advice:
+      'Los blancos de F-Class no se pueden escanear. Anota los puntos en una sesión nueva.'
+  },
+  refusal: {
+    'no-hits': {
+      title: 'No se han encontrado impactos, repite la foto',
+      advice: 'Pon una hoja clara detrás del blanco y evita los reflejos.'
+    },
+    'no-target': {
+      title: 'No se ha encontrado el blanco',
+      advice: 'Comprueba la modalidad, alisa el blanco y haz la foto de frente.'
+    },
+    'too-far': {
+      title: 'El blanco debe llenar la guía',
+      advice: 'Acércate hasta que el anillo exterior llegue al círculo.'
+    },
+    'cut-off': {
+      title: 'Falta parte del blanco',
+      advice:
+        'Aléjate y céntralo para que todos los anillos queden en el círculo.'
+    },
+    'too-large': {
+      title: 'La foto es demasiado grande',
+      advice: 'El límite es de {{limit}} megapíxeles por foto.'
+    },
+    unreadable: {
+      title: 'No se pudo leer la foto',
+      advice: 'Elige una imagen JPEG, PNG o WebP.'
+    }
+  },
+  hits: {
+    board_one: 'El blanco, con {{count}} impacto',
+    board_other: 'El blanco, con {{count}} impactos',
+    one: 'Impacto {{number}}: {{value}}',
+    doubtfulOne: 'Impacto {{number}}: {{value}}, por revisar',
+    hint: 'Toca un impacto para moverlo o quitarlo, o un agujero para añadirlo.',
+    hintDoubtful:
+      'Revisa los de trazo discontinuo. Toca uno para moverlo o quitarlo, o un agujero para añadirlo.',
+    add: 'Añadir impacto',
+    remove: 'Quitar el impacto',
+    move: {
+      left: 'Mover a la izquierda',
+      right: 'Mover a la derecha',
+      up: 'Mover arriba',
+      down: 'Mover abajo'
+    },
+    closeUp: 'Ampliar',
+    whole: 'Ver todo el blanco'
+  },
+  score: {
+    estimate: 'Puntuación estimada',
+    thisCard: 'Este blanco',
+    shots_one: '{{count}} disparo',
+    shots_other: '{{count}} disparos',
+    tooMany:
+      'Una sesión admite como máximo {{limit}} disparos. Quita algún impacto.'
+  },
+  sights: {
+    title: 'Corrección de miras',
+    titleInClicks: 'Corrección de miras en clics',
+    left: '{{amount}} a la izquierda',
+    right: '{{amount}} a la derecha',
+    up: '{{amount}} arriba',
+    down: '{{amount}} abajo',
+    centred: 'No hace falta corregir',
+    basis_one: 'Hacia dónde llevar la agrupación, según {{count}} disparo.',
+    basis_other: 'Hacia dónde llevar la agrupación, según {{count}} disparos.',
+    fewShots: 'Haz al menos cinco antes de fiarte.',
+    needsFirearm: 'Elige un arma abajo para verlo en clics.',
+    needsClickValue:
+      'Indica el valor del clic de esta arma para verlo en clics.',
+    setClickValue: 'Indicar el valor del clic',
+    log: 'Anotar en el registro de miras',
+    logged:
+      'Anotado en el registro de miras. La próxima corrección parte del siguiente blanco.'
+  },
+  card: {
+    all: 'Blancos',
+    numbered: 'Blanco {{number}}',
+    next: 'Otro blanco',
+    retake: 'Repetir la foto',
+    discard: 'Descartar todo',
+    save: 'Guardar sesión'
+  }
+};

@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/navigation/pending-screen';
+import { ScanScreen } from '@/features/scan/screens/scan-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type ScanParams = {
@@ -8,7 +8,7 @@ export type ScanParams = {
 export const scanRoutes: RouteTable<ScanParams> = {
   Scan: {
     path: 'scan',
-    screen: () => PendingScreen,
+    screen: () => ScanScreen,
     title: t => t('route.scan')
   }
 };

@@ -1,0 +1,156 @@
+import { LIMITS } from '@shooting/domain/limits';
+import type { CameraView } from 'expo-camera';
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import Target from 'lucide-react-native/icons/target';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Screen } from '@/components/ui/screen';
+import { EmptyView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { CameraAccessCard } from '@/features/scan/components/camera-access-card';
+import { FaceFields } from '@/features/scan/components/face-fields';
+import { Viewfinder } from '@/features/scan/components/viewfinder';
+import { useCameraAccess } from '@/features/scan/hooks/use-camera-access';
+import { useCapture } from '@/features/scan/hooks/use-capture';
+import type { ScanSession } from '@/features/scan/hooks/use-scan-session';
+import { pickPhoto, takePhoto } from '@/platform/photos';
+
+export function CaptureSection({ session }: { session: ScanSession }) {
+  const { t } = useTranslation('scan');
+  const { face, discipline, accept } = session;
+  const access = useCameraAccess();
+  const { busy, progress, refused, scan, cancel } = useCapture(
+    face,
+    discipline.gaugeMm,
+    accept
+  );
+  const camera = useRef<CameraView>(null);
+  const [cameraState, setCameraState] = useState<
+    'starting' | 'ready' | 'failed'
+  >('starting');
+  const isLive = access.isGranted && cameraState !== 'failed';
+  const emptyCard = refused?.target;
+
+  const buttons = (
+    <View className="flex-row gap-3">
+      <Button
+        variant="secondary"
+        size="large"
+        icon={Images}
+        label={t('capture.pick')}
+        disabled={busy}
+        className={isLive ? undefined : 'flex-1'}
+        onPress={() => scan(pickPhoto)}
+      />
+      {isLive && (
+        <Button
+          size="large"
+          icon={Camera}
+          label={t('capture.take')}
+          disabled={busy || cameraState !== 'ready'}
+          className="flex-1"
+          onPress={() =>
+            scan(async () => camera.current && takePhoto(camera.current))
+          }
+        />
+      )}
+    </View>
+  );
+
+  const footer = (
+    <>
+      {refused?.refusal && (
+        <Notice
+          role="alert"
+          tone="warning"
+          title={t(`refusal.${refused.refusal}.title`)}
+          message={t(`refusal.${refused.refusal}.advice`, {
+            limit: LIMITS.photoPixels / 1e6
+          })}
+          actions={
+            emptyCard
+              ? [
+                  {
+                    label: t('capture.byHand'),
+                    onPress: () => accept(emptyCard)
+                  }
+                ]
+              : []
+          }
+        />
+      )}
+      {progress === null ? (
+        buttons
+      ) : (
+        <View className="min-h-14 flex-row items-center gap-4">
+          <View className="flex-1 gap-2">
+            <Text weight="medium">{t('capture.working')}</Text>
+            <ProgressBar share={progress} label={t('capture.working')} />
+          </View>
+          <Button
+            variant="secondary"
+            label={t('action.cancel')}
+            onPress={cancel}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  function preview() {
+    if (!face) {
+      return (
+        <EmptyView
+          framed
+          icon={Target}
+          title={t('unknownFace.title')}
+          message={t('unknownFace.advice')}
+        />
+      );
+    }
+
+    if (!access.isGranted) {
+      return <CameraAccessCard access={access} />;
+    }
+
+    return isLive ? (
+      <View className="gap-3">
+        <Viewfinder
+          ref={camera}
+          face={face}
+          onReady={() =>
+            setCameraState(state => (state === 'failed' ? state : 'ready'))
+          }
+          onError={() => setCameraState('failed')}
+        />
+        <Text variant="small" tone="muted" className="text-center">
+          {t(face.blackDiameterMm ? 'capture.hint' : 'capture.hintBull')}
+        </Text>
+      </View>
+    ) : (
+      <EmptyView
+        framed
+        icon={CameraOff}
+        title={t('capture.noCamera')}
+        message={t('capture.noCameraAdvice')}
+        action={{
+          label: t('action.retry'),
+          onPress: () => setCameraState('starting')
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen className="gap-4 py-4" footer={face && footer}>
+      <FaceFields session={session} locked={busy} />
+      {preview()}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Face } from '@shooting/domain/disciplines/faces';
+import type { ScannedTarget } from '@shooting/scan/scan-picture';
+import { Canvas, Group, Image } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+import { TargetFace } from '@/features/analysis/components/target-face';
+import { toSkiaImage } from '@/features/scan/photo-pixels.service';
+import { useScheme } from '@/theme/use-theme';
+
+interface Props {
+  face: Face;
+  /** Without a photo, as for an earlier card, the printed face is drawn. */
+  straightened?: ScannedTarget['straightened'];
+  size: number;
+  /** The square that the card fills, in points from the canvas's corner. */
+  frame: { x: number; y: number; side: number };
+  radiusMm: number;
+}
+
+export function CardCanvas({
+  face,
+  straightened,
+  size,
+  frame,
+  radiusMm
+}: Props) {
+  const scheme = useScheme();
+  const [image] = useState(
+    () => straightened && toSkiaImage(straightened.picture)
+  );
+  const { x, y, side } = frame;
+  const circle = {
+    rect: { x: 0, y: 0, width: side, height: side },
+    rx: side / 2,
+    ry: side / 2
+  };
+
+  useEffect(() => () => image?.dispose(), [image]);
+
+  return (
+    <Canvas style={{ width: size, height: size }}>
+      <Group transform={[{ translateX: x }, { translateY: y }]}>
+        <Group clip={circle}>
+          {image ? (
+            <Image image={image} fit="fill" {...circle.rect} />
+          ) : (
+            <TargetFace
+              face={face.code}
+              viewport={{ size: side, radiusMm }}
+              scheme={scheme}
+            />
+          )}
+        </Group>
+      </Group>
+    </Canvas>
+  );
+}

@@ -1,0 +1,105 @@
+import type { Face } from '@shooting/domain/disciplines/faces';
+import { scorePosition } from '@shooting/domain/scoring/score-position';
+import type { Card } from '@shooting/scan/cards';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Eye from 'lucide-react-native/icons/eye';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import { shotText } from '@/features/analysis/score-text.utils';
+import { HitBoard } from '@/features/scan/components/hit-board';
+import { useHitEditor } from '@/features/scan/hooks/use-hit-editor';
+import type { ScanSession } from '@/features/scan/hooks/use-scan-session';
+import { useFormat } from '@/lib/format/use-format';
+
+export interface CardProps {
+  session: ScanSession;
+  card: Card;
+  face: Face;
+}
+
+const NUDGES = [
+  { name: 'left', icon: ArrowLeft, right: -1, up: 0 },
+  { name: 'up', icon: ArrowUp, right: 0, up: 1 },
+  { name: 'down', icon: ArrowDown, right: 0, up: -1 },
+  { name: 'right', icon: ArrowRight, right: 1, up: 0 }
+] as const;
+
+export function HitEditorSection({ session, card, face }: CardProps) {
+  const { t } = useTranslation('scan');
+  const format = useFormat();
+  const editor = useHitEditor(card, session.setCard);
+  const { gaugeMm, scoring } = session.discipline;
+
+  return (
+    <View className="gap-2">
+      <HitBoard
+        face={face}
+        editor={editor}
+        straightened={session.straightened}
+      />
+      {editor.hit ? (
+        <View className="flex-row gap-2">
+          {NUDGES.map(({ name, icon, right, up }) => (
+            <IconButton
+              key={name}
+              variant="secondary"
+              icon={icon}
+              label={t(`hits.move.${name}`)}
+              className="grow"
+              onPress={() => editor.nudge(right, up)}
+            />
+          ))}
+          <IconButton
+            variant="danger"
+            icon={Trash}
+            label={t('hits.remove')}
+            className="grow"
+            onPress={editor.remove}
+          />
+        </View>
+      ) : (
+        <View className="min-h-12 justify-center">
+          <Text variant="small" tone="muted" className="text-center">
+            {t(
+              card.hits.some(hit => hit.doubtful)
+                ? 'hits.hintDoubtful'
+                : 'hits.hint'
+            )}
+          </Text>
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-x-2">
+        {card.hits.map((hit, place) => {
+          const value = shotText(
+            format,
+            scorePosition(face, gaugeMm, hit),
+            scoring
+          );
+
+          return (
+            <Chip
+              key={place}
+              label={value}
+              aria-label={t(hit.doubtful ? 'hits.doubtfulOne' : 'hits.one', {
+                number: place + 1,
+                value
+              })}
+              icon={hit.doubtful ? Eye : undefined}
+              selected={place === editor.selected}
+              onPress={() => editor.choose(place)}
+            />
+          );
+        })}
+        <Chip icon={Plus} label={t('hits.add')} onPress={editor.addBeside} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { LIMITS } from '@shooting/domain/limits';
+import { totalOf } from '@shooting/domain/scoring/totals';
+import { shotsOfCards } from '@shooting/scan/cards';
+import Camera from 'lucide-react-native/icons/camera';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { ChipRow } from '@/components/ui/chip';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { StatTiles } from '@/components/ui/stat-tiles';
+import { totalText } from '@/features/analysis/score-text.utils';
+import { SessionGearFields } from '@/features/gear/components/session-gear-fields';
+import {
+  HitEditorSection,
+  type CardProps
+} from '@/features/scan/components/hit-editor-section';
+import { SightCorrectionSection } from '@/features/scan/components/sight-correction-section';
+import { useFormat } from '@/lib/format/use-format';
+
+export function ReviewSection({ session, card, face }: CardProps) {
+  const { t } = useTranslation('scan');
+  const format = useFormat();
+  const { discipline, cards, shots, place } = session;
+  const isTooLong = shots.length > LIMITS.shotsPerSession;
+  const scoreOf = (scored: typeof shots) => ({
+    value: totalText(
+      format,
+      totalOf(scored, discipline.scoring),
+      discipline.scoring
+    ),
+    note: t('score.shots', { count: scored.length })
+  });
+  const estimate = {
+    label: t('score.estimate'),
+    testID: 'scan-total',
+    ...scoreOf(shots)
+  };
+  const thisCard = {
+    label: t('score.thisCard'),
+    ...scoreOf(shotsOfCards(discipline, [card]))
+  };
+
+  const footer = (
+    <>
+      {isTooLong && (
+        <Notice
+          tone="danger"
+          message={t('score.tooMany', {
+            limit: format.number(LIMITS.shotsPerSession)
+          })}
+        />
+      )}
+      <View className="flex-row gap-3">
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label={t('card.next')}
+          className="flex-1"
+          onPress={session.nextCard}
+        />
+        <Button
+          label={t('card.save')}
+          busy={session.isSaving}
+          disabled={shots.length === 0 || isTooLong}
+          className="flex-1"
+          onPress={session.save}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen className="gap-4 py-4" footer={footer}>
+      {cards.length > 1 && (
+        <ChipRow
+          label={t('card.all')}
+          options={cards.map((_, value) => ({
+            value,
+            label: t('card.numbered', { number: value + 1 })
+          }))}
+          value={place}
+          onChange={session.show}
+        />
+      )}
+      <HitEditorSection key={place} session={session} card={card} face={face} />
+      <StatTiles stats={cards.length > 1 ? [thisCard, estimate] : [estimate]} />
+      <SightCorrectionSection session={session} />
+      <SessionGearFields
+        value={session.draft?.gear ?? {}}
+        onChange={session.setGear}
+      />
+      <View className="flex-row gap-3">
+        <Button
+          variant="secondary"
+          label={t('card.retake')}
+          className="flex-1"
+          onPress={session.retake}
+        />
+        <Button
+          variant="danger"
+          label={t('card.discard')}
+          className="flex-1"
+          onPress={session.discard}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,176 @@
+import { FACES } from '@shooting/domain/disciplines/faces';
+import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { drawCard, type CardScene } from '@shooting/scan/generated/draw-card';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+import { toSkiaImage } from '@/features/scan/photo-pixels.service';
+import { readDraft } from '@/features/scan/scan.repository';
+import { deletePhotoFiles } from '@/platform/photo-files';
+import { press } from '../../support/press';
+import { renderApp, startApp } from '../../support/render-app';
+import { camera, resetCamera, writeCachedPhoto } from './fake-camera';
+
+jest.mock(
+  'expo-camera',
+  () => jest.requireActual('./fake-camera').cameraModule
+);
+jest.mock(
+  'expo-image-picker',
+  () => jest.requireActual('./fake-camera').pickerModule
+);
+
+function photoOf(scene: Partial<CardScene>) {
+  const size = { width: 480, height: 520 };
+  const picture = drawCard(
+    {
+      face: FACES['10m-air-pistol'],
+      holes: [],
+      holeDiameterMm: 4.5,
+      ...size,
+      ...scene
+    },
+    seededRandom(1).next
+  );
+
+  return { ...size, base64: toSkiaImage(picture)?.encodeToBase64() ?? '' };
+}
+
+/** A nine and an eight. */
+const SHOT_CARD = photoOf({
+  holes: [
+    { xMm: 10, yMm: 7 },
+    { xMm: 12, yMm: -17 }
+  ]
+});
+
+function expectFilesDeleted(count: number) {
+  expect(camera.written.map(file => file.exists)).toEqual(
+    new Array(count).fill(false)
+  );
+}
+
+beforeEach(() => {
+  resetCamera();
+  camera.photo = SHOT_CARD;
+});
+
+test('two cards, from the camera and the library, are saved as one session and leave no file', async () => {
+  const { store } = await renderApp({ path: 'scan' });
+
+  await press('Take photo');
+  expect(await screen.findByTestId('scan-total')).toHaveTextContent('17');
+  expect(screen.getByTestId('sight-correction')).toHaveTextContent(
+    /^1[01]\.\d\smm left, [45]\.\d\smm up$/
+  );
+  expectFilesDeleted(1);
+
+  await press('Next card');
+  await press('Library');
+  const eight = await screen.findByRole('checkbox', { name: /^Hit 2: 8/ });
+  await act(async () => fireEvent.press(eight));
+  await press('Remove the hit');
+  expect(readDraft(store)?.cards.map(card => card.hits.length)).toEqual([2, 1]);
+  await press('Save session');
+
+  await waitFor(() => expect(readDraft(store)).toBeUndefined());
+  expect(store.summaries.all()).toMatchObject([
+    { source: 'scan', total: 26, shotCount: 3 }
+  ]);
+  expectFilesDeleted(2);
+});
+
+test.each([
+  ['No hits found, retake', () => photoOf({})],
+  ['The target must fill the guide', () => photoOf({ fill: 0.33 })],
+  ['No target found', () => photoOf({ shift: 3 })],
+  ['The photo could not be read', () => ({ ...SHOT_CARD, base64: 'AAAA' })],
+  [
+    'The photo is too large',
+    () => ({ ...SHOT_CARD, width: 9000, height: 8000 })
+  ]
+])('"%s" keeps no draft and no file', async (message, photo) => {
+  const { store } = await renderApp({ path: 'scan' });
+  camera.photo = photo();
+
+  await press('Take photo');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(readDraft(store)).toBeUndefined();
+  expectFilesDeleted(1);
+});
+
+test('a camera that fails after writing leaves no file', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  await renderApp({ path: 'scan' });
+  camera.afterWrite = () => Promise.reject(new Error('Capture failed'));
+
+  await press('Take photo');
+
+  expect(
+    await screen.findByText('The photo could not be taken. Try again.')
+  ).toBeOnTheScreen();
+  expectFilesDeleted(1);
+  warn.mockRestore();
+});
+
+test('a scan shows its progress, and cancelling it leaves no draft and no file', async () => {
+  const { store } = await renderApp({ path: 'scan' });
+  const shutter = await screen.findByRole('button', { name: 'Take photo' });
+  // Holds the scan at its first pause.
+  jest.useFakeTimers();
+
+  await act(async () => fireEvent.press(shutter));
+  expect(
+    screen.getByRole('progressbar', { name: 'Finding the hits…' })
+  ).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  jest.useRealTimers();
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  expect(readDraft(store)).toBeUndefined();
+  expectFilesDeleted(1);
+});
+
+test('start-up deletes the photos that a crash left, even when signed out', async () => {
+  writeCachedPhoto('Camera');
+  writeCachedPhoto('ImagePicker');
+
+  await startApp();
+
+  expectFilesDeleted(2);
+});
+
+test('a picture outside the cache is never deleted', () => {
+  const original = new File(Paths.document, 'target.jpg');
+  original.create({ intermediates: true });
+
+  deletePhotoFiles(original.uri);
+
+  expect(original.exists).toBe(true);
+});
+
+test('a denied camera is explained, with a link to settings and the library still on offer', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  camera.isAllowed = false;
+  await renderApp({ path: 'scan' });
+
+  await press('Open settings');
+
+  expect(screen.getByText(/needed to find the hits/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Library' })).toBeEnabled();
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('F-Class says that its face is unknown', async () => {
+  await renderApp({
+    path: 'scan',
+    settings: { mainDiscipline: 'f-class-50m' }
+  });
+
+  expect(
+    await screen.findByText('This target’s rings are unknown')
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+});
