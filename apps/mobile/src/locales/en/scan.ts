@@ -77,7 +77,7 @@ export const scan = {
   },
   score: {
     estimate: 'Estimated score',
-    thisCard: 'This card',
+
     shots_one: '{{count}} shot',
     shots_other: '{{count}} shots',
     tooMany: 'A session is limited to {{limit}} shots. Remove some hits.'
@@ -103,6 +103,7 @@ export const scan = {
   card: {
     all: 'Cards',
     numbered: 'Card {{number}}',
+    scored: 'Card {{number}} · {{score}}',
     next: 'Next card',
     retake: 'Retake this card',
     discard: 'Discard the scan',

@@ -79,7 +79,7 @@ export const scan: typeof english = {
   },
   score: {
     estimate: 'Puntuación estimada',
-    thisCard: 'Este blanco',
+
     shots_one: '{{count}} disparo',
     shots_other: '{{count}} disparos',
     tooMany:
@@ -107,6 +107,7 @@ export const scan: typeof english = {
   card: {
     all: 'Blancos',
     numbered: 'Blanco {{number}}',
+    scored: 'Blanco {{number}} · {{score}}',
     next: 'Otro blanco',
     retake: 'Repetir la foto',
     discard: 'Descartar todo',

@@ -97,7 +97,7 @@ export function HitBoard({ face, editor, straightened }: Props) {
               <Circle
                 {...point}
                 r={markRadius}
-                stroke={TARGET_COLORS.hitEdge}
+                stroke={TARGET_COLORS.black}
                 strokeWidth={3.5}
                 strokeOpacity={0.6}
               />

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { ChipRow } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { StatTiles } from '@/components/ui/stat-tiles';
+import { Text } from '@/components/ui/text';
 import { totalText } from '@/features/analysis/score-text.utils';
 import { SessionGearFields } from '@/features/gear/components/session-gear-fields';
 import {
@@ -23,23 +23,8 @@ export function ReviewSection({ session, card, face }: CardProps) {
   const format = useFormat();
   const { discipline, cards, shots, place } = session;
   const isTooLong = shots.length > LIMITS.shotsPerSession;
-  const scoreOf = (scored: typeof shots) => ({
-    value: totalText(
-      format,
-      totalOf(scored, discipline.scoring),
-      discipline.scoring
-    ),
-    note: t('score.shots', { count: scored.length })
-  });
-  const estimate = {
-    label: t('score.estimate'),
-    testID: 'scan-total',
-    ...scoreOf(shots)
-  };
-  const thisCard = {
-    label: t('score.thisCard'),
-    ...scoreOf(shotsOfCards(discipline, [card]))
-  };
+  const scoreOf = (scored: typeof shots) =>
+    totalText(format, totalOf(scored, discipline.scoring), discipline.scoring);
 
   const footer = (
     <>
@@ -72,19 +57,37 @@ export function ReviewSection({ session, card, face }: CardProps) {
 
   return (
     <Screen className="gap-4 py-4" footer={footer}>
+      <View
+        accessible
+        aria-live="polite"
+        className="flex-row items-center gap-3"
+      >
+        <Text variant="title" numeric testID="scan-total">
+          {scoreOf(shots)}
+        </Text>
+        <View className="flex-1">
+          <Text weight="medium">{t('score.estimate')}</Text>
+          <Text variant="small" tone="muted">
+            {t('score.shots', { count: shots.length })}
+          </Text>
+        </View>
+      </View>
       {cards.length > 1 && (
         <ChipRow
           label={t('card.all')}
-          options={cards.map((_, value) => ({
+          options={cards.map((each, value) => ({
             value,
-            label: t('card.numbered', { number: value + 1 })
+            label: t('card.scored', {
+              number: value + 1,
+              score: scoreOf(shotsOfCards(discipline, [each]))
+            })
           }))}
           value={place}
           onChange={session.show}
         />
       )}
       <HitEditorSection key={place} session={session} card={card} face={face} />
-      <StatTiles stats={cards.length > 1 ? [thisCard, estimate] : [estimate]} />
+
       <SightCorrectionSection session={session} />
       <SessionGearFields
         value={session.draft?.gear ?? {}}
