@@ -20,8 +20,9 @@ jest.mock(
   () => jest.requireActual('./fake-camera').pickerModule
 );
 
-function photoOf(scene: Partial<CardScene>) {
-  const size = { width: 480, height: 520 };
+/** Small, because drawing is slow inside Jest's sandbox. */
+function photoOf(scene: Partial<CardScene>, side = 320) {
+  const size = { width: side, height: side };
   const picture = drawCard(
     {
       face: FACES['10m-air-pistol'],
@@ -82,8 +83,8 @@ test('two cards, from the camera and the library, are saved as one session and l
 
 test.each([
   ['No hits found, retake', () => photoOf({})],
-  ['The target must fill the guide', () => photoOf({ fill: 0.33 })],
-  ['No target found', () => photoOf({ shift: 3 })],
+  ['The target must fill the guide', () => photoOf({}, 150)],
+  ['No target found', () => photoOf({ shift: 3 }, 60)],
   ['The photo could not be read', () => ({ ...SHOT_CARD, base64: 'AAAA' })],
   [
     'The photo is too large',
