@@ -62,6 +62,18 @@ test('holes on a numeral, on a line and across the edge of the black are found',
   assertFinds(pistolCard({ holes }), holes, 0.6);
 });
 
+test('a hole that touches a numeral larger than itself is one hit', () => {
+  const holes = [at(41, 3), at(-3, 66), at(-83, -2), at(4, -110)];
+  const scan = drawAndScan('25m-precision', {
+    holes,
+    holeDiameterMm: 5.6,
+    width: 1400,
+    height: 1400
+  });
+
+  assertFinds(scan, holes, 1.2);
+});
+
 test('the size of a hole is learnt, so a large one is not taken for several', () => {
   const scan = pistolCard({ holeDiameterMm: 9 });
 

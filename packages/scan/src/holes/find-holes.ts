@@ -1,6 +1,6 @@
 import type { FaceLayout } from '../geometry/face-layout';
 import type { TargetMap } from '../geometry/target-map';
-import type { Picture } from '../picture';
+import { distance, type Picture } from '../picture';
 import { estimateBackground, sampleZones } from './background';
 import { findBlobs } from './blobs';
 import { markDepartures } from './evidence';
@@ -56,7 +56,14 @@ export function* findHoles(
   yield 0.88;
 
   const marks = findBlobs(view, gaugeRadius);
-  const holeRadius = learnHoleRadius(marks, view, gaugeRadius);
+  // A hole that was cut out of a numeral has the gauge's size whatever its own was.
+  const uncut = marks.filter(mark =>
+    numerals.every(
+      numeral =>
+        numeral.usualArea > 0 || distance(mark, numeral) > numeral.reach * 1.6
+    )
+  );
+  const holeRadius = learnHoleRadius(uncut, view, gaugeRadius);
   yield 0.94;
 
   const blobs =

@@ -80,10 +80,14 @@ export function learnHoleRadius(
       blob.solidity > 0.75 &&
       spillOf(blob) < MOST_SPILL.wiped
   );
+  const largeOnPaper = wiped.filter(
+    blob => radiusOf(blob) >= gaugeRadius * SAME_SIZE
+  );
   const round = [...new Set([...clean, ...wiped])];
   const tears = sized.filter(blob => isTorn(blob) && blob.elongation < 2);
   const radius =
-    median(ofGaugeSize.map(radiusOf)) ||
+    (ofGaugeSize.length > largeOnPaper.length &&
+      median(ofGaugeSize.map(radiusOf))) ||
     median(round.map(radiusOf)) ||
     typicalRadius(
       tears.map(blob => radiusOf(blob) / Math.sqrt(blob.elongation))

@@ -3,11 +3,12 @@ import { bestBy, median, quantile } from '../maths/order';
 import type { Point } from '../picture';
 import { CLEAR } from './evidence';
 import type { FrontView } from './front-view';
+import { outsideDiscs, solidities } from './solid-discs';
 
-/** A numeral that a shot may have hit, so that it could not be erased. */
+/** A numeral that a shot may have hit. */
 export interface DisturbedNumeral extends Point {
   reach: number;
-  /** The area of the same numeral on the other spokes. */
+  /** The area of its twins on the other spokes; zero where it was cut away from around a hole. */
   usualArea: number;
 }
 
@@ -180,7 +181,8 @@ export function erasePrint(
   layout: FaceLayout,
   holeRadiusPx: number
 ): DisturbedNumeral[] {
-  const { pxPerMm } = front;
+  const { size, pxPerMm } = front;
+  const holeArea = Math.PI * holeRadiusPx ** 2;
   const spokes = findSpokes(evidence, front, layout);
   const reach = numeralReach(evidence, front, layout, spokes);
   const disturbed: DisturbedNumeral[] = [];
@@ -198,26 +200,42 @@ export function erasePrint(
       areas[spoke]! >= 0 ? inkMass(front, patch) : NaN
     );
 
+    const solids = patches.map(patch =>
+      solidities(evidence, size, patch, holeRadiusPx)
+    );
+    const mostSolid = solids.map((values, spoke) =>
+      areas[spoke]! >= 0 ? Math.max(...values) : NaN
+    );
+
     patches.forEach((patch, spoke) => {
       const usualArea = usualOfTwins(areas, spoke);
       const massChange = Math.abs(
         Math.log(masses[spoke]! / usualOfTwins(masses, spoke))
       );
       const leastGrowth = massChange > 0.2 ? 0.2 : 0.7;
+      const site = { ...pointAt(front, spokes[spoke]!, radius), reach };
       const excess = areas[spoke]! - usualArea;
 
+      // A hole adds little area to a numeral of its own size, but it is thicker than any stroke.
       if (
+        usualArea > holeArea * 0.5 &&
+        excess < Math.max(holeArea * 1.8, usualArea * 1.2)
+      ) {
+        const least = CLEAR + usualOfTwins(mostSolid, spoke) * 1.6;
+        const centres = patch.filter((_, i) => solids[spoke]![i]! > least);
+        erase(evidence, outsideDiscs(patch, centres, size, holeRadiusPx));
+
+        if (centres.length > 0) {
+          disturbed.push({ ...site, usualArea: 0 });
+        }
+      } else if (
         excess >
         Math.max(
           usualArea * leastGrowth,
           Math.min(holeRadiusPx, reach) ** 2 * 0.4
         )
       ) {
-        disturbed.push({
-          ...pointAt(front, spokes[spoke]!, radius),
-          reach,
-          usualArea
-        });
+        disturbed.push({ ...site, usualArea });
       } else {
         erase(evidence, patch);
       }
