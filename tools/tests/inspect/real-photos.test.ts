@@ -29,7 +29,7 @@ interface Copy {
   toOriginal?: (x: number, y: number, photo: LabelledPhoto) => [number, number];
 }
 
-const { REAL_DATA_DIR } = process.env;
+const REAL_DATA_DIR = process.env.REAL_DATA_DIR;
 const PHOTOS = join(REAL_DATA_DIR ?? '', 'photos');
 const folder = mkdtempSync(join(tmpdir(), 'real-photos-'));
 /** About half a ring. */
