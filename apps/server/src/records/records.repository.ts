@@ -1,13 +1,13 @@
 import type { Receipt, Row } from '@shooting/sync/protocol/apply-operations';
-import { recordKey } from '@shooting/sync/protocol/messages';
 import {
   rowOf,
   storedRowOf,
   type Page,
   type PageQuery,
-  type RecordAddress
+  type RecordAddress,
+  type StoredRow
 } from '@shooting/sync/service/record-table';
-import { and, eq, getTableColumns, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { receipts, records } from './records.table';
 
@@ -16,35 +16,57 @@ const PAGE_BYTES = 2_000_000;
 /** No stored id has other characters, and PostgreSQL refuses some of them. */
 const STORABLE_ID = /^[\w-]+$/;
 
-const { userId: _owner, ...rowColumns } = getTableColumns(records);
+/** A row's columns, of the table or of a subquery on it. */
+function rowFieldsOf<Source extends Record<keyof StoredRow, unknown>>(
+  source: Source
+): Pick<Source, keyof StoredRow> {
+  const { kind, id, rev, editRev, forkRev, data, deletedAt } = source;
 
-/** One array parameter a column keeps a statement the same size for any number of rows. */
+  return { kind, id, rev, editRev, forkRev, data, deletedAt };
+}
+
+/**
+ * One parameter a column keeps a statement the same size for any number of rows. The values are
+ * names, numbers and JSON, which are never empty and hold no line break, so nothing needs escaping.
+ */
 function arrayOf<T>(
   items: readonly T[],
   type: 'text' | 'bigint',
   pick: (item: T) => string | number | null
 ) {
-  return sql`${sql.param(items.map(pick))}::${sql.raw(type)}[]`;
+  return sql`string_to_array(${items.map(pick).join('\n')}::text, chr(10), '')::${sql.raw(type)}[]`;
 }
 
+/**
+ * Probes the key once an address, as `selectReceipts` does. Given a list instead, the planner
+ * expects an average user and reads all of this one's rows.
+ */
 export async function selectRows(
   db: Database,
   userId: string,
   addresses: readonly RecordAddress[]
 ): Promise<Row[]> {
-  const wanted = new Set(addresses.map(recordKey));
-  const storable = addresses.filter(({ id }) => STORABLE_ID.test(id));
-  const rows = await db
-    .select(rowColumns)
+  const wanted = addresses.filter(({ id }) => STORABLE_ID.test(id));
+  const found = db
+    .select(rowFieldsOf(records))
     .from(records)
     .where(
       and(
         eq(records.userId, userId),
-        sql`${records.id} = any(${arrayOf(storable, 'text', ({ id }) => id)})`
+        eq(records.id, sql`wanted.id`),
+        eq(records.kind, sql`wanted.kind`)
       )
-    );
+    )
+    .limit(1)
+    .as('found');
+  const rows = await db
+    .select(rowFieldsOf(found))
+    .from(
+      sql`unnest(${arrayOf(wanted, 'text', ({ id }) => id)}, ${arrayOf(wanted, 'text', ({ kind }) => kind)}) as wanted (id, kind)`
+    )
+    .crossJoinLateral(found);
 
-  return rows.filter(row => wanted.has(recordKey(row))).map(rowOf);
+  return rows.map(rowOf);
 }
 
 export async function selectPage(
@@ -62,7 +84,7 @@ export async function selectPage(
   const size = sql`coalesce(octet_length(${records.data}), 0)`;
   const candidates = db
     .select({
-      ...rowColumns,
+      ...rowFieldsOf(records),
       bytesBefore:
         sql`sum(${size}) over (order by ${records.rev} rows unbounded preceding) - ${size}`.as(
           'bytes_before'
@@ -74,15 +96,7 @@ export async function selectPage(
     .limit(limit)
     .as('candidates');
   const rows = await db
-    .select({
-      kind: candidates.kind,
-      id: candidates.id,
-      rev: candidates.rev,
-      editRev: candidates.editRev,
-      forkRev: candidates.forkRev,
-      data: candidates.data,
-      deletedAt: candidates.deletedAt
-    })
+    .select(rowFieldsOf(candidates))
     .from(candidates)
     .where(lt(candidates.bytesBefore, PAGE_BYTES))
     .orderBy(candidates.rev);
@@ -122,14 +136,20 @@ export async function selectReceipts(
   opIds: readonly string[]
 ): Promise<Receipt[]> {
   const wanted = arrayOf(opIds, 'text', opId => JSON.stringify(opId));
-  const found = await db
+  const found = db
     .select()
     .from(receipts)
     .where(
-      and(eq(receipts.userId, userId), sql`${receipts.opId} = any(${wanted})`)
-    );
+      and(eq(receipts.userId, userId), eq(receipts.opId, sql`wanted.op_id`))
+    )
+    .limit(1)
+    .as('found');
+  const rows = await db
+    .select({ opId: found.opId, rev: found.rev, editRev: found.editRev })
+    .from(sql`unnest(${wanted}) as wanted (op_id)`)
+    .crossJoinLateral(found);
 
-  return found.map(({ opId, rev, editRev }) => ({
+  return rows.map(({ opId, rev, editRev }) => ({
     opId: JSON.parse(opId) as string,
     rev,
     editRev
