@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../support/render-app';
+import { choose, inDays, pistol, record, session } from '../gear/gear-records';
+
+test('costs add ammunition and upkeep, and can be held to one firearm', async () => {
+  const [serviced, spare] = [pistol(), pistol({ name: 'Spare' })];
+
+  await renderApp({
+    path: 'costs',
+    records: [
+      serviced,
+      spare,
+      record('maintenance', {
+        firearmId: serviced.id,
+        date: inDays(-1),
+        kind: 'Springs',
+        costCents: 1000
+      }),
+      session(inDays(0), { firearmId: serviced.id, pricePerRound: 0.2 }),
+      session(inDays(0), { firearmId: spare.id, pricePerRound: 0.1 })
+    ]
+  });
+
+  expect(screen.getByTestId('cost-per-shot')).toHaveTextContent('€0.25');
+  expect(screen.getByTestId('cost-per-session')).toHaveTextContent('€12.50');
+  expect(screen.getByTestId('cost-week')).toHaveTextContent('€25.00');
+
+  await choose('Spare');
+  expect(screen.getByTestId('cost-month')).toHaveTextContent('€5.00');
+});

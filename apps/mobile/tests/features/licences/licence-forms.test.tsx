@@ -1,0 +1,118 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press } from '../../support/press';
+import { renderApp } from '../../support/render-app';
+import {
+  choose,
+  inDays,
+  licence,
+  record,
+  rimfire,
+  type
+} from '../gear/gear-records';
+
+const YEARLY = { purchaseLimit: 1000, limitPeriodDays: 365 };
+
+async function pickDay(field: RegExp, day: string) {
+  await press(field);
+  fireEvent.press(await screen.findByTestId(`day-${day}`));
+}
+
+test('a reversed pair of dates and a zero-day period are named at their fields, and the rest is kept', async () => {
+  const { store } = await renderApp({ path: 'licences/new' });
+  const month = inDays(0).slice(0, 8);
+
+  expect(screen.getByLabelText('Purchase limit').props.value).toBe('');
+  expect(screen.getByLabelText('Period in days').props.value).toBe('');
+  type('Number', 'F-1');
+  await pickDay(/^Issue date/, `${month}15`);
+  await pickDay(/^Expiry date/, `${month}14`);
+  type('Purchase limit', '1.000');
+  type('Period in days', '0');
+  await press('Save');
+
+  expect(
+    screen.getByText('The expiry date is before the issue date.')
+  ).toBeTruthy();
+  expect(screen.getByText('Enter 1 or more.')).toBeTruthy();
+  expect(store.list('licences')).toEqual([]);
+
+  await pickDay(/^Expiry date/, `${month}16`);
+  type('Period in days', '365');
+  await press(/^Add another limit/);
+  await choose('Stock held');
+  type('Rounds allowed', '150');
+  await press('Done');
+  await press('Save');
+
+  expect(store.list('licences')).toMatchObject([
+    {
+      number: 'F-1',
+      ...YEARLY,
+      extraLimits: [{ basis: 'stock', quantity: 150 }]
+    }
+  ]);
+});
+
+test('a renewal changes the dates and keeps the limits and purchases', async () => {
+  const held = licence({ ...YEARLY, expiryDate: inDays(-1) });
+  const ammo = rimfire();
+  const bought = record('purchases', {
+    ammoProfileId: ammo.id,
+    licenceId: held.id,
+    quantity: 900,
+    date: inDays(-20)
+  });
+  const { store } = await renderApp({
+    path: `licences/${held.id}`,
+    records: [held, ammo, bought]
+  });
+
+  expect(screen.getByText(/^Licence F was valid only until/)).toBeTruthy();
+  await press('Renew');
+  await pickDay(/^Expiry date/, inDays(0));
+  await press('Save');
+
+  expect(store.get('licences', held.id)).toMatchObject({
+    ...YEARLY,
+    issueDate: inDays(0),
+    expiryDate: inDays(0)
+  });
+  expect(await screen.findByText('100 remain')).toBeTruthy();
+});
+
+test('a purchase refuses a negative quantity and an ambiguous price, and warns of an expired licence', async () => {
+  const held = licence({ ...YEARLY, expiryDate: inDays(-1) });
+  const { store } = await renderApp({
+    path: 'gear/purchases/new',
+    records: [held, rimfire()]
+  });
+
+  expect(screen.getByText(/^Licence F was valid only until/)).toBeTruthy();
+  type('Quantity', '-50');
+  type('Total price', '1.250');
+  await press('Save');
+
+  expect(screen.getByText('Enter 1 or more.')).toBeTruthy();
+  expect(screen.getByText(/thousands or decimals/)).toBeTruthy();
+
+  type('Quantity', '500');
+  type('Total price', '9,50 €');
+  await press('Save');
+
+  expect(store.list('purchases')).toMatchObject([
+    { licenceId: held.id, quantity: 500, totalPriceCents: 950 }
+  ]);
+});
+
+test('with two licences and nothing to go by, the purchase asks which', async () => {
+  const { store } = await renderApp({
+    path: 'gear/purchases/new',
+    records: [licence(YEARLY), licence({ class: 'E' }), rimfire()]
+  });
+
+  type('Quantity', '50');
+  await press('Save');
+
+  expect(screen.getByText('Choose a licence, or No licence.')).toBeTruthy();
+  expect(store.list('purchases')).toEqual([]);
+});

@@ -1,0 +1,71 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import moment from 'moment';
+import { leaveAccount } from '@/store/account-lifecycle';
+import { saveSetting } from '@/store/settings';
+import { device } from '../../support/fake-device';
+import { press } from '../../support/press';
+import { renderApp } from '../../support/render-app';
+import { inDays, licence } from '../gear/gear-records';
+
+/** The lead of each scheduled reminder, and the day on which it fires. */
+function scheduled() {
+  return [...device.scheduled].map(([id, { trigger }]) => [
+    Number(id?.split(':').at(-1)),
+    trigger && 'date' in trigger
+      ? moment(trigger.date).subtract(1, 'minute').format('YYYY-MM-DD')
+      : null
+  ]);
+}
+
+const expectScheduled = (reminders: [number, string][]) =>
+  waitFor(() => expect(scheduled()).toEqual(reminders));
+
+test('acceptance check 8: a licence that expires in 30 days is on Home, with its reminders scheduled', async () => {
+  await renderApp({ records: [licence({ expiryDate: inDays(30) })] });
+
+  expect(await screen.findByText('Expires in 30 days')).toBeTruthy();
+  await expectScheduled([
+    [30, inDays(0)],
+    [7, inDays(23)]
+  ]);
+
+  for (const { content } of device.scheduled.values()) {
+    expect(content.body).toMatch(/^Licence F expires on /);
+    expect(JSON.stringify(content)).not.toContain('20417');
+  }
+});
+
+test('reminders follow a renewal, the lead days, a deletion, its undo and a sign-out', async () => {
+  const held = licence({ expiryDate: inDays(10) });
+  const { store } = await renderApp({ records: [held] });
+
+  await expectScheduled([[7, inDays(3)]]);
+  await act(() =>
+    store.save('licences', held.id, { ...held.data, expiryDate: inDays(100) })
+  );
+  await expectScheduled([
+    [60, inDays(40)],
+    [30, inDays(70)],
+    [7, inDays(93)]
+  ]);
+  await act(() => saveSetting(store, 'reminderLeadDays', [14]));
+  await expectScheduled([[14, inDays(86)]]);
+
+  const undo = await act(() => store.remove('licences', held.id));
+
+  await expectScheduled([]);
+  await act(undo);
+  await expectScheduled([[14, inDays(86)]]);
+  await act(() => leaveAccount());
+  await expectScheduled([]);
+});
+
+test('with notifications denied, the reminder shows in the app until it is dismissed', async () => {
+  device.notificationsAllowed = false;
+  await renderApp({ records: [licence({ expiryDate: inDays(45) })] });
+
+  expect(await screen.findByText('Time to renew your licence')).toBeTruthy();
+  await press('Dismiss');
+  expect(screen.queryByText('Time to renew your licence')).toBeNull();
+  expect(scheduled()).toEqual([]);
+});
