@@ -225,8 +225,8 @@ function runningTotals(limit: Limit, purchases: Purchase[]): number[] {
 }
 
 /**
- * The purchases that took a quota past its limit, and by how many rounds. This
- * is derived, so it also finds an excess that two devices made between them.
+ * The purchases that took a quota past its limit, and how many of their rounds
+ * lie beyond it. Being derived, it finds an excess that two devices made together.
  */
 export function excessByPurchase(book: GearBook): Map<string, number> {
   const excesses = new Map<string, number>();
@@ -237,8 +237,8 @@ export function excessByPurchase(book: GearBook): Map<string, number> {
         limit.basis === 'stock' ? [] : coveredPurchases(book, licence, limit);
       const totals = runningTotals(limit, purchases);
 
-      purchases.forEach(({ id }, at) => {
-        const excess = (totals[at] ?? 0) - limit.quantity;
+      purchases.forEach(({ id, quantity }, at) => {
+        const excess = Math.min(quantity, (totals[at] ?? 0) - limit.quantity);
 
         if (excess > (excesses.get(id) ?? 0)) {
           excesses.set(id, excess);

@@ -17,6 +17,8 @@ export const instant = z.iso.datetime({ offset: true });
 
 export const count = z.int().min(0).max(1_000_000_000);
 
+export const positiveCount = z.int().min(1).max(1_000_000_000);
+
 export const dayCount = z.int().min(1).max(36_500);
 
 export const cents = z.int().min(0).max(100_000_000_000);

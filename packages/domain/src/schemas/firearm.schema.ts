@@ -4,6 +4,7 @@ import {
   dayCount,
   freeText,
   plainDate,
+  positiveCount,
   recordId,
   requiredText
 } from './fields';
@@ -25,7 +26,7 @@ export type ClickValue = z.infer<typeof clickValueSchema>;
 /** A service falls due at whichever of the two comes first. */
 export const serviceIntervalSchema = z.object({
   kind: requiredText,
-  everyRounds: count.min(1).optional(),
+  everyRounds: positiveCount.optional(),
   everyDays: dayCount.optional(),
   /** Counted from this day until the log has a service of this kind. */
   since: plainDate

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cents, count, freeText, plainDate, recordId } from './fields';
+import { cents, freeText, plainDate, positiveCount, recordId } from './fields';
 
 /** Rounds added to a lot's stock, or taken from it, outside any session. */
 const stockCorrectionSchema = z.object({
@@ -10,7 +10,7 @@ const stockCorrectionSchema = z.object({
 export const purchaseSchema = z.object({
   ammoProfileId: recordId,
   licenceId: recordId.optional(),
-  quantity: count.min(1),
+  quantity: positiveCount,
   date: plainDate,
   totalPriceCents: cents.optional(),
   /** The firearm that it was bought for, which a limit may name. */

@@ -3,6 +3,12 @@ import type { GearBook } from '@shooting/domain/gear/gear-book';
 import { isSameCalibre } from '@shooting/domain/gear/names';
 import { reversed, pickable } from '@/features/gear/gear.utils';
 
+const PELLET_CALIBRES = ['4.5 mm', '.177', '5.5 mm'];
+
+function isPellet(calibre: string | undefined): boolean {
+  return PELLET_CALIBRES.some(each => isSameCalibre(each, calibre));
+}
+
 function sole<T>(items: readonly T[]): T | undefined {
   return items.length === 1 ? items[0] : undefined;
 }
@@ -34,8 +40,8 @@ export function suggestedFirearmId(
 
 /**
  * The licence that this ammunition was last bought under, or its firearm's, or
- * the only one. Null is no licence; undefined means that the user must choose,
- * so that a purchase never escapes a limit by default.
+ * the only one; pellets have none (null). Undefined means that the user must
+ * choose, so that cartridges never escape a limit by default.
  */
 export function suggestedLicenceId(
   book: GearBook,
@@ -54,9 +60,17 @@ export function suggestedLicenceId(
     licences.some(licence => licence.id === id)
   );
 
-  // Bought with no licence before: pellets, or a licence that was added since.
-  if (known || last) {
+  if (known) {
     return known;
+  }
+
+  if (isPellet(book.ammo.get(ammoId ?? '')?.calibre)) {
+    return null;
+  }
+
+  // These cartridges may have had no licence only because it was not yet in the app.
+  if (last) {
+    return undefined;
   }
 
   return (

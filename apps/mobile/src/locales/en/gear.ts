@@ -73,8 +73,6 @@ export const gear = {
     emptyTitle: 'No maintenance logged',
     emptyBody:
       'Log a cleaning or a repair. What you pay is spread over the rounds that follow.',
-    needsFirearm:
-      'Add a firearm first, then log its cleanings and repairs here.',
     kind: 'Work done',
     kinds: {
       cleaning: 'Cleaning',
@@ -187,7 +185,8 @@ export const gear = {
     tooFew: 'Too few shots to tell',
     noLeader:
       'Too few shots to tell these apart: the gap at the top could be chance.',
-    measure: 'Mean radius; smaller is better.',
+    caveat:
+      'Your own form is in these figures too. For a fair test, shoot the lots in the same weeks.',
     meanRadius: 'mean radius'
   },
   purchase: {

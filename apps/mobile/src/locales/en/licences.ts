@@ -22,7 +22,7 @@ export const licences = {
     in_one: 'Expires in {{count}} day',
     in_other: 'Expires in {{count}} days',
     until: 'Valid until {{date}}',
-    since: 'Expired after {{date}}',
+    since: 'Was valid until {{date}}',
     warning: '{{licence}} was valid only until {{date}}.'
   },
   limit: {
@@ -77,7 +77,6 @@ export const licences = {
     exceeds_other: 'Over the limit: {{amount}} remain',
     exceedsBy: 'This purchase is {{amount}} too many.',
     decidedBy: 'Limit: {{limit}}.',
-    next: '{{amount}} from {{date}}',
     nextFrees: 'Rises to {{amount}} on {{date}}.',
     notCovered: "None of this licence's limits covers this purchase.",
     returns: 'Allowance returns',

@@ -52,7 +52,7 @@ export const gear: typeof english = {
     purchaseDate: 'Fecha de compra',
     roundCount: 'Disparos totales',
     sessions: 'Sesiones',
-    upkeep: 'Gasto en mantenimiento',
+    upkeep: 'Gastado',
     opening: 'Disparos iniciales',
     openingHint: 'Disparos hechos antes de las sesiones registradas aquí.',
     openingDate: 'Fecha del recuento',
@@ -77,8 +77,6 @@ export const gear: typeof english = {
     emptyTitle: 'Sin mantenimiento anotado',
     emptyBody:
       'Anota una limpieza o una reparación. Lo que pagues se reparte entre los disparos siguientes.',
-    needsFirearm:
-      'Añade primero un arma y anota aquí sus limpiezas y reparaciones.',
     kind: 'Trabajo',
     kinds: {
       cleaning: 'Limpieza',
@@ -113,7 +111,7 @@ export const gear: typeof english = {
   },
   sight: {
     log: 'Registro de miras',
-    add: 'Anotar ajuste de miras',
+    add: 'Anotar ajuste',
     edit: 'Editar ajuste de miras',
     empty: 'Anota cada ajuste y siempre podrás volver al cero.',
     net: 'Clics netos desde el cero',
@@ -191,7 +189,8 @@ export const gear: typeof english = {
     tooFew: 'Pocos disparos para saberlo',
     noLeader:
       'Pocos disparos para distinguirlos: la diferencia en cabeza puede ser azar.',
-    measure: 'Radio medio; cuanto menor, mejor.',
+    caveat:
+      'Tu estado de forma también influye. Para una prueba justa, usa los lotes en las mismas semanas.',
     meanRadius: 'radio medio'
   },
   purchase: {
@@ -220,7 +219,7 @@ export const gear: typeof english = {
     needed_one: '{{amount}} sesión no tiene arma o munición.',
     needed_other: '{{amount}} sesiones no tienen arma o munición.',
     toSessions: 'Asignar a sesiones',
-    hint: 'Elige un arma, una munición o ambas. Lo que dejes en Ninguno no cambia.',
+    hint: 'Elige un arma, una munición o ambas. Lo que dejes en Ninguna no cambia.',
     onlyNeeded: 'Solo sesiones sin equipo',
     from: 'Desde',
     to: 'Hasta',

@@ -25,7 +25,7 @@ export const licences: typeof english = {
     in_one: 'Caduca en {{count}} día',
     in_other: 'Caduca en {{count}} días',
     until: 'Válida hasta el {{date}}',
-    since: 'Caducó el {{date}}',
+    since: 'Era válida hasta el {{date}}',
     warning: 'La {{licence}} solo era válida hasta el {{date}}.'
   },
   limit: {
@@ -80,7 +80,6 @@ export const licences: typeof english = {
     exceeds_other: 'Supera el límite: quedan {{amount}}',
     exceedsBy: 'Esta compra se pasa en {{amount}}.',
     decidedBy: 'Límite: {{limit}}.',
-    next: '{{amount}} desde el {{date}}',
     nextFrees: 'Sube a {{amount}} el {{date}}.',
     notCovered: 'Ningún límite de esta licencia afecta a esta compra.',
     returns: 'Cuándo se libera cupo',

@@ -1,5 +1,6 @@
 import { addDays } from '@shooting/domain/dates/calendar';
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
+import { packShots } from '@shooting/domain/sessions/packed-shots';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { deviceToday } from '@/lib/use-today';
 import { newId } from '@/store/new-id';
@@ -36,7 +37,7 @@ export const session = (day: string, fields: Partial<Data<'sessions'>> = {}) =>
     date: `${day}T10:00:00Z`,
     day,
     source: 'manual',
-    shots: '',
+    shots: packShots([]),
     unscoredRounds: 50,
     ...fields
   });

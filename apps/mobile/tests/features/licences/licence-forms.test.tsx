@@ -116,3 +116,20 @@ test('with two licences and nothing to go by, the purchase asks which', async ()
   expect(screen.getByText('Choose a licence, or No licence.')).toBeTruthy();
   expect(store.list('purchases')).toEqual([]);
 });
+
+test('pellets are bought under no licence unless one is chosen', async () => {
+  const { store } = await renderApp({
+    path: 'gear/purchases/new',
+    records: [
+      licence(YEARLY),
+      record('ammo', { name: 'Flat', calibre: '4,5mm' })
+    ]
+  });
+
+  type('Quantity', '5000');
+  await press('Save');
+
+  expect(store.list('purchases').map(each => each.licenceId)).toEqual([
+    undefined
+  ]);
+});

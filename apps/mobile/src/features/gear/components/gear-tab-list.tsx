@@ -60,6 +60,7 @@ export function GearTabList({ tab, add }: Props) {
         <GearList
           items={reversed([...book.purchases.values()])}
           header={<AllowanceSection />}
+          title={t('tab.purchases')}
           empty={{
             icon: Receipt,
             title: t('purchase.emptyTitle'),
@@ -77,6 +78,7 @@ export function GearTabList({ tab, add }: Props) {
             .flat()
             .sort((a, b) => oldestFirst(b, a))}
           header={<ServiceDueSection />}
+          title={t('service.log')}
           empty={{
             icon: Wrench,
             title: t('service.emptyTitle'),

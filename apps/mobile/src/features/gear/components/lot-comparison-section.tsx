@@ -113,6 +113,11 @@ export function LotComparisonSection({
           shows={lotId => !isAlone || isOwn(lotId)}
         />
       ))}
+      {!isAlone && comparisons.some(({ lots }) => lots.length > 1) && (
+        <Text variant="small" tone="muted">
+          {t('compare.caveat')}
+        </Text>
+      )}
     </Section>
   );
 }

@@ -28,7 +28,7 @@ export function useAssignGear({ firearmId, ammoId }: AssignStart) {
   });
   const [filter, setFilter] = useState({
     discipline: null as DisciplineCode | null,
-    onlyNeeded: true,
+    onlyNeeded: book.usage.sessionsNeedingGear > 0 || sessions.length === 0,
     from: '',
     to: ''
   });

@@ -1,21 +1,25 @@
-import { useTranslation } from 'react-i18next';
+import type { Licence } from '@shooting/domain/gear/gear-book';
 import { Section } from '@/components/ui/section';
 import { EmptyHint } from '@/features/gear/components/empty-hint';
 import { pickable } from '@/features/gear/gear.utils';
 import { LicenceCard } from '@/features/licences/components/licence-card';
+import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
 import { useLicences } from '@/features/licences/hooks/use-licences';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 /** What each licence allows today, above the list of purchases. */
 export function AllowanceSection() {
-  const { t } = useTranslation('licences');
+  const { t, expiry } = useLicenceText();
   const navigation = useAppNavigation();
-  const licences = pickable(useLicences());
+  const lapsed = (licence: Licence) =>
+    Number(expiry(licence).state === 'expired');
+  const licences = pickable(useLicences()).sort(
+    (a, b) => lapsed(a) - lapsed(b)
+  );
 
   return (
     <Section
       title={t('allowance.title')}
-      className="mt-2"
       action={{
         label: t('add'),
         onPress: () => navigation.navigate('LicenceForm')
