@@ -50,7 +50,7 @@ function CameraView({
 
 const ask = async () => undefined;
 
-export const cameraModule = {
+const mockCameraModule = {
   CameraView,
   useCameraPermissions: () => [
     {
@@ -63,8 +63,12 @@ export const cameraModule = {
   ]
 };
 
-export const pickerModule = {
+const mockPickerModule = {
   launchImageLibraryAsync: async () => ({
     assets: [await capture('ImagePicker')]
   })
 };
+
+// Import this file before the app, so that the app gets these.
+jest.mock('expo-camera', () => mockCameraModule);
+jest.mock('expo-image-picker', () => mockPickerModule);

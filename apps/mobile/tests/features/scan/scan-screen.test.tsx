@@ -1,3 +1,4 @@
+import { camera, resetCamera, writeCachedPhoto } from './fake-camera';
 import { FACES } from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/domain/sample/seeded-random';
 import { drawCard, type CardScene } from '@shooting/scan/generated/draw-card';
@@ -9,16 +10,6 @@ import { readDraft } from '@/features/scan/scan.repository';
 import { deletePhotoFiles } from '@/platform/photo-files';
 import { press } from '../../support/press';
 import { renderApp, startApp } from '../../support/render-app';
-import { camera, resetCamera, writeCachedPhoto } from './fake-camera';
-
-jest.mock(
-  'expo-camera',
-  () => jest.requireActual('./fake-camera').cameraModule
-);
-jest.mock(
-  'expo-image-picker',
-  () => jest.requireActual('./fake-camera').pickerModule
-);
 
 /** Small, because drawing is slow inside Jest's sandbox. */
 function photoOf(scene: Partial<CardScene>, side = 320) {

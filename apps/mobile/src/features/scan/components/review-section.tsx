@@ -21,10 +21,16 @@ import { useFormat } from '@/lib/format/use-format';
 export function ReviewSection({ session, card, face }: CardProps) {
   const { t } = useTranslation('scan');
   const format = useFormat();
-  const { discipline, cards, shots, place } = session;
+  const { draft, discipline, cards, shots, place } = session;
   const isTooLong = shots.length > LIMITS.shotsPerSession;
   const scoreOf = (scored: typeof shots) =>
     totalText(format, totalOf(scored, discipline.scoring), discipline.scoring);
+
+  const facts = [
+    t('score.shots', { count: shots.length }),
+    t(`discipline.${discipline.code}`),
+    draft && format.shortDay(draft.day)
+  ];
 
   const footer = (
     <>
@@ -68,7 +74,7 @@ export function ReviewSection({ session, card, face }: CardProps) {
         <View className="flex-1">
           <Text weight="medium">{t('score.estimate')}</Text>
           <Text variant="small" tone="muted">
-            {t('score.shots', { count: shots.length })}
+            {facts.filter(Boolean).join(' · ')}
           </Text>
         </View>
       </View>
@@ -89,10 +95,7 @@ export function ReviewSection({ session, card, face }: CardProps) {
       <HitEditorSection key={place} session={session} card={card} face={face} />
 
       <SightCorrectionSection session={session} />
-      <SessionGearFields
-        value={session.draft?.gear ?? {}}
-        onChange={session.setGear}
-      />
+      <SessionGearFields value={draft?.gear ?? {}} onChange={session.setGear} />
       <View className="flex-row gap-3">
         <Button
           variant="secondary"
