@@ -91,6 +91,34 @@ test('a tight group on an air rifle card is split', () => {
   );
 });
 
+test('a hole in the filled rings of a 50 m bench rest bull is found', () => {
+  for (const hole of [at(11, -11), at(0, 12.5)]) {
+    const scan = drawAndScan('bench-rest-50m', {
+      holes: [hole],
+      holeDiameterMm: 5.6,
+      fill: 0.7,
+      bullPitchMm: 50
+    });
+
+    assertFinds(scan, [hole], 0.4);
+  }
+});
+
+test('of several bulls on a card, the middle one is read', () => {
+  const holes = [at(3, 4)];
+
+  assertFinds(
+    drawAndScan('10m-air-rifle', {
+      holes,
+      holeDiameterMm: 4.5,
+      fill: 0.4,
+      bullPitchMm: 48
+    }),
+    holes,
+    0.3
+  );
+});
+
 test('an unshot card is refused, but its rings are located', () => {
   const { refusal, target } = pistolCard({ holes: [], shadow: 0.6 });
 
@@ -108,7 +136,8 @@ test('another face is refused and not scored wrongly', () => {
     '10m-air-rifle',
     '25m-rapid',
     '50m-rifle',
-    'bench-rest-50m'
+    'bench-rest-50m',
+    'bench-rest-25m'
   ] as const) {
     assert.equal(
       scanPicture(tilted.picture, FACES[code], 5.6).refusal,

@@ -1,5 +1,5 @@
 import type { Face } from '@shooting/domain/disciplines/faces';
-import { faceLayout } from '../geometry/face-layout';
+import { faceLayout, isInk, isInkEdge } from '../geometry/face-layout';
 
 /** Seven-segment numerals: the ends of each stroke, in a box one wide and two high. */
 const SEGMENTS = {
@@ -47,11 +47,11 @@ function onNumeral(
 /** Whether a face is inked at a point, in millimetres with y down. */
 export function facePrint(face: Face): (x: number, y: number) => boolean {
   const layout = faceLayout(face);
-  const { ringWidth, blackRadius, outerRadius, aimingBar } = layout;
+  const { ringWidth, outerRadius, aimingBar } = layout;
   const halfLine = Math.max(0.075, outerRadius / 900);
   const numeralHeight = Math.max(1.1, ringWidth * 0.3);
   const lines = [...layout.ringRadii, layout.innerTenRadius].filter(
-    radius => radius !== blackRadius
+    radius => !isInkEdge(layout, radius)
   );
 
   function isMarked(x: number, y: number, radius: number): boolean {
@@ -86,6 +86,6 @@ export function facePrint(face: Face): (x: number, y: number) => boolean {
   return (x, y) => {
     const radius = Math.sqrt(x * x + y * y);
 
-    return radius < blackRadius !== isMarked(x, y, radius);
+    return isInk(layout, radius) !== isMarked(x, y, radius);
   };
 }

@@ -1,5 +1,6 @@
-import { distance, type Picture } from '../picture';
-import type { FaceLayout } from './face-layout';
+import { median } from '../maths/order';
+import { distance, logBrightness, type Picture, type Point } from '../picture';
+import { hasBlackCentre, type FaceLayout } from './face-layout';
 import { fitRim } from './rim';
 import { trackRings, type Tracking } from './ring-tracking';
 import { findSeeds } from './seeds';
@@ -15,6 +16,31 @@ const LEAST_FILL = 0.35;
 const SMALLEST_HOLE_PX = 4;
 const PROBES = 24;
 
+function circleOn(map: TargetMap, radius: number): Point[] {
+  return Array.from({ length: PROBES }, (_, i) =>
+    positionToPixel(map, {
+      xMm: radius * Math.cos((2 * Math.PI * i) / PROBES),
+      yMm: radius * Math.sin((2 * Math.PI * i) / PROBES)
+    })
+  );
+}
+
+/** Any evenly spaced rings fit a bench rest bull, but a black centre belongs to another face. */
+function hasStrayBlack(
+  picture: Picture,
+  layout: FaceLayout,
+  map: TargetMap
+): boolean {
+  const brightness = (share: number) =>
+    median(
+      circleOn(map, layout.outerRadius * share).map(({ x, y }) =>
+        logBrightness(picture, x, y)
+      )
+    );
+
+  return !hasBlackCentre(layout) && brightness(1.06) - brightness(0.28) > 0.6;
+}
+
 function framingFault(
   picture: Picture,
   layout: FaceLayout,
@@ -22,14 +48,7 @@ function framingFault(
   map: TargetMap
 ): FramingFault | null {
   const { width, height } = picture;
-  const circle = (radius: number) =>
-    Array.from({ length: PROBES }, (_, i) =>
-      positionToPixel(map, {
-        xMm: radius * Math.cos((2 * Math.PI * i) / PROBES),
-        yMm: radius * Math.sin((2 * Math.PI * i) / PROBES)
-      })
-    );
-  const outer = circle(layout.outerRadius);
+  const outer = circleOn(map, layout.outerRadius);
   const diameterPx = Math.max(
     ...outer.map((point, i) =>
       distance(point, outer[(i + PROBES / 2) % PROBES]!)
@@ -45,7 +64,7 @@ function framingFault(
   }
 
   // The outermost rings may be clipped, as a square card is by a narrow picture.
-  const isWhole = circle(layout.outerRadius * 0.6).every(
+  const isWhole = circleOn(map, layout.outerRadius * 0.5).every(
     ({ x, y }) => x >= 0 && y >= 0 && x < width && y < height
   );
 
@@ -75,7 +94,7 @@ export function* locateTarget(
     }
   }
 
-  return best
+  return best && !hasStrayBlack(picture, layout, best.map)
     ? (framingFault(picture, layout, gaugeMm, best.map) ?? best.map)
     : 'no-target';
 }

@@ -6,7 +6,7 @@ import {
   type Picture,
   type Point
 } from '../picture';
-import type { FaceLayout } from './face-layout';
+import { isInk, isInkEdge, type FaceLayout } from './face-layout';
 import {
   planeRadius,
   refinePerspective,
@@ -30,7 +30,8 @@ const FLAT = new Array<number>(RAY_COUNT).fill(0);
 interface Circle {
   /** In rim radii. */
   radius: number;
-  kind: 'edge' | 'light-line' | 'dark-line';
+  /** Outward: a line, or the step out of or into the ink. */
+  kind: 'light-line' | 'dark-line' | 'out-of-ink' | 'into-ink';
 }
 
 interface TrackedCircle extends Circle {
@@ -45,19 +46,34 @@ export interface Tracking {
   support: number;
 }
 
+function kindOf(layout: FaceLayout, radius: number): Circle['kind'] {
+  if (isInkEdge(layout, radius)) {
+    return radius === layout.blackRadius ? 'out-of-ink' : 'into-ink';
+  }
+
+  return isInk(layout, radius) ? 'light-line' : 'dark-line';
+}
+
+const RESPONSES: Record<Circle['kind'], typeof stepResponse> = {
+  'light-line': (profile, reach) => lineResponse(profile, reach, 1),
+  'dark-line': (profile, reach) => lineResponse(profile, reach, -1),
+  'out-of-ink': stepResponse,
+  'into-ink': (profile, reach) =>
+    stepResponse(profile, reach).map(rise => -rise)
+};
+
 /** The rim first, then its neighbours, so that each circle is predicted from one beside it. */
 function circlesToTrack(layout: FaceLayout): Circle[] {
-  const { ringRadii, ringWidth, rimRadius, blackRadius } = layout;
+  const { ringRadii, ringWidth, rimRadius } = layout;
   const lines = ringRadii
     .filter(radius => radius > ringWidth * 0.6)
     .filter(radius => Math.abs(radius - rimRadius) > ringWidth * SEARCH)
-    .sort((a, b) => Math.abs(a - rimRadius) - Math.abs(b - rimRadius))
-    .map((radius): Circle => ({
-      radius: radius / rimRadius,
-      kind: radius < blackRadius ? 'light-line' : 'dark-line'
-    }));
+    .sort((a, b) => Math.abs(a - rimRadius) - Math.abs(b - rimRadius));
 
-  return [{ radius: 1, kind: blackRadius ? 'edge' : 'dark-line' }, ...lines];
+  return [rimRadius, ...lines].map(radius => ({
+    radius: radius / rimRadius,
+    kind: kindOf(layout, radius)
+  }));
 }
 
 function neighbours(values: number[], ray: number, offsets: number[]) {
@@ -70,9 +86,7 @@ function findOnRay(picture: Picture, circle: Circle, from: Point, to: Point) {
   const profile = profileAlong(picture, from, to, samples, 1 + length / 50);
   const reach = Math.max(2, Math.round(samples / 9));
   const { at, strength } = strongestFeature(
-    circle.kind === 'edge'
-      ? stepResponse(profile, reach)
-      : lineResponse(profile, reach, circle.kind === 'light-line' ? 1 : -1),
+    RESPONSES[circle.kind](profile, reach),
     0.8
   );
 

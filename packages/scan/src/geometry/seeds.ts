@@ -1,6 +1,6 @@
 import { boxMean, summedArea } from '../maths/summed-area';
 import { distance, logBrightness, type Picture, type Point } from '../picture';
-import type { FaceLayout } from './face-layout';
+import { hasBlackCentre, type FaceLayout } from './face-layout';
 
 /** A rough guess at the rim, in pixels. */
 export interface Seed extends Point {
@@ -102,7 +102,10 @@ function darkDiscSeeds(picture: Picture, layout: FaceLayout): Seed[] {
             x: (x + 0.5) * step,
             y: (y + 0.5) * step,
             radius: radius * step,
-            strength: strength * radius ** 0.25
+            // Of several bulls on a card, the one in the middle is meant.
+            strength:
+              (strength * radius ** 0.25) /
+              (1 + (0.2 * Math.hypot(x - width / 2, y - height / 2)) / halfSide)
           });
         }
       }
@@ -167,7 +170,7 @@ function ringCentreSeeds(picture: Picture): Seed[] {
 
 /** Where the target may be, likeliest first. */
 export function findSeeds(picture: Picture, layout: FaceLayout): Seed[] {
-  return layout.blackRadius > 0
+  return hasBlackCentre(layout)
     ? darkDiscSeeds(picture, layout)
     : ringCentreSeeds(picture);
 }

@@ -1,4 +1,4 @@
-import type { FaceLayout } from '../geometry/face-layout';
+import { isInk, type FaceLayout } from '../geometry/face-layout';
 import { distance, type Point } from '../picture';
 import type { Blob } from './blobs';
 import { coverWithDiscs, type Spot } from './disc-cover';
@@ -77,7 +77,11 @@ function placeOf(
     numeral => distance(numeral, centre) < numeral.reach
   );
 
-  if (radius < layout.blackRadius * front.pxPerMm + holeRadius / 2) {
+  if (
+    [radius, radius - holeRadius / 2].some(px =>
+      isInk(layout, px / front.pxPerMm)
+    )
+  ) {
     return isOnNumeral ? 'inkNumeral' : 'ink';
   }
 

@@ -1,4 +1,4 @@
-import type { FaceLayout } from '../geometry/face-layout';
+import { isInk, isInkEdge, type FaceLayout } from '../geometry/face-layout';
 import { median } from '../maths/order';
 import type { FrontView } from './front-view';
 
@@ -81,19 +81,20 @@ export function mapZones(front: FrontView, layout: FaceLayout): Zones {
     .filter(radius => radius > 0)
     .map(radius => ({
       ...measureBand(front, radius * pxPerMm, widest),
-      isEdge: radius === blackRadius
+      kind: isInkEdge(layout, radius)
+        ? EDGE
+        : (isInk(layout, radius) ? INK : PAPER) | LINE
     }));
   // Indexed by the squared radius, which spares a root for each pixel.
   const bySquare = new Uint8Array(2 * reach * reach + 1).fill(PAPER);
-  bySquare.fill(INK, 0, (blackRadius * pxPerMm) ** 2);
+  bySquare.fill(
+    INK,
+    (layout.inkInnerRadius * pxPerMm) ** 2,
+    (blackRadius * pxPerMm) ** 2
+  );
 
-  for (const { inner, outer, isEdge } of bands) {
-    const zone = outer < blackRadius * pxPerMm ? INK : PAPER;
-    bySquare.fill(
-      isEdge ? EDGE : zone | LINE,
-      inner * inner,
-      outer * outer + 1
-    );
+  for (const { inner, outer, kind } of bands) {
+    bySquare.fill(kind, inner * inner, outer * outer + 1);
   }
 
   bySquare.fill(UNSEEN, reach * reach);
