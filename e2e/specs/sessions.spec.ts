@@ -159,25 +159,29 @@ test('a long list draws few rows, and keeps its place across a visit to a sessio
   page,
   shooter
 }) => {
-  await shooter.seed(recordsOf(sampleHistory({ sessions: 300 })));
+  await shooter.seed(recordsOf(sampleHistory({ sessions: 299 })));
+  await shooter.call('POST', '/sessions', {
+    id: randomUUID(),
+    disciplineCode: 'bench-rest-50m',
+    date: '2001-01-01T10:00:00Z',
+    source: 'manual',
+    shots: [{ seriesNo: 1, index: 1, value: 10 }]
+  });
   await shooter.open(page, 'sessions');
 
   const list = page.getByTestId('session-list');
   const rows = list.getByTestId('session-row');
+  const row = rows.filter({ hasText: '2001' });
 
   await expect(list).toContainText('300 sessions');
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 6000);
-  await expect(list.getByText('300 sessions')).not.toBeInViewport();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(row).toBeInViewport({ timeout: 1000 });
+  }).toPass();
   expect(await rows.count()).toBeLessThan(60);
 
-  await expect(async () => {
-    await page.mouse.click(200, 400);
-    await expect(page.getByTestId('session-total')).toBeVisible({
-      timeout: 3000
-    });
-  }).toPass();
+  await row.click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(list).toBeVisible();
-  await expect(list.getByText('300 sessions')).not.toBeInViewport();
+  await expect(row).toBeInViewport();
 });

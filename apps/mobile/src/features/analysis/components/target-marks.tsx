@@ -69,15 +69,19 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
         />
       )}
       {inside.length > 0 && !isFaded && (
-        <Group color={TARGET_COLORS.hitEdge}>
-          <Path
-            path={holes}
-            style="stroke"
-            strokeWidth={0.75}
-            opacity={isWide ? 0.3 : 0.8}
-          />
-          {isWide && <Path path={circles(inside, 2)} />}
-        </Group>
+        <Path
+          path={holes}
+          style="stroke"
+          strokeWidth={0.75}
+          color={isWide ? color : TARGET_COLORS.hitEdge}
+          opacity={0.8}
+        />
+      )}
+      {inside.length > 0 && !isFaded && isWide && (
+        <>
+          <Path path={circles(inside, 3)} color={TARGET_COLORS.black} />
+          <Path path={circles(inside, 2)} color={TARGET_COLORS.hitEdge} />
+        </>
       )}
       {outside.length > 0 && (
         <Path

@@ -3,7 +3,7 @@ import { enteredIn } from '@shooting/domain/entry/session-draft';
 import { totalOf } from '@shooting/domain/scoring/totals';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { RevealContext } from '@/components/ui/screen.context';
 import { Tappable } from '@/components/ui/tappable';
@@ -14,9 +14,12 @@ import { useEntrySeries } from '@/features/sessions/hooks/use-entry-series';
 import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
 
-/** Scrolls to a point above the card, so that the last shots before it stay in sight. */
+const TALL_WINDOW = 760;
+
+/** Scrolls to the card. Where there is room, the last shots before it stay in sight. */
 function ScrollAnchor({ at }: { at: number }) {
   const anchor = useRef<View>(null);
+  const isTall = useWindowDimensions().height >= TALL_WINDOW;
   const reveal = use(RevealContext);
   const isFollowed = useEntry(state => state.followedSeries === at);
   const scroll = useEffectEvent(
@@ -29,7 +32,13 @@ function ScrollAnchor({ at }: { at: number }) {
     }
   }, [isFollowed]);
 
-  return <View ref={anchor} collapsable={false} className="absolute -top-11" />;
+  return (
+    <View
+      ref={anchor}
+      collapsable={false}
+      className={classes('absolute', isTall ? '-top-11' : 'top-5')}
+    />
+  );
 }
 
 export function EntrySeriesCard({ at }: { at: number }) {
