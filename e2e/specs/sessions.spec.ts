@@ -182,6 +182,8 @@ test('a long list draws few rows, and keeps its place across a visit to a sessio
   expect(await rows.count()).toBeLessThan(60);
 
   await row.click();
+  await expect(page.getByTestId('session-total')).toHaveText('10');
+  expect(await rows.count()).toBeLessThan(60);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(row).toBeInViewport();
 });

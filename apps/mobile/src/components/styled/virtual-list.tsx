@@ -1,19 +1,17 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef
-} from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCoveredList } from '@/components/styled/use-covered-list';
 
 interface Props<Item> extends FlashListProps<Item> {
   /** The page's content above the rows; its children are 16 apart. */
   header?: ReactNode;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** The one scroller of a `<Screen scroll={false}>`, with the page's gutters. */
 export function VirtualList<Item>({ header, ...rest }: Props<Item>) {
+  const covered = useCoveredList<Item>();
+
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -24,6 +22,7 @@ export function VirtualList<Item>({ header, ...rest }: Props<Item>) {
         header ? <View className="gap-4 pt-6 pb-2">{header}</View> : null
       }
       {...rest}
+      {...covered}
     />
   );
 }
