@@ -1,5 +1,5 @@
 import { DAY_MS, dayNumber, type PlainDate } from '../dates/plain-date';
-import { instantAtWallClock } from '../dates/time-zone';
+import { instantAtWallClock, localDayAt } from '../dates/time-zone';
 import { DISCIPLINES, type DisciplineCode } from '../disciplines/disciplines';
 import { LIMITS } from '../limits';
 import { RANGE_FILE_PROVIDER, type Session } from '../schemas/session.schema';
@@ -107,9 +107,17 @@ export function withCardParts(
   const before = storedParts(session);
   const byKey = new Map(before.map(part => [part.key, part]));
 
+  // The user may have corrected the date at the first import; a new part follows that.
+  const [correctionMs = 0] = card.parts.flatMap(part => {
+    const stored = byKey.get(part.key);
+
+    return stored ? stored.startedAt - startOf(part, card, choices) : [];
+  });
+
   for (const part of parts) {
     const stored = byKey.get(part.key);
-    const startedAt = stored?.startedAt ?? startOf(part, card, choices);
+    const startedAt =
+      stored?.startedAt ?? startOf(part, card, choices) + correctionMs;
 
     if (!stored || part.fileRows >= stored.fileRows) {
       byKey.set(part.key, {
@@ -134,7 +142,7 @@ export function withCardParts(
     ...session,
     ...(startedAt < Date.parse(session.date) && {
       date: new Date(startedAt).toISOString(),
-      day: choices.day
+      day: localDayAt(startedAt, choices.timeZone)
     }),
     origin: session.origin && {
       ...session.origin,

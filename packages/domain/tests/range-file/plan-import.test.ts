@@ -113,6 +113,18 @@ test('a longer file updates in place under the edits, and a shorter one changes 
   );
 });
 
+test('a stage that a longer file adds follows the date given at the first import', () => {
+  const { importRows, summaries } = newDevice();
+
+  importRows(PRECISION_ROWS, '2025-03-10');
+  importRows([...PRECISION_ROWS, ...RAPID_ROWS], '2026-03-10');
+
+  const [match] = summaries();
+
+  assert.deepEqual([match?.total, match?.day], [570, '2025-03-10']);
+  assert.equal(match?.lastShotAt, Date.parse('2025-03-11T10:34:40+01:00'));
+});
+
 test('edits follow their shots when the jury annuls an earlier one', () => {
   const { importRows, live, change } = newDevice();
   const { id } = importRows(shotRows(10));

@@ -21,7 +21,7 @@ const USUAL_ROW = {
   second: 36_000
 };
 
-export type RowValues = Partial<typeof USUAL_ROW>;
+type RowValues = Partial<typeof USUAL_ROW>;
 
 /** A line as SIUSDATA writes it. */
 export function rowText(values: RowValues = {}): string {

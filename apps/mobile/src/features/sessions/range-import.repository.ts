@@ -10,7 +10,7 @@ import type {
   RecordWrite
 } from '@shooting/sync/store/record-store';
 
-export interface CardImport extends CardChoices {
+interface CardImport extends CardChoices {
   card: RangeCard;
   gear: SessionGear;
   isMatch: boolean;
