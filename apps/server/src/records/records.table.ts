@@ -1,4 +1,5 @@
 import type { Kind } from '@shooting/domain/schemas/kinds';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../account/users.table';
 import { instantColumn, revColumn } from '../database/columns';
@@ -18,7 +19,11 @@ export const records = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.id, table.kind] }),
-    index('records_by_rev').on(table.userId, table.rev)
+    // Every rev is above 0. The condition keeps lookups by id off this index, which the planner
+    // prefers for a user whom its statistics have not seen, and then reads whole for each id.
+    index('records_by_rev')
+      .on(table.userId, table.rev)
+      .where(sql`${table.rev} > 0`)
   ]
 );
 
