@@ -46,6 +46,8 @@ const STEPS = {
   unit,
   native: () => run('jest', { cwd: 'apps/mobile' }),
   browser,
+  prebuild: () =>
+    run('npm run --silent check:prebuild', { cwd: 'apps/mobile' }),
   export: () => run('npm run --silent export:native', { cwd: 'apps/mobile' })
 };
 

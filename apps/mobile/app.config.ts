@@ -1,6 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = 'app.shootingsport.training';
+
+// From src/theme/palette.ts, which Expo's config loader cannot import.
+const PAGE = { light: '#F2EDE8', dark: '#1A1917' };
+const ORANGE = '#FF4D00';
+
+const cameraPermission =
+  'The camera reads the holes in a paper target. The picture never leaves this device.';
+const photosPermission =
+  'A photo that you choose is scored on this device, and is not uploaded.';
+
+const androidPermissions = (...names: string[]) =>
+  names.map(name => `android.permission.${name}`);
 
 const config: ExpoConfig = {
   name: 'Shooting Sport Training',
@@ -9,10 +22,82 @@ const config: ExpoConfig = {
   scheme: 'shootingsport',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'La cámara lee los impactos de un blanco de papel. La imagen no sale de este dispositivo.',
+        NSPhotoLibraryUsageDescription:
+          'La foto que elijas se puntúa en este dispositivo y no se sube a ningún sitio.'
+      }
+    }
+  },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
-  web: { bundler: 'metro', output: 'single' },
+  android: {
+    package: APP_ID,
+    // A restored store would be unreadable without its key; the server restores it.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: PAGE.dark
+    },
+    // The timer's cues must be on time while the app is in the background.
+    permissions: androidPermissions('SCHEDULE_EXACT_ALARM'),
+    blockedPermissions: androidPermissions(
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE'
+    )
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false
+      }
+    ],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false
+      }
+    ],
+    [
+      'expo-image-picker',
+      { cameraPermission, photosPermission, microphonePermission: false }
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ORANGE }
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        imageWidth: 160,
+        image: './assets/splash-light.png',
+        backgroundColor: PAGE.light,
+        dark: { image: './assets/splash-dark.png', backgroundColor: PAGE.dark }
+      }
+    ]
+  ],
   experiments: { baseUrl: '/app', reactCompiler: true }
 };
 
-export default config;
+// Every notification is local, so the push entitlement that the plugin adds goes.
+export default withEntitlementsPlist(config, project => {
+  delete project.modResults['aps-environment'];
+
+  return project;
+});

@@ -4,6 +4,7 @@ import { useOpenQuestion } from '@/components/ui/confirm.store';
 import { Screen } from '@/components/ui/screen';
 import { hideSnack } from '@/components/ui/snackbar.store';
 import { LoadingView } from '@/components/ui/states';
+import { NoServerScreen } from '@/features/auth/screens/no-server-screen';
 import { StoreUnavailableScreen } from '@/features/auth/screens/store-unavailable-screen';
 import { AppNavigation } from '@/navigation/app-navigation';
 import { notifications } from '@/platform/notifications';
@@ -11,6 +12,7 @@ import { clearSharedFiles } from '@/platform/sharing';
 import { SignedInHosts } from '@/providers/signed-in-hosts';
 import { departures, resumeAccount } from '@/store/account-lifecycle';
 import { useAccountStore } from '@/store/account.store';
+import { hasServerAddress } from '@/store/server';
 import { useSettings } from '@/store/settings';
 import { AccountContext } from '@/store/use-account';
 
@@ -36,10 +38,10 @@ function SignedInApp() {
 /** Shows the part of the app that the account's state allows. */
 export function AccountGate() {
   const state = useAccountStore();
-  const isOpening = state.status === 'opening';
+  const isOpening = hasServerAddress && state.status === 'opening';
 
   useEffect(() => {
-    if (useAccountStore.getState().status === 'opening') {
+    if (hasServerAddress && useAccountStore.getState().status === 'opening') {
       void resumeAccount();
     }
 
@@ -53,6 +55,10 @@ export function AccountGate() {
       hideSplash();
     }
   }, [isOpening]);
+
+  if (!hasServerAddress) {
+    return <NoServerScreen />;
+  }
 
   switch (state.status) {
     case 'opening':

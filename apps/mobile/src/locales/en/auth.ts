@@ -65,6 +65,11 @@ export const auth = {
     message: 'To keep your data safe, the app works in one tab at a time.',
     useHere: 'Use it here'
   },
+  noServer: {
+    title: 'This build has no secure server',
+    message:
+      'A release never sends your data over plain HTTP. Build it again with an https:// address in EXPO_PUBLIC_SERVER_URL.'
+  },
   failed: {
     title: 'Your data could not be opened',
     message:

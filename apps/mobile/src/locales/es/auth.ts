@@ -69,6 +69,11 @@ export const auth: typeof english = {
       'Para proteger tus datos, la aplicación funciona en una sola pestaña.',
     useHere: 'Usarla aquí'
   },
+  noServer: {
+    title: 'Esta versión no tiene un servidor seguro',
+    message:
+      'Tus datos nunca se envían por HTTP sin cifrar. Vuelve a compilarla con una dirección https:// en EXPO_PUBLIC_SERVER_URL.'
+  },
   failed: {
     title: 'No se han podido abrir tus datos',
     message:

@@ -2,10 +2,11 @@ import Link from 'lucide-react-native/icons/link';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { EmptyView, LoadingView } from '@/components/ui/states';
 import { useLastSession } from '@/features/home/hooks/use-last-session';
+import { SessionRow } from '@/features/sessions/components/session-row';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function LastSessionSection() {
@@ -23,8 +24,8 @@ export function LastSessionSection() {
         }}
       >
         <RowGroup>
-          <ListRow
-            title={summary.day}
+          <SessionRow
+            summary={summary}
             onPress={() =>
               navigation.navigate('SessionDetail', { id: summary.id })
             }

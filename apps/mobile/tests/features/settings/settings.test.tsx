@@ -1,0 +1,67 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notifications } from '@/platform/notifications';
+import { device } from '../../support/fake-device';
+import { renderApp } from '../../support/render-app';
+
+const press = (name: string | RegExp, role = 'button') =>
+  fireEvent.press(screen.getByRole(role, { name }));
+
+test('Home prompts a new shooter, and offers the recovery code once', async () => {
+  await renderApp();
+
+  expect(
+    await screen.findByText('Log or sync your first session')
+  ).toBeOnTheScreen();
+  expect(screen.getByTestId('level')).toHaveTextContent('Not enough data');
+
+  press('No, thanks');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Make a recovery code')).toBeNull()
+  );
+});
+
+test('a change of language is saved and shows at once', async () => {
+  const { store } = await renderApp({ path: 'settings' });
+
+  press(/^Language/);
+  press('Español', 'radio');
+
+  expect(await screen.findByText('Modalidad principal')).toBeOnTheScreen();
+  expect(store.get('settings', 'language')?.value).toBe('es');
+});
+
+test('signing out names unsent work and cancels only that user’s reminders', async () => {
+  const { userId } = await renderApp({
+    path: 'settings',
+    records: [{ kind: 'settings', id: 'hand', data: { value: 'left' } }]
+  });
+
+  for (const owner of [userId, 'another']) {
+    await notifications.schedule(
+      { userId: owner, id: 'note', title: 'Title', body: 'Body' },
+      new Date('2100-01-01')
+    );
+  }
+
+  press(/^Sign out/);
+  expect(
+    await screen.findByText(/^1 change is not uploaded yet/)
+  ).toBeOnTheScreen();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+
+  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect([...device.scheduled.keys()]).toEqual(['another/note'])
+  );
+});
+
+test('offline, deleting the account fails visibly and wipes nothing', async () => {
+  await renderApp({ path: 'settings' });
+
+  press('Delete my account and data');
+  press('Delete for good');
+
+  expect(await screen.findByText(/server cannot be reached/)).toBeOnTheScreen();
+  expect(screen.getByText('Main discipline')).toBeOnTheScreen();
+});
