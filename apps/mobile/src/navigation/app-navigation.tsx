@@ -4,13 +4,17 @@ import {
   NavigationContainer,
   type Theme
 } from '@react-navigation/native';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmHost } from '@/components/ui/confirm-host';
 import { SnackbarHost } from '@/components/ui/snackbar-host';
-import { openWhenSignedIn } from '@/lib/awaited-address';
-import { awaitedState, linkingFor, type Area } from '@/navigation/linking';
+import {
+  awaitedState,
+  linkingFor,
+  noteAreaShown,
+  type Area
+} from '@/navigation/linking';
 import { StackNavigator } from '@/navigation/stack-navigator';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { useColors, useScheme } from '@/theme/use-theme';
@@ -51,17 +55,12 @@ export function AppNavigation({
     area === 'main' ? awaitedState() : undefined
   );
 
-  useEffect(() => {
-    if (area === 'main') {
-      openWhenSignedIn(undefined);
-    }
-  }, [area]);
-
   return (
     <NavigationContainer
       theme={theme}
       linking={linkingFor(area)}
       initialState={initialState}
+      onReady={() => noteAreaShown(area)}
       documentTitle={{ formatter: options => options?.title ?? t('appName') }}
     >
       <View role="main" className="flex-1 bg-page">

@@ -57,6 +57,18 @@ export function awaitedState() {
   return path === undefined ? undefined : getStateFromPath(path, CONFIGS.main);
 }
 
+let hasShownMain = false;
+
+/** The address left over from a sign-out is not a request, so the next user starts at Home. */
+export function noteAreaShown(area: Area): void {
+  if (area === 'main') {
+    hasShownMain = true;
+    openWhenSignedIn(undefined);
+  } else if (hasShownMain) {
+    openWhenSignedIn(`/${BASE}/${TAB_ROUTES.Home.path}`);
+  }
+}
+
 export function linkingFor(area: Area): Linking {
   return {
     prefixes: ['shootingsport://'],

@@ -43,8 +43,8 @@ const DARK: typeof LIGHT = {
   decline: '#FF7B2E'
 };
 
-/** Ten per cent: the most on which a colour's own text keeps its contrast. */
-const TINT_ALPHA = '1A';
+/** Just under 10%: the most on which a colour's own text keeps its contrast. */
+const TINT_ALPHA = '18';
 
 function withTints(base: typeof LIGHT) {
   return {

@@ -6,7 +6,7 @@ export const auth = {
   passwordHint: 'At least {{least}} characters.',
   recoveryCode: 'Recovery code',
   signIn: {
-    tagline: 'Your sessions, records and gear, with or without signal.',
+    tagline: 'Your sessions, records and gear, even offline.',
     submit: 'Sign in',
     forgotten: 'Forgot your password?',
     expired:
