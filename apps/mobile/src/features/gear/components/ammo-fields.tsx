@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '@/components/ui/text-field';
-import { SuggestField } from '@/features/gear/components/suggest-field';
+import { NameAndCalibreFields } from '@/features/gear/components/name-and-calibre-fields';
 import { VelocityBadge } from '@/features/gear/components/velocity-badge';
-import { COMMON_CALIBRES } from '@/features/gear/gear.constants';
 import type { useAmmoForm } from '@/features/gear/hooks/use-ammo-form';
 import { useFormat } from '@/lib/format/use-format';
 
@@ -13,15 +12,9 @@ export function AmmoFields({ form }: { form: ReturnType<typeof useAmmoForm> }) {
 
   return (
     <>
-      <TextField
-        label={t('name')}
-        autoCorrect={false}
-        {...form.field('name')}
-      />
-      <SuggestField
-        label={t('calibre')}
-        suggestions={COMMON_CALIBRES}
-        {...form.field('calibre')}
+      <NameAndCalibreFields
+        name={form.field('name')}
+        calibre={form.field('calibre')}
       />
       <View className="gap-2">
         <TextField

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { TextField } from '@/components/ui/text-field';
+import { NameAndCalibreFields } from '@/features/gear/components/name-and-calibre-fields';
 import { SuggestField } from '@/features/gear/components/suggest-field';
-import { COMMON_CALIBRES } from '@/features/gear/gear.constants';
 import type { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
 
 const TYPES = ['airPistol', 'airRifle', 'pistol', 'revolver', 'rifle'] as const;
@@ -16,15 +15,9 @@ export function FirearmFields({
 
   return (
     <>
-      <TextField
-        label={t('name')}
-        autoCorrect={false}
-        {...form.field('name')}
-      />
-      <SuggestField
-        label={t('calibre')}
-        suggestions={COMMON_CALIBRES}
-        {...form.field('calibre')}
+      <NameAndCalibreFields
+        name={form.field('name')}
+        calibre={form.field('calibre')}
       />
       <SuggestField
         label={t('firearm.type')}

@@ -3,7 +3,7 @@ import { compareText } from '@shooting/domain/gear/collections';
 import { joinFacts } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 
-export interface GearEvent {
+interface GearEvent {
   day: PlainDate;
   kind: 'service' | 'sight';
   firearmId: string;
