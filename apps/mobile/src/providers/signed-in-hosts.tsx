@@ -4,6 +4,7 @@ import { LicencesHost } from '@/features/licences/components/licences-host';
 import { CelebrationHost } from '@/features/progress/components/celebration-host';
 import { ScoreboardHost } from '@/features/scoreboard/components/scoreboard-host';
 import { SyncHost } from '@/features/sync/components/sync-host';
+import { TimerHost } from '@/features/timer/components/timer-host';
 
 /** Mounted once over the screens, for as long as a user is signed in. */
 const HOSTS: ComponentType[] = [
@@ -11,7 +12,8 @@ const HOSTS: ComponentType[] = [
   CelebrationHost,
   LicencesHost,
   ScoreboardHost,
-  SyncHost
+  SyncHost,
+  TimerHost
 ];
 
 export function SignedInHosts() {

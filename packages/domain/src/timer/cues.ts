@@ -1,5 +1,5 @@
 import type { Cue } from './programme';
-import { scheduleOf, type ScheduledStep, type TimerRun } from './run';
+import { readRun, scheduleOf, type ScheduledStep, type TimerRun } from './run';
 
 export interface Clock {
   now: () => number;
@@ -19,10 +19,13 @@ export interface PhaseChange {
 }
 
 /** A later signal would mislead the shooter, so it is dropped. */
-const LATEST_CUE_MS = 400;
+export const LATEST_CUE_MS = 400;
 
 /** Timeouts stall while a phone sleeps, so a long wait is made of short ones. */
 const LONGEST_WAIT_MS = 1000;
+
+/** iOS keeps 64 pending notifications for the whole app, and licence reminders need theirs. */
+const MOST_PHASE_CHANGES = 34;
 
 function timeline(run: TimerRun) {
   const steps = scheduleOf(run);
@@ -54,7 +57,7 @@ function cuesOf(run: TimerRun): TimedCue[] {
 export function playCues(
   run: TimerRun,
   clock: Clock,
-  play: (cue: Cue) => void
+  { onCue, onEnd }: { onCue: (cue: Cue) => void; onEnd?: () => void }
 ): () => void {
   let waiting = cuesOf(run);
   let cancel: (() => void) | undefined;
@@ -73,7 +76,11 @@ export function playCues(
     }
 
     if (due && now - due.at <= LATEST_CUE_MS) {
-      play(due.cue);
+      onCue(due.cue);
+    }
+
+    if (!waiting[0] && readRun(run, now).status === 'finished') {
+      onEnd?.();
     }
   }
 
@@ -82,10 +89,7 @@ export function playCues(
   return () => cancel?.();
 }
 
-/**
- * The changes of phase still to come, for notifications. A 3/7 series counts as
- * one firing phase: iOS keeps only 64 pending notifications for the whole app.
- */
+/** The next changes of phase, for notifications. A 3/7 series counts as one firing phase. */
 export function phaseChangesAfter(run: TimerRun, now: number): PhaseChange[] {
   const { steps, endsAt, isAhead } = timeline(run);
 
@@ -96,5 +100,6 @@ export function phaseChangesAfter(run: TimerRun, now: number): PhaseChange[] {
     )
     .map((next): PhaseChange => ({ at: next.startsAt, next }))
     .concat({ at: endsAt, next: null })
-    .filter(change => isAhead(change) && change.at > now);
+    .filter(change => isAhead(change) && change.at > now)
+    .slice(0, MOST_PHASE_CHANGES);
 }

@@ -36,9 +36,9 @@ function listen(run: TimerRun, from = START) {
       return () => (pending = undefined);
     }
   };
-  const stop = playCues(run, clock, cue =>
-    heard.push([(now - START) / 1000, cue])
-  );
+  const stop = playCues(run, clock, {
+    onCue: cue => heard.push([(now - START) / 1000, cue])
+  });
 
   return {
     heard,
@@ -223,7 +223,7 @@ test('notifications mark each change of phase, and leave room for licence remind
   );
 
   for (const presetId of TIMER_PRESET_IDS) {
-    assert.ok(phaseChangesAfter(start(presetId), START).length <= 36);
+    assert.ok(phaseChangesAfter(start(presetId), START).length <= 34);
   }
 });
 

@@ -1,3 +1,86 @@
 import type { timer as english } from '@/locales/en/timer';
 
-export const timer: typeof english = {};
+export const timer: typeof english = {
+  preset: {
+    'air-free': {
+      title: 'Tiempo libre',
+      detail: 'Seis series, con el tiempo en ascenso'
+    },
+    'air-match': {
+      title: 'Tiempo de competición',
+      detail: '15 minutos de ensayo y después la tirada'
+    },
+    'standard-match': {
+      title: 'Tirada completa',
+      detail: '12 series de 150, 20 y 10 segundos'
+    },
+    'standard-150s': {
+      title: '150 segundos',
+      detail: '4 series'
+    },
+    'standard-20s': {
+      title: '20 segundos',
+      detail: '4 series'
+    },
+    'standard-10s': {
+      title: '10 segundos',
+      detail: '4 series'
+    },
+    'pistol-match': {
+      title: 'Las dos fases',
+      detail: '6 series de precisión y 6 de duelo'
+    },
+    'pistol-precision': {
+      title: 'Precisión',
+      detail: '6 series'
+    },
+    'pistol-rapid': {
+      title: 'Duelo 3/7',
+      detail: '6 series: 3 segundos por disparo y 7 de espera'
+    }
+  },
+  firingTime: 'Tiempo de tiro',
+  electronic: 'Electrónico, {{minutes}} min',
+  paper: 'Papel, {{minutes}} min',
+  precisionIn: 'Precisión en {{seconds}} s',
+  practiceOnly:
+    'Solo para entrenar: en las competiciones ISSF no se admiten móviles. Sube el volumen y deja el teléfono en la mesa.',
+  start: 'Empezar',
+  pause: 'Pausar',
+  resume: 'Reanudar',
+  repeat: 'Repetir serie',
+  skip: 'Adelantar',
+  endSeries: 'Terminar serie',
+  stop: 'Detener',
+  stopped: 'Cronómetro detenido',
+  series: 'Serie {{series}} de {{total}}',
+  wholeMatch: 'Series 1 a 6',
+  shot: 'disparo {{shot}}',
+  outOf: 'de {{time}}',
+  inAll: '{{time}} en total',
+  next: 'Después: {{call}}, {{time}}',
+  phase: {
+    prepare: 'Prepárate',
+    fire: 'Fuego',
+    rest: 'Descanso'
+  },
+  status: {
+    paused: 'En pausa',
+    finished: 'Terminado'
+  },
+  call: {
+    sighting: 'Preparación y ensayo',
+    hold: 'Alto',
+    preparation: 'Tiempo de preparación',
+    load: 'Carguen',
+    attention: 'Atención',
+    fire: 'Tiempo de tiro',
+    unload: 'Descarguen'
+  },
+  alert: {
+    prepare: 'Fin del descanso: prepárate',
+    fire: 'Empieza el tiempo de tiro',
+    rest: 'Fin del tiempo: alto',
+    finished: 'Terminado: descarga el arma'
+  }
+};

@@ -1,0 +1,70 @@
+import { shownSeconds, type TimerReading } from '@shooting/domain/timer/run';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/ui/text';
+import { TimerRing } from '@/features/timer/components/timer-ring';
+import { clockText } from '@/features/timer/timer.utils';
+import type { Tone } from '@/theme/palette';
+import { useColors } from '@/theme/use-theme';
+
+/** The ring has a fixed size, so what is inside it cannot grow much. */
+const LARGEST_TEXT = 1.3;
+
+/** Red and green follow the range's lights. */
+function toneOf({ status, step }: TimerReading): Tone {
+  if (status !== 'running') {
+    return 'accent';
+  }
+
+  if (step.call === 'attention') {
+    return 'danger';
+  }
+
+  return step.phase === 'fire' ? 'success' : 'info';
+}
+
+export function TimerDial({ reading }: { reading: TimerReading }) {
+  const { t } = useTranslation('timer');
+  const colors = useColors();
+  const { status, step, stepLeftMs, totalElapsedMs } = reading;
+  const tone = toneOf(reading);
+  const time = clockText(shownSeconds(reading));
+
+  return (
+    <TimerRing
+      color={colors[tone]}
+      leftMs={stepLeftMs}
+      durationMs={step.durationMs}
+      isRunning={status === 'running'}
+    >
+      <Text
+        testID="timer-phase"
+        aria-live="assertive"
+        variant="subhead"
+        weight="bold"
+        tone={tone}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        className="uppercase"
+      >
+        {t(status === 'running' ? `phase.${step.phase}` : `status.${status}`)}
+      </Text>
+      <Text
+        testID="timer-time"
+        role="timer"
+        numeric
+        variant="display"
+        weight="semibold"
+        maxFontSizeMultiplier={1}
+        style={{ fontSize: time.length > 5 ? 58 : 72 }}
+      >
+        {time}
+      </Text>
+      <Text numeric tone="soft" maxFontSizeMultiplier={LARGEST_TEXT}>
+        {status === 'finished'
+          ? ' '
+          : Number.isFinite(step.durationMs)
+            ? t('outOf', { time: clockText(step.durationMs / 1000) })
+            : t('inAll', { time: clockText(totalElapsedMs / 1000) })}
+      </Text>
+    </TimerRing>
+  );
+}

@@ -1,0 +1,74 @@
+import { startRun } from '@shooting/domain/timer/run';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, type AppStateStatus } from 'react-native';
+import { tones } from '@/platform/tones';
+import { device } from '../../support/fake-device';
+import { renderApp } from '../../support/render-app';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined)
+}));
+
+const play = jest.spyOn(tones, 'play');
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+  appStateListeners.add(listener);
+
+  return { remove: () => void appStateListeners.delete(listener) };
+});
+
+beforeEach(() => jest.clearAllMocks());
+
+const moveTo = (state: AppStateStatus) =>
+  act(async () => [...appStateListeners].forEach(listener => listener(state)));
+
+/** As the app finds it after a kill: 23 s into the second series' 150. */
+async function restoreMidSeries() {
+  const { store } = await renderApp({ path: 'timer' });
+  const run = startRun({ presetId: 'standard-150s' }, Date.now() - 367_000);
+
+  await act(() => store.local.set('timer-run', run));
+
+  return run;
+}
+
+test('a started timer keeps the screen awake until it is stopped', async () => {
+  await renderApp({ path: 'timer' });
+  fireEvent.press(screen.getByRole('radio', { name: /Whole match/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+
+  expect(await screen.findByText('Series 1 of 12')).toBeOnTheScreen();
+  expect(screen.getByTestId('timer-phase')).toHaveTextContent('Prepare');
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Stop' }));
+
+  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalled());
+});
+
+test('a restored timer shows the true phase and replays no cue', async () => {
+  await restoreMidSeries();
+
+  expect(screen.getByText('Series 2 of 4')).toBeOnTheScreen();
+  expect(screen.getByTestId('timer-phase')).toHaveTextContent('Fire');
+  expect(play).not.toHaveBeenCalled();
+});
+
+test('in the background each phase ends with a notification, and they go on return', async () => {
+  const { startedAt } = await restoreMidSeries();
+
+  await moveTo('background');
+  await waitFor(() => expect(device.scheduled.size).toBe(7));
+
+  expect([...device.scheduled.values()][0]).toMatchObject({
+    content: { title: 'Time is up: stop', body: 'Series 2 of 4' },
+    trigger: { date: new Date(startedAt + 494_000) }
+  });
+
+  await moveTo('active');
+  await waitFor(() => expect(device.scheduled.size).toBe(0));
+});

@@ -1,0 +1,6 @@
+import { writeFileSync } from 'node:fs';
+import { toneFiles } from './tone-files';
+
+for (const { file, bytes } of toneFiles()) {
+  writeFileSync(file, bytes);
+}
