@@ -10,6 +10,7 @@ import { useSyncButton } from '@/features/home/hooks/use-sync-button';
 import { ExpiringLicencesSection } from '@/features/licences/components/expiring-licences-section';
 import { HomeLevelCard } from '@/features/progress/components/level-card';
 import { RecentRecordsSection } from '@/features/progress/components/recent-records-section';
+import { TopRecommendationSection } from '@/features/recommendations/components/top-recommendation-section';
 import { ScoreboardReviewSection } from '@/features/scoreboard/components/scoreboard-review-section';
 import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
 
@@ -38,6 +39,7 @@ export function HomeScreen() {
       <HomeLevelCard />
       <LastSessionSection />
       <RecentRecordsSection />
+      <TopRecommendationSection />
       <RecoveryOfferNotice />
     </Screen>
   );

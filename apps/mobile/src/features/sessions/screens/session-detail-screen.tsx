@@ -19,6 +19,7 @@ import { ZoneTable } from '@/features/analysis/components/zone-table';
 import { useTargetSelection } from '@/features/analysis/hooks/use-target-selection';
 import { SessionCostSection } from '@/features/costs/components/session-cost-section';
 import { SessionRecordBadges } from '@/features/progress/components/session-record-badges';
+import { SessionRecommendationsSection } from '@/features/recommendations/components/session-recommendations-section';
 import { ScoreboardSessionSection } from '@/features/scoreboard/components/scoreboard-session-section';
 import { MissingSession } from '@/features/sessions/components/missing-session';
 import { SessionHeadline } from '@/features/sessions/components/session-headline';
@@ -108,6 +109,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
         </Section>
       ) : null}
       <SessionCostSection sessionId={summary.id} />
+      <SessionRecommendationsSection sessionId={summary.id} />
     </Screen>
   );
 }

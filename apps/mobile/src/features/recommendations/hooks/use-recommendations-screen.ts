@@ -1,0 +1,65 @@
+import { groupBy } from '@shooting/domain/group-by';
+import { CATEGORIES } from '@shooting/domain/recommendations/finding';
+import type { Recommendation } from '@shooting/domain/recommendations/recommend';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChangeStatus } from '@/features/recommendations/hooks/use-change-status';
+import { useRecommendations } from '@/features/recommendations/hooks/use-recommendations';
+import {
+  categoryText,
+  knownCategory
+} from '@/features/recommendations/recommendation-text.utils';
+
+function categoryOrder(item: Recommendation): number {
+  const category = knownCategory(item);
+
+  return category ? CATEGORIES.indexOf(category) : CATEGORIES.length;
+}
+
+function rowsOf(
+  items: readonly Recommendation[],
+  headingOf: (first: Recommendation) => string
+) {
+  return items.map((item, at) => ({
+    item,
+    heading: at === 0 ? headingOf(item) : undefined
+  }));
+}
+
+export function useRecommendationsScreen() {
+  const { t } = useTranslation('recommendations');
+  const { open, closed } = useRecommendations();
+  const saveStatus = useChangeStatus();
+  // One closed on this visit keeps its place, so the shooter sees what became of it.
+  const [heldIds, setHeldIds] = useState<readonly string[]>([]);
+  const [pickingFor, pickFor] = useState<Recommendation>();
+
+  const placeOf = ({ id }: Recommendation) =>
+    heldIds.includes(id) ? heldIds.indexOf(id) : heldIds.length;
+  const current = [
+    ...open,
+    ...closed.filter(({ id }) => heldIds.includes(id))
+  ].sort(
+    (a, b) => categoryOrder(a) - categoryOrder(b) || placeOf(a) - placeOf(b)
+  );
+  const categoryOf = (item: Recommendation) => categoryText(t, item);
+  const earlier = closed.filter(({ id }) => !heldIds.includes(id));
+
+  const changeStatus: typeof saveStatus = (...change) => {
+    setHeldIds(current.map(({ id }) => id));
+    saveStatus(...change);
+  };
+
+  return {
+    rows: [
+      ...groupBy(current, categoryOf).flatMap(items =>
+        rowsOf(items, categoryOf)
+      ),
+      ...rowsOf(earlier, () => t('closed'))
+    ],
+    hasOpen: current.length > 0,
+    pickingFor,
+    pickFor,
+    changeStatus
+  };
+}

@@ -1,0 +1,146 @@
+import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
+import { nameKey } from '@shooting/domain/gear/names';
+import {
+  checksFor,
+  directionsOf
+} from '@shooting/domain/recommendations/advice';
+import {
+  CATEGORIES,
+  type Category,
+  type Finding
+} from '@shooting/domain/recommendations/finding';
+import type { Recommendation } from '@shooting/domain/recommendations/recommend';
+import type { Settings } from '@shooting/domain/schemas/settings.schema';
+import type { TFunction } from 'i18next';
+import type { Formats } from '@/lib/format/formats';
+import { en } from '@/locales/en';
+import { es } from '@/locales/es';
+
+type Translate = TFunction<'recommendations'>;
+
+const CATEGORY_BY_NAME = new Map(
+  CATEGORIES.flatMap(category =>
+    [
+      category,
+      en.recommendations.category[category],
+      es.recommendations.category[category]
+    ].map(name => [nameKey(name), category] as const)
+  )
+);
+
+/** Another program may name one of our categories in either language, or one of its own. */
+export function knownCategory({
+  category
+}: Recommendation): Category | undefined {
+  return CATEGORY_BY_NAME.get(nameKey(category));
+}
+
+export function categoryText(t: Translate, item: Recommendation): string {
+  const category = knownCategory(item);
+
+  return category ? t(`category.${category}`) : item.category;
+}
+
+function stageText(t: Translate, finding: Finding): string | undefined {
+  const stage =
+    'stage' in finding &&
+    DISCIPLINES[finding.disciplineCode].stages[finding.stage ?? -1];
+
+  return stage ? t(`stage.${stage.code}`) : undefined;
+}
+
+/** What the finding is about: its discipline and, for a group, the stage. */
+export function scopeText(
+  t: Translate,
+  { finding }: Recommendation
+): string | undefined {
+  return finding && 'disciplineCode' in finding
+    ? [
+        t(`discipline.${finding.disciplineCode}`),
+        finding.rule === 'off-centre' && stageText(t, finding)
+      ]
+        .filter(Boolean)
+        .join(' · ')
+    : undefined;
+}
+
+export function titleText(t: Translate, item: Recommendation): string {
+  const { finding } = item;
+
+  if (!finding) {
+    return item.text.trim() || categoryText(t, item);
+  }
+
+  switch (finding.rule) {
+    case 'training':
+      return t(`drill.${finding.drill}.title`);
+    case 'off-centre':
+      return t('title.off-centre', {
+        direction: t(`direction.${directionsOf(finding).group}`)
+      });
+    case 'weak-stage':
+      return t('title.weak-stage', { stage: stageText(t, finding) });
+    default:
+      return t(`title.${finding.rule}`);
+  }
+}
+
+export function evidenceText(
+  t: Translate,
+  format: Formats,
+  finding: Finding
+): string {
+  if (finding.rule === 'long-break') {
+    return t('evidence.long-break', { day: format.day(finding.lastDay) });
+  }
+
+  const sessions = t('sessions', { count: finding.sessions });
+
+  switch (finding.rule) {
+    case 'training':
+      return finding.percent === undefined
+        ? t('evidence.unscored')
+        : t('evidence.training', {
+            sessions,
+            percent: format.percent(finding.percent / 100, 1)
+          });
+    case 'off-centre':
+      return t('evidence.off-centre', {
+        sessions,
+        distance: format.length(Math.hypot(finding.xMm, finding.yMm))
+      });
+    case 'tall-group':
+    case 'wide-group':
+      return t(`evidence.${finding.rule}`, {
+        sessions,
+        ratio: format.number(finding.ratio, 1)
+      });
+    case 'uneven-rhythm':
+      return t('evidence.uneven-rhythm', {
+        sessions,
+        mean: format.number(finding.meanSec, 1),
+        deviation: format.number(finding.deviationSec, 1)
+      });
+    default:
+      return t(`evidence.${finding.rule}`, {
+        sessions,
+        points: format.number(finding.pointsBelow, 1)
+      });
+  }
+}
+
+export function checkTexts(
+  t: Translate,
+  finding: Finding,
+  hand: Settings['hand']
+): string[] {
+  const checks = checksFor(finding, hand).map(check => t(`check.${check}`));
+
+  if (finding.rule !== 'off-centre') {
+    return checks;
+  }
+
+  const move = t(`move.${directionsOf(finding).correction}`);
+
+  return [t('correction', { move }), ...checks];
+}
