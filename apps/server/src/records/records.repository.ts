@@ -1,4 +1,5 @@
 import type { Receipt, Row } from '@shooting/sync/protocol/apply-operations';
+import type { Counter } from '@shooting/sync/service/epochs';
 import {
   rowOf,
   storedRowOf,
@@ -8,6 +9,7 @@ import {
   type StoredRow
 } from '@shooting/sync/service/record-table';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { users } from '../account/users.table';
 import type { Database } from '../database/database';
 import { receipts, records } from './records.table';
 
@@ -108,28 +110,6 @@ export async function selectPage(
   };
 }
 
-export async function upsertRows(
-  db: Database,
-  userId: string,
-  changed: readonly Row[]
-): Promise<void> {
-  const rows = changed.map(storedRowOf);
-
-  await db.execute(sql`
-    insert into ${records} (user_id, kind, id, rev, edit_rev, fork_rev, data, deleted_at)
-    select ${userId}::uuid, * from unnest(
-      ${arrayOf(rows, 'text', row => row.kind)},
-      ${arrayOf(rows, 'text', row => row.id)},
-      ${arrayOf(rows, 'bigint', row => row.rev)},
-      ${arrayOf(rows, 'bigint', row => row.editRev)},
-      ${arrayOf(rows, 'bigint', row => row.forkRev)},
-      ${arrayOf(rows, 'text', row => row.data)},
-      ${arrayOf(rows, 'text', row => row.deletedAt)})
-    on conflict (user_id, id, kind) do update set
-      rev = excluded.rev, edit_rev = excluded.edit_rev, fork_rev = excluded.fork_rev,
-      data = excluded.data, deleted_at = excluded.deleted_at`);
-}
-
 export async function selectReceipts(
   db: Database,
   userId: string,
@@ -156,16 +136,48 @@ export async function selectReceipts(
   }));
 }
 
-export async function insertReceipts(
+interface Changes {
+  counter: Counter;
+  rows: readonly Row[];
+  receipts: readonly Receipt[];
+}
+
+/** One statement, which is on its way when this returns, so the caller can work meanwhile. */
+export function saveChanges(
   db: Database,
   userId: string,
-  added: readonly Receipt[],
+  { counter, ...changes }: Changes,
   nowMs: number
-): Promise<void> {
-  await db.execute(sql`
+): Promise<unknown> {
+  const rows = changes.rows.map(storedRowOf);
+  const added = changes.receipts;
+
+  return db
+    .execute(
+      sql`
+    with counted as (
+      update ${users} set last_rev = ${counter.lastRev}, epoch = ${counter.epoch},
+        restores = ${JSON.stringify(counter.restores)}::text::jsonb
+      where id = ${userId}
+    ), stored as (
+      insert into ${records} (user_id, kind, id, rev, edit_rev, fork_rev, data, deleted_at)
+      select ${userId}::uuid, * from unnest(
+        ${arrayOf(rows, 'text', row => row.kind)},
+        ${arrayOf(rows, 'text', row => row.id)},
+        ${arrayOf(rows, 'bigint', row => row.rev)},
+        ${arrayOf(rows, 'bigint', row => row.editRev)},
+        ${arrayOf(rows, 'bigint', row => row.forkRev)},
+        ${arrayOf(rows, 'text', row => row.data)},
+        ${arrayOf(rows, 'text', row => row.deletedAt)})
+      on conflict (user_id, id, kind) do update set
+        rev = excluded.rev, edit_rev = excluded.edit_rev, fork_rev = excluded.fork_rev,
+        data = excluded.data, deleted_at = excluded.deleted_at
+    )
     insert into ${receipts} (user_id, created_at, op_id, rev, edit_rev)
     select ${userId}::uuid, ${new Date(nowMs).toISOString()}::timestamptz, * from unnest(
       ${arrayOf(added, 'text', receipt => JSON.stringify(receipt.opId))},
       ${arrayOf(added, 'bigint', receipt => receipt.rev)},
-      ${arrayOf(added, 'bigint', receipt => receipt.editRev)})`);
+      ${arrayOf(added, 'bigint', receipt => receipt.editRev)})`
+    )
+    .execute();
 }

@@ -10,11 +10,10 @@ import { users, type User } from '../account/users.table';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import {
-  insertReceipts,
+  saveChanges,
   selectPage,
   selectReceipts,
-  selectRows,
-  upsertRows
+  selectRows
 } from './records.repository';
 
 type Context = Pick<ServerContext, 'db' | 'now'>;
@@ -41,11 +40,10 @@ export function withUserLock<T>(
   work: (writer: RecordWriter, transaction: Database) => Promise<T>
 ): Promise<T> {
   return db.transaction(async transaction => {
-    const isUser = eq(users.id, userId);
     const [user] = await transaction
       .select()
       .from(users)
-      .where(isUser)
+      .where(eq(users.id, userId))
       .for('no key update');
 
     if (!user) {
@@ -56,17 +54,17 @@ export function withUserLock<T>(
       ...readerOf(transaction, userId, user),
       receipts: opIds => selectReceipts(transaction, userId, opIds),
       async save(counter, rows, receipts) {
-        if (counter.lastRev !== writer.counter.lastRev) {
-          await transaction.update(users).set(counter).where(isUser);
+        if (
+          counter.lastRev !== writer.counter.lastRev ||
+          rows.length + receipts.length > 0
+        ) {
+          await saveChanges(
+            transaction,
+            userId,
+            { counter, rows, receipts },
+            now()
+          );
           writer.counter = counter;
-        }
-
-        if (rows.length > 0) {
-          await upsertRows(transaction, userId, rows);
-        }
-
-        if (receipts.length > 0) {
-          await insertReceipts(transaction, userId, receipts, now());
         }
       }
     };

@@ -61,6 +61,26 @@ export function syncContract({ target, backUp, advanceClock }: Subject): void {
     assert.deepEqual(changes, []);
   });
 
+  it('applies a long batch in order, from its first operation to its last', async () => {
+    const { sync } = await signUp(target);
+    const added = newAmmo();
+    const renamed = { ...newAmmo('Renamed'), id: added.id, baseRev: 1 };
+    const between = Array.from({ length: 500 }, () => newAmmo());
+    const { results, cursor } = await sync({
+      operations: [added, ...between, renamed, added]
+    });
+
+    assert.deepEqual(results.slice(-2), [
+      { outcome: 'applied', rev: 502 },
+      {
+        outcome: 'applied',
+        rev: 1,
+        current: { kind: 'ammo', id: added.id, rev: 502, data: renamed.data }
+      }
+    ]);
+    assert.equal(cursor, 502);
+  });
+
   it('rejects a bad record and applies the rest', async () => {
     const { sync, call } = await signUp(target);
     const { results } = await sync({

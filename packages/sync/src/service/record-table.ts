@@ -12,6 +12,8 @@ import {
 } from '../protocol/messages';
 import type { Counter } from './epochs';
 
+const SLICE = 125;
+
 export type RecordAddress = Pick<Row, 'kind' | 'id'>;
 
 /** A row with its content still as JSON text, so that a page can be sent without parsing it. */
@@ -75,23 +77,39 @@ export async function writeOperations(
   writer: RecordWriter,
   operations: readonly Operation[]
 ): Promise<OperationResult[]> {
-  const { counter } = writer;
-  const rows = await writer.rows(operations);
-  const receipts = await writer.receipts(operations.map(({ opId }) => opId));
-  const outcome = applyOperations(
-    {
-      ...counter,
-      rows: new Map(rows.map(row => [recordKey(row), row])),
-      receipts: new Map(receipts.map(receipt => [receipt.opId, receipt]))
-    },
-    operations
-  );
+  const rows = new Map<string, Row>();
+  const receipts = new Map<string, Receipt>();
+  const results: OperationResult[] = [];
+  let { counter } = writer;
+  let saving: Promise<void> | undefined;
 
-  await writer.save(
-    { ...counter, lastRev: outcome.lastRev },
-    outcome.rows,
-    outcome.receipts
-  );
+  function note(found: { rows: Row[]; receipts: Receipt[] }): void {
+    found.rows.forEach(row => rows.set(recordKey(row), row));
+    found.receipts.forEach(receipt => receipts.set(receipt.opId, receipt));
+  }
 
-  return outcome.results;
+  note({
+    rows: await writer.rows(operations),
+    receipts: await writer.receipts(operations.map(({ opId }) => opId))
+  });
+
+  try {
+    // The database stores one slice while the next is being checked.
+    for (let start = 0; start < operations.length; start += SLICE) {
+      const outcome = applyOperations(
+        { ...counter, rows, receipts },
+        operations.slice(start, start + SLICE)
+      );
+
+      note(outcome);
+      results.push(...outcome.results);
+      counter = { ...counter, lastRev: outcome.lastRev };
+      await saving;
+      saving = writer.save(counter, outcome.rows, outcome.receipts);
+    }
+  } finally {
+    await saving;
+  }
+
+  return results;
 }
