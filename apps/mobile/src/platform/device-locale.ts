@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** A BCP 47 tag such as `es-ES`. */
   tag: string;
   region: string | null;

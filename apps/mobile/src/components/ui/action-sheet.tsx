@@ -22,7 +22,7 @@ interface MenuProps {
   actions: readonly (SheetAction | false)[];
 }
 
-export function ActionSheet({
+function ActionSheet({
   actions,
   ...sheet
 }: MenuProps & { open: boolean; onClose: () => void }) {

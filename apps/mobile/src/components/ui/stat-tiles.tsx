@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/theme/palette';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   note?: string;

@@ -1,7 +1,7 @@
 import type { DecimalMark } from '@shooting/domain/export/csv';
 import type { Preferences } from '@/lib/preferences.store';
 
-export interface FormatOptions extends Pick<Preferences, 'units' | 'currency'> {
+interface FormatOptions extends Pick<Preferences, 'units' | 'currency'> {
   numberLocale: string;
   /** Month and day names follow the app's language. */
   dateLocale: string;

@@ -103,7 +103,3 @@ export function useForm<Draft extends object, Value>({
 
   return { draft, update, field, errors, submit, busy, dirty, allowLeaving };
 }
-
-export type Form<Draft extends object> = ReturnType<
-  typeof useForm<Draft, unknown>
->;
