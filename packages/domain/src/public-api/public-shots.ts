@@ -49,7 +49,7 @@ export const shotsSchema = z.preprocess((shots, context) => {
   return shots;
 }, z.array(shotSchema).max(LIMITS.shotsPerSession));
 
-export type PublicShot = z.infer<typeof shotSchema>;
+type PublicShot = z.infer<typeof shotSchema>;
 
 type StoredShots = Pick<Session, 'shots' | 'edits'>;
 
