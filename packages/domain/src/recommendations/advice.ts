@@ -108,8 +108,9 @@ export function basicDrills({ code, weapon, stages }: Discipline): Drill[] {
 
   return [
     ...new Set<Drill>([
+      // The last stage is the one that sets a discipline apart.
+      ...stages.flatMap(stage => STAGE_DRILLS[stage.code] ?? []).reverse(),
       ...basics,
-      ...stages.flatMap(stage => STAGE_DRILLS[stage.code] ?? []),
       'match-rehearsal'
     ])
   ];

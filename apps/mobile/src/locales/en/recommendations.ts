@@ -2,6 +2,7 @@ export const recommendations = {
   top: 'Top recommendation',
   closed: 'Done and dismissed',
   markDone: 'Mark done',
+  dismiss: 'Dismiss',
   reopen: 'Reopen',
   toCheck: 'Things to check',
   pickSession: 'In which session?',

@@ -4,6 +4,7 @@ export const recommendations: typeof english = {
   top: 'Recomendación principal',
   closed: 'Hechas y descartadas',
   markDone: 'Marcar como hecha',
+  dismiss: 'Descartar',
   reopen: 'Reabrir',
   toCheck: 'Qué revisar',
   pickSession: '¿En qué sesión?',

@@ -76,7 +76,7 @@ export function RecommendationCard({ item, onMarkDone, onStatus }: Props) {
             <Button
               variant="ghost"
               tone="muted"
-              label={t('action.dismiss')}
+              label={t('dismiss')}
               onPress={() => onStatus('dismissed')}
             />
           </View>
