@@ -28,6 +28,7 @@ import {
   type SessionDetail
 } from '@/features/sessions/hooks/use-session-detail';
 import { useShareTarget } from '@/features/sessions/hooks/use-share-target';
+import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
 
 /** For a scoreboard's session whose discipline is not known yet. */
 const USUAL_GAUGE_MM = 4.5;
@@ -76,6 +77,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
         {(selection ?? summary.rhythm) && <SessionFigures summary={summary} />}
         <SessionRecordBadges sessionId={summary.id} />
       </View>
+      <SyncStatusBanner />
       <ScoreboardSessionSection sessionId={summary.id} />
       {selection && <GroupSection selection={selection} />}
       {summary.series.length > 0 && (

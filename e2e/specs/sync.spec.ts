@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import { chooseFromMenu, tapKeys } from '../support/session-form';
+import type { Shooter } from '../support/shooter';
+
+const OFFLINE = 'Offline – will sync later';
+
+async function liveTotals(shooter: Shooter): Promise<number[]> {
+  const { items } = await shooter.call<{
+    items: { total: number; deletedAt?: string | null }[];
+  }>('GET', '/sessions');
+
+  return items.filter(item => !item.deletedAt).map(item => item.total);
+}
+
+const shown = (page: Page, text: string) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+test('acceptance check 11: a session made offline is saved, then synced once back online', async ({
+  page,
+  context,
+  shooter
+}) => {
+  await shooter.open(page, 'home');
+  await expect(page.getByTestId('level')).toBeVisible();
+  await context.setOffline(true);
+
+  await page.getByRole('button', { name: 'New session' }).first().click();
+  await tapKeys(page, ['X', 10, 9, 9, 8]);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByTestId('session-total')).toHaveText(/46/);
+  await expect(shown(page, OFFLINE)).toBeVisible();
+  expect(await liveTotals(shooter)).toEqual([]);
+
+  await context.setOffline(false);
+  await expect.poll(() => liveTotals(shooter)).toEqual([46]);
+  await expect(shown(page, OFFLINE)).toBeHidden();
+});
+
+test('the server’s copy wins a conflict, and the user can restore their own', async ({
+  page,
+  context,
+  shooter
+}) => {
+  const id = randomUUID();
+  const { rev } = await shooter.call<{ rev: number }>('POST', '/sessions', {
+    id,
+    disciplineCode: '10m-air-pistol',
+    date: '2026-06-01T10:00:00Z',
+    source: 'manual',
+    shots: [{ seriesNo: 1, index: 1, value: 9 }]
+  });
+
+  await shooter.open(page, `sessions/${id}`);
+  await expect(page.getByTestId('session-total')).toHaveText(/9/);
+  await context.setOffline(true);
+  await shooter.call('PATCH', `/sessions/${id}?baseRev=${rev}`, {
+    notes: 'From the tablet'
+  });
+  await chooseFromMenu(page, 'Delete');
+  await expect(shown(page, OFFLINE)).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(shown(page, 'Another device changed this first')).toBeVisible();
+  expect(await liveTotals(shooter)).toEqual([9]);
+
+  await page
+    .getByRole('button', { name: 'Review' })
+    .filter({ visible: true })
+    .first()
+    .click();
+  await expect(shown(page, 'From the tablet')).toBeVisible();
+  await page
+    .getByRole('button', { name: 'Restore my version' })
+    .first()
+    .click();
+  await expect.poll(() => liveTotals(shooter)).toEqual([]);
+});
