@@ -8,7 +8,7 @@ export function findChromium() {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const onPath = names =>
     names.flatMap(name => folders.map(folder => join(folder, name)));
-  const { CHROMIUM } = process.env;
+  const CHROMIUM = process.env.CHROMIUM;
 
   return (CHROMIUM ? [CHROMIUM, ...onPath([CHROMIUM])] : onPath(NAMES)).find(
     existsSync

@@ -12,7 +12,10 @@ export async function tapKeys(
   }
 }
 
-export async function chooseFromMenu(page: Page, action: string): Promise<void> {
+export async function chooseFromMenu(
+  page: Page,
+  action: string
+): Promise<void> {
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('dialog').getByRole('button', { name: action }).click();
 }

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 
 const ROOT = join(import.meta.dirname, '../../..');
-const { REAL_DATA_DIR } = process.env;
+const REAL_DATA_DIR = process.env.REAL_DATA_DIR;
 
 const inspectGroups = (file: string) =>
   spawnSync('npm', ['run', '-s', 'inspect', '--', 'groups', file], {

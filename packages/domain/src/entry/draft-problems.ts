@@ -70,7 +70,7 @@ export function typedTotal(
 }
 
 /** The shots that the chosen method would save. */
-export function scoredShotsIn({ method, series }: DraftScores): number {
+function scoredShotsIn({ method, series }: DraftScores): number {
   const shotsOf = (each: DraftSeries) =>
     method === 'shots'
       ? enteredIn(each).length

@@ -5,7 +5,7 @@ import { groupedBy, sumOf } from './collections';
 /** A smaller group sits so close to its own centre that it flatters the lot. */
 const MIN_GROUP_SHOTS = 10;
 
-export const MIN_LOT_SHOTS = 30;
+const MIN_LOT_SHOTS = 30;
 
 /** Standard deviation over mean, for the radii of a round normal group. */
 const RADIUS_VARIATION = Math.sqrt(4 / Math.PI - 1);

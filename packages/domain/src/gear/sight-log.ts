@@ -11,7 +11,7 @@ export interface SightStep {
   net: Clicks;
 }
 
-export const ZERO_CLICKS: Clicks = { clicksH: 0, clicksV: 0 };
+const ZERO_CLICKS: Clicks = { clicksH: 0, clicksV: 0 };
 
 /** Takes and gives a log that runs oldest first. */
 export function sightSteps(log: readonly Sight[]): SightStep[] {

@@ -92,10 +92,7 @@ export function standingMark(results: Results, key: string): Mark | undefined {
 }
 
 /** Every standing record, the weightiest first. */
-export function standingRecords(
-  results: Results,
-  range = ALL_TIME
-): RecordStep[] {
+function standingRecords(results: Results, range = ALL_TIME): RecordStep[] {
   return [...measureRange(results, RISES, range).values()]
     .flatMap(rise => newestStepFirst(rise.slice(-2)).slice(0, 1))
     .sort((a, b) => weightiestFirst(a.mark, b.mark));

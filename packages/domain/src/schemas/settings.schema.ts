@@ -34,7 +34,9 @@ export const DEFAULT_SETTINGS: Settings = {
 };
 
 /** A setting's record: its id is the setting's key, whose schema above checks the value. */
-export const settingSchema = z.object({ value: z.custom<z.core.util.JSONType>() });
+export const settingSchema = z.object({
+  value: z.custom<z.core.util.JSONType>()
+});
 
 export function isSettingKey(key: string): key is SettingKey {
   return Object.keys(DEFAULT_SETTINGS).includes(key);

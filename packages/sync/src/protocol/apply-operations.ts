@@ -54,7 +54,7 @@ export interface BatchOutcome {
   lastRev: number;
 }
 
-export function changeOf(row: Row): Change {
+function changeOf(row: Row): Change {
   return {
     kind: row.kind,
     id: row.id,

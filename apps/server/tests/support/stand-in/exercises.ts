@@ -34,7 +34,7 @@ export const EXERCISE_NAMES: Partial<Record<DisciplineCode, string>> = {
   '50m-rifle-3p': '50m Rifle 3x20'
 };
 
-export function shotsOf(exercise: StandInExercise): Shot[] {
+function shotsOf(exercise: StandInExercise): Shot[] {
   const { disciplineCode, startAt, shots, sighters, spread, seed } = exercise;
 
   return simulateShots(
