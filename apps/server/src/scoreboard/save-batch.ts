@@ -1,13 +1,11 @@
-import {
-  lastUsedGear,
-  type GearUse
-} from '@shooting/domain/gear/last-used-gear';
+import type { GearUse } from '@shooting/domain/gear/last-used-gear';
 import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { isSightersOnly } from '@shooting/domain/scoreboard/review';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import type { Row } from '@shooting/sync/protocol/apply-operations';
 import type { RecordWriter } from '@shooting/sync/service/record-table';
+import { defaultGear } from './default-gear';
 import {
   recordAttempt,
   selectVersions,
@@ -51,7 +49,10 @@ async function writeSessions(
     const update = row?.data && updatedSession(row.data as Session, session);
 
     if (!row) {
-      const data = { ...lastUsedGear(gearUses, session), ...session };
+      const data = {
+        ...(await defaultGear(writer, gearUses, session)),
+        ...session
+      };
 
       rows.push({ kind, id, rev: ++lastRev, editRev: 0, forkRev: 0, data });
       counts.added += 1;

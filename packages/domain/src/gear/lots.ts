@@ -3,6 +3,8 @@ import type { SessionGear } from '../schemas/session.schema';
 import { sumOf } from './collections';
 import type { GearBook, Purchase } from './gear-book';
 
+type GearChoices = Pick<GearBook, 'firearms' | 'purchases' | 'ammo'>;
+
 /** Bought, plus corrections, minus fired. It can be negative. */
 export function stockOf(
   { usage }: GearBook,
@@ -59,7 +61,7 @@ export function pricePerRoundOf(
  * price was paid, the profile's is copied, so that a later one changes nothing.
  */
 export function ammoChoiceOf(
-  book: GearBook,
+  book: GearChoices,
   id: string | undefined
 ): Omit<SessionGear, 'firearmId'> {
   const lot = id ? book.purchases.get(id) : undefined;
@@ -74,7 +76,7 @@ export function ammoChoiceOf(
 }
 
 /** Gear that can still be picked, at today's price: for a new session. */
-export function currentGear(book: GearBook, gear: SessionGear): SessionGear {
+export function currentGear(book: GearChoices, gear: SessionGear): SessionGear {
   const firearm = book.firearms.get(gear.firearmId ?? '');
   const lot = book.purchases.get(gear.ammoLotId ?? '');
   const profile = book.ammo.get(lot?.ammoProfileId ?? gear.ammoProfileId ?? '');

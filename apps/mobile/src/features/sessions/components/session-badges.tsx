@@ -1,3 +1,4 @@
+import { needsGear } from '@shooting/domain/gear/gear-usage';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
@@ -10,16 +11,18 @@ interface Props {
 }
 
 export function SessionBadges({ summary, isUnsent }: Props) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'gear']);
   const { isMatch, isEdited, disciplineCode } = summary;
+  const lacksGear = summary.source === 'scoreboard' && needsGear(summary);
 
-  return isMatch || isEdited || isUnsent || !disciplineCode ? (
+  return isMatch || isEdited || isUnsent || lacksGear || !disciplineCode ? (
     <View className="flex-row flex-wrap gap-1.5">
       {isMatch && <Badge label={t('badge.match')} tone="accent" />}
       {isEdited && <Badge label={t('badge.edited')} />}
       {!disciplineCode && (
         <Badge label={t('badge.needsDiscipline')} tone="warning" />
       )}
+      {lacksGear && <Badge label={t('gear:assign.needsGear')} />}
       {isUnsent && <Badge label={t('badge.unsent')} icon={CloudUpload} />}
     </View>
   ) : null;

@@ -1,4 +1,3 @@
-import { lastUsedGear } from '@shooting/domain/gear/last-used-gear';
 import {
   otherHalfOf,
   sessionHolding
@@ -8,6 +7,7 @@ import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';
+import { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';
 import type { ListedCard } from '@/features/sessions/hooks/use-range-file';
 import { refusalText } from '@/features/sessions/range-file-words.utils';
 import { importCard } from '@/features/sessions/range-import.repository';
@@ -29,6 +29,7 @@ export function useCardImport({ card, day: fileDay }: ListedCard) {
   const { timeZone } = useSettings();
   const navigation = useAppNavigation();
   const summaries = useSessionSummaries();
+  const suggestGear = useSuggestedGear();
   const { run, busy } = useAttempt();
   const [deleted] = useState(() =>
     sessionHolding(card, store.restorableSessions())
@@ -46,7 +47,7 @@ export function useCardImport({ card, day: fileDay }: ListedCard) {
   const choices = code && { disciplineCode: code, day, timeZone };
   const otherHalf =
     choices && !known ? otherHalfOf(card, choices, summaries) : undefined;
-  const gear = chosenGear ?? lastUsedGear(summaries, { disciplineCode, day });
+  const gear = chosenGear ?? suggestGear({ disciplineCode, day });
 
   async function confirm() {
     if (!choices) {
