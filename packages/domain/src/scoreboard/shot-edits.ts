@@ -88,11 +88,29 @@ function identityOf({ firedAt, xMm, yMm, value }: Shot): string {
   return firedAt === undefined ? [xMm, yMm, value].join() : String(firedAt);
 }
 
+/** Shots that arrive late take the place of the rounds that the user added for them. */
+function withRoundsFilledBy(session: Session, packedShots: string): Session {
+  if (!session.unscoredRounds) {
+    return session;
+  }
+
+  const scoredIn = (shots: string) =>
+    unpackShots(shots).filter(shot => !shot.isWarmup).length;
+  const arrived = Math.max(0, scoredIn(packedShots) - scoredIn(session.shots));
+
+  return {
+    ...session,
+    unscoredRounds: Math.max(0, session.unscoredRounds - arrived) || undefined
+  };
+}
+
 /** Keeps each edit on its own shot when the scoreboard inserts or removes an earlier one. */
 export function withEditsMovedTo(
-  session: Session,
+  edited: Session,
   packedShots: string
 ): Session {
+  const session = withRoundsFilledBy(edited, packedShots);
+
   if (!session.edits) {
     return session;
   }

@@ -85,3 +85,14 @@ test('edits follow their shots when the scoreboard changes the list', () => {
     [3, 10]
   );
 });
+
+test('shots that arrive late replace the rounds added for them', () => {
+  const raised = withShotCount(scoreboardSession(5, 30), 60);
+  const countAfter = ({ shots }: Session) =>
+    figures({ ...withEditsMovedTo(raised, shots), shots })[1];
+
+  assert.deepEqual(
+    [45, 60, 70].map(shots => countAfter(scoreboardSession(5, shots))),
+    [60, 60, 70]
+  );
+});
