@@ -25,7 +25,7 @@ export const LATEST_CUE_MS = 400;
 const LONGEST_WAIT_MS = 1000;
 
 /** iOS keeps 64 pending notifications for the whole app, and licence reminders need theirs. */
-const MOST_PHASE_CHANGES = 34;
+const MOST_PHASE_CHANGES = 35;
 
 function timeline(run: TimerRun) {
   const steps = scheduleOf(run);

@@ -47,6 +47,18 @@ export function useReminderScheduling(): void {
     return () => subscription.remove();
   }, []);
 
+  // On a new phone the licences arrive by sync, so no form has asked.
+  const mustAsk =
+    notifications.canSchedule &&
+    permission === 'undetermined' &&
+    licences.length > 0;
+
+  useEffect(() => {
+    if (mustAsk) {
+      refreshReminderPermission({ ask: true }).catch(console.warn);
+    }
+  }, [mustAsk]);
+
   useEffect(() => {
     let isStale = false;
 
