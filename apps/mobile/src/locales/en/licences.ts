@@ -77,7 +77,7 @@ export const licences = {
     exceeds_other: 'Over the limit: {{amount}} remain',
     exceedsBy: 'This purchase is {{amount}} too many.',
     decidedBy: 'Limit: {{limit}}.',
-    nextFrees: 'Rises to {{amount}} on {{date}}.',
+    nextFrees: 'What remains rises to {{amount}} on {{date}}.',
     notCovered: "None of this licence's limits covers this purchase.",
     returns: 'Allowance returns',
     available: '{{amount}} allowed',

@@ -80,7 +80,7 @@ export const licences: typeof english = {
     exceeds_other: 'Supera el límite: quedan {{amount}}',
     exceedsBy: 'Esta compra se pasa en {{amount}}.',
     decidedBy: 'Límite: {{limit}}.',
-    nextFrees: 'Sube a {{amount}} el {{date}}.',
+    nextFrees: 'Lo disponible sube a {{amount}} el {{date}}.',
     notCovered: 'Ningún límite de esta licencia afecta a esta compra.',
     returns: 'Cuándo se libera cupo',
     available: '{{amount}} permitidos',
