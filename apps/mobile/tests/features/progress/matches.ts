@@ -2,9 +2,14 @@ import type { Session } from '@shooting/domain/schemas/session.schema';
 import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
 import { newId } from '@/store/new-id';
 
+/** Each match is later than the one before, since random ids would order a tie. */
+let latest = 0;
+
 /** An Air Pistol match entered as series totals. Its best series is always 100. */
 export function match(total: number, extra: Partial<Session> = {}) {
-  const date = new Date().toISOString();
+  latest = Math.max(latest + 1, Date.now());
+
+  const date = new Date(latest).toISOString();
   const data: Session = {
     disciplineCode: '10m-air-pistol',
     date,
