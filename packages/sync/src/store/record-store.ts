@@ -77,12 +77,17 @@ export class RecordStore {
       this.entities.get(kind) ?? new Map<string, Entity<Kind> | undefined>();
 
     if (!entities.has(id)) {
-      const data = liveData(this.database.read({ kind, id }));
-
-      this.entities.set(kind, entities.set(id, data && { ...data, id }));
+      this.entities.set(kind, entities.set(id, this.peek<Kind>(kind, id)));
     }
 
     return entities.get(id) as Entity<K> | undefined;
+  }
+
+  /** As `get`, but keeps no copy: for a pass over a whole history. */
+  peek<K extends Kind>(kind: K, id: string): Entity<K> | undefined {
+    const data = liveData<K>(this.database.read({ kind, id }));
+
+    return data && ({ ...data, id } as Entity<K>);
   }
 
   /** In no set order; the same array until one changes. For sessions, prefer `summaries`. */
