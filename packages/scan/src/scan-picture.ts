@@ -1,5 +1,6 @@
 import type { Face } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
+import { finish, type Steps } from '@shooting/domain/steps';
 import { faceLayout } from './geometry/face-layout';
 import { locateTarget, type FramingFault } from './geometry/locate-target';
 import type { TargetMap } from './geometry/target-map';
@@ -30,12 +31,11 @@ function hundredths(millimetres: number): number {
   return Math.round(millimetres * 100) / 100;
 }
 
-/** The scan in short steps. Each yields the share done, so that a caller can draw between them or stop. */
 export function* scanInSteps(
   picture: Picture,
   face: Face,
   gaugeMm: number
-): Generator<number, ScanResult> {
+): Steps<ScanResult> {
   if (picture.data.length !== picture.width * picture.height * 4) {
     throw new RangeError('A picture must hold four bytes for each pixel.');
   }
@@ -72,12 +72,5 @@ export function scanPicture(
   face: Face,
   gaugeMm: number
 ): ScanResult {
-  const steps = scanInSteps(picture, face, gaugeMm);
-  let step = steps.next();
-
-  while (!step.done) {
-    step = steps.next();
-  }
-
-  return step.value;
+  return finish(scanInSteps(picture, face, gaugeMm));
 }
