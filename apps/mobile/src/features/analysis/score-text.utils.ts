@@ -7,6 +7,10 @@ export function innerTenSign(maxRing: number): string {
   return maxRing === 5 ? 'V' : 'X';
 }
 
+export function innerTensText(count: number, maxRing = 10): string {
+  return `${count}${innerTenSign(maxRing)}`;
+}
+
 export function totalText(
   format: Formats,
   total: number,

@@ -2,7 +2,7 @@ import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { hasUsualScoring, type Course } from '@shooting/domain/progress/course';
 import { marginOver, type Mark } from '@shooting/domain/progress/marks';
 import type { TFunction } from 'i18next';
-import { innerTenSign, totalText } from '@/features/analysis/score-text.utils';
+import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
 import type { Formats } from '@/lib/format/formats';
 
 /** How courses, records and margins read, the same on every screen and in a notification. */
@@ -72,9 +72,7 @@ export function progressWords(t: TFunction<'progress'>, format: Formats) {
     facts: ({ result, innerTens, course: of }: Mark) => [
       format.day(result.day),
       ...(innerTens
-        ? [
-            `${innerTens} ${innerTenSign(DISCIPLINES[of.disciplineCode].maxRing)}`
-          ]
+        ? [innerTensText(innerTens, DISCIPLINES[of.disciplineCode].maxRing)]
         : []),
       ...(result.session.isMatch ? [t('trend.match')] : [])
     ],

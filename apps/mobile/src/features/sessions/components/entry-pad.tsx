@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { innerTenSign, totalText } from '@/features/analysis/score-text.utils';
+import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
 import { EntryKeypad } from '@/features/sessions/components/entry-keypad';
 import { EntryTargetPad } from '@/features/sessions/components/entry-target-pad';
 import { useEntry, useEntryActions } from '@/features/sessions/hooks/use-entry';
@@ -34,7 +34,7 @@ function RunningTotal() {
         </Text>
         {innerTens > 0 && (
           <Text weight="semibold" tone="accent" numeric>
-            {`${innerTens}${innerTenSign(DISCIPLINES[disciplineCode].maxRing)}`}
+            {innerTensText(innerTens, DISCIPLINES[disciplineCode].maxRing)}
           </Text>
         )}
       </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { totalText } from '@/features/analysis/score-text.utils';
+import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
 import { RowScore } from '@/features/sessions/components/row-score';
 import type { ListedCard } from '@/features/sessions/hooks/use-range-file';
 import { useFormat } from '@/lib/format/use-format';
@@ -51,7 +51,7 @@ export function RangeCardRow({
       trailing={
         <RowScore
           total={shotCount > 0 ? totalText(format, total, scoring) : null}
-          innerTens={innerTens > 0 ? `${innerTens}X` : null}
+          innerTens={innerTens > 0 ? innerTensText(innerTens) : null}
         />
       }
       onPress={onPress}

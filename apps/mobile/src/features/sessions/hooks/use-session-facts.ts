@@ -2,7 +2,7 @@ import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { RANGE_FILE_PROVIDER } from '@shooting/domain/schemas/session.schema';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
-import { innerTenSign, totalText } from '@/features/analysis/score-text.utils';
+import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
 import { useFormat } from '@/lib/format/use-format';
 import { useIsUnsent } from '@/store/use-sync';
 
@@ -25,9 +25,7 @@ export function useSessionFacts(summary: SessionSummary) {
         ? t('shots', { count: shotCount })
         : t('warmups', { count: summary.warmupShots }),
     total: total === null ? null : totalText(format, total, summary.scoring),
-    innerTens: innerTens
-      ? `${innerTens}${innerTenSign(discipline?.maxRing ?? 10)}`
-      : null,
+    innerTens: innerTens ? innerTensText(innerTens, discipline?.maxRing) : null,
     isUnsent: useIsUnsent('sessions', summary.id)
   };
 }
