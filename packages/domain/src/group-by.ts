@@ -1,9 +1,9 @@
-/** Groups in the order of their first items. */
-export function groupBy<T>(
+/** What `Map.groupBy` does, which Hermes lacks. */
+export function groupByKey<T, Key>(
   items: readonly T[],
-  keyOf: (item: T) => unknown
-): T[][] {
-  const groups = new Map<unknown, T[]>();
+  keyOf: (item: T) => Key
+): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
 
   for (const item of items) {
     const key = keyOf(item);
@@ -16,7 +16,15 @@ export function groupBy<T>(
     }
   }
 
-  return [...groups.values()];
+  return groups;
+}
+
+/** Groups in the order of their first items. */
+export function groupBy<T>(
+  items: readonly T[],
+  keyOf: (item: T) => unknown
+): T[][] {
+  return [...groupByKey(items, keyOf).values()];
 }
 
 /** Cuts a list into runs of neighbours. */

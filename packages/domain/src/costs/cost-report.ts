@@ -1,6 +1,6 @@
 import { addDays, startOfMonth, startOfWeek } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
-import { leadingCount } from '../gear/collections';
+import { leadingCount } from '../sorted';
 import type { SessionCost } from './session-cost';
 
 export interface CostTotal {

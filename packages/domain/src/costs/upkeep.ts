@@ -1,4 +1,5 @@
-import { leadingCount, sumOf } from '../gear/collections';
+import { sumBy } from 'es-toolkit/math';
+import { leadingCount } from '../sorted';
 import type { GearBook } from '../gear/gear-book';
 import { lineOf } from '../gear/gear-usage';
 import { placeOfService } from '../gear/round-count';
@@ -66,7 +67,7 @@ export function unspreadUpkeepCents(
   book: GearBook,
   firearmId?: string
 ): number {
-  return sumOf(
+  return sumBy(
     firearmId ? [firearmId] : [...book.maintenanceByFirearm.keys()],
     id => upkeepOf(book, id).unspreadCents
   );

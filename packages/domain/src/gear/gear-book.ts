@@ -1,5 +1,6 @@
 import type { Entity } from '../schemas/kinds';
-import { groupedBy, oldestFirst } from './collections';
+import { groupByKey } from '../group-by';
+import { compareText } from '../sorted';
 import type { GearUsage } from './gear-usage';
 
 export type Firearm = Entity<'firearms'>;
@@ -27,11 +28,19 @@ export interface GearBook {
   ammo: ReadonlyMap<string, Ammo>;
   purchases: ReadonlyMap<string, Purchase>;
   licences: ReadonlyMap<string, Licence>;
-  purchasesByLicence: ReadonlyMap<string, Purchase[]>;
-  purchasesByAmmo: ReadonlyMap<string, Purchase[]>;
+  purchasesByLicence: ReadonlyMap<string | undefined, Purchase[]>;
+  purchasesByAmmo: ReadonlyMap<string | undefined, Purchase[]>;
   maintenanceByFirearm: ReadonlyMap<string, Maintenance[]>;
   sightsByFirearm: ReadonlyMap<string, Sight[]>;
   usage: GearUsage;
+}
+
+/** The id breaks ties, so every device has the same order. */
+export function oldestFirst(
+  a: Pick<Purchase, 'id' | 'date'>,
+  b: Pick<Purchase, 'id' | 'date'>
+): number {
+  return compareText(a.date, b.date) || compareText(a.id, b.id);
 }
 
 function byId<T extends { id: string }>(records: readonly T[]): Map<string, T> {
@@ -46,13 +55,13 @@ export function gearBookOf(records: GearRecords, usage: GearUsage): GearBook {
     ammo: byId(records.ammo),
     purchases: byId(purchases),
     licences: byId(records.licences),
-    purchasesByLicence: groupedBy(purchases, each => each.licenceId),
-    purchasesByAmmo: groupedBy(purchases, each => each.ammoProfileId),
-    maintenanceByFirearm: groupedBy(
+    purchasesByLicence: groupByKey(purchases, each => each.licenceId),
+    purchasesByAmmo: groupByKey(purchases, each => each.ammoProfileId),
+    maintenanceByFirearm: groupByKey(
       records.maintenance.slice().sort(oldestFirst),
       entry => entry.firearmId
     ),
-    sightsByFirearm: groupedBy(
+    sightsByFirearm: groupByKey(
       records.sights
         .slice()
         .sort(

@@ -1,7 +1,7 @@
 import type { PlainDate } from '../dates/plain-date';
 import type { SessionGear } from '../schemas/session.schema';
 import { newestFirst, type SessionSummary } from '../sessions/session-summary';
-import { compareText, leadingCount } from './collections';
+import { compareText, leadingCount } from '../sorted';
 
 export type Firing = SessionGear &
   Pick<SessionSummary, 'id' | 'day' | 'shotAt' | 'shotCount' | 'warmupShots'>;

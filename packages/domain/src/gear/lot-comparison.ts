@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit/math';
 import type { DisciplineCode } from '../disciplines/disciplines';
 import type { SessionSummary } from '../sessions/session-summary';
-import { groupedBy, sumOf } from './collections';
+import { groupBy, groupByKey } from '../group-by';
 
 /** A smaller group sits so close to its own centre that it flatters the lot. */
 const MIN_GROUP_SHOTS = 10;
@@ -38,13 +39,13 @@ export interface LotComparison {
 }
 
 function resultOf(lotId: string, sessions: LotSession[]): LotResult {
-  const shots = sumOf(sessions, each => each.positionedShots);
+  const shots = sumBy(sessions, each => each.positionedShots);
 
   return {
     lotId,
     shots,
     meanRadiusMm:
-      sumOf(sessions, each => (each.meanRadiusMm ?? 0) * each.positionedShots) /
+      sumBy(sessions, each => (each.meanRadiusMm ?? 0) * each.positionedShots) /
       shots,
     hasEnoughShots: shots >= MIN_LOT_SHOTS
   };
@@ -69,16 +70,17 @@ function clearLeader(lots: LotResult[]): string | null {
 }
 
 export function compareLots(sessions: readonly LotSession[]): LotComparison[] {
-  const byConditions = groupedBy(sessions, each =>
-    each.ammoLotId && each.positionedShots >= MIN_GROUP_SHOTS
-      ? `${each.firearmId} ${each.disciplineCode}`
-      : undefined
+  const byConditions = groupBy(
+    sessions.filter(
+      each => each.ammoLotId && each.positionedShots >= MIN_GROUP_SHOTS
+    ),
+    each => `${each.firearmId} ${each.disciplineCode}`
   );
 
-  return [...byConditions.values()].flatMap(group => {
+  return byConditions.flatMap(group => {
     const { firearmId, disciplineCode } = group[0] ?? {};
     const lots = Array.from(
-      groupedBy(group, each => each.ammoLotId),
+      groupByKey(group, each => each.ammoLotId ?? ''),
       ([lotId, own]) => resultOf(lotId, own)
     ).sort(
       (a, b) =>

@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
 import type { PlainDate } from '../dates/plain-date';
 import type { SessionGear } from '../schemas/session.schema';
-import { sumOf } from './collections';
 import type { GearBook, Purchase } from './gear-book';
 
 type GearChoices = Pick<GearBook, 'firearms' | 'purchases' | 'ammo'>;
@@ -12,14 +12,14 @@ export function stockOf(
 ): number {
   return (
     lot.quantity +
-    sumOf(lot.corrections ?? [], ({ rounds }) => rounds) -
+    sumBy(lot.corrections ?? [], ({ rounds }) => rounds) -
     (usage.firedByLot.get(lot.id) ?? 0)
   );
 }
 
 /** An overdrawn lot holds nothing, and takes nothing from the others. */
 export function roundsHeld(book: GearBook, lots: readonly Purchase[]): number {
-  return sumOf(lots, lot => Math.max(0, stockOf(book, lot)));
+  return sumBy(lots, lot => Math.max(0, stockOf(book, lot)));
 }
 
 /** The lot with a correction that makes its stock what the user counted. */

@@ -1,9 +1,9 @@
+import { sumBy } from 'es-toolkit/math';
 import {
   dateOfDayNumber,
   dayNumber,
   type PlainDate
 } from '../dates/plain-date';
-import { sumOf } from '../gear/collections';
 import type { GearBook, Licence, Purchase } from '../gear/gear-book';
 import { roundsHeld, stockOf } from '../gear/lots';
 import type { Limit } from '../schemas/licence.schema';
@@ -99,9 +99,9 @@ function tallyOf(
     case 'calendar-year': {
       const year = Number(date.slice(0, 4));
       const counted = inYear(purchases, year);
-      const used = sumOf(counted, quantityOf);
+      const used = sumBy(counted, quantityOf);
       const remaining =
-        limit.quantity - sumOf(inYear(purchases, year + 1), quantityOf);
+        limit.quantity - sumBy(inYear(purchases, year + 1), quantityOf);
       const isGain = remaining > Math.max(0, limit.quantity - used);
 
       return {
@@ -114,7 +114,7 @@ function tallyOf(
     case 'permit': {
       const counted = between(purchases, limit.from, limit.to);
 
-      return { used: sumOf(counted, quantityOf), counted, returns: [] };
+      return { used: sumBy(counted, quantityOf), counted, returns: [] };
     }
 
     case 'stock': {

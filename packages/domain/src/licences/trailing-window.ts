@@ -1,4 +1,4 @@
-import { leadingCount } from '../gear/collections';
+import { leadingCount } from '../sorted';
 
 export interface Bought {
   /** Days since 1970. */

@@ -5,7 +5,7 @@ import {
   type DisciplineCode,
   type ScoringMode
 } from '../disciplines/disciplines';
-import { compareText } from '../gear/collections';
+import { compareText } from '../sorted';
 
 /** What was shot. Only sessions of one course are compared with each other. */
 export interface Course {

@@ -1,6 +1,6 @@
 import { addDays } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
-import { compareText } from '../gear/collections';
+import { compareText } from '../sorted';
 import type { Course } from './course';
 import { meanRadiusOf } from './marks';
 import { RISES } from './records';

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
@@ -10,7 +11,6 @@ import {
 import { unspreadUpkeepCents } from '../../src/costs/upkeep';
 import { addDays } from '../../src/dates/calendar';
 import { localDayAt } from '../../src/dates/time-zone';
-import { sumOf } from '../../src/gear/collections';
 import { ammoChoiceOf, lotPricePerRound } from '../../src/gear/lots';
 import {
   bookOf,
@@ -160,10 +160,10 @@ test('shares plus the part not yet spread equal what was paid', () => {
 
       assert.equal(
         spread + unspreadUpkeepCents(book),
-        sumOf(maintenance, entry => entry.costCents ?? 0)
+        sumBy(maintenance, entry => entry.costCents ?? 0)
       );
       assert.equal(
-        sumOf(oneByOne, cents => cents),
+        sumBy(oneByOne, cents => cents),
         spread
       );
       assert.ok(oneByOne.every(cents => Number.isInteger(cents) && cents >= 0));

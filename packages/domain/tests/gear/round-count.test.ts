@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../../src/dates/calendar';
-import { sumOf } from '../../src/gear/collections';
 import type { Firearm, Maintenance } from '../../src/gear/gear-book';
 import { lineOf, roundsFired, type Firing } from '../../src/gear/gear-usage';
 import { stockOf, withCountedStock } from '../../src/gear/lots';
@@ -73,7 +73,7 @@ test('round count and stock follow any edit, and return after its reverse', () =
   ];
   const byHand = (sessions: Firing[]) => [
     77 +
-      sumOf(
+      sumBy(
         sessions.filter(
           each =>
             each.firearmId === PISTOL.id && each.day >= opening.openingCountDate
@@ -81,7 +81,7 @@ test('round count and stock follow any edit, and return after its reverse', () =
         roundsFired
       ),
     500 -
-      sumOf(
+      sumBy(
         sessions.filter(each => each.ammoLotId === lot.id),
         roundsFired
       )

@@ -1,4 +1,4 @@
-import { compareText } from '@shooting/domain/gear/collections';
+import { compareText } from '@shooting/domain/sorted';
 import { nameKey } from '@shooting/domain/gear/names';
 
 interface Archivable {

@@ -1,4 +1,4 @@
-import { oldestFirst } from '@shooting/domain/gear/collections';
+import { oldestFirst } from '@shooting/domain/gear/gear-book';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,5 +1,5 @@
 import type { PlainDate } from '@shooting/domain/dates/plain-date';
-import { compareText } from '@shooting/domain/gear/collections';
+import { compareText } from '@shooting/domain/sorted';
 import { joinFacts } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 

@@ -1,4 +1,4 @@
-import { sumOf } from '@shooting/domain/gear/collections';
+import { sumBy } from 'es-toolkit/math';
 import type { Firearm } from '@shooting/domain/gear/gear-book';
 import { lineOf } from '@shooting/domain/gear/gear-usage';
 import { roundCountOf } from '@shooting/domain/gear/round-count';
@@ -79,7 +79,7 @@ function FirearmDetail({ firearm }: { firearm: Firearm }) {
           },
           {
             label: t('firearm.upkeep'),
-            value: format.money(sumOf(log, entry => entry.costCents ?? 0))
+            value: format.money(sumBy(log, entry => entry.costCents ?? 0))
           }
         ]}
       />

@@ -1,4 +1,4 @@
-import { compareText } from '@shooting/domain/gear/collections';
+import { compareText } from '@shooting/domain/sorted';
 import type { Licence } from '@shooting/domain/gear/gear-book';
 import { useRecords } from '@/store/use-records';
 
