@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { ROUTES_BY_AREA, type Area } from '@/navigation/linking';
 import { RouteView } from '@/navigation/route-view';
@@ -12,9 +12,22 @@ import { useColors } from '@/theme/use-theme';
 
 const Stack = createNativeStackNavigator();
 
+const TITLE_SIZE = 17;
+const MOST_TITLE_GROWTH = 1.2;
+
+/** A title has one line. iOS never enlarges it, and elsewhere the header takes no cap. */
+function useTitleSize(): number {
+  const { fontScale } = useWindowDimensions();
+
+  return Platform.OS === 'ios'
+    ? TITLE_SIZE
+    : Math.floor(TITLE_SIZE * Math.min(1, MOST_TITLE_GROWTH / fontScale));
+}
+
 export function StackNavigator({ area }: { area: Area }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const fontSize = useTitleSize();
   const calm = useCalmMotion();
 
   return (
@@ -24,7 +37,7 @@ export function StackNavigator({ area }: { area: Area }) {
         headerTintColor: colors.ink,
         headerBackButtonDisplayMode: 'minimal',
         headerBackTitle: t('action.back'),
-        headerTitleStyle: { fontFamily: FONT_FAMILY.semibold, fontSize: 17 },
+        headerTitleStyle: { fontFamily: FONT_FAMILY.semibold, fontSize },
         // The browser's stock back arrow is too small for a thumb.
         ...(Platform.OS === 'web' && {
           headerLeft: () => (

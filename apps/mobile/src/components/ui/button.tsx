@@ -1,5 +1,7 @@
 import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Tappable, type TappableProps } from '@/components/ui/tappable';
@@ -17,8 +19,8 @@ const frame = cva('flex-row items-center justify-center gap-2 rounded-lg', {
       danger: 'bg-danger-tint'
     },
     size: {
-      regular: 'min-h-12 px-4 py-2',
-      large: 'min-h-14 px-5 py-3',
+      regular: 'min-h-12 max-w-full px-4 py-2',
+      large: 'min-h-14 max-w-full px-5 py-3',
       square: 'h-12 w-12'
     }
   }
@@ -95,5 +97,13 @@ export function IconButton({
     >
       <Icon icon={icon} size={20} tone={tone} />
     </Tappable>
+  );
+}
+
+export function CloseButton(props: Partial<CommonProps>) {
+  const { t } = useTranslation();
+
+  return (
+    <IconButton icon={X} label={t('action.close')} tone="soft" {...props} />
   );
 }

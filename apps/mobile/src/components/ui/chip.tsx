@@ -29,7 +29,10 @@ export function Chip({
       {...rest}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      className={classes('min-h-12 min-w-12 justify-center', className)}
+      className={classes(
+        'min-h-12 max-w-full min-w-12 justify-center py-1',
+        className
+      )}
     >
       <View
         className={classes(
@@ -38,7 +41,7 @@ export function Chip({
         )}
       >
         {icon && <Icon icon={icon} size={14} tone={tone} />}
-        <Text variant="small" weight="medium" tone={tone}>
+        <Text variant="small" weight="medium" tone={tone} className="shrink">
           {label}
         </Text>
       </View>

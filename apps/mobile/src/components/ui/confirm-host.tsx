@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { useOpenQuestion } from '@/components/ui/confirm.store';
 import { Sheet } from '@/components/ui/sheet';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 
 export function ConfirmHost() {
@@ -20,20 +20,18 @@ export function ConfirmHost() {
       {question.message !== undefined && (
         <Text tone="soft">{question.message}</Text>
       )}
-      <View className="mt-2 flex-row gap-3">
+      <SideBySide className="mt-2">
         <Button
           variant="secondary"
           label={question.cancelLabel ?? t('action.cancel')}
-          className="flex-1"
           onPress={decline}
         />
         <Button
           variant={question.destructive ? 'danger' : 'primary'}
           label={question.confirmLabel}
-          className="flex-1"
           onPress={() => question.answer(true)}
         />
-      </View>
+      </SideBySide>
     </Sheet>
   );
 }

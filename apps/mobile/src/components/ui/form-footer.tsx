@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { SideBySide } from '@/components/ui/side-by-side';
 
 interface Props {
   onCancel: () => void;
@@ -14,19 +14,17 @@ export function FormFooter({ onCancel, onSave, saveLabel, busy }: Props) {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row gap-3">
+    <SideBySide>
       <Button
         variant="secondary"
         label={t('action.cancel')}
-        className="flex-1"
         onPress={() => onCancel()}
       />
       <Button
         label={saveLabel ?? t('action.save')}
         busy={busy}
-        className="flex-1"
         onPress={() => onSave()}
       />
-    </View>
+    </SideBySide>
   );
 }

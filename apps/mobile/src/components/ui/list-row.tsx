@@ -8,6 +8,7 @@ import { Tappable, type TappableProps } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes';
 import type { StatusTone, Tone } from '@/theme/palette';
+import { useCrowded } from '@/theme/use-crowded';
 
 const InGroupContext = createContext(false);
 
@@ -15,7 +16,7 @@ export interface ListRowProps extends Omit<TappableProps, 'children'> {
   title: string;
   /** A muted line; a list is joined with dots, leaving out empty entries. */
   detail?: string | (string | false | null | undefined)[];
-  /** Text at the right. */
+  /** Text at the right, or under the title when large text leaves no room. */
   value?: string;
   icon?: LucideIcon;
   iconTone?: StatusTone;
@@ -42,6 +43,7 @@ export function ListRow({
   children,
   ...rest
 }: ListRowProps) {
+  const crowded = useCrowded();
   const frame = classes(
     'min-h-14 flex-row items-center gap-3 border-b border-line',
     use(InGroupContext) ? 'px-4 py-3' : 'py-4',
@@ -50,11 +52,12 @@ export function ListRow({
   const facts = [detail].flat().filter(Boolean).join(' · ');
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon ? !crowded && <IconTile icon={icon} tone={iconTone} /> : leading}
       <View className="flex-1 gap-1">
         <Text weight="medium" tone={tone}>
           {title}
         </Text>
+        {value !== undefined && crowded && <Text tone="soft">{value}</Text>}
         {facts !== '' && (
           <Text variant="small" tone="muted">
             {facts}
@@ -62,7 +65,7 @@ export function ListRow({
         )}
         {children}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !crowded && (
         <Text tone="soft" className="max-w-[55%] text-right">
           {value}
         </Text>

@@ -24,14 +24,14 @@ interface TitleProps {
 /** The title of a tab's root. A list puts it in its header. */
 export function ScreenTitle({ title, subtitle, action }: TitleProps) {
   return (
-    <View className="min-h-12 flex-row items-center gap-3">
-      <View className="flex-1 gap-1">
+    <View>
+      <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="title" headingLevel={1}>
           {title}
         </Text>
-        {subtitle !== undefined && <Text tone="muted">{subtitle}</Text>}
+        {action}
       </View>
-      {action}
+      {subtitle !== undefined && <Text tone="muted">{subtitle}</Text>}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming
@@ -13,7 +13,7 @@ import { useColors } from '@/theme/use-theme';
 
 const INSET = 4;
 
-function Thumb({ x, width }: LayoutRectangle) {
+function Thumb({ x, y, width, height }: LayoutRectangle) {
   const colors = useColors();
   const timing = {
     duration: useCalmMotion() ? 0 : MOTION.enterMs,
@@ -21,7 +21,9 @@ function Thumb({ x, width }: LayoutRectangle) {
   };
   const place = useAnimatedStyle(() => ({
     left: withTiming(x + INSET, timing),
-    width: withTiming(width - 2 * INSET, timing)
+    top: withTiming(y + INSET, timing),
+    width: withTiming(width - 2 * INSET, timing),
+    height: height - 2 * INSET
   }));
 
   return (
@@ -29,8 +31,6 @@ function Thumb({ x, width }: LayoutRectangle) {
       style={[
         {
           position: 'absolute',
-          top: INSET,
-          bottom: INSET,
           borderRadius: 8,
           backgroundColor: colors.fill
         },
@@ -40,7 +40,7 @@ function Thumb({ x, width }: LayoutRectangle) {
   );
 }
 
-/** Fills the width, and scrolls when the labels need more. */
+/** Fills the width, and takes a second line when the labels need more. */
 export function Segments<Value>({
   label,
   options,
@@ -52,43 +52,36 @@ export function Segments<Value>({
 
   return (
     <View className="overflow-hidden rounded-md border border-line bg-card">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow"
-      >
-        {chosen && <Thumb {...chosen} />}
-        <View role="tablist" aria-label={label} className="grow flex-row">
-          {options.map(option => (
-            <Tappable
-              key={String(option.value)}
-              role="tab"
-              aria-selected={option.value === value}
-              feedback="dim"
-              className="min-h-12 min-w-12 grow items-center justify-center px-3"
-              onLayout={({ nativeEvent: { layout } }) =>
-                setLayouts(known => ({
-                  ...known,
-                  [String(option.value)]: layout
-                }))
-              }
-              onPress={() => {
-                haptic('selection');
-                onChange(option.value);
-              }}
+      {chosen && <Thumb {...chosen} />}
+      <View role="tablist" aria-label={label} className="flex-row flex-wrap">
+        {options.map(option => (
+          <Tappable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={option.value === value}
+            feedback="dim"
+            className="min-h-12 max-w-full min-w-12 grow items-center justify-center px-2 py-2"
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLayouts(known => ({
+                ...known,
+                [String(option.value)]: layout
+              }))
+            }
+            onPress={() => {
+              haptic('selection');
+              onChange(option.value);
+            }}
+          >
+            <Text
+              variant="small"
+              weight="semibold"
+              tone={option.value === value ? 'ink' : 'muted'}
             >
-              <Text
-                variant="small"
-                weight="semibold"
-                tone={option.value === value ? 'ink' : 'muted'}
-              >
-                {option.label}
-              </Text>
-            </Tappable>
-          ))}
-        </View>
-      </ScrollView>
+              {option.label}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
     </View>
   );
 }

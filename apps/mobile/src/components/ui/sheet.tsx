@@ -2,13 +2,11 @@ import {
   BottomSheetFlatList,
   BottomSheetScrollView
 } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetModal } from '@/components/styled/sheet-modal';
-import { IconButton } from '@/components/ui/button';
+import { CloseButton } from '@/components/ui/button';
 import { confirmDiscard } from '@/components/ui/confirm.store';
 import { SheetDraftContext } from '@/components/ui/sheet.context';
 import { Text } from '@/components/ui/text';
@@ -20,8 +18,6 @@ interface CommonProps {
 }
 
 function SheetHeading({ title, onClose }: Omit<CommonProps, 'open'>) {
-  const { t } = useTranslation();
-
   return (
     <View className="-mb-2 flex-row items-center gap-3">
       <Text
@@ -32,13 +28,7 @@ function SheetHeading({ title, onClose }: Omit<CommonProps, 'open'>) {
       >
         {title}
       </Text>
-      <IconButton
-        icon={X}
-        label={t('action.close')}
-        tone="muted"
-        className="-mr-3"
-        onPress={onClose}
-      />
+      <CloseButton className="-mr-3" onPress={onClose} />
     </View>
   );
 }

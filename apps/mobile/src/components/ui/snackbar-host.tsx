@@ -1,9 +1,10 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton } from '@/components/ui/button';
+import { SwipeAway } from '@/components/styled/swipe-away';
+import { Button, CloseButton } from '@/components/ui/button';
+import { FloatingCard } from '@/components/ui/floating-card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { STATUS_ICONS } from '@/components/ui/notice';
 import {
@@ -12,43 +13,43 @@ import {
   type Snack
 } from '@/components/ui/snackbar.store';
 import { Text } from '@/components/ui/text';
+import { useCrowded } from '@/theme/use-crowded';
 
 const BRIEF_MS = 4000;
 const LONG_MS = 12_000;
 /** Clears the tab bar and a form's footer. */
 const LIFT = 88;
+/** A longer label would squeeze the message, so it goes below it. */
+const LONGEST_LABEL_BESIDE = 12;
 
 function SnackCard({ message, tone = 'success', action }: Snack) {
   const { t } = useTranslation();
+  const actionGoesBelow =
+    useCrowded() || (action?.label.length ?? 0) > LONGEST_LABEL_BESIDE;
+  const button = action && (
+    <Button
+      variant="ghost"
+      label={action.label}
+      className={actionGoesBelow ? '-mt-2 self-end' : 'pr-0 pl-3'}
+      onPress={() => {
+        hideSnack();
+        action.onPress();
+      }}
+    />
+  );
 
   return (
-    <View
-      testID="snackbar"
-      className="min-h-14 w-full max-w-form flex-row items-center rounded-lg border border-line bg-raised pl-3"
-      style={{ boxShadow: '0 4px 16px #00000033' }}
-    >
-      <IconTile icon={STATUS_ICONS[tone]} tone={tone} size={32} />
-      <Text variant="small" weight="medium" className="flex-1 py-3 pl-3">
-        {message}
-      </Text>
-      {action && (
-        <Button
-          variant="ghost"
-          label={action.label}
-          className="max-w-[45%] pr-0 pl-3"
-          onPress={() => {
-            hideSnack();
-            action.onPress();
-          }}
-        />
-      )}
-      <IconButton
-        icon={X}
-        label={t('action.dismiss')}
-        tone="soft"
-        onPress={hideSnack}
-      />
-    </View>
+    <FloatingCard testID="snackbar">
+      <View className="min-h-14 flex-row items-center pl-3">
+        <IconTile icon={STATUS_ICONS[tone]} tone={tone} size={32} />
+        <Text variant="small" weight="medium" className="flex-1 py-3 pl-3">
+          {message}
+        </Text>
+        {!actionGoesBelow && button}
+        <CloseButton label={t('action.dismiss')} onPress={hideSnack} />
+      </View>
+      {actionGoesBelow && button}
+    </FloatingCard>
   );
 }
 
@@ -75,7 +76,13 @@ export function SnackbarHost() {
       className="absolute right-0 left-0 items-center px-4"
       style={{ bottom: bottom + LIFT }}
     >
-      {snack && <SnackCard {...snack} />}
+      {snack && (
+        <View className="w-full max-w-form">
+          <SwipeAway key={snack.message} onSwiped={hideSnack}>
+            <SnackCard {...snack} />
+          </SwipeAway>
+        </View>
+      )}
     </View>
   );
 }

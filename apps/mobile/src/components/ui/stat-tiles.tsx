@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/theme/palette';
+import { useCrowded } from '@/theme/use-crowded';
 
 interface Stat {
   label: string;
@@ -19,13 +20,11 @@ interface Props {
   columns?: number;
 }
 
-const LARGE_TEXT_SCALE = 1.3;
-
 /** One card of equal, ruled tiles that wrap into rows. */
 export function StatTiles({ stats, columns }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const crowded = useCrowded();
   const wanted = columns ?? (stats.length === 4 ? 2 : 3);
-  const across = fontScale > LARGE_TEXT_SCALE ? Math.min(wanted, 2) : wanted;
+  const across = crowded ? Math.min(wanted, 2) : wanted;
 
   return (
     <View className="overflow-hidden rounded-md border border-line bg-card">

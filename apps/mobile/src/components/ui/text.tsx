@@ -15,6 +15,18 @@ const VARIANTS = {
   micro: { size: 'text-micro', weight: 'semibold' }
 } as const;
 
+/** As in the systems' own type scales, large text grows less than body text. */
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.5,
+  subhead: 1.7
+};
+
+/** Makes a browser lay text out in a row as a phone does. */
+const AS_ON_A_PHONE =
+  process.env.EXPO_OS === 'web' && 'max-w-full min-w-0 shrink-0';
+
 const TONES: Record<Tone, string> = {
   ink: 'text-ink',
   soft: 'text-soft',
@@ -50,10 +62,15 @@ export function Text({
 }: Props) {
   return (
     <PlainText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...rest}
-      className={classes(VARIANTS[variant].size, TONES[tone], className)}
+      className={classes(
+        AS_ON_A_PHONE,
+        VARIANTS[variant].size,
+        TONES[tone],
+        className
+      )}
       style={[
         {
           fontFamily: FONT_FAMILY[weight],

@@ -4,6 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function QuickActions() {
@@ -18,22 +19,20 @@ export function QuickActions() {
         label={t('route.newSession')}
         onPress={() => navigation.navigate('SessionForm')}
       />
-      <View className="flex-row gap-3">
+      <SideBySide>
         <Button
           variant="secondary"
           icon={Timer}
           label={t('route.timer')}
-          className="flex-1"
           onPress={() => navigation.navigate('Timer')}
         />
         <Button
           variant="secondary"
           icon={ScanLine}
           label={t('route.scan')}
-          className="flex-1"
           onPress={() => navigation.navigate('Scan')}
         />
-      </View>
+      </SideBySide>
     </View>
   );
 }
