@@ -1,5 +1,7 @@
+import { sum } from 'es-toolkit/math';
 import {
   bestShotTenths,
+  DISCIPLINE_CODES,
   DISCIPLINES,
   fullStageShots,
   type DisciplineCode,
@@ -19,25 +21,23 @@ export interface Course {
   isFullMatch: boolean;
 }
 
-const courses = new Map<string, Course>();
+/** More than a stage can hold, so that a course's stages read as the digits of one number. */
+const STAGE_BASE = 2 ** 16;
 
-/** Equal courses are the same object. */
-export function courseOf(
+const courses = new Map<DisciplineCode, Map<number, Course>>(
+  DISCIPLINE_CODES.map(code => [code, new Map()])
+);
+
+function newCourse(
   disciplineCode: DisciplineCode,
   scoring: ScoringMode,
   stageShots: readonly number[]
 ): Course {
-  const key = `${scoring}-${stageShots.join('-')}`;
-  const known = courses.get(disciplineCode + key);
-
-  if (known) {
-    return known;
-  }
-
   const discipline = DISCIPLINES[disciplineCode];
-  const shots = stageShots.reduce((sum, each) => sum + each, 0);
-  const course = {
-    key,
+  const shots = sum(stageShots);
+
+  return {
+    key: `${scoring}-${stageShots.join('-')}`,
     disciplineCode,
     scoring,
     stageShots,
@@ -47,19 +47,48 @@ export function courseOf(
       (full, stage) => full === stageShots[stage]
     )
   };
+}
 
-  courses.set(disciplineCode + key, course);
+/** Equal courses are the same object. Runs for every session at start-up, so it builds no string. */
+export function courseOf(
+  disciplineCode: DisciplineCode,
+  scoring: ScoringMode,
+  parts: readonly { stage: number; shots: number }[]
+): Course {
+  const known = courses.get(disciplineCode);
+  let layout = scoring === 'decimal' ? 1 : 0;
+
+  for (const { stage, shots } of parts) {
+    layout += 2 * shots * STAGE_BASE ** stage;
+  }
+
+  let course = known?.get(layout);
+
+  if (!course) {
+    const stageShots = DISCIPLINES[disciplineCode].stages.map(() => 0);
+
+    for (const { stage, shots } of parts) {
+      stageShots[stage] = (stageShots[stage] ?? 0) + shots;
+    }
+
+    course = newCourse(disciplineCode, scoring, stageShots);
+    known?.set(layout, course);
+  }
 
   return course;
 }
 
-export function fullMatchOf(disciplineCode: DisciplineCode): Course {
-  const discipline = DISCIPLINES[disciplineCode];
-
+export function fullMatchOf(
+  disciplineCode: DisciplineCode,
+  scoring = DISCIPLINES[disciplineCode].scoring
+): Course {
   return courseOf(
     disciplineCode,
-    discipline.scoring,
-    fullStageShots(discipline)
+    scoring,
+    fullStageShots(DISCIPLINES[disciplineCode]).map((shots, stage) => ({
+      stage,
+      shots
+    }))
   );
 }
 

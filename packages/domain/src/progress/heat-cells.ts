@@ -36,13 +36,33 @@ export function packHeatCells(
   return String.fromCharCode(...codes);
 }
 
-/** Counts the shots into a grid that is stored row by row. */
-export function addHeatCells(grid: Uint32Array, packed: string): void {
-  for (let at = 0; at < packed.length; at += 2) {
-    const cell =
-      (packed.charCodeAt(at + 1) - FIRST_CHARACTER) * HEAT_SIDE +
-      (packed.charCodeAt(at) - FIRST_CHARACTER);
+/** Hits on a grid that is numbered row by row. It lists the cells that were hit, since most never are. */
+export class HeatCounter {
+  readonly cells: number[] = [];
+  private readonly grid = new Uint32Array(HEAT_SIDE ** 2);
 
-    grid[cell] = (grid[cell] ?? 0) + 1;
+  add(cell: number, hits: number): void {
+    const known = this.grid[cell] ?? 0;
+
+    this.grid[cell] = known + hits;
+
+    if (known === 0) {
+      this.cells.push(cell);
+    }
+  }
+
+  addPacked(packed: string): void {
+    for (let at = 0; at < packed.length; at += 2) {
+      this.add(
+        (packed.charCodeAt(at + 1) - FIRST_CHARACTER) * HEAT_SIDE +
+          (packed.charCodeAt(at) - FIRST_CHARACTER),
+        1
+      );
+    }
+  }
+
+  /** In the order of `cells`. */
+  hits(): number[] {
+    return this.cells.map(cell => this.grid[cell] ?? 0);
   }
 }

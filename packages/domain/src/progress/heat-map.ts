@@ -1,7 +1,8 @@
+import { sum } from 'es-toolkit/math';
 import { DISCIPLINES, type DisciplineCode } from '../disciplines/disciplines';
 import { FACES, type FaceCode } from '../disciplines/faces';
 import { zonesOf, type Zone } from '../scoring/totals';
-import { addHeatCells, HEAT_REACH, HEAT_SIDE, heatCellMm } from './heat-cells';
+import { HEAT_REACH, HEAT_SIDE, heatCellMm, HeatCounter } from './heat-cells';
 import type { Result, Results } from './results';
 import { ALL_TIME, measureRange, type Measure } from './timeline';
 
@@ -15,8 +16,10 @@ interface HeatTally {
 export interface HeatMap {
   face: FaceCode | null;
   cellMm: number;
+  /** Cells along an edge of `density`, a square around the centre that is a little wider than the view. */
+  side: number;
   /** Row by row from the top left: 0 where nothing landed, 1 in the densest cell. */
-  density: Float32Array;
+  density: number[];
   /** Half the side of the square that holds nearly every shot. */
   reachMm: number;
   /** The shots in the picture. The zones also count those with no position. */
@@ -27,32 +30,25 @@ export interface HeatMap {
 
 const SHARE_IN_VIEW = 0.99;
 const MIN_REACH_CELLS = 10;
+/** Keeps the blur's ragged border out of view. */
+const MARGIN_CELLS = 4;
 /** With fewer shots, single hits would show as specks, so each is spread wider. */
 const DENSE_FROM_SHOTS = 1000;
 const BLUR = { dense: [1, 2, 1], sparse: [1, 4, 6, 4, 1] };
 
 function tallyOf(
-  grid: Uint32Array,
+  counter: HeatCounter,
   parts: readonly { ringCounts: number[] }[]
 ): HeatTally {
-  const tally: HeatTally = { cells: [], hits: [], ringCounts: [] };
+  const ringCounts: number[] = [];
 
-  for (let cell = 0; cell < grid.length; cell++) {
-    const hits = grid[cell];
-
-    if (hits) {
-      tally.cells.push(cell);
-      tally.hits.push(hits);
-    }
-  }
-
-  for (const { ringCounts } of parts) {
-    ringCounts.forEach((shots, zone) => {
-      tally.ringCounts[zone] = (tally.ringCounts[zone] ?? 0) + shots;
+  for (const part of parts) {
+    part.ringCounts.forEach((shots, zone) => {
+      ringCounts[zone] = (ringCounts[zone] ?? 0) + shots;
     });
   }
 
-  return tally;
+  return { cells: counter.cells, hits: counter.hits(), ringCounts };
 }
 
 export function heatMeasure(face: FaceCode | null): Measure<Result, HeatTally> {
@@ -60,76 +56,78 @@ export function heatMeasure(face: FaceCode | null): Measure<Result, HeatTally> {
     key: `heat/${face}`,
     grain: 64,
     of: results => {
-      const grid = new Uint32Array(HEAT_SIDE ** 2);
+      const counter = new HeatCounter();
       const faces = results
         .flatMap(({ session }) => session.faces)
         .filter(figures => figures.face === face);
 
-      faces.forEach(({ heatCells }) => addHeatCells(grid, heatCells));
+      faces.forEach(({ heatCells }) => counter.addPacked(heatCells));
 
-      return tallyOf(grid, faces);
+      return tallyOf(counter, faces);
     },
     join: parts => {
-      const grid = new Uint32Array(HEAT_SIDE ** 2);
+      const counter = new HeatCounter();
 
       for (const { cells, hits } of parts) {
         for (let at = 0; at < cells.length; at++) {
-          const cell = cells[at] ?? 0;
-
-          grid[cell] = (grid[cell] ?? 0) + (hits[at] ?? 0);
+          counter.add(cells[at] ?? 0, hits[at] ?? 0);
         }
       }
 
-      return tallyOf(grid, parts);
+      return tallyOf(counter, parts);
     }
   };
 }
 
-/** Spreads each cell over its neighbours along one axis. */
-function blurred(grid: Float32Array, weights: number[], isAcross: boolean) {
-  const spread = new Float32Array(grid.length);
-  const half = (weights.length - 1) / 2;
+/** Spreads each cell over its neighbours along one axis, on which they are `stride` apart. */
+function blurred(grid: number[], weights: number[], stride: number): number[] {
+  const back = (stride * (weights.length - 1)) / 2;
 
-  for (let cell = 0; cell < grid.length; cell++) {
-    const value = grid[cell];
+  return grid.map((_, cell) => {
+    let spread = 0;
 
-    for (let step = -half; value && step <= half; step++) {
-      const column = (cell % HEAT_SIDE) + (isAcross ? step : 0);
-      const target = cell + step * (isAcross ? 1 : HEAT_SIDE);
-
-      // A typed array ignores a write above the first row or below the last.
-      if (column >= 0 && column < HEAT_SIDE) {
-        spread[target] =
-          (spread[target] ?? 0) + value * (weights[step + half] ?? 0);
-      }
+    for (let at = 0; at < weights.length; at++) {
+      spread += (weights[at] ?? 0) * (grid[cell - back + at * stride] ?? 0);
     }
-  }
 
-  return spread;
+    return spread;
+  });
 }
 
-function densityOf({ cells, hits }: HeatTally, shots: number): Float32Array {
-  const weights = shots >= DENSE_FROM_SHOTS ? BLUR.dense : BLUR.sparse;
-  const grid = new Float32Array(HEAT_SIDE ** 2);
+/** How far a cell lies right of the centre, and below it. */
+const columnOf = (cell: number) => (cell % HEAT_SIDE) - HEAT_REACH;
+const rowOf = (cell: number) => Math.floor(cell / HEAT_SIDE) - HEAT_REACH;
 
-  cells.forEach((cell, at) => (grid[cell] = hits[at] ?? 0));
+function densityOf(
+  { cells, hits }: HeatTally,
+  distances: readonly number[],
+  side: number,
+  weights: number[]
+): number[] {
+  const half = (side - 1) / 2;
+  const grid = new Array<number>(side ** 2).fill(0);
 
-  const smooth = blurred(blurred(grid, weights, true), weights, false);
+  cells.forEach((cell, at) => {
+    if ((distances[at] ?? 0) <= half) {
+      grid[(rowOf(cell) + half) * side + columnOf(cell) + half] = hits[at] ?? 0;
+    }
+  });
+
+  const smooth = blurred(blurred(grid, weights, 1), weights, side);
   const peak = smooth.reduce((most, value) => Math.max(most, value), 1);
 
   return smooth.map(value => value / peak);
 }
 
-function reachCells({ cells, hits }: HeatTally, shots: number): number {
+function reachCells(
+  { hits }: HeatTally,
+  distances: readonly number[],
+  shots: number
+): number {
   const byDistance = new Array<number>(HEAT_REACH + 1).fill(0);
   let left = shots * SHARE_IN_VIEW;
 
-  cells.forEach((cell, at) => {
-    const distance = Math.max(
-      Math.abs((cell % HEAT_SIDE) - HEAT_REACH),
-      Math.abs(Math.floor(cell / HEAT_SIDE) - HEAT_REACH)
-    );
-
+  distances.forEach((distance, at) => {
     byDistance[distance] = (byDistance[distance] ?? 0) + (hits[at] ?? 0);
   });
 
@@ -152,15 +150,21 @@ export function heatMapOf(
   range = ALL_TIME
 ): HeatMap {
   const tally = measureRange(results, heatMeasure(face), range);
-  const sum = (counts: number[]) => counts.reduce((a, b) => a + b, 0);
   const drawnShots = sum(tally.hits);
   const cellMm = heatCellMm(face);
+  const distances = tally.cells.map(cell =>
+    Math.max(Math.abs(columnOf(cell)), Math.abs(rowOf(cell)))
+  );
+  const reach = reachCells(tally, distances, drawnShots);
+  const side = 2 * (reach + MARGIN_CELLS) + 1;
+  const weights = drawnShots >= DENSE_FROM_SHOTS ? BLUR.dense : BLUR.sparse;
 
   return {
     face,
     cellMm,
-    density: densityOf(tally, drawnShots),
-    reachMm: reachCells(tally, drawnShots) * cellMm,
+    side,
+    density: densityOf(tally, distances, side, weights),
+    reachMm: reach * cellMm,
     drawnShots,
     shots: sum(tally.ringCounts),
     zones: zonesOf(tally.ringCounts, face ? FACES[face].lowestRing : 1)

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit/math';
 import { stageTotalsOf, type SeriesTotal } from '../sessions/session-summary';
 import type { Result, Results } from './results';
 import { latestItems } from './timeline';
@@ -35,10 +36,6 @@ export interface LostPoints {
   /** What centring the group would have added to each session. */
   potentialGap: number | null;
   form: Form | null;
-}
-
-function mean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** The squared standard error of the mean. */

@@ -1,23 +1,37 @@
-import { DISCIPLINES, fullStageShots } from '../disciplines/disciplines';
-import { stageTotalsOf } from '../sessions/session-summary';
-import { courseOf, leadingCourseFirst, type Course } from './course';
+import { DISCIPLINES } from '../disciplines/disciplines';
+import { sumOfTotals } from '../scoring/totals';
+import {
+  courseOf,
+  fullMatchOf,
+  leadingCourseFirst,
+  type Course
+} from './course';
 import type { Result } from './results';
 
 export const RECORD_METRICS = ['total', 'seriesBest', 'meanRadius'] as const;
 
 export type RecordMetric = (typeof RECORD_METRICS)[number];
 
-/** One session's claim to one record. */
-export interface Mark {
+interface RecordSlot {
   /** Names the record within its discipline. */
   key: string;
   metric: RecordMetric;
   /** For a best series, which belongs to no length, the full match. */
   course: Course;
+}
+
+/** One session's claim to one record. */
+export interface Mark extends RecordSlot {
   value: number;
   /** Breaks a tie between totals. */
   innerTens: number | null;
   result: Result;
+}
+
+/** The records that a session of one course competes for. */
+interface Contest extends Record<RecordMetric, RecordSlot> {
+  /** A complete stage of a longer session competes with that stage shot alone. */
+  stages: { stage: number; slot: RecordSlot }[];
 }
 
 const RADIUS_MIN_SHOTS = 10;
@@ -26,38 +40,44 @@ export function recordKey(metric: RecordMetric, course: Course): string {
   return `${metric}-${metric === 'seriesBest' ? course.scoring : course.key}`;
 }
 
+function slotOf(metric: RecordMetric, course: Course): RecordSlot {
+  return { key: recordKey(metric, course), metric, course };
+}
+
+const contests = new Map<Course, Contest>();
+
+function newContest(course: Course): Contest {
+  const { disciplineCode, scoring } = course;
+  const fullMatch = fullMatchOf(disciplineCode, scoring);
+  const contest = {
+    total: slotOf('total', course),
+    seriesBest: slotOf('seriesBest', fullMatch),
+    meanRadius: slotOf('meanRadius', course),
+    stages: course.stageShots.flatMap((shots, stage) =>
+      shots === fullMatch.stageShots[stage] && shots < course.shots
+        ? {
+            stage,
+            slot: slotOf(
+              'total',
+              courseOf(disciplineCode, scoring, [{ stage, shots }])
+            )
+          }
+        : []
+    )
+  };
+
+  contests.set(course, contest);
+
+  return contest;
+}
+
 function markOf(
   result: Result,
-  metric: RecordMetric,
-  course: Course,
+  { key, metric, course }: RecordSlot,
   value: number,
   innerTens: number | null = null
 ): Mark {
-  const key = recordKey(metric, course);
-
   return { key, metric, course, value, innerTens, result };
-}
-
-/** A complete stage of a longer session competes with that stage shot alone. */
-function stageMarks(result: Result, fullShots: number[]): Mark[] {
-  const { course, session } = result;
-
-  return stageTotalsOf(session.series)
-    .filter(({ stage, shots }) => shots === fullShots[stage])
-    .filter(({ shots }) => shots < course.shots)
-    .map(({ stage, total }) =>
-      markOf(
-        result,
-        'total',
-        courseOf(
-          course.disciplineCode,
-          course.scoring,
-          fullShots.map((shots, at) => (at === stage ? shots : 0))
-        ),
-        total,
-        session.stageInnerTens?.[stage] ?? null
-      )
-    );
 }
 
 /** To the 0.01 mm that positions are kept in, so that no record falls by an invisible margin. */
@@ -72,33 +92,38 @@ export function meanRadiusOf(
 
 export function marksOf(result: Result): Mark[] {
   const { course, session, total } = result;
-  const discipline = DISCIPLINES[course.disciplineCode];
-  const fullShots = fullStageShots(discipline);
+  const { shotsPerSeries } = DISCIPLINES[course.disciplineCode];
+  const contest = contests.get(course) ?? newContest(course);
   const meanRadius = meanRadiusOf(result, RADIUS_MIN_SHOTS);
-  const marks = [markOf(result, 'total', course, total, session.innerTens)];
+  const marks = [markOf(result, contest.total, total, session.innerTens)];
   let bestSeries = -1;
 
   for (const series of session.series) {
-    if (series.shots === discipline.shotsPerSeries) {
-      bestSeries = Math.max(bestSeries, series.total);
+    if (series.shots === shotsPerSeries && series.total > bestSeries) {
+      bestSeries = series.total;
     }
   }
 
   if (bestSeries >= 0) {
-    const fullMatch = course.isFullMatch
-      ? course
-      : courseOf(discipline.code, course.scoring, fullShots);
-
-    marks.push(markOf(result, 'seriesBest', fullMatch, bestSeries));
+    marks.push(markOf(result, contest.seriesBest, bestSeries));
   }
 
   if (meanRadius !== null) {
-    marks.push(markOf(result, 'meanRadius', course, meanRadius));
+    marks.push(markOf(result, contest.meanRadius, meanRadius));
   }
 
-  return fullShots.length > 1
-    ? marks.concat(stageMarks(result, fullShots))
-    : marks;
+  return contest.stages.length === 0
+    ? marks
+    : marks.concat(
+        contest.stages.map(({ stage, slot }) =>
+          markOf(
+            result,
+            slot,
+            sumOfTotals(session.series.filter(each => each.stage === stage)),
+            session.stageInnerTens?.[stage]
+          )
+        )
+      );
 }
 
 /** How much better a mark is than another, in points or millimetres. */

@@ -1,11 +1,12 @@
+import type { DisciplineCode } from '../disciplines/disciplines';
 import { facesOf, heatMeasure } from './heat-map';
+import { shotDisciplines, type Progress } from './progress';
 import { RISES } from './records';
 import { COURSES, coursesOf, type Results } from './results';
 import { measureInSteps } from './timeline';
 import { trendMeasure } from './trend';
 
-/** Measures, a little at each step, all that a discipline's progress shows at first. */
-export function* prepareInSteps(results: Results): Generator<void> {
+function* prepareDiscipline(results: Results): Generator<void> {
   yield* measureInSteps(results, RISES);
   yield* measureInSteps(results, COURSES);
 
@@ -22,5 +23,15 @@ export function* prepareInSteps(results: Results): Generator<void> {
 
   for (const face of facesOf(course.disciplineCode)) {
     yield* measureInSteps(results, heatMeasure(face));
+  }
+}
+
+/** Measures, a little at each step, all that each discipline's progress shows at first. */
+export function* prepareInSteps(
+  progress: Progress,
+  main: DisciplineCode | null
+): Generator<void> {
+  for (const code of shotDisciplines(progress, main)) {
+    yield* prepareDiscipline(progress[code]);
   }
 }

@@ -32,16 +32,19 @@ const RECENT_DAYS = 30;
 
 export const RISES: Measure<Result, Rises> = {
   key: 'rises',
+  grain: 64,
   of: results => {
     const rises = new Map<string, Mark[]>();
 
-    for (const mark of results.flatMap(marksOf)) {
-      const rise = rises.get(mark.key);
+    for (const result of results) {
+      for (const mark of marksOf(result)) {
+        const rise = rises.get(mark.key);
 
-      if (!rise) {
-        rises.set(mark.key, [mark]);
-      } else if (beats(mark, rise[rise.length - 1] ?? mark)) {
-        rise.push(mark);
+        if (!rise) {
+          rises.set(mark.key, [mark]);
+        } else if (beats(mark, rise[rise.length - 1] ?? mark)) {
+          rise.push(mark);
+        }
       }
     }
 
@@ -135,10 +138,12 @@ function bestFew(marks: readonly Mark[]): Mark[] {
   const best: Mark[] = [];
 
   for (const mark of marks) {
-    const place = best.findIndex(other => beats(mark, other));
+    const last = best[PODIUM_SIZE - 1];
 
-    best.splice(place < 0 ? best.length : place, 0, mark);
-    best.length = Math.min(best.length, PODIUM_SIZE);
+    if (!last || beats(mark, last)) {
+      best.splice(best.filter(other => !beats(mark, other)).length, 0, mark);
+      best.splice(PODIUM_SIZE);
+    }
   }
 
   return best;
@@ -156,6 +161,7 @@ export function podiumOf(
 function podiumMeasure(key: string): Measure<Result, Mark[]> {
   return {
     key: `podium/${key}`,
+    grain: 64,
     of: some => bestFew(some.flatMap(marksOf).filter(mark => mark.key === key)),
     join: parts => bestFew(parts.flat())
   };

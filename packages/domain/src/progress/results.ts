@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '../disciplines/disciplines';
 import type { SessionSummary } from '../sessions/session-summary';
 import { courseOf, leadingCourseFirst, type Course } from './course';
 import {
@@ -25,13 +24,7 @@ export function resultOf(session: SessionSummary): Result | undefined {
     return undefined;
   }
 
-  const stageShots = DISCIPLINES[disciplineCode].stages.map(() => 0);
-
-  for (const { stage, shots } of session.series) {
-    stageShots[stage] = (stageShots[stage] ?? 0) + shots;
-  }
-
-  const course = courseOf(disciplineCode, session.scoring, stageShots);
+  const course = courseOf(disciplineCode, session.scoring, session.series);
 
   return { id, shotAt, day, session, course, total };
 }

@@ -6,6 +6,14 @@ import { meanRadiusOf } from './marks';
 import { RISES } from './records';
 import type { Result, Results } from './results';
 import {
+  addSession,
+  emptyStretch,
+  evenOut,
+  joinStretches,
+  meanOf,
+  type Stretch
+} from './stretch';
+import {
   ALL_TIME,
   isInRange,
   latestItems,
@@ -45,17 +53,6 @@ export interface Trend {
   mean: number | null;
   lowest: number | null;
   highest: number | null;
-}
-
-/** Consecutive sessions, reduced to what a chart needs. */
-interface Stretch {
-  sessions: number;
-  values: number;
-  sum: number;
-  lowest: number;
-  highest: number;
-  /** The newest session with a value, or else the newest. */
-  last: Result | undefined;
 }
 
 export const MAX_TREND_POINTS = 100;
@@ -103,75 +100,25 @@ function valueOf(result: Result, metric: TrendMetric): number | null {
     : (10 * result.total) / result.course.shots;
 }
 
-function joinStretches(parts: readonly Stretch[]): Stretch {
-  const joined: Stretch = {
-    sessions: 0,
-    values: 0,
-    sum: 0,
-    lowest: Infinity,
-    highest: -Infinity,
-    last: undefined
-  };
-
-  for (const part of parts) {
-    if (part.values > 0 || (part.last && joined.values === 0)) {
-      joined.last = part.last;
-    }
-
-    joined.sessions += part.sessions;
-    joined.values += part.values;
-    joined.sum += part.sum;
-    joined.lowest = Math.min(joined.lowest, part.lowest);
-    joined.highest = Math.max(joined.highest, part.highest);
-  }
-
-  return joined;
-}
-
 export function trendMeasure(
   metric: TrendMetric,
   filter: TrendFilter
 ): Measure<Result, Stretch> {
-  const stretchOf = (result: Result): Stretch => {
-    const value = valueOf(result, metric);
-
-    return {
-      sessions: 1,
-      values: value === null ? 0 : 1,
-      sum: value ?? 0,
-      lowest: value ?? Infinity,
-      highest: value ?? -Infinity,
-      last: result
-    };
-  };
-
   return {
     key: `trend/${metric}/${filter.course.key}/${filter.isAnyLength}/${filter.kind}`,
-    of: results =>
-      joinStretches(
-        results.filter(result => passesFilter(result, filter)).map(stretchOf)
-      ),
+    of: results => {
+      const stretch = emptyStretch();
+
+      for (const result of results) {
+        if (passesFilter(result, filter)) {
+          addSession(stretch, result, valueOf(result, metric));
+        }
+      }
+
+      return stretch;
+    },
     join: joinStretches
   };
-}
-
-/** Joins neighbours until each holds at least `size` sessions; the last may hold fewer. */
-function evenOut(stretches: readonly Stretch[], size: number): Stretch[] {
-  const evened: Stretch[] = [];
-  let start = 0;
-  let sessions = 0;
-
-  stretches.forEach((stretch, at) => {
-    sessions += stretch.sessions;
-
-    if (sessions >= size || (sessions > 0 && at === stretches.length - 1)) {
-      evened.push(joinStretches(stretches.slice(start, at + 1)));
-      start = at + 1;
-      sessions = 0;
-    }
-  });
-
-  return evened;
 }
 
 /** The sessions that beat the record of their own course. */
@@ -200,7 +147,7 @@ export function trendOf(
   const whole = measureRange(results, measure, range);
   const size = Math.max(1, Math.ceil(whole.sessions / MAX_TREND_POINTS));
   const stretches = evenOut(
-    measureStretches(results, measure, range, part => part.sessions <= size),
+    measureStretches(results, measure, range, part => part.sessions < 2 * size),
     size
   );
   const unplaced = new Set(
@@ -217,12 +164,10 @@ export function trendOf(
     }
 
     if (stretch.last) {
-      const recent = joinStretches(window);
-
       points.push({
         result: stretch.last,
         value: valueOf(stretch.last, metric),
-        average: stretch.values > 0 ? recent.sum / recent.values : null,
+        average: stretch.values > 0 ? meanOf(window) : null,
         isRecord: unplaced.delete(stretch.last)
       });
     }

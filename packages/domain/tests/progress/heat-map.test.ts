@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HEAT_REACH, HEAT_SIDE } from '../../src/progress/heat-cells';
 import { facesOf, heatMapOf } from '../../src/progress/heat-map';
 import { packShots } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
@@ -31,18 +30,16 @@ function heatOf(...shots: Partial<Shot>[]) {
 
 test('a shot high and right is hottest high and right, and warm-up is left out', () => {
   const warmup = { xMm: -20, yMm: -20, isWarmup: true };
-  const { density, cellMm, drawnShots } = heatOf(warmup, warmup, {
+  const { density, side, cellMm, drawnShots } = heatOf(warmup, warmup, {
     xMm: 10,
     yMm: 5
   });
   const hottest = density.indexOf(1);
+  const centre = (side - 1) / 2;
 
   assert.equal(drawnShots, 1);
-  assert.equal((hottest % HEAT_SIDE) - HEAT_REACH, Math.round(10 / cellMm));
-  assert.equal(
-    HEAT_REACH - Math.floor(hottest / HEAT_SIDE),
-    Math.round(5 / cellMm)
-  );
+  assert.equal((hottest % side) - centre, Math.round(10 / cellMm));
+  assert.equal(centre - Math.floor(hottest / side), Math.round(5 / cellMm));
 });
 
 test('zones count every shot from X outward, with or without a position', () => {
@@ -77,4 +74,14 @@ test('the two faces of 25m Pistol are never mixed', () => {
     facesOf(disciplineCode).map(face => heatMapOf(results, face).drawnShots),
     [30, 10]
   );
+});
+
+test('a shot on the edge of the face is in view, and warms nothing on the far side', () => {
+  const { density, side, cellMm, reachMm } = heatOf({ xMm: 77, yMm: 0 });
+  const warmColumns = density.flatMap((value, cell) =>
+    value > 0 ? (cell % side) - (side - 1) / 2 : []
+  );
+
+  assert.ok(reachMm > 77);
+  assert.ok(warmColumns.every(column => Math.abs(column * cellMm - 77) < 5));
 });

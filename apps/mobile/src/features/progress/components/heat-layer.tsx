@@ -1,4 +1,3 @@
-import { HEAT_SIDE } from '@shooting/domain/progress/heat-cells';
 import type { HeatMap } from '@shooting/domain/progress/heat-map';
 import { AlphaType, ColorType, Image, Skia } from '@shopify/react-native-skia';
 import {
@@ -18,17 +17,17 @@ export function HeatLayer({
   heat: HeatMap;
   viewport: Viewport;
 }) {
-  const side = HEAT_SIDE * heat.cellMm * pixelsPerMm(viewport);
+  const side = heat.side * heat.cellMm * pixelsPerMm(viewport);
   const corner = (viewport.size - side) / 2;
   const image = Skia.Image.MakeImage(
     {
-      width: HEAT_SIDE,
-      height: HEAT_SIDE,
+      width: heat.side,
+      height: heat.side,
       colorType: ColorType.RGBA_8888,
       alphaType: AlphaType.Unpremul
     },
     Skia.Data.fromBytes(heatPixels(heat.density)),
-    4 * HEAT_SIDE
+    4 * heat.side
   );
 
   return (
