@@ -78,6 +78,8 @@ export class FuzzDevice {
     this.engine = new SyncEngine({
       store: this.store,
       newId,
+      // A timer would make a seed play differently each time.
+      pause: async () => undefined,
       api: new ApiClient({ server, tokens: this.tokens, keepTokens })
     });
   }

@@ -106,13 +106,16 @@ export const sessionFields = sessionGearSchema.extend({
 export type Session = z.infer<typeof sessionFields>;
 export type SessionGear = z.infer<typeof sessionGearSchema>;
 
+/** Apart from the check, where V8 would turn every good shot's value into text too. */
+const worth = (shot: Shot) => `is worth ${shot.value}`;
+
 function shotProblem(shot: Shot, maxRing: number): string | undefined {
   if (shot.value < 0 || shot.value >= maxRing + 1) {
-    return `is worth ${shot.value}, outside 0 to ${maxRing}.9`;
+    return `${worth(shot)}, outside 0 to ${maxRing}.9`;
   }
 
   if (shot.isX && shot.value < maxRing) {
-    return `is marked as an inner ten but is worth ${shot.value}`;
+    return `is marked as an inner ten but ${worth(shot)}`;
   }
 
   if (

@@ -1,11 +1,12 @@
 import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
 import {
+  recordKey,
   revisionOf,
   type Operation,
   type OperationResult
 } from '../protocol/messages';
 import { asCloudSession, isSameState, stateOf } from '../protocol/record-state';
-import type { Batch, QueuedRecord } from '../store/local-database';
+import type { Batch, LocalDatabase } from '../store/local-database';
 import {
   PREFIX,
   type Conflict,
@@ -36,10 +37,24 @@ function operationOf(
   };
 }
 
+/** The queue without the records that were refused or are already on their way. */
+export function* sendable(
+  { queue }: LocalDatabase,
+  onItsWay: readonly Operation[] = []
+): Generator<RecordAddress> {
+  const taken = new Set(onItsWay.map(recordKey));
+
+  for (const [key, record] of queue) {
+    if (!record.problem && !taken.has(key)) {
+      yield record;
+    }
+  }
+}
+
 /** Notes each operation on its record. The batch must be on the device before they are sent. */
 export function takeOperations(
   batch: Batch,
-  queue: Iterable<QueuedRecord>,
+  queue: Iterable<RecordAddress>,
   most: number,
   batchId: string
 ): Operation[] {
@@ -47,7 +62,7 @@ export function takeOperations(
   let characters = 0;
 
   for (const address of queue) {
-    const record = address.problem ? undefined : batch.read(address);
+    const record = batch.read(address);
 
     if (!record) {
       continue;

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import type { ApiClient } from '../client/api-client';
 import { RefusedError, UnreachableError } from '../client/errors';
 import {
@@ -9,10 +8,10 @@ import {
 } from '../protocol/messages';
 import type { LocalDatabase } from '../store/local-database';
 import type { RecordStore } from '../store/record-store';
-import { KEY, type SyncPosition } from '../store/store-format';
+import type { SyncPosition } from '../store/store-format';
 import { readPosition } from '../store/sync-position';
-import { queueLostVersions, takeChanges } from './pull';
-import { settleOperation, takeOperations } from './push';
+import { sendable, settleOperation, takeOperations } from './push';
+import { positionAfter, storeAnswer, type Exchange } from './store-answer';
 
 export interface SyncProgress {
   downloaded: number;
@@ -24,16 +23,21 @@ interface SyncEngineOptions {
   api: Pick<ApiClient, 'call'>;
   newId: () => string;
   onProgress?: (progress: SyncProgress) => void;
+  /** Lets a request leave before the device turns to other work. */
+  pause?: () => Promise<unknown>;
 }
 
 /** A full page on a weak signal needs longer than an ordinary call. */
 const SYNC_TIMEOUT_MS = 90_000;
+
+const nextTurn = () => new Promise(resolve => setTimeout(resolve, 0));
 
 export class SyncEngine {
   private readonly database: LocalDatabase;
   private running: Promise<void> | undefined;
   private isAskedAgain = false;
   private batchSize = MAX_OPERATIONS;
+  private downloaded = 0;
 
   constructor(private readonly options: SyncEngineOptions) {
     this.database = options.store.database;
@@ -52,61 +56,71 @@ export class SyncEngine {
   }
 
   private async runRounds(): Promise<void> {
-    let downloaded = 0;
+    this.downloaded = 0;
 
     try {
       while (this.isAskedAgain) {
         this.isAskedAgain = false;
 
-        const { hasMore, changes, remaining } = await this.round();
+        const isComplete = await this.round();
 
-        this.isAskedAgain ||= hasMore || this.hasSendable();
-        downloaded += changes;
-        this.options.onProgress?.({ downloaded, remaining });
+        this.isAskedAgain ||= !isComplete || !sendable(this.database).next().done;
       }
     } finally {
       this.running = undefined;
     }
   }
 
-  private hasSendable(): boolean {
-    for (const { problem } of this.database.queue.values()) {
-      if (!problem) {
-        return true;
-      }
-    }
+  /**
+   * One request is on its way at a time. Meanwhile the device stores the last answer and prepares
+   * the next batch. False when the server's answer means starting over.
+   */
+  private async round(): Promise<boolean> {
+    const { pause = nextTurn } = this.options;
+    let operations = await this.takeBatch([]);
+    let asked = readPosition(this.database);
+    let last: Exchange | undefined;
 
-    return false;
+    do {
+      const sent = operations;
+      const answer = this.exchange(asked, sent);
+      const ended = answer.catch(() => undefined);
+      const nextBatch = Promise.race([pause(), ended])
+        .then(() => this.absorb(last))
+        .then(() => this.takeBatch(sent));
+
+      // Neither may outlive the run when the other fails.
+      operations = await nextBatch.finally(() => ended);
+
+      const response = await answer;
+
+      if (!response) {
+        return false;
+      }
+
+      last = { asked, operations: sent, response };
+      asked = positionAfter(asked, response);
+    } while (
+      last.response.floor === undefined &&
+      (operations.length > 0 || last.response.remaining > 0)
+    );
+
+    await this.absorb(last);
+
+    return last.response.floor === undefined;
   }
 
-  private async round(): Promise<{
-    hasMore: boolean;
-    changes: number;
-    remaining: number;
-  }> {
+  private takeBatch(onItsWay: readonly Operation[]): Promise<Operation[]> {
     const { database, options } = this;
-    const operations = await database.write('pull', batch =>
+
+    return database.write('pull', batch =>
       takeOperations(
         batch,
-        database.queue.values(),
+        sendable(database, onItsWay),
         this.batchSize,
         options.newId()
       )
     );
-    const position = readPosition(database);
-    const response = await this.exchange(position, operations);
-
-    if (!response) {
-      return { hasMore: true, changes: 0, remaining: 0 };
-    }
-
-    await this.absorb(position, operations, response);
-
-    return {
-      hasMore: response.floor !== undefined || response.remaining > 0,
-      changes: response.changes.length,
-      remaining: response.remaining
-    };
   }
 
   /** Undefined when the request was refused whole: halving the batch then finds the record to park. */
@@ -159,51 +173,13 @@ export class SyncEngine {
     }
   }
 
-  private absorb(
-    asked: SyncPosition,
-    operations: Operation[],
-    response: SyncResponse
-  ): Promise<void> {
-    const { epoch, floor, results, changes, cursor, remaining } = response;
+  private async absorb(exchange: Exchange | undefined): Promise<void> {
+    if (exchange) {
+      const { changes, remaining } = exchange.response;
 
-    return this.database.write(asked.isRestored ? 'pull' : 'restore', batch => {
-      if (floor !== undefined) {
-        queueLostVersions(batch, this.database, floor);
-        batch.setValue(KEY.position, {
-          epoch,
-          cursor: 0,
-          isRestored: false
-        } satisfies SyncPosition);
-
-        return;
-      }
-
-      const position = readPosition(this.database);
-
-      // No rev may be on the device without the epoch that gives it meaning.
-      if (position.epoch === null) {
-        batch.setValue(KEY.position, { ...position, epoch });
-      }
-
-      results.forEach((result, at) => {
-        const operation = operations[at];
-
-        if (operation) {
-          settleOperation(batch, operation, result);
-        }
-      });
-      takeChanges(batch, changes);
-
-      const reached = {
-        epoch,
-        cursor,
-        isRestored: position.isRestored || remaining === 0
-      };
-
-      // The cursor goes last, and not at all if the user rewound it during the request.
-      if (position.cursor === asked.cursor && !dequal(position, reached)) {
-        batch.setValue(KEY.position, reached);
-      }
-    });
+      await storeAnswer(this.database, exchange);
+      this.downloaded += changes.length;
+      this.options.onProgress?.({ downloaded: this.downloaded, remaining });
+    }
   }
 }

@@ -1,0 +1,61 @@
+import { dequal } from 'dequal';
+import type { Operation, SyncResponse } from '../protocol/messages';
+import type { LocalDatabase } from '../store/local-database';
+import { KEY, type SyncPosition } from '../store/store-format';
+import { readPosition } from '../store/sync-position';
+import { queueLostVersions, takeChanges } from './pull';
+import { settleOperation } from './push';
+
+/** One request and its answer. */
+export interface Exchange {
+  asked: SyncPosition;
+  operations: Operation[];
+  response: SyncResponse;
+}
+
+export function positionAfter(
+  { isRestored }: SyncPosition,
+  { epoch, floor, cursor, remaining }: SyncResponse
+): SyncPosition {
+  return floor === undefined
+    ? { epoch, cursor, isRestored: isRestored || remaining === 0 }
+    : { epoch, cursor: 0, isRestored: false };
+}
+
+export function storeAnswer(
+  database: LocalDatabase,
+  { asked, operations, response }: Exchange
+): Promise<void> {
+  const { epoch, floor, results, changes } = response;
+
+  return database.write(asked.isRestored ? 'pull' : 'restore', batch => {
+    const position = readPosition(database);
+    const reached = positionAfter(position, response);
+
+    if (floor !== undefined) {
+      queueLostVersions(batch, database, floor);
+      batch.setValue(KEY.position, reached);
+
+      return;
+    }
+
+    // No rev may be on the device without the epoch that gives it meaning.
+    if (position.epoch === null) {
+      batch.setValue(KEY.position, { ...position, epoch });
+    }
+
+    results.forEach((result, at) => {
+      const operation = operations[at];
+
+      if (operation) {
+        settleOperation(batch, operation, result);
+      }
+    });
+    takeChanges(batch, changes);
+
+    // The cursor goes last, and not at all if the user rewound it during the request.
+    if (position.cursor === asked.cursor && !dequal(position, reached)) {
+      batch.setValue(KEY.position, reached);
+    }
+  });
+}
