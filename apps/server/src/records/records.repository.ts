@@ -1,11 +1,11 @@
 import type { Receipt, Row } from '@shooting/sync/protocol/apply-operations';
+import type { RecordAddress } from '@shooting/sync/protocol/messages';
 import type { Counter } from '@shooting/sync/service/epochs';
 import {
   rowOf,
   storedRowOf,
   type Page,
   type PageQuery,
-  type RecordAddress,
   type StoredRow
 } from '@shooting/sync/service/record-table';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';

@@ -1,8 +1,8 @@
 import { KINDS } from '@shooting/domain/schemas/kinds';
-import type { Change } from '../protocol/messages';
+import type { Change, RecordAddress } from '../protocol/messages';
 import { isSameState, stateOf } from '../protocol/record-state';
 import type { Batch, LocalDatabase } from '../store/local-database';
-import type { LocalRecord, RecordAddress } from '../store/store-format';
+import type { LocalRecord } from '../store/store-format';
 
 /** A kind that only a later release knows is kept too, ready for the upgrade. */
 function addressOf({ kind, id }: Change): RecordAddress {

@@ -3,16 +3,12 @@ import {
   recordKey,
   revisionOf,
   type Operation,
-  type OperationResult
+  type OperationResult,
+  type RecordAddress
 } from '../protocol/messages';
 import { asCloudSession, isSameState, stateOf } from '../protocol/record-state';
 import type { Batch, LocalDatabase } from '../store/local-database';
-import {
-  PREFIX,
-  type Conflict,
-  type LocalRecord,
-  type RecordAddress
-} from '../store/store-format';
+import { PREFIX, type Conflict, type LocalRecord } from '../store/store-format';
 import { takeChange } from './pull';
 
 /** Three bytes a character, at worst, stay under the server's limit on a request. */

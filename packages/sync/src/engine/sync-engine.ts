@@ -64,7 +64,8 @@ export class SyncEngine {
 
         const isComplete = await this.round();
 
-        this.isAskedAgain ||= !isComplete || !sendable(this.database).next().done;
+        this.isAskedAgain ||=
+          !isComplete || !sendable(this.database).next().done;
       }
     } finally {
       this.running = undefined;

@@ -1,8 +1,7 @@
 import {
   assertRecordId,
   InvalidRecordError,
-  parseRecord,
-  type Kind
+  parseRecord
 } from '@shooting/domain/schemas/kinds';
 import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
 import {
@@ -11,6 +10,7 @@ import {
   type Change,
   type Operation,
   type OperationResult,
+  type RecordAddress,
   type RecordState
 } from './messages';
 import {
@@ -20,9 +20,7 @@ import {
   tombstoneOf
 } from './record-state';
 
-export interface Row extends RecordState {
-  kind: Kind;
-  id: string;
+export interface Row extends RecordAddress, RecordState {
   rev: number;
   /** 0 for a scoreboard's session that the user has not touched. */
   editRev: number;

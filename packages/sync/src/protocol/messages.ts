@@ -87,6 +87,11 @@ export function revisionOf(rev: number, editRev: number): Revision {
   return editRev === rev ? { rev } : { rev, editRev };
 }
 
-export function recordKey({ kind, id }: { kind: Kind; id: string }): string {
+export interface RecordAddress {
+  kind: Kind;
+  id: string;
+}
+
+export function recordKey({ kind, id }: RecordAddress): string {
   return `${kind}/${id}`;
 }

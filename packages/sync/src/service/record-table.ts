@@ -8,13 +8,12 @@ import {
   recordKey,
   type Operation,
   type OperationResult,
+  type RecordAddress,
   type RecordState
 } from '../protocol/messages';
 import type { Counter } from './epochs';
 
 const SLICE = 125;
-
-export type RecordAddress = Pick<Row, 'kind' | 'id'>;
 
 /** A row with its content still as JSON text, so that a page can be sent without parsing it. */
 export interface StoredRow extends Omit<Row, keyof RecordState> {

@@ -1,5 +1,5 @@
 import type { Kind } from '@shooting/domain/schemas/kinds';
-import { recordKey } from '../protocol/messages';
+import { recordKey, type RecordAddress } from '../protocol/messages';
 import {
   StorageError,
   type Entry,
@@ -11,8 +11,7 @@ import {
   NewerStoreError,
   PREFIX,
   STORE_FORMAT,
-  type LocalRecord,
-  type RecordAddress
+  type LocalRecord
 } from './store-format';
 
 /** `restore` is the first download of an account's history onto this device. */

@@ -1,7 +1,6 @@
-import type { RecordState } from '../protocol/messages';
+import type { RecordAddress, RecordState } from '../protocol/messages';
 import { isSameState, stateOf } from '../protocol/record-state';
 import type { Batch } from './local-database';
-import type { RecordAddress } from './store-format';
 
 /** Queues a new state for upload, without disturbing an operation that is already on its way. */
 export function editRecord(

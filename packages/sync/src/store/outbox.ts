@@ -1,9 +1,9 @@
-import { recordKey } from '../protocol/messages';
+import { recordKey, type RecordAddress } from '../protocol/messages';
 import { stateOf } from '../protocol/record-state';
 import { readPosition } from './sync-position';
 import type { LocalDatabase, QueuedRecord } from './local-database';
 import { editRecord } from './local-edit';
-import { KEY, PREFIX, type Conflict, type RecordAddress } from './store-format';
+import { KEY, PREFIX, type Conflict } from './store-format';
 
 export interface OutboxState {
   /** Not uploaded yet. Those with a `problem` were refused and wait for the user. */

@@ -4,7 +4,7 @@ import {
   type Entity,
   type Kind
 } from '@shooting/domain/schemas/kinds';
-import type { RecordState } from '../protocol/messages';
+import type { RecordAddress, RecordState } from '../protocol/messages';
 import { tombstoneOf } from '../protocol/record-state';
 import type { KeyValueStore } from './key-value-store';
 import {
@@ -16,7 +16,6 @@ import {
 import { editRecord } from './local-edit';
 import { LocalValues } from './local-values';
 import { Outbox } from './outbox';
-import type { RecordAddress } from './store-format';
 import { SummaryIndex } from './summary-index';
 
 export type Undo = () => Promise<void>;

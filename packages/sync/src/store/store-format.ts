@@ -1,6 +1,9 @@
-import type { Kind } from '@shooting/domain/schemas/kinds';
 import { SUMMARY_VERSION } from '@shooting/domain/sessions/session-summary';
-import type { RecordState, Revision } from '../protocol/messages';
+import type {
+  RecordAddress,
+  RecordState,
+  Revision
+} from '../protocol/messages';
 
 export const STORE_FORMAT = 1;
 
@@ -18,11 +21,6 @@ export const PREFIX = {
   anySummary: 's/',
   summary: `s/${SUMMARY_VERSION}/`
 } as const;
-
-export interface RecordAddress {
-  kind: Kind;
-  id: string;
-}
 
 /** An operation that may have reached the server. It is sent again, unchanged, until answered. */
 interface Sent {
