@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
 import { ScrubArea } from '@/components/charts/scrub-area';
-import { useChartAxes } from '@/components/charts/use-chart-axes';
+import {
+  CHART_PADDING,
+  useChartAxes
+} from '@/components/charts/use-chart-axes';
 import { useChartScales } from '@/components/charts/use-chart-scales';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/theme/use-theme';
@@ -16,6 +19,8 @@ interface Props {
     value: number;
   }[];
   formatValue: (value: number) => string;
+  /** For the gridlines' round values. */
+  formatTick: (value: number) => string;
   accessibilityLabel: string;
 }
 
@@ -24,7 +29,12 @@ const HEADROOM = 1.1;
 const CORNERS = { topLeft: 4, topRight: 4 };
 
 /** Bars from zero. The last is chosen at first; a tap or a drag reads another. */
-export function BarChart({ bars, formatValue, accessibilityLabel }: Props) {
+export function BarChart({
+  bars,
+  formatValue,
+  formatTick,
+  accessibilityLabel
+}: Props) {
   const colors = useColors();
   const axes = useChartAxes();
   const [scales, onScales] = useChartScales();
@@ -67,7 +77,7 @@ export function BarChart({ bars, formatValue, accessibilityLabel }: Props) {
             x: [-0.6, bars.length - 0.4],
             y: [0, HEADROOM * (highest || 1)]
           }}
-          padding={{ top: 6 }}
+          padding={CHART_PADDING}
           onScaleChange={onScales}
           xAxis={{
             ...axes.x,
@@ -81,7 +91,7 @@ export function BarChart({ bars, formatValue, accessibilityLabel }: Props) {
             {
               ...axes.y,
               ...(highest === 0 && { tickValues: [0] }),
-              formatYLabel: formatValue
+              formatYLabel: formatTick
             }
           ]}
         >
@@ -97,6 +107,8 @@ export function BarChart({ bars, formatValue, accessibilityLabel }: Props) {
 
             return (
               <>
+                {/* Hides the gridlines behind the pale bars. */}
+                <Bar {...shape} points={points.value} color={colors.card} />
                 <Bar {...shape} points={points.value} opacity={0.45} />
                 <Bar
                   {...shape}

@@ -2,7 +2,10 @@ import { Circle, Line as Rule } from '@shopify/react-native-skia';
 import { Fragment } from 'react';
 import { CartesianChart, Line, Scatter } from 'victory-native';
 import { timeTicks } from '@/components/charts/time-axis';
-import { useChartAxes } from '@/components/charts/use-chart-axes';
+import {
+  CHART_PADDING,
+  useChartAxes
+} from '@/components/charts/use-chart-axes';
 import type { OnScales } from '@/components/charts/use-chart-scales';
 import { ValueBands, type ValueBand } from '@/components/charts/value-bands';
 import { useFormat } from '@/lib/format/use-format';
@@ -28,6 +31,7 @@ export interface TimePlotProps {
 
 const Y_PADDING = 0.18;
 const X_PADDING = 0.03;
+const FLAG_HEIGHT = 14;
 const CROWDED_POINTS = 40;
 
 function domainOf(points: readonly TimePoint[]) {
@@ -63,7 +67,7 @@ export function TimePlot({
       xKey="at"
       yKeys={['value', 'average']}
       domain={domain}
-      padding={{ top: 6 }}
+      padding={CHART_PADDING}
       onScaleChange={onScales}
       xAxis={{
         ...axes.x,
@@ -82,14 +86,21 @@ export function TimePlot({
               bands={bands}
               bounds={chartBounds}
               yScale={yScale}
-              line={drawn.average}
+              drawn={[
+                ...drawn.value,
+                ...drawn.average,
+                ...flags.map(at => ({
+                  x: xScale(at),
+                  y: bottom - FLAG_HEIGHT / 2
+                }))
+              ]}
               font={axes.font}
               colors={colors}
             />
             {flags.map(at => (
               <Rule
                 key={at}
-                p1={{ x: xScale(at), y: bottom - 14 }}
+                p1={{ x: xScale(at), y: bottom - FLAG_HEIGHT }}
                 p2={{ x: xScale(at), y: bottom }}
                 color={colors.info}
                 strokeWidth={2}

@@ -1,6 +1,11 @@
 import { Rect, Text, type SkFont } from '@shopify/react-native-skia';
 import { Fragment } from 'react';
 import type { ChartBounds, PointsArray } from 'victory-native';
+import {
+  clearestPlace,
+  LABEL_BASELINE,
+  labelWidth
+} from '@/components/charts/label-places';
 import type { Palette } from '@/theme/palette';
 
 /** A named range of values, up to the next band. */
@@ -13,43 +18,48 @@ interface Props {
   bands: readonly ValueBand[];
   bounds: ChartBounds;
   yScale: (value: number) => number;
-  /** Each label takes the side where this line is farther away. */
-  line: PointsArray;
+  /** The labels keep clear of these. */
+  drawn: readonly Pick<PointsArray[number], 'x' | 'y'>[];
   font: SkFont | null;
   colors: Palette;
 }
 
-const LABEL_ROOM = 16;
-const LABEL_INSET = 6;
+const INSET = { x: 6, y: 3 };
 /** Keeps a label at the right clear of the cursor on the last point. */
 const CURSOR_ROOM = 20;
-
-function widthOf(text: string, font: SkFont): number {
-  return font
-    .getGlyphWidths(font.getGlyphIDs(text))
-    .reduce((sum, width) => sum + width, 0);
-}
 
 export function ValueBands({
   bands,
   bounds,
   yScale,
-  line,
+  drawn,
   font,
   colors
 }: Props) {
   const { left, right, top, bottom } = bounds;
-  const heights = line.flatMap(({ y }) => y ?? []);
+  const points = drawn.flatMap(({ x, y }) =>
+    typeof y === 'number' ? { x, y } : []
+  );
   const heightOf = (value: number | undefined) =>
     value === undefined ? top : Math.min(bottom, Math.max(top, yScale(value)));
 
   return bands.map(({ from, label }, at) => {
     const upper = heightOf(bands[at + 1]?.from);
-    const height = heightOf(from) - upper;
-    const baseline = upper + LABEL_ROOM - 4;
-    const isLeftClearer =
-      Math.abs((heights[0] ?? 0) - baseline) >=
-      Math.abs((heights.at(-1) ?? 0) - baseline);
+    const lower = heightOf(from);
+    const height = font?.getSize() ?? 0;
+    const place =
+      font &&
+      lower - upper >= height + 2 * INSET.y &&
+      clearestPlace(
+        {
+          left: left + INSET.x,
+          right: right - CURSOR_ROOM,
+          top: upper + INSET.y,
+          bottom: lower - INSET.y
+        },
+        { width: labelWidth(label, font), height },
+        points
+      );
 
     return (
       <Fragment key={label}>
@@ -57,18 +67,14 @@ export function ValueBands({
           x={left}
           y={upper}
           width={right - left}
-          height={height}
+          height={lower - upper}
           color={colors.ink}
           opacity={at % 2 ? 0.05 : 0}
         />
-        {font && height >= LABEL_ROOM && (
+        {place && (
           <Text
-            x={
-              isLeftClearer
-                ? left + LABEL_INSET
-                : right - CURSOR_ROOM - widthOf(label, font)
-            }
-            y={baseline}
+            x={place.x}
+            y={place.y + LABEL_BASELINE * height}
             text={label}
             font={font}
             color={colors.muted}

@@ -129,6 +129,7 @@ export function CostsScreen() {
         <BarChart
           accessibilityLabel={t(`chart.${unit}`)}
           formatValue={cents => format.money(cents)}
+          formatTick={cents => format.money(cents, cents % 100 ? 2 : 0)}
           bars={periods.map(period => ({
             key: period.from,
             label:
