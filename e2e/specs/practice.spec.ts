@@ -87,6 +87,9 @@ test('the timer shows the true phase after a reload, and a pause holds it', asyn
   await page.clock.setFixedTime(start);
   await shooter.open(page, 'timer');
   await page.getByRole('radio', { name: 'Whole match' }).click();
+  await page
+    .getByRole('switch', { name: 'Sighting series', checked: true })
+    .click();
   await press('Start');
   await expect(phase).toHaveText('Prepare');
   await expect(time).toHaveText('1:00');

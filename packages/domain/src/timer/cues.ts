@@ -89,17 +89,24 @@ export function playCues(
   return () => cancel?.();
 }
 
-/** The next changes of phase, for notifications. A 3/7 series counts as one firing phase. */
+/**
+ * The next changes of phase, for notifications. A 3/7 series counts as one firing phase. When they
+ * are too many, the last ends of rest give way, so that every start and stop is told.
+ */
 export function phaseChangesAfter(run: TimerRun, now: number): PhaseChange[] {
   const { steps, endsAt, isAhead } = timeline(run);
-
-  return steps
+  const changes = steps
     .filter(
       ({ phase, shotNo = 1 }, at) =>
         at > 0 && shotNo === 1 && phase !== steps[at - 1]?.phase
     )
     .map((next): PhaseChange => ({ at: next.startsAt, next }))
     .concat({ at: endsAt, next: null })
-    .filter(change => isAhead(change) && change.at > now)
-    .slice(0, MOST_PHASE_CHANGES);
+    .filter(change => isAhead(change) && change.at > now);
+  const endsOfRest = changes.filter(({ next }) => next?.phase === 'prepare');
+  const dropped = endsOfRest.slice(
+    MOST_PHASE_CHANGES - (changes.length - endsOfRest.length)
+  );
+
+  return changes.filter(change => !dropped.includes(change));
 }

@@ -50,13 +50,30 @@ export interface TimerSetup {
   presetId: TimerPresetId;
   /** One of the preset's `fireChoicesSec`. */
   fireSec?: number;
+  /** At 25 m: the preparation time and the sighting series that a match gives. */
+  hasSighters?: boolean;
+}
+
+/** A match clock has its own sighting time, and free timing needs none. */
+export function offersSighters(presetId: TimerPresetId): boolean {
+  return (
+    DISCIPLINES[TIMER_PRESETS[presetId].disciplineCode].matchTimeMin === null
+  );
+}
+
+/** A whole match is shot as the rules have it; one stage is a drill. */
+export function setupOf(presetId: TimerPresetId): TimerSetup {
+  return {
+    presetId,
+    hasSighters:
+      offersSighters(presetId) && TIMER_PRESETS[presetId].part === 'whole'
+  };
 }
 
 export function defaultSetup(discipline: DisciplineCode | null): TimerSetup {
-  return {
-    presetId:
-      TIMER_PRESET_IDS.find(
-        id => TIMER_PRESETS[id].disciplineCode === discipline
-      ) ?? 'air-free'
-  };
+  return setupOf(
+    TIMER_PRESET_IDS.find(
+      id => TIMER_PRESETS[id].disciplineCode === discipline
+    ) ?? 'air-free'
+  );
 }

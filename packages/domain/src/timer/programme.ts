@@ -1,4 +1,4 @@
-import { DISCIPLINES } from '../disciplines/disciplines';
+import { DISCIPLINES, type Stage } from '../disciplines/disciplines';
 import { TIMER_PRESETS, type TimerSetup } from './presets';
 
 export type Phase = 'prepare' | 'fire' | 'rest';
@@ -20,6 +20,8 @@ export interface Step {
   call: Call;
   /** From 1. A match clock is a single series. */
   seriesNo: number;
+  /** A sighting series takes the number of the series after it. */
+  isSighting?: boolean;
   /** Only in the 3/7 stage, where each shot is timed. */
   shotNo?: number;
   /** Infinity for a step that counts up until the shooter moves on. */
@@ -69,7 +71,28 @@ function duel(shots: number): SeriesStep[] {
   ]).flat();
 }
 
-function seriesOf({ presetId, fireSec }: TimerSetup): SeriesStep[][] {
+/** A 25 m stage's series. `fireSec` replaces the rules' firing time. */
+function timedSeries(
+  { timing, seriesCount }: Stage,
+  shots: number,
+  fireSec: number | undefined
+): SeriesStep[][] {
+  return typeof timing === 'string'
+    ? Array.from({ length: seriesCount }, () => [LOAD, ...duel(shots), UNLOAD])
+    : timing.map(seconds => [
+        LOAD,
+        ATTENTION,
+        fire((fireSec ?? seconds) * SECOND),
+        UNLOAD
+      ]);
+}
+
+/** The steps of each scored series, with whatever comes before it. */
+function seriesOf({
+  presetId,
+  fireSec,
+  hasSighters
+}: TimerSetup): SeriesStep[][] {
   const { disciplineCode, part, fireChoicesSec } = TIMER_PRESETS[presetId];
   const { stages, shotsPerSeries } = DISCIPLINES[disciplineCode];
   const chosenSec =
@@ -81,28 +104,38 @@ function seriesOf({ presetId, fireSec }: TimerSetup): SeriesStep[][] {
     ]);
   }
 
+  if (stages[0].timing === 'match-clock') {
+    return [matchClock(chosenSec ?? 0)];
+  }
+
   return stages
     .filter(({ code }) => part === 'whole' || code === part)
-    .flatMap(({ timing, seriesCount }, stageNo) => {
-      if (timing === 'match-clock') {
-        return [matchClock(chosenSec ?? 0)];
-      }
+    .flatMap((stage, stageNo) => {
+      const [first = [], ...rest] = timedSeries(
+        stage,
+        shotsPerSeries,
+        chosenSec
+      );
+      // The 3/7 stage has a start of its own; Standard Pistol has only that of 150 s.
+      const isDuel = stage.timing === 'duel';
+      const [sighting = []] = timedSeries(
+        isDuel ? stage : stages[0],
+        shotsPerSeries,
+        chosenSec
+      );
+      const opening = hasSighters
+        ? [STAGE_PREPARATION, ...sighting].map(each => ({
+            ...each,
+            isSighting: true
+          }))
+        : stageNo > 0
+          ? [STAGE_PREPARATION]
+          : [];
 
-      if (timing !== 'duel') {
-        return timing.map(seconds => [
-          LOAD,
-          ATTENTION,
-          fire((chosenSec ?? seconds) * SECOND),
-          UNLOAD
-        ]);
-      }
-
-      return Array.from({ length: seriesCount }, (_, at) => [
-        ...(stageNo > 0 && at === 0 ? [STAGE_PREPARATION] : []),
-        LOAD,
-        ...duel(shotsPerSeries),
-        UNLOAD
-      ]);
+      return [
+        stageNo === 0 || isDuel ? [...opening, ...first] : first,
+        ...rest
+      ];
     });
 }
 

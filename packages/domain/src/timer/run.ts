@@ -115,13 +115,18 @@ function jumpTo(run: TimerRun, stepIndex: number, now: number): TimerRun {
   };
 }
 
-/** Back to the series' first call. In a rest, that is the series just shot. */
+/** Back to the series' first call after the preparation time. In a rest, that is the series just shot. */
 export function repeatSeries(run: TimerRun, now: number): TimerRun {
-  const { seriesNo } = readRun(run, now).step;
+  const { seriesNo, isSighting, call } = readRun(run, now).step;
 
   return jumpTo(
     run,
-    programmeOf(run).findIndex(step => step.seriesNo === seriesNo),
+    programmeOf(run).findIndex(
+      step =>
+        step.seriesNo === seriesNo &&
+        step.isSighting === isSighting &&
+        (step.call === 'preparation') === (call === 'preparation')
+    ),
     now
   );
 }

@@ -33,7 +33,7 @@ async function scheduleAlerts(userId: string, run: TimerRun): Promise<void> {
           body: seriesText(
             t,
             run.presetId,
-            next?.seriesNo ?? seriesCount,
+            next ?? { seriesNo: seriesCount },
             seriesCount
           )
         },

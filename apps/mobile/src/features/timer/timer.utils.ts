@@ -1,8 +1,9 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import {
+  offersSighters,
   TIMER_PRESETS,
   type TimerPresetId
 } from '@shooting/domain/timer/presets';
+import type { Step } from '@shooting/domain/timer/programme';
 import type { TFunction } from 'i18next';
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
@@ -13,18 +14,20 @@ export function clockText(seconds: number): string {
 }
 
 export function hasMatchClock(presetId: TimerPresetId): boolean {
-  const { disciplineCode, part } = TIMER_PRESETS[presetId];
-
-  return part === 'whole' && DISCIPLINES[disciplineCode].matchTimeMin !== null;
+  return TIMER_PRESETS[presetId].part === 'whole' && !offersSighters(presetId);
 }
 
 export function seriesText(
   t: TFunction<'timer'>,
   presetId: TimerPresetId,
-  series: number,
+  { seriesNo, isSighting }: Pick<Step, 'seriesNo' | 'isSighting'>,
   total: number
 ): string {
+  if (isSighting) {
+    return t('sightingSeries');
+  }
+
   return hasMatchClock(presetId)
     ? t('wholeMatch')
-    : t('series', { series, total });
+    : t('series', { series: seriesNo, total });
 }

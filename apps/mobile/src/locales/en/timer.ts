@@ -52,6 +52,7 @@ export const timer = {
   stop: 'Stop',
   stopped: 'Timer stopped',
   series: 'Series {{series}} of {{total}}',
+  sightingSeries: 'Sighting series',
   wholeMatch: 'Series 1 to 6',
   shot: 'shot {{shot}}',
   outOf: 'of {{time}}',

@@ -54,6 +54,7 @@ export const timer: typeof english = {
   stop: 'Detener',
   stopped: 'Cronómetro detenido',
   series: 'Serie {{series}} de {{total}}',
+  sightingSeries: 'Serie de ensayo',
   wholeMatch: 'Series 1 a 6',
   shot: 'disparo {{shot}}',
   outOf: 'de {{time}}',

@@ -40,7 +40,9 @@ test('a started timer keeps the screen awake until it is stopped', async () => {
   fireEvent.press(screen.getByRole('radio', { name: /Whole match/ }));
   fireEvent.press(screen.getByRole('button', { name: 'Start' }));
 
-  expect(await screen.findByText('Series 1 of 12')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', { name: 'Sighting series' })
+  ).toBeOnTheScreen();
   expect(screen.getByTestId('timer-phase')).toHaveTextContent('Prepare');
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake).not.toHaveBeenCalled();

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { TimerDial } from '@/features/timer/components/timer-dial';
 import { useTimerControls } from '@/features/timer/hooks/use-timer-controls';
@@ -32,12 +33,12 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
       className="items-center justify-center gap-4 py-4"
       footer={
         <>
-          <View className="flex-row gap-3">
+          <SideBySide>
             <Button
               variant="secondary"
               icon={RotateCcw}
               label={t('repeat')}
-              className="flex-1 px-2"
+              className="px-2"
               onPress={controls.repeat}
             />
             {!isFinished && (
@@ -45,12 +46,12 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
                 variant="secondary"
                 icon={SkipForward}
                 label={t(countsUp ? 'endSeries' : 'skip')}
-                className="flex-1 px-2"
+                className="px-2"
                 onPress={controls.skip}
               />
             )}
-          </View>
-          <View className="flex-row gap-3">
+          </SideBySide>
+          <SideBySide>
             {!isFinished && (
               <Button
                 variant="danger"
@@ -59,8 +60,8 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
                 onPress={controls.stop}
               />
             )}
-            <Button {...main} size="large" className="flex-1" />
-          </View>
+            <Button {...main} size="large" />
+          </SideBySide>
         </>
       }
     >
@@ -68,8 +69,13 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
         <Text tone="muted" className="text-center">
           {t(`discipline.${TIMER_PRESETS[run.presetId].disciplineCode}`)}
         </Text>
-        <Text variant="heading" numeric headingLevel={2}>
-          {seriesText(t, run.presetId, step.seriesNo, seriesCount)}
+        <Text
+          variant="heading"
+          numeric
+          headingLevel={2}
+          className="text-center"
+        >
+          {seriesText(t, run.presetId, step, seriesCount)}
         </Text>
       </View>
       <TimerDial reading={reading} />

@@ -1,4 +1,6 @@
 import {
+  offersSighters,
+  setupOf,
   TIMER_PRESET_IDS,
   TIMER_PRESETS
 } from '@shooting/domain/timer/presets';
@@ -10,6 +12,7 @@ import { RowGroup } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { useTimerSetup } from '@/features/timer/hooks/use-timer-setup';
 import { hasMatchClock } from '@/features/timer/timer.utils';
@@ -47,6 +50,14 @@ export function TimerSetupSection() {
               onChange={fireSec => choose({ ...setup, fireSec })}
             />
           )}
+          {offersSighters(setup.presetId) && (
+            <SwitchRow
+              label={t('sightingSeries')}
+              value={setup.hasSighters ?? false}
+              className="-my-2 min-h-12 border-b-0 py-0"
+              onChange={hasSighters => choose({ ...setup, hasSighters })}
+            />
+          )}
           <Button size="large" icon={Play} label={t('start')} onPress={start} />
         </>
       }
@@ -62,7 +73,7 @@ export function TimerSetupSection() {
                 title={t(`preset.${presetId}.title`)}
                 detail={t(`preset.${presetId}.detail`)}
                 selected={presetId === setup.presetId}
-                onPress={() => choose({ presetId })}
+                onPress={() => choose(setupOf(presetId))}
               />
             ))}
           </RowGroup>

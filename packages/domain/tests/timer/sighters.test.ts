@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { phaseChangesAfter } from '../../src/timer/cues';
+import {
+  setupOf,
+  TIMER_PRESET_IDS,
+  type TimerPresetId
+} from '../../src/timer/presets';
+import { programmeOf } from '../../src/timer/programme';
+import { readRun, repeatSeries, startRun } from '../../src/timer/run';
+
+const withSighters = (presetId: TimerPresetId) => ({
+  presetId,
+  hasSighters: true
+});
+
+/** The series that each unscored step comes before, its call and its seconds. */
+function sightingSteps(presetId: TimerPresetId, calls: readonly string[]) {
+  return programmeOf(withSighters(presetId))
+    .filter(({ isSighting, call }) => isSighting && calls.includes(call))
+    .map(({ seriesNo, call, durationMs }) => [
+      seriesNo,
+      call,
+      durationMs / 1000
+    ]);
+}
+
+test('Standard Pistol has one sighting series of 150 s, whichever stages follow', () => {
+  for (const presetId of ['standard-match', 'standard-10s'] as const) {
+    assert.deepEqual(sightingSteps(presetId, ['preparation', 'fire']), [
+      [1, 'preparation', 180],
+      [1, 'fire', 150]
+    ]);
+  }
+});
+
+test('25m Pistol has a preparation and a sighting series before each stage', () => {
+  assert.deepEqual(sightingSteps('pistol-match', ['preparation', 'fire']), [
+    [1, 'preparation', 180],
+    [1, 'fire', 240],
+    [7, 'preparation', 180],
+    ...Array.from({ length: 5 }, () => [7, 'fire', 3])
+  ]);
+});
+
+test('sighters change no scored series', () => {
+  for (const presetId of TIMER_PRESET_IDS) {
+    assert.deepEqual(
+      programmeOf(withSighters(presetId)).filter(each => !each.isSighting),
+      programmeOf({ presetId }).filter(({ call }) => call !== 'preparation')
+    );
+  }
+});
+
+test('only a whole 25 m match has sighters at first', () => {
+  assert.deepEqual(
+    TIMER_PRESET_IDS.filter(id => setupOf(id).hasSighters),
+    ['standard-match', 'pistol-match']
+  );
+});
+
+test('repeating keeps to the sighting series or the scored one, without the preparation', () => {
+  const run = startRun(withSighters('standard-10s'), 0);
+  const repeatedAt = (seconds: number) => {
+    const now = seconds * 1000;
+    const { call, isSighting } = readRun(repeatSeries(run, now), now).step;
+
+    return [call, isSighting];
+  };
+
+  assert.deepEqual(repeatedAt(10), ['preparation', true]);
+  assert.deepEqual(repeatedAt(180 + 67 + 150 + 5), ['load', true]);
+  assert.deepEqual(repeatedAt(180 + 277 + 70), ['load', undefined]);
+});
+
+test('the longest match still notifies every start and stop', () => {
+  const phases = phaseChangesAfter(
+    startRun(withSighters('pistol-match'), 0),
+    0
+  ).map(({ next }) => next?.phase ?? 'rest');
+
+  assert.deepEqual(
+    ['fire', 'rest', 'prepare'].map(
+      phase => phases.filter(each => each === phase).length
+    ),
+    [14, 14, 7]
+  );
+});
