@@ -1,3 +1,5 @@
+import { mean, sum } from 'es-toolkit/math';
+
 /** One session's measure of a fault, with the variance that chance alone would give it. */
 export interface Measure {
   value: number;
@@ -6,14 +8,6 @@ export interface Measure {
 
 /** Several rules look at every history, so each must be this sure before it speaks. */
 const STANDARD_ERRORS = 2.9;
-
-export function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-export function mean(values: readonly number[]): number {
-  return sum(values) / values.length;
-}
 
 export function sumOfSquares(values: readonly number[]): number {
   const middle = mean(values);

@@ -28,6 +28,8 @@ const faultSchema = z.discriminatedUnion('rule', [
     rule: z.literal('off-centre'),
     xMm: z.number(),
     yMm: z.number(),
+    /** What centring the group would add to a session, where the face is known. */
+    pointsLost: z.number().optional(),
     /** Only where the discipline's stages use different faces. */
     stage: count.optional()
   }),
@@ -61,7 +63,9 @@ export const findingSchema = z.discriminatedUnion('rule', [
     rule: z.literal('training'),
     drill: z.enum(DRILLS),
     /** The share of the possible points, where any were scored. */
-    percent: z.number().optional()
+    percent: z.number().optional(),
+    /** The fault that the drill works on. */
+    fault: faultSchema.optional()
   })
 ]);
 

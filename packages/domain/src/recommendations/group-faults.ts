@@ -1,8 +1,10 @@
+import { mean } from 'es-toolkit/math';
 import type { Group } from '../analysis/group';
 import type { Discipline } from '../disciplines/disciplines';
 import type { FaceCode } from '../disciplines/faces';
+import { sumOfTotals } from '../scoring/totals';
 import type { SessionSummary } from '../sessions/session-summary';
-import { mean, toTenths, weigh } from './evidence';
+import { toTenths, weigh } from './evidence';
 import type { Fault } from './finding';
 
 const FEWEST_SHOTS = 5;
@@ -16,19 +18,30 @@ const SMALLEST_STRETCH = 1.25;
 
 const varianceOf = (group: Group) => (group.varianceX + group.varianceY) / 2;
 
+/** The latest firearm's groups on a face, each with what centring it would have gained. */
 function groupsOn(
   face: FaceCode | null,
-  sessions: readonly SessionSummary[]
-): Group[] {
-  const groupOn = ({ faces }: SessionSummary) =>
-    faces.find(each => each.face === face)?.group;
-  const usable = sessions.filter(
-    session => (groupOn(session)?.shots ?? 0) >= FEWEST_SHOTS
-  );
+  sessions: readonly SessionSummary[],
+  { stages }: Discipline
+) {
+  const usable = sessions.flatMap(({ faces, series, firearmId }) => {
+    const { group, potential = null } =
+      faces.find(each => each.face === face) ?? {};
+    const total = sumOfTotals(
+      series.filter(({ stage }) => stages[stage]?.face === face)
+    );
+
+    return group && group.shots >= FEWEST_SHOTS
+      ? {
+          ...group,
+          firearmId,
+          gain: potential === null ? null : potential - total
+        }
+      : [];
+  });
 
   return usable
     .filter(({ firearmId }) => firearmId === usable[0]?.firearmId)
-    .flatMap(session => groupOn(session) ?? [])
     .slice(0, OFFSET_SESSIONS);
 }
 
@@ -51,20 +64,26 @@ function offsetOf(groups: readonly Group[]) {
 
 export function offCentre(
   sessions: readonly SessionSummary[],
-  { code, stages }: Discipline
+  discipline: Discipline
 ): Fault | null {
+  const { code, stages } = discipline;
   const faces = [...new Set(stages.map(({ face }) => face))];
 
   for (const face of faces) {
-    const groups = groupsOn(face, sessions);
+    const groups = groupsOn(face, sessions, discipline);
     const offset = groups.length > 0 && offsetOf(groups);
 
     if (offset) {
+      const pointsLost = toTenths(
+        mean(groups.flatMap(({ gain }) => gain ?? []))
+      );
+
       return {
         rule: 'off-centre',
         disciplineCode: code,
         sessions: groups.length,
         ...offset,
+        ...(pointsLost > 0 && { pointsLost }),
         ...(faces.length > 1 && {
           stage: stages.findIndex(stage => stage.face === face)
         })

@@ -1,14 +1,16 @@
+import { sum } from 'es-toolkit/math';
 import { DAY_MS, dayNumber, type PlainDate } from '../dates/plain-date';
 import {
   DISCIPLINES,
   type Discipline,
   type DisciplineCode
 } from '../disciplines/disciplines';
+import { groupByKey } from '../group-by';
 import { derivedId } from '../schemas/derived-ids';
 import type { Entity } from '../schemas/kinds';
 import type { SessionSummary } from '../sessions/session-summary';
 import { basicDrills, drillFor } from './advice';
-import { sum, toTenths } from './evidence';
+import { toTenths } from './evidence';
 import { CATEGORY_OF_RULE, type Fault, type Finding } from './finding';
 import { offCentre, stretchedGroup } from './group-faults';
 import { unevenRhythm, weakSeries, weakStage } from './score-faults';
@@ -65,19 +67,7 @@ function newestRecommendationFirst(a: Recommendation, b: Recommendation) {
 type Topics = ReadonlyMap<string, readonly Recommendation[]>;
 
 function byTopic(stored: readonly Recommendation[]): Topics {
-  const topics = new Map<string, Recommendation[]>();
-
-  for (const each of stored) {
-    if (each.finding) {
-      const topic = topicOf(each.finding);
-      const earlier = topics.get(topic) ?? [];
-
-      earlier.push(each);
-      topics.set(topic, earlier);
-    }
-  }
-
-  return topics;
+  return groupByKey(stored, ({ finding }) => (finding ? topicOf(finding) : ''));
 }
 
 /** The sessions shot since the topic was last closed; none until there are enough. */
@@ -115,6 +105,7 @@ function training(
     ...basics.slice(turn),
     ...basics
   ].find(each => last?.rule !== 'training' || each !== last.drill);
+  const fault = faults.find(each => drillFor(each) === drill);
   const scored = sessions.filter(({ countsForScore }) => countsForScore);
   const points = sum(scored.map(({ total }) => total ?? 0));
   const possible = sum(scored.map(({ maxTotal }) => maxTotal));
@@ -124,7 +115,8 @@ function training(
     disciplineCode: discipline.code,
     sessions: scored.length,
     drill: drill ?? 'match-rehearsal',
-    ...(possible > 0 && { percent: toTenths((100 * points) / possible) })
+    ...(possible > 0 && { percent: toTenths((100 * points) / possible) }),
+    ...(fault && { fault })
   };
 }
 

@@ -1,6 +1,7 @@
+import { mean, sum } from 'es-toolkit/math';
 import { bestShotTenths, type Discipline } from '../disciplines/disciplines';
 import type { SessionSummary } from '../sessions/session-summary';
-import { mean, sum, sumOfSquares, toTenths, weigh } from './evidence';
+import { sumOfSquares, toTenths, weigh } from './evidence';
 import type { Fault } from './finding';
 
 const FEWEST_SESSIONS = 3;

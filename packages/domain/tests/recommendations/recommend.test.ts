@@ -6,6 +6,8 @@ import {
   type Recommendation
 } from '../../src/recommendations/recommend';
 import { parseRecord } from '../../src/schemas/kinds';
+import { sumOfTotals } from '../../src/scoring/totals';
+import type { SessionSummary } from '../../src/sessions/session-summary';
 import { historyOf, openFor, rulesOf } from './shooters';
 
 const shooter = { bias: { x: 1.5, y: 0 } };
@@ -168,4 +170,43 @@ test('only the latest hundred sessions are read', () => {
   openFor(sessions);
 
   assert.ok(read.has('99') && !read.has('100'));
+});
+
+test('the zero check carries the offset and the points that it costs', () => {
+  const shot = historyOf({ shooter, sessions: 1 });
+  const [fault, drill] = openFor(shot).map(({ finding }) => finding);
+  const lost = (shot[0]?.potential ?? 0) - (shot[0]?.total ?? 0);
+
+  assert.ok(fault?.rule === 'off-centre' && drill?.rule === 'training');
+  assert.ok(lost > 20);
+  assert.equal(fault.pointsLost, lost);
+  assert.deepEqual([drill.drill, drill.fault], ['zero-check', fault]);
+});
+
+test('an offset costs only the points of its own face, and none with no potential', () => {
+  const [shot] = historyOf({
+    shooter,
+    disciplineCode: '25m-pistol',
+    sessions: 1
+  });
+  const lostIn = (session: SessionSummary) => {
+    const fault = openFor([session])[0]?.finding;
+
+    assert.ok(fault?.rule === 'off-centre');
+
+    return fault.pointsLost;
+  };
+
+  assert.ok(shot);
+  assert.equal(
+    lostIn(shot),
+    (shot.faces[0]?.potential ?? 0) - sumOfTotals(shot.series.slice(0, 6))
+  );
+  assert.equal(
+    lostIn({
+      ...shot,
+      faces: shot.faces.map(face => ({ ...face, potential: null }))
+    }),
+    undefined
+  );
 });

@@ -64,13 +64,7 @@ export function scopeText(
     : undefined;
 }
 
-export function titleText(t: Translate, item: Recommendation): string {
-  const { finding } = item;
-
-  if (!finding) {
-    return item.text.trim() || categoryText(t, item);
-  }
-
+function findingTitle(t: Translate, finding: Finding): string {
   switch (finding.rule) {
     case 'training':
       return t(`drill.${finding.drill}.title`);
@@ -85,6 +79,12 @@ export function titleText(t: Translate, item: Recommendation): string {
   }
 }
 
+export function titleText(t: Translate, item: Recommendation): string {
+  return item.finding
+    ? findingTitle(t, item.finding)
+    : item.text.trim() || categoryText(t, item);
+}
+
 export function evidenceText(
   t: Translate,
   format: Formats,
@@ -92,6 +92,10 @@ export function evidenceText(
 ): string {
   if (finding.rule === 'long-break') {
     return t('evidence.long-break', { day: format.day(finding.lastDay) });
+  }
+
+  if (finding.rule === 'training' && finding.fault) {
+    return `${findingTitle(t, finding.fault)}. ${evidenceText(t, format, finding.fault)}`;
   }
 
   const sessions = t('sessions', { count: finding.sessions });
@@ -105,10 +109,14 @@ export function evidenceText(
             percent: format.percent(finding.percent / 100, 1)
           });
     case 'off-centre':
-      return t('evidence.off-centre', {
-        sessions,
-        distance: format.length(Math.hypot(finding.xMm, finding.yMm))
-      });
+      return t(
+        finding.pointsLost ? 'evidence.costly-offset' : 'evidence.off-centre',
+        {
+          sessions,
+          points: format.number(finding.pointsLost ?? 0, 1),
+          distance: format.length(Math.hypot(finding.xMm, finding.yMm))
+        }
+      );
     case 'tall-group':
     case 'wide-group':
       return t(`evidence.${finding.rule}`, {

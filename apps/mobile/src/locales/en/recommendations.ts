@@ -47,16 +47,18 @@ export const recommendations = {
   evidence: {
     'off-centre':
       'Its centre averages {{distance}} from the middle of the target over {{sessions}}.',
+    'costly-offset':
+      'Its centre averages {{distance}} from the middle of the target over {{sessions}}, which costs you about {{points}} points a session.',
     'tall-group':
       'It is {{ratio}} times as tall as it is wide over {{sessions}}.',
     'wide-group':
       'It is {{ratio}} times as wide as it is tall over {{sessions}}.',
     'weak-first-series':
-      'Your first series averages {{points}} below the others over {{sessions}}.',
+      'It averages {{points}} points below the others over {{sessions}}.',
     'weak-last-series':
-      'Your last series averages {{points}} below the others over {{sessions}}.',
+      'It averages {{points}} points below the others over {{sessions}}.',
     'weak-stage':
-      'Its series average {{points}} below those of the other stages over {{sessions}}.',
+      'Its series average {{points}} points below those of the other stages over {{sessions}}.',
     'uneven-rhythm':
       'You take {{mean}} s between shots, give or take {{deviation}} s, over {{sessions}}.',
     'long-break': 'Your last session was on {{day}}.',

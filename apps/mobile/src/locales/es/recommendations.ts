@@ -40,7 +40,7 @@ export const recommendations: typeof english = {
     'off-centre': 'Tu agrupación queda {{direction}}',
     'tall-group': 'Tu agrupación se alarga en vertical',
     'wide-group': 'Tu agrupación se abre en horizontal',
-    'weak-first-series': 'Tu primera serie se queda atrás',
+    'weak-first-series': 'Tu primera serie flojea',
     'weak-last-series': 'Tu última serie baja',
     'weak-stage': 'Tu fase más floja: {{stage}}',
     'uneven-rhythm': 'Tu ritmo es irregular',
@@ -49,12 +49,14 @@ export const recommendations: typeof english = {
   evidence: {
     'off-centre':
       'Su centro está de media a {{distance}} del centro del blanco en {{sessions}}.',
+    'costly-offset':
+      'Su centro está de media a {{distance}} del centro del blanco en {{sessions}}, lo que te cuesta unos {{points}} puntos por sesión.',
     'tall-group': 'Es {{ratio}} veces más alta que ancha en {{sessions}}.',
     'wide-group': 'Es {{ratio}} veces más ancha que alta en {{sessions}}.',
     'weak-first-series':
-      'Tu primera serie queda de media {{points}} puntos por debajo de las demás en {{sessions}}.',
+      'Queda de media {{points}} puntos por debajo de las demás en {{sessions}}.',
     'weak-last-series':
-      'Tu última serie queda de media {{points}} puntos por debajo de las demás en {{sessions}}.',
+      'Queda de media {{points}} puntos por debajo de las demás en {{sessions}}.',
     'weak-stage':
       'Sus series quedan de media {{points}} puntos por debajo de las del resto en {{sessions}}.',
     'uneven-rhythm':

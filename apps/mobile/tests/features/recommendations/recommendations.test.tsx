@@ -22,6 +22,16 @@ test('Home shows the top recommendation with its evidence', async () => {
   expect(screen.getByText(/mm from the middle .* 1 session/)).toBeOnTheScreen();
 });
 
+test('the zero check gives the offset and its cost as its reason', async () => {
+  await renderApp({ path: 'recommendations', records });
+
+  expect(
+    await screen.findByText(
+      /^Your group sits low right\. .* \d+\.\d\smm .* about \d+\.\d points a session\.$/
+    )
+  ).toBeOnTheScreen();
+});
+
 test('a left-hander gets mirrored advice and the same sight correction', async () => {
   await renderApp({
     path: 'recommendations',
