@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
-import { Text } from '@/components/ui/text';
+import { RulesHeading } from '@/features/rules/components/rules-heading';
 import { RulesSourceSection } from '@/features/rules/components/rules-source-section';
 import { useRulesLanguage } from '@/features/rules/hooks/use-rules-language';
 import { useAppNavigation } from '@/lib/use-app-navigation';
@@ -30,14 +30,7 @@ export function RulesContentsSection() {
           }))}
           onChange={setDocumentId}
         />
-        <View className="gap-1">
-          <Text variant="heading" headingLevel={2}>
-            {document.title[language]}
-          </Text>
-          <Text variant="small" tone="muted">
-            {document.edition[language]}
-          </Text>
-        </View>
+        <RulesHeading title={document.title} document={document} level={2} />
         <Section title={t('contents')}>
           <RowGroup>
             {document.chapters.map(({ id, title }) => (

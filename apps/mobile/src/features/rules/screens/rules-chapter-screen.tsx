@@ -1,8 +1,8 @@
 import { RULES_DOCUMENTS } from '@shooting/domain/rules/documents';
 import { View } from 'react-native';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { RuleEntryRow } from '@/features/rules/components/rule-entry-row';
+import { RulesHeading } from '@/features/rules/components/rules-heading';
 import { RulesSourceSection } from '@/features/rules/components/rules-source-section';
 import { useRulesLanguage } from '@/features/rules/hooks/use-rules-language';
 import { RulesScreen } from '@/features/rules/screens/rules-screen';
@@ -24,13 +24,8 @@ export function RulesChapterScreen({ id }: { id: string }) {
 
   return (
     <Screen>
-      <View className="gap-1">
-        <Text variant="heading" headingLevel={1}>
-          {chapter.title[language]}
-        </Text>
-        <Text variant="small" tone="muted">
-          {document.edition[language]}
-        </Text>
+      <View>
+        <RulesHeading title={chapter.title} document={document} level={1} />
         {chapter.entries.map(entry => (
           <RuleEntryRow key={entry.en[0]} entry={entry} language={language} />
         ))}
