@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { RenderGuard } from '@/components/ui/render-guard';
 import { LicencesHost } from '@/features/licences/components/licences-host';
 import { CelebrationHost } from '@/features/progress/components/celebration-host';
+import { PreparationHost } from '@/features/progress/components/preparation-host';
 import { ScoreboardHost } from '@/features/scoreboard/components/scoreboard-host';
 import { SyncHost } from '@/features/sync/components/sync-host';
 import { TimerHost } from '@/features/timer/components/timer-host';
@@ -11,6 +12,7 @@ const HOSTS: ComponentType[] = [
   // One host a line.
   CelebrationHost,
   LicencesHost,
+  PreparationHost,
   ScoreboardHost,
   SyncHost,
   TimerHost

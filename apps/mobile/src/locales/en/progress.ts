@@ -78,7 +78,13 @@ export const progress = {
     kinds: { all: 'All sessions', match: 'Matches', training: 'Training' },
     match: 'Match',
     noValue: 'No value',
-    average: 'Average {{value}}',
+    average: 'Rolling average {{value}}',
+    figures: {
+      sessions: 'Sessions',
+      mean: 'Average',
+      best: 'Best',
+      worst: 'Worst'
+    },
     tooFew: 'Not enough sessions for a chart',
     tooFewHint:
       'A chart needs two sessions. Log another, or widen the period and filters.',
@@ -124,6 +130,13 @@ export const progress = {
   heat: {
     title: 'Heat map',
     discipline: 'Discipline of the heat map',
+    period: 'Period of the heat map',
+    periods: {
+      month: 'Past month',
+      quarter: 'Past 3 months',
+      year: 'Past year',
+      all: 'All time'
+    },
     target: 'Target',
     summary: 'Heat map of {{shots}} shots. The table below gives each zone.',
     drawn: '{{drawn}} of {{shots}} shots drawn',
@@ -132,6 +145,8 @@ export const progress = {
     noPositions: 'No shot positions yet',
     noPositionsHint:
       'A scoreboard, a scan or taps on the target give them. The table counts every ring that you entered.',
+    noSessions: 'No sessions in this period',
+    noSessionsHint: 'Choose a longer period.',
     noShots: 'No single shots yet',
     noShotsHint: 'Series totals cannot be split into zones.'
   }

@@ -79,7 +79,13 @@ export const progress: typeof english = {
     },
     match: 'Competición',
     noValue: 'Sin valor',
-    average: 'Media {{value}}',
+    average: 'Media móvil {{value}}',
+    figures: {
+      sessions: 'Sesiones',
+      mean: 'Media',
+      best: 'Mejor',
+      worst: 'Peor'
+    },
     tooFew: 'Faltan sesiones para la gráfica',
     tooFewHint:
       'Una gráfica necesita dos sesiones. Registra otra, o amplía el periodo y los filtros.',
@@ -127,6 +133,13 @@ export const progress: typeof english = {
   heat: {
     title: 'Mapa de calor',
     discipline: 'Modalidad del mapa de calor',
+    period: 'Periodo del mapa de calor',
+    periods: {
+      month: 'Último mes',
+      quarter: 'Últimos 3 meses',
+      year: 'Último año',
+      all: 'Desde el principio'
+    },
     target: 'Blanco',
     summary:
       'Mapa de calor de {{shots}} disparos. La tabla siguiente detalla cada zona.',
@@ -136,6 +149,8 @@ export const progress: typeof english = {
     noPositions: 'Aún no hay posiciones',
     noPositionsHint:
       'Las dan un marcador, un escaneo o los toques en el blanco. La tabla cuenta todos los valores que has introducido.',
+    noSessions: 'Sin sesiones en este periodo',
+    noSessionsHint: 'Elige un periodo más largo.',
     noShots: 'Aún no hay disparos sueltos',
     noShotsHint: 'Los totales por serie no se pueden repartir por zonas.'
   }

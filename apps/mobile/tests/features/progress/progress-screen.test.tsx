@@ -48,6 +48,7 @@ test('two sessions give a chart that a screen reader can hear and step through',
     nativeEvent: { actionName: 'decrement' }
   });
   expect(screen.getByTestId('readout-total')).toHaveTextContent('550');
+  expect(screen.getByText('555.5')).toBeOnTheScreen();
   expect(screen.getByText('No group sizes to chart')).toBeOnTheScreen();
 });
 
@@ -87,4 +88,14 @@ test('1,000 sessions are thinned on the chart and all counted in the zones', asy
     screen.getByText(/^\d\d,\d{3} of \d\d,\d{3} shots drawn$/)
   ).toBeOnTheScreen();
   expect(screen.getByTestId('zone-X')).toBeOnTheScreen();
+});
+
+test('the heat map can be narrowed to a period', async () => {
+  await renderApp({ path: 'progress', records: [match(560, LONG_AGO)] });
+  await press('Period of the heat map: All time');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Past month' }));
+
+  expect(
+    await screen.findByText('No sessions in this period')
+  ).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -7,12 +6,12 @@ import Animated, {
   withSpring
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/ui/button';
+import { CloseButton } from '@/components/ui/button';
+import { FloatingCard } from '@/components/ui/floating-card';
 import { Text } from '@/components/ui/text';
 import { Confetti } from '@/features/progress/components/confetti';
 import { Medal } from '@/features/progress/components/medal';
 import { useCelebration } from '@/features/progress/hooks/use-celebration';
-import { usePreparedProgress } from '@/features/progress/hooks/use-prepared-progress';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import { useCalmMotion } from '@/theme/motion';
 
@@ -49,8 +48,6 @@ export function CelebrationHost() {
   const calm = useCalmMotion();
   const [headline] = records;
 
-  usePreparedProgress();
-
   if (!headline) {
     return null;
   }
@@ -63,11 +60,10 @@ export function CelebrationHost() {
       className="absolute inset-0 items-center px-6"
       style={{ paddingTop: top }}
     >
-      <View
+      <FloatingCard
         testID="celebration"
         role="alert"
-        className="w-full max-w-form items-center gap-1 rounded-lg border border-line bg-raised px-6 pb-6"
-        style={{ boxShadow: '0 8px 32px #00000055' }}
+        className="items-center gap-1 px-6 pb-6"
       >
         <View testID="medal" className="mb-3">
           {calm ? <Medal size={MEDAL_SIZE} /> : <SwingingMedal />}
@@ -89,14 +85,8 @@ export function CelebrationHost() {
             {t('celebration.more', { count: records.length - 1 })}
           </Text>
         )}
-        <IconButton
-          icon={X}
-          label={t('action.close')}
-          tone="soft"
-          className="absolute top-1 right-1"
-          onPress={dismiss}
-        />
-      </View>
+        <CloseButton className="absolute top-1 right-1" onPress={dismiss} />
+      </FloatingCard>
       {!calm && <Confetti top={top + MEDAL_SIZE / 2} />}
     </View>
   );

@@ -4,22 +4,28 @@ import {
   heatMapOf,
   type HeatMap
 } from '@shooting/domain/progress/heat-map';
+import {
+  periodRange,
+  TREND_PERIODS,
+  type TrendPeriod
+} from '@shooting/domain/progress/trend';
 import Flame from 'lucide-react-native/icons/flame';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
-import { ChipRow } from '@/components/ui/chip';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { EmptyView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { TargetCanvas } from '@/features/analysis/components/target-canvas';
 import { ZoneTable } from '@/features/analysis/components/zone-table';
+import { FilterChip } from '@/features/progress/components/filter-chip';
 import { HeatLayer } from '@/features/progress/components/heat-layer';
 import { HEAT_STOPS } from '@/features/progress/heat-colors.utils';
 import { useProgress } from '@/features/progress/hooks/use-progress';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+import { useToday } from '@/lib/use-today';
 
 interface Props {
   /** The one shown at first. */
@@ -71,24 +77,40 @@ export function HeatMapSection({ discipline, disciplines }: Props) {
   const options = useDisciplineChoices(disciplines);
   const [chosen, setChosen] = useState(discipline);
   const [faceAt, setFaceAt] = useState(0);
+  const [period, setPeriod] = useState<TrendPeriod>('all');
+  const today = useToday();
   const shown = disciplines.includes(chosen) ? chosen : discipline;
   const faces = facesOf(shown);
-  const heat = heatMapOf(
-    useProgress()[shown],
-    faces[faceAt] ?? faces[0] ?? null
-  );
-  const lack = heat.shots > 0 ? 'noPositions' : 'noShots';
+  const results = useProgress()[shown];
+  const range = periodRange(period, today);
+  const heat = heatMapOf(results, faces[faceAt] ?? faces[0] ?? null, range);
+  const noShots = results.lastDay < range.from ? 'noSessions' : 'noShots';
+  const lack = heat.shots > 0 ? 'noPositions' : noShots;
 
   return (
     <Section title={t('heat.title')}>
-      {options.length > 1 && (
-        <ChipRow
-          label={t('heat.discipline')}
-          options={options}
-          value={shown}
-          onChange={setChosen}
+      <View className="-my-1 flex-row flex-wrap gap-x-2">
+        {options.length > 1 && (
+          <FilterChip
+            label={t('heat.discipline')}
+            options={options}
+            value={shown}
+            onChange={code => {
+              setChosen(code);
+              setFaceAt(0);
+            }}
+          />
+        )}
+        <FilterChip
+          label={t('heat.period')}
+          value={period}
+          onChange={setPeriod}
+          options={TREND_PERIODS.map(value => ({
+            value,
+            label: t(`heat.periods.${value}`)
+          }))}
         />
-      )}
+      </View>
       {faces.length > 1 && (
         <Segments
           label={t('heat.target')}

@@ -8,8 +8,10 @@ import {
   levelOf,
   LEVELS
 } from '@shooting/domain/progress/level';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, TappableCard } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import {
   useLeadingDiscipline,
@@ -59,7 +61,7 @@ function LevelFigures({ discipline }: Props) {
     <>
       <View className="gap-1">
         <Text variant="caption" tone="muted">
-          {t('level.title')} · {words.discipline(match)}
+          {words.discipline(match)}
         </Text>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           {/* Home and Progress both stay mounted, and only one may carry the id. */}
@@ -91,22 +93,29 @@ function LevelFigures({ discipline }: Props) {
 }
 
 export function LevelCard({ discipline }: Props) {
+  const { t } = useTranslation('progress');
+
   return (
-    <Card>
-      <LevelFigures discipline={discipline} />
-    </Card>
+    <Section title={t('level.title')}>
+      <Card>
+        <LevelFigures discipline={discipline} />
+      </Card>
+    </Section>
   );
 }
 
 export function HomeLevelCard() {
+  const { t } = useTranslation('progress');
   const navigation = useAppNavigation();
   const discipline = useLeadingDiscipline();
 
   return (
-    <TappableCard
-      onPress={() => navigation.popTo('Tabs', { screen: 'Progress' })}
-    >
-      <LevelFigures discipline={discipline} />
-    </TappableCard>
+    <Section title={t('level.title')}>
+      <TappableCard
+        onPress={() => navigation.popTo('Tabs', { screen: 'Progress' })}
+      >
+        <LevelFigures discipline={discipline} />
+      </TappableCard>
+    </Section>
   );
 }

@@ -1,17 +1,12 @@
 import type { Trend } from '@shooting/domain/progress/trend';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TimeChart } from '@/components/charts/time-chart';
-import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { EmptyView } from '@/components/ui/states';
-import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { useProgressLinks } from '@/features/progress/hooks/use-progress-links';
+import { ScrubbedTrend } from '@/features/progress/components/scrubbed-trend';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import {
   useTrendChart,
@@ -38,9 +33,9 @@ function Legend({ trend, hasGear }: { trend: Trend; hasGear: boolean }) {
   return (
     <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1">
       {entries.map(entry => (
-        <View key={entry} className="flex-row items-center gap-1.5">
+        <View key={entry} className="max-w-full flex-row items-center gap-1.5">
           <View className={LEGEND[entry]} />
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" className="shrink">
             {t(`trend.legend.${entry}`)}
           </Text>
         </View>
@@ -49,79 +44,23 @@ function Legend({ trend, hasGear }: { trend: Trend; hasGear: boolean }) {
   );
 }
 
-/** Holds the chosen point, so that scrubbing renders only the readout and the cursor. */
-function ScrubbedTrend({ chart, name }: { chart: TrendChart; name: string }) {
-  const { t, format } = useProgressWords();
-  const { openSession } = useProgressLinks();
-  const [chosenId, setChosenId] = useState<string>();
-  const { points } = chart.trend;
-  const found = points.findIndex(({ result }) => result.id === chosenId);
-  const selected =
-    found < 0
-      ? points.map(({ value }) => value !== null).lastIndexOf(true)
-      : found;
-  const point = points[selected];
-
-  if (!point) {
-    return null;
-  }
-
-  const { result, value, average, isRecord } = point;
-  const valueText =
-    value === null ? t('trend.noValue') : chart.valueText(value);
-  const sinceDay = points[selected - 1]?.result.day ?? '';
-  const facts = [
-    format.day(result.day),
-    result.session.isMatch && t('trend.match'),
-    average !== null &&
-      t('trend.average', { value: chart.averageText(average) }),
-    ...chart.events
-      .filter(({ day }) => day > sinceDay && day <= result.day)
-      .map(({ label }) => label)
-  ]
-    .filter(Boolean)
-    .join(' · ');
-
-  function open(index: number) {
-    const tapped = points[index]?.result;
-
-    if (tapped) {
-      setChosenId(tapped.id);
-      openSession(tapped);
-    }
-  }
+/** The whole period's figures, however few of its sessions are drawn. */
+function PeriodFigures({ chart }: { chart: TrendChart }) {
+  const { t } = useTranslation('progress');
 
   return (
-    <>
-      <Tappable
-        feedback="dim"
-        accessibilityHint={t('records.openSession')}
-        className="min-h-12 flex-row items-center gap-3"
-        onPress={() => open(selected)}
-      >
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text variant="heading" numeric testID={`readout-${name}`}>
-              {valueText}
-            </Text>
-            {isRecord && <Badge tone="success" label={t('records.record')} />}
-          </View>
-          <Text variant="small" tone="muted" numberOfLines={1}>
-            {facts}
+    <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 border-t border-line pt-3">
+      {chart.figures.map(([name, value]) => (
+        <View key={name} accessible className="gap-0.5">
+          <Text variant="caption" tone="muted">
+            {t(`trend.figures.${name}`)}
+          </Text>
+          <Text weight="medium" numeric>
+            {value}
           </Text>
         </View>
-        <Icon icon={ChevronRight} tone="muted" />
-      </Tappable>
-      <TimeChart
-        {...chart.plot}
-        testID={`chart-${name}`}
-        summary={chart.summary}
-        valueText={`${valueText}, ${facts}`}
-        selected={selected}
-        onSelect={index => setChosenId(points[index]?.result.id)}
-        onTap={open}
-      />
-    </>
+      ))}
+    </View>
   );
 }
 
@@ -154,6 +93,7 @@ export function TrendCard({
               {t('trend.thinned', { sessions: format.number(trend.sessions) })}
             </Text>
           )}
+          <PeriodFigures chart={chart} />
         </>
       )}
     </Card>

@@ -1,35 +1,12 @@
 import { SESSION_KINDS, TREND_PERIODS } from '@shooting/domain/progress/trend';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { Chip } from '@/components/ui/chip';
-import type { ChoiceProps } from '@/components/ui/choice.types';
 import { Segments } from '@/components/ui/segments';
-import { SelectSheet } from '@/components/ui/select-field';
+import { FilterChip } from '@/features/progress/components/filter-chip';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import {
   ANY_LENGTH,
   type TrendChoices
 } from '@/features/progress/hooks/use-trend-choices';
-
-function FilterChip<Value>(choice: ChoiceProps<Value>) {
-  const [open, setOpen] = useState(false);
-  const text = choice.options.find(
-    ({ value }) => value === choice.value
-  )?.label;
-
-  return (
-    <>
-      <Chip
-        icon={ChevronDown}
-        label={text ?? choice.label}
-        aria-label={`${choice.label}: ${text}`}
-        onPress={() => setOpen(true)}
-      />
-      <SelectSheet {...choice} open={open} onClose={() => setOpen(false)} />
-    </>
-  );
-}
 
 export function TrendFilters({ choices }: { choices: TrendChoices }) {
   const { t, words } = useProgressWords();

@@ -46,6 +46,12 @@ export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
     events,
     valueText,
     averageText,
+    figures: [
+      ['sessions', format.number(trend.sessions)],
+      ['mean', averageText(trend.mean ?? 0)],
+      ['best', valueText((isRadius ? trend.lowest : trend.highest) ?? 0)],
+      ['worst', valueText((isRadius ? trend.highest : trend.lowest) ?? 0)]
+    ] as const,
     plot: {
       points: trend.points.map(({ value, average, isRecord }, index) => ({
         at: places[index] ?? 0,

@@ -32,7 +32,7 @@ export function ProgressScreen() {
 
   return (
     <Screen title={t('route.progress')}>
-      <View className="gap-2">
+      <View className="gap-4">
         {options.length > 1 && (
           <ChipRow
             label={t('word.discipline')}

@@ -1,0 +1,7 @@
+import { usePreparedProgress } from '@/features/progress/hooks/use-prepared-progress';
+
+export function PreparationHost() {
+  usePreparedProgress();
+
+  return null;
+}

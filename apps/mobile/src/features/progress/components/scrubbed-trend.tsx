@@ -1,0 +1,104 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { TimeChart } from '@/components/charts/time-chart';
+import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useProgressLinks } from '@/features/progress/hooks/use-progress-links';
+import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+import type { TrendChart } from '@/features/progress/hooks/use-trend-chart';
+import { useCrowded } from '@/theme/use-crowded';
+
+/** Holds the chosen point, so that scrubbing renders only the readout and the cursor. */
+export function ScrubbedTrend({
+  chart,
+  name
+}: {
+  chart: TrendChart;
+  name: string;
+}) {
+  const { t, format } = useProgressWords();
+  const { openSession } = useProgressLinks();
+  const crowded = useCrowded();
+  const [chosenId, setChosenId] = useState<string>();
+  const { points } = chart.trend;
+  const found = points.findIndex(({ result }) => result.id === chosenId);
+  const selected =
+    found < 0
+      ? points.map(({ value }) => value !== null).lastIndexOf(true)
+      : found;
+  const point = points[selected];
+
+  if (!point) {
+    return null;
+  }
+
+  const { result, value, average, isRecord } = point;
+  const valueText =
+    value === null ? t('trend.noValue') : chart.valueText(value);
+  const sinceDay = points[selected - 1]?.result.day ?? '';
+  const day = format.day(result.day);
+  const match = result.session.isMatch && t('trend.match');
+  const record = isRecord && t('records.record');
+  const rolling =
+    average === null
+      ? ''
+      : t('trend.average', { value: chart.averageText(average) });
+  const gear = chart.events
+    .filter(event => event.day > sinceDay && event.day <= result.day)
+    .map(({ label }) => label)
+    .join(' · ');
+
+  function open(index: number) {
+    const tapped = points[index]?.result;
+
+    if (tapped) {
+      setChosenId(tapped.id);
+      openSession(tapped);
+    }
+  }
+
+  return (
+    <>
+      <Tappable
+        feedback="dim"
+        accessibilityHint={t('records.openSession')}
+        className="min-h-12 flex-row items-center gap-3"
+        onPress={() => open(selected)}
+      >
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="heading" numeric testID={`readout-${name}`}>
+              {valueText}
+            </Text>
+            {record && <Badge tone="success" label={record} />}
+            {match && <Badge label={match} />}
+          </View>
+          <Text variant="small" tone="muted">
+            {rolling ? day + (crowded ? '\n' : ' · ') + rolling : day}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} tone="muted" />
+      </Tappable>
+      <TimeChart
+        {...chart.plot}
+        testID={`chart-${name}`}
+        summary={chart.summary}
+        valueText={[valueText, record, match, day, rolling, gear]
+          .filter(Boolean)
+          .join(', ')}
+        selected={selected}
+        onSelect={index => setChosenId(points[index]?.result.id)}
+        onTap={open}
+      />
+      {/* Below the chart, which must not move under the finger. */}
+      {gear !== '' && (
+        <Text aria-hidden variant="small" tone="info">
+          {gear}
+        </Text>
+      )}
+    </>
+  );
+}
