@@ -3,13 +3,13 @@ import { disciplineQuestions } from '@shooting/domain/scoreboard/review';
 import { isCloudSession } from '@shooting/domain/sessions/cloud-session';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useSessionsToReview } from '@/features/scoreboard/hooks/use-review';
 import { useScoreboardLink } from '@/features/scoreboard/hooks/use-scoreboard-link';
 import { useScoreboardSync } from '@/features/scoreboard/hooks/use-scoreboard-sync';
 import { answerDiscipline } from '@/features/scoreboard/review.repository';
 import { isActive } from '@/features/scoreboard/scoreboard.utils';
 import { useSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
-import { useSessionSummaries } from '@/store/use-records';
 import { useSync } from '@/store/use-sync';
 
 /** Switching between apps asks the scoreboard no more often than this. */
@@ -55,7 +55,7 @@ export function useAutomaticSync(): void {
 /** Covers sessions that the server imported before the user's answer had reached it. */
 export function useRememberedDisciplines(): void {
   const store = useUserStore();
-  const sessions = useSessionSummaries();
+  const sessions = useSessionsToReview();
   const { exerciseDisciplines } = useSettings();
 
   useEffect(() => {

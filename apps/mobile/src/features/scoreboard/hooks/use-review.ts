@@ -6,25 +6,36 @@ import {
   type ReviewItem
 } from '@shooting/domain/scoreboard/review';
 import type { Undo } from '@shooting/sync/store/record-store';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   answerDiscipline,
   keepBoth,
   keepSighters,
   mergeDuplicate,
+  readReviewDays,
   scoreSighters
 } from '@/features/scoreboard/review.repository';
 import { offerUndo, useAttempt } from '@/lib/actions';
 import { useUserStore } from '@/store/use-account';
-import { useSessionSummaries, useSessionSummary } from '@/store/use-records';
+import { useSessionSummary } from '@/store/use-records';
 
 const CLOCK_TICK_MS = 5 * 60_000;
+
+/** The sessions of the days that may hold a question. */
+export function useSessionsToReview() {
+  const store = useUserStore();
+
+  return useSyncExternalStore(
+    store.summaries.subscribe,
+    readReviewDays(store).sessions
+  );
+}
 
 // A declined offer changes its session, and with it the summaries, so these reads never go stale.
 export function useReviewItems(): ReviewItem[] {
   const store = useUserStore();
-  const sessions = useSessionSummaries();
+  const sessions = useSessionsToReview();
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
@@ -38,7 +49,7 @@ export function useReviewItems(): ReviewItem[] {
 
 export function useSessionReview(sessionId: string) {
   const store = useUserStore();
-  const sessions = useSessionSummaries();
+  const sessions = useSessionsToReview();
   const summary = useSessionSummary(sessionId);
 
   return {
