@@ -2,11 +2,11 @@ import {
   and,
   desc,
   eq,
-  gt,
+  gte,
   inArray,
   isNotNull,
+  isNull,
   lte,
-  or,
   sql
 } from 'drizzle-orm';
 import type { Database } from '../database/database';
@@ -72,25 +72,31 @@ export async function queueExercises(
     });
 }
 
-/** Those that failed, and recent ones with sighters only, whose growth the list cannot show. */
-export async function queueDoubtful(
-  db: Database,
-  userId: string,
-  recentFrom: number
-): Promise<void> {
+export async function queueFailed(db: Database, userId: string): Promise<void> {
   await db
     .update(exercises)
     .set({ isQueued: true })
+    .where(and(eq(exercises.userId, userId), isNotNull(exercises.problem)));
+}
+
+/**
+ * The list does not show every correction, so these are fetched again when it next names them.
+ * One that the provider has removed is never named, and so is not asked for.
+ */
+export async function forgetVersions(
+  db: Database,
+  userId: string,
+  startedFrom = 0
+): Promise<void> {
+  await db
+    .update(exercises)
+    .set({ listing: sql`${exercises.listing} || '{"version": ""}'::jsonb` })
     .where(
       and(
         eq(exercises.userId, userId),
-        or(
-          isNotNull(exercises.problem),
-          and(
-            gt(exercises.startedAt, recentFrom),
-            sql`${exercises.listing} ->> 'scoredShots' = '0'`
-          )
-        )
+        gte(exercises.startedAt, startedFrom),
+        eq(exercises.isQueued, false),
+        isNull(exercises.problem)
       )
     );
 }

@@ -4,7 +4,7 @@ import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import type { Settings } from '@shooting/domain/schemas/settings.schema';
 import { rememberedDiscipline } from '@shooting/domain/scoreboard/exercise-names';
-import { withEditsMovedTo } from '@shooting/domain/scoreboard/shot-edits';
+import { withLaterShots } from '@shooting/domain/scoreboard/shot-edits';
 import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
 import type { Shot } from '@shooting/domain/sessions/shot';
@@ -76,7 +76,7 @@ export function updatedSession(
   }
 
   // A later change of time zone, or of the answer about a name, must not move an older session.
-  return withScoreboardData(withEditsMovedTo(stored, imported.shots), {
+  return withScoreboardData(withLaterShots(stored, imported.shots), {
     ...imported,
     day: isSameStart ? stored.day : imported.day,
     disciplineCode:

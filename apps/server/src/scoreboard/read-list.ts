@@ -1,9 +1,12 @@
+import type { Database } from '../database/database';
 import {
-  queueDoubtful,
+  countExercises,
+  forgetVersions,
   queueExercises,
+  queueFailed,
   selectVersions
 } from './exercises.repository';
-import { updateLink, withLinkLock } from './links.repository';
+import { requestFullList, updateLink, withLinkLock } from './links.repository';
 import { ProviderError, type ExercisePage } from './provider';
 import { SCHEDULE } from './schedule';
 import type { SyncRun } from './sync-run';
@@ -82,7 +85,7 @@ async function readWhole(run: SyncRun, from: number): Promise<boolean> {
   }
 
   await withLinkLock(context, link, async db => {
-    await queueDoubtful(db, link.userId, context.now() - SCHEDULE.lookBackMs);
+    await queueFailed(db, link.userId);
     await updateLink(db, link, {
       listOffset: null,
       fullListAt: new Date(context.now())
@@ -94,15 +97,29 @@ async function readWhole(run: SyncRun, from: number): Promise<boolean> {
 
 /** Brings the queue up to date with the provider's list. False when part of it is left for the next turn. */
 export async function readList(run: SyncRun): Promise<boolean> {
-  const { fullListAt, listOffset } = run.link;
+  const { db, now } = run.context;
+  const { userId, fullListAt, listOffset } = run.link;
   const isFullDue =
-    run.context.now() - (fullListAt?.getTime() ?? -Infinity) >=
-    SCHEDULE.fullListEveryMs;
+    now() - (fullListAt?.getTime() ?? -Infinity) >= SCHEDULE.fullListEveryMs;
   const fullFrom = listOffset ?? (isFullDue ? 0 : null);
 
-  if (fullFrom !== 0) {
+  if (fullFrom === 0) {
+    await forgetVersions(db, userId, now() - SCHEDULE.lookBackMs);
+  } else {
     await readRecent(run);
   }
 
   return fullFrom === null || readWhole(run, fullFrom);
+}
+
+/** Has every exercise's shots fetched again. An import under way is not sent back to its start. */
+export async function requestRecheck(
+  db: Database,
+  userId: string
+): Promise<void> {
+  if ((await countExercises(db, userId)).queued === 0) {
+    await forgetVersions(db, userId);
+  }
+
+  await requestFullList(db, userId);
 }

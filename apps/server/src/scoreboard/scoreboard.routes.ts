@@ -9,8 +9,9 @@ import type { Routes } from '../context';
 import { configuredProvider } from './configured-provider';
 import { describeLink } from './describe-link';
 import { linkAccount } from './link-account';
-import { deleteLink, requestFullList } from './links.repository';
+import { deleteLink } from './links.repository';
 import { startPoller, unchanged } from './poller';
+import { requestRecheck } from './read-list';
 
 const LINK = '/scoreboard/link';
 const tags = ['scoreboard'];
@@ -121,7 +122,7 @@ export const scoreboardRoutes: Routes = async (app, context) => {
     },
     async ({ user, body }) => {
       if (body?.full) {
-        await requestFullList(context.db, user.id);
+        await requestRecheck(context.db, user.id);
       }
 
       return poller?.syncNow(user.id) ?? unchanged();

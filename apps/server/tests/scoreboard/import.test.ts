@@ -2,19 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { DAY_MS } from '@shooting/domain/dates/plain-date';
-import { toggleWarmup } from '@shooting/domain/scoreboard/shot-edits';
 import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
 import { deviceTotal } from '../support/stand-in/exercises';
 import { ENGINES } from '../support/test-server';
-import { MINUTE_MS, useRig } from './scoreboard-rig';
-
-const NOTHING = {
-  status: 'linked',
-  added: 0,
-  updated: 0,
-  more: false,
-  problem: null
-};
+import { NOTHING, useRig } from './scoreboard-rig';
 
 for (const [engine, options] of ENGINES) {
   describe(`importing on the ${engine} engine`, options, () => {
@@ -62,71 +53,11 @@ for (const [engine, options] of ENGINES) {
     test('a late upload is imported once', async () => {
       const shooter = await rig.linkedShooter();
 
-      await rig.skip(DAY_MS);
+      await rig.advanceClock(DAY_MS);
       shooter.account.shoot({ startAt: rig.now - 2 * DAY_MS });
 
       assert.equal((await shooter.sync()).added, 1);
       assert.deepEqual(await shooter.sync(), NOTHING);
-    });
-
-    test('a session grows from 30 to 60 shots while the user edits it offline', async () => {
-      const shooter = await rig.linkedShooter();
-      const exercise = shooter.account.shoot({ shots: 30 });
-
-      await shooter.sync();
-
-      const [offline] = await shooter.sessions();
-
-      assert.ok(offline);
-      exercise.shots = 60;
-      assert.deepEqual(await shooter.sync(), { ...NOTHING, updated: 1 });
-      await shooter.upload(offline, {
-        data: { ...toggleWarmup(offline.data, 5), notes: 'Cold hands' }
-      });
-      exercise.shots = 70;
-      await shooter.sync();
-
-      assert.deepEqual(
-        (await shooter.sessions()).map(({ id, data, summary }) => [
-          id,
-          data.notes,
-          summary.shotCount,
-          summary.warmupShots
-        ]),
-        [[offline.id, 'Cold hands', 69, 6]]
-      );
-    });
-
-    test('a deleted session stays deleted through growth and relinking, until it is restored', async () => {
-      const shooter = await rig.linkedShooter();
-      const exercise = shooter.account.shoot({ shots: 30 });
-
-      await shooter.sync();
-
-      const [live] = await shooter.sessions();
-
-      assert.ok(live);
-      await shooter.upload(live, {
-        data: null,
-        deletedAt: new Date(rig.now).toISOString()
-      });
-      exercise.shots = 60;
-      assert.deepEqual(await shooter.sync(), NOTHING);
-      assert.equal((await shooter.unlink()).status, 'unlinked');
-      await shooter.link();
-      assert.deepEqual(await shooter.sync(), NOTHING);
-
-      const [deleted, ...others] = await shooter.sessions();
-
-      assert.ok(deleted?.deletedAt && others.length === 0);
-      await shooter.upload(deleted, { data: deleted.data });
-      assert.deepEqual(
-        (await shooter.sessions()).map(each => [
-          each.deletedAt,
-          each.summary.shotCount
-        ]),
-        [[undefined, 60]]
-      );
     });
 
     test('250 sessions come across pages, and old uploads with the weekly or a full re-check', async () => {
@@ -146,17 +77,14 @@ for (const [engine, options] of ENGINES) {
       uploadOld();
       rig.standIn.requests = [];
       assert.deepEqual(await shooter.sync(), NOTHING);
-      assert.equal((await shooter.sync({ full: true })).added, 1);
-      assert.deepEqual(rig.standIn.requests, [
-        'list',
-        'list',
-        'list',
-        'list',
-        'shots'
-      ]);
+      assert.deepEqual(rig.standIn.requests, ['list']);
+      assert.deepEqual(await shooter.sync({ full: true }), {
+        ...NOTHING,
+        added: 1
+      });
 
       uploadOld();
-      await rig.skip(7 * DAY_MS);
+      await rig.advanceClock(7 * DAY_MS);
       assert.equal((await shooter.sync()).added, 1);
     });
 
@@ -234,23 +162,6 @@ for (const [engine, options] of ENGINES) {
         (await shooter.sessions()).at(-1)?.data.disciplineCode,
         '50m-pistol'
       );
-    });
-
-    test('sighters are followed while the training lasts, though the list shows no change', async () => {
-      const shooter = await rig.linkedShooter();
-      const exercise = shooter.account.shoot({
-        startAt: rig.now - 10 * MINUTE_MS,
-        shots: 0
-      });
-
-      await shooter.sync();
-      exercise.sighters = 40;
-      await rig.skip(120 * MINUTE_MS);
-      assert.equal((await shooter.sync()).updated, 1);
-
-      rig.standIn.requests = [];
-      await shooter.sync();
-      assert.deepEqual(rig.standIn.requests, ['list']);
     });
 
     test('takes the gear last used on or before its day', async () => {

@@ -72,7 +72,7 @@ for (const [engine, options] of ENGINES) {
     test('renews an access token that has run out or is refused', async () => {
       const shooter = await rig.linkedShooter();
 
-      await rig.skip(31 * MINUTE_MS);
+      await rig.advanceClock(31 * MINUTE_MS);
       await shooter.sync();
       shooter.account.expireAccessToken();
       assert.equal((await shooter.sync()).status, 'linked');

@@ -26,6 +26,15 @@ import { startTestServer, type Engine } from '../support/test-server';
 
 export const MINUTE_MS = 60_000;
 
+/** The answer to a sync that found nothing. */
+export const NOTHING = {
+  status: 'linked',
+  added: 0,
+  updated: 0,
+  more: false,
+  problem: null
+};
+
 export function optionsFor({ env }: StandInScoreboard): ServerOptions {
   const { siusClientId, siusRedirectUri, siusAuthUrl, siusApiUrl } =
     settingsFromEnvironment(env);
@@ -141,7 +150,7 @@ export function useRig(engine: Engine, options: ServerOptions = {}) {
       return shooter;
     },
     /** Moves the clock with no poll falling due on the way. */
-    async skip(ms: number) {
+    async advanceClock(ms: number) {
       await rig.server.context.db
         .update(scoreboardLinks)
         .set({ nextPollAt: null });

@@ -15,6 +15,8 @@ export interface StandInExercise {
   /** Milliseconds since 1970. */
   startAt: number;
   sighters: number;
+  /** This many of the first sighters are withdrawn, which the list does not show. */
+  lostSighters?: number;
   /** Raising this keeps the shots that were already fired. */
   shots: number;
   /** In ring widths. In Air Pistol 0.7 makes about 575 and 1 about 555. */
@@ -115,7 +117,9 @@ export function shotReply(exercise: StandInExercise) {
       scoring === 'decimal'
     )
   );
-  const sighters = lines.splice(0, exercise.sighters);
+  const sighters = lines
+    .splice(0, exercise.sighters)
+    .slice(exercise.lostSighters);
   const stageResults = stages.map((stage, at) => {
     const competitionGroups = [];
     const isLast = at === stages.length - 1;
