@@ -3,6 +3,7 @@ import { instantAtWallClock, localDayAt } from '../dates/time-zone';
 import { DISCIPLINES, type DisciplineCode } from '../disciplines/disciplines';
 import { LIMITS } from '../limits';
 import { RANGE_FILE_PROVIDER, type Session } from '../schemas/session.schema';
+import { withRoundsFilledBy } from '../scoreboard/shot-edits';
 import { disciplineOf } from '../sessions/counted-shots';
 import { NO_SHOTS, packShots, unpackShots } from '../sessions/packed-shots';
 import type { Shot } from '../sessions/shot';
@@ -138,8 +139,10 @@ export function withCardParts(
     throw new RangeFileError({ code: 'too-many-shots' });
   }
 
+  const packed = packShots(shots);
+
   return {
-    ...session,
+    ...withRoundsFilledBy(session, packed),
     ...(startedAt < Date.parse(session.date) && {
       date: new Date(startedAt).toISOString(),
       day: localDayAt(startedAt, choices.timeZone)
@@ -148,7 +151,7 @@ export function withCardParts(
       ...session.origin,
       parts: after.map(part => ({ ...part, shots: part.shots.length }))
     },
-    shots: packShots(shots),
+    shots: packed,
     edits: movedEdits(session.edits, before, after)
   };
 }

@@ -1,6 +1,6 @@
 import type { DisciplineCode } from '../disciplines/disciplines';
 import type { Session } from '../schemas/session.schema';
-import { unpackShots } from '../sessions/packed-shots';
+import { packedShotCount, unpackShots } from '../sessions/packed-shots';
 import type { Shot } from '../sessions/shot';
 
 type Edits = NonNullable<Session['edits']>;
@@ -89,7 +89,10 @@ function identityOf({ firedAt, xMm, yMm, value }: Shot): string {
 }
 
 /** Shots that arrive late take the place of the rounds that the user added for them. */
-function withRoundsFilledBy(session: Session, packedShots: string): Session {
+export function withRoundsFilledBy(
+  session: Session,
+  packedShots: string
+): Session {
   if (!session.unscoredRounds) {
     return session;
   }
@@ -104,18 +107,18 @@ function withRoundsFilledBy(session: Session, packedShots: string): Session {
   };
 }
 
-/** Keeps each edit on its own shot when the scoreboard inserts or removes an earlier one. */
-export function withEditsMovedTo(
-  edited: Session,
-  packedShots: string
-): Session {
-  const session = withRoundsFilledBy(edited, packedShots);
+/** Takes the shots, and keeps each edit on its own shot when an earlier one was inserted or removed. */
+export function withLaterShots(edited: Session, packedShots: string): Session {
+  const session = {
+    ...withRoundsFilledBy(edited, packedShots),
+    shots: packedShots
+  };
 
   if (!session.edits) {
     return session;
   }
 
-  const before = unpackShots(session.shots).map(identityOf);
+  const before = unpackShots(edited.shots).map(identityOf);
   const after = unpackShots(packedShots).map(identityOf);
   const move = (place: number) => {
     const identity = before[place] ?? '';
@@ -138,4 +141,24 @@ export function withEditsMovedTo(
     flippedWarmups: session.edits.flippedWarmups?.flatMap(move),
     setAside: session.edits.setAside?.flatMap(move)
   });
+}
+
+/** True for a copy whose edits were made before the scoreboard's latest shots arrived. */
+export function isEditedBefore(
+  userCopy: Partial<Session>,
+  { shots }: Pick<Session, 'shots'>
+): boolean {
+  return (
+    refersToShots(userCopy) &&
+    typeof userCopy.shots === 'string' &&
+    packedShotCount(userCopy.shots) < packedShotCount(shots)
+  );
+}
+
+/** True when the user's layer can be understood only beside the shots that they saw. */
+export function refersToShots({
+  edits,
+  unscoredRounds
+}: Partial<Session>): boolean {
+  return Boolean(unscoredRounds || edits?.flippedWarmups || edits?.setAside);
 }

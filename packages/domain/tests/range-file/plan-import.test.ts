@@ -113,6 +113,18 @@ test('a longer file updates in place under the edits, and a shorter one changes 
   );
 });
 
+test('the shots of a longer file replace the rounds that the user added for them', () => {
+  const { importRows, summaries, change } = newDevice();
+
+  change(importRows(PRECISION_ROWS.slice(0, 15)).id, { unscoredRounds: 25 });
+  importRows(PRECISION_ROWS);
+
+  assert.deepEqual(
+    summaries().map(each => [each.scoredShots, each.shotCount]),
+    [[30, 35]]
+  );
+});
+
 test('a stage that a longer file adds follows the date given at the first import', () => {
   const { importRows, summaries } = newDevice();
 

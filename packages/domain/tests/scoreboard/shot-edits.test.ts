@@ -4,7 +4,7 @@ import type { Session } from '../../src/schemas/session.schema';
 import {
   toggleWarmup,
   withDiscipline,
-  withEditsMovedTo,
+  withLaterShots,
   withoutEdits,
   withShotCount,
   withSightersScored
@@ -74,7 +74,7 @@ test('edits follow their shots when the scoreboard changes the list', () => {
   const edited = toggleWarmup(toggleWarmup(scoreboardSession(0, 30), 3), 10);
   const shots = shotsOf(0, 60);
   const flippedIn = (next: typeof shots) =>
-    withEditsMovedTo(edited, packShots(next)).edits?.flippedWarmups;
+    withLaterShots(edited, packShots(next)).edits?.flippedWarmups;
 
   assert.deepEqual(flippedIn(shots), [3, 10]);
   assert.deepEqual(flippedIn(shots.filter((_, place) => place !== 3)), [9]);
@@ -89,7 +89,7 @@ test('edits follow their shots when the scoreboard changes the list', () => {
 test('shots that arrive late replace the rounds added for them', () => {
   const raised = withShotCount(scoreboardSession(5, 30), 60);
   const countAfter = ({ shots }: Session) =>
-    figures({ ...withEditsMovedTo(raised, shots), shots })[1];
+    figures(withLaterShots(raised, shots))[1];
 
   assert.deepEqual(
     [45, 60, 70].map(shots => countAfter(scoreboardSession(5, shots))),

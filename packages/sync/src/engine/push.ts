@@ -1,3 +1,9 @@
+import {
+  isEditedBefore,
+  refersToShots,
+  withLaterShots
+} from '@shooting/domain/scoreboard/shot-edits';
+import type { Session } from '@shooting/domain/schemas/session.schema';
 import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
 import {
   recordKey,
@@ -20,7 +26,8 @@ function operationOf(
   sent: NonNullable<LocalRecord['sent']>
 ): Operation {
   const state = sent.state ?? stateOf(record);
-  const serverHasShots = record.rev > 0 && asCloudSession(kind, state);
+  const synced = record.rev > 0 && asCloudSession(kind, state);
+  const omitsShots = synced && !refersToShots(synced);
 
   return {
     opId: sent.opId,
@@ -29,7 +36,7 @@ function operationOf(
     baseRev: record.editRev ?? record.rev,
     isRecovery: sent.isRecovery,
     ...state,
-    ...(serverHasShots && { data: { ...state.data, shots: undefined } })
+    ...(omitsShots && { data: { ...state.data, shots: undefined } })
   };
 }
 
@@ -133,9 +140,16 @@ export function settleOperation(
     };
 
     if (scoreboardCopy && record.data) {
+      const mine = record.data as Session;
+
       batch.put(operation, {
         ...settled,
-        data: withScoreboardData(record.data, scoreboardCopy)
+        data: withScoreboardData(
+          isEditedBefore(mine, scoreboardCopy)
+            ? withLaterShots(mine, scoreboardCopy.shots)
+            : mine,
+          scoreboardCopy
+        )
       });
     } else {
       batch.mark(operation, settled);

@@ -3,6 +3,11 @@ import {
   InvalidRecordError,
   parseRecord
 } from '@shooting/domain/schemas/kinds';
+import type { Session } from '@shooting/domain/schemas/session.schema';
+import {
+  isEditedBefore,
+  withLaterShots
+} from '@shooting/domain/scoreboard/shot-edits';
 import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
 import {
   recordKey,
@@ -61,12 +66,30 @@ function changeOf(row: Row): Change {
   };
 }
 
+/** The sender may not have seen the scoreboard's latest shots. */
+function underScoreboardData(id: string, data: object, current: Session) {
+  const merged = withScoreboardData(data, current);
+
+  if (!isEditedBefore(data, current)) {
+    return merged;
+  }
+
+  const { shots } = data as Session;
+
+  return withLaterShots(
+    parseRecord('sessions', id, { ...merged, shots }),
+    current.shots
+  );
+}
+
 function wantedState(operation: Operation, row: Row | undefined): RecordState {
   const { kind, id, deletedAt } = operation;
   const scoreboardCopy = asCloudSession(kind, row);
   const data = operation.data ?? (deletedAt ? row?.data : null) ?? null;
   const merged =
-    data && scoreboardCopy ? withScoreboardData(data, scoreboardCopy) : data;
+    data && scoreboardCopy
+      ? underScoreboardData(id, data, scoreboardCopy)
+      : data;
 
   if (deletedAt && !tombstoneOf(kind, merged, deletedAt).data) {
     assertRecordId(kind, id);

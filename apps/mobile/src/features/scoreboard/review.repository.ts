@@ -1,13 +1,16 @@
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import { lastUsedGear } from '@shooting/domain/gear/last-used-gear';
+import { currentGear } from '@shooting/domain/gear/lots';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { settingsFrom } from '@shooting/domain/schemas/settings.schema';
 import {
   mergeSessions,
   type Duplicate
 } from '@shooting/domain/scoreboard/duplicates';
+import { ReviewDays } from '@shooting/domain/scoreboard/review-days';
 import {
   withDiscipline,
+  withLaterShots,
   withSightersScored
 } from '@shooting/domain/scoreboard/shot-edits';
 import type {
@@ -15,8 +18,38 @@ import type {
   RecordWrite,
   Undo
 } from '@shooting/sync/store/record-store';
+import { readGearBook } from '@/features/gear/gear.repository';
 
-export type SessionEdits = Pick<Session, 'edits' | 'unscoredRounds'>;
+/** The user's layer, with the shots that it was made on. */
+export type SessionEdits = Pick<Session, 'edits' | 'unscoredRounds' | 'shots'>;
+
+const keptDays = new WeakMap<RecordStore, ReviewDays>();
+
+export function readReviewDays(store: RecordStore): ReviewDays {
+  const kept = keptDays.get(store);
+
+  if (kept) {
+    return kept;
+  }
+
+  const days = new ReviewDays(store.summaries.all());
+
+  store.summaries.subscribe(({ changes }) => days.follow(changes));
+  keptDays.set(store, days);
+
+  return days;
+}
+
+export function withLayer(
+  session: Session,
+  { edits, unscoredRounds, shots }: SessionEdits
+): Session {
+  const edited = { ...session, edits, unscoredRounds, shots };
+
+  return shots === session.shots
+    ? edited
+    : withLaterShots(edited, session.shots);
+}
 
 /** The write that changes the latest copy of a session; none if it is gone. */
 function change(
@@ -47,21 +80,26 @@ function remember(
     : [];
 }
 
-/** A session with no discipline could not be given its usual gear until now. */
+/**
+ * A session with no discipline could not be given its usual gear until now. As on the server,
+ * history keeps the gear and price of its time, and a new session gets today's.
+ */
 function withUsualGear(
   store: RecordStore,
   session: Session,
   disciplineCode: DisciplineCode
 ): Session {
-  return (session.firearmId ?? session.ammoLotId ?? session.ammoProfileId)
-    ? session
-    : {
-        ...session,
-        ...lastUsedGear(store.summaries.all(), {
-          disciplineCode,
-          day: session.day
-        })
-      };
+  if (session.firearmId ?? session.ammoLotId ?? session.ammoProfileId) {
+    return session;
+  }
+
+  const { day, origin } = session;
+  const gear = lastUsedGear(store.summaries.all(), { disciplineCode, day });
+
+  return {
+    ...session,
+    ...(origin?.isBackfill ? gear : currentGear(readGearBook(store), gear))
+  };
 }
 
 /** With an exercise name, the answer is also kept for later sessions. */
@@ -87,15 +125,15 @@ export function answerDiscipline(
 export function saveEdits(
   store: RecordStore,
   id: string,
-  { edits, unscoredRounds }: SessionEdits,
+  layer: SessionEdits,
   rememberFor?: string
 ): Promise<Undo> {
   const code =
-    edits?.disciplineCode ?? store.get('sessions', id)?.disciplineCode;
+    layer.edits?.disciplineCode ?? store.get('sessions', id)?.disciplineCode;
 
   return store.saveMany([
     ...(code ? remember(store, rememberFor, code) : []),
-    ...change(store, id, session => ({ ...session, edits, unscoredRounds }))
+    ...change(store, id, session => withLayer(session, layer))
   ]);
 }
 

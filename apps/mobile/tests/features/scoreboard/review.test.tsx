@@ -7,6 +7,7 @@ import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 
 const YESTERDAY = Date.now() - 86_400_000;
+const PISTOL = { name: 'Pistol', calibre: '4.5 mm', type: 'Air pistol' };
 
 function synced(shots: number, fields: Partial<Session> = {}) {
   const data: Session = {
@@ -30,11 +31,12 @@ function synced(shots: number, fields: Partial<Session> = {}) {
 
 test('an unknown name is asked once, and later sessions follow the answer', async () => {
   const unknown = () => synced(20, { disciplineCode: null });
-  const firearmId = newId();
+  const firearm = { kind: 'firearms' as const, id: newId(), data: PISTOL };
+  const firearmId = firearm.id;
   const [first, second, late] = [unknown(), unknown(), unknown()];
   const { store } = await renderApp({
     path: 'scoreboard',
-    records: [first, second, synced(30, { firearmId })]
+    records: [firearm, first, second, synced(30, { firearmId })]
   });
 
   expect(screen.getAllByText('Which discipline is “Club night”?')).toHaveLength(
@@ -53,6 +55,48 @@ test('an unknown name is asked once, and later sessions follow the answer', asyn
       })
     );
   }
+});
+
+test("an answer gives a new session today's price and nothing archived, and history the gear of its time", async () => {
+  const used = {
+    firearmId: newId(),
+    ammoProfileId: newId(),
+    pricePerRound: 0.01
+  };
+  const recent = synced(20, { disciplineCode: null });
+  const history = synced(10, {
+    disciplineCode: null,
+    origin: { ...recent.data.origin!, isBackfill: true }
+  });
+  const { store } = await renderApp({
+    path: 'scoreboard',
+    records: [
+      {
+        kind: 'firearms',
+        id: used.firearmId,
+        data: { ...PISTOL, isArchived: true }
+      },
+      {
+        kind: 'ammo',
+        id: used.ammoProfileId,
+        data: { name: 'Pellets', calibre: '4.5 mm', pricePerRound: 0.02 }
+      },
+      synced(30, used),
+      recent,
+      history
+    ]
+  });
+
+  await press('Choose discipline');
+  fireEvent.press(await screen.findByRole('radio', { name: '10m Air Pistol' }));
+  await screen.findByText('Counted as 10m Air Pistol');
+
+  expect(store.summaries.get(history.id)).toMatchObject(used);
+  expect(store.summaries.get(recent.id)).toMatchObject({
+    ...used,
+    firearmId: undefined,
+    pricePerRound: 0.02
+  });
 });
 
 test('a training of sighters is counted as scored in one tap', async () => {
@@ -143,6 +187,25 @@ test('an edit keeps the shots that arrive while the form is open', async () => {
       shotCount: 59,
       warmupShots: 11,
       isEdited: true
+    })
+  );
+});
+
+test('shots that arrive while the form is open replace the rounds added in it', async () => {
+  const session = synced(30);
+  const { store } = await renderApp({
+    path: `sessions/${session.id}/shots`,
+    records: [session]
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Shot count'), '60');
+  await act(() => store.save('sessions', session.id, synced(50).data));
+  await press('Save');
+
+  await waitFor(() =>
+    expect(store.summaries.get(session.id)).toMatchObject({
+      scoredShots: 50,
+      shotCount: 60
     })
   );
 });

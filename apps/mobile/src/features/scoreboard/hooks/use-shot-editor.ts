@@ -14,6 +14,7 @@ import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
 import {
   saveEdits,
+  withLayer,
   type SessionEdits
 } from '@/features/scoreboard/review.repository';
 import { useForm } from '@/lib/forms/use-form';
@@ -29,8 +30,8 @@ interface Draft extends SessionEdits {
   remembers: boolean;
 }
 
-function editsOf({ edits, unscoredRounds }: SessionEdits): SessionEdits {
-  return { edits, unscoredRounds };
+function editsOf({ edits, unscoredRounds, shots }: Session): SessionEdits {
+  return { edits, unscoredRounds, shots };
 }
 
 function countIn(text: string): number | undefined {
@@ -75,7 +76,7 @@ export function useShotEditor(stored: Entity<'sessions'>) {
       navigation.goBack();
     }
   });
-  const session: Session = { ...stored, ...editsOf(form.draft) };
+  const session = withLayer(stored, form.draft);
   const summary = summariseSession(stored.id, session);
   const apply = (edited: Session, countText?: string) =>
     form.update({ ...editsOf(edited), countText });
