@@ -16,7 +16,7 @@ export async function spawnServer(
   const server = await spawnWith({ DATA_DIR: dataDir, ...env });
 
   return {
-    url: server.url,
+    ...server,
     async stop() {
       await server.stop();
       await rm(dataDir, { recursive: true });

@@ -27,7 +27,7 @@ function startingWith(text: string): RegExp {
 export class SpanishApp {
   constructor(readonly page: Page) {}
 
-  /** Covered screens stay in the page, so each of these looks only at what shows. */
+  /** Screens under a pushed one stay in the page, hidden. */
   byId(testId: string): Locator {
     return this.page.getByTestId(testId).filter({ visible: true });
   }
