@@ -37,7 +37,7 @@ test('acceptance check 10: two new sessions, synced twice, are added once', asyn
   const [older, newer] = account.shootDaily(2).map(deviceTotal);
 
   await press(page, 'Sync');
-  await expect(page.getByText('Scoreboard: 2 added')).toBeVisible();
+  await expect(page.getByText('Scoreboard: 2 sessions added')).toBeVisible();
   await press(page, 'Sync');
   await expect(page.getByText('Nothing new on the scoreboard')).toBeVisible();
 

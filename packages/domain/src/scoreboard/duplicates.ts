@@ -1,3 +1,4 @@
+import { groupBy } from '../group-by';
 import { LIMITS } from '../limits';
 import type { Session } from '../schemas/session.schema';
 import { isCloudSession } from '../sessions/cloud-session';
@@ -18,54 +19,50 @@ function rankOf(session: SessionSummary): number {
   );
 }
 
-/** A card typed in whole rings still matches the scoreboard's decimal total. */
-function looksTheSame(kept: SessionSummary, extra: SessionSummary): boolean {
-  return (
-    kept.disciplineCode !== null &&
-    kept.disciplineCode === extra.disciplineCode &&
-    kept.scoredShots === extra.scoredShots &&
-    extra.total !== null &&
-    extra.total ===
-      (kept.scoring === extra.scoring ? kept.total : kept.otherTotal)
-  );
+/** Two sessions of one day as a pair, if they have the same discipline, length and total. */
+export function pairOf(
+  a: SessionSummary,
+  b: SessionSummary
+): Duplicate | undefined {
+  if (
+    a.scoredShots !== b.scoredShots ||
+    a.disciplineCode !== b.disciplineCode ||
+    a.disciplineCode === null ||
+    rankOf(a) === rankOf(b)
+  ) {
+    return undefined;
+  }
+
+  const kept = rankOf(a) > rankOf(b) ? a : b;
+  const extra = kept === a ? b : a;
+  // A card typed in whole rings still matches the scoreboard's decimal total.
+  const total = kept.scoring === extra.scoring ? kept.total : kept.otherTotal;
+
+  return total !== null && total === extra.total ? { kept, extra } : undefined;
 }
 
-/** Pairs with the same day, discipline, length and total. No session is in two pairs. */
+/** No session is in two pairs. */
 export function findDuplicates(
   sessions: readonly SessionSummary[],
   isDeclined: (pair: Duplicate) => boolean
 ): Duplicate[] {
-  const byDay = new Map<string, SessionSummary[]>();
   const paired = new Set<SessionSummary>();
-  const pairs: Duplicate[] = [];
 
-  for (const session of sessions) {
-    const sameDay = byDay.get(session.day) ?? [];
+  return groupBy(sessions, ({ day }) => day).flatMap(sameDay =>
+    sameDay.flatMap((session, at) => {
+      for (const other of sameDay.slice(0, at)) {
+        const pair = !paired.has(other) && pairOf(session, other);
 
-    for (const other of sameDay) {
-      const lead = rankOf(session) - rankOf(other);
-      const pair =
-        lead > 0
-          ? { kept: session, extra: other }
-          : { kept: other, extra: session };
+        if (pair && !isDeclined(pair)) {
+          paired.add(session).add(other);
 
-      if (
-        lead !== 0 &&
-        !paired.has(other) &&
-        looksTheSame(pair.kept, pair.extra) &&
-        !isDeclined(pair)
-      ) {
-        pairs.push(pair);
-        paired.add(session).add(other);
-        break;
+          return pair;
+        }
       }
-    }
 
-    sameDay.push(session);
-    byDay.set(session.day, sameDay);
-  }
-
-  return pairs;
+      return [];
+    })
+  );
 }
 
 /** The scoreboard's shots, with all that only the user could know. */

@@ -1,6 +1,6 @@
 import { groupByKey } from '../group-by';
 import { newestFirst, type SessionSummary } from '../sessions/session-summary';
-import { findDuplicates } from './duplicates';
+import { pairOf } from './duplicates';
 import { isSightersOnly } from './review';
 
 interface Change {
@@ -8,13 +8,18 @@ interface Change {
   after: SessionSummary | undefined;
 }
 
-function mayRaiseQuestion(sameDay: readonly SessionSummary[]): boolean {
-  return (
-    sameDay.some(
-      each => each.disciplineCode === null || isSightersOnly(each)
-    ) ||
-    (sameDay.length > 1 && findDuplicates(sameDay, () => false).length > 0)
-  );
+function mayRaiseQuestion(
+  session: SessionSummary,
+  at: number,
+  sameDay: readonly SessionSummary[]
+): boolean {
+  for (let earlier = 0; earlier < at; earlier++) {
+    if (pairOf(session, sameDay[earlier] ?? session)) {
+      return true;
+    }
+  }
+
+  return session.disciplineCode === null || isSightersOnly(session);
 }
 
 /** The days that may hold something to review, so that a save looks at its own day and not at ten years. */
@@ -55,7 +60,7 @@ export class ReviewDays {
   }
 
   private judge(day: string, sameDay: SessionSummary[]): void {
-    if (mayRaiseQuestion(sameDay)) {
+    if (sameDay.some(mayRaiseQuestion)) {
       this.open.set(day, sameDay);
       this.snapshot = undefined;
     } else if (this.open.delete(day)) {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import {
   faceFigures,
   shotsByFace,
@@ -87,13 +88,9 @@ function seriesTotalsOf(
 /** Each shot is measured from the centre of its own face's group. */
 function groupFigures(byFace: FaceShots[], counted: CountedShots) {
   const faces = byFace.map(shots => faceFigures(shots, counted));
-  const positionedShots = faces.reduce(
-    (sum, { group }) => sum + (group?.shots ?? 0),
-    0
-  );
-  const radii = faces.reduce(
-    (sum, { group }) => sum + (group ? group.meanRadiusMm * group.shots : 0),
-    0
+  const positionedShots = sumBy(faces, ({ group }) => group?.shots ?? 0);
+  const radii = sumBy(faces, ({ group }) =>
+    group ? group.meanRadiusMm * group.shots : 0
   );
   const potentials = byFace.map(({ shots }, at) => ({
     total: faces[at]?.potential ?? totalOf(shots, counted.scoring)
@@ -114,7 +111,7 @@ export function summariseSession(id: string, session: Session): SessionSummary {
   const { discipline, scoring, warmups } = counted;
   const shots = counted.series.flat();
   const series = seriesTotalsOf(session, counted);
-  const scoredShots = series.reduce((sum, each) => sum + each.shots, 0);
+  const scoredShots = sumBy(series, each => each.shots);
   const isSynced = session.source === 'scoreboard';
   const knowsOtherTotal =
     shots.length > 0 &&
@@ -183,7 +180,7 @@ export function stageTotalsOf(series: readonly SeriesTotal[]): SeriesTotal[] {
 
       return {
         stage,
-        shots: own.reduce((sum, { shots }) => sum + shots, 0),
+        shots: sumBy(own, ({ shots }) => shots),
         total: sumOfTotals(own)
       };
     });

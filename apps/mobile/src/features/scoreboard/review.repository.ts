@@ -13,6 +13,7 @@ import {
   withLaterShots,
   withSightersScored
 } from '@shooting/domain/scoreboard/shot-edits';
+import { disciplineOf } from '@shooting/domain/sessions/counted-shots';
 import type {
   RecordStore,
   RecordWrite,
@@ -133,7 +134,13 @@ export function saveEdits(
 
   return store.saveMany([
     ...(code ? remember(store, rememberFor, code) : []),
-    ...change(store, id, session => withLayer(session, layer))
+    ...change(store, id, session => {
+      const edited = withLayer(session, layer);
+
+      return code && !disciplineOf(session)
+        ? withUsualGear(store, edited, code)
+        : edited;
+    })
   ]);
 }
 

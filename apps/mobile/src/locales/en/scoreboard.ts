@@ -79,10 +79,10 @@ export const scoreboard = {
     more: 'The import continues in the background'
   },
   changes: {
-    added_one: '{{count}} added',
-    added_other: '{{count}} added',
-    updated_one: '{{count}} updated',
-    updated_other: '{{count}} updated',
+    added_one: '{{count}} session added',
+    added_other: '{{count}} sessions added',
+    updated_one: '{{count}} session updated',
+    updated_other: '{{count}} sessions updated',
     toReview_one: '{{count}} to review',
     toReview_other: '{{count}} to review'
   },
@@ -105,7 +105,7 @@ export const scoreboard = {
   },
   recheck: {
     title: 'Full re-check',
-    detail: 'Look through your whole history again'
+    detail: 'Read every session again, for corrections'
   },
   file: {
     title: 'Import a range file',
@@ -126,9 +126,7 @@ export const scoreboard = {
     restored: 'Session restored'
   },
   review: {
-    title: 'To review',
-    more_one: '{{count}} more to review',
-    more_other: '{{count}} more to review',
+    title: 'To review ({{total}})',
     sessions_one: '{{count}} session',
     sessions_other: '{{count}} sessions',
     which: 'Which discipline was this?',

@@ -25,7 +25,7 @@ export const scoreboard: typeof english = {
       'Este servidor no tiene configurado ningún servicio de marcador. Aun así, puedes importar el archivo que guarda tu galería.'
   },
   offline: {
-    title: 'Sin conexión: se sincronizará más tarde',
+    title: 'Sin conexión – se sincronizará más tarde',
     message:
       'Ahora no se puede comprobar el vínculo. Un marcador vinculado sigue sincronizándose en el servidor.'
   },
@@ -84,10 +84,10 @@ export const scoreboard: typeof english = {
     more: 'La importación continúa en segundo plano'
   },
   changes: {
-    added_one: '{{count}} añadida',
-    added_other: '{{count}} añadidas',
-    updated_one: '{{count}} actualizada',
-    updated_other: '{{count}} actualizadas',
+    added_one: '{{count}} sesión añadida',
+    added_other: '{{count}} sesiones añadidas',
+    updated_one: '{{count}} sesión actualizada',
+    updated_other: '{{count}} sesiones actualizadas',
     toReview_one: '{{count}} por revisar',
     toReview_other: '{{count}} por revisar'
   },
@@ -110,11 +110,11 @@ export const scoreboard: typeof english = {
   },
   recheck: {
     title: 'Comprobación completa',
-    detail: 'Repasa de nuevo todo tu historial'
+    detail: 'Busca correcciones en todo tu historial'
   },
   file: {
     title: 'Importar un archivo',
-    detail: 'El CSV que guarda una galería de tiro con SIUS'
+    detail: 'El CSV de una galería con SIUS'
   },
   unlink: {
     action: 'Desvincular',
@@ -124,7 +124,7 @@ export const scoreboard: typeof english = {
   },
   deleted: {
     title: 'Sesiones eliminadas',
-    detail: 'Restaura una sesión sincronizada o importada',
+    detail: 'Restaura las del marcador',
     emptyTitle: 'No hay sesiones eliminadas',
     message:
       'Una sesión del marcador que elimines no vuelve al sincronizar hasta que la restaures aquí.',
@@ -132,9 +132,7 @@ export const scoreboard: typeof english = {
     restored: 'Sesión restaurada'
   },
   review: {
-    title: 'Por revisar',
-    more_one: 'Queda {{count}} más',
-    more_other: 'Quedan {{count}} más',
+    title: 'Por revisar ({{total}})',
     sessions_one: '{{count}} sesión',
     sessions_other: '{{count}} sesiones',
     which: '¿De qué modalidad era?',
@@ -157,7 +155,7 @@ export const scoreboard: typeof english = {
     duplicateOfFile:
       'También importaste este resultado de un archivo. Al unirlas se conservan los disparos sincronizados con tu equipo y tus notas.',
     merge: 'Unir',
-    keepBoth: 'Conservar ambas',
+    keepBoth: 'Dejar las dos',
     merged: 'Sesiones unidas',
     keptBoth: 'Se conservan las dos sesiones'
   },

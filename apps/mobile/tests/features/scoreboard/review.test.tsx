@@ -1,33 +1,8 @@
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
-import { simulateSession } from '@shooting/domain/sample/simulated-shooter';
-import type { Session } from '@shooting/domain/schemas/session.schema';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { newId } from '@/store/new-id';
 import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
-
-const YESTERDAY = Date.now() - 86_400_000;
-const PISTOL = { name: 'Pistol', calibre: '4.5 mm', type: 'Air pistol' };
-
-function synced(shots: number, fields: Partial<Session> = {}) {
-  const data: Session = {
-    ...simulateSession(
-      seededRandom(1),
-      { spread: 1 },
-      {
-        disciplineCode: '10m-air-pistol',
-        startAt: YESTERDAY,
-        shots,
-        warmupShots: 10
-      }
-    ),
-    source: 'scoreboard',
-    origin: { provider: 'sius', externalId: 'one', exerciseName: 'Club night' },
-    ...fields
-  };
-
-  return { kind: 'sessions' as const, id: newId(), data };
-}
+import { PISTOL, synced } from './synced-session';
 
 test('an unknown name is asked once, and later sessions follow the answer', async () => {
   const unknown = () => synced(20, { disciplineCode: null });
@@ -99,6 +74,18 @@ test("an answer gives a new session today's price and nothing archived, and hist
   });
 });
 
+test('Home asks one question and leads to the rest', async () => {
+  await renderApp({
+    path: 'home',
+    records: [synced(20, { disciplineCode: null }), synced(0)]
+  });
+
+  expect(await screen.findByText('To review (2)')).toBeVisible();
+  expect(screen.queryByText('Count as scored')).toBeNull();
+  fireEvent.press(screen.getAllByRole('button', { name: 'See all' })[0]!);
+  expect(await screen.findByText('Count as scored')).toBeVisible();
+});
+
 test('a training of sighters is counted as scored in one tap', async () => {
   const training = synced(0);
   const { store } = await renderApp({
@@ -168,72 +155,6 @@ test("merging from the typed session's screen leads to the one that is left", as
   await press('Merge');
 
   expect(await screen.findByText('Adjust shots')).toBeVisible();
-});
-
-test('an edit keeps the shots that arrive while the form is open', async () => {
-  const session = synced(30);
-  const { store } = await renderApp({
-    path: `sessions/${session.id}/shots`,
-    records: [session]
-  });
-
-  fireEvent.press(await screen.findByRole('checkbox', { name: /^Shot 11,/ }));
-  expect(screen.getByLabelText('Shot count')).toHaveDisplayValue('29');
-  await act(() => store.save('sessions', session.id, synced(60).data));
-  await press('Save');
-
-  await waitFor(() =>
-    expect(store.summaries.get(session.id)).toMatchObject({
-      shotCount: 59,
-      warmupShots: 11,
-      isEdited: true
-    })
-  );
-});
-
-test('shots that arrive while the form is open replace the rounds added in it', async () => {
-  const session = synced(30);
-  const { store } = await renderApp({
-    path: `sessions/${session.id}/shots`,
-    records: [session]
-  });
-
-  fireEvent.changeText(await screen.findByLabelText('Shot count'), '60');
-  await act(() => store.save('sessions', session.id, synced(50).data));
-  await press('Save');
-
-  await waitFor(() =>
-    expect(store.summaries.get(session.id)).toMatchObject({
-      scoredShots: 50,
-      shotCount: 60
-    })
-  );
-});
-
-test('a bad count is refused, and a reset brings the original back', async () => {
-  const session = synced(30, {
-    origin: { provider: 'range-file', externalId: 'card' },
-    edits: { flippedWarmups: [0] }
-  });
-  const { store } = await renderApp({
-    path: `sessions/${session.id}/shots`,
-    records: [session]
-  });
-
-  fireEvent.changeText(await screen.findByLabelText('Shot count'), '28');
-  expect(screen.getAllByText('set aside')).toHaveLength(3);
-  fireEvent.changeText(screen.getByLabelText('Shot count'), '1,5');
-  await press('Save');
-  await screen.findByText('Enter a whole number from 0 to 1,000.');
-  await press(/^Reset/);
-  await press('Save');
-
-  await waitFor(() =>
-    expect(store.summaries.get(session.id)).toMatchObject({
-      shotCount: 30,
-      isEdited: false
-    })
-  );
 });
 
 test('a deleted session can be restored', async () => {

@@ -49,7 +49,7 @@ test('shows progress, history and what was not imported', async () => {
   await renderApp({ path: 'scoreboard' });
 
   expect(
-    await screen.findByText('2 added, 1 updated, 1 to review')
+    await screen.findByText('2 sessions added, 1 session updated, 1 to review')
   ).toBeVisible();
   expect(screen.getByText('Importing sessions: 40 of 250')).toBeVisible();
   expect(screen.getByText('Its shots could not be read')).toBeVisible();

@@ -103,7 +103,7 @@ function stagesIn(json: unknown): z.infer<typeof stageSchema>[] {
   ).filter(stage => stage != null);
   const shotCount = stages
     .flatMap(stage => [...stage.sightingShots, ...stage.competitionGroups])
-    .reduce((sum, group) => sum + group.length, 0);
+    .flat().length;
 
   if (shotCount === 0 && !/^(single|multi)stage$/i.test(reply?.type ?? '')) {
     throw new ProviderError('unreadable', 'The reply holds no list of shots.');

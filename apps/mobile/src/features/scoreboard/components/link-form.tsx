@@ -8,7 +8,13 @@ import { PasswordField } from '@/components/ui/password-field';
 import { TextField } from '@/components/ui/text-field';
 import { useLinkForm } from '@/features/scoreboard/hooks/use-link-form';
 
-export function LinkForm({ providerName }: { providerName: string }) {
+export function LinkForm({
+  providerName,
+  isRenewal
+}: {
+  providerName: string;
+  isRenewal: boolean;
+}) {
   const { t } = useTranslation('scoreboard');
   const { form, failure } = useLinkForm();
   const names = { provider: providerName };
@@ -35,7 +41,7 @@ export function LinkForm({ providerName }: { providerName: string }) {
       <Button
         size="large"
         icon={Link}
-        label={t('form.submit')}
+        label={t(isRenewal ? 'linkAgain' : 'form.submit')}
         busy={form.busy}
         onPress={() => void form.submit()}
       />

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { ImportProgress } from '@/features/scoreboard/components/import-progress';
 import { isActive } from '@/features/scoreboard/scoreboard.utils';
 import { useFormat } from '@/lib/format/use-format';
 
@@ -19,34 +19,6 @@ const TONES = {
   expired: 'danger',
   error: 'warning'
 } as const;
-
-export function ImportProgress({
-  done,
-  total
-}: NonNullable<ScoreboardLink['progress']>) {
-  const { t } = useTranslation('scoreboard');
-  const format = useFormat();
-
-  return (
-    <View className="gap-2">
-      <Text variant="small" tone="soft" numeric>
-        {total === null
-          ? t('progress.listing')
-          : t('progress.count', {
-              done: format.number(done),
-              total: format.number(total)
-            })}
-      </Text>
-      <ProgressBar
-        share={total ? done / total : 0}
-        label={t('progress.label')}
-      />
-      <Text variant="small" tone="muted">
-        {t('progress.hint')}
-      </Text>
-    </View>
-  );
-}
 
 interface Props {
   link: ScoreboardLink;
@@ -64,16 +36,18 @@ export function LinkStatusCard({ link, isSyncing, onSync }: Props) {
       <View className="flex-row items-center gap-3">
         <IconTile icon={Monitor} tone="accent" size={44} />
         <View className="flex-1">
-          <Text variant="subhead">{link.providerName}</Text>
-          <Text variant="small" tone="muted" numberOfLines={1}>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="subhead">{link.providerName}</Text>
+            <Badge
+              label={t(`status.${status}`)}
+              tone={TONES[status]}
+              testID="scoreboard-status"
+            />
+          </View>
+          <Text variant="small" tone="muted">
             {link.accountName}
           </Text>
         </View>
-        <Badge
-          label={t(`status.${status}`)}
-          tone={TONES[status]}
-          testID="scoreboard-status"
-        />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-line pt-4">
         <Text tone="muted">{t('lastSync')}</Text>

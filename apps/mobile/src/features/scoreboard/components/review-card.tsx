@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SelectSheet } from '@/components/ui/select-field';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { useReviewAnswers } from '@/features/scoreboard/hooks/use-review';
 import { useSessionFacts } from '@/features/scoreboard/hooks/use-session-facts';
@@ -49,17 +50,10 @@ function Question({
       <Text variant="small" tone="soft">
         {message}
       </Text>
-      <View className="flex-row flex-wrap gap-3">
-        {decline && (
-          <Button {...decline} variant="secondary" className="grow" />
-        )}
-        <Button
-          {...accept}
-          variant="secondary"
-          tone="accent"
-          className="grow"
-        />
-      </View>
+      <SideBySide>
+        {decline && <Button {...decline} variant="secondary" />}
+        <Button {...accept} variant="secondary" tone="accent" />
+      </SideBySide>
     </Card>
   );
 }

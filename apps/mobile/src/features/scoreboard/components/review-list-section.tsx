@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import {
   keyOfItem,
   ReviewCard
 } from '@/features/scoreboard/components/review-card';
 import { useReviewItems } from '@/features/scoreboard/hooks/use-review';
 
+interface Props {
+  most: number;
+  /** Offered when some questions do not show. */
+  onSeeAll?: () => void;
+}
+
 /** The first few open questions. The next moves up as each is answered. */
-export function ReviewListSection({ most }: { most: number }) {
+export function ReviewListSection({ most, onSeeAll }: Props) {
   const { t } = useTranslation('scoreboard');
   const items = useReviewItems();
 
@@ -17,15 +22,17 @@ export function ReviewListSection({ most }: { most: number }) {
   }
 
   return (
-    <Section title={t('review.title')}>
+    <Section
+      title={t('review.title', { total: items.length })}
+      action={
+        onSeeAll && items.length > most
+          ? { label: t('action.seeAll'), onPress: onSeeAll }
+          : undefined
+      }
+    >
       {items.slice(0, most).map(item => (
         <ReviewCard key={keyOfItem(item)} item={item} />
       ))}
-      {items.length > most && (
-        <Text variant="small" tone="muted">
-          {t('review.more', { count: items.length - most })}
-        </Text>
-      )}
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { ImportProgress } from '@/features/scoreboard/components/link-status-card';
+import { ImportProgress } from '@/features/scoreboard/components/import-progress';
 import { ReviewListSection } from '@/features/scoreboard/components/review-list-section';
 import { useScoreboardLink } from '@/features/scoreboard/hooks/use-scoreboard-link';
 import { useAppNavigation } from '@/lib/use-app-navigation';
@@ -11,6 +11,7 @@ export function ScoreboardReviewSection() {
   const { t } = useTranslation('scoreboard');
   const navigation = useAppNavigation();
   const { link } = useScoreboardLink();
+  const openLink = () => navigation.navigate('Scoreboard');
 
   return (
     <>
@@ -22,7 +23,7 @@ export function ScoreboardReviewSection() {
           actions={[
             {
               label: t('linkAgain'),
-              onPress: () => navigation.navigate('Scoreboard')
+              onPress: openLink
             }
           ]}
         />
@@ -32,7 +33,7 @@ export function ScoreboardReviewSection() {
           <ImportProgress {...link.progress} />
         </Card>
       )}
-      <ReviewListSection most={1} />
+      <ReviewListSection most={1} onSeeAll={openLink} />
     </>
   );
 }

@@ -43,7 +43,7 @@ function ShotCell({ shot, place, state, onToggle }: CellProps) {
           {value}
         </Text>
         {state !== 'scored' && (
-          <Text variant="micro" tone={tone} numberOfLines={1}>
+          <Text variant="micro" tone={tone} maxFontSizeMultiplier={1.2}>
             {t(`edit.state.${state}`)}
           </Text>
         )}

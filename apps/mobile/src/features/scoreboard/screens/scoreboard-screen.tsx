@@ -61,7 +61,9 @@ function LinkState({
           onSync={() => void syncAndReport()}
         />
       )}
-      {!isActive(link) && <LinkForm providerName={provider} />}
+      {!isActive(link) && (
+        <LinkForm providerName={provider} isRenewal={status === 'expired'} />
+      )}
     </>
   );
 }
