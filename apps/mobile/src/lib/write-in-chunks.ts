@@ -1,23 +1,21 @@
-const SLICE_MS = 40;
+import { runInSlices } from '@/lib/run-in-slices';
 
-/** Joins the parts of a long text into chunks, letting the screen draw between them. */
+/** Joins the parts of a long text into a chunk for each slice of time. */
 export async function writeInChunks(
   parts: Iterable<string>,
-  write: (chunk: string) => void
+  write: (chunk: string) => void,
+  signal?: AbortSignal
 ): Promise<void> {
-  let chunk = '';
-  let sliceEnd = Date.now() + SLICE_MS;
+  const pending: string[] = [];
+  const flush = () => write(pending.splice(0).join(''));
 
-  for (const part of parts) {
-    chunk += part;
-
-    if (Date.now() > sliceEnd) {
-      write(chunk);
-      chunk = '';
-      await new Promise(resolve => setTimeout(resolve));
-      sliceEnd = Date.now() + SLICE_MS;
+  function* collect() {
+    for (const part of parts) {
+      yield pending.push(part);
     }
+
+    flush();
   }
 
-  write(chunk);
+  await runInSlices(collect(), { signal, onProgress: flush });
 }

@@ -18,7 +18,8 @@ export function clearSharedFiles(): void {
 export async function shareFile({
   name,
   mimeType,
-  content
+  content,
+  signal
 }: SharedFile): Promise<void> {
   const file = new File(outbox(), name);
   file.create({ intermediates: true, overwrite: true });
@@ -26,7 +27,15 @@ export async function shareFile({
   if (typeof content === 'string' || content instanceof Uint8Array) {
     file.write(content);
   } else {
-    await writeInChunks(content, chunk => file.write(chunk, { append: true }));
+    await writeInChunks(
+      content,
+      chunk => file.write(chunk, { append: true }),
+      signal
+    );
+  }
+
+  if (signal?.aborted) {
+    return;
   }
 
   await shareAsync(file.uri, { mimeType, dialogTitle: name });

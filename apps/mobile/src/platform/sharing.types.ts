@@ -4,4 +4,6 @@ export interface SharedFile {
   mimeType: string;
   /** Text is written as UTF-8. A long one comes in parts, from a generator. */
   content: string | Uint8Array | Generator<string>;
+  /** Stops a text that is still coming in parts, and then nothing is shared. */
+  signal?: AbortSignal;
 }

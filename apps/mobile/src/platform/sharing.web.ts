@@ -11,7 +11,8 @@ export function clearSharedFiles(): void {
 export async function shareFile({
   name,
   mimeType,
-  content
+  content,
+  signal
 }: SharedFile): Promise<void> {
   const parts: BlobPart[] = [];
 
@@ -20,7 +21,15 @@ export async function shareFile({
   } else if (content instanceof Uint8Array) {
     parts.push(new Uint8Array(content));
   } else {
-    await writeInChunks(content, chunk => parts.push(chunk));
+    await writeInChunks(
+      content,
+      chunk => parts.push(new Blob([chunk])),
+      signal
+    );
+  }
+
+  if (signal?.aborted) {
+    return;
   }
 
   const link = document.createElement('a');

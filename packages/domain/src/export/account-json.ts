@@ -1,59 +1,47 @@
-import { KINDS, type Entity, type Kind } from '../schemas/kinds';
+import type { Firing } from '../gear/gear-usage';
+import {
+  PUBLIC_KINDS,
+  publicViewOf,
+  type PublicKind
+} from '../public-api/public-records';
+import type { Entity } from '../schemas/kinds';
 import type { Settings } from '../schemas/settings.schema';
-import { unpackShots } from '../sessions/packed-shots';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export interface AccountContents {
   email: string;
   exportedAt: string;
   settings: Settings;
-  list<K extends Kind>(kind: K): readonly Entity<K>[];
+  /** Newest first. */
+  summaries: readonly Firing[];
+  list(kind: PublicKind): Iterable<Entity<PublicKind>>;
 }
 
-function withReadableShots(session: Entity<'sessions'>) {
-  return {
-    ...session,
-    shots: unpackShots(session.shots).map(shot => ({
-      ...shot,
-      firedAt:
-        shot.firedAt === undefined
-          ? undefined
-          : new Date(shot.firedAt).toISOString()
-    }))
-  };
-}
-
-function* jsonList<Item>(
-  name: string,
-  items: readonly Item[],
-  shape: (item: Item) => unknown
-): Generator<string> {
-  yield `,\n"${name}":[`;
-
-  for (const [at, item] of items.entries()) {
-    yield (at === 0 ? '\n' : ',\n') + JSON.stringify(shape(item));
-  }
-
-  yield '\n]';
-}
-
-/** Every record as one JSON document, in parts, with a record to a line. */
+/** Every record as the REST API shows it: one JSON document, in parts, with a record to a line. */
 export function* accountJson({
   list,
+  summaries,
   ...account
 }: AccountContents): Generator<string> {
+  const view = publicViewOf(summaries);
+
   yield JSON.stringify({ formatVersion: FORMAT_VERSION, ...account }).slice(
     0,
     -1
   );
 
-  for (const kind of KINDS) {
-    if (kind === 'sessions') {
-      yield* jsonList(kind, list(kind), withReadableShots);
-    } else if (kind !== 'settings') {
-      yield* jsonList(kind, list(kind), record => record);
+  for (const kind of PUBLIC_KINDS) {
+    let separator = '\n';
+
+    yield `,\n"${kind}":[`;
+
+    for (const { id, ...stored } of list(kind)) {
+      yield separator + JSON.stringify(view(kind, id, stored));
+      separator = ',\n';
     }
+
+    yield '\n]';
   }
 
   yield '}\n';

@@ -15,9 +15,15 @@ import { readSettings } from '@/store/settings';
 
 export type ExportKind = 'everything' | 'sessions' | 'shots';
 
-function* sessionsOldestFirst(store: RecordStore) {
-  for (const { id } of [...store.summaries.all()].reverse()) {
-    const session = store.get('sessions', id);
+type OnProgress = (shareDone: number) => void;
+
+function* sessionsOldestFirst(store: RecordStore, onProgress: OnProgress) {
+  const summaries = [...store.summaries.all()].reverse();
+
+  for (const [at, { id }] of summaries.entries()) {
+    const session = store.peek('sessions', id);
+
+    onProgress(at / summaries.length);
 
     if (session) {
       yield session;
@@ -51,10 +57,12 @@ function tableOptions(
 export function exportFile(
   account: OpenAccount,
   kind: ExportKind,
-  decimalMark: DecimalMark
+  decimalMark: DecimalMark,
+  onProgress: OnProgress
 ): SharedFile {
   const { store, user } = account;
   const { timeZone } = deviceLocale();
+  const sessions = sessionsOldestFirst(store, onProgress);
   const now = new Date();
   const stem = `${i18n.t(`export.${kind}.file`, { ns: 'settings' })}-${localDayAt(now.getTime(), timeZone)}`;
 
@@ -66,7 +74,8 @@ export function exportFile(
         email: user.email,
         exportedAt: now.toISOString(),
         settings: readSettings(account),
-        list: each => store.list(each)
+        summaries: store.summaries.all(),
+        list: each => (each === 'sessions' ? sessions : store.list(each))
       })
     };
   }
@@ -76,9 +85,6 @@ export function exportFile(
   return {
     name: `${stem}.csv`,
     mimeType: 'text/csv',
-    content: write(
-      sessionsOldestFirst(store),
-      tableOptions(store, decimalMark, timeZone)
-    )
+    content: write(sessions, tableOptions(store, decimalMark, timeZone))
   };
 }

@@ -55,6 +55,7 @@ export const settings = {
     title: 'Export my data',
     incomplete:
       'This device has not finished downloading your history, so an export may lack older records. Sync first.',
+    writing: 'Writing the file…',
     copyTitle: 'Full copy',
     copyIntro:
       'Sessions with their shots, gear, licences and settings, in one file.',

@@ -60,6 +60,7 @@ export const settings: typeof english = {
     title: 'Exportar mis datos',
     incomplete:
       'Este dispositivo no ha terminado de descargar tu historial y a la exportación podrían faltarle datos. Sincroniza primero.',
+    writing: 'Creando el archivo…',
     copyTitle: 'Copia completa',
     copyIntro:
       'Sesiones con sus disparos, equipo, licencias y ajustes, en un solo archivo.',

@@ -1,5 +1,5 @@
 import type { DecimalMark } from '@shooting/domain/export/csv';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   exportFile,
   type ExportKind
@@ -18,18 +18,34 @@ export function useExport() {
     format.decimalMark
   );
   const [chosen, setChosen] = useState<ExportKind>();
+  const [percent, setPercent] = useState(0);
+  const running = useRef<AbortController>(null);
   const { run, busy } = useAttempt();
+
+  // A share sheet must not open over another screen, or for the next user.
+  useEffect(() => () => running.current?.abort(), []);
+
+  const start = (kind: ExportKind) =>
+    run(() => {
+      running.current = new AbortController();
+      setChosen(kind);
+      setPercent(0);
+
+      return shareFile({
+        ...exportFile(account, kind, decimalMark, share =>
+          setPercent(Math.floor(share * 100))
+        ),
+        signal: running.current.signal
+      });
+    });
 
   return {
     decimalMark,
     setDecimalMark,
     isComplete,
     running: busy ? chosen : undefined,
-    start: (kind: ExportKind) =>
-      run(() => {
-        setChosen(kind);
-
-        return shareFile(exportFile(account, kind, decimalMark));
-      })
+    shareDone: percent / 100,
+    start,
+    cancel: () => running.current?.abort()
   };
 }
