@@ -1,11 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
+import brand from './src/theme/brand-colors.json';
 
 const APP_ID = 'app.shootingsport.training';
-
-// From src/theme/palette.ts, which Expo's config loader cannot import.
-const PAGE = { light: '#F2EDE8', dark: '#1A1917' };
-const ORANGE = '#FF4D00';
 
 const cameraPermission =
   'The camera reads the holes in a paper target. The picture never leaves this device.';
@@ -41,7 +38,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
-      backgroundColor: PAGE.dark
+      backgroundColor: brand.page.dark
     },
     // The timer's cues must be on time while the app is in the background.
     permissions: androidPermissions('SCHEDULE_EXACT_ALARM'),
@@ -79,7 +76,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: ORANGE }
+      { icon: './assets/notification-icon.png', color: brand.orange }
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -87,8 +84,11 @@ const config: ExpoConfig = {
       {
         imageWidth: 160,
         image: './assets/splash-light.png',
-        backgroundColor: PAGE.light,
-        dark: { image: './assets/splash-dark.png', backgroundColor: PAGE.dark }
+        backgroundColor: brand.page.light,
+        dark: {
+          image: './assets/splash-dark.png',
+          backgroundColor: brand.page.dark
+        }
       }
     ]
   ],

@@ -1,10 +1,13 @@
+// In JSON because the app's config needs them too, and cannot import TypeScript.
+import brand from './brand-colors.json';
+
 export type ColorScheme = 'light' | 'dark';
 
-const ORANGE = { primary: '#FF4D00', onPrimary: '#1A1512' };
+const ORANGE = { primary: brand.orange, onPrimary: '#1A1512' };
 
 const LIGHT = {
   ...ORANGE,
-  page: '#F2EDE8',
+  page: brand.page.light,
   card: '#FFFFFF',
   raised: '#FAFAF8',
   fill: '#EDE8E2',
@@ -25,7 +28,7 @@ const LIGHT = {
 
 const DARK: typeof LIGHT = {
   ...ORANGE,
-  page: '#1A1917',
+  page: brand.page.dark,
   card: '#252422',
   raised: '#2E2C2A',
   fill: '#3D3B38',
