@@ -75,6 +75,9 @@ test('an address is kept through sign-in, and a recovery code resets the passwor
   });
   await press(page, 'Set new password');
   await expect(page).toHaveURL(/\/app\/home$/);
+  await expect(
+    page.getByText('Your recovery code has been used')
+  ).toBeInViewport();
 
   await page.getByRole('tab', { name: 'More' }).click();
   await press(page, /^Settings/);

@@ -42,6 +42,7 @@ export const auth = {
   recovery: {
     offer:
       'If you forget your password, only a recovery code gets you back in.',
+    used: 'Your recovery code has been used',
     decline: 'No, thanks',
     intro:
       'We send no e-mail, so a recovery code is the only way to reset a forgotten password.',

@@ -45,6 +45,7 @@ export const auth: typeof english = {
   recovery: {
     offer:
       'Si olvidas la contraseña, solo podrás entrar con un código de recuperación.',
+    used: 'Ya has usado tu código de recuperación',
     decline: 'No, gracias',
     intro:
       'No enviamos correos, así que el código de recuperación es la única forma de restablecer una contraseña olvidada.',

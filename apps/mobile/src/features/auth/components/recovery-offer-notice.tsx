@@ -8,11 +8,12 @@ import { useAppNavigation } from '@/lib/use-app-navigation';
 export function RecoveryOfferNotice() {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
-  const { isDue, settle } = useRecoveryOffer();
+  const { isDue, wasCodeUsed, settle } = useRecoveryOffer();
 
   return isDue ? (
     <Notice
       icon={LifeBuoy}
+      title={wasCodeUsed ? t('recovery.used') : undefined}
       message={t('recovery.offer')}
       actions={[
         {

@@ -6,6 +6,7 @@ import {
   requiredProblem,
   unlessProblems
 } from '@/features/auth/credentials.utils';
+import { reopenRecoveryOffer } from '@/features/auth/recovery-offer.repository';
 import { useForm } from '@/lib/forms/use-form';
 import { resetPassword, signIn, signUp } from '@/store/account.actions';
 import { useAccountStore } from '@/store/account.store';
@@ -27,7 +28,8 @@ export function useSignInForm() {
         password: requiredProblem(draft.password)
       }),
     onSubmit: (credentials, refuse) =>
-      signIn(credentials).catch(
+      signIn(credentials).then(
+        () => reopenRecoveryOffer(),
         onRefusal('invalid_credentials', () =>
           refuse({ password: t('problem.wrongCredentials') })
         )
@@ -70,7 +72,8 @@ export function useResetForm() {
         newPassword: newPasswordProblem(draft.newPassword)
       }),
     onSubmit: (reset, refuse) =>
-      resetPassword(reset).catch(
+      resetPassword(reset).then(
+        () => reopenRecoveryOffer('code-used'),
         onRefusal('invalid_recovery_code', () =>
           refuse({ recoveryCode: t('problem.wrongRecoveryCode') })
         )

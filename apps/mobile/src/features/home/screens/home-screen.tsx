@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { RecoveryOfferNotice } from '@/features/auth/components/recovery-offer-notice';
+import { useRecoveryOffer } from '@/features/auth/hooks/use-recovery-offer';
 import { ServiceDueSection } from '@/features/gear/components/service-due-section';
 import { LastSessionSection } from '@/features/home/components/last-session-section';
 import { QuickActions } from '@/features/home/components/quick-actions';
@@ -17,6 +18,7 @@ import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner'
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const sync = useSyncButton();
+  const { wasCodeUsed } = useRecoveryOffer();
 
   return (
     <Screen
@@ -33,6 +35,7 @@ export function HomeScreen() {
     >
       <QuickActions />
       <SyncStatusBanner />
+      {wasCodeUsed && <RecoveryOfferNotice />}
       <ScoreboardReviewSection />
       <ExpiringLicencesSection />
       <ServiceDueSection />
@@ -40,7 +43,7 @@ export function HomeScreen() {
       <LastSessionSection />
       <RecentRecordsSection />
       <TopRecommendationSection />
-      <RecoveryOfferNotice />
+      {!wasCodeUsed && <RecoveryOfferNotice />}
     </Screen>
   );
 }

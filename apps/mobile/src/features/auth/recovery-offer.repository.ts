@@ -1,0 +1,15 @@
+import { useAccountStore } from '@/store/account.store';
+
+export const RECOVERY_OFFER = 'recovery-code-offered';
+
+/** True once a code is made or the offer is turned down. */
+export type RecoveryOffer = true | 'code-used' | undefined;
+
+/** A sign-in brings fresh word of whether there is a code, so what this device noted is out of date. */
+export async function reopenRecoveryOffer(
+  offer?: Exclude<RecoveryOffer, true>
+): Promise<void> {
+  await useAccountStore
+    .getState()
+    .account?.store.local.set(RECOVERY_OFFER, offer);
+}
