@@ -1,68 +1,71 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import {
   recordsOf,
   sampleHistory
 } from '@shooting/domain/sample/sample-history';
+import { en, es } from '../support/app-texts';
 import { expect, test } from '../support/fixtures';
+import { enlargeText } from '../support/large-text';
+import { expectAccessible, expectTextToFit } from '../support/screen-checks';
+import type { Shooter } from '../support/shooter';
+import { tour, type Inspect } from '../support/tour';
+import {
+  emptyStops,
+  revealedStops,
+  routeStops,
+  SIGNED_OUT_STOPS
+} from '../support/tour-stops';
 
-const WCAG_A_AND_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const PASSES = [
+  { texts: en, locale: 'en-GB', colorScheme: 'light', textScale: 1 },
+  { texts: es, locale: 'es-ES', colorScheme: 'dark', textScale: 1.5 }
+] as const;
 
-async function expectAccessible(page: Page, screen: string): Promise<void> {
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
+const history = sampleHistory({
+  sessions: 60,
+  today: new Date().toISOString().slice(0, 10)
+});
 
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(WCAG_A_AND_AA)
-    .analyze();
+const inspect: Inspect = async (page, screen) => {
+  await expectAccessible(page, screen);
+  await expectTextToFit(page, screen);
+};
 
-  expect
-    .soft(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`)
-      ),
-      screen
-    )
-    .toEqual([]);
+async function openWithHistory(page: Page, shooter: Shooter): Promise<void> {
+  await shooter.seed(recordsOf({ ...history, settings: [] }));
+  await shooter.open(page);
+  await expect(page.getByTestId('session-row')).toBeVisible();
 }
 
-test('no main screen breaks a WCAG A or AA rule that axe can check', async ({
-  page,
-  shooter
-}) => {
-  test.slow();
+test.describe.configure({ mode: 'parallel' });
 
-  const today = new Date().toISOString().slice(0, 10);
-  const history = sampleHistory({ sessions: 120, today });
-  const records = recordsOf({ ...history, settings: [] });
-  const lastId = (kind: string) =>
-    records.filter(record => record.kind === kind).at(-1)?.id;
+for (const { texts, locale, colorScheme, textScale } of PASSES) {
+  test.describe(`${locale}, ${colorScheme}, text at ${textScale}×: WCAG A and AA hold and no text is cut off`, () => {
+    test.use({ locale, colorScheme, reducedMotion: 'reduce' });
+    test.slow();
+    test.beforeEach(({ page }) => enlargeText(page, textScale));
 
-  await shooter.seed(records);
-  await page.goto('/app/sign-in');
-  await expectAccessible(page, 'sign-in');
-  await shooter.open(page);
-  await expect(page.getByTestId('level')).not.toHaveText('Not enough data');
+    test('from sign-in to an empty account', async ({ page, shooter }) => {
+      await page.goto('/app/sign-in');
+      await tour(page, SIGNED_OUT_STOPS, texts, inspect);
+      await shooter.call('PATCH', '/account', { mainDiscipline: null });
+      await shooter.open(page, 'onboarding');
+      await tour(page, [['onboarding']], texts, inspect);
+      await page
+        .getByRole('button', { name: texts.common.action.continue })
+        .click();
+      await expect(page.getByTestId('level')).toBeVisible();
+      await tour(page, emptyStops(), texts, inspect);
+    });
 
-  for (const screen of [
-    'home',
-    'sessions',
-    'sessions/new',
-    `sessions/${lastId('sessions')}`,
-    'progress',
-    'gear',
-    `gear/firearms/${lastId('firearms')}`,
-    `gear/ammo/${lastId('ammo')}`,
-    'licences',
-    'costs',
-    'timer',
-    'scan',
-    'recommendations',
-    'rules',
-    'scoreboard',
-    'settings'
-  ]) {
-    await page.goto(`/app/${screen}`);
-    await expectAccessible(page, screen);
-  }
-});
+    test('on every route', async ({ page, shooter }) => {
+      await openWithHistory(page, shooter);
+      await tour(page, routeStops(history), texts, inspect);
+    });
+
+    test('in sheets and dialogs', async ({ page, shooter }) => {
+      await openWithHistory(page, shooter);
+      await tour(page, revealedStops(history, texts), texts, inspect);
+    });
+  });
+}
