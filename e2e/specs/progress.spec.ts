@@ -16,6 +16,27 @@ function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
+/** Counts WebGL's draw calls from the moment that the page has stopped making them. */
+async function countCanvasDraws(page: Page): Promise<() => Promise<number>> {
+  await page.evaluate(`window.draws = 0;
+    for (const name of ['drawArrays', 'drawElements', 'drawRangeElements']) {
+      const draw = WebGL2RenderingContext.prototype[name];
+      WebGL2RenderingContext.prototype[name] = function (...all) {
+        window.draws++;
+        return draw.apply(this, all);
+      };
+    }`);
+
+  const takeCount = () =>
+    page.evaluate<number>('[window.draws, (window.draws = 0)][0]');
+
+  do {
+    await page.waitForTimeout(1000);
+  } while ((await takeCount()) > 0);
+
+  return takeCount;
+}
+
 test('acceptance check 5: 565 beats 560 with confetti, a medal and a notification; acceptance check 6: deleting it falls back to 560', async ({
   page,
   shooter
@@ -93,12 +114,17 @@ test('a restored history is quiet, and its chart scrubs, filters and opens a ses
   await expect(page.getByTestId('celebration')).toBeHidden();
 
   await chart.hover();
+
+  const canvasDraws = await countCanvasDraws(page);
+
   await page.mouse.down();
   await page.mouse.move(0, ((await chart.boundingBox())?.y ?? 0) + 96, {
     steps: 8
   });
   await page.mouse.up();
   await expect(chart).toHaveAttribute('aria-valuenow', '0');
+  // Scrubbing moves the cursor and the readout, and leaves the plot alone.
+  expect(await canvasDraws()).toBe(0);
 
   const first = await readout.innerText();
 
@@ -108,6 +134,7 @@ test('a restored history is quiet, and its chart scrubs, filters and opens a ses
 
   await page.getByRole('tab', { name: 'Per 10 shots' }).click();
   await expect(page.getByTestId('readout-perTen')).toHaveText(/^\d\d\.\d$/);
+  await expect.poll(canvasDraws).toBeGreaterThan(0);
   await expect(
     page.getByRole('button', { name: 'Length: All lengths' })
   ).toBeVisible();

@@ -4,22 +4,30 @@ import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { MarkBadges } from '@/features/progress/components/mark-badges';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+import { useCrowded } from '@/theme/use-crowded';
 
-/** A row that ends in a mark's value and margin. */
+/** A row that ends in a mark's value and margin; large text moves them below. */
 export function MarkRow({ mark, previous, ...row }: RecordStep & ListRowProps) {
   const { words } = useProgressWords();
+  const crowded = useCrowded();
+  const figures = (
+    <View
+      className={
+        crowded
+          ? 'flex-row flex-wrap items-center gap-x-2'
+          : 'max-w-[45%] items-end gap-1'
+      }
+    >
+      <Text variant="subhead" numeric>
+        {words.value(mark)}
+      </Text>
+      <MarkBadges mark={mark} previous={previous} />
+    </View>
+  );
 
   return (
-    <ListRow
-      {...row}
-      trailing={
-        <View className="max-w-[45%] items-end gap-1">
-          <Text variant="subhead" numeric>
-            {words.value(mark)}
-          </Text>
-          <MarkBadges mark={mark} previous={previous} />
-        </View>
-      }
-    />
+    <ListRow {...row} trailing={!crowded && figures}>
+      {crowded && figures}
+    </ListRow>
   );
 }

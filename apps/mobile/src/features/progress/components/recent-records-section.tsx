@@ -1,4 +1,6 @@
+import type { Progress } from '@shooting/domain/progress/progress';
 import { recentRecordsOf } from '@shooting/domain/progress/records';
+import { useDeferredValue } from 'react';
 import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { MarkRow } from '@/features/progress/components/mark-row';
@@ -13,7 +15,12 @@ const SHOWN = 3;
 export function RecentRecordsSection() {
   const { t, format, words } = useProgressWords();
   const { openRecord } = useProgressLinks();
-  const records = recentRecordsOf(Object.values(useProgress()), useToday());
+  // Finding the records reads the whole history once, which Home's first frame must not wait for.
+  const progress = useDeferredValue<Progress | null>(useProgress(), null);
+  const records = recentRecordsOf(
+    progress ? Object.values(progress) : [],
+    useToday()
+  );
 
   return records.length > 0 ? (
     <Section title={t('records.recent')}>

@@ -74,7 +74,7 @@ export function ScrubbedTrend({
               {valueText}
             </Text>
             {record && <Badge tone="success" label={record} />}
-            {match && <Badge label={match} />}
+            {match && <Badge tone="accent" label={match} />}
           </View>
           <Text variant="small" tone="muted">
             {rolling ? day + (crowded ? '\n' : ' · ') + rolling : day}

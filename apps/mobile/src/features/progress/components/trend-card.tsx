@@ -13,6 +13,7 @@ import {
   type TrendChart,
   type TrendQuery
 } from '@/features/progress/hooks/use-trend-chart';
+import { useCrowded } from '@/theme/use-crowded';
 
 const LEGEND = {
   session: 'h-1.5 w-1.5 rounded-full bg-muted',
@@ -47,11 +48,16 @@ function Legend({ trend, hasGear }: { trend: Trend; hasGear: boolean }) {
 /** The whole period's figures, however few of its sessions are drawn. */
 function PeriodFigures({ chart }: { chart: TrendChart }) {
   const { t } = useTranslation('progress');
+  const crowded = useCrowded();
 
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 border-t border-line pt-3">
+    <View className="flex-row flex-wrap justify-between gap-y-2 border-t border-line pt-3">
       {chart.figures.map(([name, value]) => (
-        <View key={name} accessible className="gap-0.5">
+        <View
+          key={name}
+          accessible
+          className={crowded ? 'min-w-[50%] gap-0.5' : 'gap-0.5 pr-2'}
+        >
           <Text variant="caption" tone="muted">
             {t(`trend.figures.${name}`)}
           </Text>

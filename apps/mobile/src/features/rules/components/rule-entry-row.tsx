@@ -16,6 +16,9 @@ interface Props {
   terms?: readonly string[];
 }
 
+/** A line must not end between a figure and its unit. */
+const BEFORE_UNIT = /(\d) (?=(k?g|[cm]?m|s|min|J)[ .,;:)]|[€%×])/g;
+
 export function RuleEntryRow({ entry, language, source, terms = [] }: Props) {
   const colors = useColors();
   const [title, text] = entry[language];
@@ -25,7 +28,7 @@ export function RuleEntryRow({ entry, language, source, terms = [] }: Props) {
     fontFamily: FONT_FAMILY.semibold
   };
   const marked = (words: string) =>
-    highlight(words, terms).map((run, at) =>
+    highlight(words.replace(BEFORE_UNIT, '$1\u00A0'), terms).map((run, at) =>
       run.isMatch ? (
         <Span key={at} testID="rules-match" style={mark}>
           {run.text}

@@ -14,10 +14,12 @@ import { TimerDial } from '@/features/timer/components/timer-dial';
 import { useTimerControls } from '@/features/timer/hooks/use-timer-controls';
 import { useTimerReading } from '@/features/timer/hooks/use-timer-reading';
 import { clockText, seriesText } from '@/features/timer/timer.utils';
+import { useCrowded } from '@/theme/use-crowded';
 
 export function TimerRunSection({ run }: { run: TimerRun }) {
   const { t } = useTranslation('timer');
   const controls = useTimerControls(run);
+  const crowded = useCrowded();
   const reading = useTimerReading(run);
   const { status, step, nextStep, seriesCount } = reading;
   const isFinished = status === 'finished';
@@ -57,10 +59,17 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
                 variant="danger"
                 size="large"
                 label={t('stop')}
+                className="px-2"
                 onPress={controls.stop}
               />
             )}
-            <Button {...main} size="large" />
+            {/* An icon would push Resume onto a line of its own, and move the other buttons. */}
+            <Button
+              {...main}
+              {...(crowded && { icon: undefined })}
+              size="large"
+              className="px-2"
+            />
           </SideBySide>
         </>
       }
