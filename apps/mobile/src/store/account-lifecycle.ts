@@ -13,6 +13,9 @@ import { forgetUser, noteUser, openUserDevice } from '@/store/user-devices';
 /** A user is leaving this device, so whatever shows on their behalf must go. */
 export const departures = new Listeners<{ userId: string }>();
 
+/** The local value that holds when the user last left this device. */
+export const LEFT_AT = 'account.left-at';
+
 /** Named after the server, so that tokens never go to another one. */
 const signInSecret = () => `sign-in.${derivedId(server.url)}`;
 
@@ -34,7 +37,9 @@ export async function leaveAccount(
 ): Promise<void> {
   const { account } = useAccountStore.getState();
 
-  if (!account) {
+  await account?.store.local.set(LEFT_AT, Date.now()).catch(console.warn);
+
+  if (!account || account !== useAccountStore.getState().account) {
     return;
   }
 

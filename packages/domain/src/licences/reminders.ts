@@ -52,6 +52,16 @@ function wasSent({ key }: Reminder, { marks, now }: ReminderRules): boolean {
   return (marks[key] ?? Infinity) <= now;
 }
 
+/** Leaving the account cancels what is scheduled, so a reminder that was still to come was never sent. */
+export function marksKeptAfter(
+  marks: ReminderMarks,
+  leftAt = Infinity
+): ReminderMarks {
+  return Object.fromEntries(
+    Object.entries(marks).filter(([, fireAt]) => fireAt <= leftAt)
+  );
+}
+
 /** The reminders to hand to the system, soonest first, and the marks to keep once it has taken them. */
 export function planReminders(rules: ReminderRules): {
   scheduled: ScheduledReminder[];
@@ -81,7 +91,7 @@ export function planReminders(rules: ReminderRules): {
     scheduled,
     marks: Object.fromEntries([
       // Sent marks outlive their licence, so an undone delete or edit repeats nothing.
-      ...Object.entries(marks).filter(([, fireAt]) => fireAt <= now),
+      ...Object.entries(marksKeptAfter(marks, now)),
       ...scheduled.map(({ key, fireAt }) => [key, fireAt] as const)
     ])
   };

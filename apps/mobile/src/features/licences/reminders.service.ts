@@ -1,4 +1,5 @@
 import {
+  marksKeptAfter,
   planReminders,
   type ReminderMarks,
   type ReminderRules
@@ -10,6 +11,7 @@ import { i18n } from '@/locales/i18n';
 import { deviceLocale } from '@/platform/device-locale';
 import { notifications } from '@/platform/notifications';
 import type { NotificationPermission } from '@/platform/notifications.types';
+import { LEFT_AT } from '@/store/account-lifecycle';
 
 export const SENT_MARKS = 'licence-reminders.sent';
 export const SEEN_MARKS = 'licence-reminders.seen';
@@ -57,12 +59,12 @@ async function rebuild({
   }
 
   const marks = store.local.get<ReminderMarks>(SENT_MARKS) ?? {};
-  const now = Date.now();
+  const leftAt = store.local.get<number>(LEFT_AT);
   const plan = planReminders({
     licences,
     leadDays,
-    marks,
-    now,
+    marks: marksKeptAfter(marks, leftAt),
+    now: Date.now(),
     timeZone: deviceLocale().timeZone
   });
   const isWanted = (key: string) =>
@@ -99,6 +101,10 @@ async function rebuild({
 
   if (JSON.stringify(plan.marks) !== JSON.stringify(marks)) {
     await store.local.set(SENT_MARKS, plan.marks);
+  }
+
+  if (leftAt !== undefined) {
+    await store.local.set(LEFT_AT, undefined);
   }
 }
 

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
-import { leaveAccount } from '@/store/account-lifecycle';
+import { openWhenSignedIn } from '@/lib/awaited-address';
+import { enterAccount, leaveAccount } from '@/store/account-lifecycle';
 import { saveSetting } from '@/store/settings';
 import { device } from '../../support/fake-device';
 import { press } from '../../support/press';
@@ -68,4 +69,30 @@ test('with notifications denied, the reminder shows in the app until it is dismi
   await press('Dismiss');
   expect(screen.queryByText('Time to renew your licence')).toBeNull();
   expect(scheduled()).toEqual([]);
+});
+
+test('a reminder that a sign-out cancelled was not sent', async () => {
+  const held = licence({ expiryDate: inDays(10) });
+  const { userId } = await renderApp({ records: [held] });
+  const later = Date.now() + 5 * 24 * 3_600_000;
+
+  await expectScheduled([[7, inDays(3)]]);
+  await act(() => leaveAccount());
+
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
+
+  openWhenSignedIn(`/app/licences/${held.id}`);
+  await act(() =>
+    enterAccount({
+      accessToken: 'access',
+      refreshToken: 'refresh',
+      user: {
+        id: userId,
+        email: 'shooter@example.com',
+        mainDiscipline: '10m-air-pistol'
+      }
+    })
+  );
+  await waitFor(() => expect(screen.getAllByText('Passed')).toHaveLength(3));
+  clock.mockRestore();
 });
