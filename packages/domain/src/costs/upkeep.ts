@@ -1,8 +1,7 @@
-import { sumBy } from 'es-toolkit/math';
-import { leadingCount } from '../sorted';
 import type { GearBook } from '../gear/gear-book';
 import { lineOf } from '../gear/gear-usage';
 import { placeOfService } from '../gear/round-count';
+import { leadingCount } from '../sorted';
 
 interface Span {
   from: number;
@@ -61,14 +60,4 @@ export function upkeepOf(book: GearBook, firearmId: string): Upkeep {
         : 0;
     }
   };
-}
-
-export function unspreadUpkeepCents(
-  book: GearBook,
-  firearmId?: string
-): number {
-  return sumBy(
-    firearmId ? [firearmId] : [...book.maintenanceByFirearm.keys()],
-    id => upkeepOf(book, id).unspreadCents
-  );
 }

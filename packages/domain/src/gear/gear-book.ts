@@ -2,6 +2,7 @@ import type { Entity } from '../schemas/kinds';
 import { groupByKey } from '../group-by';
 import { compareText } from '../sorted';
 import type { GearUsage } from './gear-usage';
+import { drawsOnLots } from './lot-draws';
 
 export type Firearm = Entity<'firearms'>;
 export type Ammo = Entity<'ammo'>;
@@ -29,9 +30,11 @@ export interface GearBook {
   purchases: ReadonlyMap<string, Purchase>;
   licences: ReadonlyMap<string, Licence>;
   purchasesByLicence: ReadonlyMap<string | undefined, Purchase[]>;
-  purchasesByAmmo: ReadonlyMap<string | undefined, Purchase[]>;
+  purchasesByAmmo: ReadonlyMap<string, Purchase[]>;
   maintenanceByFirearm: ReadonlyMap<string, Maintenance[]>;
   sightsByFirearm: ReadonlyMap<string, Sight[]>;
+  /** What each lot gave to sessions that name only its profile. */
+  drawnByLot: ReadonlyMap<string, number>;
   usage: GearUsage;
 }
 
@@ -49,6 +52,10 @@ function byId<T extends { id: string }>(records: readonly T[]): Map<string, T> {
 
 export function gearBookOf(records: GearRecords, usage: GearUsage): GearBook {
   const purchases = records.purchases.slice().sort(oldestFirst);
+  const purchasesByAmmo = groupByKey(purchases, each => each.ammoProfileId);
+  const draws = [...usage.lotlessLines].flatMap(([ammoId, line]) => [
+    ...drawsOnLots(purchasesByAmmo.get(ammoId) ?? [], line, usage.firedByLot)
+  ]);
 
   return {
     firearms: byId(records.firearms),
@@ -56,7 +63,7 @@ export function gearBookOf(records: GearRecords, usage: GearUsage): GearBook {
     purchases: byId(purchases),
     licences: byId(records.licences),
     purchasesByLicence: groupByKey(purchases, each => each.licenceId),
-    purchasesByAmmo: groupByKey(purchases, each => each.ammoProfileId),
+    purchasesByAmmo,
     maintenanceByFirearm: groupByKey(
       records.maintenance.slice().sort(oldestFirst),
       entry => entry.firearmId
@@ -71,6 +78,7 @@ export function gearBookOf(records: GearRecords, usage: GearUsage): GearBook {
         ),
       entry => entry.firearmId
     ),
+    drawnByLot: new Map(draws),
     usage
   };
 }
@@ -95,7 +103,7 @@ export function isInUse(
         )
       );
     case 'ammo':
-      return usage.usedProfiles.has(id) || book.purchasesByAmmo.has(id);
+      return usage.lotlessLines.has(id) || book.purchasesByAmmo.has(id);
     case 'purchases':
       return usage.firedByLot.has(id);
     case 'licences':

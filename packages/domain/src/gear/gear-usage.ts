@@ -6,7 +6,7 @@ import { compareText, leadingCount } from '../sorted';
 export type Firing = SessionGear &
   Pick<SessionSummary, 'id' | 'day' | 'shotAt' | 'shotCount' | 'warmupShots'>;
 
-/** One firearm's logged rounds, laid end to end. A place on it is a number of rounds from its start. */
+/** The logged rounds of one firearm or profile, laid end to end. A place on it is a number of rounds from its start. */
 export interface RoundLine {
   /** Oldest first. */
   sessions: Firing[];
@@ -17,12 +17,17 @@ export interface RoundLine {
 
 /** All that the gear logs need from the sessions. */
 export interface GearUsage {
+  /** By firearm. */
   lines: ReadonlyMap<string, RoundLine>;
+  /** By profile, for the sessions that name one and no lot. */
+  lotlessLines: ReadonlyMap<string, RoundLine>;
+  /** Only the sessions that name the lot. */
   firedByLot: ReadonlyMap<string, number>;
-  /** Profiles that a session names. */
-  usedProfiles: ReadonlySet<string>;
   sessionsNeedingGear: number;
 }
+
+/** The line of the sessions that name no firearm. */
+export const NO_FIREARM = '';
 
 const EMPTY_LINE: RoundLine = { sessions: [], starts: [], rounds: 0 };
 
@@ -44,50 +49,49 @@ function extend(line: RoundLine, session: Firing, rounds: number): void {
   line.rounds += rounds;
 }
 
-function inDayOrder({ sessions }: RoundLine): RoundLine {
-  const line: RoundLine = { sessions: [], starts: [], rounds: 0 };
+function putInDayOrder(line: RoundLine): void {
+  const sessions = line.sessions.sort(firingOrder);
 
-  for (const session of sessions.sort(firingOrder)) {
-    extend(line, session, roundsFired(session));
-  }
-
-  return line;
+  Object.assign(line, { sessions: [], starts: [], rounds: 0 });
+  sessions.forEach(session => extend(line, session, roundsFired(session)));
 }
 
 /** A single pass over sessions that come newest first. */
 export function gearUsageOf(sessions: readonly Firing[]): GearUsage {
-  const lines = new Map<string, RoundLine & { lastDay?: PlainDate }>();
+  const lines = new Map<string, RoundLine>();
+  const lotlessLines = new Map<string, RoundLine>();
   const firedByLot = new Map<string, number>();
-  const usedProfiles = new Set<string>();
   // After a change of time zone, a later session can carry an earlier day.
-  const disordered = new Set<string>();
+  const disordered = new Set<RoundLine>();
   let sessionsNeedingGear = 0;
+
+  function add(to: typeof lines, id: string, session: Firing, rounds: number) {
+    const line = to.get(id);
+
+    if (!line) {
+      to.set(id, { sessions: [session], starts: [0], rounds });
+
+      return;
+    }
+
+    if (session.day < (line.sessions[line.sessions.length - 1] as Firing).day) {
+      disordered.add(line);
+    }
+
+    extend(line, session, rounds);
+  }
 
   for (let at = sessions.length - 1; at >= 0; at--) {
     const session = sessions[at] as Firing;
-    const { firearmId, ammoLotId, ammoProfileId, day } = session;
+    const { firearmId, ammoLotId, ammoProfileId } = session;
     const rounds = roundsFired(session);
 
-    if (firearmId) {
-      let line = lines.get(firearmId);
-
-      if (!line) {
-        line = { sessions: [], starts: [], rounds: 0, lastDay: day };
-        lines.set(firearmId, line);
-      }
-
-      if (day < (line.lastDay ?? day)) {
-        disordered.add(firearmId);
-      }
-
-      line.lastDay = day;
-      extend(line, session, rounds);
-    }
+    add(lines, firearmId ?? NO_FIREARM, session, rounds);
 
     if (ammoLotId) {
       firedByLot.set(ammoLotId, (firedByLot.get(ammoLotId) ?? 0) + rounds);
     } else if (ammoProfileId) {
-      usedProfiles.add(ammoProfileId);
+      add(lotlessLines, ammoProfileId, session, rounds);
     }
 
     if (needsGear(session)) {
@@ -95,15 +99,12 @@ export function gearUsageOf(sessions: readonly Firing[]): GearUsage {
     }
   }
 
-  disordered.forEach(id => lines.set(id, inDayOrder(lineOf({ lines }, id))));
+  disordered.forEach(putInDayOrder);
 
-  return { lines, firedByLot, usedProfiles, sessionsNeedingGear };
+  return { lines, lotlessLines, firedByLot, sessionsNeedingGear };
 }
 
-export function lineOf(
-  { lines }: Pick<GearUsage, 'lines'>,
-  firearmId: string
-): RoundLine {
+export function lineOf({ lines }: GearUsage, firearmId: string): RoundLine {
   return lines.get(firearmId) ?? EMPTY_LINE;
 }
 
@@ -113,4 +114,8 @@ export function placeAfter(
   isEarlier: (session: Firing) => boolean
 ): number {
   return line.starts[leadingCount(line.sessions, isEarlier)] ?? line.rounds;
+}
+
+export function placeAtStartOf(line: RoundLine, day: PlainDate): number {
+  return placeAfter(line, session => session.day < day);
 }

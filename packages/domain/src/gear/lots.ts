@@ -5,15 +5,21 @@ import type { GearBook, Purchase } from './gear-book';
 
 type GearChoices = Pick<GearBook, 'firearms' | 'purchases' | 'ammo'>;
 
+export function firedFrom(book: GearBook, lotId: string): number {
+  return (
+    (book.usage.firedByLot.get(lotId) ?? 0) + (book.drawnByLot.get(lotId) ?? 0)
+  );
+}
+
 /** Bought, plus corrections, minus fired. It can be negative. */
 export function stockOf(
-  { usage }: GearBook,
+  book: GearBook,
   lot: Pick<Purchase, 'id' | 'quantity' | 'corrections'>
 ): number {
   return (
     lot.quantity +
     sumBy(lot.corrections ?? [], ({ rounds }) => rounds) -
-    (usage.firedByLot.get(lot.id) ?? 0)
+    firedFrom(book, lot.id)
   );
 }
 
@@ -33,7 +39,10 @@ export function withCountedStock<Lot extends Purchase>(
 
   return rounds === 0
     ? lot
-    : { ...lot, corrections: [...(lot.corrections ?? []), { date, rounds }] };
+    : {
+        ...lot,
+        corrections: [...(lot.corrections ?? []), { date, rounds, counted }]
+      };
 }
 
 /** In currency units and never rounded. */
@@ -86,4 +95,23 @@ export function currentGear(book: GearChoices, gear: SessionGear): SessionGear {
     firearmId: firearm?.isArchived ? undefined : firearm?.id,
     ...ammoChoiceOf(book, profile?.isArchived ? undefined : ammo?.id)
   };
+}
+
+/** Once its lot is spent, a new session moves on to the profile's oldest lot with rounds left. */
+export function withStockedLot(
+  book: GearBook,
+  gear: SessionGear,
+  day: PlainDate
+): SessionGear {
+  const spent = book.purchases.get(gear.ammoLotId ?? '');
+  const next =
+    spent && stockOf(book, spent) <= 0
+      ? book.purchasesByAmmo
+          .get(spent.ammoProfileId)
+          ?.find(
+            lot => !lot.isArchived && lot.date <= day && stockOf(book, lot) > 0
+          )
+      : undefined;
+
+  return next ? { ...gear, ...ammoChoiceOf(book, next.id) } : gear;
 }

@@ -1,12 +1,8 @@
 import type { PlainDate } from '../dates/plain-date';
 import type { Firearm, Maintenance } from './gear-book';
-import { placeAfter, type RoundLine } from './gear-usage';
+import { placeAfter, placeAtStartOf, type RoundLine } from './gear-usage';
 
 type Opening = Pick<Firearm, 'openingRoundCount' | 'openingCountDate'>;
-
-function placeAtStartOf(line: RoundLine, day: PlainDate): number {
-  return placeAfter(line, session => session.day < day);
-}
 
 function placeAtEndOf(line: RoundLine, day: PlainDate): number {
   return placeAfter(line, session => session.day <= day);

@@ -1,5 +1,5 @@
 import type { GearBook, Licence, Purchase } from '../gear/gear-book';
-import { isSameCalibre } from '../gear/names';
+import { isSameCalibre } from '../gear/calibres';
 import type { Limit } from '../schemas/licence.schema';
 
 export type PurchaseScope = Partial<
@@ -60,4 +60,15 @@ export function coverageOf(
 
     return !isUsedAtRange && fit.limit && isForFirearm;
   };
+}
+
+/** Oldest first. */
+export function coveredPurchases(
+  book: GearBook,
+  licence: Licence,
+  limit: Limit
+): Purchase[] {
+  return (book.purchasesByLicence.get(licence.id) ?? []).filter(
+    coverageOf(book, limit)
+  );
 }

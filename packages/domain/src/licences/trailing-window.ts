@@ -1,3 +1,5 @@
+import { dayNumber } from '../dates/plain-date';
+import type { Purchase } from '../gear/gear-book';
 import { leadingCount } from '../sorted';
 
 export interface Bought {
@@ -10,6 +12,14 @@ export interface Window {
   /** The last of its days. */
   end: number;
   total: number;
+}
+
+export function dated(purchases: readonly Purchase[]) {
+  return purchases.map(purchase => ({
+    purchase,
+    day: dayNumber(purchase.date),
+    quantity: purchase.quantity
+  }));
 }
 
 /** Sums over windows of a fixed length, for purchases that run oldest first. */

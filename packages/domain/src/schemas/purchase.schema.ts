@@ -1,10 +1,19 @@
 import { z } from 'zod';
-import { cents, freeText, plainDate, positiveCount, recordId } from './fields';
+import {
+  cents,
+  count,
+  freeText,
+  plainDate,
+  positiveCount,
+  recordId
+} from './fields';
 
 /** Rounds added to a lot's stock, or taken from it, outside any session. */
 const stockCorrectionSchema = z.object({
   date: plainDate,
-  rounds: z.int().min(-1_000_000_000).max(1_000_000_000)
+  rounds: z.int().min(-1_000_000_000).max(1_000_000_000),
+  /** The stock that the user counted. */
+  counted: count.optional()
 });
 
 export const purchaseSchema = z.object({

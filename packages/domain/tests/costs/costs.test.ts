@@ -1,16 +1,13 @@
-import { sumBy } from 'es-toolkit/math';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
-import { costsByPeriod, totalCostOf } from '../../src/costs/cost-report';
-import {
-  allCosts,
-  firearmCosts,
-  sessionCostOf
-} from '../../src/costs/session-cost';
-import { unspreadUpkeepCents } from '../../src/costs/upkeep';
+import { costLedgerOf } from '../../src/costs/cost-report';
+import { periodAt } from '../../src/costs/periods';
+import { sessionCostOf } from '../../src/costs/session-cost';
 import { addDays } from '../../src/dates/calendar';
 import { localDayAt } from '../../src/dates/time-zone';
+import { lineOf } from '../../src/gear/gear-usage';
 import { ammoChoiceOf, lotPricePerRound } from '../../src/gear/lots';
 import {
   bookOf,
@@ -23,7 +20,9 @@ import {
 } from '../gear/fixtures';
 
 const shares = (book: ReturnType<typeof bookOf>) =>
-  firearmCosts(book, PISTOL.id).map(cost => cost.upkeepCents);
+  lineOf(book.usage, PISTOL.id).sessions.map(
+    session => sessionCostOf(book, session).upkeepCents
+  );
 
 test('9.50 for 500 is 0.019 a round, and warm-up shots are paid for', () => {
   const lot = purchase('2026-01-01', 500, { totalPriceCents: 950 });
@@ -56,14 +55,14 @@ test("a profile's new price leaves an old session alone", () => {
 });
 
 test('an unknown price stays unknown and out of the averages', () => {
-  const sessions = [
-    firing('2026-01-02', 50, { ammoLotId: 'missing' }),
-    firing('2026-01-03', 50, { pricePerRound: 0.2 })
-  ];
-  const costs = allCosts(bookOf({}, sessions), sessions);
-  const total = totalCostOf(costs);
+  const unpriced = firing('2026-01-02', 50, { ammoLotId: 'missing' });
+  const book = bookOf({}, [
+    unpriced,
+    firing('2026-01-03', 50, { pricePerRound: 0.2, firearmId: undefined })
+  ]);
+  const total = costLedgerOf(book).totalOf();
 
-  assert.equal(costs[0]?.ammoCents, null);
+  assert.equal(sessionCostOf(book, unpriced).ammoCents, null);
   assert.deepEqual(
     [
       total.unpricedSessions,
@@ -73,7 +72,7 @@ test('an unknown price stays unknown and out of the averages', () => {
     ],
     [1, 1000, 20, 1000]
   );
-  assert.equal(totalCostOf([]).perShotCents, null);
+  assert.equal(costLedgerOf(bookOf({})).totalOf().perShotCents, null);
 });
 
 test('a 60 € service over 30 sessions costs 60 €', () => {
@@ -104,7 +103,7 @@ test('a service reaches to the next paid one, and the last waits for rounds', ()
   ]);
 
   assert.deepEqual(shares(book), [0, 300, 600, 150]);
-  assert.equal(unspreadUpkeepCents(book), 700);
+  assert.equal(costLedgerOf(book).unspreadCents, 700);
 });
 
 test("a service's round count says which of that day's sessions came first", () => {
@@ -156,14 +155,22 @@ test('shares plus the part not yet spread equal what was paid', () => {
     fc.property(sessions, services, (fired, maintenance) => {
       const book = bookOf({ maintenance }, fired);
       const oneByOne = fired.map(each => sessionCostOf(book, each).upkeepCents);
-      const spread = totalCostOf(allCosts(book, fired)).upkeepCents;
+      const { totalOf, unspreadCents } = costLedgerOf(book);
+      const spread = totalOf().upkeepCents;
+      const byMonth = [0, 1].map(at =>
+        totalOf(periodAt({ today: '2028-02-20', firstWeekday: 1 }, 'month', at))
+      );
 
       assert.equal(
-        spread + unspreadUpkeepCents(book),
+        spread + unspreadCents,
         sumBy(maintenance, entry => entry.costCents ?? 0)
       );
       assert.equal(
         sumBy(oneByOne, cents => cents),
+        spread
+      );
+      assert.equal(
+        sumBy(byMonth, month => month.upkeepCents),
         spread
       );
       assert.ok(oneByOne.every(cents => Number.isInteger(cents) && cents >= 0));
@@ -175,19 +182,19 @@ test('shares plus the part not yet spread equal what was paid', () => {
 function periods(
   days: string[],
   unit: 'week' | 'month',
-  through: string,
+  today: string,
   firstWeekday = 1
 ) {
-  const costs = days.map(day => ({
-    day,
-    rounds: 1,
-    ammoCents: 100,
-    upkeepCents: 0
-  }));
-
-  return costsByPeriod(costs, { unit, count: 2, through, firstWeekday }).map(
-    ({ from, to, totalCents }) => [from, to, totalCents]
+  const { totalOf } = costLedgerOf(
+    bookOf(
+      {},
+      days.map(day => firing(day, 1, { pricePerRound: 1 }))
+    )
   );
+
+  return [-1, 0]
+    .map(offset => periodAt({ today, firstWeekday }, unit, offset))
+    .map(period => [period.from, period.to, totalOf(period).totalCents]);
 }
 
 test('a Sunday ends a week that starts on Monday, and opens one that starts on Sunday', () => {

@@ -4,7 +4,6 @@ import { isInUse } from '../../src/gear/gear-book';
 import { lastUsedGear } from '../../src/gear/last-used-gear';
 import { compareLots } from '../../src/gear/lot-comparison';
 import { currentGear } from '../../src/gear/lots';
-import { isSameCalibre } from '../../src/gear/names';
 import { sightSteps } from '../../src/gear/sight-log';
 import { percentOfSoundSpeed, velocityBandOf } from '../../src/gear/velocity';
 import { bookOf, firing, PISTOL, purchase, RIMFIRE } from './fixtures';
@@ -20,23 +19,6 @@ test('acceptance check 9: 320 m/s is transonic', () => {
     'supersonic'
   ]);
   assert.equal(Math.round(percentOfSoundSpeed(320)), 93);
-});
-
-test('calibres match as people type them', () => {
-  for (const typed of [
-    '22lr',
-    '22 L.R.',
-    '0.22 Long Rifle',
-    '.22',
-    'cal. 22'
-  ]) {
-    assert.equal(isSameCalibre('.22 LR', typed), true, typed);
-  }
-
-  assert.equal(isSameCalibre('4,5 mm', '4.5mm'), true);
-  assert.equal(isSameCalibre('.22', '.223 Rem'), false);
-  assert.equal(isSameCalibre('.22 LR', '.22 Short'), false);
-  assert.equal(isSameCalibre('.22 LR', ' '), undefined);
 });
 
 test("net clicks restart at a new zero, in the order of the day's entries", () => {

@@ -50,7 +50,9 @@ test('stock may go negative, and a count corrects it', () => {
   const counted = withCountedStock(book, lot, 10, '2026-01-03');
 
   assert.equal(stockOf(book, lot), -15);
-  assert.deepEqual(counted.corrections, [{ date: '2026-01-03', rounds: 25 }]);
+  assert.deepEqual(counted.corrections, [
+    { date: '2026-01-03', rounds: 25, counted: 10 }
+  ]);
   assert.equal(stockOf(book, counted), 10);
 });
 

@@ -3,11 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { dateOfDayNumber } from '../../src/dates/plain-date';
 import type { Licence, Purchase } from '../../src/gear/gear-book';
-import {
-  allowanceFor,
-  excessByPurchase,
-  limitStandings
-} from '../../src/licences/allowance';
+import { allowanceFor } from '../../src/licences/allowance';
+import { excessByPurchase } from '../../src/licences/excess';
+import { limitStandings } from '../../src/licences/standings';
 import {
   bookOf,
   firing,
@@ -184,7 +182,7 @@ test('the tightest limit decides, and firing frees a stock cap', () => {
   const allowance = allowanceFor(book, held, { date: '2026-06-03' });
 
   assert.equal(allowance?.allowed, 70);
-  assert.equal(allowance?.tightest.limit.basis, 'stock');
+  assert.equal(allowance?.tightest.basis, 'stock');
   assert.equal(allowanceFor(book, held, lot)?.allowed, 210);
 });
 

@@ -2,16 +2,6 @@ import type { GearRecords } from '@shooting/domain/gear/gear-book';
 
 export type GearKind = keyof GearRecords;
 
-export const COMMON_CALIBRES = [
-  '4.5 mm',
-  '.22 LR',
-  '.32 S&W Long',
-  '.38 Special',
-  '9 mm',
-  '.223 Rem',
-  '.308 Win'
-];
-
 export const GEAR_TABS = [
   'firearms',
   'ammo',

@@ -85,7 +85,7 @@ export function assignGear(
 
   return store.saveMany(
     sessionIds.flatMap(id => {
-      const session = store.get('sessions', id);
+      const session = store.peek('sessions', id);
 
       return session
         ? { kind: 'sessions', id, data: { ...session, ...changes } }

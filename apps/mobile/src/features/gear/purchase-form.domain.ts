@@ -1,13 +1,11 @@
 import type { PlainDate } from '@shooting/domain/dates/plain-date';
 import type { GearBook } from '@shooting/domain/gear/gear-book';
-import { isSameCalibre } from '@shooting/domain/gear/names';
+import { lotPricePerRound } from '@shooting/domain/gear/lots';
+import { isPellet, isSameCalibre } from '@shooting/domain/gear/calibres';
 import { reversed, pickable } from '@/features/gear/gear.utils';
 
-const PELLET_CALIBRES = ['4.5 mm', '.177', '5.5 mm'];
-
-function isPellet(calibre: string | undefined): boolean {
-  return PELLET_CALIBRES.some(each => isSameCalibre(each, calibre));
-}
+const CARTRIDGE_BOXES = [50, 100, 500];
+const PELLET_TINS = [500, 1000, 5000];
 
 function sole<T>(items: readonly T[]): T | undefined {
   return items.length === 1 ? items[0] : undefined;
@@ -77,4 +75,39 @@ export function suggestedLicenceId(
     sole(licences) ??
     sole(licences.filter(({ expiryDate }) => expiryDate >= date))
   )?.id;
+}
+
+/** What was bought of this ammunition lately and the usual boxes, less those over the allowance, which is offered in their place. */
+export function suggestedQuantities(
+  book: GearBook,
+  ammoId: string | undefined,
+  allowed = Infinity
+): number[] {
+  const lots = book.purchasesByAmmo.get(ammoId ?? '') ?? [];
+  const boxes = isPellet(book.ammo.get(ammoId ?? '')?.calibre)
+    ? PELLET_TINS
+    : CARTRIDGE_BOXES;
+  const quantities = [...lots.slice(-2).map(lot => lot.quantity), ...boxes].map(
+    quantity => Math.min(quantity, allowed)
+  );
+
+  return [...new Set(quantities)]
+    .filter(quantity => quantity > 0)
+    .sort((a, b) => a - b);
+}
+
+/** The quantity at the price that was last paid for this ammunition, or else at its profile's. */
+export function suggestedTotalCents(
+  book: GearBook,
+  ammoId: string | undefined,
+  quantity: number
+): number | undefined {
+  const paid = reversed(book.purchasesByAmmo.get(ammoId ?? '')).find(
+    lot => lot.totalPriceCents
+  );
+  const price = paid
+    ? lotPricePerRound(paid)
+    : book.ammo.get(ammoId ?? '')?.pricePerRound;
+
+  return price && quantity > 0 ? Math.round(price * quantity * 100) : undefined;
 }

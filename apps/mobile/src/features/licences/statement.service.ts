@@ -1,6 +1,6 @@
 import { toCsv } from '@shooting/domain/export/csv';
 import type { GearBook, Licence } from '@shooting/domain/gear/gear-book';
-import { excessByPurchase } from '@shooting/domain/licences/allowance';
+import { excessByPurchase } from '@shooting/domain/licences/excess';
 import { currentFormat } from '@/lib/format/use-format';
 import { i18n } from '@/locales/i18n';
 import { shareFile } from '@/platform/sharing';

@@ -1,64 +1,45 @@
-import {
-  costsByPeriod,
-  totalCostOf,
-  type PeriodUnit
-} from '@shooting/domain/costs/cost-report';
-import { allCosts, firearmCosts } from '@shooting/domain/costs/session-cost';
-import { unspreadUpkeepCents } from '@shooting/domain/costs/upkeep';
-import { addDays, startOfMonth } from '@shooting/domain/dates/calendar';
+import { costLedgerOf } from '@shooting/domain/costs/cost-report';
+import { periodAt, type PeriodUnit } from '@shooting/domain/costs/periods';
+import { range } from 'es-toolkit/math';
 import { useState } from 'react';
 import { listed } from '@/features/gear/gear.utils';
 import { useGearBook } from '@/features/gear/hooks/use-gear-book';
 import { useFormat } from '@/lib/format/use-format';
 import { useToday } from '@/lib/use-today';
-import { useSessionSummaries } from '@/store/use-records';
 
 const PERIODS_SHOWN = 12;
 
 export function useCostsScreen() {
   const book = useGearBook();
-  const sessions = useSessionSummaries();
-  const today = useToday();
-  const firstWeekday = useFormat().weekStart;
+  const calendar = { today: useToday(), firstWeekday: useFormat().weekStart };
   const [firearmId, setFirearmId] = useState<string | null>(null);
   const [{ unit, pagesBack }, setView] = useState<{
     unit: PeriodUnit;
     pagesBack: number;
   }>({ unit: 'month', pagesBack: 0 });
-  const costs = firearmId
-    ? firearmCosts(book, firearmId)
-    : allCosts(book, sessions);
-  const back = -pagesBack * PERIODS_SHOWN;
-  const through =
-    unit === 'month' ? startOfMonth(today, back) : addDays(today, back * 7);
-  const periods = costsByPeriod(costs, {
-    unit,
-    count: PERIODS_SHOWN,
-    through,
-    firstWeekday
-  });
-  const firstDay = periods[0]?.from ?? today;
-  const current = (of: PeriodUnit) =>
-    costsByPeriod(costs, {
-      unit: of,
-      count: 1,
-      through: today,
-      firstWeekday
-    })[0];
+  const { firstDay, unspreadCents, totalOf } = costLedgerOf(
+    book,
+    firearmId ?? undefined
+  );
+  const oldest = 1 - (pagesBack + 1) * PERIODS_SHOWN;
+  const periods = range(oldest, oldest + PERIODS_SHOWN)
+    .map(offset => periodAt(calendar, unit, offset))
+    .map(period => ({ ...period, ...totalOf(period) }));
 
   return {
-    isEmpty: sessions.length === 0 && book.maintenanceByFirearm.size === 0,
+    isEmpty: book.usage.lines.size + book.maintenanceByFirearm.size === 0,
     firearms: listed(book.firearms),
     firearmId,
     setFirearmId,
     unit,
     setUnit: (chosen: PeriodUnit) => setView({ unit: chosen, pagesBack: 0 }),
-    total: totalCostOf(costs),
-    thisWeek: current('week'),
-    thisMonth: current('month'),
-    unspreadCents: unspreadUpkeepCents(book, firearmId ?? undefined),
+    total: totalOf(),
+    thisWeek: totalOf(periodAt(calendar, 'week')),
+    thisMonth: totalOf(periodAt(calendar, 'month')),
+    unspreadCents,
     periods,
-    hasEarlier: costs.some(({ day }) => day < firstDay),
+    hasEarlier:
+      firstDay !== undefined && periods.every(({ from }) => firstDay < from),
     hasLater: pagesBack > 0,
     turn: (pages: number) => setView({ unit, pagesBack: pagesBack - pages })
   };

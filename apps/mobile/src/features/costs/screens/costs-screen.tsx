@@ -1,4 +1,5 @@
-import type { CostTotal, PeriodCost } from '@shooting/domain/costs/cost-report';
+import type { CostTotal } from '@shooting/domain/costs/cost-report';
+import type { Period } from '@shooting/domain/costs/periods';
 import Coins from 'lucide-react-native/icons/coins';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,15 +31,15 @@ export function CostsScreen() {
   const costs = useCostsScreen();
   const { unit, total, periods, firearms, unspreadCents } = costs;
   const unknown = t('word.unknown');
-  const titleOf = ({ from, to }: PeriodCost) =>
+  const titleOf = ({ from, to }: Period) =>
     unit === 'month'
       ? format.month(from)
       : `${format.shortDay(from)} – ${format.day(to)}`;
 
-  function amountOf(sum: CostTotal | undefined): string {
-    const amount = format.money(sum?.totalCents ?? 0);
+  function amountOf(sum: CostTotal): string {
+    const amount = format.money(sum.totalCents);
 
-    if (!sum?.unpricedSessions) {
+    if (sum.unpricedSessions === 0) {
       return amount;
     }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '@/components/ui/text-field';
-import { NameAndCalibreFields } from '@/features/gear/components/name-and-calibre-fields';
+import { CalibreField } from '@/features/gear/components/calibre-field';
 import { VelocityBadge } from '@/features/gear/components/velocity-badge';
 import type { useAmmoForm } from '@/features/gear/hooks/use-ammo-form';
 import { useFormat } from '@/lib/format/use-format';
@@ -12,10 +12,12 @@ export function AmmoFields({ form }: { form: ReturnType<typeof useAmmoForm> }) {
 
   return (
     <>
-      <NameAndCalibreFields
-        name={form.field('name')}
-        calibre={form.field('calibre')}
+      <TextField
+        label={t('name')}
+        autoCorrect={false}
+        {...form.field('name')}
       />
+      <CalibreField label={t('calibre')} {...form.field('calibre')} />
       <View className="gap-2">
         <TextField
           label={t('ammo.velocity')}

@@ -2,11 +2,11 @@ import type { Ammo } from '@shooting/domain/gear/gear-book';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChoiceProps } from '@/components/ui/choice.types';
-import { FormFooter } from '@/components/ui/form-footer';
 import type { PickerFieldProps } from '@/components/ui/picker-field';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { AmmoFields } from '@/features/gear/components/ammo-fields';
+import { SheetForm } from '@/features/gear/components/sheet-form';
 import { ADD_NEW } from '@/features/gear/gear.constants';
 import { useAmmoForm } from '@/features/gear/hooks/use-ammo-form';
 
@@ -27,10 +27,9 @@ function NewAmmo({
   });
 
   return (
-    <>
+    <SheetForm form={form} onCancel={onClose}>
       <AmmoFields form={form} />
-      <FormFooter onCancel={onClose} onSave={form.submit} busy={form.busy} />
-    </>
+    </SheetForm>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { NameAndCalibreFields } from '@/features/gear/components/name-and-calibre-fields';
+import { TextField } from '@/components/ui/text-field';
+import { CalibreField } from '@/features/gear/components/calibre-field';
 import { SuggestField } from '@/features/gear/components/suggest-field';
 import type { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
 
@@ -15,10 +16,12 @@ export function FirearmFields({
 
   return (
     <>
-      <NameAndCalibreFields
-        name={form.field('name')}
-        calibre={form.field('calibre')}
+      <TextField
+        label={t('name')}
+        autoCorrect={false}
+        {...form.field('name')}
       />
+      <CalibreField label={t('calibre')} {...form.field('calibre')} />
       <SuggestField
         label={t('firearm.type')}
         suggestions={TYPES.map(type => t(`firearm.types.${type}`))}

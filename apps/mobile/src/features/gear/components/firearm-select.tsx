@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ChoiceProps } from '@/components/ui/choice.types';
-import { FormFooter } from '@/components/ui/form-footer';
 import type { PickerFieldProps } from '@/components/ui/picker-field';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { FirearmFields } from '@/features/gear/components/firearm-fields';
+import { SheetForm } from '@/features/gear/components/sheet-form';
 import { ADD_NEW } from '@/features/gear/gear.constants';
 import { joinFacts, listed, pickable } from '@/features/gear/gear.utils';
 import { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
@@ -29,10 +29,9 @@ function NewFirearm({
   });
 
   return (
-    <>
+    <SheetForm form={form} onCancel={onClose}>
       <FirearmFields form={form} />
-      <FormFooter onCancel={onClose} onSave={form.submit} busy={form.busy} />
-    </>
+    </SheetForm>
   );
 }
 

@@ -1,29 +1,18 @@
 import type { Firearm } from '@shooting/domain/gear/gear-book';
 import { serviceStandings } from '@shooting/domain/gear/service-due';
-import {
-  serviceIntervalSchema,
-  type ServiceInterval
-} from '@shooting/domain/schemas/firearm.schema';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { FormFooter } from '@/components/ui/form-footer';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
+import { CountFields } from '@/features/gear/components/count-fields';
 import { FoldedRows } from '@/features/gear/components/folded-rows';
 import { ServiceRow } from '@/features/gear/components/service-row';
+import { SheetForm } from '@/features/gear/components/sheet-form';
 import { SuggestField } from '@/features/gear/components/suggest-field';
-import { withItem } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
+import { useIntervalForm } from '@/features/gear/hooks/use-interval-form';
 import { useServiceKinds } from '@/features/gear/hooks/use-service-kinds';
-import { attempt } from '@/lib/actions';
-import { checkAgainst } from '@/lib/forms/form-check';
-import { readFields, fieldText } from '@/lib/forms/read-fields';
-import { useForm } from '@/lib/forms/use-form';
 import { useToday } from '@/lib/use-today';
 
 interface EditorProps {
@@ -35,77 +24,26 @@ interface EditorProps {
 
 function IntervalEditor({ firearm, place, onClose }: EditorProps) {
   const { t } = useTranslation('gear');
-  const today = useToday();
   const kinds = useServiceKinds(null);
-  const writes = useGearWrites('firearms');
-  const edited = firearm.serviceIntervals?.[place ?? -1];
-
-  async function save(interval?: ServiceInterval) {
-    await writes.change(
-      firearm.id,
-      { serviceIntervals: withItem(firearm.serviceIntervals, place, interval) },
-      t(interval ? 'record.saved' : 'record.deleted')
-    );
-    onClose();
-  }
-
-  const form = useForm({
-    initial: {
-      kind: edited?.kind ?? '',
-      everyRounds: fieldText(edited?.everyRounds),
-      everyDays: fieldText(edited?.everyDays)
-    },
-    check: draft => {
-      const fields = readFields(draft);
-      const candidate = {
-        kind: fields.text('kind'),
-        everyRounds: fields.whole('everyRounds'),
-        everyDays: fields.whole('everyDays'),
-        since: edited?.since ?? today
-      };
-      const isEmpty = !fields.text('everyRounds') && !fields.text('everyDays');
-
-      return checkAgainst(serviceIntervalSchema, candidate, {
-        everyRounds: isEmpty ? t('interval.needsOne') : undefined,
-        ...fields.errors
-      });
-    },
-    onSubmit: value => save(value)
-  });
+  const { form, remove } = useIntervalForm(firearm, place, onClose);
 
   return (
-    <>
+    <SheetForm form={form} onCancel={onClose} onDelete={remove}>
       <SuggestField
         label={t('service.kind')}
         suggestions={kinds}
         {...form.field('kind')}
       />
-      <View className="flex-row gap-3">
-        <TextField
-          label={t('interval.everyRounds')}
-          inputMode="numeric"
-          className="flex-1"
-          {...form.field('everyRounds')}
-        />
-        <TextField
-          label={t('interval.everyDays')}
-          inputMode="numeric"
-          className="flex-1"
-          {...form.field('everyDays')}
-        />
-      </View>
+      <CountFields
+        fields={[
+          { label: t('interval.everyRounds'), ...form.field('everyRounds') },
+          { label: t('interval.everyDays'), ...form.field('everyDays') }
+        ]}
+      />
       <Text variant="small" tone="muted">
         {t('interval.hint')}
       </Text>
-      {edited && (
-        <Button
-          variant="danger"
-          label={t('action.delete')}
-          onPress={() => attempt(() => save())}
-        />
-      )}
-      <FormFooter onCancel={onClose} onSave={form.submit} busy={form.busy} />
-    </>
+    </SheetForm>
   );
 }
 

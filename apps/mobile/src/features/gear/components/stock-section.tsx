@@ -5,12 +5,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { z } from 'zod';
 import { IconButton } from '@/components/ui/button';
-import { FormFooter } from '@/components/ui/form-footer';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { FoldedRows } from '@/features/gear/components/folded-rows';
+import { SheetForm } from '@/features/gear/components/sheet-form';
 import { withItem } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
@@ -46,7 +46,7 @@ function StockCount({ lot, onClose }: { lot: Purchase; onClose: () => void }) {
   });
 
   return (
-    <>
+    <SheetForm form={form} onCancel={onClose}>
       <TextField
         label={t('lot.counted')}
         hint={t('lot.countHint')}
@@ -54,8 +54,7 @@ function StockCount({ lot, onClose }: { lot: Purchase; onClose: () => void }) {
         selectTextOnFocus
         {...form.field('counted')}
       />
-      <FormFooter onCancel={onClose} onSave={form.submit} busy={form.busy} />
-    </>
+    </SheetForm>
   );
 }
 

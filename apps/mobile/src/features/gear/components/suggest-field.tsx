@@ -13,15 +13,17 @@ export function SuggestField({
   return (
     <View className="gap-1">
       <TextField autoCorrect={false} {...field} />
-      <ChipRow
-        label={t('suggestions', { field: field.label })}
-        options={[...new Set(suggestions)].map(value => ({
-          value,
-          label: value
-        }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      {suggestions.length > 0 && (
+        <ChipRow
+          label={t('suggestions', { field: field.label })}
+          options={[...new Set(suggestions)].map(value => ({
+            value,
+            label: field.unit ? `${value} ${field.unit}` : value
+          }))}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { lotPricePerRound, stockOf } from '@shooting/domain/gear/lots';
-import { isSameCalibre } from '@shooting/domain/gear/names';
+import { isSameCalibre } from '@shooting/domain/gear/calibres';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import type { Choice } from '@/components/ui/choice.types';
 import {

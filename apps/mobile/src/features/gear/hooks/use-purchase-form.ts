@@ -9,7 +9,9 @@ import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import {
   suggestedAmmoId,
   suggestedFirearmId,
-  suggestedLicenceId
+  suggestedLicenceId,
+  suggestedQuantities,
+  suggestedTotalCents
 } from '@/features/gear/purchase-form.domain';
 import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
 import { checkAgainst } from '@/lib/forms/form-check';
@@ -33,8 +35,8 @@ function draftOf(
       string | null | undefined,
     licenceId: purchase ? (purchase.licenceId ?? null) : start.licenceId,
     quantity: fieldText(purchase?.quantity),
-    date: purchase?.date ?? today,
     totalPriceCents: fieldText(purchase?.totalPriceCents, 100),
+    date: purchase?.date ?? today,
     firearmId: purchase && (purchase.firearmId ?? null),
     lotNumber: purchase?.lotNumber ?? '',
     isUsedAtRange: purchase?.isUsedAtRange ?? false
@@ -45,7 +47,7 @@ export function usePurchaseForm(
   purchase: Purchase | undefined,
   start: PurchaseStart
 ) {
-  const { t, book } = useGearText();
+  const { t, book, format } = useGearText();
   const text = useLicenceText();
   const today = useToday();
   const writes = useGearWrites('purchases');
@@ -117,13 +119,22 @@ export function usePurchaseForm(
   });
   const { candidate, licenceId } = read(form.draft);
   const licence = book.licences.get(licenceId ?? '');
+  const allowance = allowanceOf(candidate) ?? null;
+  const { ammoProfileId, quantity = 0 } = candidate;
+  const usualCents = suggestedTotalCents(book, ammoProfileId, quantity);
 
   return {
     form,
     candidate,
     licenceId,
     licence,
-    allowance: allowanceOf(candidate) ?? null,
+    allowance,
+    quantities: suggestedQuantities(
+      book,
+      ammoProfileId,
+      allowance?.allowed
+    ).map(each => format.number(each)),
+    totals: usualCents ? [format.number(usualCents / 100, 2)] : [],
     isExpired:
       licence !== undefined &&
       expiryOf(licence, candidate.date).state === 'expired'

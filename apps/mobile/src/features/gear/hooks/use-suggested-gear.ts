@@ -2,18 +2,19 @@ import {
   lastUsedGear,
   type GearUse
 } from '@shooting/domain/gear/last-used-gear';
-import { currentGear } from '@shooting/domain/gear/lots';
+import { currentGear, withStockedLot } from '@shooting/domain/gear/lots';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import { readGearBook } from '@/features/gear/gear.repository';
 import { useUserStore } from '@/store/use-account';
 
-/** Gives a new session's gear: what was last used, less anything archived, at today's price. */
+/** Gives a new session's gear: what was last used, less anything archived or spent, at today's price. */
 export function useSuggestedGear() {
   const store = useUserStore();
 
-  return (session: Pick<GearUse, 'disciplineCode' | 'day'>): SessionGear =>
-    currentGear(
-      readGearBook(store),
-      lastUsedGear(store.summaries.all(), session)
-    );
+  return (session: Pick<GearUse, 'disciplineCode' | 'day'>): SessionGear => {
+    const book = readGearBook(store);
+    const last = lastUsedGear(store.summaries.all(), session);
+
+    return withStockedLot(book, currentGear(book, last), session.day);
+  };
 }

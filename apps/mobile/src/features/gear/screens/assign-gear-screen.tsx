@@ -2,7 +2,6 @@ import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { View } from 'react-native';
 import { VirtualList } from '@/components/styled/virtual-list';
 import { Button } from '@/components/ui/button';
 import { ChipRow } from '@/components/ui/chip';
@@ -11,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { EmptyView } from '@/components/ui/states';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
@@ -123,22 +123,22 @@ export function AssignGearScreen(start: AssignStart) {
                 value={filter.discipline}
                 onChange={discipline => changeFilter({ discipline })}
               />
-              <View className="flex-row gap-3">
+              <SideBySide stacks>
                 <DateField
                   label={t('assign.from')}
                   optional
-                  className="flex-1"
+
                   value={filter.from}
                   onChange={from => changeFilter({ from })}
                 />
                 <DateField
                   label={t('assign.to')}
                   optional
-                  className="flex-1"
+
                   value={filter.to}
                   onChange={to => changeFilter({ to })}
                 />
-              </View>
+              </SideBySide>
               <SwitchRow
                 label={t('assign.onlyNeeded')}
                 value={filter.onlyNeeded}

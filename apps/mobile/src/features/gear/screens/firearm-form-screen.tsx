@@ -1,9 +1,9 @@
 import type { Firearm } from '@shooting/domain/gear/gear-book';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChipRow } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
 import { FieldFrame } from '@/components/ui/field-frame';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { TextField } from '@/components/ui/text-field';
 import { FirearmFields } from '@/features/gear/components/firearm-fields';
 import { FormScreen } from '@/features/gear/components/form-screen';
@@ -60,12 +60,12 @@ function FirearmForm({ firearm }: { firearm: Firearm | undefined }) {
         />
       </FieldFrame>
       {unit && (
-        <View className="flex-row gap-3">
+        <SideBySide stacks>
           <TextField
             label={t('click.horizontal')}
             inputMode="decimal"
             unit={CLICK_UNITS[unit]}
-            className="flex-1"
+
             {...form.field('horizontal')}
           />
           <TextField
@@ -73,10 +73,10 @@ function FirearmForm({ firearm }: { firearm: Firearm | undefined }) {
             placeholder={t('click.same')}
             inputMode="decimal"
             unit={CLICK_UNITS[unit]}
-            className="flex-1"
+
             {...form.field('vertical')}
           />
-        </View>
+        </SideBySide>
       )}
       {unit === 'mm' && (
         <TextField

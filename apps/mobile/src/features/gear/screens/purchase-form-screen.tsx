@@ -10,6 +10,7 @@ import { AmmoSelect } from '@/features/gear/components/ammo-select';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
 import { FormScreen } from '@/features/gear/components/form-screen';
 import { FormGate } from '@/features/gear/components/record-gate';
+import { SuggestField } from '@/features/gear/components/suggest-field';
 import { pickable, listed } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import {
@@ -29,8 +30,16 @@ function PurchaseForm({
 }) {
   const { t, book, format, perRound } = useGearText();
   const text = useLicenceText();
-  const { form, candidate, licenceId, licence, allowance, isExpired } =
-    usePurchaseForm(purchase, start);
+  const {
+    form,
+    candidate,
+    licenceId,
+    licence,
+    allowance,
+    isExpired,
+    quantities,
+    totals
+  } = usePurchaseForm(purchase, start);
   const { ammoProfileId, quantity = 0, totalPriceCents } = candidate;
   const profiles = pickable(listed(book.ammo), ammoProfileId);
 
@@ -67,14 +76,15 @@ function PurchaseForm({
             quantity={quantity}
           />
         )}
-        <TextField
+        <SuggestField
+          suggestions={quantities}
           label={t('purchase.quantity')}
           inputMode="numeric"
           {...form.field('quantity')}
         />
       </View>
-      <DateField label={t('word.date')} {...form.field('date')} />
-      <TextField
+      <SuggestField
+        suggestions={totals}
         label={t('purchase.total')}
         hint={
           quantity > 0
@@ -86,6 +96,7 @@ function PurchaseForm({
         unit={format.currency}
         {...form.field('totalPriceCents')}
       />
+      <DateField label={t('word.date')} {...form.field('date')} />
       <FirearmSelect
         {...form.field('firearmId')}
         value={candidate.firearmId ?? null}

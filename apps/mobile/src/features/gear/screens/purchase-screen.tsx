@@ -1,5 +1,9 @@
 import type { Purchase } from '@shooting/domain/gear/gear-book';
-import { lotPricePerRound, stockOf } from '@shooting/domain/gear/lots';
+import {
+  firedFrom,
+  lotPricePerRound,
+  stockOf
+} from '@shooting/domain/gear/lots';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { HeaderMenu } from '@/components/ui/action-sheet';
@@ -79,7 +83,7 @@ function PurchaseDetail({ lot }: { lot: Purchase }) {
           },
           {
             label: t('lot.fired'),
-            value: format.number(book.usage.firedByLot.get(id) ?? 0)
+            value: format.number(firedFrom(book, id))
           },
           {
             label: t('ammo.each'),

@@ -1,4 +1,4 @@
-import { limitStandings } from '@shooting/domain/licences/allowance';
+import { limitStandings } from '@shooting/domain/licences/standings';
 import { Section } from '@/components/ui/section';
 import { FoldedRows } from '@/features/gear/components/folded-rows';
 import { pickable } from '@/features/gear/gear.utils';

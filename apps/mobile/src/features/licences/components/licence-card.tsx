@@ -1,5 +1,5 @@
 import type { Licence } from '@shooting/domain/gear/gear-book';
-import { limitStandings } from '@shooting/domain/licences/allowance';
+import { limitStandings } from '@shooting/domain/licences/standings';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { View } from 'react-native';
@@ -17,7 +17,8 @@ export function LicenceCard({ licence }: { licence: Licence }) {
   const { t, book, today, fullName, expiry } = useLicenceText();
   const navigation = useAppNavigation();
   const { state, badge, date } = expiry(licence);
-  const all = limitStandings(book, licence, today);
+  // An expired licence allows nothing, whatever is left of its limits.
+  const all = state === 'expired' ? [] : limitStandings(book, licence, today);
   const standings = all
     .filter(({ applies }) => applies)
     .sort((a, b) => a.remaining - b.remaining);
@@ -48,7 +49,7 @@ export function LicenceCard({ licence }: { licence: Licence }) {
       {standings.map((standing, place) => (
         <LimitMeter key={place} standing={standing} />
       ))}
-      {standings.length === 0 && (
+      {standings.length === 0 && state !== 'expired' && (
         <Text variant="small" tone="muted">
           {t(all.length === 0 ? 'limit.none' : 'limit.noneInForce')}
         </Text>

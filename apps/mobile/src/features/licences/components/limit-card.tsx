@@ -1,4 +1,4 @@
-import type { LimitStanding } from '@shooting/domain/licences/allowance';
+import type { LimitStanding } from '@shooting/domain/licences/standings';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';

@@ -1,17 +1,17 @@
-import type { LimitStanding } from '@shooting/domain/licences/allowance';
+import type { LimitStanding } from '@shooting/domain/licences/standings';
 import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { joinFacts } from '@/features/gear/gear.utils';
 import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
 
-/** One limit: what remains, what is used, and when more frees up. */
+/** One limit: what remains, what is used, and when more frees up. The bar empties as it is used, and fills red when it is exceeded. */
 export function LimitMeter({ standing }: { standing: LimitStanding }) {
-  const { t, counted, limitName, nextReturn } = useLicenceText();
+  const { t, counted, limitName, riseText } = useLicenceText();
   const { limit, applies, used, remaining } = standing;
   const isOver = remaining < 0;
   const name = limitName(limit);
-  const next = nextReturn(standing);
+  const next = riseText(standing.returns[0]);
 
   return (
     <View className="gap-2">
@@ -39,7 +39,7 @@ export function LimitMeter({ standing }: { standing: LimitStanding }) {
         </Text>
       </View>
       <ProgressBar
-        share={used / limit.quantity}
+        share={isOver ? 1 : remaining / limit.quantity}
         label={name}
         tone={isOver ? 'danger' : applies ? 'primary' : 'muted'}
       />

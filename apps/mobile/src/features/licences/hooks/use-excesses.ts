@@ -4,7 +4,7 @@ import {
   type GearRecords
 } from '@shooting/domain/gear/gear-book';
 import { gearUsageOf } from '@shooting/domain/gear/gear-usage';
-import { excessByPurchase } from '@shooting/domain/licences/allowance';
+import { excessByPurchase } from '@shooting/domain/licences/excess';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';

@@ -1,8 +1,6 @@
 import type { Licence } from '@shooting/domain/gear/gear-book';
-import type {
-  Allowance,
-  LimitStanding
-} from '@shooting/domain/licences/allowance';
+import type { Allowance } from '@shooting/domain/licences/allowance';
+import type { AllowanceReturn } from '@shooting/domain/licences/standings';
 import { expiryOf } from '@shooting/domain/licences/expiry';
 import type { Limit } from '@shooting/domain/schemas/licence.schema';
 import { useTranslation } from 'react-i18next';
@@ -50,20 +48,19 @@ export function useLicenceText() {
     );
   }
 
-  function nextReturn({ returns: [next] }: LimitStanding) {
-    return (
-      next &&
-      t('allowance.nextFrees', {
-        amount: format.number(next.remaining),
-        date: format.day(next.date)
-      })
-    );
+  function riseText(next: AllowanceReturn | undefined) {
+    return next && next.date > today
+      ? t('allowance.nextFrees', {
+          amount: format.number(next.remaining),
+          date: format.day(next.date)
+        })
+      : undefined;
   }
 
-  const decidedBy = ({ tightest }: Allowance) =>
+  const decidedBy = ({ tightest, nextRise }: Allowance) =>
     [
-      t('allowance.decidedBy', { limit: limitName(tightest.limit) }),
-      nextReturn(tightest)
+      t('allowance.decidedBy', { limit: limitName(tightest) }),
+      riseText(nextRise)
     ]
       .filter(Boolean)
       .join(' ');
@@ -76,7 +73,7 @@ export function useLicenceText() {
     today,
     className,
     limitName,
-    nextReturn,
+    riseText,
     decidedBy,
     fullName: (licence: Licence) =>
       joinFacts(className(licence), licence.number),

@@ -1,13 +1,13 @@
 import type { Licence } from '@shooting/domain/gear/gear-book';
 import { LICENCE_CLASSES } from '@shooting/domain/schemas/licence.schema';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DateField } from '@/components/ui/date-field';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { CountFields } from '@/features/gear/components/count-fields';
 import { FormScreen } from '@/features/gear/components/form-screen';
 import { FormGate } from '@/features/gear/components/record-gate';
 import { ExtraLimitsField } from '@/features/licences/components/extra-limits-field';
@@ -52,20 +52,15 @@ function LicenceForm({
           <Text variant="small" tone="muted">
             {t('limit.hint')}
           </Text>
-          <View className="flex-row gap-3">
-            <TextField
-              label={t('limit.purchaseLimit')}
-              inputMode="numeric"
-              className="flex-1"
-              {...form.field('purchaseLimit')}
-            />
-            <TextField
-              label={t('limit.period')}
-              inputMode="numeric"
-              className="flex-1"
-              {...form.field('limitPeriodDays')}
-            />
-          </View>
+          <CountFields
+            fields={[
+              {
+                label: t('limit.purchaseLimit'),
+                ...form.field('purchaseLimit')
+              },
+              { label: t('limit.period'), ...form.field('limitPeriodDays') }
+            ]}
+          />
           <ExtraLimitsField {...form.field('extraLimits')} />
         </Section>
       )}

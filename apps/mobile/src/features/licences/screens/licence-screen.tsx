@@ -1,5 +1,5 @@
 import type { Licence } from '@shooting/domain/gear/gear-book';
-import { limitStandings } from '@shooting/domain/licences/allowance';
+import { limitStandings } from '@shooting/domain/licences/standings';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';

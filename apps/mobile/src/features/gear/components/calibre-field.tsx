@@ -1,0 +1,20 @@
+import type { TextFieldProps } from '@/components/ui/text-field';
+import { SuggestField } from '@/features/gear/components/suggest-field';
+import { useFormat } from '@/lib/format/use-format';
+
+const COMMON_CARTRIDGES = [
+  '.22 LR',
+  '.32 S&W Long',
+  '.38 Special',
+  '9 mm',
+  '.223 Rem',
+  '.308 Win'
+];
+
+export function CalibreField(field: TextFieldProps) {
+  const pellet = `${useFormat().editable(4.5)} mm`;
+
+  return (
+    <SuggestField suggestions={[pellet, ...COMMON_CARTRIDGES]} {...field} />
+  );
+}

@@ -1,0 +1,30 @@
+import { addDays, startOfMonth, startOfWeek } from '../dates/calendar';
+import type { PlainDate } from '../dates/plain-date';
+
+export type PeriodUnit = 'week' | 'month';
+
+/** Both days are included. */
+export interface Period {
+  from: PlainDate;
+  to: PlainDate;
+}
+
+export interface PeriodCalendar {
+  today: PlainDate;
+  /** From 0, Sunday. */
+  firstWeekday: number;
+}
+
+/** The week or month that lies `offset` of them after today's. */
+export function periodAt(
+  { today, firstWeekday }: PeriodCalendar,
+  unit: PeriodUnit,
+  offset = 0
+): Period {
+  const startOf = (at: number) =>
+    unit === 'month'
+      ? startOfMonth(today, at)
+      : addDays(startOfWeek(today, firstWeekday), at * 7);
+
+  return { from: startOf(offset), to: addDays(startOf(offset + 1), -1) };
+}

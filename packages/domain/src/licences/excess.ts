@@ -1,0 +1,57 @@
+import type { PlainDate } from '../dates/plain-date';
+import type { GearBook, Purchase } from '../gear/gear-book';
+import type { Limit } from '../schemas/licence.schema';
+import { coveredPurchases, limitsOf } from './limits';
+import { dated, trailingWindows } from './trailing-window';
+
+/** For each purchase, the total that its limit had reached by the end of its day. */
+function runningTotals(limit: Limit, purchases: Purchase[]): number[] {
+  if (limit.basis === 'trailing') {
+    const bought = dated(purchases);
+    const windows = trailingWindows(bought, limit.days);
+
+    return bought.map(({ day }) => windows.endingOn(day).total);
+  }
+
+  const byPeriod = new Map<string, number>();
+  const byDate = new Map<PlainDate, number>();
+
+  for (const { date, quantity } of purchases) {
+    const period = limit.basis === 'calendar-year' ? date.slice(0, 4) : '';
+
+    if (limit.basis !== 'permit' || (date >= limit.from && date <= limit.to)) {
+      const total = (byPeriod.get(period) ?? 0) + quantity;
+
+      byPeriod.set(period, total);
+      byDate.set(date, total);
+    }
+  }
+
+  return purchases.map(({ date }) => byDate.get(date) ?? 0);
+}
+
+/**
+ * The purchases that took a quota past its limit, and how many of their rounds
+ * lie beyond it. Being derived, it finds an excess that two devices made together.
+ */
+export function excessByPurchase(book: GearBook): Map<string, number> {
+  const excesses = new Map<string, number>();
+
+  for (const licence of book.licences.values()) {
+    for (const limit of limitsOf(licence)) {
+      const purchases =
+        limit.basis === 'stock' ? [] : coveredPurchases(book, licence, limit);
+      const totals = runningTotals(limit, purchases);
+
+      purchases.forEach(({ id, quantity }, at) => {
+        const excess = Math.min(quantity, (totals[at] ?? 0) - limit.quantity);
+
+        if (excess > (excesses.get(id) ?? 0)) {
+          excesses.set(id, excess);
+        }
+      });
+    }
+  }
+
+  return excesses;
+}
