@@ -161,6 +161,7 @@ export const gear = {
     number: 'Lot number',
     named: '{{name}} · lot {{number}}',
     none: 'No particular lot',
+    oldest: 'From the oldest lot in stock',
     stock: 'In stock',
     left: '{{amount}} left',
     fired: 'Fired',
@@ -170,6 +171,7 @@ export const gear = {
     empty: 'This lot has no rounds left. You can still save.',
     count: 'Count stock',
     counted: 'Rounds left now',
+    wasCounted: 'counted {{amount}}',
     countHint:
       'The difference is kept as a correction. Costs and limits on purchases do not change.',
     corrections: 'Stock corrections',

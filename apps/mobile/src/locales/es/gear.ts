@@ -165,6 +165,7 @@ export const gear: typeof english = {
     number: 'Número de lote',
     named: '{{name}} · lote {{number}}',
     none: 'Sin lote concreto',
+    oldest: 'Del lote más antiguo que quede',
     stock: 'Existencias',
     left: 'Quedan {{amount}}',
     fired: 'Disparados',
@@ -174,6 +175,7 @@ export const gear: typeof english = {
     empty: 'A este lote no le quedan cartuchos. Puedes guardar igualmente.',
     count: 'Hacer recuento',
     counted: 'Cartuchos que quedan',
+    wasCounted: 'recuento: {{amount}}',
     countHint:
       'La diferencia se guarda como corrección. Los costes y los cupos de compra no cambian.',
     corrections: 'Correcciones de existencias',

@@ -78,11 +78,15 @@ export function StockSection({ lot }: { lot: Purchase }) {
       action={{ label: t('lot.count'), onPress: () => setCounting(true) }}
     >
       <FoldedRows items={lot.corrections ?? []} empty={t('lot.noCorrections')}>
-        {({ date, rounds }, place) => (
+        {({ date, rounds, counted }, place) => (
           <ListRow
             key={place}
             title={format.signed(rounds)}
-            detail={format.day(date)}
+            detail={[
+              format.day(date),
+              counted !== undefined &&
+                t('lot.wasCounted', { amount: format.number(counted) })
+            ]}
             trailing={
               <IconButton
                 icon={Trash}

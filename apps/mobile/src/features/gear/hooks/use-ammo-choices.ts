@@ -49,7 +49,10 @@ export function useAmmoChoices({
       {
         value: profile.id,
         label: profile.name,
-        detail: joinFacts(t('lot.none'), perRound(profile.pricePerRound))
+        detail: joinFacts(
+          t(lots.length > 0 ? 'lot.oldest' : 'lot.none'),
+          perRound(profile.pricePerRound)
+        )
       }
     ];
   });
