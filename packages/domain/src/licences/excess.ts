@@ -4,6 +4,12 @@ import type { Limit } from '../schemas/licence.schema';
 import { coveredPurchases, limitsOf } from './limits';
 import { dated, trailingWindows } from './trailing-window';
 
+export interface Excess {
+  /** How many of the purchase's rounds lie beyond the limit. */
+  rounds: number;
+  limit: Limit;
+}
+
 /** For each purchase, the total that its limit had reached by the end of its day. */
 function runningTotals(limit: Limit, purchases: Purchase[]): number[] {
   if (limit.basis === 'trailing') {
@@ -31,11 +37,11 @@ function runningTotals(limit: Limit, purchases: Purchase[]): number[] {
 }
 
 /**
- * The purchases that took a quota past its limit, and how many of their rounds
- * lie beyond it. Being derived, it finds an excess that two devices made together.
+ * The purchases that took a quota past its limit, each with its largest excess.
+ * Being derived, it finds one that two devices made together.
  */
-export function excessByPurchase(book: GearBook): Map<string, number> {
-  const excesses = new Map<string, number>();
+export function excessByPurchase(book: GearBook): Map<string, Excess> {
+  const excesses = new Map<string, Excess>();
 
   for (const licence of book.licences.values()) {
     for (const limit of limitsOf(licence)) {
@@ -44,10 +50,10 @@ export function excessByPurchase(book: GearBook): Map<string, number> {
       const totals = runningTotals(limit, purchases);
 
       purchases.forEach(({ id, quantity }, at) => {
-        const excess = Math.min(quantity, (totals[at] ?? 0) - limit.quantity);
+        const rounds = Math.min(quantity, (totals[at] ?? 0) - limit.quantity);
 
-        if (excess > (excesses.get(id) ?? 0)) {
-          excesses.set(id, excess);
+        if (rounds > (excesses.get(id)?.rounds ?? 0)) {
+          excesses.set(id, { rounds, limit });
         }
       });
     }

@@ -5,6 +5,7 @@ import { dateOfDayNumber } from '../../src/dates/plain-date';
 import type { Licence, Purchase } from '../../src/gear/gear-book';
 import { allowanceFor } from '../../src/licences/allowance';
 import { excessByPurchase } from '../../src/licences/excess';
+import { limitsOf } from '../../src/licences/limits';
 import { limitStandings } from '../../src/licences/standings';
 import {
   bookOf,
@@ -203,7 +204,10 @@ test('an excess that two devices made between them is found', () => {
       licences: [held]
     });
 
-    assert.deepEqual([...excessByPurchase(book)], [[late.id, 60]]);
+    assert.deepEqual(
+      [...excessByPurchase(book)],
+      [[late.id, { rounds: 60, limit: limitsOf(held)[0] }]]
+    );
     assert.equal(limitStandings(book, held, '2026-06-04')[0]?.remaining, -60);
   }
 });

@@ -22,17 +22,18 @@ export function suggestedAmmoId(book: GearBook): string | undefined {
   );
 }
 
-/** The one firearm that takes this ammunition. */
+/** The firearm that this ammunition was last bought for, or the only one that takes it. */
 export function suggestedFirearmId(
   book: GearBook,
   ammoId: string | undefined
 ): string | undefined {
   const calibre = book.ammo.get(ammoId ?? '')?.calibre;
+  const firearms = pickable([...book.firearms.values()]);
+  const lastId = book.purchasesByAmmo.get(ammoId ?? '')?.at(-1)?.firearmId;
 
-  return sole(
-    pickable([...book.firearms.values()]).filter(firearm =>
-      isSameCalibre(firearm.calibre, calibre)
-    )
+  return (
+    firearms.find(({ id }) => id === lastId) ??
+    sole(firearms.filter(firearm => isSameCalibre(firearm.calibre, calibre)))
   )?.id;
 }
 

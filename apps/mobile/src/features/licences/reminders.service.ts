@@ -90,7 +90,7 @@ async function rebuild({
           title: t('reminder.heading'),
           // The class only: the number stays off the lock screen.
           body: t('reminder.body', {
-            licence: t('name', { class: licence.class }),
+            class: licence.class,
             date: currentFormat().day(licence.expiryDate)
           })
         },

@@ -40,7 +40,7 @@ export function shareStatement(
       purchase.totalPriceCents && purchase.totalPriceCents / 100,
       currency,
       t(purchase.isUsedAtRange ? 'statement.yes' : 'statement.no'),
-      excesses.get(purchase.id)
+      excesses.get(purchase.id)?.rounds
     ];
   });
 

@@ -69,6 +69,7 @@ export const gear = {
   service: {
     add: 'Log service',
     edit: 'Edit service',
+    addShort: 'Log service',
     log: 'Maintenance log',
     emptyTitle: 'No maintenance logged',
     emptyBody:
@@ -206,7 +207,7 @@ export const gear = {
     atRangeHint: 'Never left the premises. Counts toward no limit.',
     over: '{{amount}} over the limit',
     overBody:
-      'With this purchase the licence went past a limit. Purchases from your other devices count too.',
+      'With this purchase the licence went past its limit of {{limit}}. Purchases from your other devices count too.',
     saveAnyway: 'Save anyway',
     chooseLicence: 'Choose a licence, or No licence.',
     anyFirearm: 'No particular firearm'

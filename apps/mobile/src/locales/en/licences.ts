@@ -23,7 +23,7 @@ export const licences = {
     in_other: 'Expires in {{count}} days',
     until: 'Valid until {{date}}',
     since: 'Was valid until {{date}}',
-    warning: '{{licence}} was valid only until {{date}}.'
+    warning: 'Licence {{class}} was valid only until {{date}}.'
   },
   limit: {
     title: 'Purchase limits',
@@ -66,7 +66,8 @@ export const licences = {
     title: 'Allowed today',
     remain_one: '{{amount}} remains',
     remain_other: '{{amount}} remain',
-    used: '{{amount}} used',
+    room: 'Room for {{amount}} more',
+    bought: '{{amount}} bought',
     held: '{{amount}} held',
     over: '{{amount}} over the limit',
     overLimit: 'Over a purchase limit',
@@ -100,7 +101,7 @@ export const licences = {
     },
     none: 'Reminders are off. Choose their lead days in Settings.',
     heading: 'Time to renew your licence',
-    body: '{{licence}} expires on {{date}}.',
+    body: 'Licence {{class}} expires on {{date}}.',
     off: 'Notifications are off, so reminders show only in the app.',
     turnOn: 'Turn on notifications',
     failed:

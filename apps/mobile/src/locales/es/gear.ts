@@ -7,8 +7,8 @@ export const gear: typeof english = {
     purchases: 'Compras',
     maintenance: 'Mantenimiento'
   },
-  rounds_one: '{{amount}} cartucho',
-  rounds_other: '{{amount}} cartuchos',
+  rounds_one: '{{amount}} unidad',
+  rounds_other: '{{amount}} unidades',
   shots_one: '{{amount}} disparo',
   shots_other: '{{amount}} disparos',
   days_one: '{{amount}} día',
@@ -17,7 +17,7 @@ export const gear: typeof english = {
   calibre: 'Calibre',
   licence: 'Licencia',
   note: 'Nota',
-  perRound: '{{price}} por cartucho',
+  perRound: '{{price}} por unidad',
   showMore: 'Ver más',
   suggestions: 'Sugerencias: {{field}}',
   record: {
@@ -73,6 +73,7 @@ export const gear: typeof english = {
   service: {
     add: 'Anotar mantenimiento',
     edit: 'Editar mantenimiento',
+    addShort: 'Anotar',
     log: 'Registro de mantenimiento',
     emptyTitle: 'Sin mantenimiento anotado',
     emptyBody:
@@ -154,12 +155,12 @@ export const gear: typeof english = {
       supersonic: 'Supersónica'
     },
     ofSound: '{{percent}} de la velocidad del sonido',
-    price: 'Precio por cartucho',
+    price: 'Precio por unidad',
     priceHint:
       'Para sesiones sin un lote con precio. Un precio nuevo no cambia las sesiones anteriores.',
     lots: 'Lotes',
     noLots: 'Cada compra es un lote, con sus existencias y su precio.',
-    each: 'Por cartucho'
+    each: 'Por unidad'
   },
   lot: {
     number: 'Número de lote',
@@ -172,9 +173,9 @@ export const gear: typeof english = {
     overdrawn: 'Existencias: {{amount}}',
     overdrawnBody:
       'Hay más disparos anotados con este lote de los que tenía. Haz un recuento o pasa sesiones a otro lote.',
-    empty: 'A este lote no le quedan cartuchos. Puedes guardar igualmente.',
+    empty: 'Este lote está agotado. Puedes guardar igualmente.',
     count: 'Hacer recuento',
-    counted: 'Cartuchos que quedan',
+    counted: 'Unidades que quedan',
     wasCounted: 'recuento: {{amount}}',
     countHint:
       'La diferencia se guarda como corrección. Los costes y los cupos de compra no cambian.',
@@ -211,7 +212,7 @@ export const gear: typeof english = {
     atRangeHint: 'No sale de la instalación. No cuenta para ningún límite.',
     over: '{{amount}} por encima del límite',
     overBody:
-      'Con esta compra la licencia superó un límite. También cuentan las compras de tus otros dispositivos.',
+      'Con esta compra la licencia superó su límite de {{limit}}. También cuentan las compras de tus otros dispositivos.',
     saveAnyway: 'Guardar igualmente',
     chooseLicence: 'Elige una licencia o Sin licencia.',
     anyFirearm: 'Ningún arma en concreto'

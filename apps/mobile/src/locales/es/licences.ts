@@ -26,7 +26,7 @@ export const licences: typeof english = {
     in_other: 'Caduca en {{count}} días',
     until: 'Válida hasta el {{date}}',
     since: 'Era válida hasta el {{date}}',
-    warning: 'La {{licence}} solo era válida hasta el {{date}}.'
+    warning: 'La licencia {{class}} solo era válida hasta el {{date}}.'
   },
   limit: {
     title: 'Límites de compra',
@@ -69,7 +69,8 @@ export const licences: typeof english = {
     title: 'Permitido hoy',
     remain_one: 'Queda {{amount}}',
     remain_other: 'Quedan {{amount}}',
-    used: '{{amount}} usados',
+    room: 'Margen de {{amount}}',
+    bought: '{{amount}} comprados',
     held: '{{amount}} almacenados',
     over: '{{amount}} por encima del límite',
     overLimit: 'Límite de compra superado',
@@ -103,7 +104,7 @@ export const licences: typeof english = {
     },
     none: 'Los avisos están desactivados. Elige los días de antelación en Ajustes.',
     heading: 'Toca renovar tu licencia',
-    body: 'La {{licence}} caduca el {{date}}.',
+    body: 'La licencia {{class}} caduca el {{date}}.',
     off: 'Las notificaciones están desactivadas, así que los avisos solo se ven en la app.',
     turnOn: 'Activar notificaciones',
     failed:

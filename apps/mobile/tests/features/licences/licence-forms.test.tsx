@@ -5,6 +5,7 @@ import {
   choose,
   inDays,
   licence,
+  pistol,
   record,
   rimfire,
   type
@@ -132,4 +133,35 @@ test('pellets are bought under no licence unless one is chosen', async () => {
   expect(store.list('purchases').map(each => each.licenceId)).toEqual([
     undefined
   ]);
+});
+
+test('a purchase needs no typing: what remains and the last price are offered', async () => {
+  const [held, ammo] = [licence(YEARLY), rimfire()];
+  const [first, second] = [pistol(), pistol({ name: 'Spare' })];
+  const bought = record('purchases', {
+    ammoProfileId: ammo.id,
+    licenceId: held.id,
+    firearmId: second.id,
+    quantity: 800,
+    totalPriceCents: 12_000,
+    date: inDays(-20)
+  });
+  const { store } = await renderApp({
+    path: 'gear/purchases/new',
+    records: [held, ammo, first, second, bought]
+  });
+
+  expect(screen.queryByRole('radio', { name: '800' })).toBeNull();
+  await choose('200');
+  await choose('30.00 EUR');
+  await press('Save');
+
+  expect(
+    store.list('purchases').find(({ id }) => id !== bought.id)
+  ).toMatchObject({
+    licenceId: held.id,
+    firearmId: second.id,
+    quantity: 200,
+    totalPriceCents: 3000
+  });
 });

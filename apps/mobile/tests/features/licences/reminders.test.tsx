@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
+import type { createMMKV } from 'react-native-mmkv';
 import { openWhenSignedIn } from '@/lib/awaited-address';
 import { enterAccount, leaveAccount } from '@/store/account-lifecycle';
 import { saveSetting } from '@/store/settings';
@@ -7,6 +8,20 @@ import { device } from '../../support/fake-device';
 import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 import { inDays, licence } from '../gear/gear-records';
+
+// MMKV's own stand-in forgets a store when it is closed.
+jest.mock('react-native-mmkv', () => {
+  const mmkv = jest.requireActual<{ createMMKV: typeof createMMKV }>(
+    'react-native-mmkv'
+  );
+  const stores = new Map<string, unknown>();
+
+  return {
+    ...mmkv,
+    createMMKV: ({ id }: { id: string }) =>
+      stores.get(id) ?? stores.set(id, mmkv.createMMKV({ id })).get(id)
+  };
+});
 
 /** The lead of each scheduled reminder, and the day on which it fires. */
 function scheduled() {

@@ -2,7 +2,7 @@ import { oldestFirst } from '@shooting/domain/gear/gear-book';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Plus from 'lucide-react-native/icons/plus';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { AmmoRow } from '@/features/gear/components/ammo-row';
 import { FirearmRow } from '@/features/gear/components/firearm-row';
@@ -62,7 +62,7 @@ export function GearTabList({ tab, add }: Props) {
           header={<AllowanceSection />}
           title={t('tab.purchases')}
           empty={{
-            icon: Receipt,
+            icon: ReceiptText,
             title: t('purchase.emptyTitle'),
             message: t('purchase.emptyBody'),
             action

@@ -23,9 +23,11 @@ interface Props {
 
 function Comparison({
   comparison,
+  namesFirearm,
   shows
 }: {
   comparison: LotComparison;
+  namesFirearm: boolean;
   shows: (lotId: string) => boolean;
 }) {
   const { t, book, format, counted, firearmName, lotName, perRound } =
@@ -40,7 +42,7 @@ function Comparison({
       <Text variant="small" weight="medium" tone="soft">
         {joinFacts(
           t(`discipline.${disciplineCode}`),
-          firearmId && firearmName(firearmId)
+          namesFirearm && firearmId && firearmName(firearmId)
         )}
       </Text>
       <FoldedRows items={lots}>
@@ -110,6 +112,7 @@ export function LotComparisonSection({
         <Comparison
           key={`${each.firearmId} ${each.disciplineCode}`}
           comparison={each}
+          namesFirearm={!firearmId}
           shows={lotId => !isAlone || isOwn(lotId)}
         />
       ))}

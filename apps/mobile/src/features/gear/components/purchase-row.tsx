@@ -37,7 +37,7 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }) {
         isArchived={purchase.isArchived}
         badges={[
           excess !== undefined && {
-            label: t('purchase.over', counted(excess)),
+            label: t('purchase.over', counted(excess.rounds)),
             tone: 'danger'
           },
           stock < 0 && {

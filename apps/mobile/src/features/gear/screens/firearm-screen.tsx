@@ -1,8 +1,8 @@
-import { sumBy } from 'es-toolkit/math';
 import type { Firearm } from '@shooting/domain/gear/gear-book';
 import { lineOf } from '@shooting/domain/gear/gear-usage';
 import { roundCountOf } from '@shooting/domain/gear/round-count';
 import type { ClickValue } from '@shooting/domain/schemas/firearm.schema';
+import { sumBy } from 'es-toolkit/math';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { HeaderMenu } from '@/components/ui/action-sheet';
@@ -101,7 +101,7 @@ function FirearmDetail({ firearm }: { firearm: Firearm }) {
       <Section
         title={t('tab.maintenance')}
         action={{
-          label: t('service.add'),
+          label: t('service.addShort'),
           onPress: () =>
             navigation.navigate('MaintenanceForm', { firearmId: id })
         }}

@@ -42,6 +42,16 @@ function PurchaseForm({
   } = usePurchaseForm(purchase, start);
   const { ammoProfileId, quantity = 0, totalPriceCents } = candidate;
   const profiles = pickable(listed(book.ammo), ammoProfileId);
+  // Where the firearm decides the allowance, it is asked for above it.
+  const decidesByFirearm = licence?.extraLimits?.some(limit => limit.firearmId);
+  const firearmField = (
+    <FirearmSelect
+      {...form.field('firearmId')}
+      value={candidate.firearmId ?? null}
+      label={t('purchase.forFirearm')}
+      noneLabel={t('purchase.anyFirearm')}
+    />
+  );
 
   return (
     <FormScreen title={purchase && t('purchase.edit')} form={form}>
@@ -61,6 +71,7 @@ function PurchaseForm({
         value={licenceId}
         noneDetail={t('purchase.noLicenceHint')}
       />
+      {decidesByFirearm && firearmField}
       {licence && isExpired && (
         <Notice
           tone="danger"
@@ -97,12 +108,7 @@ function PurchaseForm({
         {...form.field('totalPriceCents')}
       />
       <DateField label={t('word.date')} {...form.field('date')} />
-      <FirearmSelect
-        {...form.field('firearmId')}
-        value={candidate.firearmId ?? null}
-        label={t('purchase.forFirearm')}
-        noneLabel={t('purchase.anyFirearm')}
-      />
+      {!decidesByFirearm && firearmField}
       <TextField
         label={t('lot.number')}
         optional

@@ -21,11 +21,13 @@ import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useRecordMenu } from '@/features/gear/hooks/use-record-menu';
 import { LicenceRow } from '@/features/licences/components/licence-row';
 import { useExcesses } from '@/features/licences/hooks/use-excesses';
+import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 function PurchaseDetail({ lot }: { lot: Purchase }) {
   const { t, book, format, counted, ammoName, lotName, firearmName, price } =
     useGearText();
+  const { limitName } = useLicenceText();
   const navigation = useAppNavigation();
   const menu = useRecordMenu('purchases', lot);
   const excess = useExcesses().get(lot.id);
@@ -68,8 +70,8 @@ function PurchaseDetail({ lot }: { lot: Purchase }) {
       {excess !== undefined && (
         <Notice
           tone="danger"
-          title={t('purchase.over', counted(excess))}
-          message={t('purchase.overBody')}
+          title={t('purchase.over', counted(excess.rounds))}
+          message={t('purchase.overBody', { limit: limitName(excess.limit) })}
         />
       )}
       {stock < 0 && <Notice tone="warning" message={t('lot.overdrawnBody')} />}

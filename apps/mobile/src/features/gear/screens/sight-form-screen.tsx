@@ -10,8 +10,11 @@ import { TextField } from '@/components/ui/text-field';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
 import { FormScreen } from '@/features/gear/components/form-screen';
 import { FormGate } from '@/features/gear/components/record-gate';
+import { SuggestField } from '@/features/gear/components/suggest-field';
 import { useSightForm } from '@/features/gear/hooks/use-sight-form';
 import { useToday } from '@/lib/use-today';
+
+const USUAL_CLICKS = ['1', '2', '3', '4', '5', '6'];
 
 const AXES = [
   {
@@ -50,7 +53,8 @@ function SightForm({
       <FirearmSelect label={t('firearm.one')} {...form.field('firearmId')} />
       {AXES.map(({ label, sign, clicks, less, more }) => (
         <View key={label} className="gap-2">
-          <TextField
+          <SuggestField
+            suggestions={USUAL_CLICKS}
             label={t(label)}
             placeholder="0"
             inputMode="numeric"

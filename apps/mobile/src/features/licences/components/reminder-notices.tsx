@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function ReminderNotices({ reminders, onDismiss }: Props) {
-  const { t, format, className } = useLicenceText();
+  const { t, format } = useLicenceText();
   const navigation = useAppNavigation();
 
   return reminders.map(({ key, licence }) => (
@@ -20,7 +20,7 @@ export function ReminderNotices({ reminders, onDismiss }: Props) {
       icon={Bell}
       title={t('reminder.heading')}
       message={t('reminder.body', {
-        licence: className(licence),
+        class: licence.class,
         date: format.day(licence.expiryDate)
       })}
       actions={[

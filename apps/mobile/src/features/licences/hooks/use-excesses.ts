@@ -4,7 +4,10 @@ import {
   type GearRecords
 } from '@shooting/domain/gear/gear-book';
 import { gearUsageOf } from '@shooting/domain/gear/gear-usage';
-import { excessByPurchase } from '@shooting/domain/licences/excess';
+import {
+  excessByPurchase,
+  type Excess
+} from '@shooting/domain/licences/excess';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';
@@ -14,9 +17,9 @@ import { useIsDownloading } from '@/features/gear/hooks/use-gear-record';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useUserStore } from '@/store/use-account';
 
-const excessesOfBooks = new WeakMap<GearBook, Map<string, number>>();
+const excessesOfBooks = new WeakMap<GearBook, Map<string, Excess>>();
 
-function excessesOf(book: GearBook): ReadonlyMap<string, number> {
+function excessesOf(book: GearBook): ReadonlyMap<string, Excess> {
   const excesses = excessesOfBooks.get(book) ?? excessByPurchase(book);
 
   excessesOfBooks.set(book, excesses);
@@ -25,7 +28,7 @@ function excessesOf(book: GearBook): ReadonlyMap<string, number> {
 }
 
 /** By how many rounds each purchase went past a limit; the others are absent. */
-export function useExcesses(): ReadonlyMap<string, number> {
+export function useExcesses(): ReadonlyMap<string, Excess> {
   return excessesOf(useGearBook());
 }
 
@@ -71,7 +74,7 @@ export function useExcessAlert(): void {
       ) {
         const earlier = excessesIn(before);
         const grown = [...excessesIn(known)].find(
-          ([id, excess]) => excess > (earlier.get(id) ?? 0)
+          ([id, { rounds }]) => rounds > (earlier.get(id)?.rounds ?? 0)
         );
 
         if (grown) {

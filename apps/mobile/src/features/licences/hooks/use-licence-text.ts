@@ -79,7 +79,7 @@ export function useLicenceText() {
       joinFacts(className(licence), licence.number),
     expiredWarning: (licence: Licence) =>
       t('expiry.warning', {
-        licence: className(licence),
+        class: licence.class,
         date: format.day(licence.expiryDate)
       }),
     excessWarning: (allowance: Allowance, quantity: number) => ({

@@ -48,24 +48,22 @@ function LicenceDetail({ licence }: { licence: Licence }) {
   const edit = () => navigation.navigate('LicenceForm', { id });
   const renew = {
     label: t('renew'),
+    icon: CalendarSync,
     onPress: () => navigation.navigate('LicenceRenewal', { id })
+  };
+  const buy = {
+    label: t('addPurchase'),
+    icon: Plus,
+    onPress: () => navigation.navigate('PurchaseForm', { licenceId: id })
   };
 
   return (
-    <Screen
-      footer={
-        <Button
-          icon={Plus}
-          label={t('addPurchase')}
-          onPress={() => navigation.navigate('PurchaseForm', { licenceId: id })}
-        />
-      }
-    >
+    <Screen footer={<Button {...(state === 'expired' ? renew : buy)} />}>
       <HeaderMenu
         title={fullName(licence)}
         actions={[
           { label: t('action.edit'), icon: Pencil, onPress: edit },
-          { ...renew, icon: CalendarSync },
+          renew,
           ...menu
         ]}
       />
@@ -83,7 +81,7 @@ function LicenceDetail({ licence }: { licence: Licence }) {
         tone={badge.tone}
         title={badge.label}
         message={state === 'expired' ? expiredWarning(licence) : date}
-        actions={state === 'valid' ? [] : [renew]}
+        actions={state === 'expiring' ? [renew] : []}
       />
       <Section
         title={t('limit.title')}
