@@ -13,7 +13,7 @@ export function MarkBadges({ mark, previous }: RecordStep) {
       {previous && (
         <Badge tone="success" label={words.margin(mark, previous)} />
       )}
-      {isEdited && <Badge tone="warning" label={t('records.edited')} />}
+      {isEdited && <Badge label={t('records.edited')} />}
     </View>
   ) : null;
 }

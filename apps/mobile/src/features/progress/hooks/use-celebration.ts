@@ -5,7 +5,7 @@ import {
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { announceRecord } from '@/features/progress/celebration.service';
-import { progressTrackerOf } from '@/features/progress/progress.repository';
+import { progressTrackerOf } from '@/features/progress/progress-tracker.repository';
 import { useAccount } from '@/store/use-account';
 
 const SHOWN_MS = 7000;

@@ -3,7 +3,7 @@ import {
   type Progress
 } from '@shooting/domain/progress/progress';
 import { useSyncExternalStore } from 'react';
-import { progressTrackerOf } from '@/features/progress/progress.repository';
+import { progressTrackerOf } from '@/features/progress/progress-tracker.repository';
 import { useSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
 
