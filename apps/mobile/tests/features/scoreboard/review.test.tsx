@@ -1,18 +1,30 @@
+import type { RecordWrite } from '@shooting/sync/store/record-store';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { newId } from '@/store/new-id';
 import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 import { PISTOL, synced } from './synced-session';
 
+/** Waits for the screen to give up on the server: the review works offline. */
+async function openReview(records: RecordWrite[]) {
+  const app = await renderApp({ path: 'scoreboard', records });
+
+  await screen.findByText(/^The link cannot be checked/);
+
+  return app;
+}
+
 test('an unknown name is asked once, and later sessions follow the answer', async () => {
   const unknown = () => synced(20, { disciplineCode: null });
   const firearm = { kind: 'firearms' as const, id: newId(), data: PISTOL };
   const firearmId = firearm.id;
   const [first, second, late] = [unknown(), unknown(), unknown()];
-  const { store } = await renderApp({
-    path: 'scoreboard',
-    records: [firearm, first, second, synced(30, { firearmId })]
-  });
+  const { store } = await openReview([
+    firearm,
+    first,
+    second,
+    synced(30, { firearmId })
+  ]);
 
   expect(screen.getAllByText('Which discipline is “Club night”?')).toHaveLength(
     1
@@ -43,24 +55,21 @@ test("an answer gives a new session today's price and nothing archived, and hist
     disciplineCode: null,
     origin: { ...recent.data.origin!, isBackfill: true }
   });
-  const { store } = await renderApp({
-    path: 'scoreboard',
-    records: [
-      {
-        kind: 'firearms',
-        id: used.firearmId,
-        data: { ...PISTOL, isArchived: true }
-      },
-      {
-        kind: 'ammo',
-        id: used.ammoProfileId,
-        data: { name: 'Pellets', calibre: '4.5 mm', pricePerRound: 0.02 }
-      },
-      synced(30, used),
-      recent,
-      history
-    ]
-  });
+  const { store } = await openReview([
+    {
+      kind: 'firearms',
+      id: used.firearmId,
+      data: { ...PISTOL, isArchived: true }
+    },
+    {
+      kind: 'ammo',
+      id: used.ammoProfileId,
+      data: { name: 'Pellets', calibre: '4.5 mm', pricePerRound: 0.02 }
+    },
+    synced(30, used),
+    recent,
+    history
+  ]);
 
   await press('Choose discipline');
   fireEvent.press(await screen.findByRole('radio', { name: '10m Air Pistol' }));
@@ -88,10 +97,7 @@ test('Home asks one question and leads to the rest', async () => {
 
 test('a training of sighters is counted as scored in one tap', async () => {
   const training = synced(0);
-  const { store } = await renderApp({
-    path: 'scoreboard',
-    records: [training]
-  });
+  const { store } = await openReview([training]);
 
   await press('Count as scored');
   await screen.findByText('Counted as scored');
@@ -111,23 +117,20 @@ test('a merge waits for the user, moves what they entered and can be undone', as
     notes: 'Cold hands'
   });
   const adviceId = newId();
-  const { store } = await renderApp({
-    path: 'scoreboard',
-    records: [
-      kept,
-      typed,
-      {
-        kind: 'recommendations',
-        id: adviceId,
-        data: {
-          category: 'training',
-          text: 'Dry fire',
-          status: 'done',
-          linkedSessionId: typed.id
-        }
+  const { store } = await openReview([
+    kept,
+    typed,
+    {
+      kind: 'recommendations',
+      id: adviceId,
+      data: {
+        category: 'training',
+        text: 'Dry fire',
+        status: 'done',
+        linkedSessionId: typed.id
       }
-    ]
-  });
+    }
+  ]);
 
   expect(store.summaries.all()).toHaveLength(2);
   await press('Merge');
