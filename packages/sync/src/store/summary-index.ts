@@ -4,6 +4,7 @@ import {
   summariseSession,
   type SessionSummary
 } from '@shooting/domain/sessions/session-summary';
+import { leadingCount } from '@shooting/domain/sorted';
 import { Listeners } from './listeners';
 import type { ChangeCause, Commit, LocalDatabase } from './local-database';
 import { PREFIX, type LocalRecord } from './store-format';
@@ -35,20 +36,7 @@ function placeIn(
   sorted: readonly SessionSummary[],
   summary: SessionSummary
 ): number {
-  let low = 0;
-  let high = sorted.length;
-
-  while (low < high) {
-    const middle = (low + high) >> 1;
-
-    if (newestFirst(sorted[middle] ?? summary, summary) < 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-
-  return low;
+  return leadingCount(sorted, each => newestFirst(each, summary) < 0);
 }
 
 /** The summaries of the live sessions: a cache on the device that can always be rebuilt. */
