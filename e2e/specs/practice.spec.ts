@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { seededRandom } from '@shooting/domain/sample/seeded-random';
 import { simulateSession } from '@shooting/domain/sample/simulated-shooter';
 import { expect, test } from '../support/fixtures';
+import { expectAccessible } from '../support/screen-checks';
 
 test('acceptance check 12: a recommendation marked done shows its session, on both sides', async ({
   page,
@@ -70,6 +71,7 @@ test('the rules are searched with the network off', async ({
 
   await search.fill('municion');
   await expect(page.getByTestId('rules-match').first()).toHaveText('Munición');
+  await expectAccessible(page, 'rules search');
   await search.fill('trigger');
   await expect(page.getByText('must hold at least 500 g')).toBeInViewport();
 });

@@ -25,6 +25,8 @@ export function RulesResultsSection({ query }: { query: string }) {
       // A new search starts at its best match.
       key={terms.join(' ')}
       data={hits}
+      // The rows hold no control, so a keyboard could not scroll them.
+      tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
       keyboardDismissMode="on-drag"
       keyExtractor={({ entry }) => entry.en[0]}
       ListHeaderComponent={
