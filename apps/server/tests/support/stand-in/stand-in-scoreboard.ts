@@ -52,8 +52,8 @@ function kindOf({ url: { pathname } }: Request): RequestKind {
 
 function control(account: StandInAccount, { method }: Request): Reply {
   if (method === 'POST') {
-    // Each match is a little better than the last, so records fall.
-    account.shoot({ spread: 0.92 ** account.exercises.length });
+    // Each match is tighter than the last, and the first beats the sample shooter's record.
+    account.shoot({ spread: 0.6 * 0.92 ** account.exercises.length });
 
     return redirect('/');
   }
