@@ -11,3 +11,19 @@ export function finish<Result>(steps: Steps<Result>): Result {
 
   return step.value;
 }
+
+/** One step for each item, while the share done goes from `from` to `to`. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  [from, to]: [number, number],
+  map: (item: Item) => Result
+): Steps<Result[]> {
+  const results: Result[] = [];
+
+  for (const item of items) {
+    results.push(map(item));
+    yield from + ((to - from) * results.length) / items.length;
+  }
+
+  return results;
+}

@@ -19,8 +19,7 @@ export async function withPickedFile<T>(
     return await read({
       name: asset.name,
       bytes: copy.size,
-      // `text()` throws on iOS for a title that a spreadsheet saved in another encoding.
-      readText: async () => new TextDecoder().decode(await copy.bytes())
+      readBytes: () => copy.bytes()
     });
   } finally {
     if (copy.exists) {

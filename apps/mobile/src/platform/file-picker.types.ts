@@ -1,6 +1,5 @@
 export interface PickedFile {
   name: string;
   bytes: number;
-  /** As UTF-8. */
-  readText: () => Promise<string>;
+  readBytes: () => Promise<Uint8Array>;
 }

@@ -17,6 +17,6 @@ export async function withPickedFile<T>(
   return read({
     name: file.name,
     bytes: file.size,
-    readText: () => file.text()
+    readBytes: async () => new Uint8Array(await file.arrayBuffer())
   });
 }

@@ -16,9 +16,9 @@ const DISCIPLINE_OF_PROGRAMME: Record<number, DisciplineCode> = {
 function facesOf(rows: readonly ScoredRow[]): FaceCode[] {
   const counted = rows.filter(row => row.phase !== 'sighter');
 
-  return [
-    ...new Set((counted.length ? counted : rows).flatMap(row => row.face ?? []))
-  ];
+  const faces = new Set((counted.length ? counted : rows).map(row => row.face));
+
+  return [...faces].filter(face => face !== null);
 }
 
 /** The disciplines that are shot on all of these rows' faces. */
@@ -26,11 +26,15 @@ export function possibleDisciplines(
   rows: readonly ScoredRow[]
 ): DisciplineCode[] {
   const faces = facesOf(rows);
+  const best = rows.reduce(
+    (most, { value }) => (value > most ? value : most),
+    0
+  );
 
   return Object.values(DISCIPLINES)
     .filter(
       ({ stages, maxRing }) =>
-        rows.every(row => row.value < maxRing + 1) &&
+        best < maxRing + 1 &&
         faces.every(face => stages.some(stage => stage.face === face))
     )
     .map(({ code }) => code);
@@ -68,23 +72,30 @@ function changesPosition(rows: readonly ScoredRow[]): boolean {
   });
 }
 
-/** A first guess for the user to confirm; null on a target that the app does not know. */
+/** A first guess for the user to confirm; null where the file cannot tell. */
 export function guessDiscipline(
-  rows: readonly ScoredRow[]
+  rows: readonly ScoredRow[],
+  possible = possibleDisciplines(rows)
 ): DisciplineCode | null {
-  const possible = possibleDisciplines(rows);
   const named = DISCIPLINE_OF_PROGRAMME[rows[0]?.programme ?? -1];
 
   if (named && possible.includes(named)) {
     return named;
   }
 
-  if (facesOf(rows).length === 0) {
+  const faces = facesOf(rows);
+
+  if (faces.length === 0) {
     return null;
   }
 
   if (possible.includes('25m-centre-fire') && isCentreFire(rows)) {
     return '25m-centre-fire';
+  }
+
+  // Each 25 m face serves several disciplines, one of them at 50 m, and the file holds no distance.
+  if (possible.includes('25m-pistol') && faces.length === 1) {
+    return null;
   }
 
   return possible.includes('50m-rifle-3p') && changesPosition(rows)

@@ -4,7 +4,7 @@ import {
   type ScoringMode
 } from '../disciplines/disciplines';
 import { totalOf } from '../scoring/totals';
-import type { RangeCard } from './range-cards';
+import { rowsOf, type RangeCard } from './range-cards';
 
 export interface CardTotals {
   scoring: ScoringMode;
@@ -20,7 +20,7 @@ export function cardTotals(
   code: DisciplineCode | null = card.disciplineCode
 ): CardTotals {
   const discipline = code && DISCIPLINES[code];
-  const rows = card.parts.flatMap(part => part.rows);
+  const rows = rowsOf(card.parts);
   const scored = rows.filter(row => row.phase !== 'sighter');
   const wantsDecimals =
     discipline?.scoring === 'decimal' ||

@@ -5,8 +5,9 @@ import {
   type DisciplineCode
 } from '../disciplines/disciplines';
 import { groupBy, splitWhere } from '../group-by';
+import { finish, mapInSteps, type Steps } from '../steps';
 import { guessDiscipline, possibleDisciplines } from './card-discipline';
-import { assertReadable, readRows } from './read-rows';
+import { readRows, SHARE_WHEN_ORDERED, type RangeFile } from './read-rows';
 import { scoreRows, type ScoredRow } from './scored-rows';
 
 /** A stretch of shooting on one face in one visit: what two files can have in common. */
@@ -34,6 +35,8 @@ export interface RangeCard {
 
 /** The two halves of a match may be this far apart. */
 export const LONGEST_INTERVAL_MS = 3 * DAY_MS;
+const SHARE_WHEN_SCORED = 0.85;
+const SHARE_WHEN_SPLIT = 0.9;
 const MOST_PARTS = 20;
 const OVERNIGHT_MS = 5 * 3_600_000;
 
@@ -72,24 +75,29 @@ function isSecondHalf(card: ScoredRow[], next: ScoredRow[]): boolean {
   const [first] = next;
   const scored = card.filter(isScored);
   const last = scored[scored.length - 1];
+
+  if (
+    !first?.startNumber ||
+    !last ||
+    first.msIntoYear - last.msIntoYear > LONGEST_INTERVAL_MS ||
+    !next.some(isScored)
+  ) {
+    return false;
+  }
+
   const code = guessDiscipline(card.concat(next));
   const stages = code ? fullStageShots(DISCIPLINES[code]) : [];
 
   return (
-    first !== undefined &&
-    last !== undefined &&
-    first.startNumber > 0 &&
-    first.msIntoYear - last.msIntoYear <= LONGEST_INTERVAL_MS &&
     stages.length === 2 &&
     scored.length <= (stages[0] ?? 0) &&
-    next.some(isScored) &&
     (code === '25m-rapid-fire' || first.face !== last.face)
   );
 }
 
 /** Another day, a final or a target of another discipline is another card. */
 function continuesCard(parts: ScoredRow[][], next: ScoredRow[]): boolean {
-  const card = parts.flat();
+  const card = parts.reduce((all, part) => all.concat(part));
   const [first] = next;
   const isFinal = (rows: ScoredRow[]) =>
     rows.some(row => row.phase === 'final');
@@ -98,12 +106,12 @@ function continuesCard(parts: ScoredRow[][], next: ScoredRow[]): boolean {
     !first ||
     parts.length >= MOST_PARTS ||
     (isFinal(next) && !isFinal(card) && card.some(isScored)) ||
-    possibleDisciplines(card.concat(next)).length === 0
+    (isOvernight(card[card.length - 1], first) && !isSecondHalf(card, next))
   ) {
     return false;
   }
 
-  return !isOvernight(card[card.length - 1], first) || isSecondHalf(card, next);
+  return possibleDisciplines(card.concat(next)).length > 0;
 }
 
 function partOf(rows: ScoredRow[]): CardPart {
@@ -117,9 +125,15 @@ function partOf(rows: ScoredRow[]): CardPart {
   };
 }
 
+/** `flatMap` is many times slower on a phone. */
+export function rowsOf(parts: readonly CardPart[]): ScoredRow[] {
+  return parts.reduce<ScoredRow[]>((all, part) => all.concat(part.rows), []);
+}
+
 function cardOf(stretches: ScoredRow[][]): RangeCard | [] {
   const parts = stretches.map(partOf).filter(part => part.rows.length > 0);
-  const rows = parts.flatMap(part => part.rows);
+  const rows = rowsOf(parts);
+  const possible = possibleDisciplines(rows);
 
   return parts[0] && rows[0]
     ? {
@@ -128,22 +142,17 @@ function cardOf(stretches: ScoredRow[][]): RangeCard | [] {
         lane: rows[0].lane,
         msIntoYear: parts[0].msIntoYear,
         parts,
-        disciplineCode: guessDiscipline(rows),
-        possibleDisciplines: possibleDisciplines(rows),
+        disciplineCode: guessDiscipline(rows, possible),
+        possibleDisciplines: possible,
         isFinal: rows.some(row => row.phase === 'final'),
         hasHundredRingScores: rows.some(row => row.wasHundredRing)
       }
     : [];
 }
 
-/** The cards in a SIUSDATA shot file, by start number. Throws RangeFileError. */
-export function readRangeFile(fileName: string, text: string): RangeCard[] {
-  assertReadable(fileName, text.length);
-
-  return groupBy(
-    scoreRows(readRows(text)),
-    row => `${row.startNumber} ${row.lane} ${row.programme}`
-  )
+/** The stretches of each card among one start number's rows on one lane, oldest card first. */
+function splitIntoCards(lane: ScoredRow[]): ScoredRow[][][] {
+  return groupBy(lane, row => row.programme)
     .flatMap(rows =>
       splitWhere(
         splitWhere(
@@ -154,11 +163,27 @@ export function readRangeFile(fileName: string, text: string): RangeCard[] {
         (next, parts) => !continuesCard(parts, next)
       )
     )
-    .flatMap(cardOf)
     .sort(
-      (a, b) =>
-        a.startNumber - b.startNumber ||
-        a.lane - b.lane ||
-        a.msIntoYear - b.msIntoYear
+      (a, b) => (a[0]?.[0]?.msIntoYear ?? 0) - (b[0]?.[0]?.msIntoYear ?? 0)
     );
+}
+
+/** The cards in a SIUSDATA shot file, by start number, lane and time. Throws RangeFileError. */
+export function* readCardsInSteps(file: RangeFile): Steps<RangeCard[]> {
+  const lanes = yield* scoreRows(yield* readRows(file), [
+    SHARE_WHEN_ORDERED,
+    SHARE_WHEN_SCORED
+  ]);
+  const split = yield* mapInSteps(
+    lanes,
+    [SHARE_WHEN_SCORED, SHARE_WHEN_SPLIT],
+    splitIntoCards
+  );
+  const cards = yield* mapInSteps(split.flat(), [SHARE_WHEN_SPLIT, 1], cardOf);
+
+  return cards.flat();
+}
+
+export function readRangeFile(name: string, text: string): RangeCard[] {
+  return finish(readCardsInSteps({ name, size: text.length, pieces: [text] }));
 }

@@ -1,42 +1,20 @@
-import Papa from 'papaparse';
 import { LIMITS } from '../limits';
+import { mapInSteps, type Steps } from '../steps';
 import { RangeFileError } from './range-file-error';
-import { COLUMNS, numberIn, shotRowOf, type ShotRow } from './shot-row';
+import { isMostlyNumbers, isNumber, readTable } from './read-table';
+import { COLUMNS, shotRowOf, type ShotRow } from './shot-row';
 
-/** The comma comes last, because it is also a decimal mark. */
-const SEPARATORS = [';', '\t', '|', ','];
-const SAMPLE_CHARACTERS = 20_000;
-/** More numbers than a title, a heading or a start list's row holds. */
-const FEWEST_NUMBERS = 10;
+export interface RangeFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  /** The text in pieces of any length, so that it can be decoded as it is read. */
+  pieces: Iterable<string>;
+}
+
 const SHOT_TIME = /\d:\d\d[.,]\d/;
-
-function isNumber(cell: string | undefined): boolean {
-  return !Number.isNaN(numberIn(cell ?? ''));
-}
-
-function isMostlyNumbers(cells: readonly string[]): boolean {
-  return cells.filter(isNumber).length >= FEWEST_NUMBERS;
-}
-
-function tableOf(text: string, delimiter: string): string[][] {
-  return Papa.parse<string[]>(text, { delimiter, newline: '\n' }).data;
-}
-
-/** A title or decimal commas mislead the library's own guess, so look for a shot's width. */
-function separatorOf(text: string): string {
-  const sample = text.slice(0, SAMPLE_CHARACTERS);
-  const separator = SEPARATORS.find(each =>
-    tableOf(sample, each).some(
-      cells => cells.length >= COLUMNS && isMostlyNumbers(cells)
-    )
-  );
-
-  if (!separator) {
-    throw new RangeFileError({ code: 'not-a-range-file' });
-  }
-
-  return separator;
-}
+const SHARE_WHEN_READ = 0.7;
+export const SHARE_WHEN_ORDERED = 0.75;
 
 /** Lets a caller refuse a file before reading it. */
 export function assertReadable(fileName: string, bytes: number): void {
@@ -55,66 +33,101 @@ export function assertReadable(fileName: string, bytes: number): void {
   }
 }
 
+/** A stray quote makes one cell of many lines, and would hide their shots. */
+function hidesShots(cell: string): boolean {
+  return cell.includes('\n') && SHOT_TIME.test(cell);
+}
+
+function byFiringOrder(a: ShotRow, b: ShotRow): number {
+  return a.msIntoYear - b.msIntoYear || a.eventNumber - b.eventNumber;
+}
+
 /** In firing order, whatever the order of the lines, and each shot once. */
 function inFiringOrder(rows: ShotRow[]): ShotRow[] {
-  const byShot = new Map<string, ShotRow>();
+  const shots: ShotRow[] = [];
 
-  for (const row of rows) {
-    const key = `${row.startNumber} ${row.lane} ${row.msIntoYear} ${row.eventNumber}`;
+  for (const row of rows.sort(byFiringOrder)) {
+    const last = shots[shots.length - 1];
 
-    if (row.isCorrection || !byShot.has(key)) {
-      byShot.set(key, row);
+    if (!last || byFiringOrder(last, row) !== 0) {
+      shots.push(row);
+    } else if (row.isCorrection) {
+      shots[shots.length - 1] = row;
     }
   }
 
-  return [...byShot.values()].sort(
-    (a, b) =>
-      a.msIntoYear - b.msIntoYear ||
-      a.lane - b.lane ||
-      a.eventNumber - b.eventNumber
-  );
+  return shots;
 }
 
-export function readRows(fileText: string): ShotRow[] {
-  const text = fileText.replace(/\r\n?/g, '\n');
+/** The rows of each start number on each lane, by start number and lane. */
+export function* readRows({
+  name,
+  size,
+  pieces
+}: RangeFile): Steps<ShotRow[][]> {
+  assertReadable(name, size);
 
-  if (!text.trim()) {
-    throw new RangeFileError({ code: 'empty' });
-  }
+  const lanes = new Map<string, [ShotRow, ...ShotRow[]]>();
+  let line = 0;
+  let read = 0;
+  let shortLine = 0;
+  let hasOwnShots = false;
 
-  const table = tableOf(text, separatorOf(text));
-  const rows: ShotRow[] = [];
+  function take(cells: string[], hasQuotes: boolean) {
+    line += 1;
 
-  table.forEach((cells, at) => {
-    const line = at + 1;
-    // A stray quote makes one cell of many lines, and would hide their shots.
-    const hidesShots = cells.some(
-      cell => cell.includes('\n') && SHOT_TIME.test(cell)
-    );
+    if (
+      (hasQuotes && cells.some(hidesShots)) ||
+      (shortLine > 0 && isMostlyNumbers(cells))
+    ) {
+      throw new RangeFileError({ code: 'short-row', line: shortLine || line });
+    }
+
     const isShot =
-      hidesShots ||
-      (rows.length > 0 && isNumber(cells[0])) ||
-      isMostlyNumbers(cells);
+      (lanes.size > 0 && isNumber(cells[0])) || isMostlyNumbers(cells);
 
-    if (!isShot) {
+    if (!isShot || shortLine > 0) {
       return;
     }
 
-    if (hidesShots || cells.length < COLUMNS) {
-      const isLast = !hidesShots && !table.slice(line).some(isMostlyNumbers);
+    if (cells.length < COLUMNS) {
+      shortLine = line;
 
-      throw new RangeFileError({
-        code: isLast ? 'cut-off' : 'short-row',
-        line
-      });
+      return;
     }
 
-    rows.push(shotRowOf(cells, line));
-  });
+    const row = shotRowOf(cells, line);
+    const key = `${row.startNumber} ${row.lane}`;
+    const lane = lanes.get(key);
 
-  if (rows.every(row => row.isCorrection)) {
+    hasOwnShots ||= !row.isCorrection;
+
+    if (lane) {
+      lane.push(row);
+    } else {
+      lanes.set(key, [row]);
+    }
+  }
+
+  for (const { lines, characters, hasQuotes } of readTable(pieces)) {
+    lines.forEach(cells => take(cells, hasQuotes));
+    read += characters;
+    yield SHARE_WHEN_READ * Math.min(1, read / size);
+  }
+
+  if (shortLine > 0) {
+    throw new RangeFileError({ code: 'cut-off', line: shortLine });
+  }
+
+  if (!hasOwnShots) {
     throw new RangeFileError({ code: 'corrections-file' });
   }
 
-  return inFiringOrder(rows);
+  return yield* mapInSteps(
+    [...lanes.values()].sort(
+      (a, b) => a[0].startNumber - b[0].startNumber || a[0].lane - b[0].lane
+    ),
+    [SHARE_WHEN_READ, SHARE_WHEN_ORDERED],
+    inFiringOrder
+  );
 }

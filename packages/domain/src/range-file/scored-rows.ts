@@ -1,7 +1,7 @@
 import { DISCIPLINES } from '../disciplines/disciplines';
 import { FACES, type FaceCode } from '../disciplines/faces';
-import { groupBy } from '../group-by';
 import { scorePosition } from '../scoring/score-position';
+import { mapInSteps, type Steps } from '../steps';
 import type { ShotRow } from './shot-row';
 
 /** A row with its score on the ten-ring scale. */
@@ -84,6 +84,7 @@ function provesHundredRings(row: ShotRow): boolean {
   return (
     primaryScore >= 3 &&
     secondaryScore === 0 &&
+    Number.isInteger(primaryScore) &&
     face !== undefined &&
     position !== undefined &&
     scorePosition(FACES[face], usualGaugeMm(face), position).value ===
@@ -91,56 +92,106 @@ function provesHundredRings(row: ShotRow): boolean {
   );
 }
 
-/** Rows of one programme's stage on one target share a scale. */
-function scoreAlike(rows: readonly ShotRow[]): ScoredRow[] {
-  const isHundredRing = rows.some(provesHundredRings);
-  const isDecimal = rows.some(row => !Number.isInteger(row.primaryScore));
-
-  return rows.map(row => {
-    const { primaryScore, secondaryScore } = row;
-    // A 25 m final scores a hit as 1, with the ring beside it.
-    const isHitOrMiss = row.phase === 'final' && primaryScore <= 1;
-    const hasSecondary =
-      secondaryScore > 0 &&
-      secondaryScore < 11 &&
-      (isHitOrMiss || Math.floor(secondaryScore) === primaryScore);
-    const wasHundredRing =
-      isHundredRing && !hasSecondary && Number.isInteger(primaryScore);
-    const stated = wasHundredRing
-      ? fromHundredRings(primaryScore)
-      : hasSecondary
-        ? secondaryScore
-        : primaryScore;
-    const value = Math.min(109, Math.round(stated * 10)) / 10;
-
-    return {
-      ...row,
-      face: FACE_OF_TARGET[row.targetCode] ?? null,
-      value,
-      hasDecimal: hasSecondary || wasHundredRing || isDecimal,
-      isX: row.isInnerTen && value >= 10,
-      wasHundredRing
-    };
-  });
+/** What the rows of one programme's stage on one target share. */
+interface Scale {
+  isHundredRing: boolean;
+  isDecimal: boolean;
 }
 
-/** Keeps the device's scores. The result is in firing order within each lane. */
-export function scoreRows(rows: readonly ShotRow[]): ScoredRow[] {
-  const scored = groupBy(
-    rows,
-    row => `${row.programme} ${row.programmeStage} ${row.targetCode}`
-  ).flatMap(scoreAlike);
+/** Gives each row its scale. Neighbours nearly always share theirs. */
+function scaleFinder(): (row: ShotRow) => Scale {
+  const scales = new Map<string, Scale>();
+  let last: { row: ShotRow; scale: Scale } | undefined;
 
-  for (const unlisted of groupBy(
-    scored.filter(row => !row.face),
-    row => row.targetCode
-  )) {
-    const face = fittedFace(unlisted);
+  return row => {
+    if (
+      last?.row.programme !== row.programme ||
+      last.row.programmeStage !== row.programmeStage ||
+      last.row.targetCode !== row.targetCode
+    ) {
+      const key = `${row.programme} ${row.programmeStage} ${row.targetCode}`;
+      const scale = scales.get(key) ?? {
+        isHundredRing: false,
+        isDecimal: false
+      };
 
-    unlisted.forEach(row => (row.face = face));
-  }
+      scales.set(key, scale);
+      last = { row, scale };
+    }
 
-  return scored.sort(
-    (a, b) => a.msIntoYear - b.msIntoYear || a.eventNumber - b.eventNumber
+    return last.scale;
+  };
+}
+
+/** Adds to the row itself: a copy of each would double a large file's memory. */
+function withScore(
+  row: ShotRow,
+  { isHundredRing, isDecimal }: Scale
+): ScoredRow {
+  const { primaryScore, secondaryScore } = row;
+  // A 25 m final scores a hit as 1, with the ring beside it.
+  const isHitOrMiss = row.phase === 'final' && primaryScore <= 1;
+  const hasSecondary =
+    secondaryScore > 0 &&
+    secondaryScore < 11 &&
+    (isHitOrMiss || Math.floor(secondaryScore) === primaryScore);
+  const wasHundredRing =
+    isHundredRing && !hasSecondary && Number.isInteger(primaryScore);
+  const stated = wasHundredRing
+    ? fromHundredRings(primaryScore)
+    : hasSecondary
+      ? secondaryScore
+      : primaryScore;
+  const value = Math.min(109, Math.round(stated * 10)) / 10;
+  const scored = row as ScoredRow;
+
+  scored.face = FACE_OF_TARGET[row.targetCode] ?? null;
+  scored.value = value;
+  scored.hasDecimal = hasSecondary || wasHundredRing || isDecimal;
+  scored.isX = row.isInnerTen && value >= 10;
+  scored.wasHundredRing = wasHundredRing;
+
+  return scored;
+}
+
+/** Keeps the device's scores. A scale and an unlisted target's face are judged from every lane. */
+export function* scoreRows(
+  lanes: readonly ShotRow[][],
+  [from, to]: [number, number]
+): Steps<ScoredRow[][]> {
+  const scaleOf = scaleFinder();
+  const unlisted = new Map<number, ScoredRow[]>();
+  const halfway = (from + to) / 2;
+
+  yield* mapInSteps(lanes, [from, halfway], rows =>
+    rows.forEach(row => {
+      const scale = scaleOf(row);
+
+      scale.isHundredRing ||= provesHundredRings(row);
+      scale.isDecimal ||= !Number.isInteger(row.primaryScore);
+    })
   );
+
+  const scored = yield* mapInSteps(lanes, [halfway, to], rows =>
+    rows.map(row => {
+      const each = withScore(row, scaleOf(row));
+
+      if (!each.face) {
+        const others = unlisted.get(row.targetCode) ?? [];
+
+        others.push(each);
+        unlisted.set(row.targetCode, others);
+      }
+
+      return each;
+    })
+  );
+
+  yield* mapInSteps([...unlisted.values()], [to, to], rows => {
+    const face = fittedFace(rows);
+
+    rows.forEach(row => (row.face = face));
+  });
+
+  return scored;
 }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import { parseDecimal, parseWholeNumber } from '../numbers/typed-number';
 import type { Position } from '../scoring/score-position';
 import { RangeFileError, type RangeFileField } from './range-file-error';
@@ -33,18 +34,29 @@ const EDIT_MARK = { none: 0, inserted: 1, ignored: 2 };
 const PHASE = { sighter: 0, final: 8 };
 const GRAND_TOTAL_BIT = 4;
 const NO_POSITION_MM = -3000;
+const LARGEST_WHOLE = 2 ** 32;
 const FARTHEST_MM = 10_000;
 const HUNDREDTHS_IN_DAY = 8_640_000;
 const LONGEST_QUOTED_VALUE = 30;
 
-const DIGITS = /^\d+$/;
-const PLAIN_DECIMAL = /^-?\d+\.\d+$/;
+/** Most cells are among these, and a phone looks one up far faster than it parses it. */
+const SMALL_NUMBERS: Partial<Record<string, number>> = Object.assign(
+  Object.create(null),
+  range(256)
+);
+const NOT_WHOLE = /\D/;
+const NOT_DECIMAL = /[^\d.-]/;
 const EXPONENT = /^[-+]?\d+([.,]\d+)?e[-+]?\d+$/i;
 
 /** NaN for anything that is no number in a spreadsheet's spelling. */
 export function numberIn(cell: string, isWhole = false): number {
-  if (DIGITS.test(cell) || (!isWhole && PLAIN_DECIMAL.test(cell))) {
-    return Number(cell);
+  const plain =
+    SMALL_NUMBERS[cell] ??
+    (cell && !(isWhole ? NOT_WHOLE : NOT_DECIMAL).test(cell) ? +cell : NaN);
+
+  // Not NaN.
+  if (plain < Infinity) {
+    return plain;
   }
 
   const text = cell.trim();
@@ -61,7 +73,7 @@ export function numberIn(cell: string, isWhole = false): number {
 
 /** A narrow spreadsheet column saves 2267808680 as 2.27E+09, which the clock column exposes. */
 function isRounded(timeCell: string, time: number, clockCell: string): boolean {
-  if (!EXPONENT.test(timeCell.trim())) {
+  if (!NOT_WHOLE.test(timeCell) || !EXPONENT.test(timeCell.trim())) {
     return false;
   }
 
@@ -82,10 +94,10 @@ export function shotRowOf(cells: readonly string[], line: number): ShotRow {
     throw new RangeFileError({ code: 'bad-value', line, field, value });
   }
 
-  function whole(column: number, field: RangeFileField, max = 2 ** 32) {
+  function whole(column: number, field: RangeFileField, max = LARGEST_WHOLE) {
     const value = numberIn(cells[column] ?? '', true);
 
-    return Number.isInteger(value) && value >= 0 && value <= max
+    return value % 1 === 0 && value >= 0 && value <= max
       ? value
       : refuse(column, field);
   }

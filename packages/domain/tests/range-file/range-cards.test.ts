@@ -1,15 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
 import { likelyDay } from '../../src/range-file/card-day';
-import { sessionOfCard } from '../../src/range-file/card-session';
 import { cardTotals } from '../../src/range-file/card-totals';
 import { readRangeFile } from '../../src/range-file/range-cards';
-import {
-  RangeFileError,
-  type RangeFileProblem
-} from '../../src/range-file/range-file-error';
-import { sessionSchema } from '../../src/schemas/session.schema';
 import {
   AIR_PISTOL,
   RAPID,
@@ -29,7 +22,6 @@ function outline(rows: string[]) {
 }
 
 const STAGE = [...shotRows(5, SIGHTERS), ...shotRows(30)];
-const CLEAN = `${STAGE.join('\n')}\n`;
 
 test('a match is one card across its stages, even overnight', () => {
   assert.deepEqual(outline([...STAGE, ...shotRows(30, RAPID)]), [
@@ -94,6 +86,30 @@ test('a free programme is centre fire when only that gauge gives its scores', ()
   ]);
 });
 
+test('one 25 m face in an unlisted programme leaves the discipline to the user', () => {
+  const free = { programme: 99, series: 0 };
+
+  assert.deepEqual(
+    read(shotRows(60, free)).map(card => [
+      card.disciplineCode,
+      card.possibleDisciplines
+    ]),
+    [
+      [
+        null,
+        ['25m-pistol', '25m-standard-pistol', '25m-centre-fire', '50m-pistol']
+      ]
+    ]
+  );
+  assert.deepEqual(outline(shotRows(30, { ...RAPID, ...free })), [
+    'null 0+30 300'
+  ]);
+  assert.deepEqual(
+    outline([...shotRows(30, free), ...shotRows(30, { ...RAPID, ...free })]),
+    ['25m-pistol 0+60 570']
+  );
+});
+
 test('sighters after twenty rifle shots mean three positions', () => {
   const rifle = { ...AIR_PISTOL, target: 64 };
 
@@ -125,103 +141,10 @@ test('an annulled row is dropped, and a repeated row counts once', () => {
   );
 });
 
-const SPELLINGS: Record<string, string> = {
-  'decimal commas': CLEAN.replaceAll('.', ','),
-  commas: CLEAN.replaceAll(';', ','),
-  tabs: CLEAN.replaceAll(';', '\t'),
-  'commas around quoted decimal commas': CLEAN.replace(
-    /[^;\n]+/g,
-    cell => `"${cell.replace('.', ',')}"`
-  ).replaceAll(';', ','),
-  CRLF: CLEAN.replaceAll('\n', '\r\n'),
-  'a byte-order mark': `\uFEFF${CLEAN}`,
-  'a title and headings': `sep=;\nClub final, 2026;;\n\nStart;Score;Phase\n${CLEAN}`,
-  'empty rows': CLEAN.replaceAll('\n', `\n${';'.repeat(27)}\n \n`),
-  'sorted rows': [...STAGE].reverse().join('\n'),
-  'thousands points': CLEAN.replace(/;(\d{3})(\d{3})(\d{3});/g, ';$1.$2.$3;'),
-  'no trailing zeros': CLEAN.replaceAll('24.00000', '24')
-};
-
-for (const [name, text] of Object.entries(SPELLINGS)) {
-  test(`a file with ${name} gives the same cards`, () => {
-    assert.deepEqual(readRangeFile('range.csv', text), read(STAGE));
-  });
-}
-
-const REFUSALS: [string, string, RangeFileProblem][] = [
-  ['a.csv', ' \n', { code: 'empty' }],
-  ['a.csv', 'name;club\nA;B\n', { code: 'not-a-range-file' }],
-  ['a.csv', 'x'.repeat(21 * 1024 * 1024), { code: 'too-large' }],
-  ['20260310_MOD.csv', CLEAN, { code: 'corrections-file' }],
-  ['renamed.csv', rowText({ editMark: 2 }), { code: 'corrections-file' }],
-  ['20260310_stl.csv', '7;Name', { code: 'start-list' }],
-  ['a.csv', CLEAN.slice(0, -40), { code: 'cut-off', line: 35 }],
-  ['a.csv', `${CLEAN}7;9\n${CLEAN}`, { code: 'short-row', line: 36 }],
-  ['a.csv', `${CLEAN}"Relay 2\n${CLEAN}`, { code: 'short-row', line: 36 }],
-  [
-    'a.csv',
-    CLEAN.replace(/;\d{9};/g, ';5.91E+08;'),
-    { code: 'rounded-time', line: 1 }
-  ],
-  [
-    'a.csv',
-    `${CLEAN}${rowText({ primary: '11.5' })}`,
-    { code: 'bad-value', line: 36, field: 'score', value: '11.5' }
-  ],
-  [
-    'a.csv',
-    rowText({ x: '2.820.105' }),
-    { code: 'bad-value', line: 1, field: 'position', value: '2.820.105' }
-  ]
-];
-
-for (const [name, text, problem] of REFUSALS) {
-  test(`${name} is refused as ${JSON.stringify(problem)}`, () => {
-    assert.throws(() => readRangeFile(name, text), { problem });
-  });
-}
-
 test('the year comes from the name, or is the latest that is past', () => {
   const march10 = 68.5 * 86_400_000;
 
   assert.equal(likelyDay(march10, 'a.csv', '2026-03-10'), '2026-03-10');
   assert.equal(likelyDay(march10, 'a.csv', '2026-03-09'), '2025-03-10');
   assert.equal(likelyDay(march10, '20240309.csv', '2026-06-01'), '2024-03-09');
-});
-
-test('a damaged file ends in valid sessions or a named error', () => {
-  const text = [...STAGE, ...shotRows(10, RAPID)].join('\n');
-  const splice = fc.tuple(
-    fc.nat(text.length),
-    fc.nat(6),
-    fc.oneof(
-      fc.constantFrom(';', '\n', '"', ',', '-', '.', '', '1e9', '8', '100'),
-      fc.string({ maxLength: 4, unit: 'binary' })
-    )
-  );
-
-  fc.assert(
-    fc.property(fc.array(splice, { maxLength: 4 }), splices => {
-      const damaged = splices.reduce(
-        (soFar, [at, length, insert]) =>
-          soFar.slice(0, at) + insert + soFar.slice(at + length),
-        text
-      );
-
-      try {
-        for (const card of readRangeFile('range.csv', damaged)) {
-          sessionSchema.parse(
-            sessionOfCard(card, {
-              disciplineCode: card.disciplineCode ?? '25m-pistol',
-              day: '2026-03-10',
-              timeZone: 'Europe/Madrid'
-            })
-          );
-        }
-      } catch (error) {
-        assert.ok(error instanceof RangeFileError, String(error));
-      }
-    }),
-    { seed: 28, numRuns: 1000 }
-  );
 });

@@ -24,10 +24,8 @@ const expected = () =>
   );
 
 function summaryOf(card: RangeCard) {
-  assert.ok(card.disciplineCode);
-
   const session = sessionOfCard(card, {
-    disciplineCode: card.disciplineCode,
+    disciplineCode: card.disciplineCode ?? '25m-pistol',
     day: '2025-09-20',
     timeZone: 'Asia/Kolkata'
   });
@@ -38,6 +36,8 @@ function summaryOf(card: RangeCard) {
 test('every listed card gives the device’s totals', { skip }, () => {
   for (const [name, cards] of expected()) {
     const found = cardsOf(name).map(card => {
+      assert.ok(card.disciplineCode);
+
       const { shotCount, warmupShots, total, innerTens, series } =
         summaryOf(card);
       const { startNumber, lane } = card;

@@ -61,9 +61,10 @@ export const sessions = {
     draftFailed:
       'This device could not store the draft. Keep this screen open until you have saved.',
     locked:
-      'The shots come from a scoreboard. Change warm-up shots and the count on the session’s own screen.',
+      'These scores come from a scoreboard and cannot be retyped. You can change which shots count.',
     series: 'Series {{number}}',
     addSeries: 'Add a series',
+    toDetails: 'Warm-up shots and gear',
     course: 'Course',
     stage: 'Stage',
     allStages: 'Whole match',
@@ -114,6 +115,7 @@ export const sessions = {
       'Ask your range for the day’s SIUSDATA file, named like 20260920.csv. It is read on this device, and only your card is kept.',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
+    reading: 'Reading the file…',
     pickCard: 'Pick your card',
     cards_one: '{{count}} card in {{name}}',
     cards_other: '{{count}} cards in {{name}}',
@@ -125,8 +127,7 @@ export const sessions = {
     final: 'Final',
     imported: 'Imported',
     dateHint: 'The file gives the day and month, but not the year.',
-    chooseDiscipline:
-      'The file does not name this target. Choose the discipline.',
+    chooseDiscipline: 'The file does not say which discipline this was.',
     hundredRings: 'The 100-ring scores on this card were converted to tenths.',
     sightersOnly:
       'This card has only warm-up shots. You can count them as scored after importing.',

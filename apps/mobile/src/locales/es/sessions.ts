@@ -63,9 +63,10 @@ export const sessions: typeof english = {
     draftFailed:
       'Este dispositivo no ha podido conservar el borrador. No cierres esta pantalla hasta guardar.',
     locked:
-      'Los disparos vienen de un marcador. Los de ensayo y el número de disparos se cambian en la pantalla de la sesión.',
+      'Esta puntuación viene de un marcador y no se puede reescribir. Sí puedes cambiar qué disparos cuentan.',
     series: 'Serie {{number}}',
     addSeries: 'Añadir una serie',
+    toDetails: 'Disparos de ensayo y equipo',
     course: 'Programa',
     stage: 'Fase',
     allStages: 'Tirada completa',
@@ -116,6 +117,7 @@ export const sessions: typeof english = {
       'Pide en tu galería el archivo de SIUSDATA del día, con un nombre como 20260920.csv. Se lee en este dispositivo y solo se conserva tu tirada.',
     choose: 'Elegir un archivo',
     chooseAnother: 'Elegir otro archivo',
+    reading: 'Leyendo el archivo…',
     pickCard: 'Elige tu tirada',
     cards_one: '{{count}} tirada en {{name}}',
     cards_other: '{{count}} tiradas en {{name}}',
@@ -127,8 +129,7 @@ export const sessions: typeof english = {
     final: 'Final',
     imported: 'Importada',
     dateHint: 'El archivo indica el día y el mes, pero no el año.',
-    chooseDiscipline:
-      'El archivo no identifica este blanco. Elige la modalidad.',
+    chooseDiscipline: 'El archivo no indica de qué modalidad es esta tirada.',
     hundredRings:
       'Las puntuaciones sobre 100 de esta tirada se han pasado a décimas.',
     sightersOnly:

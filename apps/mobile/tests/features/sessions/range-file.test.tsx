@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shotRows } from '../../../../../packages/domain/tests/support/range-file-text';
 import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
@@ -42,10 +42,10 @@ test('a card is imported, and the copy that holds other people’s shots is dele
   expect(store.get('settings', 'startNumber')?.value).toBe(7);
 });
 
-test('a card on an unknown target waits for its discipline', async () => {
+test('a card that several disciplines could have made waits for its discipline', async () => {
   const { store } = await renderApp({ path: 'sessions/import' });
 
-  await pickFile(shotRows(5, { programme: 99, target: 200, x: '400.0' }));
+  await pickFile(shotRows(5, { programme: 99 }));
   await press(/Start number 7/);
   await press('Import');
   expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
@@ -66,4 +66,27 @@ test('a refusal is in the user’s language', async () => {
   expect(
     await screen.findByText('En la línea 1, «n/a» no vale como puntuación.')
   ).toBeOnTheScreen();
+});
+
+test('a long reading shows its progress, and Cancel stops it', async () => {
+  let now = Date.now();
+
+  await renderApp({ path: 'sessions/import' });
+  mockCopy.text = shotRows(30).join('\n');
+  // Every step seems to fill a slice, and the next slice waits for the test.
+  jest.useFakeTimers({
+    doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask']
+  });
+
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 50));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
+  await act(async () => undefined);
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  clock.mockRestore();
+  jest.useRealTimers();
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
 });

@@ -9,10 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { EmptyView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { WorkProgress } from '@/components/ui/work-progress';
 import { CameraAccessCard } from '@/features/scan/components/camera-access-card';
 import { FaceFields } from '@/features/scan/components/face-fields';
 import { Viewfinder } from '@/features/scan/components/viewfinder';
@@ -88,17 +88,11 @@ export function CaptureSection({ session }: { session: ScanSession }) {
       {progress === null ? (
         buttons
       ) : (
-        <View className="min-h-14 flex-row items-center gap-4">
-          <View className="flex-1 gap-2">
-            <Text weight="medium">{t('capture.working')}</Text>
-            <ProgressBar share={progress} label={t('capture.working')} />
-          </View>
-          <Button
-            variant="secondary"
-            label={t('action.cancel')}
-            onPress={cancel}
-          />
-        </View>
+        <WorkProgress
+          label={t('capture.working')}
+          share={progress}
+          onCancel={cancel}
+        />
       )}
     </>
   );

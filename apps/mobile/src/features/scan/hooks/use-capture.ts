@@ -1,9 +1,10 @@
 import type { Face } from '@shooting/domain/disciplines/faces';
 import type { ScannedTarget } from '@shooting/scan/scan-picture';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scanPhoto, type ScanOutcome } from '@/features/scan/scan.service';
 import { useAttempt } from '@/lib/actions';
+import { useSlicedWork } from '@/lib/use-sliced-work';
 import { haptic } from '@/platform/haptics';
 import type { Photo } from '@/platform/photos';
 
@@ -15,31 +16,26 @@ export function useCapture(
 ) {
   const { t } = useTranslation('scan');
   const { run, busy } = useAttempt();
-  const running = useRef<AbortController>(null);
-  const [progress, setProgress] = useState<number | null>(null);
+  const { progress, track, cancel } = useSlicedWork();
   const [refused, setRefused] = useState<{
     face: Face;
     outcome: ScanOutcome;
   }>();
 
-  useEffect(() => () => running.current?.abort(), []);
-
   async function read(face: Face, source: () => Promise<Photo | null>) {
-    const { signal } = (running.current = new AbortController());
     setRefused(undefined);
-    const photo = await source();
 
-    if (!photo || signal.aborted) {
-      return;
-    }
+    const outcome = await track(async slicing => {
+      const photo = await source();
 
-    setProgress(0);
-    const outcome = await scanPhoto(photo, {
-      face,
-      gaugeMm,
-      signal,
-      onProgress: setProgress
-    }).finally(() => setProgress(null));
+      if (!photo || slicing.signal.aborted) {
+        return null;
+      }
+
+      slicing.onProgress(0);
+
+      return scanPhoto(photo, { face, gaugeMm, ...slicing });
+    });
 
     if (outcome?.refusal) {
       haptic('warning');
@@ -55,7 +51,7 @@ export function useCapture(
     /** Null unless a photo is being analysed. */
     progress,
     refused: refused?.face === face ? refused.outcome : undefined,
-    cancel: () => running.current?.abort(),
+    cancel,
 
     scan(source: () => Promise<Photo | null>) {
       if (face) {

@@ -1,15 +1,10 @@
-import { likelyDay } from '@shooting/domain/range-file/card-day';
 import { importedPartKeys } from '@shooting/domain/range-file/plan-import';
-import {
-  readRangeFile,
-  type RangeCard
-} from '@shooting/domain/range-file/range-cards';
-import { assertReadable } from '@shooting/domain/range-file/read-rows';
+import type { RangeCard } from '@shooting/domain/range-file/range-cards';
 import { useState } from 'react';
 import { refusalText } from '@/features/sessions/range-file-words.utils';
+import { pickRangeFile } from '@/features/sessions/range-file.service';
 import { useAttempt } from '@/lib/actions';
-import { deviceToday } from '@/lib/use-today';
-import { withPickedFile } from '@/platform/file-picker';
+import { useSlicedWork } from '@/lib/use-sliced-work';
 import { useSettings } from '@/store/settings';
 import { useSessionSummaries } from '@/store/use-records';
 
@@ -20,29 +15,20 @@ export interface ListedCard {
   isImported: boolean;
 }
 
-function pickAndRead() {
-  return withPickedFile(async ({ name, bytes, readText }) => {
-    assertReadable(name, bytes);
-
-    const cards = readRangeFile(name, await readText());
-
-    return { name, cards, today: deviceToday() };
-  });
-}
-
 /** The chosen file's cards, with those of the remembered start number first. */
 export function useRangeFile() {
   const { startNumber } = useSettings();
   const imported = importedPartKeys(useSessionSummaries());
   const { run, busy } = useAttempt();
-  const [file, setFile] = useState<Awaited<ReturnType<typeof pickAndRead>>>();
+  const { progress, track, cancel } = useSlicedWork();
+  const [file, setFile] = useState<Awaited<ReturnType<typeof pickRangeFile>>>();
   const [refusal, setRefusal] = useState<string>();
   const [query, setQuery] = useState('');
   const typed = query.trim();
 
   const choose = () =>
     run(() =>
-      pickAndRead().then(
+      track(pickRangeFile).then(
         read => {
           if (read) {
             setFile(read);
@@ -54,19 +40,33 @@ export function useRangeFile() {
       )
     );
 
-  const cards = file?.cards
+  const found = (file?.cards ?? [])
     .filter(
-      card =>
+      ({ card }) =>
         String(card.startNumber).startsWith(typed) ||
         String(card.lane) === typed
     )
-    .map((card): ListedCard => ({
+    .map(({ card, day }): ListedCard => ({
       card,
-      day: likelyDay(card.msIntoYear, file.name, file.today),
+      day,
       isYours: card.startNumber === startNumber,
       isImported: card.parts.every(({ key }) => imported.has(key))
-    }))
-    .sort((a, b) => Number(b.isYours) - Number(a.isYours));
+    }));
 
-  return { file, cards, refusal, query, setQuery, choose, isReading: busy };
+  const cards = [
+    ...found.filter(each => each.isYours),
+    ...found.filter(each => !each.isYours)
+  ];
+
+  return {
+    file,
+    cards,
+    refusal,
+    query,
+    setQuery,
+    choose,
+    busy,
+    progress,
+    cancel
+  };
 }

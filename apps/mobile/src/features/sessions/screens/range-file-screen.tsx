@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen, ScreenTitle } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyView } from '@/components/ui/states';
+import { WorkProgress } from '@/components/ui/work-progress';
 import { CardConfirmation } from '@/features/sessions/components/card-confirmation';
 import { RangeCardRow } from '@/features/sessions/components/range-card-row';
 import { usePickedCard } from '@/features/sessions/hooks/use-picked-card';
@@ -14,21 +15,37 @@ import { useRangeFile } from '@/features/sessions/hooks/use-range-file';
 
 export function RangeFileScreen() {
   const { t } = useTranslation('sessions');
-  const { file, cards, refusal, query, setQuery, choose, isReading } =
-    useRangeFile();
+  const {
+    file,
+    cards,
+    refusal,
+    query,
+    setQuery,
+    choose,
+    busy,
+    progress,
+    cancel
+  } = useRangeFile();
   const [picked, setPicked] = usePickedCard();
   const notice = refusal !== undefined && (
     <Notice tone="danger" title={t('import.failed')} message={refusal} />
   );
-  const chooseButton = (
-    <Button
-      icon={FileUp}
-      variant={file ? 'secondary' : 'primary'}
-      label={t(file ? 'import.chooseAnother' : 'import.choose')}
-      busy={isReading}
-      onPress={choose}
-    />
-  );
+  const footer =
+    progress === null ? (
+      <Button
+        icon={FileUp}
+        variant={file ? 'secondary' : 'primary'}
+        label={t(file ? 'import.chooseAnother' : 'import.choose')}
+        busy={busy}
+        onPress={choose}
+      />
+    ) : (
+      <WorkProgress
+        label={t('import.reading')}
+        share={progress}
+        onCancel={cancel}
+      />
+    );
 
   if (picked) {
     return (
@@ -38,7 +55,7 @@ export function RangeFileScreen() {
 
   if (!file) {
     return (
-      <Screen footer={chooseButton}>
+      <Screen footer={footer}>
         {notice}
         <EmptyView
           icon={FileUp}
@@ -50,7 +67,7 @@ export function RangeFileScreen() {
   }
 
   return (
-    <Screen scroll={false} footer={chooseButton}>
+    <Screen scroll={false} footer={footer}>
       <VirtualList
         data={cards}
         keyExtractor={({ card }) => `${card.startNumber} ${card.key}`}
