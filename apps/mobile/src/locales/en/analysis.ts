@@ -24,6 +24,7 @@ export const analysis = {
     ellipse: 'Ellipse (2σ)',
     extremeSpread: 'Extreme spread',
     alreadyCentred: 'Group already centred',
+    noGain: 'The same if centred',
     ifCentred: '{{gain}} if centred',
     unknownFace: 'Ring sizes unknown',
     needsPositions: 'Needs positions',

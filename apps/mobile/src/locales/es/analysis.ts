@@ -27,6 +27,7 @@ export const analysis: typeof english = {
     ellipse: 'Elipse (2σ)',
     extremeSpread: 'Dispersión máxima',
     alreadyCentred: 'Agrupación ya centrada',
+    noGain: 'Igual al centrar',
     ifCentred: '{{gain}} al centrar',
     unknownFace: 'Zonas sin medidas',
     needsPositions: 'Faltan posiciones',
@@ -35,10 +36,10 @@ export const analysis: typeof english = {
     deviation: '± {{seconds}} s'
   },
   offset: {
-    left: '{{length}} izquierda',
-    right: '{{length}} derecha',
-    up: '{{length}} alto',
-    down: '{{length}} bajo'
+    left: '{{length}} a la izquierda',
+    right: '{{length}} a la derecha',
+    up: '{{length}} arriba',
+    down: '{{length}} abajo'
   },
   series: {
     title: 'Series',

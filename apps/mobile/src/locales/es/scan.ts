@@ -17,12 +17,12 @@ export const scan: typeof english = {
     hintBull:
       'Mantén el blanco derecho y llena el círculo con una sola diana. Cada diana lleva su foto.',
     take: 'Hacer foto',
-    pick: 'Galería',
+    pick: 'Elegir foto',
     working: 'Buscando los impactos…',
     failed: 'No se pudo hacer la foto. Inténtalo de nuevo.',
     noCamera: 'La cámara no se ha iniciado',
     noCameraAdvice:
-      'Cierra cualquier otra aplicación que la use o elige una foto de la galería.',
+      'Cierra cualquier otra aplicación que la use o elige una foto guardada.',
     byHand: 'Marcarlos a mano',
     back: 'Volver a los impactos'
   },

@@ -4,8 +4,27 @@ import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 import { choose, sessionRecord } from './session-fixtures';
 
-/** The series whose cards were drawn, by their place. */
-const mockDrawn: number[] = [];
+/** What was drawn: a series by its place, or a part of the form. */
+const mockDrawn: (number | string)[] = [];
+
+jest.mock('@/features/sessions/hooks/use-session-form', () => ({
+  useSessionForm(original: unknown) {
+    mockDrawn.push('form');
+
+    return jest
+      .requireActual('@/features/sessions/hooks/use-session-form')
+      .useSessionForm(original);
+  }
+}));
+jest.mock('@/features/sessions/hooks/use-entry-setup', () => ({
+  useEntrySetup() {
+    mockDrawn.push('scores');
+
+    return jest
+      .requireActual('@/features/sessions/hooks/use-entry-setup')
+      .useEntrySetup();
+  }
+}));
 
 jest.mock('@/features/sessions/hooks/use-entry-series', () => {
   const actual = jest.requireActual(
@@ -37,7 +56,7 @@ async function type(label: string, text: string) {
   );
 }
 
-test('a tap draws its own series again, and no other', async () => {
+test('a tap draws its own series again, and neither another nor the form', async () => {
   await renderApp({ path: 'sessions/new' });
   await tap(9);
   mockDrawn.length = 0;
@@ -159,5 +178,32 @@ test('a scoreboard’s session offers only its gear, notes and match mark', asyn
     id: record.id,
     notes: 'New grip',
     isMatch: true
+  });
+});
+
+test('its shots are adjusted from the form, and neither save undoes the other', async () => {
+  const record = sessionRecord('25m-pistol', {
+    source: 'scoreboard',
+    origin: { provider: 'sius', externalId: 'one' }
+  });
+  const { store } = await renderApp({
+    path: `sessions/${record.id}/edit`,
+    records: [record]
+  });
+
+  await type('Notes', 'New grip');
+  await press('Adjust shots');
+  await act(() =>
+    store.update('sessions', record.id, session => ({
+      ...session,
+      edits: { setAside: [59] }
+    }))
+  );
+  await press('Cancel');
+  await press('Save');
+
+  expect(store.get('sessions', record.id)).toMatchObject({
+    notes: 'New grip',
+    edits: { setAside: [59] }
   });
 });

@@ -21,7 +21,7 @@ export function SessionFigures({ summary }: { summary: SessionSummary }) {
   const effect =
     gain > 0
       ? t('figure.ifCentred', { gain: `+${totalText(format, gain, scoring)}` })
-      : t('figure.alreadyCentred');
+      : t(gain < 0 ? 'figure.alreadyCentred' : 'figure.noGain');
 
   return (
     <StatTiles

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { TargetCanvas } from '@/features/analysis/components/target-canvas';
+import { TargetLegend } from '@/features/analysis/components/target-legend';
 import {
   GroupMarks,
   HitMarks
@@ -15,6 +16,7 @@ import {
   radiusAround,
   radiusToRing
 } from '@/features/analysis/target-viewport.utils';
+import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
 
 interface Props {
@@ -69,13 +71,14 @@ export function TargetView({
           </>
         )}
       </TargetCanvas>
-      {face && showsControls && (
-        <ZoomButton
-          isWhole={isWhole}
-          onChange={setIsWhole}
-          className="absolute right-2 bottom-2"
-        />
-      )}
+      <View
+        className={classes('flex-row items-center gap-2', face && 'min-h-12')}
+      >
+        <TargetLegend shots={hits.length} />
+        {face && showsControls && (
+          <ZoomButton isWhole={isWhole} onChange={setIsWhole} />
+        )}
+      </View>
       {!face && (
         <Text variant="small" tone="muted">
           {t('target.gridStep', { step: format.length(gridStepMm(radiusMm)) })}

@@ -2,14 +2,11 @@ import type { Face } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import { faceLayout } from '@shooting/scan/geometry/face-layout';
 import type { ScannedTarget } from '@shooting/scan/scan-picture';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G } from 'react-native-svg';
-import { IconButton } from '@/components/ui/button';
 import { TARGET_COLORS } from '@/features/analysis/target-colors.constants';
 import { CardCanvas } from '@/features/scan/components/card-canvas';
 import type { HitEditor } from '@/features/scan/hooks/use-hit-editor';
@@ -145,13 +142,6 @@ export function HitBoard({ face, editor, straightened }: Props) {
           )}
         </View>
       </GestureDetector>
-      <IconButton
-        variant="secondary"
-        icon={closeUp ? ZoomOut : ZoomIn}
-        label={t(closeUp ? 'hits.whole' : 'hits.closeUp')}
-        className="absolute right-1 bottom-1"
-        onPress={editor.toggleCloseUp}
-      />
     </View>
   );
 }

@@ -8,6 +8,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
@@ -45,37 +47,43 @@ export function HitEditorSection({ session, card, face }: CardProps) {
         editor={editor}
         straightened={session.straightened}
       />
-      {editor.hit ? (
-        <View className="flex-row gap-2">
-          {NUDGES.map(({ name, icon, right, up }) => (
+      <View className="flex-row items-center gap-1.5">
+        {editor.hit ? (
+          <>
+            {NUDGES.map(({ name, icon, right, up }) => (
+              <IconButton
+                key={name}
+                variant="secondary"
+                icon={icon}
+                label={t(`hits.move.${name}`)}
+                className="flex-1"
+                onPress={() => editor.nudge(right, up)}
+              />
+            ))}
             <IconButton
-              key={name}
-              variant="secondary"
-              icon={icon}
-              label={t(`hits.move.${name}`)}
-              className="grow"
-              onPress={() => editor.nudge(right, up)}
+              variant="danger"
+              icon={Trash}
+              label={t('hits.remove')}
+              className="flex-1"
+              onPress={editor.remove}
             />
-          ))}
-          <IconButton
-            variant="danger"
-            icon={Trash}
-            label={t('hits.remove')}
-            className="grow"
-            onPress={editor.remove}
-          />
-        </View>
-      ) : (
-        <View className="min-h-12 justify-center">
-          <Text variant="small" tone="muted" className="text-center">
+          </>
+        ) : (
+          <Text variant="small" tone="muted" className="flex-1">
             {t(
               card.hits.some(hit => hit.doubtful)
                 ? 'hits.hintDoubtful'
                 : 'hits.hint'
             )}
           </Text>
-        </View>
-      )}
+        )}
+        <IconButton
+          variant="secondary"
+          icon={editor.closeUp ? ZoomOut : ZoomIn}
+          label={t(editor.closeUp ? 'hits.whole' : 'hits.closeUp')}
+          onPress={editor.toggleCloseUp}
+        />
+      </View>
       <View className="flex-row flex-wrap gap-x-2">
         {card.hits.map((hit, place) => {
           const value = shotText(

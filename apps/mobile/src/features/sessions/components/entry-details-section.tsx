@@ -13,11 +13,14 @@ import {
   useEntryActions,
   useFieldProblem
 } from '@/features/sessions/hooks/use-entry';
+import { useAppNavigation } from '@/lib/use-app-navigation';
 
 /** `isLocked` is for a scoreboard's session, whose shots this form does not edit. */
 export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'scoreboard']);
+  const navigation = useAppNavigation();
   const { change } = useEntryActions();
+  const id = useEntry(state => state.draft.id);
   const gear = useEntry(state => state.draft.gear);
   const isMatch = useEntry(state => state.draft.isMatch);
   const notes = useEntry(state => state.draft.notes);
@@ -27,7 +30,18 @@ export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
 
   return (
     <View className="gap-5">
-      {isLocked && <Notice tone="neutral" message={t('form.locked')} />}
+      {isLocked && (
+        <Notice
+          tone="neutral"
+          message={t('form.locked')}
+          actions={[
+            {
+              label: t('scoreboard:edit.title'),
+              onPress: () => navigation.navigate('ScoreboardShots', { id })
+            }
+          ]}
+        />
+      )}
       {showsScoring && (
         <View className="gap-2">
           <View className="flex-row gap-3">

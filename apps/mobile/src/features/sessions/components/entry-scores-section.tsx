@@ -71,7 +71,7 @@ export function EntryScoresSection() {
   const today = useToday();
   const disciplines = useDisciplineChoices();
   const { discipline, day } = useEntrySetup();
-  const { changeScores } = useEntryActions();
+  const { store, changeScores } = useEntryActions();
   const { seriesCount, mostSeries, change } = useEntryCourse();
   const method = useEntry(state => state.draft.scores.method);
   const places = Array.from({ length: seriesCount }, (_, at) => at);
@@ -124,13 +124,20 @@ export function EntryScoresSection() {
           </Text>
         </>
       ) : (
-        <Button
-          variant="ghost"
-          icon={Plus}
-          label={t('form.addSeries')}
-          disabled={seriesCount >= mostSeries}
-          onPress={() => change({ seriesCount: seriesCount + 1 })}
-        />
+        <>
+          <Button
+            variant="secondary"
+            label={t('form.toDetails')}
+            onPress={() => store.setState({ part: 'details' })}
+          />
+          <Button
+            variant="ghost"
+            icon={Plus}
+            label={t('form.addSeries')}
+            disabled={seriesCount >= mostSeries}
+            onPress={() => change({ seriesCount: seriesCount + 1 })}
+          />
+        </>
       )}
     </>
   );
