@@ -1,20 +1,23 @@
-import { createMemoryStore } from '@shooting/sync/store/key-value-store';
-import { debounce } from 'es-toolkit/function/debounce';
-import { deleteDB, openDB, unwrap, type IDBPDatabase } from 'idb';
+import {
+  createMemoryStore,
+  type Entry
+} from '@shooting/sync/store/key-value-store';
+import { deleteDB, openDB, type IDBPDatabase } from 'idb';
 import type { OpenDeviceStore } from '@/platform/storage.types';
 
-type Values = Map<string, string>;
-
-/** The row at FOLDED holds every value at one moment. The others are writes since, with null for a removal. */
+/**
+ * A log with one row for each write, since IndexedDB is slow with many small rows.
+ * Release 0.1 stored a row for each key. Those are read first: text sorts before arrays.
+ */
 type Database = IDBPDatabase<{
-  values: { key: string; value: Values | string | null };
+  values: {
+    key: string | [version: number, place: number];
+    value: string | readonly Entry[];
+  };
 }>;
 
-/** The empty key is read first. */
-const FOLDED = '';
-/** IndexedDB reads one large row many times faster than thousands of small ones. */
-const FOLD_FROM_ROWS = 500;
-const FOLD_AFTER_QUIET_MS = 500;
+/** A longer log is replaced by a single row when the store opens. */
+const MOST_ROWS = 500;
 
 /** Opening the next version closes every other tab's connection, so only one tab writes. */
 async function takeOver(
@@ -42,78 +45,50 @@ async function takeOver(
   return database;
 }
 
-async function readAll(database: Database) {
+async function replay(database: Database) {
   const { store } = database.transaction('values');
   const [keys, rows] = await Promise.all([store.getAllKeys(), store.getAll()]);
-  let values: Values = new Map();
+  const values = new Map<string, string>();
+  const copy = createMemoryStore(values);
 
-  keys.forEach((key, at) => {
-    const row = rows[at];
+  await copy.write(
+    rows.flatMap((row, at) =>
+      typeof row === 'string' ? [[String(keys[at]), row] as const] : row
+    )
+  );
 
-    if (typeof row === 'string') {
-      values.set(key, row);
-    } else if (row) {
-      values = row;
-    } else {
-      values.delete(key);
-    }
-  });
-
-  return { values, rowCount: keys.length };
-}
-
-/** All of the change or none of it. */
-async function transact(
-  database: Database,
-  change: (store: IDBObjectStore) => void
-): Promise<void> {
-  const transaction = database.transaction('values', 'readwrite');
-
-  // The bare store, because a promise for each of thousands of entries is slow.
-  change(unwrap(transaction).objectStore('values'));
-  await transaction.done;
+  return { copy, values, rowCount: rows.length };
 }
 
 /** IndexedDB behind a copy in memory, since MMKV's own web store is full at 5 MB. */
 export const openDeviceStore: OpenDeviceStore = async (name, onDisplaced) => {
   const database = await takeOver(name, onDisplaced);
-  const { values, rowCount } = await readAll(database);
-  const copy = createMemoryStore(values);
-  let looseRows = rowCount;
-  let openWrites = 0;
+  const { copy, values, rowCount } = await replay(database);
+  let place = 0;
 
-  const foldSoon = debounce(() => {
-    // The copy lacks a write that is under way, so folding now would drop it.
-    if (openWrites === 0 && looseRows >= FOLD_FROM_ROWS) {
-      looseRows = 0;
-      transact(database, store => {
-        store.put(values, FOLDED);
-        store.delete(IDBKeyRange.lowerBound(FOLDED, true));
-      })
-        // A failed fold leaves the rows as they were.
-        .catch(() => undefined);
-    }
-  }, FOLD_AFTER_QUIET_MS);
+  // Each opening raises the version, so these keys follow all earlier ones.
+  const nextKey = (): [number, number] => [database.version, place++];
 
-  foldSoon();
+  if (rowCount > MOST_ROWS) {
+    const { store, done } = database.transaction('values', 'readwrite');
+    const key = nextKey();
+
+    // If this fails, the log stays as it was.
+    Promise.all([
+      store.add([...values], key),
+      store.delete(IDBKeyRange.upperBound(key, true)),
+      done
+    ]).catch(() => undefined);
+  }
+
   // Asks the browser not to evict results that are not uploaded yet.
   void navigator.storage?.persist();
 
   return {
     ...copy,
     async write(entries) {
-      openWrites += 1;
-
-      try {
-        await transact(database, store =>
-          entries.forEach(([key, value]) => store.put(value, key))
-        );
-        await copy.write(entries);
-        looseRows += entries.length;
-      } finally {
-        openWrites -= 1;
-        foldSoon();
-      }
+      await database.add('values', entries, nextKey());
+      await copy.write(entries);
     },
     close: () => database.close(),
     async destroy() {
