@@ -227,7 +227,7 @@ test('a season in Spanish, from signing up to deleting the account', async ({
   await test.step('offline: service the pistol and buy more', async () => {
     await openPistol(app);
     await expect(app.byId('round-count')).toHaveText(/^1\.?165$/);
-    await app.press(gear.service.add);
+    await app.press(gear.service.addShort);
     await app.fill({
       [gear.service.kind]: gear.service.kinds.springs,
       [gear.service.cost]: '14'

@@ -2,14 +2,10 @@ import type { PlainDate } from '@shooting/domain/dates/plain-date';
 import type { GearBook } from '@shooting/domain/gear/gear-book';
 import { lotPricePerRound } from '@shooting/domain/gear/lots';
 import { isPellet, isSameCalibre } from '@shooting/domain/gear/calibres';
-import { reversed, pickable } from '@/features/gear/gear.utils';
+import { pickable, reversed, sole } from '@/features/gear/gear.utils';
 
 const CARTRIDGE_BOXES = [50, 100, 500];
 const PELLET_TINS = [500, 1000, 5000];
-
-function sole<T>(items: readonly T[]): T | undefined {
-  return items.length === 1 ? items[0] : undefined;
-}
 
 /** What was bought last, or the only profile there is. */
 export function suggestedAmmoId(book: GearBook): string | undefined {

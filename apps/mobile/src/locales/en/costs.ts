@@ -38,5 +38,5 @@ export const costs = {
   emptyTitle: 'No costs yet',
   emptyBody:
     'Log a session with a firearm and a lot, and its cost appears here.',
-  noSessions: 'No sessions in these dates.'
+  nothingToChart: 'No known costs in these dates.'
 };

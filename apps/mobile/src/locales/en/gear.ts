@@ -216,6 +216,8 @@ export const gear = {
     title: 'Assign gear',
     needed_one: '{{amount}} session has no firearm or no ammunition.',
     needed_other: '{{amount}} sessions have no firearm or no ammunition.',
+    noFirearm_one: '{{amount}} session has no firearm.',
+    noFirearm_other: '{{amount}} sessions have no firearm.',
     toSessions: 'Assign to sessions',
     hint: 'Choose a firearm, ammunition or both. What you leave at None stays as it is.',
     onlyNeeded: 'Only sessions that need gear',

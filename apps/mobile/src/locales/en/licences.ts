@@ -4,6 +4,7 @@ export const licences = {
   add: 'Add licence',
   edit: 'Edit licence',
   renew: 'Renew',
+  renewed: 'Licence renewed',
   renewTitle: 'Renew licence',
   renewHint: 'Enter the new dates. Purchases and limits stay with the licence.',
   emptyTitle: 'No licences yet',

@@ -40,5 +40,5 @@ export const costs: typeof english = {
   emptyTitle: 'Aún no hay costes',
   emptyBody:
     'Registra una sesión con un arma y un lote, y su coste aparecerá aquí.',
-  noSessions: 'No hay sesiones en estas fechas.'
+  nothingToChart: 'No hay costes conocidos en estas fechas.'
 };

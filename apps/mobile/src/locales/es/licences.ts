@@ -6,6 +6,7 @@ export const licences: typeof english = {
   add: 'Añadir licencia',
   edit: 'Editar licencia',
   renew: 'Renovar',
+  renewed: 'Licencia renovada',
   renewTitle: 'Renovar licencia',
   renewHint:
     'Indica las nuevas fechas. Las compras y los límites siguen con la licencia.',

@@ -5,6 +5,7 @@ import { renderApp } from '../../support/render-app';
 import {
   choose,
   inDays,
+  licence,
   pistol,
   record,
   rimfire,
@@ -33,6 +34,23 @@ test('editing a firearm keeps what its form does not show', async () => {
     serviceIntervals,
     clickValue: { unit: 'moa', horizontal: 0.25, vertical: 0.25 }
   });
+});
+
+test('a new firearm takes the only licence unless it fires pellets, and is offered to sessions with none', async () => {
+  const held = licence();
+  const { store } = await renderApp({
+    path: 'gear/firearms/new',
+    records: [held, session(inDays(0))]
+  });
+
+  type('Name', 'Club pistol');
+  await choose('4.5 mm');
+  expect(screen.getByText('No licence')).toBeTruthy();
+  await choose('.22 LR');
+  await press('Save');
+
+  expect(store.list('firearms')).toMatchObject([{ licenceId: held.id }]);
+  expect(await screen.findByText('1 session has no firearm.')).toBeTruthy();
 });
 
 test('a service that is due shows on Home, and logging it clears it', async () => {

@@ -78,6 +78,7 @@ test('a renewal changes the dates and keeps the limits and purchases', async () 
     issueDate: inDays(0),
     expiryDate: inDays(0)
   });
+  expect(screen.getByText('Licence renewed')).toBeTruthy();
   expect(await screen.findByText('100 remain')).toBeTruthy();
 });
 
@@ -153,7 +154,7 @@ test('a purchase needs no typing: what remains and the last price are offered', 
 
   expect(screen.queryByRole('radio', { name: '800' })).toBeNull();
   await choose('200');
-  await choose('30.00 EUR');
+  await choose('30.00 €');
   await press('Save');
 
   expect(

@@ -1,27 +1,18 @@
-import type { CostTotal } from '@shooting/domain/costs/cost-report';
-import type { Period } from '@shooting/domain/costs/periods';
 import Coins from 'lucide-react-native/icons/coins';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { BarChart } from '@/components/charts/bar-chart';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { ChipRow } from '@/components/ui/chip';
 import { RowGroup, ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { Segments } from '@/components/ui/segments';
 import { StatTiles } from '@/components/ui/stat-tiles';
 import { LoadingView, EmptyView } from '@/components/ui/states';
+import { PeriodCosts } from '@/features/costs/components/period-costs';
+import { useCostAmount } from '@/features/costs/hooks/use-cost-amount';
 import { useCostsScreen } from '@/features/costs/hooks/use-costs-screen';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
-import { reversed } from '@/features/gear/gear.utils';
 import { useIsDownloading } from '@/features/gear/hooks/use-gear-record';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
-
-const UNITS = ['week', 'month'] as const;
 
 export function CostsScreen() {
   const { t } = useTranslation('costs');
@@ -29,22 +20,9 @@ export function CostsScreen() {
   const navigation = useAppNavigation();
   const isDownloading = useIsDownloading();
   const costs = useCostsScreen();
-  const { unit, total, periods, firearms, unspreadCents } = costs;
+  const { total, firearms, unspreadCents } = costs;
   const unknown = t('word.unknown');
-  const titleOf = ({ from, to }: Period) =>
-    unit === 'month'
-      ? format.month(from)
-      : `${format.shortDay(from)} – ${format.day(to)}`;
-
-  function amountOf(sum: CostTotal): string {
-    const amount = format.money(sum.totalCents);
-
-    if (sum.unpricedSessions === 0) {
-      return amount;
-    }
-
-    return sum.totalCents > 0 ? t('atLeast', { amount }) : unknown;
-  }
+  const amountOf = useCostAmount();
 
   if (costs.isEmpty) {
     return (
@@ -120,63 +98,7 @@ export function CostsScreen() {
           ]}
         />
       )}
-      <Segments
-        label={t('period')}
-        options={UNITS.map(value => ({ value, label: t(`unit.${value}`) }))}
-        value={unit}
-        onChange={costs.setUnit}
-      />
-      <Card>
-        <BarChart
-          accessibilityLabel={t(`chart.${unit}`)}
-          formatValue={cents => format.money(cents)}
-          formatTick={cents => format.money(cents, cents % 100 ? 2 : 0)}
-          bars={periods.map(period => ({
-            key: period.from,
-            label:
-              unit === 'month'
-                ? format.shortMonth(period.from)
-                : format.shortDay(period.from),
-            title: titleOf(period),
-            value: period.totalCents
-          }))}
-        />
-        {(costs.hasEarlier || costs.hasLater) && (
-          <View className="-mx-2 -mb-2 flex-row justify-between">
-            <Button
-              variant="ghost"
-              label={t('earlier')}
-              className="px-2"
-              disabled={!costs.hasEarlier}
-              onPress={() => costs.turn(-1)}
-            />
-            <Button
-              variant="ghost"
-              label={t('later')}
-              className="px-2"
-              disabled={!costs.hasLater}
-              onPress={() => costs.turn(1)}
-            />
-          </View>
-        )}
-      </Card>
-      <FoldedRows
-        items={reversed(periods).filter(period => period.sessions > 0)}
-        empty={t('noSessions')}
-      >
-        {period => (
-          <ListRow
-            key={period.from}
-            title={titleOf(period)}
-            detail={[
-              t('sessions', { count: period.sessions }),
-              period.upkeepCents > 0 &&
-                t('upkeepShare', { amount: format.money(period.upkeepCents) })
-            ]}
-            value={amountOf(period)}
-          />
-        )}
-      </FoldedRows>
+      <PeriodCosts costs={costs} />
       <Section title={t('allTime')} className="mt-2">
         <RowGroup>
           <ListRow

@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '@/components/ui/text-field';
 import { CalibreField } from '@/features/gear/components/calibre-field';
 import { VelocityBadge } from '@/features/gear/components/velocity-badge';
 import type { useAmmoForm } from '@/features/gear/hooks/use-ammo-form';
-import { useFormat } from '@/lib/format/use-format';
+import { useGearText } from '@/features/gear/hooks/use-gear-text';
 
 export function AmmoFields({ form }: { form: ReturnType<typeof useAmmoForm> }) {
-  const { t } = useTranslation('gear');
-  const format = useFormat();
+  const { t, format, currencySign } = useGearText();
 
   return (
     <>
@@ -33,7 +31,7 @@ export function AmmoFields({ form }: { form: ReturnType<typeof useAmmoForm> }) {
         hint={t('ammo.priceHint')}
         optional
         inputMode="decimal"
-        unit={format.currency}
+        unit={currencySign}
         {...form.field('pricePerRound')}
       />
     </>

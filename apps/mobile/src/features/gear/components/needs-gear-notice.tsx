@@ -1,19 +1,26 @@
+import { lineOf, NO_FIREARM } from '@shooting/domain/gear/gear-usage';
 import { Notice } from '@/components/ui/notice';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
-export function NeedsGearNotice() {
+/** For a firearm, it counts only the sessions that have none, and offers them that one. */
+export function NeedsGearNotice({ firearmId }: { firearmId?: string }) {
   const { t, book, counted } = useGearText();
   const navigation = useAppNavigation();
-  const { sessionsNeedingGear } = book.usage;
+  const count = firearmId
+    ? lineOf(book.usage, NO_FIREARM).sessions.length
+    : book.usage.sessionsNeedingGear;
 
-  return sessionsNeedingGear === 0 ? null : (
+  return count === 0 ? null : (
     <Notice
-      message={t('assign.needed', counted(sessionsNeedingGear))}
+      message={t(
+        firearmId ? 'assign.noFirearm' : 'assign.needed',
+        counted(count)
+      )}
       actions={[
         {
-          label: t('assign.title'),
-          onPress: () => navigation.navigate('AssignGear')
+          label: t(firearmId ? 'assign.toSessions' : 'assign.title'),
+          onPress: () => navigation.navigate('AssignGear', { firearmId })
         }
       ]}
     />

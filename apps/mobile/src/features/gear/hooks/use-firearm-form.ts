@@ -1,3 +1,4 @@
+import { isPellet } from '@shooting/domain/gear/calibres';
 import type { Firearm } from '@shooting/domain/gear/gear-book';
 import {
   firearmSchema,
@@ -18,7 +19,8 @@ function draftOf(firearm: Firearm | undefined) {
     name: firearm?.name ?? '',
     calibre: firearm?.calibre ?? '',
     type: firearm?.type ?? '',
-    licenceId: firearm?.licenceId ?? null,
+    // Undefined follows the suggestion, and null is a chosen "none".
+    licenceId: firearm && (firearm.licenceId ?? null),
     purchaseDate: firearm?.purchaseDate ?? '',
     openingRoundCount: fieldText(firearm?.openingRoundCount),
     openingCountDate: firearm?.openingCountDate ?? '',
@@ -65,15 +67,29 @@ function check(draft: ReturnType<typeof draftOf>) {
   });
 }
 
+/** `usualLicenceId` is suggested for a new firearm that takes cartridges. */
 export function useFirearmForm(
   firearm: Firearm | undefined,
-  onSaved: (id: string) => void
+  onSaved: (id: string) => void,
+  usualLicenceId?: string
 ) {
   const writes = useGearWrites('firearms');
 
-  return useForm({
+  function licenceOf({ licenceId, calibre }: ReturnType<typeof draftOf>) {
+    const takesCartridges = calibre.trim() !== '' && !isPellet(calibre);
+
+    return (
+      (licenceId === undefined && takesCartridges
+        ? usualLicenceId
+        : licenceId) ?? null
+    );
+  }
+
+  const form = useForm({
     initial: draftOf(firearm),
-    check,
+    check: draft => check({ ...draft, licenceId: licenceOf(draft) }),
     onSubmit: async value => onSaved(await writes.save(firearm, value))
   });
+
+  return { ...form, licenceId: licenceOf(form.draft) };
 }

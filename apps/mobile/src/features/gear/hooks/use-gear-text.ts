@@ -25,6 +25,7 @@ export function useGearText() {
     /** Options for a plural key that shows `amount`. */
     counted,
     ammoName,
+    currencySign: format.money(0, 0).replace(/[\d\s]/g, ''),
     price,
     perRound: (perRound: number | undefined) =>
       perRound === undefined

@@ -27,13 +27,18 @@ export function useGearWrites<K extends GearKind>(kind: K) {
     /** A form's save, which gives the record's id. It rejects when the write fails. */
     async save(
       edited: Entity<K> | undefined,
-      fields: Data<K>
+      fields: Data<K>,
+      message?: string
     ): Promise<string> {
       const id = edited?.id ?? newId();
 
       if (edited) {
         // If another device deleted it meanwhile, the save brings all of it back.
-        await change(id, { ...(store.get(kind, id) ?? edited), ...fields });
+        await change(
+          id,
+          { ...(store.get(kind, id) ?? edited), ...fields },
+          message
+        );
       } else {
         await store.save(kind, id, fields);
       }

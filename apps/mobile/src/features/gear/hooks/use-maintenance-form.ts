@@ -2,7 +2,7 @@ import type { Maintenance } from '@shooting/domain/gear/gear-book';
 import { lineOf } from '@shooting/domain/gear/gear-usage';
 import { roundCountOf } from '@shooting/domain/gear/round-count';
 import { maintenanceSchema } from '@shooting/domain/schemas/maintenance.schema';
-import { pickable, listed } from '@/features/gear/gear.utils';
+import { pickable, listed, sole } from '@/features/gear/gear.utils';
 import { useGearBook } from '@/features/gear/hooks/use-gear-book';
 import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import { checkAgainst } from '@/lib/forms/form-check';
@@ -22,9 +22,7 @@ export function useMaintenanceForm(
   const firearms = pickable(listed(book.firearms));
   const initial = {
     firearmId:
-      entry?.firearmId ??
-      start.firearmId ??
-      (firearms.length === 1 ? firearms[0]?.id : null),
+      entry?.firearmId ?? start.firearmId ?? sole(firearms)?.id ?? null,
     kind: entry?.kind ?? start.kind ?? '',
     date: entry?.date ?? today,
     // Until it is typed, it follows the firearm and the date.

@@ -9,9 +9,11 @@ import { FirearmFields } from '@/features/gear/components/firearm-fields';
 import { FormScreen } from '@/features/gear/components/form-screen';
 import { FormGate } from '@/features/gear/components/record-gate';
 import { CLICK_UNITS } from '@/features/gear/gear.constants';
+import { pickable, sole } from '@/features/gear/gear.utils';
 import { useAfterSave } from '@/features/gear/hooks/use-after-save';
 import { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
 import { LicenceSelect } from '@/features/licences/components/licence-select';
+import { useLicences } from '@/features/licences/hooks/use-licences';
 import { useToday } from '@/lib/use-today';
 
 const UNITS = ['mm', 'moa', 'mrad'] as const;
@@ -19,13 +21,17 @@ const UNITS = ['mm', 'moa', 'mrad'] as const;
 function FirearmForm({ firearm }: { firearm: Firearm | undefined }) {
   const { t } = useTranslation('gear');
   const today = useToday();
-  const form = useFirearmForm(firearm, useAfterSave('FirearmDetail', firearm));
+  const form = useFirearmForm(
+    firearm,
+    useAfterSave('FirearmDetail', firearm),
+    sole(pickable(useLicences()))?.id
+  );
   const { unit, openingRoundCount, openingCountDate } = form.draft;
 
   return (
     <FormScreen title={firearm && t('firearm.edit')} form={form}>
       <FirearmFields form={form} />
-      <LicenceSelect {...form.field('licenceId')} />
+      <LicenceSelect {...form.field('licenceId')} value={form.licenceId} />
       <DateField
         label={t('firearm.purchaseDate')}
         optional

@@ -15,6 +15,7 @@ import { DetailHeading } from '@/features/gear/components/detail-heading';
 import { FoldedRows } from '@/features/gear/components/folded-rows';
 import { LotComparisonSection } from '@/features/gear/components/lot-comparison-section';
 import { MaintenanceRow } from '@/features/gear/components/maintenance-row';
+import { NeedsGearNotice } from '@/features/gear/components/needs-gear-notice';
 import { DetailGate } from '@/features/gear/components/record-gate';
 import { ServiceIntervalsSection } from '@/features/gear/components/service-intervals-section';
 import { SightLogSection } from '@/features/gear/components/sight-log-section';
@@ -66,6 +67,9 @@ function FirearmDetail({ firearm }: { firearm: Firearm }) {
       >
         <BadgeRow isArchived={firearm.isArchived} />
       </DetailHeading>
+      {line.sessions.length === 0 && !firearm.isArchived && (
+        <NeedsGearNotice firearmId={id} />
+      )}
       <StatTiles
         stats={[
           {

@@ -22,7 +22,7 @@ function MaintenanceForm({
   entry: Maintenance | undefined;
   start: Start;
 }) {
-  const { t, format } = useGearText();
+  const { t, currencySign } = useGearText();
   const today = useToday();
   const { form, roundsText } = useMaintenanceForm(entry, start);
   const kinds = useServiceKinds(form.draft.firearmId);
@@ -52,7 +52,7 @@ function MaintenanceForm({
         hint={t('service.costHint')}
         optional
         inputMode="decimal"
-        unit={format.currency}
+        unit={currencySign}
         {...form.field('costCents')}
       />
       <TextField label={t('note')} optional multiline {...form.field('note')} />

@@ -28,7 +28,7 @@ function PurchaseForm({
   purchase: Purchase | undefined;
   start: PurchaseStart;
 }) {
-  const { t, book, format, perRound } = useGearText();
+  const { t, book, currencySign, perRound } = useGearText();
   const text = useLicenceText();
   const {
     form,
@@ -104,7 +104,7 @@ function PurchaseForm({
         }
         optional
         inputMode="decimal"
-        unit={format.currency}
+        unit={currencySign}
         {...form.field('totalPriceCents')}
       />
       <DateField label={t('word.date')} {...form.field('date')} />

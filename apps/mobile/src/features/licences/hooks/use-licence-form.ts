@@ -56,7 +56,9 @@ export function useLicenceForm(
       });
     },
     async onSubmit(value) {
-      afterSave(await writes.save(licence, value));
+      afterSave(
+        await writes.save(licence, value, isRenewal ? t('renewed') : undefined)
+      );
       refreshReminderPermission({ ask: true }).catch(console.warn);
     }
   });
