@@ -101,7 +101,7 @@ test('acceptance check 7: with 900 of 1000 bought, 200 more warns that 100 remai
   await expect(page.getByTestId('allowance')).toContainText(
     '100 still allowed'
   );
-  await page.getByLabel('Quantity').fill('200');
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('200');
   await expect(page.getByTestId('allowance')).toContainText(
     'Over the limit: 100 remain'
   );

@@ -26,7 +26,7 @@ export function LicenceCard({ licence }: { licence: Licence }) {
   return (
     <TappableCard
       testID="licence-card"
-      className={classes('gap-4', state === 'expired' && 'border-danger')}
+      className={classes('gap-3', state === 'expired' && 'border-danger')}
       onPress={() => navigation.navigate('LicenceDetail', { id: licence.id })}
     >
       <View className="flex-row items-center gap-3">
@@ -47,7 +47,9 @@ export function LicenceCard({ licence }: { licence: Licence }) {
         <Icon icon={ChevronRight} tone="muted" />
       </View>
       {standings.map((standing, place) => (
-        <LimitMeter key={place} standing={standing} />
+        <View key={place} className="border-t border-line pt-3">
+          <LimitMeter standing={standing} />
+        </View>
       ))}
       {standings.length === 0 && state !== 'expired' && (
         <Text variant="small" tone="muted">
