@@ -1,3 +1,4 @@
+import { mean, sumBy } from 'es-toolkit/math';
 export interface Rhythm {
   meanSec: number;
   /** Sample standard deviation of the intervals. */
@@ -26,12 +27,8 @@ export function rhythmOf(
     return null;
   }
 
-  const meanSec =
-    intervals.reduce((sum, seconds) => sum + seconds, 0) / intervals.length;
-  const squares = intervals.reduce(
-    (sum, seconds) => sum + (seconds - meanSec) ** 2,
-    0
-  );
+  const meanSec = mean(intervals);
+  const squares = sumBy(intervals, seconds => (seconds - meanSec) ** 2);
 
   return {
     meanSec,

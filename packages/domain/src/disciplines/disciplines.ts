@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import type { FaceCode } from './faces';
 
 export const DISCIPLINE_CODES = [
@@ -217,7 +218,7 @@ export function fullStageShots(discipline: Discipline): number[] {
 }
 
 export function fullMatchShots(discipline: Discipline): number {
-  return fullStageShots(discipline).reduce((sum, shots) => sum + shots, 0);
+  return sum(fullStageShots(discipline));
 }
 
 /** The stage of the shot at a zero-based place in the course, which repeats. */

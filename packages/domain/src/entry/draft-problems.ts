@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { bestShotTenths, DISCIPLINES } from '../disciplines/disciplines';
 import { LIMITS } from '../limits';
 import { parseDecimal, parseWholeNumber } from '../numbers/typed-number';
@@ -77,7 +78,7 @@ function scoredShotsIn({ method, series }: DraftScores): number {
       : Number(method === 'totals' && each.total.trim() !== '') *
         each.shots.length;
 
-  return series.reduce((sum, each) => sum + shotsOf(each), 0);
+  return sumBy(series, shotsOf);
 }
 
 /** True when scores entered by another method would not be saved. */

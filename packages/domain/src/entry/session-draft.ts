@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { PlainDate } from '../dates/plain-date';
 import {
   DISCIPLINES,
@@ -66,9 +67,8 @@ export function usualCourse(
   stage: number | null = null
 ): Course {
   const { stages, shotsPerSeries } = DISCIPLINES[disciplineCode];
-  const seriesCount = stages.reduce(
-    (sum, each, at) => sum + ((stage ?? at) === at ? each.seriesCount : 0),
-    0
+  const seriesCount = sumBy(stages, (each, at) =>
+    (stage ?? at) === at ? each.seriesCount : 0
   );
 
   return { disciplineCode, stage, seriesCount, shotsPerSeries };

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import {
   DISCIPLINES,
   type Discipline,
@@ -43,17 +44,14 @@ export function possibleDisciplines(
 /** The calibre is not in the file, but it moves every ring's edge. */
 function isCentreFire(rows: readonly ScoredRow[]): boolean {
   const fit = ({ gaugeMm, stages }: Discipline) =>
-    stages.reduce(
-      (sum, { face }) =>
-        sum +
-        (face
-          ? agreeingRows(
-              rows.filter(row => row.face === face),
-              face,
-              gaugeMm
-            )
-          : 0),
-      0
+    sumBy(stages, ({ face }) =>
+      face
+        ? agreeingRows(
+            rows.filter(row => row.face === face),
+            face,
+            gaugeMm
+          )
+        : 0
     );
 
   return fit(DISCIPLINES['25m-centre-fire']) > fit(DISCIPLINES['25m-pistol']);

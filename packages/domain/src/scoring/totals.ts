@@ -1,3 +1,4 @@
+import { sum, sumBy } from 'es-toolkit/math';
 import type { ScoringMode } from '../disciplines/disciplines';
 import type { ShotScore } from './score-position';
 
@@ -18,9 +19,7 @@ export function totalOf(
 
 /** Adds totals without the drift of floating point. */
 export function sumOfTotals(parts: readonly { total: number }[]): number {
-  return (
-    parts.reduce((tenths, { total }) => tenths + Math.round(total * 10), 0) / 10
-  );
+  return sumBy(parts, ({ total }) => Math.round(total * 10)) / 10;
 }
 
 /** Shots in each zone: inner tens, the other tens, nines and so on down to misses. */
@@ -49,10 +48,7 @@ export interface Zone {
 
 /** Leaves out empty rings below the face's lowest, which cannot be scored. */
 export function zonesOf(ringCounts: readonly number[], lowestRing = 1): Zone[] {
-  const allShots = Math.max(
-    1,
-    ringCounts.reduce((sum, shots) => sum + shots, 0)
-  );
+  const allShots = Math.max(1, sum(ringCounts));
   let inside = 0;
 
   return ringCounts
