@@ -35,6 +35,7 @@ export interface EntryState extends KeptEntry {
   followedSeries: number | null;
   /** Errors show once this is above zero, and each attempt scrolls to the first. */
   saveAttempts: number;
+  /** Of the last attempt to save, until the next change. */
   firstProblem?: DraftProblem;
   isRestored: boolean;
   isKeepingFailed: boolean;
@@ -72,7 +73,11 @@ export function createEntryStore(entry: KeptEntry, isRestored: boolean) {
   const { getState: get, setState: set } = store;
 
   function change(fields: Partial<SessionDraft>, state?: Partial<EntryState>) {
-    set({ ...state, draft: { ...get().draft, ...fields } });
+    set({
+      ...state,
+      firstProblem: undefined,
+      draft: { ...get().draft, ...fields }
+    });
   }
 
   function changeScores(fields: Partial<DraftScores>) {

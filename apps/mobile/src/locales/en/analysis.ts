@@ -12,6 +12,8 @@ export const analysis = {
     seriesNumber: 'Series {{number}}',
     noPositions:
       'These shots have no positions, so there is no group to draw. Place shots on the target as you enter them, scan the card, or use a scoreboard.',
+    noPositionsOrFace:
+      'These shots have no positions. For this discipline only a scoreboard can give them.',
     unplaced_one: '{{count}} shot has no position and is not drawn.',
     unplaced_other: '{{count}} shots have no position and are not drawn.'
   },
@@ -33,6 +35,7 @@ export const analysis = {
     deviation: '± {{seconds}} s'
   },
   offset: {
+    none: 'Centred',
     left: '{{length}} left',
     right: '{{length}} right',
     up: '{{length}} high',

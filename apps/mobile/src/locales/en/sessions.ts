@@ -128,6 +128,7 @@ export const sessions = {
     imported: 'Imported',
     dateHint: 'The file gives the day and month, but not the year.',
     chooseDiscipline: 'The file does not say which discipline this was.',
+    needsDiscipline: 'Choose the discipline that you shot.',
     hundredRings: 'The 100-ring scores on this card were converted to tenths.',
     sightersOnly:
       'This card has only warm-up shots. You can count them as scored after importing.',

@@ -15,6 +15,8 @@ export const analysis: typeof english = {
     seriesNumber: 'Serie {{number}}',
     noPositions:
       'Estos disparos no tienen posición, así que no hay agrupación que dibujar. Márcalos en el blanco al anotarlos, escanea el cartón o usa un marcador electrónico.',
+    noPositionsOrFace:
+      'Estos disparos no tienen posición. En esta modalidad solo puede darla un marcador electrónico.',
     unplaced_one: '{{count}} disparo no tiene posición y no se dibuja.',
     unplaced_other: '{{count}} disparos no tienen posición y no se dibujan.'
   },
@@ -36,6 +38,7 @@ export const analysis: typeof english = {
     deviation: '± {{seconds}} s'
   },
   offset: {
+    none: 'Centrado',
     left: '{{length}} a la izquierda',
     right: '{{length}} a la derecha',
     up: '{{length}} arriba',

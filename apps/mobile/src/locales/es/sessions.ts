@@ -112,7 +112,7 @@ export const sessions: typeof english = {
   import: {
     short: 'Importar',
     title: 'Importar un archivo',
-    introTitle: 'Cada impacto, con su posición y su hora',
+    introTitle: 'Cada impacto, con posición y hora',
     intro:
       'Pide en tu galería el archivo de SIUSDATA del día, con un nombre como 20260920.csv. Se lee en este dispositivo y solo se conserva tu tirada.',
     choose: 'Elegir un archivo',
@@ -130,6 +130,7 @@ export const sessions: typeof english = {
     imported: 'Importada',
     dateHint: 'El archivo indica el día y el mes, pero no el año.',
     chooseDiscipline: 'El archivo no indica de qué modalidad es esta tirada.',
+    needsDiscipline: 'Elige la modalidad que tiraste.',
     hundredRings:
       'Las puntuaciones sobre 100 de esta tirada se han pasado a décimas.',
     sightersOnly:

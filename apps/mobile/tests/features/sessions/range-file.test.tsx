@@ -48,7 +48,9 @@ test('a card that several disciplines could have made waits for its discipline',
   await pickFile(shotRows(5, { programme: 99 }));
   await press(/Start number 7/);
   await press('Import');
-  expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Choose the discipline that you shot.')
+  ).toBeOnTheScreen();
   await press('Discipline: Choose');
   await choose('radio', '50m Pistol');
   await press('Import');

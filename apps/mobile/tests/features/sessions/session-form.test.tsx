@@ -207,3 +207,13 @@ test('its shots are adjusted from the form, and neither save undoes the other', 
     edits: { setAside: [59] }
   });
 });
+
+test('a refused save says why above the keys, until the next tap', async () => {
+  await renderApp({ path: 'sessions/new' });
+  await press('Save');
+  expect(screen.getByText(/Enter at least one shot/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('snackbar')).toBeNull();
+  await tap(9);
+
+  expect(screen.queryByText(/Enter at least one shot/)).toBeNull();
+});

@@ -1,4 +1,5 @@
 import { Text } from '@shopify/react-native-skia';
+import { sum } from 'es-toolkit/math';
 import { useTargetFont } from '@/features/analysis/hooks/use-target-font';
 
 const DIGIT_HEIGHT = 0.72;
@@ -19,9 +20,7 @@ export function CentredLabel({ text, x, y, size, color }: Props) {
   }
 
   // measureText is missing from Skia's web build.
-  const width = font
-    .getGlyphWidths(font.getGlyphIDs(text))
-    .reduce((sum, each) => sum + each, 0);
+  const width = sum(font.getGlyphWidths(font.getGlyphIDs(text)));
 
   return (
     <Text

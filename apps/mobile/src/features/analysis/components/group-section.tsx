@@ -25,8 +25,15 @@ export function GroupSection({ selection }: { selection: TargetSelection }) {
     seriesAt === null
       ? face && t(`face.${face}`)
       : t('target.seriesNumber', { number: seriesAt + 1 });
-  const offset = (side: 'left' | 'right' | 'up' | 'down', mm: number) =>
-    t(`offset.${side}`, { length: format.length(Math.abs(mm)) });
+  const offset = (side: 'left' | 'right' | 'up' | 'down', mm: number) => {
+    const length = format.length(Math.abs(mm));
+
+    return length === format.length(0) ? [] : [t(`offset.${side}`, { length })];
+  };
+  const offsets = [
+    ...offset(xMm < 0 ? 'left' : 'right', xMm),
+    ...offset(yMm < 0 ? 'down' : 'up', yMm)
+  ];
 
   return (
     <Section
@@ -37,7 +44,7 @@ export function GroupSection({ selection }: { selection: TargetSelection }) {
         <ListRow
           className={ROW}
           title={t('figure.centre')}
-          value={`${offset(xMm < 0 ? 'left' : 'right', xMm)}\n${offset(yMm < 0 ? 'down' : 'up', yMm)}`}
+          value={offsets.join('\n') || t('offset.none')}
         />
         {isPart && (
           <ListRow

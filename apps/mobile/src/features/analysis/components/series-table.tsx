@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { shotText, totalText } from '@/features/analysis/score-text.utils';
 import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
+import { useCrowded } from '@/theme/use-crowded';
 
 const ROW = 'flex-row items-center gap-2 border-b border-line px-4 py-2.5';
 
@@ -37,44 +38,68 @@ function SumRow({ label, total }: { label: string; total: string }) {
 export function SeriesTable({ summary, counted, highlighted }: Props) {
   const { t } = useTranslation('analysis');
   const format = useFormat();
+  const isCrowded = useCrowded();
   const { series, scoring } = summary;
   const stages = stageTotalsOf(series);
   const longest = Math.max(...series.map(({ shots }) => shots));
   const across = scoring === 'whole' && longest > 5 ? 10 : 5;
+  // Under large text, a long series takes the whole width, below its number and total.
+  const isStacked = isCrowded && (longest > 5 || scoring === 'decimal');
   const text = (total: number) => totalText(format, total, scoring);
+
+  const shotsOf = (at: number) => (
+    <View
+      className={classes(
+        'flex-row flex-wrap gap-y-1',
+        isStacked ? 'w-full' : 'flex-1'
+      )}
+    >
+      {counted.series[at]?.map(shot => (
+        <Text
+          key={shot.place}
+          numeric
+          maxFontSizeMultiplier={1.3}
+          weight={shot.isX ? 'semibold' : 'regular'}
+          tone={shot.isX ? 'accent' : 'soft'}
+          className="text-center"
+          style={{ width: `${99.9 / across}%` }}
+        >
+          {shotText(format, shot, scoring)}
+        </Text>
+      )) ?? (
+        <Text variant="small" tone="muted">
+          {t('series.shots', { count: series[at]?.shots ?? 0 })}
+        </Text>
+      )}
+    </View>
+  );
 
   const seriesRow = (total: number, at: number) => (
     <View
       key={at}
       accessible
       testID={`series-${at + 1}`}
-      className={classes(ROW, at === highlighted && 'bg-selected')}
+      className={classes(
+        ROW,
+        isStacked && 'flex-wrap justify-between',
+        at === highlighted && 'bg-selected'
+      )}
     >
       <Text variant="small" tone="muted" numeric className="min-w-5">
-        {at + 1}
+        {isStacked ? t('target.seriesNumber', { number: at + 1 }) : at + 1}
       </Text>
-      <View className="flex-1 flex-row flex-wrap gap-y-1">
-        {counted.series[at]?.map(shot => (
-          <Text
-            key={shot.place}
-            numeric
-            maxFontSizeMultiplier={1.3}
-            weight={shot.isX ? 'semibold' : 'regular'}
-            tone={shot.isX ? 'accent' : 'soft'}
-            className="text-center"
-            style={{ width: `${99.9 / across}%` }}
-          >
-            {shotText(format, shot, scoring)}
-          </Text>
-        )) ?? (
-          <Text variant="small" tone="muted">
-            {t('series.shots', { count: series[at]?.shots ?? 0 })}
-          </Text>
+      {!isStacked && shotsOf(at)}
+      <Text
+        weight="semibold"
+        numeric
+        className={classes(
+          'text-right',
+          scoring === 'decimal' ? 'min-w-12' : 'min-w-10'
         )}
-      </View>
-      <Text weight="semibold" numeric className="min-w-10 text-right">
+      >
         {text(total)}
       </Text>
+      {isStacked && shotsOf(at)}
     </View>
   );
 

@@ -5,14 +5,17 @@ import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { innerTenSign } from '@/features/analysis/score-text.utils';
+import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
-
-const FIGURE = 'min-w-16 text-right';
+import { useCrowded } from '@/theme/use-crowded';
 
 /** Shots and percentages from the inner ten out to the last ring that was hit. */
 export function ZoneTable({ zones }: { zones: readonly Zone[] }) {
   const { t } = useTranslation('analysis');
   const format = useFormat();
+  const isCrowded = useCrowded();
+  const figure = classes('text-right', isCrowded ? 'flex-1' : 'min-w-16');
+  const cell = { className: figure, maxFontSizeMultiplier: 1.4 };
   const most = Math.max(1, ...zones.map(({ shots }) => shots));
   const lastHit = Math.min(
     ...zones.flatMap(({ ring, shots }) =>
@@ -25,11 +28,16 @@ export function ZoneTable({ zones }: { zones: readonly Zone[] }) {
   return (
     <Card className="gap-2.5">
       <View aria-hidden className="flex-row gap-2">
-        <Text variant="caption" tone="muted" className="flex-1">
+        <Text
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={cell.maxFontSizeMultiplier}
+          className={isCrowded ? 'w-10' : 'flex-1'}
+        >
           {t('zones.ring')}
         </Text>
         {(['shots', 'share', 'cumulative'] as const).map(column => (
-          <Text key={column} variant="caption" tone="muted" className={FIGURE}>
+          <Text key={column} variant="caption" tone="muted" {...cell}>
             {t(`zones.${column}`)}
           </Text>
         ))}
@@ -56,22 +64,29 @@ export function ZoneTable({ zones }: { zones: readonly Zone[] }) {
               testID={`zone-${ring}`}
               className="flex-row items-center gap-2"
             >
-              <Text weight="semibold" numeric className="min-w-6">
+              <Text
+                weight="semibold"
+                numeric
+                maxFontSizeMultiplier={cell.maxFontSizeMultiplier}
+                className={isCrowded ? 'w-10' : 'min-w-6'}
+              >
                 {row.ring}
               </Text>
-              <View
-                aria-hidden
-                className={most < 1000 ? '-mr-6 flex-1' : 'flex-1'}
-              >
-                <ProgressBar share={shots / most} label={row.ring} />
-              </View>
-              <Text numeric className={FIGURE}>
+              {!isCrowded && (
+                <View
+                  aria-hidden
+                  className={most < 1000 ? '-mr-6 flex-1' : 'flex-1'}
+                >
+                  <ProgressBar share={shots / most} label={row.ring} />
+                </View>
+              )}
+              <Text numeric {...cell}>
                 {row.shots}
               </Text>
-              <Text numeric tone="soft" className={FIGURE}>
+              <Text numeric tone="soft" {...cell}>
                 {row.share}
               </Text>
-              <Text numeric tone="muted" className={FIGURE}>
+              <Text numeric tone="muted" {...cell}>
                 {row.cumulative}
               </Text>
             </View>

@@ -6,10 +6,9 @@ import { IconButton } from '@/components/ui/button';
 interface Props {
   isWhole: boolean;
   onChange: (isWhole: boolean) => void;
-  className?: string;
 }
 
-export function ZoomButton({ isWhole, onChange, className }: Props) {
+export function ZoomButton({ isWhole, onChange }: Props) {
   const { t } = useTranslation('analysis');
 
   return (
@@ -17,7 +16,6 @@ export function ZoomButton({ isWhole, onChange, className }: Props) {
       variant="secondary"
       icon={isWhole ? ZoomIn : Maximize}
       label={t(isWhole ? 'target.zoomToGroup' : 'target.wholeFace')}
-      className={className}
       onPress={() => onChange(!isWhole)}
     />
   );

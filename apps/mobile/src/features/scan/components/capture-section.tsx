@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { EmptyView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { WorkProgress } from '@/components/ui/work-progress';
@@ -38,29 +39,28 @@ export function CaptureSection({ session }: { session: ScanSession }) {
   const emptyCard = refused?.target;
 
   const buttons = (
-    <View className="flex-row gap-3">
+    <SideBySide>
       <Button
         variant="secondary"
-        size="large"
+
         icon={Images}
         label={t('capture.pick')}
         disabled={busy}
-        className={isLive ? undefined : 'flex-1'}
+
         onPress={() => scan(pickPhoto)}
       />
       {isLive && (
         <Button
-          size="large"
           icon={Camera}
           label={t('capture.take')}
           disabled={busy || cameraState !== 'ready'}
-          className="flex-1"
+
           onPress={() =>
             scan(async () => camera.current && takePhoto(camera.current))
           }
         />
       )}
-    </View>
+    </SideBySide>
   );
 
   const footer = (

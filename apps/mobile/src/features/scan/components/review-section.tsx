@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { ChipRow } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { totalText } from '@/features/analysis/score-text.utils';
 import { SessionGearFields } from '@/features/gear/components/session-gear-fields';
@@ -42,22 +43,22 @@ export function ReviewSection({ session, card, face }: CardProps) {
           })}
         />
       )}
-      <View className="flex-row gap-3">
+      <SideBySide>
         <Button
           variant="secondary"
           icon={Camera}
           label={t('card.next')}
-          className="flex-1"
+
           onPress={session.nextCard}
         />
         <Button
           label={t('card.save')}
           busy={session.isSaving}
           disabled={shots.length === 0 || isTooLong}
-          className="flex-1"
+
           onPress={session.save}
         />
-      </View>
+      </SideBySide>
     </>
   );
 
@@ -96,20 +97,20 @@ export function ReviewSection({ session, card, face }: CardProps) {
 
       <SightCorrectionSection session={session} />
       <SessionGearFields value={draft?.gear ?? {}} onChange={session.setGear} />
-      <View className="flex-row gap-3">
+      <SideBySide>
         <Button
           variant="secondary"
           label={t('card.retake')}
-          className="flex-1"
+
           onPress={session.retake}
         />
         <Button
           variant="danger"
           label={t('card.discard')}
-          className="flex-1"
+
           onPress={session.discard}
         />
-      </View>
+      </SideBySide>
     </Screen>
   );
 }

@@ -8,19 +8,21 @@ import {
 interface Props {
   name: 'warmupShots' | 'unscoredRounds';
   label: string;
+  className?: string;
 }
 
-export function EntryCountField({ name, label }: Props) {
+export function EntryCountField({ name, ...field }: Props) {
   const { changeScores } = useEntryActions();
   const value = useEntry(state => state.draft.scores[name]);
   const problem = useFieldProblem(({ field }) => field === name);
 
   return (
     <TextField
-      {...{ label, value, ...problem }}
+      {...field}
+      {...problem}
+      value={value}
       inputMode="numeric"
       placeholder="0"
-      className="flex-1"
       onChange={text => changeScores({ [name]: text })}
     />
   );

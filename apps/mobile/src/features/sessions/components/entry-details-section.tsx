@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -32,7 +33,6 @@ export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
     <View className="gap-5">
       {isLocked && (
         <Notice
-          tone="neutral"
           message={t('form.locked')}
           actions={[
             {
@@ -44,13 +44,13 @@ export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
       )}
       {showsScoring && (
         <View className="gap-2">
-          <View className="flex-row gap-3">
+          <SideBySide stacks>
             <EntryCountField name="warmupShots" label={t('form.warmupShots')} />
             <EntryCountField
               name="unscoredRounds"
               label={t('form.unscoredRounds')}
             />
-          </View>
+          </SideBySide>
           <Text variant="small" tone="muted">
             {t('form.countsHint')}
           </Text>

@@ -2,6 +2,7 @@ import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { enteredIn, faceOfStage } from '@shooting/domain/entry/session-draft';
 import { shotAt } from '@shooting/domain/entry/shot-entry';
 import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumBy } from 'es-toolkit/math';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Target from 'lucide-react-native/icons/target';
@@ -23,7 +24,7 @@ function RunningTotal() {
     state => state.draft.scores
   );
   const entered = series.flatMap(enteredIn);
-  const planned = series.reduce((sum, { shots }) => sum + shots.length, 0);
+  const planned = sumBy(series, ({ shots }) => shots.length);
   const innerTens = entered.filter(shot => shot.isX).length;
 
   return (

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { ChipRow } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
 import { SelectField } from '@/components/ui/select-field';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { totalText } from '@/features/analysis/score-text.utils';
@@ -112,13 +113,13 @@ export function EntryScoresSection() {
       )}
       {method === 'unscored' ? (
         <>
-          <View className="flex-row gap-3">
+          <SideBySide stacks>
             <EntryCountField
               name="unscoredRounds"
               label={t('form.roundsFired')}
             />
             <EntryCountField name="warmupShots" label={t('form.warmupShots')} />
-          </View>
+          </SideBySide>
           <Text variant="small" tone="muted">
             {t('form.countsHint')}
           </Text>

@@ -79,7 +79,7 @@ export function useCardImport({ card, day: fileDay }: ListedCard) {
     discipline: {
       value: code,
       onChange: setDisciplineCode,
-      error: !code && attention ? t('invalid.required') : undefined,
+      error: !code && attention ? t('import.needsDiscipline') : undefined,
       attention
     },
     day: { value: day, onChange: setDay },

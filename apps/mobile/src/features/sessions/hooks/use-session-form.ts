@@ -8,12 +8,11 @@ import {
   emptyScores
 } from '@shooting/domain/entry/session-draft';
 import type { Entity } from '@shooting/domain/schemas/kinds';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm, confirmDiscard } from '@/components/ui/confirm.store';
-import { showSnack } from '@/components/ui/snackbar.store';
+import { hideSnack } from '@/components/ui/snackbar.store';
 import { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';
-import { problemText } from '@/features/sessions/entry-words.utils';
 import { useDraftKeeping } from '@/features/sessions/hooks/use-draft-keeping';
 import {
   isUnsaved,
@@ -49,10 +48,6 @@ function pointAt({ store }: EntryStore, problem: DraftProblem) {
     })
   });
   haptic('warning');
-
-  if (problem.field === 'shot' || problem.field === 'session') {
-    showSnack({ tone: 'danger', message: problemText(problem) });
-  }
 }
 
 /** Opens, keeps and saves the form. Going back keeps the draft; only Cancel drops it. */
@@ -88,6 +83,9 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
   const { store } = entry;
 
   const finish = useDraftKeeping(store, original?.id);
+
+  // A message left by another screen would lie over the keys, and take their taps.
+  useEffect(() => hideSnack(), []);
 
   const mayDrop = async () =>
     !isUnsaved(store.getState()) || (await confirmDiscard());
@@ -138,7 +136,8 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
       store.setState({
         ...startingEntry(),
         isRestored: false,
-        saveAttempts: 0
+        saveAttempts: 0,
+        firstProblem: undefined
       });
     }
   }

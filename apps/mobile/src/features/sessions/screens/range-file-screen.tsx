@@ -27,7 +27,7 @@ export function RangeFileScreen() {
     cancel
   } = useRangeFile();
   const [picked, setPicked] = usePickedCard();
-  const notice = refusal !== undefined && (
+  const notice = refusal !== undefined && progress === null && (
     <Notice tone="danger" title={t('import.failed')} message={refusal} />
   );
   const footer =

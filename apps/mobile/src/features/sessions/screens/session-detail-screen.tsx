@@ -40,6 +40,8 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
   const { discipline } = counted;
   const shots = counted.series.flat();
   const firstFace = discipline?.stages[0].face;
+  // It asks for a missing discipline, and then comes first.
+  const scoreboardSection = <ScoreboardSessionSection sessionId={summary.id} />;
 
   return (
     <Screen className="pt-4">
@@ -60,6 +62,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
           }
         ]}
       />
+      {!discipline && scoreboardSection}
       <View className="gap-3">
         <View ref={viewRef} collapsable={false}>
           <Card>
@@ -78,7 +81,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
         <SessionRecordBadges sessionId={summary.id} />
       </View>
       <SyncStatusBanner />
-      <ScoreboardSessionSection sessionId={summary.id} />
+      {discipline && scoreboardSection}
       {selection && <GroupSection selection={selection} />}
       {summary.series.length > 0 && (
         <Section title={t('analysis:series.title')}>
@@ -98,7 +101,11 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
           />
           {!selection && (
             <Text variant="small" tone="muted">
-              {t('analysis:target.noPositions')}
+              {t(
+                firstFace === null
+                  ? 'analysis:target.noPositionsOrFace'
+                  : 'analysis:target.noPositions'
+              )}
             </Text>
           )}
         </Section>

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { EntryDetailsSection } from '@/features/sessions/components/entry-details-section';
 import { EntryPad } from '@/features/sessions/components/entry-pad';
+import { EntryProblemNotice } from '@/features/sessions/components/entry-problem-notice';
 import {
   EntryScoresSection,
   SumOfSeries
@@ -54,6 +55,7 @@ function SessionForm({ original }: { original?: Entity<'sessions'> }) {
           className="gap-3 pt-1 pb-3"
           footer={
             <>
+              <EntryProblemNotice />
               {showsScores && method === 'shots' && <EntryPad />}
               {showsScores && method === 'totals' && <SumOfSeries />}
               <FormFooter onCancel={cancel} onSave={save} busy={busy} />
