@@ -9,40 +9,57 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const MOST_DECIMALS = 6;
 
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
-/** ".22", "007", "1/2" or "3e4", which a spreadsheet would turn into something else. */
-const NUMBER_LIKE = /^(?=\D*\d)[\d\s.,:/%€$eE+-]+$/;
+/** ".22", "007", "1/2", "(5)" or "3e4", which a spreadsheet would turn into something else. */
+const NUMBER_LIKE = /^(?=\D*\d)[\d\s.,:/%€$()eE+-]+$/;
+/** "5 mar" and "9 pm" would become a date and a time. */
+const DATE_LIKE =
+  /^(?=\D*\d)[\d\s.,:/-]*(?:(?:ene|jan|feb|mar|abr|apr|may|jun|jul|ago|aug|sep|oct|nov|dic|dec)[a-z]*|[ap]m)[\d\s.,/-]*$/i;
+const TRUTH_VALUE = /^\s*(?:true|false|verdadero|falso)\s*$/i;
+const MISREAD = [FORMULA, NUMBER_LIKE, DATE_LIKE, TRUTH_VALUE];
 const PLAIN_DATE_OR_TIME = /^(?:\d{4}-\d\d-\d\d|\d\d:\d\d(?::\d\d)?)$/;
 
-function cellText(cell: CsvCell, decimalMark: DecimalMark): string {
-  if (typeof cell === 'number') {
-    return String(Number(cell.toFixed(MOST_DECIMALS))).replace(
-      '.',
-      decimalMark
-    );
+function textCell(text: string): string {
+  if (PLAIN_DATE_OR_TIME.test(text)) {
+    return text;
   }
 
-  const text = cell ?? '';
-  const isMisread =
-    FORMULA.test(text) ||
-    (NUMBER_LIKE.test(text) && !PLAIN_DATE_OR_TIME.test(text));
+  const kept = MISREAD.some(pattern => pattern.test(text)) ? `'${text}` : text;
 
-  return isMisread ? `'${text}` : text;
+  // Quoted at any separator, so that another one cannot split a formula out of the text.
+  return Papa.unparse([[kept]], { quotes: /[;,\t]/.test(kept) });
+}
+
+function cellText(cell: CsvCell, decimalMark: DecimalMark): string {
+  if (typeof cell !== 'number') {
+    return textCell(cell ?? '');
+  }
+
+  return Number.isInteger(cell)
+    ? String(cell)
+    : String(Number(cell.toFixed(MOST_DECIMALS))).replace('.', decimalMark);
 }
 
 type Rows = readonly (readonly CsvCell[])[];
 
 /** Lines to append to a file that `toCsv` began. */
 export function csvLines(rows: Rows, decimalMark: DecimalMark): string {
-  const lines = Papa.unparse(
-    rows.map(row => row.map(cell => cellText(cell, decimalMark))),
-    {
-      delimiter: decimalMark === ',' ? ';' : ',',
-      // So that another separator cannot split a formula out of some text.
-      quotes: (text: string) => /[;,\t]/.test(text) && !/^-?\d+,\d+$/.test(text)
-    }
-  );
+  const separator = decimalMark === ',' ? ';' : ',';
+  let texts: string[] = [];
 
-  return rows.length > 0 ? `${lines}\r\n` : '';
+  return rows
+    .map((row, at) => {
+      const above = rows[at - 1];
+
+      // Most cells repeat the one above, and checking a text is the slow part.
+      texts = row.map(
+        (cell, column) =>
+          (cell === above?.[column] ? texts[column] : undefined) ??
+          cellText(cell, decimalMark)
+      );
+
+      return `${texts.join(separator)}\r\n`;
+    })
+    .join('');
 }
 
 /**

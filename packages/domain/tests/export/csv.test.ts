@@ -30,7 +30,12 @@ test('text that would run as a formula or turn into a number stays text', () => 
     '007',
     '1/2',
     '3e4',
-    '4,5'
+    '4,5',
+    '(5)',
+    '5 mar',
+    'March 5',
+    '9 pm',
+    'VERDADERO'
   ]) {
     const { data } = Papa.parse<string[]>(toCsv([[text]], ','), {
       delimiter: ';'
@@ -44,6 +49,20 @@ test('dates, times and ordinary text are left alone', () => {
   assert.equal(
     toCsv([['2026-11-01', '00:30:00', '.22 LR', '10m Air Pistol']], ','),
     '\uFEFF2026-11-01;00:30:00;.22 LR;10m Air Pistol\r\n'
+  );
+});
+
+test('a cell that repeats the one above is written as that one was', () => {
+  assert.equal(
+    toCsv(
+      [
+        ['=a', 1.5, undefined],
+        ['=a', 1.5],
+        ['b', 1.5, undefined, 'c']
+      ],
+      ','
+    ),
+    "\uFEFF'=a;1,5;\r\n'=a;1,5\r\nb;1,5;;c\r\n"
   );
 });
 
