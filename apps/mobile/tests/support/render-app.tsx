@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Settings } from '@shooting/domain/schemas/settings.schema';
 import type {
   RecordStore,
@@ -17,12 +18,16 @@ interface Options {
   settings?: Partial<Settings>;
 }
 
+/** The tab navigator sets its state once more, 32 ms after it has mounted. */
+const TAB_SETTLE_MS = 60;
+
 afterEach(() => act(() => leaveAccount()));
 
 /** Starts the app as the device has it, which is signed out at first. */
 export async function startApp(): Promise<void> {
   render(<App />);
   await act(async () => undefined);
+  await act(() => sleep(TAB_SETTLE_MS));
 }
 
 /** The whole app for a new user. It is offline unless the test replaces `fetch`. */
