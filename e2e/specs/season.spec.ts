@@ -14,7 +14,8 @@ import {
 import { expect } from '../support/fixtures';
 import { test } from '../support/scoreboard-fixtures';
 import { tapKeys } from '../support/session-form';
-import { es, SpanishApp, worded } from '../support/spanish-app';
+import { es } from '../support/app-texts';
+import { SpanishApp, worded } from '../support/spanish-app';
 
 const { auth, common, costs, gear, licences, scan, scoreboard, sessions } = es;
 const { action, route } = common;

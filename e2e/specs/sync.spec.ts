@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { expectAccessible } from '../support/screen-checks';
 import { chooseFromMenu, tapKeys } from '../support/session-form';
 import type { Shooter } from '../support/shooter';
 
@@ -71,9 +72,30 @@ test('the server’s copy wins a conflict, and the user can restore their own', 
     .first()
     .click();
   await expect(shown(page, 'From the tablet')).toBeVisible();
+  await expectAccessible(page, 'a conflict');
   await page
     .getByRole('button', { name: 'Restore my version' })
     .first()
     .click();
   await expect.poll(() => liveTotals(shooter)).toEqual([]);
+});
+
+test('a message is swiped away before its time is up', async ({
+  page,
+  shooter
+}) => {
+  await shooter.open(page);
+  await page.getByRole('button', { name: 'Sync', exact: true }).click();
+
+  const snackbar = page.getByTestId('snackbar');
+
+  await snackbar.hover();
+
+  const { x = 0, y = 0 } = (await snackbar.boundingBox()) ?? {};
+
+  await page.mouse.move(x + 100, y + 10);
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 90, { steps: 5 });
+  await page.mouse.up();
+  await expect(snackbar).toBeHidden({ timeout: 2000 });
 });

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import type { en as english } from '../../apps/mobile/src/locales/en';
+import type { en as english } from '@/locales/en';
 
 export type Texts = typeof english;
 

@@ -1,11 +1,5 @@
-import { createRequire } from 'node:module';
 import type { Locator, Page } from '@playwright/test';
-import type { es as spanish } from '@/locales/es';
-
-// The app's package is CommonJS to Node, which cannot import its names.
-export const { es } = createRequire(import.meta.url)(
-  '../../apps/mobile/src/locales/es.ts'
-) as { es: typeof spanish };
+import { es } from './app-texts';
 
 const { common } = es;
 

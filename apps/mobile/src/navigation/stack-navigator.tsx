@@ -9,6 +9,7 @@ import { TabNavigator } from '@/navigation/tab-navigator';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { useCalmMotion } from '@/theme/motion';
 import { useColors } from '@/theme/use-theme';
+import { useWide } from '@/theme/use-wide';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,12 +29,15 @@ export function StackNavigator({ area }: { area: Area }) {
   const { t } = useTranslation();
   const colors = useColors();
   const fontSize = useTitleSize();
+  const wide = useWide();
   const calm = useCalmMotion();
 
   return (
     <Stack.Navigator
       screenOptions={({ navigation }) => ({
         headerShadowVisible: false,
+        // Over the content column, and not at the far edge.
+        headerTitleAlign: wide ? 'center' : undefined,
         headerTintColor: colors.ink,
         headerBackButtonDisplayMode: 'minimal',
         headerBackTitle: t('action.back'),

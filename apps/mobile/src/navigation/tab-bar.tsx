@@ -17,6 +17,7 @@ import type { TabParams } from '@/navigation/route-tables';
 import { haptic } from '@/platform/haptics';
 import { MOTION, useCalmMotion } from '@/theme/motion';
 import { useColors } from '@/theme/use-theme';
+import { useWide } from '@/theme/use-wide';
 
 const ICONS: Record<keyof TabParams, LucideIcon> = {
   Home: House,
@@ -36,6 +37,7 @@ interface TabProps {
 function Tab({ label, icon, active, onPress }: TabProps) {
   const colors = useColors();
   const calm = useCalmMotion();
+  const wide = useWide();
   const { spring } = MOTION;
   const tone = active ? 'accent' : 'muted';
   const pill = useAnimatedStyle(() => {
@@ -65,7 +67,8 @@ function Tab({ label, icon, active, onPress }: TabProps) {
         <Icon icon={icon} size={20} tone={tone} />
       </View>
       <Text
-        variant="micro"
+        variant={wide ? 'small' : 'micro'}
+        weight="semibold"
         tone={tone}
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}

@@ -21,11 +21,15 @@ import Animated, {
   useAnimatedStyle
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { classes } from '@/lib/classes';
 import { useBackRequest } from '@/platform/back-request';
 import { MOTION, useCalmMotion } from '@/theme/motion';
 import { useColors } from '@/theme/use-theme';
+import { useWide } from '@/theme/use-wide';
 
 const WIDEST = 560;
+/** On a tablet a sheet floats this far above the edge. */
+const LIFT = 24;
 
 function Backdrop({
   animatedIndex,
@@ -47,10 +51,15 @@ function Backdrop({
 }
 
 function Background({ style }: BottomSheetBackgroundProps) {
+  const wide = useWide();
+
   return (
     <View
       style={[style, { pointerEvents: 'none' }]}
-      className="rounded-t-xl border border-b-0 border-line bg-card"
+      className={classes(
+        'border border-line bg-card',
+        wide ? 'rounded-xl' : 'rounded-t-xl border-b-0'
+      )}
     />
   );
 }
@@ -81,6 +90,7 @@ export function SheetModal({
   const mounted = useRef(false);
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const wide = useWide();
   const calm = useCalmMotion();
 
   // The content is drawn in a portal, which would lose its screen's navigation.
@@ -107,8 +117,10 @@ export function SheetModal({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      detached={wide}
+      bottomInset={wide ? LIFT : 0}
       topInset={top + 24}
-      style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
+      style={{ marginHorizontal: wide ? (width - WIDEST) / 2 : 0 }}
       enableDynamicSizing={!tall}
       snapPoints={tall ? ['90%'] : undefined}
       keyboardBehavior={tall ? 'extend' : 'interactive'}

@@ -3,9 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View, type ViewProps } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes';
 import { STATUS_COLORS, type StatusTone } from '@/theme/palette';
@@ -72,5 +74,31 @@ export function Notice({
         )}
       </View>
     </View>
+  );
+}
+
+/** One quiet line that leads to the details, for a state that needs no action. */
+export function NoticeLink({
+  message,
+  icon,
+  onPress
+}: {
+  message: string;
+  icon: LucideIcon;
+  onPress: () => void;
+}) {
+  return (
+    <Tappable
+      aria-live="polite"
+      feedback="dim"
+      className="min-h-12 flex-row items-center gap-3 rounded-md bg-info-tint p-3"
+      onPress={onPress}
+    >
+      <Icon icon={icon} tone="info" />
+      <Text variant="small" tone="soft" className="flex-1">
+        {message}
+      </Text>
+      <Icon icon={ChevronRight} tone="soft" />
+    </Tappable>
   );
 }

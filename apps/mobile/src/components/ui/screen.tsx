@@ -7,6 +7,7 @@ import {
   type ScrollViewProps
 } from 'react-native';
 import { RevealContext, useScreenInsets } from '@/components/ui/screen.context';
+import { ScreenFooter } from '@/components/ui/screen-footer';
 import { Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes';
 import { useCalmMotion } from '@/theme/motion';
@@ -130,14 +131,7 @@ export function Screen({
             {children}
           </View>
         )}
-        {footer ? (
-          <View
-            className="border-t border-line bg-card"
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className={classes(COLUMN, 'gap-3 px-4 py-3')}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { STATUS_ICONS } from '@/components/ui/notice';
 import {
   hideSnack,
+  useFooterHeight,
   useSnack,
   type Snack
 } from '@/components/ui/snackbar.store';
@@ -16,9 +17,9 @@ import { Text } from '@/components/ui/text';
 import { useCrowded } from '@/theme/use-crowded';
 
 const BRIEF_MS = 4000;
-const LONG_MS = 12_000;
-/** Clears the tab bar and a form's footer. */
-const LIFT = 88;
+const LONG_MS = 10_000;
+const ABOVE_TAB_BAR = 78;
+const ABOVE_FOOTER = 12;
 /** A longer label would squeeze the message, so it goes below it. */
 const LONGEST_LABEL_BESIDE = 12;
 
@@ -55,6 +56,7 @@ function SnackCard({ message, tone = 'success', action }: Snack) {
 
 export function SnackbarHost() {
   const snack = useSnack();
+  const footerHeight = useFooterHeight();
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -74,7 +76,9 @@ export function SnackbarHost() {
       role="status"
       pointerEvents="box-none"
       className="absolute right-0 left-0 items-center px-4"
-      style={{ bottom: bottom + LIFT }}
+      style={{
+        bottom: Math.max(bottom + ABOVE_TAB_BAR, footerHeight + ABOVE_FOOTER)
+      }}
     >
       {snack && (
         <View className="w-full max-w-form">

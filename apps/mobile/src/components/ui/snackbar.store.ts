@@ -17,3 +17,6 @@ export function showSnack(snack: Snack): void {
 export function hideSnack(): void {
   useSnack.setState(null, true);
 }
+
+/** Of the screen in front, or 0 when it has no footer. */
+export const useFooterHeight = create<number>(() => 0);

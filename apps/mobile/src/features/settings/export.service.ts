@@ -42,7 +42,8 @@ function tableOptions(
     decimalMark,
     timeZone,
     heading: column => t(`export.column.${column}`),
-    disciplineName: code => t(`discipline.${code}`),
+    // A filter typed in a spreadsheet would not match a no-break space.
+    disciplineName: code => t(`discipline.${code}`).replace(/\s/g, ' '),
     sourceName: source => t(`export.source.${source}`),
     roleName: role => t(`export.role.${role}`),
     gearName: id =>

@@ -2,7 +2,6 @@ export const sync = {
   title: 'Sync',
   syncNow: 'Sync now',
   review: 'Review',
-  details: 'Details',
   state: {
     offline: 'Offline – will sync later',
     storage:
@@ -22,6 +21,8 @@ export const sync = {
     notice_other:
       'Another device changed {{count}} records first, so its versions were kept.',
     title: 'Changed on another device',
+    alike:
+      'They differ in a detail that is not shown here. Open the record to see the kept version.',
     mine: 'Your version',
     theirs: 'Kept version',
     restore: 'Restore my version',
@@ -32,7 +33,8 @@ export const sync = {
       'The server refused {{count}} change. It is still on this device.',
     notice_other:
       'The server refused {{count}} changes. They are still on this device.',
-    reason: 'Refused: {{reason}}',
+    reason:
+      'The server refused this change. Correct the record or discard it. Its reason: {{reason}}',
     discard: 'Discard',
     discardTitle: 'Discard this change?',
     discardMessage: 'The server’s copy, if there is one, takes its place.'

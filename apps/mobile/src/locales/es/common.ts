@@ -91,20 +91,21 @@ export const common: typeof english = {
     nextMonth: 'Mes siguiente',
     nextYear: 'Año siguiente'
   },
+  // A no-break space keeps each distance with its unit.
   discipline: {
-    '10m-air-pistol': 'Pistola Aire 10 m',
-    '10m-air-rifle': 'Carabina Aire 10 m',
-    '25m-pistol': 'Pistola Deportiva 25 m',
-    '25m-standard-pistol': 'Pistola Estándar 25 m',
-    '25m-centre-fire': 'Pistola Fuego Central 25 m',
-    '25m-rapid-fire': 'Pistola Velocidad 25 m',
-    '50m-pistol': 'Pistola 50 m',
-    '50m-rifle-prone': 'Carabina Tendido 50 m',
-    '50m-rifle-3p': 'Carabina 3 Posiciones 50 m',
-    'bench-rest-50m': 'Bench Rest 50 m',
-    'bench-rest-25m': 'Bench Rest 25 m',
-    'f-class-50m': 'F-Class 50 m',
-    'f-class-100m': 'F-Class 100 m'
+    '10m-air-pistol': 'Pistola Aire 10\u00A0m',
+    '10m-air-rifle': 'Carabina Aire 10\u00A0m',
+    '25m-pistol': 'Pistola Deportiva 25\u00A0m',
+    '25m-standard-pistol': 'Pistola Estándar 25\u00A0m',
+    '25m-centre-fire': 'Pistola Fuego Central 25\u00A0m',
+    '25m-rapid-fire': 'Pistola Velocidad 25\u00A0m',
+    '50m-pistol': 'Pistola 50\u00A0m',
+    '50m-rifle-prone': 'Carabina Tendido 50\u00A0m',
+    '50m-rifle-3p': 'Carabina 3 Posiciones 50\u00A0m',
+    'bench-rest-50m': 'Bench Rest 50\u00A0m',
+    'bench-rest-25m': 'Bench Rest 25\u00A0m',
+    'f-class-50m': 'F-Class 50\u00A0m',
+    'f-class-100m': 'F-Class 100\u00A0m'
   },
   stage: {
     match: 'Competición',

@@ -4,7 +4,6 @@ export const sync: typeof english = {
   title: 'Sincronización',
   syncNow: 'Sincronizar ahora',
   review: 'Revisar',
-  details: 'Detalles',
   state: {
     offline: 'Sin conexión – se sincronizará más tarde',
     storage:
@@ -26,6 +25,8 @@ export const sync: typeof english = {
     notice_other:
       'Otro dispositivo cambió antes {{count}} registros y se han conservado sus versiones.',
     title: 'Cambiado en otro dispositivo',
+    alike:
+      'Se diferencian en un detalle que no se muestra aquí. Abre el registro para ver la versión conservada.',
     mine: 'Tu versión',
     theirs: 'Versión conservada',
     restore: 'Restaurar mi versión',
@@ -36,7 +37,8 @@ export const sync: typeof english = {
       'El servidor ha rechazado {{count}} cambio. Sigue en este dispositivo.',
     notice_other:
       'El servidor ha rechazado {{count}} cambios. Siguen en este dispositivo.',
-    reason: 'Rechazado: {{reason}}',
+    reason:
+      'El servidor ha rechazado este cambio. Corrige el registro o descártalo. Motivo, en inglés: {{reason}}',
     discard: 'Descartar',
     discardTitle: '¿Descartar este cambio?',
     discardMessage: 'Lo sustituirá la copia del servidor, si la hay.'

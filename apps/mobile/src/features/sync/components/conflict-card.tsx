@@ -28,6 +28,11 @@ export function ConflictCard({ conflict }: { conflict: Conflict }) {
         <Text weight="semibold">{t(`kind.${conflict.kind}`)}</Text>
         <Badge tone="warning" label={t('conflict.title')} />
       </View>
+      {mine === kept && (
+        <Text variant="small" tone="soft">
+          {t('conflict.alike')}
+        </Text>
+      )}
       <Version label={t('conflict.theirs')} facts={kept} />
       <Button
         variant="secondary"

@@ -1,7 +1,7 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui/notice';
+import { Notice, NoticeLink } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
 import { useFormat } from '@/lib/format/use-format';
@@ -16,6 +16,16 @@ export function ConnectionNotice({ onDetails }: { onDetails?: () => void }) {
     return <Notice tone="danger" message={t('state.storage')} />;
   }
 
+  if (failure && onDetails) {
+    return (
+      <NoticeLink
+        icon={CloudOff}
+        message={t('state.offline')}
+        onPress={onDetails}
+      />
+    );
+  }
+
   if (failure && unsent.length === 0) {
     return <Notice icon={CloudOff} message={t('state.offline')} />;
   }
@@ -26,7 +36,6 @@ export function ConnectionNotice({ onDetails }: { onDetails?: () => void }) {
         icon={CloudOff}
         title={t('state.offline')}
         message={t('unsent', { count: unsent.length })}
-        actions={onDetails && [{ label: t('details'), onPress: onDetails }]}
       />
     );
   }
