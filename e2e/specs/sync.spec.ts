@@ -63,7 +63,9 @@ test('the server’s copy wins a conflict, and the user can restore their own', 
   await expect(shown(page, OFFLINE)).toBeVisible();
 
   await context.setOffline(false);
-  await expect(shown(page, 'Another device changed this first')).toBeVisible();
+  await expect(
+    shown(page, 'Another device changed a record first')
+  ).toBeVisible();
   expect(await liveTotals(shooter)).toEqual([9]);
 
   await page

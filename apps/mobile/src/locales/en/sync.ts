@@ -17,7 +17,8 @@ export const sync = {
   unsentTitle: 'Not uploaded yet',
   deleted: 'Deleted',
   conflict: {
-    notice_one: 'Another device changed this first, so its version was kept.',
+    notice_one:
+      'Another device changed a record first, so its version was kept.',
     notice_other:
       'Another device changed {{count}} records first, so its versions were kept.',
     title: 'Changed on another device',

@@ -18,10 +18,10 @@ export const sync: typeof english = {
   unsent_other:
     '{{count}} cambios están guardados en este dispositivo y aún no se han subido.',
   unsentTitle: 'Pendiente de subir',
-  deleted: 'Eliminado',
+  deleted: 'Se ha eliminado',
   conflict: {
     notice_one:
-      'Otro dispositivo lo cambió antes y se ha conservado su versión.',
+      'Otro dispositivo cambió antes un registro y se ha conservado su versión.',
     notice_other:
       'Otro dispositivo cambió antes {{count}} registros y se han conservado sus versiones.',
     title: 'Cambiado en otro dispositivo',

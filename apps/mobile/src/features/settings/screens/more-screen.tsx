@@ -54,17 +54,15 @@ export function MoreScreen() {
                 icon={icon}
                 title={t(`route.${name}`)}
                 detail={t(`more.${name}`)}
-                trailing={
-                  name === 'sync' &&
-                  waitingCount > 0 && (
-                    <Badge
-                      tone="info"
-                      label={t('more.waiting', { count: waitingCount })}
-                    />
-                  )
-                }
                 onPress={() => navigation.navigate(route)}
-              />
+              >
+                {name === 'sync' && waitingCount > 0 && (
+                  <Badge
+                    tone="info"
+                    label={t('more.waiting', { count: waitingCount })}
+                  />
+                )}
+              </ListRow>
             ))}
           </RowGroup>
         </Section>

@@ -23,7 +23,7 @@ export function ConflictCard({ conflict }: { conflict: Conflict }) {
   const { mine, kept, restoreMine, keepServers } = useConflict(conflict);
 
   return (
-    <Card className="mt-2 mb-1">
+    <Card className="mt-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text weight="semibold">{t(`kind.${conflict.kind}`)}</Text>
         <Badge tone="warning" label={t('conflict.title')} />
