@@ -85,7 +85,8 @@ test.each([
   const { store } = await renderApp({ path: 'scan' });
   camera.photo = photo();
 
-  await press('Take photo');
+  // Not `press`: a quick refusal would arrive between its act and the wait.
+  fireEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(readDraft(store)).toBeUndefined();
