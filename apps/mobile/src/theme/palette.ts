@@ -1,5 +1,5 @@
 // In JSON because the app's config needs them too, and cannot import TypeScript.
-import brand from './brand-colors.json';
+import brand from '@/theme/brand-colors.json';
 
 export type ColorScheme = 'light' | 'dark';
 

@@ -34,10 +34,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 require('react-native-reanimated').setUpTests();
-// React Query tells its components from a timer, which no test can wrap by itself.
-require('@tanstack/react-query').notifyManager.setNotifyFunction(notify =>
-  require('@testing-library/react-native').act(notify)
-);
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000
 });

@@ -1,11 +1,12 @@
 import type { DecimalMark } from '@shooting/domain/export/csv';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import {
   exportFile,
   type ExportKind
 } from '@/features/settings/export.service';
 import { useAttempt } from '@/lib/actions';
 import { useFormat } from '@/lib/format/use-format';
+import { useSlicedWork } from '@/lib/use-sliced-work';
 import { shareFile } from '@/platform/sharing';
 import { useAccount } from '@/store/use-account';
 import { useSyncState } from '@/store/use-sync';
@@ -18,25 +19,19 @@ export function useExport() {
     format.decimalMark
   );
   const [chosen, setChosen] = useState<ExportKind>();
-  const [percent, setPercent] = useState(0);
-  const running = useRef<AbortController>(null);
+  const { progress, track, cancel } = useSlicedWork();
   const { run, busy } = useAttempt();
-
-  // A share sheet must not open over another screen, or for the next user.
-  useEffect(() => () => running.current?.abort(), []);
 
   const start = (kind: ExportKind) =>
     run(() => {
-      running.current = new AbortController();
       setChosen(kind);
-      setPercent(0);
 
-      return shareFile({
-        ...exportFile(account, kind, decimalMark, share =>
-          setPercent(Math.floor(share * 100))
-        ),
-        signal: running.current.signal
-      });
+      return track(({ signal, onProgress }) =>
+        shareFile({
+          ...exportFile(account, kind, decimalMark, onProgress),
+          signal
+        })
+      );
     });
 
   return {
@@ -44,8 +39,8 @@ export function useExport() {
     setDecimalMark,
     isComplete,
     running: busy ? chosen : undefined,
-    shareDone: percent / 100,
+    shareDone: progress ?? 0,
     start,
-    cancel: () => running.current?.abort()
+    cancel
   };
 }

@@ -1,15 +1,14 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Notice } from '@/components/ui/notice';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
+import { WorkProgress } from '@/components/ui/work-progress';
 import type { ExportKind } from '@/features/settings/export.service';
 import { useExport } from '@/features/settings/hooks/use-export';
 
@@ -27,15 +26,11 @@ export function ExportScreen() {
 
   const button = (kind: ExportKind) =>
     running === kind ? (
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-2">
-          <Text variant="small" tone="soft">
-            {t('export.writing')}
-          </Text>
-          <ProgressBar label={t('export.writing')} share={shareDone} />
-        </View>
-        <Button variant="ghost" label={t('action.cancel')} onPress={cancel} />
-      </View>
+      <WorkProgress
+        label={t('export.writing')}
+        share={shareDone}
+        onCancel={cancel}
+      />
     ) : (
       <Button
         variant="secondary"
