@@ -5,27 +5,14 @@ import {
 } from '@shooting/domain/sample/seeded-random';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
-import { summariseSession } from '@shooting/domain/sessions/session-summary';
-import type { Server } from '@shooting/sync/client/http';
-import type {
-  SyncRequest,
-  SyncResponse
-} from '@shooting/sync/protocol/messages';
-import { isSameState } from '@shooting/sync/protocol/record-state';
-import type { Entry } from '@shooting/sync/store/key-value-store';
 import type { FuzzAccount } from './fuzz-account';
 import { FuzzDevice } from './fuzz-device';
-import { Lineage, versionOf } from './lineage';
-
-/** Takes one rule of the protocol out, to show that the fuzzer notices. */
-export interface Sabotage {
-  request?: (request: SyncRequest, random: SeededRandom) => void;
-  response?: (response: SyncResponse) => void;
-  writes?: (entries: readonly Entry[]) => readonly Entry[];
-}
+import { FuzzJudge } from './fuzz-judge';
+import { FAULT_CHANCE, FuzzNetwork } from './fuzz-network';
+import { versionOf } from './lineage';
+import type { Sabotage } from './sabotage';
 
 const STEPS = 24;
-const FAULT_CHANCE = 0.12;
 
 function sessionOf(shots: number, fields: Partial<Session>): Session {
   const shot = {
@@ -52,33 +39,36 @@ function sessionOf(shots: number, fields: Partial<Session>): Session {
 export class FuzzRun {
   private readonly random: SeededRandom;
   private readonly devices: FuzzDevice[];
-  private readonly lineages = new Map<string, Lineage>();
-  private readonly delayed: (() => Promise<unknown>)[] = [];
-  /** A restore forgot whether their last operation was applied, so a needless conflict is possible. */
-  private readonly inDoubt = new Set<string>();
-  private readonly falseConflicts: string[] = [];
+  private readonly network: FuzzNetwork;
+  private readonly judge = new FuzzJudge();
   private readonly cloud: { id: string; shots: number };
   private restoreBackup?: () => Promise<void>;
   private wasRestored = false;
-  private isCalm = false;
   private ticks = 0;
 
   constructor(
     seed: number,
     private readonly account: FuzzAccount,
-    private readonly sabotage: Sabotage = {}
+    sabotage: Sabotage = {}
   ) {
     this.random = seededRandom(seed);
     this.cloud = { id: this.random.id(), shots: 0 };
-    this.lineages.set(this.cloud.id, new Lineage());
+    this.network = new FuzzNetwork({
+      server: account.server,
+      random: this.random,
+      sabotage,
+      onAnswer: (...exchange) => this.judge.noteConflicts(...exchange),
+      meanwhile: () => {
+        const device = this.pick(this.devices);
+
+        return device.isSyncing ? this.edit(device) : device.sync();
+      }
+    });
     this.devices = Array.from(
       { length: this.random.int(1, 3) },
       () =>
         new FuzzDevice({
-          server: {
-            url: account.server.url,
-            fetch: (...call) => this.overNetwork(call)
-          },
+          server: this.network,
           signIn: account.signIn,
           now: () => 1.8e12 + ++this.ticks,
           newId: this.random.id,
@@ -92,7 +82,7 @@ export class FuzzRun {
       await this.step();
     }
 
-    this.isCalm = true;
+    this.network.isCalm = true;
 
     if (this.cloud.shots > 0) {
       await this.growCloudSession();
@@ -106,7 +96,7 @@ export class FuzzRun {
       );
     }
 
-    await this.judge();
+    await this.assertOutcome();
   }
 
   private pick<T>(items: readonly T[]): T {
@@ -130,7 +120,7 @@ export class FuzzRun {
     } else if (dice < 0.91) {
       this.account.expireAccessTokens();
     } else if (dice < 0.93) {
-      await this.delayed.shift()?.();
+      await this.network.deliverDuplicate();
     } else if (!this.restoreBackup) {
       this.restoreBackup = await this.account.backUp();
     } else if (!this.wasRestored) {
@@ -153,16 +143,11 @@ export class FuzzRun {
   private async restoreServer(restore: () => Promise<void>): Promise<void> {
     for (const device of this.devices) {
       await device.startIfDead();
-
-      for (const address of device.store.outbox.state().unsent) {
-        if (device.store.database.read(address)?.sent) {
-          this.inDoubt.add(address.id);
-        }
-      }
+      this.judge.excuseUnanswered(device.store);
     }
 
     this.wasRestored = true;
-    this.delayed.length = 0;
+    this.network.dropDuplicates();
     await restore();
   }
 
@@ -175,7 +160,6 @@ export class FuzzRun {
         : this.pick(known);
     const read = () => store.database.read({ kind: 'sessions', id });
     const before = read();
-    const lineage = this.lineages.get(id) ?? new Lineage();
     const data = {
       ...((before?.data as Session | null) ?? sessionOf(3, {})),
       notes: `note ${++this.ticks}`,
@@ -195,8 +179,7 @@ export class FuzzRun {
     );
 
     if (version && version !== versionOf(before)) {
-      lineage.add(version, versionOf(before));
-      this.lineages.set(id, lineage);
+      this.judge.lineageOf(id).add(version, versionOf(before));
     }
   }
 
@@ -208,163 +191,35 @@ export class FuzzRun {
 
     if (conflict) {
       const current = versionOf(device.store.database.read(conflict));
+      const lineage = this.judge.lineageOf(conflict.id);
+      const notes = `note ${++this.ticks}`;
 
       await device.store.outbox.restoreMine(conflict);
       // Edited at once, so that no version stands twice in the lineage.
-      this.lineages.get(conflict.id)?.add(`note ${++this.ticks}`, current);
-      this.lineages
-        .get(conflict.id)
-        ?.add(`note ${this.ticks}`, versionOf(conflict.mine));
+      lineage.add(notes, current);
+      lineage.add(notes, versionOf(conflict.mine));
       await device.store.save('sessions', conflict.id, {
         ...((conflict.mine.data as Session | null) ?? sessionOf(3, {})),
-        notes: `note ${this.ticks}`
+        notes
       });
     }
   }
 
-  private isFault(): boolean {
-    return !this.isCalm && this.random.chance(FAULT_CHANCE);
-  }
-
-  private async overNetwork([url, init]: Parameters<
-    Server['fetch']
-  >): ReturnType<Server['fetch']> {
-    const request: SyncRequest | undefined = url.endsWith('/sync')
-      ? JSON.parse(init.body ?? '')
-      : undefined;
-
-    if (request) {
-      this.sabotage.request?.(request, this.random);
-    }
-
-    const deliver = () =>
-      this.account.server.fetch(
-        url,
-        request ? { ...init, body: JSON.stringify(request) } : init
-      );
-
-    if (this.isFault()) {
-      this.delayed.push(deliver);
-    }
-
-    if (this.isFault()) {
-      throw new Error('The request was lost.');
-    }
-
-    const answer = await deliver();
-    const body = JSON.parse(await answer.text());
-
-    if (request && answer.status === 200) {
-      this.noteFalseConflicts(request, body);
-      this.sabotage.response?.(body);
-    }
-
-    if (this.isFault()) {
-      const device = this.pick(this.devices);
-
-      await (device.isSyncing ? this.edit(device) : device.sync());
-    }
-
-    if (this.isFault()) {
-      throw new Error('The answer was lost.');
-    }
-
-    return {
-      status: answer.status,
-      headers: answer.headers,
-      text: async () => JSON.stringify(body)
-    };
-  }
-
-  /** A conflict is true only if neither side had seen the other. */
-  private noteFalseConflicts(
-    { operations }: SyncRequest,
-    { results }: SyncResponse
-  ): void {
-    results.forEach((result, at) => {
-      const operation = operations[at]!;
-      const lineage = this.lineages.get(operation.id);
-
-      if (result.outcome === 'conflict' && !this.inDoubt.has(operation.id)) {
-        const [mine, theirs] = [
-          versionOf(operation),
-          versionOf(result.current)
-        ];
-
-        if (
-          !mine ||
-          !theirs ||
-          lineage?.descends(mine, theirs) ||
-          lineage?.descends(theirs, mine)
-        ) {
-          this.falseConflicts.push(`${mine} against ${theirs}`);
-        }
-      }
-    });
-  }
-
-  private async judge(): Promise<void> {
+  private async assertOutcome(): Promise<void> {
+    const { devices, cloud } = this;
     const rows = await this.account.readSessions();
-    const losingCopies = this.devices.flatMap(
-      ({ store }) => store.outbox.state().conflicts
+
+    this.judge.assertSound(
+      rows,
+      devices.map(({ store }) => store)
     );
-
-    for (const [id, lineage] of this.lineages) {
-      const kept = [
-        rows.find(row => row.id === id),
-        ...losingCopies.filter(copy => copy.id === id).map(({ mine }) => mine)
-      ];
-
-      assert.deepEqual(
-        lineage.lostVersions(kept.map(versionOf)),
-        [],
-        'A saved version was lost.'
-      );
-    }
-
-    assert.deepEqual(this.falseConflicts, [], 'A conflict was false.');
-
-    for (const { store, signInsEnded } of this.devices) {
-      assert.deepEqual(
-        store.outbox.state().unsent,
-        [],
-        'Something was never uploaded.'
-      );
-      assert.ok(
-        this.wasRestored || signInsEnded === 0,
-        'A device was signed out.'
-      );
-      assert.deepEqual(
-        [...store.database.ids('sessions')].sort(),
-        rows.map(({ id }) => id).sort(),
-        'The devices did not converge.'
-      );
-
-      for (const row of rows) {
-        const summary = row.deletedAt
-          ? undefined
-          : summariseSession(row.id, row.data as Session);
-
-        assert.ok(
-          isSameState(
-            store.database.read({ kind: 'sessions', id: row.id })!,
-            row
-          ),
-          'The devices did not converge.'
-        );
-        assert.equal(
-          JSON.stringify(store.summaries.get(row.id)),
-          JSON.stringify(summary),
-          'A summary is stale.'
-        );
-      }
-    }
-
-    const cloudRow = rows.find(({ id }) => id === this.cloud.id);
-
+    assert.ok(
+      this.wasRestored || devices.every(device => device.signInsEnded === 0),
+      'A device was signed out.'
+    );
     assert.equal(
-      cloudRow?.data?.shots,
-      this.cloud.shots > 0 ? sessionOf(this.cloud.shots, {}).shots : undefined,
+      rows.find(({ id }) => id === cloud.id)?.data?.shots,
+      cloud.shots > 0 ? sessionOf(cloud.shots, {}).shots : undefined,
       'The scoreboard’s shots were lost.'
     );
   }

@@ -3,51 +3,12 @@ import { after, before, describe, test } from 'node:test';
 import type { RunningServer } from '../../src/server';
 import { ENGINES, startTestServer } from '../support/test-server';
 import { createFuzzAccount } from './fuzz-account';
-import { FuzzRun, type Sabotage } from './fuzz-run';
+import { FuzzRun } from './fuzz-run';
+import { WITHOUT_A_RULE, type Sabotage } from './sabotage';
 
 const SEEDS = Number(process.env.FUZZ_SEEDS ?? 40);
 const FIRST_SEED = Number(process.env.FUZZ_FIRST_SEED ?? 1);
 const SEEDS_TO_NOTICE = 300;
-
-const WITHOUT_A_RULE: [string, Sabotage, RegExp][] = [
-  [
-    'an operation is sent again under a new id',
-    {
-      request: ({ operations }, random) =>
-        operations.forEach(operation => (operation.opId = random.id()))
-    },
-    /conflict was false/
-  ],
-  [
-    'a newer row gives no conflict',
-    {
-      request: ({ operations }) =>
-        operations.forEach(
-          operation =>
-            (operation.baseRev = operation.isRecovery ? operation.baseRev : 1e9)
-        )
-    },
-    /version was lost|conflict was false/
-  ],
-  [
-    'nothing is uploaded again after a restore',
-    {
-      response: response =>
-        void (response.floor !== undefined && (response.floor = 1e9))
-    },
-    /version was lost|did not converge/
-  ],
-  [
-    'the cursor is written first',
-    {
-      writes: entries =>
-        [...entries].sort(
-          ([a], [b]) => Number(b === 'position') - Number(a === 'position')
-        )
-    },
-    /did not converge/
-  ]
-];
 
 for (const [engine, options] of ENGINES) {
   describe(`the sync fuzzer on ${engine}`, options, () => {
@@ -79,11 +40,14 @@ for (const [engine, options] of ENGINES) {
     test(`${SEEDS} seeds converge with nothing lost and no false conflict`, () =>
       runSeeds(FIRST_SEED, SEEDS));
 
-    for (const [name, sabotage, symptom] of engine === 'embedded'
+    for (const { name, sabotage, symptom, firstSeed } of engine === 'embedded'
       ? WITHOUT_A_RULE
       : []) {
       test(`it fails when ${name}`, () =>
-        assert.rejects(runSeeds(1, SEEDS_TO_NOTICE, sabotage), symptom));
+        assert.rejects(
+          runSeeds(firstSeed, SEEDS_TO_NOTICE, sabotage),
+          symptom
+        ));
     }
   });
 }
