@@ -22,12 +22,18 @@ async function withDatabase(
 
 async function writeBackup(db: Database, file: string): Promise<void> {
   const gzip = createGzip();
+  const written = pipeline(
+    gzip,
+    createWriteStream(file, { mode: 0o600, flush: true })
+  );
 
   await Promise.all([
-    pipeline(gzip, createWriteStream(file, { mode: 0o600, flush: true })),
+    written,
     backUp(
       db,
-      async line => gzip.write(`${line}\n`) || once(gzip, 'drain')
+      // Once the file has failed, as on a full disk, no drain will come.
+      async line =>
+        gzip.write(`${line}\n`) || Promise.race([written, once(gzip, 'drain')])
     ).finally(() => gzip.end())
   ]);
 }

@@ -78,6 +78,10 @@ for (const [engine, options] of ENGINES) {
 
       await restoreFromFile(settings, file);
       await assert.rejects(
+        backUpToFile(settings, join(file, '../missing/backup.gz')),
+        /no such file or directory/
+      );
+      await assert.rejects(
         restoreFromFile(settings, `${file}.missing`),
         /no such file/
       );
