@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@shooting/domain/schemas/session.schema';
-import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
 import { send, type Server } from '@shooting/sync/client/http';
 import { grantSchema } from '@shooting/sync/protocol/accounts';
 import { counterAfterRestore } from '@shooting/sync/service/epochs';
@@ -10,6 +9,7 @@ import { users } from '../../src/account/users.table';
 import { grants } from '../../src/auth/auth.table';
 import { receipts, records } from '../../src/records/records.table';
 import { withUserLock } from '../../src/records/user-records';
+import { writeSessions } from '../../src/scoreboard/write-sessions';
 import type { RunningServer } from '../../src/server';
 import { PASSWORD } from '../support/test-client';
 
@@ -52,17 +52,9 @@ export async function createFuzzAccount(
       ),
 
     writeFromScoreboard: (id: string, session: Session) =>
-      withUserLock(context, userId, async writer => {
-        const [row] = await writer.rows([{ kind: 'sessions', id }]);
-        const rev = writer.counter.lastRev + 1;
-        const data = withScoreboardData(row?.data ?? {}, session);
-
-        await writer.save(
-          { ...writer.counter, lastRev: rev },
-          [{ kind: 'sessions', id, editRev: 0, forkRev: 0, ...row, rev, data }],
-          []
-        );
-      }),
+      withUserLock(context, userId, writer =>
+        writeSessions(writer, [{ id, session }])
+      ),
 
     /** Only this user's rows, so that one database serves thousands of runs. */
     async backUp() {

@@ -85,7 +85,9 @@ export class FuzzJudge {
   }
 
   assertSound(rows: readonly Row[], stores: readonly RecordStore[]): void {
-    const losingCopies = stores.flatMap(store => store.outbox.state().conflicts);
+    const losingCopies = stores.flatMap(
+      store => store.outbox.state().conflicts
+    );
 
     for (const [id, lineage] of this.lineages) {
       const kept = [

@@ -128,7 +128,7 @@ export class FuzzRun {
     }
   }
 
-  private growCloudSession(): Promise<void> {
+  private growCloudSession(): Promise<unknown> {
     const { id } = this.cloud;
 
     return this.account.writeFromScoreboard(

@@ -28,7 +28,7 @@ export const WITHOUT_A_RULE: MissingRule[] = [
         operations.forEach(operation => (operation.opId = random.id()))
     },
     symptom: /conflict was false/,
-    firstSeed: 1
+    firstSeed: 64
   },
   {
     name: 'a newer row gives no conflict',
@@ -39,7 +39,7 @@ export const WITHOUT_A_RULE: MissingRule[] = [
           .forEach(operation => (operation.baseRev = 1e9))
     },
     symptom: /version was lost|conflict was false/,
-    firstSeed: 1
+    firstSeed: 2
   },
   {
     name: 'nothing is uploaded again after a restore',
@@ -48,7 +48,7 @@ export const WITHOUT_A_RULE: MissingRule[] = [
         void (response.floor !== undefined && (response.floor = 1e9))
     },
     symptom: /version was lost|did not converge/,
-    firstSeed: 1
+    firstSeed: 27
   },
   {
     name: 'the cursor is written first',
@@ -59,6 +59,6 @@ export const WITHOUT_A_RULE: MissingRule[] = [
         )
     },
     symptom: /did not converge/,
-    firstSeed: 1
+    firstSeed: 123
   }
 ];

@@ -55,7 +55,9 @@ export function queueLostVersions(
             rev: 0,
             editRev: record.editRev ?? record.rev,
             dirty: true,
-            needsRecovery: !record.dirty
+            needsRecovery: !record.dirty,
+            // Another device may bring back what it carried, and later edits build on that.
+            sent: record.sent
           }
         );
       }

@@ -111,3 +111,25 @@ test('a record edited after its batch was prepared ends as that edit', async () 
   assert.deepEqual((await user.records.rows([last]))[0]?.data, lotOf('Edited'));
   assert.deepEqual(store.outbox.state(), { unsent: [], conflicts: [] });
 });
+
+test('after a restore, an edit on top of an unanswered one does not conflict with it', async () => {
+  const { fake, newDevice } = newAccount();
+  const restore = fake.backUp();
+  const [phone, tablet] = [await newDevice(1), await newDevice()];
+  const id = phone.ids[0]!;
+
+  await phone.engine.run();
+  await phone.store.save('ammo', id, lotOf('Unanswered'));
+  fake.fail('lost-answer', 1);
+  await assert.rejects(phone.engine.run(), UnreachableError);
+  await phone.store.save('ammo', id, lotOf('Latest'));
+  await tablet.engine.run();
+  restore();
+
+  for (const { engine } of [tablet, phone, tablet]) {
+    await engine.run();
+  }
+
+  assert.deepEqual(phone.store.outbox.state().conflicts, []);
+  assert.equal(tablet.store.get('ammo', id)?.name, 'Latest');
+});
