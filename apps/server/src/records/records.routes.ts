@@ -12,16 +12,21 @@ import {
   recordParamsSchema as params,
   writeHeadersSchema as headers
 } from '@shooting/sync/service/record-requests';
+import type { SessionFirings } from '@shooting/sync/service/session-firings';
 import {
   changeRecord,
   createRecord,
   deleteRecord
 } from '@shooting/sync/service/write-records';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { User } from '../account/users.table';
 import type { Routes } from '../context';
 import { errorSchema } from '../http/errors';
 import { recordsOf } from './user-records';
+
+/** Some 30 MB, for the round counts of the users who asked for firearms last. */
+const CACHED_SESSIONS = 100_000;
 
 function answerSchemasOf(kind: PublicKind) {
   const { sent, computed } = PUBLIC_SHAPES[kind];
@@ -55,10 +60,15 @@ function routesOf(kind: PublicKind): Routes {
   };
 
   return async (app, context) => {
+    const firingsCache = new LRUCache<string, SessionFirings>({
+      maxSize: CACHED_SESSIONS,
+      sizeCalculation: ({ newestFirst }) => newestFirst.length + 1
+    });
     const collectionOf = ({ user }: { user: User }) => ({
       records: recordsOf(context, user),
       userId: user.id,
-      kind
+      kind,
+      firingsCache
     });
     const writeOf = (
       request: { user: User; headers: z.infer<typeof headers> },

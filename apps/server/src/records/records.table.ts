@@ -23,7 +23,11 @@ export const records = pgTable(
     // prefers for a user whom its statistics have not seen, and then reads whole for each id.
     index('records_by_rev')
       .on(table.userId, table.rev)
-      .where(sql`${table.rev} > 0`)
+      .where(sql`${table.rev} > 0`),
+    // Lists the other kinds without passing over the sessions, and costs those nothing to write.
+    index('records_by_kind')
+      .on(table.userId, table.kind, table.rev)
+      .where(sql`${table.kind} <> 'sessions'`)
   ]
 );
 

@@ -1,9 +1,10 @@
+import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
 import { sql } from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { rowsOf } from '../../src/database/database';
 import { withUserLock } from '../../src/records/user-records';
-import { newAmmo } from '../support/samples';
+import { newAmmo, SAMPLES } from '../support/samples';
 import { signUp } from '../support/test-client';
 import { NEEDS_POSTGRES, startTestServer } from '../support/test-server';
 
@@ -17,9 +18,16 @@ it(
     const server = await startTestServer('postgres', {
       databaseConnections: 1
     });
-    const operations = Array.from({ length: 1000 }, () =>
-      newAmmo('x'.repeat(900))
-    );
+    const operations = Array.from({ length: 1000 }, () => ({
+      ...newAmmo(),
+      kind: 'sessions' as const,
+      data: {
+        ...SAMPLES.sessions[0],
+        day: '2026-03-01',
+        shots: NO_SHOTS,
+        notes: 'x'.repeat(900)
+      }
+    }));
 
     t.after(server.close);
     await (await signUp(server)).sync({ operations });
@@ -32,6 +40,12 @@ it(
       const rowsRead = async () =>
         (await rowsOf<{ count: number }>(transaction, ROWS_READ))[0]?.count ??
         NaN;
+      const licences = {
+        kind: 'licences',
+        after: 0,
+        upTo: 1000,
+        limit: 10
+      } as const;
       const before = await rowsRead();
 
       assert.equal((await writer.rows(operations.slice(-10))).length, 10);
@@ -39,6 +53,8 @@ it(
         (await writer.page({ after: 995, upTo: 1000, limit: 10 })).rows.length,
         5
       );
+
+      assert.equal((await writer.page(licences)).rows.length, 0);
 
       const read = (await rowsRead()) - before;
 

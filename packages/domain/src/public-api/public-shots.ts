@@ -66,8 +66,16 @@ export function publicShots({ shots, edits }: StoredShots): PublicShot[] {
   const flipped = new Set(edits?.flippedWarmups);
   const aside = new Set(edits?.setAside);
 
+  // Field by field, since a spread that adds one takes twice as long.
   return unpackShots(shots).map((shot, place) => ({
-    ...shot,
+    seriesNo: shot.seriesNo,
+    index: shot.index,
+    value: shot.value,
+    hasDecimal: shot.hasDecimal,
+    isX: shot.isX,
+    stage: shot.stage,
+    xMm: shot.xMm,
+    yMm: shot.yMm,
     isWarmup: shot.isWarmup !== flipped.has(place),
     isSetAside: aside.has(place) || undefined,
     firedAt:

@@ -4,53 +4,40 @@ import {
   type PublicKind
 } from '@shooting/domain/public-api/public-records';
 import type { Fields } from '@shooting/domain/public-api/public-shape';
-import { firingOf } from '@shooting/domain/public-api/session-firing';
-import type { Session } from '@shooting/domain/schemas/session.schema';
-import { newestFirst } from '@shooting/domain/sessions/session-summary';
 import type { Row } from '../protocol/apply-operations';
 import { refusal } from './api-error';
 import { rowOf, type RecordReader } from './record-table';
+import { readFirings, type FiringsCache } from './session-firings';
 
 /** A session with its shots as objects is about 10 KB. */
 const PAGE_ITEMS = 200;
-const SESSIONS_AT_ONCE = 2000;
 
 export interface Collection<Records extends RecordReader = RecordReader> {
   records: Records;
   userId: string;
   kind: PublicKind;
+  firingsCache: FiringsCache;
 }
 
-async function readFirings(reader: RecordReader): Promise<Firing[]> {
-  const firings: Firing[] = [];
-  let after: number | undefined = 0;
+async function firingsOf({
+  records,
+  userId,
+  firingsCache
+}: Collection): Promise<readonly Firing[]> {
+  const firings = await readFirings(records, firingsCache.get(userId));
 
-  while (after !== undefined) {
-    const { rows, remaining } = await reader.page({
-      kind: 'sessions',
-      after,
-      upTo: reader.counter.lastRev,
-      limit: SESSIONS_AT_ONCE
-    });
+  firingsCache.set(userId, firings);
 
-    for (const { id, data, deletedAt } of rows) {
-      if (data && !deletedAt) {
-        firings.push(firingOf(id, JSON.parse(data) as Session));
-      }
-    }
-
-    after = remaining > 0 ? rows.at(-1)?.rev : undefined;
-  }
-
-  return firings.sort(newestFirst);
+  return firings.newestFirst;
 }
 
 async function publicItems(
-  { records, userId, kind }: Collection,
+  collection: Collection,
   rows: readonly Row[]
 ): Promise<Fields[]> {
+  const { userId, kind } = collection;
   const hasFirearm = kind === 'firearms' && rows.some(row => row.data);
-  const view = publicViewOf(hasFirearm ? await readFirings(records) : []);
+  const view = publicViewOf(hasFirearm ? await firingsOf(collection) : []);
 
   return rows.map(({ id, rev, data, deletedAt }) => ({
     id,

@@ -1,0 +1,1 @@
+CREATE INDEX "records_by_kind" ON "records" USING btree ("user_id","kind","rev") WHERE "records"."kind" <> 'sessions';
