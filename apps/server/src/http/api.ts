@@ -1,6 +1,8 @@
 import compress from '@fastify/compress';
+import { invalidInput } from '@shooting/sync/service/api-error';
 import { parseInput } from '@shooting/sync/service/parse-input';
 import type { FastifyInstance } from 'fastify';
+import { isUtf8 } from 'node:buffer';
 import type { z } from 'zod';
 import { accountRoutes } from '../account/account.routes';
 import { authRoutes } from '../auth/auth.routes';
@@ -26,18 +28,27 @@ function acceptJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('remove', 'remove');
 
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, text, done) =>
-      text === '' ? done(null) : parseJson(request, text, done)
+    { parseAs: 'buffer' },
+    (request, bytes, done) => {
+      if (bytes.length === 0) {
+        done(null);
+      } else if (isUtf8(bytes)) {
+        void parseJson(request, bytes.toString(), done);
+      } else {
+        done(invalidInput('The body is not UTF-8.'));
+      }
+    }
   );
 }
 
 export const api: Routes = async (app, context) => {
   await app.register(compress, {
     encodings: ['gzip'],
-    requestEncodings: ['gzip']
+    requestEncodings: ['gzip'],
+    // Half the time of the default, for 3% more bytes in a restore.
+    zlibOptions: { level: 1 }
   });
   acceptJson(app);
   requireUser(app, context);

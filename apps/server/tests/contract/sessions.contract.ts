@@ -11,7 +11,7 @@ import type { Subject } from './subject';
 
 type Item = Json & { shots: Json[] };
 
-export function sessionContract({ target }: Subject): void {
+export function sessionContract({ target, backUp }: Subject): void {
   async function shooterWith(fields: Json) {
     const shooter = await signUp(target);
     const { body } = await shooter.call<Item>(
@@ -136,8 +136,18 @@ export function sessionContract({ target }: Subject): void {
     assert.equal((await call('POST /firearms', firearm)).body.roundCount, 1065);
     await send('PATCH', { shots: shotsOf(40) });
     assert.equal(await roundCount(), 1045);
+
+    const restore = await backUp();
+
     await send('DELETE');
     assert.equal(await roundCount(), 1000);
+    await call(
+      'POST /sessions',
+      sampleOf('sessions', { firearmId: firearm.id, shots: shotsOf(7) })
+    );
+    assert.equal(await roundCount(), 1007);
+    await restore();
+    assert.equal(await roundCount(), 1045);
   });
 
   it("takes the day from the account's time zone, and keeps it", async () => {
@@ -160,6 +170,8 @@ export function sessionContract({ target }: Subject): void {
 
     for (const [fields, cause] of [
       [{ shots: shotsOf(1001) }, /1,000 shots/],
+      [{ date: '2026-03-01T10:00:00' }, /^date: .*zone/],
+      [{ date: '0001-01-01T00:00:00Z' }, /^date: .*1900/],
       [{ shots: shotsOf(1, { value: 11 }) }, /^shots.0.value: .*10.9/],
       [{ shots: shotsOf(1, { value: 9.55 }) }, /one decimal/],
       [{ shots: shotsOf(1, { index: 0 }) }, /^shots.0.index/],

@@ -128,6 +128,17 @@ describe('a request body', () => {
 
   it('is refused with the cause when it cannot be read', async () => {
     assertRefused(await post('{"name":'), 400, 'invalid_input', /JSON/);
+    assertRefused(
+      await post(
+        Buffer.from(
+          JSON.stringify(sampleOf('ammo', { name: 'Munición' })),
+          'latin1'
+        )
+      ),
+      400,
+      'invalid_input',
+      /UTF-8/
+    );
     assertRefused(await post(''), 400, 'invalid_input', /expected object/);
     assertRefused(await post('plain', gzip), 400, 'invalid_input', /gzip/);
     assertRefused(

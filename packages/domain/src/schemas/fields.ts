@@ -11,9 +11,13 @@ export const freeText = z
 
 export const requiredText = freeText.regex(/\S/, 'This must not be empty.');
 
-export const plainDate = z.iso.date();
+export const plainDate = z.iso.date('Expected a date such as 2026-03-01.');
 
-export const instant = z.iso.datetime({ offset: true });
+export const instant = z.iso.datetime({
+  offset: true,
+  error:
+    'Expected a time with seconds and a zone, such as 2026-03-01T10:00:00Z.'
+});
 
 export const count = z.int().min(0).max(1_000_000_000);
 
