@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Firing } from '../gear/gear-usage';
 import type { Session } from '../schemas/session.schema';
 import { packedShotCount } from '../sessions/packed-shots';
@@ -17,10 +18,10 @@ export function firingOf(id: string, session: Session): Firing {
     day: session.day,
     shotAt: Date.parse(session.date),
     firearmId: session.firearmId,
-    shotCount: (session.seriesTotals ?? []).reduce(
-      (rounds, series) => rounds + series.shots,
-      packedShotCount(session.shots) + (session.unscoredRounds ?? 0)
-    ),
+    shotCount:
+      packedShotCount(session.shots) +
+      sumBy(session.seriesTotals ?? [], series => series.shots) +
+      (session.unscoredRounds ?? 0),
     warmupShots: session.extraWarmupRounds ?? 0
   };
 }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import { bestShotTenths, DISCIPLINES } from '../disciplines/disciplines';
 import { LIMITS } from '../limits';
@@ -142,7 +143,7 @@ function scoresProblem(session: Session): string | undefined {
   }
 
   if (
-    totals.reduce((sum, series) => sum + series.shots, shots.length) >
+    shots.length + sumBy(totals, series => series.shots) >
     LIMITS.shotsPerSession
   ) {
     return TOO_MANY_SHOTS;
