@@ -36,8 +36,6 @@ export function StackNavigator({ area }: { area: Area }) {
     <Stack.Navigator
       screenOptions={({ navigation }) => ({
         headerShadowVisible: false,
-        // Over the content column, and not at the far edge.
-        headerTitleAlign: wide ? 'center' : undefined,
         headerTintColor: colors.ink,
         headerBackButtonDisplayMode: 'minimal',
         headerBackTitle: t('action.back'),
@@ -63,6 +61,7 @@ export function StackNavigator({ area }: { area: Area }) {
         />
       )}
       {Object.entries(ROUTES_BY_AREA[area]).map(([name, route]) => {
+        const headerShown = route.kind !== 'bare';
         // Not a native modal, which would cover our sheets and the snackbar.
         const animation =
           route.kind === 'form' ? 'slide_from_bottom' : 'default';
@@ -73,7 +72,9 @@ export function StackNavigator({ area }: { area: Area }) {
             name={name}
             options={{
               title: route.title(t),
-              headerShown: route.kind !== 'bare',
+              headerShown,
+              // On a tablet: over the content column, and not at the far edge.
+              headerTitleAlign: wide && headerShown ? 'center' : undefined,
               animation: calm ? 'none' : animation
             }}
           >
