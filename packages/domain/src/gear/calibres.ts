@@ -29,7 +29,7 @@ const CARTRIDGES: readonly (readonly [RegExp, string])[] = [
   [/^(22|5\.6) (22 )?(lr|l r|lfb|long rifle)( |$)|^5\.6 x 15( |$)/, '22 lr'],
   [/^(22|5\.6) short/, '22 short'],
   [/^22 (wmr|magnum|winchester magnum)/, '22 wmr'],
-  [/^5\.6( 22)?$/, '22'],
+  [/^(5\.6( 22)?|22 5\.6)$/, '22'],
   [/^22 hornet/, '22-hornet'],
   [/^22 250/, '22-250'],
   [/^25 acp|^6\.35( browning| x 1[56].*)?$/, '25 acp'],

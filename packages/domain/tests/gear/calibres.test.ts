@@ -44,10 +44,13 @@ test('the spellings of a cartridge match each other and no other', () => {
 test('".22" covers the rimfire cartridges and no others', () => {
   const covered = ['.22 LR', '.22 Short', '.223 Rem', '.22 Hornet', '5.5 mm'];
 
-  assert.deepEqual(
-    covered.filter(calibre => isSameCalibre('cal. 22', calibre)),
-    ['.22 LR', '.22 Short']
-  );
+  for (const size of ['cal. 22', '5,6 mm', '5,6 mm (.22)', '.22 (5,6 mm)']) {
+    assert.deepEqual(
+      covered.filter(calibre => isSameCalibre(size, calibre)),
+      ['.22 LR', '.22 Short'],
+      size
+    );
+  }
 });
 
 test('an empty calibre is unknown', () => {
