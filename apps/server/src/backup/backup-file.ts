@@ -33,7 +33,8 @@ async function writeBackup(db: Database, file: string): Promise<void> {
       db,
       // Once the file has failed, as on a full disk, no drain will come.
       async line =>
-        gzip.write(`${line}\n`) || Promise.race([written, once(gzip, 'drain')])
+        gzip.write(`${line}\n`) ||
+        (gzip.destroyed ? written : once(gzip, 'drain'))
     ).finally(() => gzip.end())
   ]);
 }
