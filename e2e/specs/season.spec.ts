@@ -1,18 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { addDays } from '@shooting/domain/dates/calendar';
-import { dayNumber, DAY_MS } from '@shooting/domain/dates/plain-date';
+import { DAY_MS } from '@shooting/domain/dates/plain-date';
 import { localDayAt } from '@shooting/domain/dates/time-zone';
-import { FACES } from '@shooting/domain/disciplines/faces';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
-import { drawCard } from '@shooting/scan/generated/draw-card';
 import { deviceTotal } from '@shooting/server/stand-in/exercises';
-import sharp from 'sharp';
-import {
-  shotRows,
-  SIGHTERS
-} from '../../packages/domain/tests/support/range-file-text';
 import { expect } from '../support/fixtures';
 import { test } from '../support/scoreboard-fixtures';
+import { cardPhoto, rangeFile } from '../support/season-files';
 import { tapKeys } from '../support/session-form';
 import { es } from '../support/app-texts';
 import { SpanishApp, worded } from '../support/spanish-app';
@@ -29,46 +22,6 @@ const AMMO = 'Cartucho de competición';
 
 const inDays = (days: number) =>
   addDays(localDayAt(Date.now(), 'Europe/Madrid'), days);
-
-/** Five sighters and thirty nines, beside a neighbour's card. */
-function rangeFile(date: string) {
-  const day = dayNumber(date) - dayNumber(`${date.slice(0, 4)}-01-01`);
-  const rows = [
-    ...shotRows(5, { ...SIGHTERS, day }),
-    ...shotRows(30, { day }),
-    ...shotRows(30, { day, startNumber: 2, lane: 1 })
-  ];
-
-  return {
-    name: `${date.replaceAll('-', '')}.csv`,
-    mimeType: 'text/csv',
-    buffer: Buffer.from(rows.join('\r\n'))
-  };
-}
-
-/** Two tens, two nines and an eight. */
-async function cardPhoto() {
-  const { width, height, data } = drawCard(
-    {
-      face: FACES['25m-precision'],
-      holes: [
-        { xMm: 5, yMm: -6 },
-        { xMm: -14, yMm: 10 },
-        { xMm: 36, yMm: 18 },
-        { xMm: -12, yMm: -38 },
-        { xMm: 46, yMm: -46 }
-      ],
-      holeDiameterMm: 5.6,
-      backing: 'light'
-    },
-    seededRandom(1).next
-  );
-  const buffer = await sharp(data, { raw: { width, height, channels: 4 } })
-    .jpeg({ quality: 95 })
-    .toBuffer();
-
-  return { name: 'blanco.jpg', mimeType: 'image/jpeg', buffer };
-}
 
 async function buy(app: SpanishApp, rounds: string, euros: string) {
   await app.openFromMore(route.licences);
