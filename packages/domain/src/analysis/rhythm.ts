@@ -1,4 +1,5 @@
 import { mean, sumBy } from 'es-toolkit/math';
+
 export interface Rhythm {
   meanSec: number;
   /** Sample standard deviation of the intervals. */

@@ -14,6 +14,7 @@ export const LABEL_BASELINE = 0.85;
 const ENOUGH_ROOM = 8;
 const COLUMNS = [0, 1, 0.5, 0.25, 0.75];
 
+/** `measureText` is missing from Skia's web build. */
 export function labelWidth(text: string, font: SkFont): number {
   return sum(font.getGlyphWidths(font.getGlyphIDs(text)));
 }

@@ -1,4 +1,5 @@
 import { Rect, Text, type SkFont } from '@shopify/react-native-skia';
+import { clamp } from 'es-toolkit/math';
 import { Fragment } from 'react';
 import type { ChartBounds, PointsArray } from 'victory-native';
 import {
@@ -41,7 +42,7 @@ export function ValueBands({
     typeof y === 'number' ? { x, y } : []
   );
   const heightOf = (value: number | undefined) =>
-    value === undefined ? top : Math.min(bottom, Math.max(top, yScale(value)));
+    value === undefined ? top : clamp(yScale(value), top, bottom);
 
   return bands.map(({ from, label }, at) => {
     const upper = heightOf(bands[at + 1]?.from);

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import type { Tone } from '@/theme/palette';
@@ -19,7 +20,7 @@ export function ProgressBar({
   className
 }: Props) {
   const colors = useColors();
-  const percent = Math.min(Math.max(share || 0, 0), 1) * 100;
+  const percent = clamp(share || 0, 0, 1) * 100;
 
   return (
     <View

@@ -1,5 +1,6 @@
 import { FACES, type FaceCode } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
+import { clamp } from 'es-toolkit/math';
 
 /** A square of `size` pixels that reaches `radiusMm` each way from the target's centre. */
 export interface Viewport {
@@ -52,7 +53,7 @@ export function radiusAround(
   const radiusMm = MARGIN * (farthest + gaugeMm / 2);
 
   return face
-    ? Math.min(Math.max(radiusMm, radiusToRing(face, 9)), radiusToRing(face))
+    ? clamp(radiusMm, radiusToRing(face, 9), radiusToRing(face))
     : Math.max(radiusMm, SMALLEST_GRID_RADIUS_MM);
 }
 

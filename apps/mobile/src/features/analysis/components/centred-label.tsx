@@ -1,5 +1,5 @@
 import { Text } from '@shopify/react-native-skia';
-import { sum } from 'es-toolkit/math';
+import { labelWidth } from '@/components/charts/label-places';
 import { useTargetFont } from '@/features/analysis/hooks/use-target-font';
 
 const DIGIT_HEIGHT = 0.72;
@@ -19,13 +19,10 @@ export function CentredLabel({ text, x, y, size, color }: Props) {
     return null;
   }
 
-  // measureText is missing from Skia's web build.
-  const width = sum(font.getGlyphWidths(font.getGlyphIDs(text)));
-
   return (
     <Text
       {...{ text, font, color }}
-      x={x - width / 2}
+      x={x - labelWidth(text, font) / 2}
       y={y + (size * DIGIT_HEIGHT) / 2}
     />
   );

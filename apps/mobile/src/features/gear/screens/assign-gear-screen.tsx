@@ -127,14 +127,12 @@ export function AssignGearScreen(start: AssignStart) {
                 <DateField
                   label={t('assign.from')}
                   optional
-
                   value={filter.from}
                   onChange={from => changeFilter({ from })}
                 />
                 <DateField
                   label={t('assign.to')}
                   optional
-
                   value={filter.to}
                   onChange={to => changeFilter({ to })}
                 />

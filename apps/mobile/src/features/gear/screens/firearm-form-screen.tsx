@@ -71,7 +71,6 @@ function FirearmForm({ firearm }: { firearm: Firearm | undefined }) {
             label={t('click.horizontal')}
             inputMode="decimal"
             unit={CLICK_UNITS[unit]}
-
             {...form.field('horizontal')}
           />
           <TextField
@@ -79,7 +78,6 @@ function FirearmForm({ firearm }: { firearm: Firearm | undefined }) {
             placeholder={t('click.same')}
             inputMode="decimal"
             unit={CLICK_UNITS[unit]}
-
             {...form.field('vertical')}
           />
         </SideBySide>

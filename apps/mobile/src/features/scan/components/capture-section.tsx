@@ -42,11 +42,9 @@ export function CaptureSection({ session }: { session: ScanSession }) {
     <SideBySide>
       <Button
         variant="secondary"
-
         icon={Images}
         label={t('capture.pick')}
         disabled={busy}
-
         onPress={() => scan(pickPhoto)}
       />
       {isLive && (
@@ -54,7 +52,6 @@ export function CaptureSection({ session }: { session: ScanSession }) {
           icon={Camera}
           label={t('capture.take')}
           disabled={busy || cameraState !== 'ready'}
-
           onPress={() =>
             scan(async () => camera.current && takePhoto(camera.current))
           }

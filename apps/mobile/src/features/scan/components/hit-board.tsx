@@ -2,6 +2,7 @@ import type { Face } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import { faceLayout } from '@shooting/scan/geometry/face-layout';
 import type { ScannedTarget } from '@shooting/scan/scan-picture';
+import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -45,8 +46,8 @@ export function HitBoard({ face, editor, straightened }: Props) {
     cy: originY - yMm * scale
   });
   const positionAt = (x: number, y: number) => ({
-    xMm: (Math.min(size, Math.max(0, x)) - originX) / scale,
-    yMm: (originY - Math.min(size, Math.max(0, y))) / scale
+    xMm: (clamp(x, 0, size) - originX) / scale,
+    yMm: (originY - clamp(y, 0, size)) / scale
   });
   const handle = hit && pointOf(hit);
   const draggedTo = (by: { translationX: number; translationY: number }) =>

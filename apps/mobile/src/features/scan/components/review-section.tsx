@@ -48,14 +48,12 @@ export function ReviewSection({ session, card, face }: CardProps) {
           variant="secondary"
           icon={Camera}
           label={t('card.next')}
-
           onPress={session.nextCard}
         />
         <Button
           label={t('card.save')}
           busy={session.isSaving}
           disabled={shots.length === 0 || isTooLong}
-
           onPress={session.save}
         />
       </SideBySide>
@@ -101,13 +99,11 @@ export function ReviewSection({ session, card, face }: CardProps) {
         <Button
           variant="secondary"
           label={t('card.retake')}
-
           onPress={session.retake}
         />
         <Button
           variant="danger"
           label={t('card.discard')}
-
           onPress={session.discard}
         />
       </SideBySide>
