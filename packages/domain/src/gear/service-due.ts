@@ -3,8 +3,8 @@ import type { PlainDate } from '../dates/plain-date';
 import type { ServiceInterval } from '../schemas/firearm.schema';
 import type { Firearm, GearBook, Maintenance } from './gear-book';
 import { lineOf } from './gear-usage';
-import { nameKey } from './names';
 import { roundsSinceService } from './round-count';
+import { serviceKindKey } from './service-kinds';
 
 /** From this share of an interval on, the service is announced. */
 const SOON_FROM = 0.9;
@@ -30,7 +30,7 @@ export function serviceStandings(
 
   return (firearm.serviceIntervals ?? []).map(interval => {
     const { everyRounds, everyDays } = interval;
-    const kind = nameKey(interval.kind);
+    const kind = serviceKindKey(interval.kind);
     let last: Maintenance[] = [];
 
     for (let at = log.length - 1; at >= 0; at--) {
@@ -40,7 +40,7 @@ export function serviceStandings(
         break;
       }
 
-      if (entry.date <= today && nameKey(entry.kind) === kind) {
+      if (entry.date <= today && serviceKindKey(entry.kind) === kind) {
         last = [...last, entry];
       }
     }

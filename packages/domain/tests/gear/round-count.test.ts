@@ -158,6 +158,7 @@ test('only a past service of the same kind restarts the interval', () => {
     );
 
   assert.deepEqual(after('2026-01-02', ' revision'), ['ok', 0]);
+  assert.deepEqual(after('2026-01-02', 'INSPECTION'), ['ok', 0]);
   assert.deepEqual(after('2026-01-02', 'Cleaning'), ['due', 100]);
   assert.deepEqual(after('2026-01-09', 'Revisión'), ['due', 100]);
 });

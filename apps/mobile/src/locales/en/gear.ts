@@ -1,3 +1,5 @@
+import { USUAL_SERVICE_KINDS } from '@shooting/domain/gear/service-kinds';
+
 export const gear = {
   tab: {
     firearms: 'Firearms',
@@ -75,13 +77,7 @@ export const gear = {
     emptyBody:
       'Log a cleaning or a repair. What you pay is spread over the rounds that follow.',
     kind: 'Work done',
-    kinds: {
-      cleaning: 'Cleaning',
-      inspection: 'Inspection',
-      springs: 'Springs',
-      seals: 'Seals',
-      repair: 'Repair'
-    },
+    kinds: USUAL_SERVICE_KINDS.en,
     atRoundCount: 'At round count',
     atRounds: 'at {{amount}}',
     cost: 'Cost',
@@ -168,7 +164,7 @@ export const gear = {
     fired: 'Fired',
     overdrawn: 'Stock is {{amount}}',
     overdrawnBody:
-      'More rounds are logged from this lot than it held. Count the stock, or move sessions to another lot.',
+      'More rounds are logged from this lot than it held. Add a missing purchase on its date, count the stock, or move sessions to another lot.',
     empty: 'This lot has no rounds left. You can still save.',
     count: 'Count stock',
     counted: 'Rounds left now',

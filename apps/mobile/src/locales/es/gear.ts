@@ -1,3 +1,4 @@
+import { USUAL_SERVICE_KINDS } from '@shooting/domain/gear/service-kinds';
 import type { gear as english } from '@/locales/en/gear';
 
 export const gear: typeof english = {
@@ -79,13 +80,7 @@ export const gear: typeof english = {
     emptyBody:
       'Anota una limpieza o una reparación. Lo que pagues se reparte entre los disparos siguientes.',
     kind: 'Trabajo',
-    kinds: {
-      cleaning: 'Limpieza',
-      inspection: 'Revisión',
-      springs: 'Muelles',
-      seals: 'Juntas',
-      repair: 'Reparación'
-    },
+    kinds: USUAL_SERVICE_KINDS.es,
     atRoundCount: 'Disparos del arma',
     atRounds: 'a los {{amount}}',
     cost: 'Coste',
@@ -172,7 +167,7 @@ export const gear: typeof english = {
     fired: 'Disparados',
     overdrawn: 'Existencias: {{amount}}',
     overdrawnBody:
-      'Hay más disparos anotados con este lote de los que tenía. Haz un recuento o pasa sesiones a otro lote.',
+      'Hay más disparos anotados con este lote de los que tenía. Añade la compra que falte con su fecha, haz un recuento o pasa sesiones a otro lote.',
     empty: 'Este lote está agotado. Puedes guardar igualmente.',
     count: 'Hacer recuento',
     counted: 'Unidades que quedan',

@@ -1,12 +1,6 @@
+import { serviceKindKey } from '@shooting/domain/gear/service-kinds';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-
-const USUAL_KINDS = [
-  'cleaning',
-  'inspection',
-  'springs',
-  'seals',
-  'repair'
-] as const;
 
 /** The kinds of work to suggest: first those that the firearm's intervals wait for. */
 export function useServiceKinds(
@@ -15,8 +9,11 @@ export function useServiceKinds(
   const { t, book } = useGearText();
   const intervals = book.firearms.get(firearmId ?? '')?.serviceIntervals ?? [];
 
-  return [
-    ...intervals.map(({ kind }) => kind),
-    ...USUAL_KINDS.map(kind => t(`service.kinds.${kind}`))
-  ];
+  return uniqBy(
+    [
+      ...intervals.map(({ kind }) => kind),
+      ...Object.values(t('service.kinds', { returnObjects: true }))
+    ],
+    serviceKindKey
+  );
 }
