@@ -33,7 +33,7 @@ export interface GearBook {
   purchasesByAmmo: ReadonlyMap<string, Purchase[]>;
   maintenanceByFirearm: ReadonlyMap<string, Maintenance[]>;
   sightsByFirearm: ReadonlyMap<string, Sight[]>;
-  /** What each lot gave to sessions that name only its profile. */
+  /** What each lot gave to sessions that do not name it, less what other lots gave for it. */
   drawnByLot: ReadonlyMap<string, number>;
   usage: GearUsage;
 }
@@ -53,9 +53,6 @@ function byId<T extends { id: string }>(records: readonly T[]): Map<string, T> {
 export function gearBookOf(records: GearRecords, usage: GearUsage): GearBook {
   const purchases = records.purchases.slice().sort(oldestFirst);
   const purchasesByAmmo = groupByKey(purchases, each => each.ammoProfileId);
-  const draws = [...usage.lotlessLines].flatMap(([ammoId, line]) => [
-    ...drawsOnLots(purchasesByAmmo.get(ammoId) ?? [], line, usage.firedByLot)
-  ]);
 
   return {
     firearms: byId(records.firearms),
@@ -78,7 +75,7 @@ export function gearBookOf(records: GearRecords, usage: GearUsage): GearBook {
         ),
       entry => entry.firearmId
     ),
-    drawnByLot: new Map(draws),
+    drawnByLot: drawsOnLots(purchasesByAmmo, usage),
     usage
   };
 }
@@ -103,7 +100,7 @@ export function isInUse(
         )
       );
     case 'ammo':
-      return usage.lotlessLines.has(id) || book.purchasesByAmmo.has(id);
+      return usage.lotlessProfiles.has(id) || book.purchasesByAmmo.has(id);
     case 'purchases':
       return usage.firedByLot.has(id);
     case 'licences':

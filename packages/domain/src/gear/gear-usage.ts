@@ -6,7 +6,7 @@ import { compareText, leadingCount } from '../sorted';
 export type Firing = SessionGear &
   Pick<SessionSummary, 'id' | 'day' | 'shotAt' | 'shotCount' | 'warmupShots'>;
 
-/** The logged rounds of one firearm or profile, laid end to end. A place on it is a number of rounds from its start. */
+/** The logged rounds of one firearm, laid end to end. A place on it is a number of rounds from its start. */
 export interface RoundLine {
   /** Oldest first. */
   sessions: Firing[];
@@ -17,10 +17,12 @@ export interface RoundLine {
 
 /** All that the gear logs need from the sessions. */
 export interface GearUsage {
+  /** Newest first. */
+  sessions: readonly Firing[];
   /** By firearm. */
   lines: ReadonlyMap<string, RoundLine>;
-  /** By profile, for the sessions that name one and no lot. */
-  lotlessLines: ReadonlyMap<string, RoundLine>;
+  /** The profiles that a session names with no lot. */
+  lotlessProfiles: ReadonlySet<string>;
   /** Only the sessions that name the lot. */
   firedByLot: ReadonlyMap<string, number>;
   sessionsNeedingGear: number;
@@ -59,17 +61,17 @@ function putInDayOrder(line: RoundLine): void {
 /** A single pass over sessions that come newest first. */
 export function gearUsageOf(sessions: readonly Firing[]): GearUsage {
   const lines = new Map<string, RoundLine>();
-  const lotlessLines = new Map<string, RoundLine>();
+  const lotlessProfiles = new Set<string>();
   const firedByLot = new Map<string, number>();
   // After a change of time zone, a later session can carry an earlier day.
   const disordered = new Set<RoundLine>();
   let sessionsNeedingGear = 0;
 
-  function add(to: typeof lines, id: string, session: Firing, rounds: number) {
-    const line = to.get(id);
+  function add(id: string, session: Firing, rounds: number) {
+    const line = lines.get(id);
 
     if (!line) {
-      to.set(id, { sessions: [session], starts: [0], rounds });
+      lines.set(id, { sessions: [session], starts: [0], rounds });
 
       return;
     }
@@ -86,12 +88,12 @@ export function gearUsageOf(sessions: readonly Firing[]): GearUsage {
     const { firearmId, ammoLotId, ammoProfileId } = session;
     const rounds = roundsFired(session);
 
-    add(lines, firearmId ?? NO_FIREARM, session, rounds);
+    add(firearmId ?? NO_FIREARM, session, rounds);
 
     if (ammoLotId) {
       firedByLot.set(ammoLotId, (firedByLot.get(ammoLotId) ?? 0) + rounds);
     } else if (ammoProfileId) {
-      add(lotlessLines, ammoProfileId, session, rounds);
+      lotlessProfiles.add(ammoProfileId);
     }
 
     if (needsGear(session)) {
@@ -101,7 +103,7 @@ export function gearUsageOf(sessions: readonly Firing[]): GearUsage {
 
   disordered.forEach(putInDayOrder);
 
-  return { lines, lotlessLines, firedByLot, sessionsNeedingGear };
+  return { sessions, lines, lotlessProfiles, firedByLot, sessionsNeedingGear };
 }
 
 export function lineOf({ lines }: GearUsage, firearmId: string): RoundLine {

@@ -2,22 +2,36 @@ import { addDays } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
 import { compareText } from '../sorted';
 import type { Purchase } from './gear-book';
-import { placeAtStartOf, type RoundLine } from './gear-usage';
+import { roundsFired, type Firing, type GearUsage } from './gear-usage';
 
-/** Rounds of a lot that can be drawn from a day on. */
+interface Box {
+  /** Rounds that sessions may still take. Negative when overdrawn. */
+  left: number;
+  /** Rounds given to sessions that do not name the lot, less those that other lots gave for it. */
+  drawn: number;
+}
+
+/** From a day on, a box gains rounds and is open to any session of its profile. */
 interface Supply {
-  lotId: string;
+  box: Box;
   from: PlainDate;
   rounds: number;
 }
 
+/** The lots of one profile, as the sessions are gone through. */
+interface Shelf {
+  /** Earliest first, as are the open boxes. */
+  awaited: Supply[];
+  open: Box[];
+  firstDrawingDay: PlainDate;
+}
+
 /**
- * What the sessions that name a lot leave of it. Rounds that a count finds
- * missing were never there to draw, and extra ones serve from the next day, so
- * a count never changes what was drawn before it.
+ * Rounds that a count finds missing were never there to draw, and extra ones
+ * serve from the next day, so a count never changes what was drawn before it.
  */
-function suppliesOf(lot: Purchase, named: number): Supply[] {
-  let balance = lot.quantity - named;
+function suppliesOf(lot: Purchase): { box: Box; supplies: Supply[] } {
+  let balance = lot.quantity;
   const balances = [
     { from: lot.date, balance },
     ...(lot.corrections ?? []).map(({ date, rounds }) => ({
@@ -25,16 +39,19 @@ function suppliesOf(lot: Purchase, named: number): Supply[] {
       balance: (balance += rounds)
     }))
   ];
-  let supplied = 0;
+  const lowestFrom = (at: number) =>
+    Math.min(...balances.slice(at).map(each => each.balance));
+  // Filled at once: a session that names the lot takes from it whatever their dates.
+  const box = { left: lowestFrom(0), drawn: 0 };
 
-  return balances.map(({ from }, at) => {
-    const lowest = Math.min(...balances.slice(at).map(each => each.balance));
-    const rounds = Math.max(0, lowest) - supplied;
-
-    supplied += rounds;
-
-    return { lotId: lot.id, from, rounds };
-  });
+  return {
+    box,
+    supplies: balances.map(({ from }, at) => ({
+      box,
+      from,
+      rounds: at === 0 ? 0 : lowestFrom(at) - lowestFrom(at - 1)
+    }))
+  };
 }
 
 /** A correction that kept no count was made when such sessions drew on nothing, so it already holds their rounds. */
@@ -49,27 +66,98 @@ function firstDrawingDay(lots: readonly Purchase[]): PlainDate {
   return last ? addDays(last, 1) : '';
 }
 
-/**
- * What each of a profile's lots gave to the sessions that name only the profile:
- * the oldest lot first, never before it was bought and never more than it holds.
- */
-export function drawsOnLots(
-  lots: readonly Purchase[],
-  line: RoundLine,
-  firedByLot: ReadonlyMap<string, number>
-): Map<string, number> {
-  const supplies = lots
-    .flatMap(lot => suppliesOf(lot, firedByLot.get(lot.id) ?? 0))
-    .sort((a, b) => compareText(a.from, b.from));
-  const drawn = new Map<string, number>();
-  let place = placeAtStartOf(line, firstDrawingDay(lots));
+function stockUp({ awaited, open }: Shelf, day: PlainDate): void {
+  for (let next = awaited[0]; next && next.from <= day; next = awaited[0]) {
+    next.box.left += next.rounds;
+    open.push(next.box);
+    awaited.shift();
+  }
+}
 
-  for (const { lotId, from, rounds } of supplies) {
-    const start = Math.max(place, placeAtStartOf(line, from));
+/** Returns how many of the rounds the open boxes could give. */
+function drawOn({ open }: Shelf, wanted: number): number {
+  let given = 0;
 
-    place = Math.min(start + rounds, line.rounds);
-    drawn.set(lotId, (drawn.get(lotId) ?? 0) + place - start);
+  for (let box = open[0]; box && given < wanted; box = open[0]) {
+    const rounds = Math.max(0, Math.min(box.left, wanted - given));
+
+    box.left -= rounds;
+    box.drawn += rounds;
+    given += rounds;
+
+    if (box.left <= 0) {
+      open.shift();
+    }
   }
 
-  return drawn;
+  return given;
+}
+
+function fire(shelf: Shelf, session: Firing, named: Box | undefined): void {
+  const rounds = roundsFired(session);
+
+  stockUp(shelf, session.day);
+
+  if (named) {
+    named.left -= rounds;
+  }
+
+  const lacking = named ? Math.min(rounds, -named.left) : rounds;
+
+  if (lacking > 0 && session.day >= shelf.firstDrawingDay) {
+    const given = drawOn(shelf, lacking);
+
+    if (named) {
+      named.left += given;
+      named.drawn -= given;
+    }
+  }
+}
+
+/**
+ * What to add to the rounds of the sessions that name each lot. A session that
+ * names only a profile, or a lot that has run out, draws on the profile's oldest
+ * lot: never before it was bought and never more than it holds.
+ */
+export function drawsOnLots(
+  purchasesByAmmo: ReadonlyMap<string, Purchase[]>,
+  { sessions, firedByLot, lotlessProfiles }: GearUsage
+): Map<string, number> {
+  const shelves = new Map<string, Shelf>();
+  const places = new Map<string, { shelf: Shelf; box: Box }>();
+  const mayRunOut = ({ id, quantity, corrections }: Purchase) =>
+    (firedByLot.get(id) ?? 0) > quantity || Boolean(corrections?.length);
+
+  for (const [profileId, lots] of purchasesByAmmo) {
+    if (lotlessProfiles.has(profileId) || lots.some(mayRunOut)) {
+      const shelf: Shelf = {
+        awaited: [],
+        open: [],
+        firstDrawingDay: firstDrawingDay(lots)
+      };
+
+      for (const lot of lots) {
+        const { box, supplies } = suppliesOf(lot);
+
+        places.set(lot.id, { shelf, box });
+        shelf.awaited.push(...supplies);
+      }
+
+      shelf.awaited.sort((a, b) => compareText(a.from, b.from));
+      shelves.set(profileId, shelf);
+    }
+  }
+
+  for (let at = shelves.size > 0 ? sessions.length - 1 : -1; at >= 0; at--) {
+    const session = sessions[at] as Firing;
+    const { ammoLotId, ammoProfileId = '' } = session;
+    const place = ammoLotId ? places.get(ammoLotId) : undefined;
+    const shelf = ammoLotId ? place?.shelf : shelves.get(ammoProfileId);
+
+    if (shelf) {
+      fire(shelf, session, place?.box);
+    }
+  }
+
+  return new Map([...places].map(([lotId, { box }]) => [lotId, box.drawn]));
 }

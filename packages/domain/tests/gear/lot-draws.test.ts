@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { sessionCostOf } from '../../src/costs/session-cost';
 import { addDays } from '../../src/dates/calendar';
 import type { Purchase } from '../../src/gear/gear-book';
 import type { Firing } from '../../src/gear/gear-usage';
@@ -10,6 +11,9 @@ import { bookOf, firing, licence, purchase, RIMFIRE, SEED } from './fixtures';
 
 const lotless = (day: string, rounds: number) =>
   firing(day, rounds, { ammoProfileId: RIMFIRE.id });
+
+const naming = (lot: Purchase, day: string, rounds: number) =>
+  firing(day, rounds, { ammoLotId: lot.id });
 
 function stocks(purchases: Purchase[], sessions: Firing[]): number[] {
   const book = bookOf({ purchases }, sessions);
@@ -37,8 +41,8 @@ test('it draws on no lot that was bought later, and overdraws none', () => {
   );
 });
 
-test('it leaves a lot the rounds of the sessions that name it', () => {
-  const named = firing('2026-04-01', 80, { ammoLotId: JANUARY.id });
+test('sessions with and without a lot share the stock', () => {
+  const named = naming(JANUARY, '2026-04-01', 80);
 
   assert.deepEqual(
     stocks([JANUARY, MARCH], [lotless('2026-03-02', 60), named]),
@@ -51,6 +55,63 @@ test('it frees a cap on stock held', () => {
   const held = licence({ extraLimits: [{ basis: 'stock', quantity: 150 }] });
 
   assert.equal(allowanceFor(book, held, { date: '2026-01-03' })?.allowed, 110);
+});
+
+test('sessions that keep naming a spent lot draw on the next, at their own price', () => {
+  const spent = { ...JANUARY, totalPriceCents: 1000 };
+  const last = naming(spent, '2026-03-03', 40);
+  const book = bookOf(
+    { purchases: [spent, { ...MARCH, totalPriceCents: 2000 }] },
+    [naming(spent, '2026-02-01', 80), naming(spent, '2026-03-01', 50), last]
+  );
+  const held = licence({ extraLimits: [{ basis: 'stock', quantity: 150 }] });
+
+  assert.deepEqual([stockOf(book, spent), stockOf(book, MARCH)], [0, 30]);
+  assert.equal(allowanceFor(book, held, { date: '2026-03-04' })?.allowed, 120);
+  assert.equal(sessionCostOf(book, last).ammoCents, 400);
+});
+
+test('rounds that no lot of the profile held on the day stay as negative stock', () => {
+  const other = purchase('2026-01-01', 100, { ammoProfileId: 'other' });
+
+  assert.deepEqual(
+    stocks(
+      [JANUARY, MARCH, other],
+      [naming(JANUARY, '2026-02-01', 130), naming(JANUARY, '2026-03-01', 60)]
+    ),
+    [-30, 40, 100]
+  );
+});
+
+test('a session dated before the lot that it names still takes from that lot', () => {
+  assert.deepEqual(
+    stocks([JANUARY, MARCH], [naming(MARCH, '2026-02-01', 60)]),
+    [100, 40]
+  );
+});
+
+test('a session that arrives after its lot was counted as empty draws on the next', () => {
+  const corrections = [{ date: '2026-03-05', rounds: -100, counted: 0 }];
+
+  assert.deepEqual(
+    stocks(
+      [{ ...JANUARY, corrections }, MARCH],
+      [naming(JANUARY, '2026-03-05', 60)]
+    ),
+    [0, 40]
+  );
+});
+
+test('an overdraft is not taken twice from a lot counted in release 0.1', () => {
+  const corrections = [{ date: '2026-03-05', rounds: -30 }];
+
+  assert.deepEqual(
+    stocks(
+      [JANUARY, { ...MARCH, corrections }],
+      [naming(JANUARY, '2026-03-02', 130), naming(JANUARY, '2026-03-06', 10)]
+    ),
+    [-30, 60]
+  );
 });
 
 test('a correction from release 0.1 already holds the sessions before it', () => {
@@ -67,7 +128,7 @@ test('a correction from release 0.1 already holds the sessions before it', () =>
 
 test('a count sets the stock of its own lot and moves no other', () => {
   const step = fc.record({
-    action: fc.constantFrom('buy', 'fire', 'count'),
+    action: fc.constantFrom('buy', 'fire', 'name', 'count'),
     rounds: fc.nat(200),
     place: fc.nat()
   });
@@ -85,6 +146,8 @@ test('a count sets the stock of its own lot and moves no other', () => {
           lots.push(purchase(date, rounds + 1));
         } else if (action === 'fire') {
           sessions.push(lotless(date, rounds));
+        } else if (action === 'name') {
+          sessions.push(naming(lots[at] as Purchase, date, rounds));
         } else {
           const expected = stocks(lots, sessions).fill(rounds, at, at + 1);
           const book = bookOf({ purchases: lots }, sessions);
@@ -102,7 +165,7 @@ test('a new session moves on from a spent lot once another was bought', () => {
   const lotOn = (day: string, fired: number) =>
     withStockedLot(
       bookOf({ purchases: [JANUARY, MARCH] }, [
-        firing('2026-01-02', fired, { ammoLotId: JANUARY.id })
+        naming(JANUARY, '2026-01-02', fired)
       ]),
       { ammoLotId: JANUARY.id },
       day
