@@ -10,7 +10,8 @@ export function deviceToday(): PlainDate {
   return moment().locale('en').format('YYYY-MM-DD');
 }
 
-function subscribe(onChange: () => void): () => void {
+/** Calls back each minute, and when the app leaves or comes back. */
+export function subscribeToClock(onChange: () => void): () => void {
   const timer = setInterval(onChange, CHECK_EVERY_MS);
   const foreground = AppState.addEventListener('change', onChange);
 
@@ -22,5 +23,5 @@ function subscribe(onChange: () => void): () => void {
 
 /** Moves on at midnight, and when the app comes back on another day. */
 export function useToday(): PlainDate {
-  return useSyncExternalStore(subscribe, deviceToday);
+  return useSyncExternalStore(subscribeToClock, deviceToday);
 }

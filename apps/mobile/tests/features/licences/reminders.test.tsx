@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 import type { createMMKV } from 'react-native-mmkv';
+import { SENT_MARKS } from '@/features/licences/reminders.service';
 import { openWhenSignedIn } from '@/lib/awaited-address';
 import { enterAccount, leaveAccount } from '@/store/account-lifecycle';
 import { saveSetting } from '@/store/settings';
@@ -110,4 +111,19 @@ test('a reminder that a sign-out cancelled was not sent', async () => {
   );
   await waitFor(() => expect(screen.getAllByText('Passed')).toHaveLength(3));
   clock.mockRestore();
+});
+
+test('a reminder reads as sent on the day that it fires', async () => {
+  const held = licence({ expiryDate: inDays(30) });
+  const { store } = await renderApp({ records: [held] });
+
+  await press(/Licence F/);
+  await waitFor(() => expect(screen.getAllByText('Scheduled')).toHaveLength(2));
+  await act(() =>
+    store.local.set(SENT_MARKS, {
+      [`${held.id}:${inDays(30)}:30`]: Date.now() - 1000
+    })
+  );
+  expect(screen.getAllByText('Sent')).toHaveLength(1);
+  expect(screen.getAllByText('Scheduled')).toHaveLength(1);
 });

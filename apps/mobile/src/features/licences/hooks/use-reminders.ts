@@ -1,10 +1,11 @@
 import type { Licence } from '@shooting/domain/gear/gear-book';
 import {
+  marksKeptAfter,
   remindersOf,
   unseenReminders,
   type ReminderMarks
 } from '@shooting/domain/licences/reminders';
-import { useState, useEffect } from 'react';
+import { useState, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Linking } from 'react-native';
 import { showSnack } from '@/components/ui/snackbar.store';
@@ -16,7 +17,7 @@ import {
   useReminderPermission
 } from '@/features/licences/reminders.service';
 import { attempt } from '@/lib/actions';
-import { useToday } from '@/lib/use-today';
+import { subscribeToClock, useToday } from '@/lib/use-today';
 import { notifications } from '@/platform/notifications';
 import { useSettings } from '@/store/settings';
 import { useAccount } from '@/store/use-account';
@@ -114,14 +115,15 @@ export function useLicenceReminders(licence: Licence) {
   const isGranted = useReminderPermission() === 'granted';
   const today = useToday();
   const [marks = {}] = useLocalValue<ReminderMarks>(SENT_MARKS);
+  const lastFiredAt = useSyncExternalStore(subscribeToClock, () =>
+    Math.max(0, ...Object.values(marksKeptAfter(marks, Date.now())))
+  );
 
   return remindersOf(licence, leadDays).map(reminder => {
-    const past = reminder.key in marks ? 'sent' : 'passed';
+    const isSent = (marks[reminder.key] ?? Infinity) <= lastFiredAt;
     const ahead = isGranted ? 'scheduled' : 'inApp';
+    const unsent = reminder.date < today ? 'passed' : ahead;
 
-    return {
-      ...reminder,
-      state: reminder.date < today ? past : ahead
-    } as const;
+    return { ...reminder, state: isSent ? 'sent' : unsent } as const;
   });
 }
