@@ -5,6 +5,10 @@ import { Section } from '@/components/ui/section';
 import { LoadingView, EmptyView } from '@/components/ui/states';
 import { useIsDownloading } from '@/features/gear/hooks/use-gear-record';
 
+/** Opening costs what its rows cost: a screenful goes in one layout pass, with few drawn beyond it. */
+const FIRST_ROWS = { initialDrawBatchSize: 10 };
+const DRAW_DISTANCE = 125;
+
 interface Props<Item> {
   items: readonly Item[];
   header?: ReactNode;
@@ -27,6 +31,8 @@ export function GearList<Item extends { id: string }>({
   return (
     <VirtualList
       data={items}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_ROWS}
       keyExtractor={item => item.id}
       renderItem={({ item }) => children(item)}
       ListHeaderComponent={
