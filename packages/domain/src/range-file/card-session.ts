@@ -3,7 +3,7 @@ import { instantAtWallClock, localDayAt } from '../dates/time-zone';
 import { DISCIPLINES, type DisciplineCode } from '../disciplines/disciplines';
 import { LIMITS } from '../limits';
 import { RANGE_FILE_PROVIDER, type Session } from '../schemas/session.schema';
-import { withRoundsFilledBy } from '../scoreboard/shot-edits';
+import { withArrivalsCounted } from '../scoreboard/shot-edits';
 import { disciplineOf } from '../sessions/counted-shots';
 import { NO_SHOTS, packShots, unpackShots } from '../sessions/packed-shots';
 import type { Shot } from '../sessions/shot';
@@ -139,10 +139,8 @@ export function withCardParts(
     throw new RangeFileError({ code: 'too-many-shots' });
   }
 
-  const packed = packShots(shots);
-
-  return {
-    ...withRoundsFilledBy(session, packed),
+  return withArrivalsCounted(session, {
+    ...session,
     ...(startedAt < Date.parse(session.date) && {
       date: new Date(startedAt).toISOString(),
       day: localDayAt(startedAt, choices.timeZone)
@@ -151,9 +149,9 @@ export function withCardParts(
       ...session.origin,
       parts: after.map(part => ({ ...part, shots: part.shots.length }))
     },
-    shots: packed,
+    shots: packShots(shots),
     edits: movedEdits(session.edits, before, after)
-  };
+  });
 }
 
 export function sessionOfCard(card: RangeCard, choices: CardChoices): Session {

@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import type { DisciplineCode } from '../disciplines/disciplines';
 import type { Session } from '../schemas/session.schema';
 import { packedShotCount, unpackShots } from '../sessions/packed-shots';
@@ -43,13 +44,19 @@ export function toggleWarmup(session: Session, place: number): Session {
   });
 }
 
-/** A lower count sets the last shots aside; a higher one adds unscored rounds. */
-export function withShotCount(session: Session, count: number): Session {
+/** The shots that are not warm-up once the user's flags apply, with those set aside. */
+function scoredPlaces(session: Session): number[] {
   const flipped = new Set(session.edits?.flippedWarmups);
-  const scored = placesWhere(
+
+  return placesWhere(
     session,
     (shot, place) => shot.isWarmup === flipped.has(place)
   );
+}
+
+/** A lower count sets the last shots aside; a higher one adds unscored rounds. */
+export function withShotCount(session: Session, count: number): Session {
+  const scored = scoredPlaces(session);
 
   return {
     ...withEdits(session, { setAside: scored.slice(count) }),
@@ -88,18 +95,41 @@ function identityOf({ firedAt, xMm, yMm, value }: Shot): string {
   return firedAt === undefined ? [xMm, yMm, value].join() : String(firedAt);
 }
 
-/** Shots that arrive late take the place of the rounds that the user added for them. */
-export function withRoundsFilledBy(
-  session: Session,
-  packedShots: string
-): Session {
+/** Where the user counted the last sighter as scored, so are those that arrive straight after it. */
+function withSightersContinued(before: Session, after: Session): Session {
+  const flipped = after.edits?.flippedWarmups ?? [];
+  const lastKnown = packedShotCount(before.shots) - 1;
+
+  if (!before.edits?.flippedWarmups?.includes(lastKnown)) {
+    return after;
+  }
+
+  const first = Math.max(lastKnown, ...flipped) + 1;
+  const [last, ...arrived] = unpackShots(after.shots).slice(first - 1);
+  const sighters = takeWhile(arrived, shot => shot.isWarmup);
+
+  return last?.isWarmup && flipped.includes(first - 1)
+    ? withEdits(after, {
+        flippedWarmups: [...flipped, ...sighters.map((_, at) => first + at)]
+      })
+    : after;
+}
+
+/**
+ * For a session that gained shots, with its edits already moved to their new
+ * places. Late shots take the place of the rounds that the user added for them.
+ */
+export function withArrivalsCounted(before: Session, after: Session): Session {
+  const session = withSightersContinued(before, after);
+
   if (!session.unscoredRounds) {
     return session;
   }
 
-  const scoredIn = (shots: string) =>
-    unpackShots(shots).filter(shot => !shot.isWarmup).length;
-  const arrived = Math.max(0, scoredIn(packedShots) - scoredIn(session.shots));
+  const arrived = Math.max(
+    0,
+    scoredPlaces(session).length - scoredPlaces(before).length
+  );
 
   return {
     ...session,
@@ -109,13 +139,10 @@ export function withRoundsFilledBy(
 
 /** Takes the shots, and keeps each edit on its own shot when an earlier one was inserted or removed. */
 export function withLaterShots(edited: Session, packedShots: string): Session {
-  const session = {
-    ...withRoundsFilledBy(edited, packedShots),
-    shots: packedShots
-  };
+  const session = { ...edited, shots: packedShots };
 
   if (!session.edits) {
-    return session;
+    return withArrivalsCounted(edited, session);
   }
 
   const before = unpackShots(edited.shots).map(identityOf);
@@ -137,10 +164,13 @@ export function withLaterShots(edited: Session, packedShots: string): Session {
       : [];
   };
 
-  return withEdits(session, {
-    flippedWarmups: session.edits.flippedWarmups?.flatMap(move),
-    setAside: session.edits.setAside?.flatMap(move)
-  });
+  return withArrivalsCounted(
+    edited,
+    withEdits(session, {
+      flippedWarmups: session.edits.flippedWarmups?.flatMap(move),
+      setAside: session.edits.setAside?.flatMap(move)
+    })
+  );
 }
 
 /** True for a copy whose edits were made before the scoreboard's latest shots arrived. */

@@ -96,3 +96,16 @@ test('shots that arrive late replace the rounds added for them', () => {
     [60, 60, 70]
   );
 });
+
+test('sighters that follow those counted as scored are scored too, and replace added rounds', () => {
+  const counted = withSightersScored(scoreboardSession(20, 0));
+  const after = (edited: Session, sighters: number, scored = 0) =>
+    figures(withLaterShots(edited, packShots(shotsOf(sighters, scored))));
+
+  assert.deepEqual(after(withShotCount(counted, 40), 30), [240, 40, 0, true]);
+  assert.deepEqual(after(withShotCount(counted, 40), 40), [320, 40, 0, true]);
+  assert.deepEqual(after(counted, 30, 10), [330, 40, 0, true]);
+  assert.deepEqual(after(toggleWarmup(counted, 0), 30), [232, 29, 1, true]);
+  assert.deepEqual(after(toggleWarmup(counted, 19), 30), [152, 19, 11, true]);
+  assert.deepEqual(after(scoreboardSession(20, 0), 30), [null, 0, 30, false]);
+});
