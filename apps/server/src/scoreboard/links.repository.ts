@@ -143,13 +143,9 @@ export async function leaseDueLink(
   return link;
 }
 
-/** A reading of the whole list that is under way goes on from where it is. */
 export async function requestFullList(
   db: Database,
   userId: string
 ): Promise<void> {
-  await db
-    .update(links)
-    .set({ listOffset: sql`coalesce(${links.listOffset}, 0)` })
-    .where(eq(links.userId, userId));
+  await db.update(links).set({ listOffset: 0 }).where(eq(links.userId, userId));
 }

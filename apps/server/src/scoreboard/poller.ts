@@ -7,6 +7,7 @@ import {
   selectLink
 } from './links.repository';
 import type { ProviderError } from './provider';
+import { requestRecheck } from './read-list';
 import type { Link } from './scoreboard.table';
 import { syncLink } from './sync-link';
 import type { ScoreboardContext } from './sync-run';
@@ -34,6 +35,7 @@ export function startPoller(
   /** By user: the last turn in line, and the request that has not started yet. */
   const lastTurns = new Map<string, Promise<unknown>>();
   const waiting = new Map<string, Promise<ScoreboardSync>>();
+  const wantingRecheck = new Set<string>();
   let pausedUntil = 0;
   let isStopped = false;
 
@@ -119,9 +121,13 @@ export function startPoller(
 
   return {
     /** Asks the provider now, whatever the backoff. Requests that wait together share one turn. */
-    async syncNow(userId: string): Promise<ScoreboardSync> {
+    async syncNow(userId: string, isFull = false): Promise<ScoreboardSync> {
       const askedAt = performance.now();
       const shared = waiting.get(userId);
+
+      if (isFull) {
+        wantingRecheck.add(userId);
+      }
 
       if (shared) {
         return { ...(await shared), added: 0, updated: 0 };
@@ -129,6 +135,11 @@ export function startPoller(
 
       const turn = inTurn(userId, async () => {
         waiting.delete(userId);
+
+        // Within the turn, or the one before it would write over the list's place.
+        if (wantingRecheck.delete(userId)) {
+          await requestRecheck(db, userId);
+        }
 
         const link = await leaseLink(context, provider.id, userId);
 

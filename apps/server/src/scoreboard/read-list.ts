@@ -1,6 +1,5 @@
 import type { Database } from '../database/database';
 import {
-  countExercises,
   forgetVersions,
   queueExercises,
   queueFailed,
@@ -112,14 +111,11 @@ export async function readList(run: SyncRun): Promise<boolean> {
   return fullFrom === null || readWhole(run, fullFrom);
 }
 
-/** Has every exercise's shots fetched again. An import under way is not sent back to its start. */
+/** Has the whole list read from its start, and every exercise's shots fetched again. */
 export async function requestRecheck(
   db: Database,
   userId: string
 ): Promise<void> {
-  if ((await countExercises(db, userId)).queued === 0) {
-    await forgetVersions(db, userId);
-  }
-
+  await forgetVersions(db, userId);
   await requestFullList(db, userId);
 }

@@ -11,7 +11,6 @@ import { describeLink } from './describe-link';
 import { linkAccount } from './link-account';
 import { deleteLink } from './links.repository';
 import { startPoller, unchanged } from './poller';
-import { requestRecheck } from './read-list';
 
 const LINK = '/scoreboard/link';
 const tags = ['scoreboard'];
@@ -120,12 +119,7 @@ export const scoreboardRoutes: Routes = async (app, context) => {
         response: { 200: scoreboardSyncSchema }
       }
     },
-    async ({ user, body }) => {
-      if (body?.full) {
-        await requestRecheck(context.db, user.id);
-      }
-
-      return poller?.syncNow(user.id) ?? unchanged();
-    }
+    async ({ user, body }) =>
+      poller?.syncNow(user.id, body?.full) ?? unchanged()
   );
 };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { DAY_MS } from '@shooting/domain/dates/plain-date';
 import { ENGINES } from '../support/test-server';
 import { MINUTE_MS, until, useRig } from './scoreboard-rig';
 
@@ -137,6 +138,25 @@ for (const [engine, options] of ENGINES) {
         rig.standIn.requests.filter(kind => kind === 'shots').length,
         210
       );
+    });
+
+    test('a full re-check during it fetches again what was already imported', async () => {
+      const shooter = await rig.shooter();
+      const shootDaysAgo = (days: number) =>
+        shooter.account.shoot({ shots: 10, startAt: rig.now - days * DAY_MS });
+      const newest = shootDaysAgo(100);
+
+      Array.from({ length: 30 }, (_, at) => shootDaysAgo(101 + at));
+      await shooter.link();
+      assert.equal((await shooter.sync()).more, true);
+      newest.lostSighters = 1;
+      await shooter.sync({ full: true });
+      await until(async () => (await shooter.state()).progress === null);
+
+      const sessions = await shooter.sessions();
+
+      assert.equal(sessions.length, 31);
+      assert.equal(sessions.at(-1)?.summary.warmupShots, 4);
     });
   });
 }
