@@ -7,8 +7,8 @@ import { expiryOf } from './expiry';
 const FIRE_TIME = '10:00:00';
 const CATCH_UP_MS = 60_000;
 
-/** iOS keeps 64 scheduled notifications in all, and the timer needs some. */
-export const MAX_SCHEDULED_REMINDERS = 29;
+/** iOS keeps 64 scheduled notifications in all, and the timer's longest match needs the rest. */
+export const MAX_SCHEDULED_REMINDERS = 23;
 
 /** For each reminder's key, the instant that it was scheduled for. Once that has passed, it was sent. */
 export type ReminderMarks = Readonly<Record<string, number>>;

@@ -24,9 +24,6 @@ export const LATEST_CUE_MS = 400;
 /** Timeouts stall while a phone sleeps, so a long wait is made of short ones. */
 const LONGEST_WAIT_MS = 1000;
 
-/** iOS keeps 64 pending notifications for the whole app, and licence reminders need theirs. */
-const MOST_PHASE_CHANGES = 35;
-
 function timeline(run: TimerRun) {
   const steps = scheduleOf(run);
 
@@ -89,13 +86,11 @@ export function playCues(
   return () => cancel?.();
 }
 
-/**
- * The next changes of phase, for notifications. A 3/7 series counts as one firing phase. When they
- * are too many, the last ends of rest give way, so that every start and stop is told.
- */
+/** The next changes of phase, for notifications. A 3/7 series counts as one firing phase. */
 export function phaseChangesAfter(run: TimerRun, now: number): PhaseChange[] {
   const { steps, endsAt, isAhead } = timeline(run);
-  const changes = steps
+
+  return steps
     .filter(
       ({ phase, shotNo = 1 }, at) =>
         at > 0 && shotNo === 1 && phase !== steps[at - 1]?.phase
@@ -103,10 +98,4 @@ export function phaseChangesAfter(run: TimerRun, now: number): PhaseChange[] {
     .map((next): PhaseChange => ({ at: next.startsAt, next }))
     .concat({ at: endsAt, next: null })
     .filter(change => isAhead(change) && change.at > now);
-  const endsOfRest = changes.filter(({ next }) => next?.phase === 'prepare');
-  const dropped = endsOfRest.slice(
-    MOST_PHASE_CHANGES - (changes.length - endsOfRest.length)
-  );
-
-  return changes.filter(change => !dropped.includes(change));
 }

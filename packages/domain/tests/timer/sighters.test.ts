@@ -73,7 +73,7 @@ test('repeating keeps to the sighting series or the scored one, without the prep
   assert.deepEqual(repeatedAt(180 + 277 + 70), ['load', undefined]);
 });
 
-test('the longest match still notifies every start and stop', () => {
+test('the longest match notifies every load, start and stop', () => {
   const phases = phaseChangesAfter(
     startRun(withSighters('pistol-match'), 0),
     0
@@ -83,6 +83,6 @@ test('the longest match still notifies every start and stop', () => {
     ['fire', 'rest', 'prepare'].map(
       phase => phases.filter(each => each === phase).length
     ),
-    [14, 14, 7]
+    [14, 14, 13]
   );
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { MAX_SCHEDULED_REMINDERS } from '../../src/licences/reminders';
 import { phaseChangesAfter, playCues, type Clock } from '../../src/timer/cues';
 import {
   defaultSetup,
@@ -223,7 +224,11 @@ test('notifications mark each change of phase, and leave room for licence remind
   );
 
   for (const presetId of TIMER_PRESET_IDS) {
-    assert.ok(phaseChangesAfter(start(presetId), START).length <= 35);
+    const run = startRun({ presetId, hasSighters: true }, START);
+
+    assert.ok(
+      phaseChangesAfter(run, START).length + MAX_SCHEDULED_REMINDERS <= 64
+    );
   }
 });
 
