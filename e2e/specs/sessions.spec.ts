@@ -38,6 +38,8 @@ test('acceptance check 2: the total of a match leaves out its warm-up shots, her
     await page.getByRole('tab', { name: 'Scores' }).click();
     await page.reload();
     await expect(page.getByTestId('running-total')).toHaveText('300');
+    await expect(page.getByTestId('entry-series-4')).toBeInViewport();
+    await expect(page.getByText(/^Your unsaved entry/)).toBeInViewport();
   });
 
   await tapKeys(page, [...times(29, 9), 0]);

@@ -37,6 +37,7 @@ export interface EntryState extends KeptEntry {
   saveAttempts: number;
   /** Of the last attempt to save, until the next change. */
   firstProblem?: DraftProblem;
+  /** The draft came from the device and has not been touched since. */
   isRestored: boolean;
   isKeepingFailed: boolean;
 }
@@ -65,7 +66,8 @@ export function createEntryStore(entry: KeptEntry, isRestored: boolean) {
     ...entry,
     part: 'scores',
     input: 'keys',
-    followedSeries: null,
+    // The first series is in sight already, under the discipline and the day.
+    followedSeries: (isRestored && entry.cursor?.series) || null,
     saveAttempts: 0,
     isRestored,
     isKeepingFailed: false
@@ -75,6 +77,7 @@ export function createEntryStore(entry: KeptEntry, isRestored: boolean) {
   function change(fields: Partial<SessionDraft>, state?: Partial<EntryState>) {
     set({
       ...state,
+      isRestored: false,
       firstProblem: undefined,
       draft: { ...get().draft, ...fields }
     });

@@ -55,7 +55,7 @@ export const sessions = {
       totals: 'Series totals',
       unscored: 'No score'
     },
-    restored: 'Your unsaved entry is back as you left it.',
+    restored: 'Your unsaved entry for {{day}} is back.',
     draftKept: 'Not saved yet. Your entry is kept as a draft.',
     startOver: 'Start over',
     draftFailed:

@@ -57,7 +57,7 @@ export const sessions: typeof english = {
       totals: 'Por series',
       unscored: 'Sin puntuar'
     },
-    restored: 'Lo que no guardaste sigue como lo dejaste.',
+    restored: 'Sigues con la sesión sin guardar del {{day}}.',
     draftKept: 'Aún sin guardar. Queda como borrador.',
     startOver: 'Empezar de nuevo',
     draftFailed:

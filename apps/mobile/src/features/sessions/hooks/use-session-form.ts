@@ -136,6 +136,7 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
       store.setState({
         ...startingEntry(),
         isRestored: false,
+        followedSeries: null,
         saveAttempts: 0,
         firstProblem: undefined
       });

@@ -17,17 +17,22 @@ import { MissingSession } from '@/features/sessions/components/missing-session';
 import { useEditedSession } from '@/features/sessions/hooks/use-edited-session';
 import { EntryContext } from '@/features/sessions/hooks/use-entry';
 import { useSessionForm } from '@/features/sessions/hooks/use-session-form';
+import { useFormat } from '@/lib/format/use-format';
 
 const PARTS = ['scores', 'details'] as const;
 
 function SessionForm({ original }: { original?: Entity<'sessions'> }) {
   const { t } = useTranslation('sessions');
+  const format = useFormat();
   const { entry, save, cancel, startOver, busy } = useSessionForm(original);
   const { store } = entry;
   const isLocked = original?.source === 'scoreboard';
   const part = useStore(store, state => (isLocked ? 'details' : state.part));
   const method = useStore(store, state => state.draft.scores.method);
-  const isRestored = useStore(store, state => state.isRestored);
+  const draftId = useStore(store, state => state.draft.id);
+  const restoredDay = useStore(store, state =>
+    state.isRestored ? state.draft.day : null
+  );
   const isKeepingFailed = useStore(store, state => state.isKeepingFailed);
   const showsScores = part === 'scores';
 
@@ -46,12 +51,18 @@ function SessionForm({ original }: { original?: Entity<'sessions'> }) {
               onChange={chosen => store.setState({ part: chosen })}
             />
           )}
+          {restoredDay !== null && (
+            <Notice
+              message={t('form.restored', { day: format.day(restoredDay) })}
+              actions={[{ label: t('form.startOver'), onPress: startOver }]}
+            />
+          )}
           {isKeepingFailed && (
             <Notice tone="warning" message={t('form.draftFailed')} />
           )}
         </View>
         <Screen
-          key={part}
+          key={`${draftId} ${part}`}
           className="gap-3 pt-1 pb-3"
           footer={
             <>
@@ -62,12 +73,6 @@ function SessionForm({ original }: { original?: Entity<'sessions'> }) {
             </>
           }
         >
-          {isRestored && (
-            <Notice
-              message={t('form.restored')}
-              actions={[{ label: t('form.startOver'), onPress: startOver }]}
-            />
-          )}
           {showsScores ? (
             <EntryScoresSection />
           ) : (
