@@ -148,6 +148,11 @@ export const scoreboard = {
       'You also logged this result yourself. Merging keeps the scoreboard’s shots with your gear and notes.',
     duplicateOfFile:
       'You also imported this result from a file. Merging keeps the synced shots with your gear and notes.',
+    open: {
+      kept: 'See the scoreboard’s',
+      entry: 'See the one you logged',
+      file: 'See the one from the file'
+    },
     merge: 'Merge',
     keepBoth: 'Keep both',
     merged: 'Sessions merged',

@@ -154,6 +154,11 @@ export const scoreboard: typeof english = {
       'También anotaste tú este resultado. Al unirlas se conservan los disparos del marcador con tu equipo y tus notas.',
     duplicateOfFile:
       'También importaste este resultado de un archivo. Al unirlas se conservan los disparos sincronizados con tu equipo y tus notas.',
+    open: {
+      kept: 'Ver la del marcador',
+      entry: 'Ver la que anotaste',
+      file: 'Ver la del archivo'
+    },
     merge: 'Unir',
     keepBoth: 'Dejar las dos',
     merged: 'Sesiones unidas',

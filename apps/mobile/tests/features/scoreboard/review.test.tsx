@@ -160,6 +160,19 @@ test("merging from the typed session's screen leads to the one that is left", as
   expect(await screen.findByText('Adjust shots')).toBeVisible();
 });
 
+test('both sessions of a possible merge can be looked at first', async () => {
+  await openReview([
+    synced(20),
+    synced(20, { source: 'manual', origin: undefined, notes: 'Cold hands' })
+  ]);
+
+  await press('See the one you logged');
+  expect(await screen.findByText('Cold hands')).toBeVisible();
+  expect(screen.queryByText('See the one you logged')).toBeNull();
+  await press('See the scoreboard’s');
+  expect(await screen.findByText('Adjust shots')).toBeVisible();
+});
+
 test('a deleted session can be restored', async () => {
   const session = synced(20, { notes: 'Keep me' });
   const { store } = await renderApp({

@@ -4,17 +4,19 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Merge from 'lucide-react-native/icons/merge';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SelectSheet } from '@/components/ui/select-field';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { useReviewAnswers } from '@/features/scoreboard/hooks/use-review';
 import { useSessionFacts } from '@/features/scoreboard/hooks/use-session-facts';
+import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 
 type ItemOf<Kind> = Extract<ReviewItem, { kind: Kind }>;
@@ -26,6 +28,8 @@ interface QuestionProps {
   message: string;
   accept: { label: string; onPress: () => void };
   decline?: { label: string; onPress: () => void };
+  /** What to look at before answering. */
+  children?: ReactNode;
 }
 
 function Question({
@@ -34,7 +38,8 @@ function Question({
   facts,
   message,
   accept,
-  decline
+  decline,
+  children
 }: QuestionProps) {
   return (
     <Card>
@@ -50,6 +55,7 @@ function Question({
       <Text variant="small" tone="soft">
         {message}
       </Text>
+      {children}
       <SideBySide>
         {decline && <Button {...decline} variant="secondary" />}
         <Button {...accept} variant="secondary" tone="accent" />
@@ -94,14 +100,17 @@ function DisciplineQuestion({ item }: { item: ItemOf<'discipline'> }) {
 
 interface Props {
   item: ReviewItem;
+  /** The session whose screen this is, which needs no link. */
+  shownId?: string;
   /** Gets the id of the session that is left. */
   onMerged?: (keptId: string) => void;
 }
 
-export function ReviewCard({ item, onMerged }: Props) {
+export function ReviewCard({ item, shownId, onMerged }: Props) {
   const { t } = useTranslation('scoreboard');
   const answers = useReviewAnswers();
   const factsOf = useSessionFacts();
+  const navigation = useAppNavigation();
 
   if (item.kind === 'discipline') {
     return <DisciplineQuestion item={item} />;
@@ -128,16 +137,18 @@ export function ReviewCard({ item, onMerged }: Props) {
     );
   }
 
+  const isFile = item.extra.source === 'scoreboard';
+  const pair = [
+    [item.kept.id, 'kept'],
+    [item.extra.id, isFile ? 'file' : 'entry']
+  ] as const;
+
   return (
     <Question
       icon={Merge}
       title={t('review.duplicateTitle')}
       facts={factsOf(item.kept)}
-      message={t(
-        item.extra.source === 'scoreboard'
-          ? 'review.duplicateOfFile'
-          : 'review.duplicateOfEntry'
-      )}
+      message={t(isFile ? 'review.duplicateOfFile' : 'review.duplicateOfEntry')}
       accept={{
         label: t('review.merge'),
         onPress: () =>
@@ -149,7 +160,20 @@ export function ReviewCard({ item, onMerged }: Props) {
         label: t('review.keepBoth'),
         onPress: () => void answers.keepBoth(item)
       }}
-    />
+    >
+      <RowGroup>
+        {pair.map(
+          ([id, label]) =>
+            id !== shownId && (
+              <ListRow
+                key={id}
+                title={t(`review.open.${label}`)}
+                onPress={() => navigation.push('SessionDetail', { id })}
+              />
+            )
+        )}
+      </RowGroup>
+    </Question>
   );
 }
 

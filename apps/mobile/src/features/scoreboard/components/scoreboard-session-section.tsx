@@ -22,6 +22,7 @@ export function ScoreboardSessionSection({ sessionId }: { sessionId: string }) {
         <ReviewCard
           key={keyOfItem(item)}
           item={item}
+          shownId={sessionId}
           onMerged={id => navigation.setParams({ id })}
         />
       ))}
