@@ -15,6 +15,7 @@ export function TimeChart({
   points,
   bands,
   flags,
+  ceiling,
   formatTick,
   ...scrubbing
 }: Props) {
@@ -30,6 +31,7 @@ export function TimeChart({
         points={points}
         bands={bands}
         flags={flags}
+        ceiling={ceiling}
         formatTick={formatTick}
         onScales={onScales}
       />

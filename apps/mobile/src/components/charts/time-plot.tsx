@@ -26,6 +26,8 @@ export interface TimePlotProps {
   bands?: readonly ValueBand[];
   /** Day numbers to flag. */
   flags?: readonly number[];
+  /** The highest value that there can be. */
+  ceiling?: number;
   formatTick: (value: number) => string;
 }
 
@@ -34,7 +36,7 @@ const X_PADDING = 0.03;
 const FLAG_HEIGHT = 14;
 const CROWDED_POINTS = 40;
 
-function domainOf(points: readonly TimePoint[]) {
+function domainOf(points: readonly TimePoint[], ceiling: number) {
   const values = points
     .flatMap(({ value, average }) => [value, average])
     .filter(value => value !== null);
@@ -45,7 +47,10 @@ function domainOf(points: readonly TimePoint[]) {
 
   return {
     x: [first - slack, last + slack] as [number, number],
-    y: [Math.max(0, low - margin), high + margin] as [number, number]
+    y: [
+      Math.max(0, low - margin),
+      Math.max(high, Math.min(ceiling, high + margin))
+    ] as [number, number]
   };
 }
 
@@ -53,12 +58,13 @@ export function TimePlot({
   points,
   bands = [],
   flags = [],
+  ceiling = Infinity,
   formatTick,
   onScales
 }: TimePlotProps & { onScales: OnScales }) {
   const colors = useColors();
   const axes = useChartAxes();
-  const domain = domainOf(points);
+  const domain = domainOf(points, ceiling);
   const ticks = timeTicks(...domain.x, useFormat());
 
   return (
@@ -75,7 +81,46 @@ export function TimePlot({
         tickValues: [...ticks.keys()],
         formatXLabel: at => ticks.get(at) ?? ''
       }}
-      yAxis={[{ ...axes.y, formatYLabel: value => formatTick(value ?? 0) }]}
+      yAxis={[
+        {
+          ...axes.y,
+          formatYLabel: value =>
+            (value ?? 0) > ceiling ? '' : formatTick(value ?? 0)
+        }
+      ]}
+      // Unclipped, so that a perfect score on the top line shows whole.
+      renderOutside={({ points: drawn }) => (
+        <>
+          <Line
+            points={drawn.value}
+            color={colors.muted}
+            strokeWidth={1}
+            opacity={0.4}
+          />
+          <Scatter
+            points={drawn.value}
+            color={colors.muted}
+            radius={points.length > CROWDED_POINTS ? 2 : 3}
+          />
+          <Line
+            points={drawn.average}
+            connectMissingData
+            curveType="monotoneX"
+            color={colors.primary}
+            strokeWidth={2.5}
+            strokeCap="round"
+          />
+          {drawn.value.map(
+            ({ x, y }, at) =>
+              points[at]?.isMarked && (
+                <Fragment key={at}>
+                  <Circle cx={x} cy={y ?? 0} r={5} color={colors.success} />
+                  <Circle cx={x} cy={y ?? 0} r={2.5} color={colors.card} />
+                </Fragment>
+              )
+          )}
+        </>
+      )}
     >
       {({ points: drawn, chartBounds, xScale, yScale }) => {
         const { bottom } = chartBounds;
@@ -106,34 +151,6 @@ export function TimePlot({
                 strokeWidth={2}
               />
             ))}
-            <Line
-              points={drawn.value}
-              color={colors.muted}
-              strokeWidth={1}
-              opacity={0.4}
-            />
-            <Scatter
-              points={drawn.value}
-              color={colors.muted}
-              radius={points.length > CROWDED_POINTS ? 2 : 3}
-            />
-            <Line
-              points={drawn.average}
-              connectMissingData
-              curveType="monotoneX"
-              color={colors.primary}
-              strokeWidth={2.5}
-              strokeCap="round"
-            />
-            {drawn.value.map(
-              ({ x, y }, at) =>
-                points[at]?.isMarked && (
-                  <Fragment key={at}>
-                    <Circle cx={x} cy={y ?? 0} r={5} color={colors.success} />
-                    <Circle cx={x} cy={y ?? 0} r={2.5} color={colors.card} />
-                  </Fragment>
-                )
-            )}
           </>
         );
       }}

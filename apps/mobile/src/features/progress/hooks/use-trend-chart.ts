@@ -65,6 +65,7 @@ export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
             from: (best * fromPercent) / 100,
             label: t(`level.${name}`)
           })),
+      ceiling: isRadius ? undefined : best,
       flags: [...new Set(events.map(({ day }) => dayNumber(day)))],
       formatTick: (value: number) => format.editable(value, 2)
     },
