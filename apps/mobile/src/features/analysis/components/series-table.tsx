@@ -41,6 +41,7 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
   const isCrowded = useCrowded();
   const { series, scoring } = summary;
   const stages = stageTotalsOf(series);
+  const hasStages = (counted.discipline?.stages.length ?? 1) > 1;
   const longest = Math.max(...series.map(({ shots }) => shots));
   const across = scoring === 'whole' && longest > 5 ? 10 : 5;
   // Under large text, a long series takes the whole width, below its number and total.
@@ -110,7 +111,7 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
           {series.map(
             (each, at) => each.stage === stage && seriesRow(each.total, at)
           )}
-          {(counted.discipline?.stages.length ?? 1) > 1 && (
+          {hasStages && (
             <SumRow
               label={t(
                 `stage.${counted.discipline?.stages[stage]?.code ?? 'match'}`
@@ -120,7 +121,9 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
           )}
         </View>
       ))}
-      <SumRow label={t('series.total')} total={text(summary.total ?? 0)} />
+      {!(hasStages && stages.length === 1) && (
+        <SumRow label={t('series.total')} total={text(summary.total ?? 0)} />
+      )}
     </RowGroup>
   );
 }

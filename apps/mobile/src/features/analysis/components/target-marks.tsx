@@ -15,8 +15,9 @@ import {
 const SMALLEST_HIT_RADIUS = 2;
 const NUMBER_SIZE = 11;
 const CROSS_REACH = 7;
-/** Hits this wide overlap heavily, so their centres are marked too. */
+/** Hits this wide, or covering this much of the picture, overlap heavily: their centres are marked instead of their edges. */
 const WIDE_HIT_RADIUS = 22;
+const CROWDED_COVER = 0.2;
 
 interface HitsProps {
   viewport: Viewport;
@@ -40,7 +41,10 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
     (gaugeMm / 2) * pixelsPerMm(viewport)
   );
   const isFaded = look === 'faded';
-  const isWide = r > WIDE_HIT_RADIUS;
+  const isHeaped =
+    r > WIDE_HIT_RADIUS ||
+    (r > NUMBER_SIZE &&
+      hits.length * Math.PI * r ** 2 > CROWDED_COVER * viewport.size ** 2);
   const holdsNumber = r > NUMBER_SIZE * 0.7;
   const color = isFaded ? TARGET_COLORS.otherHit : TARGET_COLORS.hit;
   const marks = hits.map(({ xMm, yMm, index }) => {
@@ -65,7 +69,7 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
         <Path
           path={holes}
           color={color}
-          opacity={isFaded ? 0.3 : isWide ? 0.55 : holdsNumber ? 0.75 : 1}
+          opacity={isFaded ? 0.3 : isHeaped ? 0.55 : holdsNumber ? 0.75 : 1}
         />
       )}
       {inside.length > 0 && !isFaded && (
@@ -73,11 +77,11 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
           path={holes}
           style="stroke"
           strokeWidth={0.75}
-          color={isWide ? color : TARGET_COLORS.hitEdge}
+          color={isHeaped ? color : TARGET_COLORS.hitEdge}
           opacity={0.8}
         />
       )}
-      {inside.length > 0 && !isFaded && isWide && (
+      {inside.length > 0 && !isFaded && isHeaped && (
         <>
           <Path path={circles(inside, 3)} color={TARGET_COLORS.black} />
           <Path path={circles(inside, 2)} color={TARGET_COLORS.hitEdge} />
