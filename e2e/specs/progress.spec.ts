@@ -81,7 +81,9 @@ test('acceptance check 5: 565 beats 560 with confetti, a medal and a notificatio
     .toEqual([
       'New personal record: 10m Air Pistol, Total: 565. +5 on your previous best of 560.'
     ]);
-  await expect(page.getByText('Record: Total')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Personal record Total/ })
+  ).toBeVisible();
 
   await shooter.open(page, 'home');
   await expect(page.getByRole('button', { name: /565 \+5$/ })).toBeVisible();

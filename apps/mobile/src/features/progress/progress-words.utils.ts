@@ -22,25 +22,44 @@ export function progressWords(t: TFunction<'progress'>, format: Formats) {
       ? name
       : `${name} (${t(`course.${course.scoring}`)})`;
 
-  function lengthOf({ disciplineCode, isFullMatch, stageShots }: Course) {
+  /** The stage's name, for a course that is one of several stages. */
+  function soleStageOf({ disciplineCode, stageShots, shots }: Course) {
     const { stages } = DISCIPLINES[disciplineCode];
+    const stage = stages.length > 1 && stages[stageShots.indexOf(shots)];
 
-    if (isFullMatch) {
+    return stage ? t(`stage.${stage.code}`) : null;
+  }
+
+  function lengthOf(of: Course) {
+    const { stages } = DISCIPLINES[of.disciplineCode];
+    const shots = t('course.shots', { count: of.shots });
+    const stage = soleStageOf(of);
+
+    if (of.isFullMatch) {
       return t('course.fullMatch');
     }
 
-    return stages
-      .flatMap(({ code }, stage) => {
-        const count = stageShots[stage] ?? 0;
-        const shots = t('course.shots', { count });
+    if (stage) {
+      return `${stage}, ${shots}`;
+    }
 
-        if (count === 0) {
-          return [];
-        }
+    return stages.length > 1
+      ? `${shots} (${stages.map((_, at) => of.stageShots[at] ?? 0).join('+')})`
+      : shots;
+  }
 
-        return stages.length > 1 ? `${t(`stage.${code}`)}, ${shots}` : shots;
-      })
-      .join(' + ');
+  /** On the screen of the session that set it, which shows the rest of the course. */
+  function ownRecord({ metric, course: of, result }: Mark): string {
+    const name = t(`metric.${metric}`);
+
+    if (of.isFullMatch) {
+      return name;
+    }
+
+    return (
+      (of.key !== result.course.key && soleStageOf(of)) ||
+      `${name} (${t('course.shots', { count: of.shots })})`
+    );
   }
 
   const course = (of: Course) => withScoring(lengthOf(of), of);
@@ -59,6 +78,7 @@ export function progressWords(t: TFunction<'progress'>, format: Formats) {
     radius,
     course,
     margin,
+    ownRecord,
     value: (mark: Mark) => amount(mark.value, mark),
     discipline: (of: Course) => t(`discipline.${of.disciplineCode}`),
 

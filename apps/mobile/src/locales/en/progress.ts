@@ -50,9 +50,9 @@ export const progress = {
     goneHint: 'It returns with your next session of this kind.'
   },
   honour: {
-    record: 'Record: {{name}}',
-    season: 'Season best: {{name}}',
-    former: 'Former record: {{name}}'
+    record: 'Personal record',
+    season: 'Season best',
+    former: 'Former record'
   },
   celebration: {
     title: 'New personal record',

@@ -52,9 +52,9 @@ export const progress: typeof english = {
     goneHint: 'Volverá con tu próxima sesión de este tipo.'
   },
   honour: {
-    record: 'Récord: {{name}}',
-    season: 'Mejor de la temporada: {{name}}',
-    former: 'Antiguo récord: {{name}}'
+    record: 'Récord personal',
+    season: 'Mejor de la temporada',
+    former: 'Antiguo récord'
   },
   celebration: {
     title: 'Nuevo récord personal',

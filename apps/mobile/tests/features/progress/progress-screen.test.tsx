@@ -99,3 +99,27 @@ test('the heat map can be narrowed to a period', async () => {
     await screen.findByText('No sessions in this period')
   ).toBeOnTheScreen();
 });
+
+/** Standard Pistol, stopped halfway through its last stage. */
+const partial = match(0, {
+  disciplineCode: '25m-standard-pistol',
+  seriesTotals: Array.from({ length: 10 }, () => ({ shots: 5, total: 45 }))
+});
+
+test("a session's records share one row, which opens the weightiest", async () => {
+  await renderApp({ path: `sessions/${partial.id}`, records: [partial] });
+  expect(
+    screen.getByText(
+      'Best series · Total (50 shots) · 150 seconds · 20 seconds'
+    )
+  ).toBeOnTheScreen();
+  await press(/^Personal record/);
+
+  expect(await screen.findByText('Open the session')).toBeOnTheScreen();
+});
+
+test('a course of several stages is named by its shots in each', async () => {
+  await renderApp({ path: 'progress', records: [partial] });
+
+  expect(screen.getByText('Total · 50 shots (20+20+10)')).toBeOnTheScreen();
+});

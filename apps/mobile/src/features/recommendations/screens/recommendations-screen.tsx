@@ -1,4 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VirtualList } from '@/components/styled/virtual-list';
@@ -26,6 +27,7 @@ export function RecommendationsScreen() {
           message={t('empty.message')}
           action={{
             label: t('route.newSession'),
+            icon: Plus,
             onPress: () => navigation.navigate('SessionForm')
           }}
         />

@@ -18,7 +18,7 @@ import { TargetView } from '@/features/analysis/components/target-view';
 import { ZoneTable } from '@/features/analysis/components/zone-table';
 import { useTargetSelection } from '@/features/analysis/hooks/use-target-selection';
 import { SessionCostSection } from '@/features/costs/components/session-cost-section';
-import { SessionRecordBadges } from '@/features/progress/components/session-record-badges';
+import { SessionHonours } from '@/features/progress/components/session-honours';
 import { SessionRecommendationsSection } from '@/features/recommendations/components/session-recommendations-section';
 import { ScoreboardSessionSection } from '@/features/scoreboard/components/scoreboard-session-section';
 import { MissingSession } from '@/features/sessions/components/missing-session';
@@ -78,7 +78,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
         </View>
         {selection && <TargetFilters {...{ selection, discipline }} />}
         {(selection ?? summary.rhythm) && <SessionFigures summary={summary} />}
-        <SessionRecordBadges sessionId={summary.id} />
+        <SessionHonours sessionId={summary.id} />
       </View>
       <SyncStatusBanner />
       {discipline && scoreboardSection}
