@@ -86,6 +86,7 @@ export const sessions = {
     cell: 'Series {{series}}, shot {{shot}}: {{value}}',
     emptyCell: 'empty',
     progress: '{{entered}} of {{planned}} shots',
+    complete: 'Tap a shot to correct it',
     undo: 'Undo the last shot',
     erase: 'Erase this shot',
     otherRing: 'Choose another ring',

@@ -88,6 +88,7 @@ export const sessions: typeof english = {
     cell: 'Serie {{series}}, disparo {{shot}}: {{value}}',
     emptyCell: 'vacío',
     progress: '{{entered}} de {{planned}} disparos',
+    complete: 'Toca un disparo para corregirlo',
     undo: 'Deshacer el último disparo',
     erase: 'Borrar este disparo',
     otherRing: 'Elegir otra zona',

@@ -23,6 +23,7 @@ function RunningTotal() {
   const { series, scoring, disciplineCode } = useEntry(
     state => state.draft.scores
   );
+  const hasCursor = useEntry(state => state.cursor !== null);
   const entered = series.flatMap(enteredIn);
   const planned = sumBy(series, ({ shots }) => shots.length);
   const innerTens = entered.filter(shot => shot.isX).length;
@@ -40,7 +41,9 @@ function RunningTotal() {
         )}
       </View>
       <Text variant="caption" tone="muted" numeric>
-        {t('keypad.progress', { entered: entered.length, planned })}
+        {hasCursor
+          ? t('keypad.progress', { entered: entered.length, planned })
+          : t('keypad.complete')}
       </Text>
     </View>
   );
