@@ -46,9 +46,9 @@ export const recommendations = {
   },
   evidence: {
     'off-centre':
-      'Its centre averages {{distance}} from the middle of the target over {{sessions}}.',
+      'It is {{distance}} from the middle of the target, going by {{sessions}}.',
     'costly-offset':
-      'Its centre averages {{distance}} from the middle of the target over {{sessions}}, which costs you about {{points}} points a session.',
+      'It is {{distance}} from the middle of the target, going by {{sessions}}. That costs you about {{points}} points a session.',
     'tall-group':
       'It is {{ratio}} times as tall as it is wide over {{sessions}}.',
     'wide-group':

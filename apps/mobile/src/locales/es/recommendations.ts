@@ -48,9 +48,9 @@ export const recommendations: typeof english = {
   },
   evidence: {
     'off-centre':
-      'Su centro está de media a {{distance}} del centro del blanco en {{sessions}}.',
+      'Está a {{distance}} del centro del blanco, según {{sessions}}.',
     'costly-offset':
-      'Su centro está de media a {{distance}} del centro del blanco en {{sessions}}, lo que te cuesta unos {{points}} puntos por sesión.',
+      'Está a {{distance}} del centro del blanco, según {{sessions}}. Te cuesta unos {{points}} puntos por sesión.',
     'tall-group': 'Es {{ratio}} veces más alta que ancha en {{sessions}}.',
     'wide-group': 'Es {{ratio}} veces más ancha que alta en {{sessions}}.',
     'weak-first-series':
