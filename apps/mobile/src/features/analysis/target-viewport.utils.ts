@@ -1,3 +1,4 @@
+import { ellipseOf, groupOf } from '@shooting/domain/analysis/group';
 import { FACES, type FaceCode } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import { clamp } from 'es-toolkit/math';
@@ -40,7 +41,26 @@ export function radiusToRing(face: FaceCode, ring = 0): number {
   return (MARGIN * (ringDiametersMm[10 - Math.max(ring, lowestRing)] ?? 0)) / 2;
 }
 
-/** Zoomed to the hits, but never closer than the nine ring or wider than the face. */
+/** How far from the target's centre the ellipse reaches, along either axis. */
+function ellipseReach(hits: readonly Position[]): number {
+  const group = groupOf(hits);
+  const ellipse = group && ellipseOf(group);
+
+  if (!group || !ellipse) {
+    return 0;
+  }
+
+  const { semiMajorMm: major, semiMinorMm: minor, majorAxisDeg } = ellipse;
+  const angle = (majorAxisDeg * Math.PI) / 180;
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+
+  return Math.max(
+    Math.abs(group.centre.xMm) + Math.hypot(major * cos, minor * sin),
+    Math.abs(group.centre.yMm) + Math.hypot(major * sin, minor * cos)
+  );
+}
+
+/** Zoomed to the hits and their ellipse, but never closer than the nine ring or wider than the face. */
 export function radiusAround(
   face: FaceCode | null,
   hits: readonly Position[],
@@ -50,7 +70,8 @@ export function radiusAround(
     (most, { xMm, yMm }) => Math.max(most, Math.abs(xMm), Math.abs(yMm)),
     0
   );
-  const radiusMm = MARGIN * (farthest + gaugeMm / 2);
+  const radiusMm =
+    MARGIN * Math.max(farthest + gaugeMm / 2, ellipseReach(hits));
 
   return face
     ? clamp(radiusMm, radiusToRing(face, 9), radiusToRing(face))

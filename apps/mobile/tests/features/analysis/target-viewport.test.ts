@@ -22,6 +22,13 @@ test('the zoom holds every hit, between the nine ring and the whole face', () =>
   expect(around(900)).toBe(radiusToRing(face));
 });
 
+test('the zoom holds the ellipse of a few shots, which reaches past them', () => {
+  // The centre is 10 below the middle, and sigma is 10.
+  const hits = [0, -10, -20].map(yMm => ({ xMm: 0, yMm }));
+
+  expect(radiusAround('10m-air-pistol', hits, 4.5)).toBeGreaterThan(30);
+});
+
 test('the grid has round steps', () => {
   expect([10, 25, 58, 130].map(gridStepMm)).toEqual([2, 5, 10, 50]);
 });

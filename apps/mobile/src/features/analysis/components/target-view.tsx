@@ -2,7 +2,7 @@ import type { CanvasRef } from '@shopify/react-native-skia';
 import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/text';
+import { GridNote } from '@/features/analysis/components/grid-note';
 import { TargetCanvas } from '@/features/analysis/components/target-canvas';
 import { TargetLegend } from '@/features/analysis/components/target-legend';
 import {
@@ -12,12 +12,10 @@ import {
 import { ZoomButton } from '@/features/analysis/components/zoom-button';
 import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
 import {
-  gridStepMm,
   radiusAround,
   radiusToRing
 } from '@/features/analysis/target-viewport.utils';
 import { classes } from '@/lib/classes';
-import { useFormat } from '@/lib/format/use-format';
 
 interface Props {
   selection: TargetSelection;
@@ -35,7 +33,6 @@ export function TargetView({
   showsControls
 }: Props) {
   const { t } = useTranslation('analysis');
-  const format = useFormat();
   const [isWhole, setIsWhole] = useState(false);
   const { face, faceHits, hits, group, seriesAt } = selection;
   const radiusMm =
@@ -79,11 +76,7 @@ export function TargetView({
           <ZoomButton isWhole={isWhole} onChange={setIsWhole} />
         )}
       </View>
-      {!face && (
-        <Text variant="small" tone="muted">
-          {t('target.gridStep', { step: format.length(gridStepMm(radiusMm)) })}
-        </Text>
-      )}
+      {!face && <GridNote radiusMm={radiusMm} />}
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { EmptyView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { GridNote } from '@/features/analysis/components/grid-note';
 import { TargetCanvas } from '@/features/analysis/components/target-canvas';
 import { ZoneTable } from '@/features/analysis/components/zone-table';
 import { FilterChip } from '@/features/progress/components/filter-chip';
@@ -68,6 +69,7 @@ function HeatCard({ heat }: { heat: HeatMap }) {
           </Text>
         </View>
       </View>
+      {!heat.face && <GridNote radiusMm={heat.reachMm} />}
     </Card>
   );
 }
