@@ -62,7 +62,11 @@ function LinkState({
         />
       )}
       {!isActive(link) && (
-        <LinkForm providerName={provider} isRenewal={status === 'expired'} />
+        <LinkForm
+          key={link.accountName}
+          providerName={provider}
+          isRenewal={status === 'expired'}
+        />
       )}
     </>
   );
