@@ -61,10 +61,14 @@ export function freshEntry(draft: SessionDraft, isEdit: boolean): KeptEntry {
 }
 
 /** One store for each open form. Views select narrowly, so a tap draws one series again. */
-export function createEntryStore(entry: KeptEntry, isRestored: boolean) {
+export function createEntryStore(
+  entry: KeptEntry,
+  isRestored: boolean,
+  part: EntryState['part']
+) {
   const store = createStore<EntryState>(() => ({
     ...entry,
-    part: 'scores',
+    part,
     input: 'keys',
     // The first series is in sight already, under the discipline and the day.
     followedSeries: (isRestored && entry.cursor?.series) || null,

@@ -4,6 +4,7 @@ export const costs = {
   ammo: 'Ammunition',
   upkeep: 'Upkeep',
   atLeast: 'At least {{amount}}',
+  orMore: 'or more',
   rounds: '{{rounds}}, warm-up included',
   perShotNote: '{{amount}} a shot',
   noPrice:

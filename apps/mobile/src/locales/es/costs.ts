@@ -6,6 +6,7 @@ export const costs: typeof english = {
   ammo: 'Munición',
   upkeep: 'Mantenimiento',
   atLeast: 'Al menos {{amount}}',
+  orMore: 'o más',
   rounds: '{{rounds}}, ensayo incluido',
   perShotNote: '{{amount}} por disparo',
   noPrice:

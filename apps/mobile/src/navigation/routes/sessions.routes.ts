@@ -21,7 +21,7 @@ export type SessionsParams = {
   SessionForm: undefined;
   RangeFileImport: undefined;
   SessionDetail: { id: string };
-  SessionEdit: { id: string };
+  SessionEdit: { id: string; part?: 'details' };
 };
 
 export const sessionsRoutes: RouteTable<SessionsParams> = {

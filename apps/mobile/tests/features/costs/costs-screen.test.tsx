@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 import { choose, inDays, pistol, record, session } from '../gear/gear-records';
 
@@ -27,4 +28,13 @@ test('costs add ammunition and upkeep, and can be held to one firearm', async ()
 
   await choose('Spare');
   expect(screen.getByTestId('cost-month')).toHaveTextContent('€5.00');
+});
+
+test("a session's unknown cost leads to its gear", async () => {
+  const bare = session(inDays(0));
+
+  await renderApp({ path: `sessions/${bare.id}`, records: [pistol(), bare] });
+  await press(/^Needs gear/);
+
+  expect(await screen.findByRole('button', { name: /^Firearm/ })).toBeTruthy();
 });

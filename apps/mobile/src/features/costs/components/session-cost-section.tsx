@@ -4,10 +4,12 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useSessionCost } from '@/features/costs/hooks/use-session-cost';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function SessionCostSection({ sessionId }: { sessionId: string }) {
   const { t } = useTranslation('costs');
   const gear = useGearText();
+  const navigation = useAppNavigation();
   const found = useSessionCost(sessionId);
 
   if (!found) {
@@ -24,6 +26,22 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
     upkeepCents > 0
       ? t('atLeast', { amount: format.money(upkeepCents) })
       : t('word.unknown');
+  const chooseGear = () =>
+    navigation.navigate('SessionEdit', { id: sessionId, part: 'details' });
+
+  if (!isPriced && !firearmId && !ammoLotId && !ammoProfileId) {
+    return (
+      <Section title={t('session')} testID="session-cost">
+        <RowGroup>
+          <ListRow
+            title={gear.t('assign.needsGear')}
+            detail={t('noPrice')}
+            onPress={chooseGear}
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
 
   return (
     <Section title={t('session')} testID="session-cost">
@@ -37,6 +55,7 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
             gear.perRound(pricePerRoundOf(book, found.session)) ?? t('noPrice')
           ]}
           value={isPriced ? format.money(ammoCents) : t('word.unknown')}
+          onPress={isPriced ? undefined : chooseGear}
         />
         <ListRow
           title={t('upkeep')}
@@ -44,6 +63,7 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
             firearmId ? gear.firearmName(firearmId) : gear.t('assign.needsGear')
           }
           value={firearmId ? format.money(upkeepCents) : t('word.unknown')}
+          onPress={firearmId ? undefined : chooseGear}
         />
         <ListRow
           title={t('total')}

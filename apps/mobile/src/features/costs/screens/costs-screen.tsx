@@ -23,6 +23,11 @@ export function CostsScreen() {
   const { total, firearms, unspreadCents } = costs;
   const unknown = t('word.unknown');
   const amountOf = useCostAmount();
+  // "At least" and an amount do not fit on one line of a tile.
+  const figureOf = (sum: typeof total) =>
+    sum.unpricedSessions > 0 && sum.totalCents > 0
+      ? { value: format.money(sum.totalCents), note: t('orMore') }
+      : { value: amountOf(sum) };
 
   if (costs.isEmpty) {
     return (
@@ -77,12 +82,12 @@ export function CostsScreen() {
           },
           {
             label: t('thisWeek'),
-            value: amountOf(costs.thisWeek),
+            ...figureOf(costs.thisWeek),
             testID: 'cost-week'
           },
           {
             label: t('thisMonth'),
-            value: amountOf(costs.thisMonth),
+            ...figureOf(costs.thisMonth),
             testID: 'cost-month'
           }
         ]}

@@ -51,7 +51,10 @@ function pointAt({ store }: EntryStore, problem: DraftProblem) {
 }
 
 /** Opens, keeps and saves the form. Going back keeps the draft; only Cancel drops it. */
-export function useSessionForm(original: Entity<'sessions'> | undefined) {
+export function useSessionForm(
+  original: Entity<'sessions'> | undefined,
+  opensOnGear: boolean
+) {
   const { t } = useTranslation('sessions');
   const records = useUserStore();
   const { mainDiscipline, timeZone } = useSettings();
@@ -78,7 +81,11 @@ export function useSessionForm(original: Entity<'sessions'> | undefined) {
   const [entry] = useState(() => {
     const kept = readKeptEntry(records, original?.id);
 
-    return createEntryStore(kept ?? startingEntry(), kept !== undefined);
+    return createEntryStore(
+      kept ?? startingEntry(),
+      kept !== undefined,
+      opensOnGear ? 'details' : 'scores'
+    );
   });
   const { store } = entry;
 

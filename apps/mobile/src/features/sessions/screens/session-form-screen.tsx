@@ -21,10 +21,19 @@ import { useFormat } from '@/lib/format/use-format';
 
 const PARTS = ['scores', 'details'] as const;
 
-function SessionForm({ original }: { original?: Entity<'sessions'> }) {
+function SessionForm({
+  original,
+  opensOnGear = false
+}: {
+  original?: Entity<'sessions'>;
+  opensOnGear?: boolean;
+}) {
   const { t } = useTranslation('sessions');
   const format = useFormat();
-  const { entry, save, cancel, startOver, busy } = useSessionForm(original);
+  const { entry, save, cancel, startOver, busy } = useSessionForm(
+    original,
+    opensOnGear
+  );
   const { store } = entry;
   const isLocked = original?.source === 'scoreboard';
   const part = useStore(store, state => (isLocked ? 'details' : state.part));
@@ -88,11 +97,21 @@ export function NewSessionScreen() {
   return <SessionForm />;
 }
 
-export function EditSessionScreen({ id }: { id: string }) {
+export function EditSessionScreen({
+  id,
+  part
+}: {
+  id: string;
+  part?: 'details';
+}) {
   const original = useEditedSession(id);
 
   return original ? (
-    <SessionForm key={id} original={original} />
+    <SessionForm
+      key={id}
+      original={original}
+      opensOnGear={part === 'details'}
+    />
   ) : (
     <MissingSession />
   );
