@@ -24,19 +24,15 @@ export interface Level {
   sessions: number;
 }
 
-/** The mean of the last ten sessions' shares of their own maximum, in exact fractions. */
-export function levelOf(results: Results): Level | undefined {
-  const latest = latestItems(results, LEVEL_SESSIONS);
-
-  if (latest.length < LEVEL_MIN_SESSIONS) {
-    return undefined;
-  }
-
+/** The mean of some sessions' shares of their own maximum, in exact fractions. */
+export function meanShareOf(
+  scores: readonly { total: number; maxTotal: number }[]
+): Pick<Level, 'percent' | 'share'> {
   let numerator = BigInt(0);
   let denominator = BigInt(1);
 
-  for (const { total, course } of latest) {
-    const maxTenths = BigInt(Math.round(course.maxTotal * 10));
+  for (const { total, maxTotal } of scores) {
+    const maxTenths = BigInt(Math.round(maxTotal * 10));
 
     numerator =
       numerator * maxTenths + BigInt(Math.round(total * 10)) * denominator;
@@ -44,16 +40,33 @@ export function levelOf(results: Results): Level | undefined {
   }
 
   const billionths = Number(
-    (BigInt(1e9) * numerator) / (denominator * BigInt(latest.length))
+    (BigInt(1e9) * numerator) / (denominator * BigInt(scores.length))
   );
-  const percent = Math.floor(billionths / 1e6) / 10;
+
+  return {
+    percent: Math.floor(billionths / 1e6) / 10,
+    share: billionths / 1e9
+  };
+}
+
+/** From the last ten sessions. */
+export function levelOf(results: Results): Level | undefined {
+  const latest = latestItems(results, LEVEL_SESSIONS);
+
+  if (latest.length < LEVEL_MIN_SESSIONS) {
+    return undefined;
+  }
+
+  const { percent, share } = meanShareOf(
+    latest.map(({ total, course }) => ({ total, maxTotal: course.maxTotal }))
+  );
   const reached = LEVELS.filter(({ fromPercent }) => percent >= fromPercent);
 
   return {
     band: reached.at(-1) ?? LEVELS[0],
     next: LEVELS[reached.length],
     percent,
-    share: billionths / 1e9,
+    share,
     sessions: latest.length
   };
 }

@@ -1,4 +1,3 @@
-import { sum } from 'es-toolkit/math';
 import { DAY_MS, dayNumber, type PlainDate } from '../dates/plain-date';
 import {
   DISCIPLINES,
@@ -6,11 +5,11 @@ import {
   type DisciplineCode
 } from '../disciplines/disciplines';
 import { groupByKey } from '../group-by';
+import { meanShareOf } from '../progress/level';
 import { derivedId } from '../schemas/derived-ids';
 import type { Entity } from '../schemas/kinds';
 import type { SessionSummary } from '../sessions/session-summary';
 import { basicDrills, drillFor } from './advice';
-import { toTenths } from './evidence';
 import { CATEGORY_OF_RULE, type Fault, type Finding } from './finding';
 import { offCentre, stretchedGroup } from './group-faults';
 import { unevenRhythm, weakSeries, weakStage } from './score-faults';
@@ -106,16 +105,16 @@ function training(
     ...basics
   ].find(each => last?.rule !== 'training' || each !== last.drill);
   const fault = faults.find(each => drillFor(each) === drill);
-  const scored = sessions.filter(({ countsForScore }) => countsForScore);
-  const points = sum(scored.map(({ total }) => total ?? 0));
-  const possible = sum(scored.map(({ maxTotal }) => maxTotal));
+  const scored = sessions.flatMap(({ countsForScore, total, maxTotal }) =>
+    countsForScore && maxTotal > 0 ? { total: total ?? 0, maxTotal } : []
+  );
 
   return {
     rule: 'training',
     disciplineCode: discipline.code,
     sessions: scored.length,
     drill: drill ?? 'match-rehearsal',
-    ...(possible > 0 && { percent: toTenths((100 * points) / possible) }),
+    ...(scored.length > 0 && { percent: meanShareOf(scored).percent }),
     ...(fault && { fault })
   };
 }

@@ -210,3 +210,29 @@ test('an offset costs only the points of its own face, and none with no potentia
     undefined
   );
 });
+
+test("a drill's percentage is worked out as the level's is", () => {
+  const percentOf = (scores: [total: number, maxTotal: number][]) => {
+    const sessions = historyOf({ sessions: scores.length, isTyped: true }).map(
+      (session, at) => {
+        const [total = 0, maxTotal = 0] = scores[at] ?? [];
+
+        return { ...session, total, maxTotal };
+      }
+    );
+    const finding = openFor(sessions).at(-1)?.finding;
+
+    return finding?.rule === 'training' && finding.percent;
+  };
+
+  // 93.97% is not yet the 94% of Elite.
+  assert.equal(percentOf([[563.8, 600]]), 93.9);
+  // Each session weighs the same, whatever its length.
+  assert.equal(
+    percentOf([
+      [540, 600],
+      [190, 200]
+    ]),
+    92.5
+  );
+});
