@@ -21,6 +21,7 @@ import Animated, {
   useAnimatedStyle
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideSnack } from '@/components/ui/snackbar.store';
 import { classes } from '@/lib/classes';
 import { useBackRequest } from '@/platform/back-request';
 import { MOTION, useCalmMotion } from '@/theme/motion';
@@ -103,6 +104,8 @@ export function SheetModal({
   useEffect(() => {
     mounted.current = true;
     Keyboard.dismiss();
+    // It would lie over the sheet and take a tap meant for it.
+    hideSnack();
     modal.current?.present();
 
     return () => {
