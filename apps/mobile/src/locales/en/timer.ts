@@ -1,4 +1,8 @@
 export const timer = {
+  underWay: {
+    running: 'The timer is running',
+    paused: 'The timer is paused'
+  },
   preset: {
     'air-free': {
       title: 'Free timing',

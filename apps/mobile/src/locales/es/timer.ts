@@ -1,6 +1,10 @@
 import type { timer as english } from '@/locales/en/timer';
 
 export const timer: typeof english = {
+  underWay: {
+    running: 'El cronómetro está en marcha',
+    paused: 'El cronómetro está en pausa'
+  },
   preset: {
     'air-free': {
       title: 'Tiempo libre',

@@ -74,3 +74,23 @@ test('in the background each phase ends with a notification, and they go on retu
   await moveTo('active');
   await waitFor(() => expect(device.scheduled.size).toBe(0));
 });
+
+test('Home leads back to a timer that is under way, and not to one that has ended', async () => {
+  const { store } = await renderApp();
+  const startAgo = (ms: number) =>
+    act(() =>
+      store.local.set(
+        'timer-run',
+        startRun({ presetId: 'standard-150s' }, Date.now() - ms)
+      )
+    );
+
+  await startAgo(86_400_000);
+  expect(screen.queryByText(/The timer is/)).toBeNull();
+
+  await startAgo(367_000);
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'The timer is running' })
+  );
+  expect(await screen.findByText('Series 2 of 4')).toBeOnTheScreen();
+});

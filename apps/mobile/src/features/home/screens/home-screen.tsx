@@ -14,6 +14,7 @@ import { RecentRecordsSection } from '@/features/progress/components/recent-reco
 import { TopRecommendationSection } from '@/features/recommendations/components/top-recommendation-section';
 import { ScoreboardReviewSection } from '@/features/scoreboard/components/scoreboard-review-section';
 import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
+import { TimerNotice } from '@/features/timer/components/timer-notice';
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
@@ -34,6 +35,7 @@ export function HomeScreen() {
       }
     >
       <QuickActions />
+      <TimerNotice />
       <SyncStatusBanner />
       {wasCodeUsed && <RecoveryOfferNotice />}
       <ScoreboardReviewSection />
