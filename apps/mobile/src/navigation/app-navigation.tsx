@@ -8,7 +8,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmHost } from '@/components/ui/confirm-host';
-import { SnackbarHost } from '@/components/ui/snackbar-host';
+import { Snackbar } from '@/components/ui/snackbar';
 import {
   awaitedState,
   linkingFor,
@@ -69,7 +69,7 @@ export function AppNavigation({
           {children}
           <ConfirmHost />
         </BottomSheetModalProvider>
-        <SnackbarHost />
+        <Snackbar />
       </View>
     </NavigationContainer>
   );

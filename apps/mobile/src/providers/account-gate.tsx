@@ -13,7 +13,7 @@ import { SignedInHosts } from '@/providers/signed-in-hosts';
 import { departures, resumeAccount } from '@/store/account-lifecycle';
 import { useAccountStore } from '@/store/account.store';
 import { hasServerAddress } from '@/store/server';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { AccountContext } from '@/store/use-account';
 
 /** Nothing of a user's may be left on show for whoever signs in next. */
@@ -24,7 +24,7 @@ async function clearTracesOf(userId: string): Promise<void> {
 }
 
 function SignedInApp() {
-  const { mainDiscipline } = useSettings();
+  const { mainDiscipline } = useUserSettings();
 
   return mainDiscipline === null ? (
     <AppNavigation key="onboarding" area="onboarding" />

@@ -1,10 +1,10 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { resolveLanguage, usePreferences } from '@/lib/preferences.store';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 
 /** Hands the account's settings to the theme, the texts and the formats. */
 export function useAppliedSettings(): void {
-  const { theme, language, units, currency } = useSettings();
+  const { theme, language, units, currency } = useUserSettings();
 
   useLayoutEffect(() => {
     usePreferences.setState({ theme, language, units, currency });

@@ -36,7 +36,7 @@ export function saveSetting<K extends SettingKey>(
 const neverChanges = () => () => undefined;
 
 /** Works anywhere; gives the defaults while nobody is signed in. */
-export function useSettings(): Settings {
+export function useUserSettings(): Settings {
   const account = useAccountStore(state => state.account);
 
   return useSyncExternalStore(account?.store.subscribe ?? neverChanges, () =>

@@ -1,10 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  MonthCalendar,
-  type CalendarProps
-} from '@/components/styled/month-calendar';
+import { DayGrid, type CalendarProps } from '@/components/styled/day-grid';
 import { Button } from '@/components/ui/button';
 import {
   PickerField,
@@ -39,7 +36,7 @@ export function DateField({
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={field.label}>
-        <MonthCalendar {...{ value, min, max }} onChange={choose} />
+        <DayGrid {...{ value, min, max }} onChange={choose} />
         {field.optional && Boolean(value) && (
           <Button
             variant="secondary"

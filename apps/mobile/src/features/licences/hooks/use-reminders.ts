@@ -19,7 +19,7 @@ import {
 import { attempt } from '@/lib/actions';
 import { subscribeToClock, useToday } from '@/lib/use-today';
 import { notifications } from '@/platform/notifications';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useAccount } from '@/store/use-account';
 import { useLocalValue, useRecords } from '@/store/use-records';
 
@@ -28,7 +28,7 @@ export function useReminderScheduling(): void {
   const { t } = useTranslation('licences');
   const { store, user } = useAccount();
   const licences = useRecords('licences');
-  const leadDays = useSettings().reminderLeadDays;
+  const leadDays = useUserSettings().reminderLeadDays;
   const permission = useReminderPermission();
   const today = useToday();
   const [returns, setReturns] = useState(0);
@@ -87,7 +87,7 @@ export function useReminderScheduling(): void {
 /** The reminders that wait in the app because the device cannot notify. */
 export function useInAppReminders() {
   const licences = useRecords('licences');
-  const leadDays = useSettings().reminderLeadDays;
+  const leadDays = useUserSettings().reminderLeadDays;
   const permission = useReminderPermission();
   const today = useToday();
   const [seen = [], setSeen] = useLocalValue<string[]>(SEEN_MARKS);
@@ -111,7 +111,7 @@ export function useInAppReminders() {
 
 /** A licence's reminders, and what became or will become of each. */
 export function useLicenceReminders(licence: Licence) {
-  const leadDays = useSettings().reminderLeadDays;
+  const leadDays = useUserSettings().reminderLeadDays;
   const isGranted = useReminderPermission() === 'granted';
   const today = useToday();
   const [marks = {}] = useLocalValue<ReminderMarks>(SENT_MARKS);

@@ -2,7 +2,7 @@ import { prepareInSteps } from '@shooting/domain/progress/prepare';
 import { useEffect } from 'react';
 import { useProgress } from '@/features/progress/hooks/use-progress';
 import { runInSlices } from '@/lib/run-in-slices';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 
 const START_AFTER_MS = 500;
 const SLICE_MS = 6;
@@ -10,7 +10,7 @@ const SLICE_MS = 6;
 /** Works out the Progress tab's figures between frames, so that it opens at once on a long history. */
 export function usePreparedProgress(): void {
   const progress = useProgress();
-  const { mainDiscipline } = useSettings();
+  const { mainDiscipline } = useUserSettings();
 
   useEffect(() => {
     const work = new AbortController();

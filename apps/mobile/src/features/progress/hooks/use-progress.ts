@@ -4,7 +4,7 @@ import {
 } from '@shooting/domain/progress/progress';
 import { useSyncExternalStore } from 'react';
 import { progressTrackerOf } from '@/features/progress/progress-tracker.repository';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
 
 export function useProgress(): Progress {
@@ -15,5 +15,5 @@ export function useProgress(): Progress {
 
 /** The discipline that Home shows and Progress opens on. */
 export function useLeadingDiscipline() {
-  return leadingDiscipline(useProgress(), useSettings().mainDiscipline);
+  return leadingDiscipline(useProgress(), useUserSettings().mainDiscipline);
 }

@@ -8,13 +8,13 @@ import {
   titleText
 } from '@/features/recommendations/recommendation-text.utils';
 import { useFormat } from '@/lib/format/use-format';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useSessionSummary } from '@/store/use-records';
 
 export function useRecommendationView(item: Recommendation) {
   const { t } = useTranslation('recommendations');
   const format = useFormat();
-  const { hand } = useSettings();
+  const { hand } = useUserSettings();
   const session = useSessionSummary(item.linkedSessionId);
   const { finding } = item;
 

@@ -1,12 +1,12 @@
 import { recommend } from '@shooting/domain/recommendations/recommend';
 import { useToday } from '@/lib/use-today';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useRecords, useSessionSummaries } from '@/store/use-records';
 
 export function useRecommendations() {
   const sessions = useSessionSummaries();
   const stored = useRecords('recommendations');
-  const { mainDiscipline } = useSettings();
+  const { mainDiscipline } = useUserSettings();
   const today = useToday();
 
   return recommend({ sessions, stored, mainDiscipline, today });

@@ -19,7 +19,7 @@ import { attempt, useAttempt } from '@/lib/actions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useToday } from '@/lib/use-today';
 import { newId } from '@/store/new-id';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
 
 export type ScanSession = ReturnType<typeof useScanSession>;
@@ -35,7 +35,7 @@ export function useScanSession() {
   const navigation = useAppNavigation();
   const today = useToday();
   const suggestGear = useSuggestedGear();
-  const { mainDiscipline } = useSettings();
+  const { mainDiscipline } = useUserSettings();
   const saving = useAttempt();
   const [draft, setDraft] = useState(() => readDraft(store));
   const [chosenCode, setChosenCode] = useState(

@@ -8,7 +8,7 @@ import { useScoreboardLink } from '@/features/scoreboard/hooks/use-scoreboard-li
 import { useScoreboardSync } from '@/features/scoreboard/hooks/use-scoreboard-sync';
 import { answerDiscipline } from '@/features/scoreboard/review.repository';
 import { isActive } from '@/features/scoreboard/scoreboard.utils';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
 import { useSync } from '@/store/use-sync';
 
@@ -56,7 +56,7 @@ export function useAutomaticSync(): void {
 export function useRememberedDisciplines(): void {
   const store = useUserStore();
   const sessions = useSessionsToReview();
-  const { exerciseDisciplines } = useSettings();
+  const { exerciseDisciplines } = useUserSettings();
 
   useEffect(() => {
     for (const question of disciplineQuestions(

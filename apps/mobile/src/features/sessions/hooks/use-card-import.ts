@@ -13,7 +13,7 @@ import { refusalText } from '@/features/sessions/range-file-words.utils';
 import { importCard } from '@/features/sessions/range-import.repository';
 import { ExplainedError, useAttempt } from '@/lib/actions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useAccount } from '@/store/use-account';
 import { useSessionSummaries } from '@/store/use-records';
 
@@ -26,7 +26,7 @@ function explained(error: unknown): never {
 export function useCardImport({ card, day: fileDay }: ListedCard) {
   const { t } = useTranslation('sessions');
   const { store, user } = useAccount();
-  const { timeZone } = useSettings();
+  const { timeZone } = useUserSettings();
   const navigation = useAppNavigation();
   const summaries = useSessionSummaries();
   const suggestGear = useSuggestedGear();

@@ -5,7 +5,7 @@ import { refusalText } from '@/features/sessions/range-file-words.utils';
 import { pickRangeFile } from '@/features/sessions/range-file.service';
 import { useAttempt } from '@/lib/actions';
 import { useSlicedWork } from '@/lib/use-sliced-work';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useSessionSummaries } from '@/store/use-records';
 
 export interface ListedCard {
@@ -17,7 +17,7 @@ export interface ListedCard {
 
 /** The chosen file's cards, with those of the remembered start number first. */
 export function useRangeFile() {
-  const { startNumber } = useSettings();
+  const { startNumber } = useUserSettings();
   const imported = importedPartKeys(useSessionSummaries());
   const { run, busy } = useAttempt();
   const { progress, track, cancel } = useSlicedWork();

@@ -29,7 +29,7 @@ import { useAppNavigation } from '@/lib/use-app-navigation';
 import { deviceToday } from '@/lib/use-today';
 import { haptic } from '@/platform/haptics';
 import { newId } from '@/store/new-id';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
 
 function pointAt({ store }: EntryStore, problem: DraftProblem) {
@@ -57,7 +57,7 @@ export function useSessionForm(
 ) {
   const { t } = useTranslation('sessions');
   const records = useUserStore();
-  const { mainDiscipline, timeZone } = useSettings();
+  const { mainDiscipline, timeZone } = useUserSettings();
   const navigation = useAppNavigation();
   const gearFor = useSuggestedGear();
   const { run, busy } = useAttempt();

@@ -3,7 +3,7 @@ import type {
   Settings
 } from '@shooting/domain/schemas/settings.schema';
 import { attempt } from '@/lib/actions';
-import { saveSetting, useSettings } from '@/store/settings';
+import { saveSetting, useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
 
 /** A setting as a control's `value` and `onChange`. A change saves at once. */
@@ -11,7 +11,7 @@ export function useSetting<Key extends SettingKey>(key: Key) {
   const store = useUserStore();
 
   return {
-    value: useSettings()[key],
+    value: useUserSettings()[key],
     onChange: (value: Settings[Key]) =>
       void attempt(() => saveSetting(store, key, value))
   };

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTimerRun } from '@/features/timer/hooks/use-timer-run';
 import { askForTimerAlerts } from '@/features/timer/timer-alerts.service';
 import { useAttempt } from '@/lib/actions';
-import { useSettings } from '@/store/settings';
+import { useUserSettings } from '@/store/settings';
 import { useLocalValue } from '@/store/use-records';
 
 export function useTimerSetup() {
-  const { mainDiscipline } = useSettings();
+  const { mainDiscipline } = useUserSettings();
   const [, saveRun] = useTimerRun();
   const [lastSetup, saveLastSetup] = useLocalValue<TimerSetup>('timer-setup');
   const [setup, choose] = useState(lastSetup ?? defaultSetup(mainDiscipline));

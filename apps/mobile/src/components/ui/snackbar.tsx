@@ -54,7 +54,7 @@ function SnackCard({ message, tone = 'success', action }: Snack) {
   );
 }
 
-export function SnackbarHost() {
+export function Snackbar() {
   const snack = useSnack();
   const footerHeight = useFooterHeight();
   const { bottom } = useSafeAreaInsets();

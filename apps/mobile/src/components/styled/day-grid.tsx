@@ -127,7 +127,7 @@ function MonthHeader({
   );
 }
 
-export function MonthCalendar(props: CalendarProps) {
+export function DayGrid(props: CalendarProps) {
   const { weekStart } = useFormat();
   const colors = useColors();
   const [month, setMonth] = useState(
