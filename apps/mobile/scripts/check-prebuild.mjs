@@ -36,7 +36,7 @@ const read = (...path) => readFileSync(join(scratch, ...path), 'utf8');
 function prebuild() {
   mkdirSync(scratch, { recursive: true });
 
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'src']) {
     cpSync(join(app, name), join(scratch, name), { recursive: true });
   }
 
