@@ -2,7 +2,7 @@ import type { Entity } from '../schemas/kinds';
 import { groupByKey } from '../group-by';
 import { compareText } from '../sorted';
 import type { GearUsage } from './gear-usage';
-import { drawsOnLots } from './lot-draws';
+import { drawsOnLots, type LotDraws } from './lot-draws';
 
 export type Firearm = Entity<'firearms'>;
 export type Ammo = Entity<'ammo'>;
@@ -24,7 +24,7 @@ export interface GearRecords {
  * A user's gear, indexed. Logs run oldest first. A record may name one that is
  * missing, since a child can sync before its parent.
  */
-export interface GearBook {
+export interface GearBook extends LotDraws {
   firearms: ReadonlyMap<string, Firearm>;
   ammo: ReadonlyMap<string, Ammo>;
   purchases: ReadonlyMap<string, Purchase>;
@@ -33,8 +33,6 @@ export interface GearBook {
   purchasesByAmmo: ReadonlyMap<string, Purchase[]>;
   maintenanceByFirearm: ReadonlyMap<string, Maintenance[]>;
   sightsByFirearm: ReadonlyMap<string, Sight[]>;
-  /** What each lot gave to sessions that do not name it, less what other lots gave for it. */
-  drawnByLot: ReadonlyMap<string, number>;
   usage: GearUsage;
 }
 
@@ -75,7 +73,7 @@ export function gearBookOf(records: GearRecords, usage: GearUsage): GearBook {
         ),
       entry => entry.firearmId
     ),
-    drawnByLot: drawsOnLots(purchasesByAmmo, usage),
+    ...drawsOnLots(purchasesByAmmo, usage),
     usage
   };
 }

@@ -2,6 +2,9 @@ import { sumBy } from 'es-toolkit/math';
 import type { DisciplineCode } from '../disciplines/disciplines';
 import type { SessionSummary } from '../sessions/session-summary';
 import { groupBy, groupByKey } from '../group-by';
+import type { GearBook } from './gear-book';
+import type { Firing } from './gear-usage';
+import { mainLotOf } from './lots';
 
 /** A smaller group sits so close to its own centre that it flatters the lot. */
 const MIN_GROUP_SHOTS = 10;
@@ -12,14 +15,8 @@ const MIN_LOT_SHOTS = 30;
 const RADIUS_VARIATION = Math.sqrt(4 / Math.PI - 1);
 const Z_95_PERCENT = 1.96;
 
-type LotSession = Pick<
-  SessionSummary,
-  | 'disciplineCode'
-  | 'firearmId'
-  | 'ammoLotId'
-  | 'positionedShots'
-  | 'meanRadiusMm'
->;
+type LotSession = Firing &
+  Pick<SessionSummary, 'disciplineCode' | 'positionedShots' | 'meanRadiusMm'>;
 
 export interface LotResult {
   lotId: string;
@@ -69,7 +66,10 @@ function clearLeader(lots: LotResult[]): string | null {
     : null;
 }
 
-export function compareLots(sessions: readonly LotSession[]): LotComparison[] {
+export function compareLots(
+  book: GearBook,
+  sessions: readonly LotSession[]
+): LotComparison[] {
   const byConditions = groupBy(
     sessions.filter(
       each => each.ammoLotId && each.positionedShots >= MIN_GROUP_SHOTS
@@ -80,7 +80,10 @@ export function compareLots(sessions: readonly LotSession[]): LotComparison[] {
   return byConditions.flatMap(group => {
     const { firearmId, disciplineCode } = group[0] ?? {};
     const lots = Array.from(
-      groupByKey(group, each => each.ammoLotId ?? ''),
+      groupByKey(
+        group,
+        each => mainLotOf(book, each)?.id ?? each.ammoLotId ?? ''
+      ),
       ([lotId, own]) => resultOf(lotId, own)
     ).sort(
       (a, b) =>

@@ -4,7 +4,20 @@ import { compareText } from '../sorted';
 import type { Purchase } from './gear-book';
 import { roundsFired, type Firing, type GearUsage } from './gear-usage';
 
+export interface Draw {
+  lot: Purchase;
+  rounds: number;
+}
+
+export interface LotDraws {
+  /** What each lot gave to sessions that do not name it, less what other lots gave for it. */
+  drawnByLot: ReadonlyMap<string, number>;
+  /** What other lots gave to each session whose own lot had run out. */
+  drawsBySession: ReadonlyMap<string, readonly Draw[]>;
+}
+
 interface Box {
+  lot: Purchase;
   /** Rounds that sessions may still take. Negative when overdrawn. */
   left: number;
   /** Rounds given to sessions that do not name the lot, less those that other lots gave for it. */
@@ -42,7 +55,7 @@ function suppliesOf(lot: Purchase): { box: Box; supplies: Supply[] } {
   const lowestFrom = (at: number) =>
     Math.min(...balances.slice(at).map(each => each.balance));
   // Filled at once: a session that names the lot takes from it whatever their dates.
-  const box = { left: lowestFrom(0), drawn: 0 };
+  const box = { lot, left: lowestFrom(0), drawn: 0 };
 
   return {
     box,
@@ -74,26 +87,35 @@ function stockUp({ awaited, open }: Shelf, day: PlainDate): void {
   }
 }
 
-/** Returns how many of the rounds the open boxes could give. */
-function drawOn({ open }: Shelf, wanted: number): number {
+/** Takes as many of the rounds as the open boxes can give. */
+function drawOn({ open }: Shelf, wanted: number, named?: Box): Draw[] {
+  const draws: Draw[] = [];
   let given = 0;
 
   for (let box = open[0]; box && given < wanted; box = open[0]) {
     const rounds = Math.max(0, Math.min(box.left, wanted - given));
 
-    box.left -= rounds;
-    box.drawn += rounds;
-    given += rounds;
+    if (rounds > 0) {
+      box.left -= rounds;
+      box.drawn += rounds;
+      given += rounds;
+      draws.push({ lot: box.lot, rounds });
+    }
 
     if (box.left <= 0) {
       open.shift();
     }
   }
 
-  return given;
+  if (named) {
+    named.left += given;
+    named.drawn -= given;
+  }
+
+  return draws;
 }
 
-function fire(shelf: Shelf, session: Firing, named: Box | undefined): void {
+function fire(shelf: Shelf, session: Firing, named?: Box): Draw[] | undefined {
   const rounds = roundsFired(session);
 
   stockUp(shelf, session.day);
@@ -104,25 +126,20 @@ function fire(shelf: Shelf, session: Firing, named: Box | undefined): void {
 
   const lacking = named ? Math.min(rounds, -named.left) : rounds;
 
-  if (lacking > 0 && session.day >= shelf.firstDrawingDay) {
-    const given = drawOn(shelf, lacking);
-
-    if (named) {
-      named.left += given;
-      named.drawn -= given;
-    }
-  }
+  return lacking > 0 && session.day >= shelf.firstDrawingDay
+    ? drawOn(shelf, lacking, named)
+    : undefined;
 }
 
 /**
- * What to add to the rounds of the sessions that name each lot. A session that
- * names only a profile, or a lot that has run out, draws on the profile's oldest
- * lot: never before it was bought and never more than it holds.
+ * A session that names only a profile, or a lot that has run out, draws on the
+ * profile's oldest lot: never before it was bought and never more than it holds.
  */
 export function drawsOnLots(
   purchasesByAmmo: ReadonlyMap<string, Purchase[]>,
   { sessions, firedByLot, lotlessProfiles }: GearUsage
-): Map<string, number> {
+): LotDraws {
+  const drawsBySession = new Map<string, Draw[]>();
   const shelves = new Map<string, Shelf>();
   const places = new Map<string, { shelf: Shelf; box: Box }>();
   const mayRunOut = ({ id, quantity, corrections }: Purchase) =>
@@ -153,11 +170,17 @@ export function drawsOnLots(
     const { ammoLotId, ammoProfileId = '' } = session;
     const place = ammoLotId ? places.get(ammoLotId) : undefined;
     const shelf = ammoLotId ? place?.shelf : shelves.get(ammoProfileId);
+    const draws = shelf && fire(shelf, session, place?.box);
 
-    if (shelf) {
-      fire(shelf, session, place?.box);
+    if (place && draws?.length) {
+      drawsBySession.set(session.id, draws);
     }
   }
 
-  return new Map([...places].map(([lotId, { box }]) => [lotId, box.drawn]));
+  return {
+    drawnByLot: new Map(
+      [...places].map(([lotId, { box }]) => [lotId, box.drawn])
+    ),
+    drawsBySession
+  };
 }

@@ -1,7 +1,10 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math';
 import type { PlainDate } from '../dates/plain-date';
 import type { SessionGear } from '../schemas/session.schema';
 import type { GearBook, Purchase } from './gear-book';
+import { roundsFired, type Firing } from './gear-usage';
+import type { Draw } from './lot-draws';
 
 type GearChoices = Pick<GearBook, 'firearms' | 'purchases' | 'ammo'>;
 
@@ -55,14 +58,55 @@ export function lotPricePerRound({
     : totalPriceCents / (quantity * 100);
 }
 
-/** A lot's own price, or else the price that the session kept. */
+/** Where the rounds of a session that names a lot came from. No draw is empty. */
+function drawsOf(
+  book: GearBook,
+  session: Firing,
+  lot: Purchase
+): readonly Draw[] {
+  const others = book.drawsBySession.get(session.id) ?? [];
+  const rounds = roundsFired(session) - sumBy(others, draw => draw.rounds);
+
+  return rounds > 0 ? [{ lot, rounds }, ...others] : others;
+}
+
+/** The lot that gave most of a session's rounds: the one it names, until that runs out. */
+export function mainLotOf(
+  book: GearBook,
+  session: Firing
+): Purchase | undefined {
+  const lot = book.purchases.get(session.ammoLotId ?? '');
+
+  return (
+    (lot && maxBy(drawsOf(book, session, lot), draw => draw.rounds)?.lot) ?? lot
+  );
+}
+
+/** Each round costs what was paid for its lot, or else the session's own price. */
 export function pricePerRoundOf(
   book: GearBook,
-  { ammoLotId, pricePerRound }: SessionGear
+  session: Firing
 ): number | undefined {
-  const lot = ammoLotId ? book.purchases.get(ammoLotId) : undefined;
+  const lot = book.purchases.get(session.ammoLotId ?? '');
+  const own = (lot && lotPricePerRound(lot)) ?? session.pricePerRound;
 
-  return (lot && lotPricePerRound(lot)) ?? pricePerRound;
+  if (!lot || !book.drawsBySession.has(session.id)) {
+    return own;
+  }
+
+  let paid = 0;
+
+  for (const draw of drawsOf(book, session, lot)) {
+    const price = lotPricePerRound(draw.lot) ?? own;
+
+    if (price === undefined) {
+      return undefined;
+    }
+
+    paid += price * draw.rounds;
+  }
+
+  return paid / roundsFired(session);
 }
 
 /**

@@ -115,16 +115,15 @@ function group(
   firearmId = PISTOL.id
 ) {
   return {
+    ...firing('2026-03-01', positionedShots, { firearmId, ammoLotId }),
     disciplineCode,
-    firearmId,
-    ammoLotId,
     positionedShots,
     meanRadiusMm
   };
 }
 
 test("a lot's mean radius weighs each session by its shots", () => {
-  const [comparison] = compareLots([
+  const [comparison] = compareLots(bookOf({}), [
     group('a', 60, 10),
     group('a', 20, 14),
     group('a', 3, 1),
@@ -138,9 +137,32 @@ test("a lot's mean radius weighs each session by its shots", () => {
   assert.equal(comparison.bestLotId, null);
 });
 
+test('a session that names a spent lot is a group of the lot that gave most of its rounds', () => {
+  const [old, next] = [
+    purchase('2026-01-01', 100),
+    purchase('2026-02-01', 500)
+  ];
+  const sessions = [10, 10, 20, 20].map((radius, at) => ({
+    ...group(old.id, 60, radius),
+    shotAt: at
+  }));
+  const book = bookOf({ purchases: [old, next] }, sessions);
+
+  assert.deepEqual(
+    compareLots(book, sessions)[0]?.lots.map(lot => [
+      lot.lotId,
+      lot.meanRadiusMm
+    ]),
+    [
+      [old.id, 10],
+      [next.id, 20]
+    ]
+  );
+});
+
 test('a lot is called best only when its lead is beyond chance, from the same firearm', () => {
   const best = (...groups: ReturnType<typeof group>[]) =>
-    compareLots(groups)[0]?.bestLotId;
+    compareLots(bookOf({}), groups)[0]?.bestLotId;
 
   assert.equal(best(group('a', 60, 10), group('b', 60, 11)), null);
   assert.equal(best(group('a', 600, 10), group('b', 600, 11)), 'a');

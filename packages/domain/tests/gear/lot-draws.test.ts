@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
+import { costLedgerOf } from '../../src/costs/cost-report';
 import { sessionCostOf } from '../../src/costs/session-cost';
 import { addDays } from '../../src/dates/calendar';
-import type { Purchase } from '../../src/gear/gear-book';
+import type { GearBook, Purchase } from '../../src/gear/gear-book';
 import type { Firing } from '../../src/gear/gear-usage';
 import { stockOf, withCountedStock, withStockedLot } from '../../src/gear/lots';
 import { allowanceFor } from '../../src/licences/allowance';
@@ -20,6 +22,13 @@ function stocks(purchases: Purchase[], sessions: Firing[]): number[] {
 
   return purchases.map(lot => stockOf(book, lot));
 }
+
+const ammoCosts = (book: GearBook, sessions: Firing[]) =>
+  sessions.map(each => {
+    const { ammoCents } = sessionCostOf(book, each);
+
+    return ammoCents && Math.round(ammoCents);
+  });
 
 const JANUARY = purchase('2026-01-01', 100);
 const MARCH = purchase('2026-03-01', 100);
@@ -57,18 +66,73 @@ test('it frees a cap on stock held', () => {
   assert.equal(allowanceFor(book, held, { date: '2026-01-03' })?.allowed, 110);
 });
 
-test('sessions that keep naming a spent lot draw on the next, at their own price', () => {
+test('sessions that keep naming a spent lot draw on the next, at its price', () => {
   const spent = { ...JANUARY, totalPriceCents: 1000 };
-  const last = naming(spent, '2026-03-03', 40);
+  const sessions = [
+    naming(spent, '2026-02-01', 80),
+    naming(spent, '2026-03-01', 50),
+    naming(spent, '2026-03-03', 40)
+  ];
   const book = bookOf(
     { purchases: [spent, { ...MARCH, totalPriceCents: 2000 }] },
-    [naming(spent, '2026-02-01', 80), naming(spent, '2026-03-01', 50), last]
+    sessions
   );
   const held = licence({ extraLimits: [{ basis: 'stock', quantity: 150 }] });
 
   assert.deepEqual([stockOf(book, spent), stockOf(book, MARCH)], [0, 30]);
   assert.equal(allowanceFor(book, held, { date: '2026-03-04' })?.allowed, 120);
-  assert.equal(sessionCostOf(book, last).ammoCents, 400);
+  assert.deepEqual(ammoCosts(book, sessions), [800, 200 + 600, 800]);
+});
+
+test("drawn rounds with no price paid take the session's own, and with none it is unknown", () => {
+  const sessions = [
+    naming(JANUARY, '2026-03-01', 150),
+    naming(JANUARY, '2026-03-02', 10)
+  ];
+  const costs = (january?: number, march?: number) =>
+    ammoCosts(
+      bookOf(
+        {
+          purchases: [
+            { ...JANUARY, totalPriceCents: january },
+            { ...MARCH, totalPriceCents: march }
+          ]
+        },
+        sessions
+      ),
+      sessions
+    );
+
+  assert.deepEqual(costs(1000, undefined), [1500, 100]);
+  assert.deepEqual(costs(undefined, 2000), [null, 200]);
+});
+
+test('firing all that was bought costs what was paid, whichever lot the sessions name', () => {
+  const box = fc.record({
+    rounds: fc.integer({ min: 1, max: 200 }),
+    cents: fc.nat(9000),
+    named: fc.nat()
+  });
+
+  fc.assert(
+    fc.property(fc.array(box, { minLength: 1 }), boxes => {
+      const lots = boxes.map(({ rounds, cents }) =>
+        purchase('2026-01-01', rounds, { totalPriceCents: cents })
+      );
+      const sessions = boxes.map(({ rounds, named }) =>
+        naming(lots[named % lots.length] as Purchase, '2026-02-01', rounds)
+      );
+      const { ammoCents } = costLedgerOf(
+        bookOf({ purchases: lots }, sessions)
+      ).totalOf();
+
+      assert.equal(
+        Math.round(ammoCents),
+        sumBy(boxes, ({ cents }) => cents)
+      );
+    }),
+    SEED
+  );
 });
 
 test('rounds that no lot of the profile held on the day stay as negative stock', () => {

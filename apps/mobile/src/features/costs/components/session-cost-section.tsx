@@ -1,4 +1,4 @@
-import { pricePerRoundOf } from '@shooting/domain/gear/lots';
+import { mainLotOf, pricePerRoundOf } from '@shooting/domain/gear/lots';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -19,7 +19,7 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
   const { book, format } = gear;
   const { firearmId, ammoLotId, ammoProfileId } = found.session;
   const { rounds, ammoCents, upkeepCents } = found.cost;
-  const lot = book.purchases.get(ammoLotId ?? '');
+  const lot = mainLotOf(book, found.session);
   const totalCents = (ammoCents ?? 0) + upkeepCents;
   const isPriced = ammoCents !== null;
   const unpricedTotal =

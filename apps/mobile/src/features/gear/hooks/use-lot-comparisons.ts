@@ -1,20 +1,24 @@
+import type { GearBook } from '@shooting/domain/gear/gear-book';
 import {
   compareLots,
   type LotComparison
 } from '@shooting/domain/gear/lot-comparison';
+import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
+import { useGearBook } from '@/features/gear/hooks/use-gear-book';
 import { useSessionSummaries } from '@/store/use-records';
 
-const comparisonsOfSessions = new WeakMap<object, LotComparison[]>();
+/** A change to any session makes a new book. */
+const comparisonsOfBooks = new WeakMap<GearBook, LotComparison[]>();
 
-function comparisonsOf(sessions: Parameters<typeof compareLots>[0]) {
+function comparisonsOf(book: GearBook, sessions: readonly SessionSummary[]) {
   const comparisons =
-    comparisonsOfSessions.get(sessions) ?? compareLots(sessions);
+    comparisonsOfBooks.get(book) ?? compareLots(book, sessions);
 
-  comparisonsOfSessions.set(sessions, comparisons);
+  comparisonsOfBooks.set(book, comparisons);
 
   return comparisons;
 }
 
 export function useLotComparisons(): LotComparison[] {
-  return comparisonsOf(useSessionSummaries());
+  return comparisonsOf(useGearBook(), useSessionSummaries());
 }
