@@ -128,3 +128,21 @@ test('the data is exported, and then the account is deleted', async ({
   await expect(page.getByText(/The account was deleted/)).toBeVisible();
   await expect(shooter.call('GET', '/account')).rejects.toThrow(/410/);
 });
+
+test('going back withdraws a question, and asks before it drops typed text', async ({
+  page,
+  shooter
+}) => {
+  await shooter.open(page, 'more');
+  await press(page, /^Settings/);
+  await press(page, 'Change password');
+  await fill(page, { 'Current password': 'half typed' });
+  await page.goBack();
+  await press(page, 'Discard');
+
+  await press(page, 'Delete my account and data');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(/\/app\/more$/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -4,10 +4,11 @@ import {
   NavigationContainer,
   type Theme
 } from '@react-navigation/native';
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmHost } from '@/components/ui/confirm-host';
+import { declineOpenQuestion } from '@/components/ui/confirm.store';
 import { Snackbar } from '@/components/ui/snackbar';
 import {
   awaitedState,
@@ -55,12 +56,16 @@ export function AppNavigation({
     area === 'main' ? awaitedState() : undefined
   );
 
+  // A question belongs to the screen, and the user, that it was asked of.
+  useEffect(() => declineOpenQuestion, []);
+
   return (
     <NavigationContainer
       theme={theme}
       linking={linkingFor(area)}
       initialState={initialState}
       onReady={() => noteAreaShown(area)}
+      onStateChange={declineOpenQuestion}
       documentTitle={{ formatter: options => options?.title ?? t('appName') }}
     >
       <View role="main" className="flex-1 bg-page">

@@ -18,9 +18,13 @@ export const useOpenQuestion = create<OpenQuestion | null>(() => null);
 
 let asked = 0;
 
+export function declineOpenQuestion(): void {
+  useOpenQuestion.getState()?.answer(false);
+}
+
 /** Resolves to true on the confirming button, and to false on any other exit. */
 export function askToConfirm(question: Question): Promise<boolean> {
-  useOpenQuestion.getState()?.answer(false);
+  declineOpenQuestion();
 
   return new Promise(resolve => {
     const key = ++asked;

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notifications } from '@/platform/notifications';
+import { leaveAccount } from '@/store/account-lifecycle';
 import { device } from '../../support/fake-device';
 import { renderApp } from '../../support/render-app';
 
@@ -64,4 +65,15 @@ test('offline, deleting the account fails visibly and wipes nothing', async () =
 
   expect(await screen.findByText(/server cannot be reached/)).toBeOnTheScreen();
   expect(screen.getByText('Main discipline')).toBeOnTheScreen();
+});
+
+test('a question does not outlast the sign-in that it was asked in', async () => {
+  await renderApp({ path: 'settings' });
+  press('Delete my account and data');
+  await screen.findByText('Delete for good');
+
+  await act(() => leaveAccount());
+
+  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete for good')).toBeNull();
 });
