@@ -16,11 +16,19 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<unknown>;
 }
 
+const scratchFolders: string[] = [];
+
+process.once('exit', () =>
+  scratchFolders.forEach(folder =>
+    rmSync(folder, { recursive: true, force: true })
+  )
+);
+
 /** An empty folder that goes when this process ends. */
 export function scratchFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'shooting-'));
 
-  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
+  scratchFolders.push(folder);
 
   return folder;
 }
