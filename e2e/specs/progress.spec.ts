@@ -142,3 +142,41 @@ test('a restored history is quiet, and its chart scrubs, filters and opens a ses
   ).toBeVisible();
   await expect(page.getByRole('img', { name: /^Heat map of/ })).toBeVisible();
 });
+
+test('nothing below a chart moves while it is scrubbed past services', async ({
+  page,
+  shooter
+}) => {
+  const today = new Date().toISOString().slice(0, 10);
+  const chart = page.getByTestId('chart-total');
+  const placeByService = new Map<boolean, number>();
+
+  await shooter.seed(
+    recordsOf({ ...sampleHistory({ sessions: 60, today }), settings: [] })
+  );
+  await shooter.open(page, 'progress');
+  await chart.hover();
+
+  const { x = 0, y = 0, width = 0 } = (await chart.boundingBox()) ?? {};
+
+  await page.mouse.down();
+
+  for (let along = 0; along < width; along += 6) {
+    await page.mouse.move(x + along, y + 96);
+
+    const [text, below] = await chart.evaluate(
+      element =>
+        [
+          element.getAttribute('aria-valuetext'),
+          document
+            .querySelector('[data-testid="chart-meanRadius"]')
+            ?.getBoundingClientRect().y
+        ] as const
+    );
+
+    placeByService.set(/Cleaning$/.test(text ?? ''), below ?? NaN);
+  }
+
+  expect(placeByService.get(true)).toBeGreaterThan(y);
+  expect(placeByService.get(false)).toBe(placeByService.get(true));
+});

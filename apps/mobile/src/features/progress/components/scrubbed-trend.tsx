@@ -11,6 +11,8 @@ import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import type { TrendChart } from '@/features/progress/hooks/use-trend-chart';
 import { useCrowded } from '@/theme/use-crowded';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Holds the chosen point, so that scrubbing renders only the readout and the cursor. */
 export function ScrubbedTrend({
   chart,
@@ -46,10 +48,10 @@ export function ScrubbedTrend({
     average === null
       ? ''
       : t('trend.average', { value: chart.averageText(average) });
-  const gear = chart.events
-    .filter(event => event.day > sinceDay && event.day <= result.day)
-    .map(({ label }) => label)
-    .join(' · ');
+  const changes = chart.events.filter(
+    event => event.day > sinceDay && event.day <= result.day
+  );
+  const gear = [...new Set(changes.map(({ label }) => label))].join(' · ');
 
   function open(index: number) {
     const tapped = points[index]?.result;
@@ -93,10 +95,10 @@ export function ScrubbedTrend({
         onSelect={index => setChosenId(points[index]?.result.id)}
         onTap={open}
       />
-      {/* Below the chart, which must not move under the finger. */}
-      {gear !== '' && (
+      {/* The line stays when empty, so that nothing moves under the finger. */}
+      {chart.events.length > 0 && (
         <Text aria-hidden variant="small" tone="info">
-          {gear}
+          {gear || NO_BREAK_SPACE}
         </Text>
       )}
     </>
