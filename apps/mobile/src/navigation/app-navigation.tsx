@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   type Theme
 } from '@react-navigation/native';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmHost } from '@/components/ui/confirm-host';
@@ -55,9 +55,6 @@ export function AppNavigation({
   const [initialState] = useState(() =>
     area === 'main' ? awaitedState() : undefined
   );
-
-  // A question belongs to the screen, and the user, that it was asked of.
-  useEffect(() => declineOpenQuestion, []);
 
   return (
     <NavigationContainer

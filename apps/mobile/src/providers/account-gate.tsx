@@ -1,6 +1,6 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { useOpenQuestion } from '@/components/ui/confirm.store';
+import { declineOpenQuestion } from '@/components/ui/confirm.store';
 import { Screen } from '@/components/ui/screen';
 import { hideSnack } from '@/components/ui/snackbar.store';
 import { LoadingView } from '@/components/ui/states';
@@ -19,7 +19,7 @@ import { AccountContext } from '@/store/use-account';
 /** Nothing of a user's may be left on show for whoever signs in next. */
 async function clearTracesOf(userId: string): Promise<void> {
   hideSnack();
-  useOpenQuestion.getState()?.answer(false);
+  declineOpenQuestion();
   await notifications.cancelAll(userId).finally(clearSharedFiles);
 }
 
