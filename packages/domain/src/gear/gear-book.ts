@@ -100,7 +100,12 @@ export function isInUse(
     case 'ammo':
       return usage.lotlessProfiles.has(id) || book.purchasesByAmmo.has(id);
     case 'purchases':
-      return usage.firedByLot.has(id);
+      return (
+        usage.firedByLot.has(id) ||
+        [...book.drawsBySession.values()].some(draws =>
+          draws.some(({ lot }) => lot.id === id)
+        )
+      );
     case 'licences':
       return (
         book.purchasesByLicence.has(id) ||

@@ -82,22 +82,23 @@ export function mainLotOf(
   );
 }
 
-/** Each round costs what was paid for its lot, or else the session's own price. */
+/** Each round costs what was paid for its lot, or else the price that the session kept. */
 export function pricePerRoundOf(
   book: GearBook,
   session: Firing
 ): number | undefined {
   const lot = book.purchases.get(session.ammoLotId ?? '');
-  const own = (lot && lotPricePerRound(lot)) ?? session.pricePerRound;
+  const priceOf = (source?: Purchase) =>
+    (source && lotPricePerRound(source)) ?? session.pricePerRound;
 
   if (!lot || !book.drawsBySession.has(session.id)) {
-    return own;
+    return priceOf(lot);
   }
 
   let paid = 0;
 
   for (const draw of drawsOf(book, session, lot)) {
-    const price = lotPricePerRound(draw.lot) ?? own;
+    const price = priceOf(draw.lot);
 
     if (price === undefined) {
       return undefined;

@@ -5,7 +5,11 @@ import fc from 'fast-check';
 import { costLedgerOf } from '../../src/costs/cost-report';
 import { sessionCostOf } from '../../src/costs/session-cost';
 import { addDays } from '../../src/dates/calendar';
-import type { GearBook, Purchase } from '../../src/gear/gear-book';
+import {
+  isInUse,
+  type GearBook,
+  type Purchase
+} from '../../src/gear/gear-book';
 import type { Firing } from '../../src/gear/gear-usage';
 import { stockOf, withCountedStock, withStockedLot } from '../../src/gear/lots';
 import { allowanceFor } from '../../src/licences/allowance';
@@ -84,7 +88,7 @@ test('sessions that keep naming a spent lot draw on the next, at its price', () 
   assert.deepEqual(ammoCosts(book, sessions), [800, 200 + 600, 800]);
 });
 
-test("drawn rounds with no price paid take the session's own, and with none it is unknown", () => {
+test('rounds from a lot with no price have an unknown cost', () => {
   const sessions = [
     naming(JANUARY, '2026-03-01', 150),
     naming(JANUARY, '2026-03-02', 10)
@@ -103,8 +107,21 @@ test("drawn rounds with no price paid take the session's own, and with none it i
       sessions
     );
 
-  assert.deepEqual(costs(1000, undefined), [1500, 100]);
+  assert.deepEqual(costs(1000, undefined), [null, null]);
   assert.deepEqual(costs(undefined, 2000), [null, 200]);
+});
+
+test('a lot that prices a session is in use, though none names it', () => {
+  const isMarchInUse = (rounds: number) =>
+    isInUse(
+      bookOf({ purchases: [JANUARY, MARCH] }, [
+        naming(JANUARY, '2026-03-01', rounds)
+      ]),
+      'purchases',
+      MARCH.id
+    );
+
+  assert.deepEqual([isMarchInUse(100), isMarchInUse(101)], [false, true]);
 });
 
 test('firing all that was bought costs what was paid, whichever lot the sessions name', () => {

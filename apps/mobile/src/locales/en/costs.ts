@@ -7,6 +7,8 @@ export const costs = {
   orMore: 'or more',
   rounds: '{{rounds}}, warm-up included',
   perShotNote: '{{amount}} a shot',
+  drawn_one: 'That lot had run out, so {{amount}} round came from {{lot}}',
+  drawn_other: 'That lot had run out, so {{amount}} rounds came from {{lot}}',
   noPrice:
     'Choose a lot, or ammunition with a price, to see what the rounds cost.',
   perShot: 'Per shot',

@@ -9,6 +9,9 @@ export const costs: typeof english = {
   orMore: 'o más',
   rounds: '{{rounds}}, ensayo incluido',
   perShotNote: '{{amount}} por disparo',
+  drawn_one: 'Ese lote se agotó, así que {{amount}} disparo salió de {{lot}}',
+  drawn_other:
+    'Ese lote se agotó, así que {{amount}} disparos salieron de {{lot}}',
   noPrice:
     'Elige un lote, o una munición con precio, para ver cuánto costaron los disparos.',
   perShot: 'Por disparo',

@@ -38,3 +38,26 @@ test("a session's unknown cost leads to its gear", async () => {
 
   expect(await screen.findByRole('button', { name: /^Firearm/ })).toBeTruthy();
 });
+
+test('a session that outlasts its lot names the next one, and pays its price', async () => {
+  const ammo = record('ammo', { name: 'Club', calibre: '.22 LR' });
+  const lot = (lotNumber: string, quantity: number, totalPriceCents: number) =>
+    record('purchases', {
+      ammoProfileId: ammo.id,
+      date: inDays(-1),
+      lotNumber,
+      quantity,
+      totalPriceCents
+    });
+  const [spent, next] = [lot('A', 30, 300), lot('B', 100, 3000)];
+  const fired = session(inDays(0), { ammoLotId: spent.id });
+
+  await renderApp({
+    path: `sessions/${fired.id}`,
+    records: [ammo, spent, next, fired]
+  });
+
+  expect(await screen.findByTestId('session-cost')).toHaveTextContent(
+    /20 rounds came from Club · lot B.*€9\.00/
+  );
+});

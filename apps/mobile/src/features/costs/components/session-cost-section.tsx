@@ -1,7 +1,8 @@
-import { mainLotOf, pricePerRoundOf } from '@shooting/domain/gear/lots';
+import { pricePerRoundOf } from '@shooting/domain/gear/lots';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { useSessionCost } from '@/features/costs/hooks/use-session-cost';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
@@ -19,7 +20,7 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
   const { book, format } = gear;
   const { firearmId, ammoLotId, ammoProfileId } = found.session;
   const { rounds, ammoCents, upkeepCents } = found.cost;
-  const lot = mainLotOf(book, found.session);
+  const lot = book.purchases.get(ammoLotId ?? '');
   const totalCents = (ammoCents ?? 0) + upkeepCents;
   const isPriced = ammoCents !== null;
   const unpricedTotal =
@@ -56,7 +57,16 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
           ]}
           value={isPriced ? format.money(ammoCents) : t('word.unknown')}
           onPress={isPriced ? undefined : chooseGear}
-        />
+        >
+          {book.drawsBySession.get(sessionId)?.map((draw, at) => (
+            <Text key={at} variant="small" tone="info">
+              {t('drawn', {
+                ...gear.counted(draw.rounds),
+                lot: gear.lotName(draw.lot)
+              })}
+            </Text>
+          ))}
+        </ListRow>
         <ListRow
           title={t('upkeep')}
           detail={
