@@ -146,3 +146,22 @@ test('going back withdraws a question, and asks before it drops typed text', asy
   await expect(page).toHaveURL(/\/app\/more$/);
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a sheet that is closed the moment it appears goes away', async ({
+  page,
+  shooter
+}) => {
+  await shooter.open(page, 'settings');
+  await page.evaluate(`new MutationObserver((_, observer) => {
+    if (document.querySelector('[role="dialog"]')) {
+      observer.disconnect();
+      document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
+      window.wasClosed = true;
+    }
+  }).observe(document, { childList: true, subtree: true })`);
+
+  await press(page, 'Delete my account and data');
+  await expect.poll(() => page.evaluate('window.wasClosed')).toBe(true);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -102,14 +102,18 @@ export function SheetModal({
   useBackRequest(onCloseRequest);
 
   useEffect(() => {
+    const sheet = modal.current;
+
     mounted.current = true;
     Keyboard.dismiss();
     // It would lie over the sheet and take a tap meant for it.
     hideSnack();
-    modal.current?.present();
+    sheet?.present();
 
     return () => {
       mounted.current = false;
+      // Unmounted before it starts to slide in, the library leaves it on screen for good.
+      sheet?.dismiss();
     };
   }, []);
 
