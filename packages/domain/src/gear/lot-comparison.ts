@@ -4,7 +4,7 @@ import type { SessionSummary } from '../sessions/session-summary';
 import { groupBy, groupByKey } from '../group-by';
 import type { GearBook } from './gear-book';
 import type { Firing } from './gear-usage';
-import { mainLotOf } from './lots';
+import { mainLotIdOf } from './lots';
 
 /** A smaller group sits so close to its own centre that it flatters the lot. */
 const MIN_GROUP_SHOTS = 10;
@@ -80,10 +80,7 @@ export function compareLots(
   return byConditions.flatMap(group => {
     const { firearmId, disciplineCode } = group[0] ?? {};
     const lots = Array.from(
-      groupByKey(
-        group,
-        each => mainLotOf(book, each)?.id ?? each.ammoLotId ?? ''
-      ),
+      groupByKey(group, each => mainLotIdOf(book, each) ?? ''),
       ([lotId, own]) => resultOf(lotId, own)
     ).sort(
       (a, b) =>

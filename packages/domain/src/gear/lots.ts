@@ -58,28 +58,28 @@ export function lotPricePerRound({
     : totalPriceCents / (quantity * 100);
 }
 
-/** Where the rounds of a session that names a lot came from. No draw is empty. */
-function drawsOf(
-  book: GearBook,
-  session: Firing,
-  lot: Purchase
-): readonly Draw[] {
-  const others = book.drawsBySession.get(session.id) ?? [];
+/** Where a session's rounds came from, if its own lot ran out. No draw is empty. */
+function drawsOf(book: GearBook, session: Firing): readonly Draw[] | undefined {
+  const others = book.drawsBySession.get(session.id);
+  const lot = others && book.purchases.get(session.ammoLotId ?? '');
+
+  if (!others || !lot) {
+    return undefined;
+  }
+
   const rounds = roundsFired(session) - sumBy(others, draw => draw.rounds);
 
   return rounds > 0 ? [{ lot, rounds }, ...others] : others;
 }
 
 /** The lot that gave most of a session's rounds: the one it names, until that runs out. */
-export function mainLotOf(
+export function mainLotIdOf(
   book: GearBook,
   session: Firing
-): Purchase | undefined {
-  const lot = book.purchases.get(session.ammoLotId ?? '');
+): string | undefined {
+  const draws = drawsOf(book, session);
 
-  return (
-    (lot && maxBy(drawsOf(book, session, lot), draw => draw.rounds)?.lot) ?? lot
-  );
+  return draws ? maxBy(draws, draw => draw.rounds)?.lot.id : session.ammoLotId;
 }
 
 /** Each round costs what was paid for its lot, or else the price that the session kept. */
@@ -87,17 +87,17 @@ export function pricePerRoundOf(
   book: GearBook,
   session: Firing
 ): number | undefined {
-  const lot = book.purchases.get(session.ammoLotId ?? '');
+  const draws = drawsOf(book, session);
   const priceOf = (source?: Purchase) =>
     (source && lotPricePerRound(source)) ?? session.pricePerRound;
 
-  if (!lot || !book.drawsBySession.has(session.id)) {
-    return priceOf(lot);
+  if (!draws) {
+    return priceOf(book.purchases.get(session.ammoLotId ?? ''));
   }
 
   let paid = 0;
 
-  for (const draw of drawsOf(book, session, lot)) {
+  for (const draw of draws) {
     const price = priceOf(draw.lot);
 
     if (price === undefined) {
