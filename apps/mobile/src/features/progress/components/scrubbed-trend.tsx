@@ -9,9 +9,8 @@ import { Text } from '@/components/ui/text';
 import { useProgressLinks } from '@/features/progress/hooks/use-progress-links';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import type { TrendChart } from '@/features/progress/hooks/use-trend-chart';
+import { NO_BREAK_SPACE } from '@/lib/format/formats';
 import { useCrowded } from '@/theme/use-crowded';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /** Holds the chosen point, so that scrubbing renders only the readout and the cursor. */
 export function ScrubbedTrend({
