@@ -1,16 +1,16 @@
 import { sumBy } from 'es-toolkit/math';
 import type { PlainDate } from '../dates/plain-date';
-import type { GearBook } from '../gear/gear-book';
+import type { GearIndex } from '../gear/gear-index';
 import {
-  lineOf,
+  getFiringHistory,
   roundsFired,
   type Firing,
-  type RoundLine
+  type FiringHistory
 } from '../gear/gear-usage';
-import { pricePerRoundOf } from '../gear/lots';
+import { getPricePerRound } from '../gear/lots';
 import { leadingCount } from '../sorted';
 import type { Period } from './periods';
-import { upkeepOf } from './upkeep';
+import { spreadUpkeep } from './upkeep';
 
 export interface CostTotal {
   sessions: number;
@@ -30,10 +30,13 @@ export interface CostLedger {
   /** Upkeep that was paid, with no round fired since. */
   unspreadCents: number;
   /** Of all time without a period. It reads only the sessions inside it. */
-  totalOf: (period?: Period) => CostTotal;
+  getTotal: (period?: Period) => CostTotal;
 }
 
-function stretchOf({ sessions, starts, rounds }: RoundLine, period?: Period) {
+function stretchOf(
+  { sessions, starts, rounds }: FiringHistory,
+  period?: Period
+) {
   const first = period
     ? leadingCount(sessions, ({ day }) => day < period.from)
     : 0;
@@ -48,11 +51,11 @@ function stretchOf({ sessions, starts, rounds }: RoundLine, period?: Period) {
   };
 }
 
-function ammoOf(book: GearBook, sessions: readonly Firing[]) {
+function ammoOf(index: GearIndex, sessions: readonly Firing[]) {
   const priced = { sessions: 0, rounds: 0, cents: 0 };
 
   sessions.forEach(session => {
-    const price = pricePerRoundOf(book, session);
+    const price = getPricePerRound(index, session);
 
     if (price !== undefined) {
       const rounds = roundsFired(session);
@@ -67,26 +70,29 @@ function ammoOf(book: GearBook, sessions: readonly Firing[]) {
 }
 
 /** The costs of one firearm's sessions, or of all sessions. */
-export function costLedgerOf(book: GearBook, firearmId?: string): CostLedger {
+export function buildCostLedger(
+  index: GearIndex,
+  firearmId?: string
+): CostLedger {
   const ids = firearmId
     ? [firearmId]
     : new Set([
-        ...book.usage.lines.keys(),
-        ...book.maintenanceByFirearm.keys()
+        ...index.usage.histories.keys(),
+        ...index.maintenanceByFirearm.keys()
       ]);
   const accounts = Array.from(ids, id => ({
-    line: lineOf(book.usage, id),
-    upkeep: upkeepOf(book, id)
+    history: getFiringHistory(index.usage, id),
+    upkeep: spreadUpkeep(index, id)
   }));
 
-  function totalOf(period?: Period): CostTotal {
-    const parts = accounts.map(({ line, upkeep }) => {
-      const { sessions, start, end } = stretchOf(line, period);
+  function getTotal(period?: Period): CostTotal {
+    const parts = accounts.map(({ history, upkeep }) => {
+      const { sessions, start, end } = stretchOf(history, period);
 
       return {
         sessions: sessions.length,
         rounds: end - start,
-        priced: ammoOf(book, sessions),
+        priced: ammoOf(index, sessions),
         upkeepCents: upkeep.centsThrough(end) - upkeep.centsThrough(start)
       };
     });
@@ -114,9 +120,9 @@ export function costLedgerOf(book: GearBook, firearmId?: string): CostLedger {
 
   return {
     firstDay: accounts
-      .flatMap(({ line }) => line.sessions[0]?.day ?? [])
+      .flatMap(({ history }) => history.sessions[0]?.day ?? [])
       .sort()[0],
     unspreadCents: sumBy(accounts, ({ upkeep }) => upkeep.unspreadCents),
-    totalOf
+    getTotal
   };
 }

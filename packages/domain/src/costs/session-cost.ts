@@ -1,14 +1,14 @@
-import type { GearBook } from '../gear/gear-book';
+import type { GearIndex } from '../gear/gear-index';
 import {
   firingOrder,
-  lineOf,
+  getFiringHistory,
   NO_FIREARM,
-  placeAfter,
+  findOffsetAfter,
   roundsFired,
   type Firing
 } from '../gear/gear-usage';
-import { pricePerRoundOf } from '../gear/lots';
-import { upkeepOf } from './upkeep';
+import { getPricePerRound } from '../gear/lots';
+import { spreadUpkeep } from './upkeep';
 
 export interface SessionCost {
   /** Warm-up included. */
@@ -18,13 +18,13 @@ export interface SessionCost {
   upkeepCents: number;
 }
 
-export function sessionCostOf(book: GearBook, session: Firing): SessionCost {
+export function getSessionCost(index: GearIndex, session: Firing): SessionCost {
   const firearmId = session.firearmId ?? NO_FIREARM;
   const rounds = roundsFired(session);
-  const price = pricePerRoundOf(book, session);
-  const { centsThrough } = upkeepOf(book, firearmId);
-  const start = placeAfter(
-    lineOf(book.usage, firearmId),
+  const price = getPricePerRound(index, session);
+  const { centsThrough } = spreadUpkeep(index, firearmId);
+  const start = findOffsetAfter(
+    getFiringHistory(index.usage, firearmId),
     other => firingOrder(other, session) < 0
   );
 

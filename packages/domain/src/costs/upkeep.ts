@@ -1,6 +1,6 @@
-import type { GearBook } from '../gear/gear-book';
-import { lineOf } from '../gear/gear-usage';
-import { placeOfService } from '../gear/round-count';
+import type { GearIndex } from '../gear/gear-index';
+import { getFiringHistory } from '../gear/gear-usage';
+import { getServiceOffset } from '../gear/round-count';
 import { leadingCount } from '../sorted';
 
 interface Span {
@@ -11,8 +11,8 @@ interface Span {
 }
 
 export interface Upkeep {
-  /** Whole cents spread over the rounds up to a place. Shares are differences of this, so they add up exactly. */
-  centsThrough: (place: number) => number;
+  /** Whole cents spread over the rounds up to an offset. Shares are differences of this, so they add up exactly. */
+  centsThrough: (offset: number) => number;
   /** Paid, with no round fired since. */
   unspreadCents: number;
 }
@@ -21,27 +21,27 @@ export interface Upkeep {
  * Spreads each paid service over the rounds that follow it, up to the next paid
  * one. Services with no round between them are spread together.
  */
-export function upkeepOf(book: GearBook, firearmId: string): Upkeep {
-  const line = lineOf(book.usage, firearmId);
-  const firearm = book.firearms.get(firearmId) ?? {};
-  const paid = (book.maintenanceByFirearm.get(firearmId) ?? [])
+export function spreadUpkeep(index: GearIndex, firearmId: string): Upkeep {
+  const history = getFiringHistory(index.usage, firearmId);
+  const firearm = index.firearms.get(firearmId) ?? {};
+  const paid = (index.maintenanceByFirearm.get(firearmId) ?? [])
     .filter(entry => entry.costCents)
     .map(entry => ({
-      place: placeOfService(entry, firearm, line),
+      offset: getServiceOffset(entry, firearm, history),
       cents: entry.costCents ?? 0
     }))
-    .sort((a, b) => a.place - b.place);
+    .sort((a, b) => a.offset - b.offset);
   const spans: Span[] = [];
   let spread = 0;
   let waiting = 0;
 
-  paid.forEach(({ place, cents }, at) => {
-    const to = paid[at + 1]?.place ?? line.rounds;
+  paid.forEach(({ offset, cents }, at) => {
+    const to = paid[at + 1]?.offset ?? history.rounds;
 
     waiting += cents;
 
-    if (to > place) {
-      spans.push({ from: place, to, cents: waiting, centsBefore: spread });
+    if (to > offset) {
+      spans.push({ from: offset, to, cents: waiting, centsBefore: spread });
       spread += waiting;
       waiting = 0;
     }
@@ -49,13 +49,13 @@ export function upkeepOf(book: GearBook, firearmId: string): Upkeep {
 
   return {
     unspreadCents: waiting,
-    centsThrough: place => {
-      const span = spans[leadingCount(spans, ({ from }) => from < place) - 1];
+    centsThrough: offset => {
+      const span = spans[leadingCount(spans, ({ from }) => from < offset) - 1];
 
       return span
         ? span.centsBefore +
             Math.round(
-              (span.cents * (place - span.from)) / (span.to - span.from)
+              (span.cents * (offset - span.from)) / (span.to - span.from)
             )
         : 0;
     }

@@ -44,7 +44,7 @@ const CARTRIDGES: readonly (readonly [RegExp, string])[] = [
   [/^30 0?6( |$)|^7\.62 x 63/, '30-06']
 ];
 
-function wordsOf(calibre: string): string[] {
+function splitWords(calibre: string): string[] {
   const words =
     calibre
       .toLowerCase()
@@ -67,8 +67,8 @@ function wordsOf(calibre: string): string[] {
   return [...kept.slice(size), ...kept.slice(0, size)];
 }
 
-function cartridgeOf(calibre: string): string[] {
-  const words = wordsOf(calibre);
+function identifyCartridge(calibre: string): string[] {
+  const words = splitWords(calibre);
   const text = words.join(' ');
 
   return (
@@ -81,8 +81,8 @@ function cartridgeOf(calibre: string): string[] {
  * which differ. Undefined when either is unknown.
  */
 export function isSameCalibre(a = '', b = ''): boolean | undefined {
-  const first = cartridgeOf(a);
-  const second = cartridgeOf(b);
+  const first = identifyCartridge(a);
+  const second = identifyCartridge(b);
 
   return first.length > 0 && second.length > 0
     ? first.every((word, at) => word === (second[at] ?? word))

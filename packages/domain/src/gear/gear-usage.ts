@@ -6,11 +6,11 @@ import { compareText, leadingCount } from '../sorted';
 export type Firing = SessionGear &
   Pick<SessionSummary, 'id' | 'day' | 'shotAt' | 'shotCount' | 'warmupShots'>;
 
-/** The logged rounds of one firearm, laid end to end. A place on it is a number of rounds from its start. */
-export interface RoundLine {
+/** The logged rounds of one firearm, laid end to end. An offset on it is a number of rounds from its start. */
+export interface FiringHistory {
   /** Oldest first. */
   sessions: Firing[];
-  /** The place at which each session starts. */
+  /** The offset at which each session starts. */
   starts: number[];
   rounds: number;
 }
@@ -20,7 +20,7 @@ export interface GearUsage {
   /** Newest first. */
   sessions: readonly Firing[];
   /** By firearm. */
-  lines: ReadonlyMap<string, RoundLine>;
+  histories: ReadonlyMap<string, FiringHistory>;
   /** The profiles that a session names with no lot. */
   lotlessProfiles: ReadonlySet<string>;
   /** Only the sessions that name the lot. */
@@ -28,10 +28,10 @@ export interface GearUsage {
   sessionsNeedingGear: number;
 }
 
-/** The line of the sessions that name no firearm. */
+/** The history of the sessions that name no firearm. */
 export const NO_FIREARM = '';
 
-const EMPTY_LINE: RoundLine = { sessions: [], starts: [], rounds: 0 };
+const EMPTY_HISTORY: FiringHistory = { sessions: [], starts: [], rounds: 0 };
 
 export function roundsFired(session: Firing): number {
   return session.shotCount + session.warmupShots;
@@ -45,42 +45,45 @@ export function firingOrder(a: Firing, b: Firing): number {
   return compareText(a.day, b.day) || newestFirst(b, a);
 }
 
-function extend(line: RoundLine, session: Firing, rounds: number): void {
-  line.sessions.push(session);
-  line.starts.push(line.rounds);
-  line.rounds += rounds;
+function extend(history: FiringHistory, session: Firing, rounds: number): void {
+  history.sessions.push(session);
+  history.starts.push(history.rounds);
+  history.rounds += rounds;
 }
 
-function putInDayOrder(line: RoundLine): void {
-  const sessions = line.sessions.sort(firingOrder);
+function putInDayOrder(history: FiringHistory): void {
+  const sessions = history.sessions.sort(firingOrder);
 
-  Object.assign(line, { sessions: [], starts: [], rounds: 0 });
-  sessions.forEach(session => extend(line, session, roundsFired(session)));
+  Object.assign(history, { sessions: [], starts: [], rounds: 0 });
+  sessions.forEach(session => extend(history, session, roundsFired(session)));
 }
 
 /** A single pass over sessions that come newest first. */
-export function gearUsageOf(sessions: readonly Firing[]): GearUsage {
-  const lines = new Map<string, RoundLine>();
+export function buildGearUsage(sessions: readonly Firing[]): GearUsage {
+  const histories = new Map<string, FiringHistory>();
   const lotlessProfiles = new Set<string>();
   const firedByLot = new Map<string, number>();
   // After a change of time zone, a later session can carry an earlier day.
-  const disordered = new Set<RoundLine>();
+  const disordered = new Set<FiringHistory>();
   let sessionsNeedingGear = 0;
 
   function add(id: string, session: Firing, rounds: number) {
-    const line = lines.get(id);
+    const history = histories.get(id);
 
-    if (!line) {
-      lines.set(id, { sessions: [session], starts: [0], rounds });
+    if (!history) {
+      histories.set(id, { sessions: [session], starts: [0], rounds });
 
       return;
     }
 
-    if (session.day < (line.sessions[line.sessions.length - 1] as Firing).day) {
-      disordered.add(line);
+    if (
+      session.day <
+      (history.sessions[history.sessions.length - 1] as Firing).day
+    ) {
+      disordered.add(history);
     }
 
-    extend(line, session, rounds);
+    extend(history, session, rounds);
   }
 
   for (let at = sessions.length - 1; at >= 0; at--) {
@@ -103,21 +106,35 @@ export function gearUsageOf(sessions: readonly Firing[]): GearUsage {
 
   disordered.forEach(putInDayOrder);
 
-  return { sessions, lines, lotlessProfiles, firedByLot, sessionsNeedingGear };
+  return {
+    sessions,
+    histories,
+    lotlessProfiles,
+    firedByLot,
+    sessionsNeedingGear
+  };
 }
 
-export function lineOf({ lines }: GearUsage, firearmId: string): RoundLine {
-  return lines.get(firearmId) ?? EMPTY_LINE;
+export function getFiringHistory(
+  { histories }: GearUsage,
+  firearmId: string
+): FiringHistory {
+  return histories.get(firearmId) ?? EMPTY_HISTORY;
 }
 
-/** The place of the first session that fails the test, or the end of the line. */
-export function placeAfter(
-  line: RoundLine,
+/** The offset of the first session that fails the test, or the end of the history. */
+export function findOffsetAfter(
+  history: FiringHistory,
   isEarlier: (session: Firing) => boolean
 ): number {
-  return line.starts[leadingCount(line.sessions, isEarlier)] ?? line.rounds;
+  return (
+    history.starts[leadingCount(history.sessions, isEarlier)] ?? history.rounds
+  );
 }
 
-export function placeAtStartOf(line: RoundLine, day: PlainDate): number {
-  return placeAfter(line, session => session.day < day);
+export function getOffsetAtDayStart(
+  history: FiringHistory,
+  day: PlainDate
+): number {
+  return findOffsetAfter(history, session => session.day < day);
 }

@@ -2,9 +2,9 @@ import { sumBy } from 'es-toolkit/math';
 import type { DisciplineCode } from '../disciplines/disciplines';
 import type { SessionSummary } from '../sessions/session-summary';
 import { groupBy, groupByKey } from '../group-by';
-import type { GearBook } from './gear-book';
+import type { GearIndex } from './gear-index';
 import type { Firing } from './gear-usage';
-import { mainLotIdOf } from './lots';
+import { findMainLotId } from './lots';
 
 /** A smaller group sits so close to its own centre that it flatters the lot. */
 const MIN_GROUP_SHOTS = 10;
@@ -67,7 +67,7 @@ function clearLeader(lots: LotResult[]): string | null {
 }
 
 export function compareLots(
-  book: GearBook,
+  index: GearIndex,
   sessions: readonly LotSession[]
 ): LotComparison[] {
   const byConditions = groupBy(
@@ -80,7 +80,7 @@ export function compareLots(
   return byConditions.flatMap(group => {
     const { firearmId, disciplineCode } = group[0] ?? {};
     const lots = Array.from(
-      groupByKey(group, each => mainLotIdOf(book, each) ?? ''),
+      groupByKey(group, each => findMainLotId(index, each) ?? ''),
       ([lotId, own]) => resultOf(lotId, own)
     ).sort(
       (a, b) =>

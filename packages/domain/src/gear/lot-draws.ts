@@ -1,7 +1,7 @@
 import { addDays } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
 import { compareText } from '../sorted';
-import type { Purchase } from './gear-book';
+import type { Purchase } from './gear-records';
 import { roundsFired, type Firing, type GearUsage } from './gear-usage';
 
 export interface Draw {
@@ -32,7 +32,7 @@ interface Supply {
 }
 
 /** The lots of one profile, as the sessions are gone through. */
-interface Shelf {
+interface LotQueue {
   /** Earliest first, as are the open boxes. */
   awaited: Supply[];
   open: Box[];
@@ -79,7 +79,7 @@ function firstDrawingDay(lots: readonly Purchase[]): PlainDate {
   return last ? addDays(last, 1) : '';
 }
 
-function stockUp({ awaited, open }: Shelf, day: PlainDate): void {
+function stockUp({ awaited, open }: LotQueue, day: PlainDate): void {
   for (let next = awaited[0]; next && next.from <= day; next = awaited[0]) {
     next.box.left += next.rounds;
     open.push(next.box);
@@ -88,7 +88,7 @@ function stockUp({ awaited, open }: Shelf, day: PlainDate): void {
 }
 
 /** Takes as many of the rounds as the open boxes can give. */
-function drawOn({ open }: Shelf, wanted: number, named?: Box): Draw[] {
+function drawOn({ open }: LotQueue, wanted: number, named?: Box): Draw[] {
   const draws: Draw[] = [];
   let given = 0;
 
@@ -115,10 +115,14 @@ function drawOn({ open }: Shelf, wanted: number, named?: Box): Draw[] {
   return draws;
 }
 
-function fire(shelf: Shelf, session: Firing, named?: Box): Draw[] | undefined {
+function fire(
+  queue: LotQueue,
+  session: Firing,
+  named?: Box
+): Draw[] | undefined {
   const rounds = roundsFired(session);
 
-  stockUp(shelf, session.day);
+  stockUp(queue, session.day);
 
   if (named) {
     named.left -= rounds;
@@ -126,8 +130,8 @@ function fire(shelf: Shelf, session: Firing, named?: Box): Draw[] | undefined {
 
   const lacking = named ? Math.min(rounds, -named.left) : rounds;
 
-  return lacking > 0 && session.day >= shelf.firstDrawingDay
-    ? drawOn(shelf, lacking, named)
+  return lacking > 0 && session.day >= queue.firstDrawingDay
+    ? drawOn(queue, lacking, named)
     : undefined;
 }
 
@@ -135,19 +139,19 @@ function fire(shelf: Shelf, session: Firing, named?: Box): Draw[] | undefined {
  * A session that names only a profile, or a lot that has run out, draws on the
  * profile's oldest lot: never before it was bought and never more than it holds.
  */
-export function drawsOnLots(
+export function drawOnLots(
   purchasesByAmmo: ReadonlyMap<string, Purchase[]>,
   { sessions, firedByLot, lotlessProfiles }: GearUsage
 ): LotDraws {
   const drawsBySession = new Map<string, Draw[]>();
-  const shelves = new Map<string, Shelf>();
-  const places = new Map<string, { shelf: Shelf; box: Box }>();
+  const queues = new Map<string, LotQueue>();
+  const places = new Map<string, { queue: LotQueue; box: Box }>();
   const mayRunOut = ({ id, quantity, corrections }: Purchase) =>
     (firedByLot.get(id) ?? 0) > quantity || Boolean(corrections?.length);
 
   for (const [profileId, lots] of purchasesByAmmo) {
     if (lotlessProfiles.has(profileId) || lots.some(mayRunOut)) {
-      const shelf: Shelf = {
+      const queue: LotQueue = {
         awaited: [],
         open: [],
         firstDrawingDay: firstDrawingDay(lots)
@@ -156,21 +160,21 @@ export function drawsOnLots(
       for (const lot of lots) {
         const { box, supplies } = suppliesOf(lot);
 
-        places.set(lot.id, { shelf, box });
-        shelf.awaited.push(...supplies);
+        places.set(lot.id, { queue, box });
+        queue.awaited.push(...supplies);
       }
 
-      shelf.awaited.sort((a, b) => compareText(a.from, b.from));
-      shelves.set(profileId, shelf);
+      queue.awaited.sort((a, b) => compareText(a.from, b.from));
+      queues.set(profileId, queue);
     }
   }
 
-  for (let at = shelves.size > 0 ? sessions.length - 1 : -1; at >= 0; at--) {
+  for (let at = queues.size > 0 ? sessions.length - 1 : -1; at >= 0; at--) {
     const session = sessions[at] as Firing;
     const { ammoLotId, ammoProfileId = '' } = session;
     const place = ammoLotId ? places.get(ammoLotId) : undefined;
-    const shelf = ammoLotId ? place?.shelf : shelves.get(ammoProfileId);
-    const draws = shelf && fire(shelf, session, place?.box);
+    const queue = ammoLotId ? place?.queue : queues.get(ammoProfileId);
+    const draws = queue && fire(queue, session, place?.box);
 
     if (place && draws?.length) {
       drawsBySession.set(session.id, draws);

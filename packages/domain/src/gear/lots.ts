@@ -2,43 +2,48 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math';
 import type { PlainDate } from '../dates/plain-date';
 import type { SessionGear } from '../schemas/session.schema';
-import type { GearBook, Purchase } from './gear-book';
+import type { GearIndex } from './gear-index';
+import type { Purchase } from './gear-records';
 import { roundsFired, type Firing } from './gear-usage';
 import type { Draw } from './lot-draws';
 
-type GearChoices = Pick<GearBook, 'firearms' | 'purchases' | 'ammo'>;
+type GearChoices = Pick<GearIndex, 'firearms' | 'purchases' | 'ammo'>;
 
-export function firedFrom(book: GearBook, lotId: string): number {
+export function countFiredFromLot(index: GearIndex, lotId: string): number {
   return (
-    (book.usage.firedByLot.get(lotId) ?? 0) + (book.drawnByLot.get(lotId) ?? 0)
+    (index.usage.firedByLot.get(lotId) ?? 0) +
+    (index.drawnByLot.get(lotId) ?? 0)
   );
 }
 
 /** Bought, plus corrections, minus fired. It can be negative. */
-export function stockOf(
-  book: GearBook,
+export function getStock(
+  index: GearIndex,
   lot: Pick<Purchase, 'id' | 'quantity' | 'corrections'>
 ): number {
   return (
     lot.quantity +
     sumBy(lot.corrections ?? [], ({ rounds }) => rounds) -
-    firedFrom(book, lot.id)
+    countFiredFromLot(index, lot.id)
   );
 }
 
 /** An overdrawn lot holds nothing, and takes nothing from the others. */
-export function roundsHeld(book: GearBook, lots: readonly Purchase[]): number {
-  return sumBy(lots, lot => Math.max(0, stockOf(book, lot)));
+export function countRoundsHeld(
+  index: GearIndex,
+  lots: readonly Purchase[]
+): number {
+  return sumBy(lots, lot => Math.max(0, getStock(index, lot)));
 }
 
 /** The lot with a correction that makes its stock what the user counted. */
 export function withCountedStock<Lot extends Purchase>(
-  book: GearBook,
+  index: GearIndex,
   lot: Lot,
   counted: number,
   date: PlainDate
 ): Lot {
-  const rounds = counted - stockOf(book, lot);
+  const rounds = counted - getStock(index, lot);
 
   return rounds === 0
     ? lot
@@ -49,7 +54,7 @@ export function withCountedStock<Lot extends Purchase>(
 }
 
 /** In currency units and never rounded. */
-export function lotPricePerRound({
+export function getLotPrice({
   totalPriceCents,
   quantity
 }: Pick<Purchase, 'totalPriceCents' | 'quantity'>): number | undefined {
@@ -59,9 +64,12 @@ export function lotPricePerRound({
 }
 
 /** Where a session's rounds came from, if its own lot ran out. No draw is empty. */
-function drawsOf(book: GearBook, session: Firing): readonly Draw[] | undefined {
-  const others = book.drawsBySession.get(session.id);
-  const lot = others && book.purchases.get(session.ammoLotId ?? '');
+function drawsOf(
+  index: GearIndex,
+  session: Firing
+): readonly Draw[] | undefined {
+  const others = index.drawsBySession.get(session.id);
+  const lot = others && index.purchases.get(session.ammoLotId ?? '');
 
   if (!others || !lot) {
     return undefined;
@@ -73,26 +81,26 @@ function drawsOf(book: GearBook, session: Firing): readonly Draw[] | undefined {
 }
 
 /** The lot that gave most of a session's rounds: the one it names, until that runs out. */
-export function mainLotIdOf(
-  book: GearBook,
+export function findMainLotId(
+  index: GearIndex,
   session: Firing
 ): string | undefined {
-  const draws = drawsOf(book, session);
+  const draws = drawsOf(index, session);
 
   return draws ? maxBy(draws, draw => draw.rounds)?.lot.id : session.ammoLotId;
 }
 
 /** Each round costs what was paid for its lot, or else the price that the session kept. */
-export function pricePerRoundOf(
-  book: GearBook,
+export function getPricePerRound(
+  index: GearIndex,
   session: Firing
 ): number | undefined {
-  const draws = drawsOf(book, session);
+  const draws = drawsOf(index, session);
   const priceOf = (source?: Purchase) =>
-    (source && lotPricePerRound(source)) ?? session.pricePerRound;
+    (source && getLotPrice(source)) ?? session.pricePerRound;
 
   if (!draws) {
-    return priceOf(book.purchases.get(session.ammoLotId ?? ''));
+    return priceOf(index.purchases.get(session.ammoLotId ?? ''));
   }
 
   let paid = 0;
@@ -114,12 +122,12 @@ export function pricePerRoundOf(
  * The ammunition fields of a session, for a lot's id or a profile's. Where no
  * price was paid, the profile's is copied, so that a later one changes nothing.
  */
-export function ammoChoiceOf(
-  book: GearChoices,
+export function getAmmoChoice(
+  index: GearChoices,
   id: string | undefined
 ): Omit<SessionGear, 'firearmId'> {
-  const lot = id ? book.purchases.get(id) : undefined;
-  const profile = book.ammo.get(lot?.ammoProfileId ?? id ?? '');
+  const lot = id ? index.purchases.get(id) : undefined;
+  const profile = index.ammo.get(lot?.ammoProfileId ?? id ?? '');
 
   return {
     ammoLotId: lot?.id,
@@ -130,33 +138,39 @@ export function ammoChoiceOf(
 }
 
 /** Gear that can still be picked, at today's price: for a new session. */
-export function currentGear(book: GearChoices, gear: SessionGear): SessionGear {
-  const firearm = book.firearms.get(gear.firearmId ?? '');
-  const lot = book.purchases.get(gear.ammoLotId ?? '');
-  const profile = book.ammo.get(lot?.ammoProfileId ?? gear.ammoProfileId ?? '');
+export function currentGear(
+  index: GearChoices,
+  gear: SessionGear
+): SessionGear {
+  const firearm = index.firearms.get(gear.firearmId ?? '');
+  const lot = index.purchases.get(gear.ammoLotId ?? '');
+  const profile = index.ammo.get(
+    lot?.ammoProfileId ?? gear.ammoProfileId ?? ''
+  );
   const ammo = [lot, profile].find(each => each && !each.isArchived);
 
   return {
     firearmId: firearm?.isArchived ? undefined : firearm?.id,
-    ...ammoChoiceOf(book, profile?.isArchived ? undefined : ammo?.id)
+    ...getAmmoChoice(index, profile?.isArchived ? undefined : ammo?.id)
   };
 }
 
 /** Once its lot is spent, a new session moves on to the profile's oldest lot with rounds left. */
 export function withStockedLot(
-  book: GearBook,
+  index: GearIndex,
   gear: SessionGear,
   day: PlainDate
 ): SessionGear {
-  const spent = book.purchases.get(gear.ammoLotId ?? '');
+  const spent = index.purchases.get(gear.ammoLotId ?? '');
   const next =
-    spent && stockOf(book, spent) <= 0
-      ? book.purchasesByAmmo
+    spent && getStock(index, spent) <= 0
+      ? index.purchasesByAmmo
           .get(spent.ammoProfileId)
           ?.find(
-            lot => !lot.isArchived && lot.date <= day && stockOf(book, lot) > 0
+            lot =>
+              !lot.isArchived && lot.date <= day && getStock(index, lot) > 0
           )
       : undefined;
 
-  return next ? { ...gear, ...ammoChoiceOf(book, next.id) } : gear;
+  return next ? { ...gear, ...getAmmoChoice(index, next.id) } : gear;
 }

@@ -1,35 +1,50 @@
 import type { PlainDate } from '../dates/plain-date';
-import type { Firearm, Maintenance } from './gear-book';
-import { placeAfter, placeAtStartOf, type RoundLine } from './gear-usage';
+import type { Firearm, Maintenance } from './gear-records';
+import {
+  findOffsetAfter,
+  getOffsetAtDayStart,
+  type FiringHistory
+} from './gear-usage';
 
 type Opening = Pick<Firearm, 'openingRoundCount' | 'openingCountDate'>;
 
-function placeAtEndOf(line: RoundLine, day: PlainDate): number {
-  return placeAfter(line, session => session.day <= day);
+function getOffsetAtDayEnd(history: FiringHistory, day: PlainDate): number {
+  return findOffsetAfter(history, session => session.day <= day);
 }
 
 /** Sessions before a dated opening count are already in it. */
-function openingPlace({ openingCountDate }: Opening, line: RoundLine): number {
-  return openingCountDate ? placeAtStartOf(line, openingCountDate) : 0;
+function getOpeningOffset(
+  { openingCountDate }: Opening,
+  history: FiringHistory
+): number {
+  return openingCountDate ? getOffsetAtDayStart(history, openingCountDate) : 0;
 }
 
-function countAtPlace(
+function countAtOffset(
   firearm: Opening,
-  line: RoundLine,
-  place: number
+  history: FiringHistory,
+  offset: number
 ): number {
-  return (firearm.openingRoundCount ?? 0) + place - openingPlace(firearm, line);
+  return (
+    (firearm.openingRoundCount ?? 0) +
+    offset -
+    getOpeningOffset(firearm, history)
+  );
 }
 
 /** The opening count plus every round since, warm-up included; up to the end of a day if one is given. */
-export function roundCountOf(
+export function getRoundCount(
   firearm: Opening,
-  line: RoundLine,
+  history: FiringHistory,
   day?: PlainDate
 ): number {
   return Math.max(
     0,
-    countAtPlace(firearm, line, day ? placeAtEndOf(line, day) : line.rounds)
+    countAtOffset(
+      firearm,
+      history,
+      day ? getOffsetAtDayEnd(history, day) : history.rounds
+    )
   );
 }
 
@@ -38,30 +53,31 @@ export function roundCountOf(
  * count goes stale when old sessions arrive; the count only places it within
  * its day. With no count, that day's rounds come after it.
  */
-export function placeOfService(
+export function getServiceOffset(
   { date, atRoundCount }: Pick<Maintenance, 'date' | 'atRoundCount'>,
   firearm: Opening,
-  line: RoundLine
+  history: FiringHistory
 ): number {
-  const written = (atRoundCount ?? -Infinity) - countAtPlace(firearm, line, 0);
+  const written =
+    (atRoundCount ?? -Infinity) - countAtOffset(firearm, history, 0);
 
   return Math.min(
-    Math.max(written, placeAtStartOf(line, date)),
-    placeAtEndOf(line, date)
+    Math.max(written, getOffsetAtDayStart(history, date)),
+    getOffsetAtDayEnd(history, date)
   );
 }
 
-export function roundsSinceService(
+export function countRoundsSinceService(
   service: Pick<Maintenance, 'date' | 'atRoundCount'>,
   firearm: Opening,
-  line: RoundLine
+  history: FiringHistory
 ): number {
-  const place = placeOfService(service, firearm, line);
-  const logged = line.rounds - place;
+  const offset = getServiceOffset(service, firearm, history);
+  const logged = history.rounds - offset;
 
   // A service from before the log began was followed by rounds that only the opening count holds.
   return service.atRoundCount !== undefined &&
-    place <= openingPlace(firearm, line)
-    ? Math.max(logged, roundCountOf(firearm, line) - service.atRoundCount)
+    offset <= getOpeningOffset(firearm, history)
+    ? Math.max(logged, getRoundCount(firearm, history) - service.atRoundCount)
     : logged;
 }

@@ -1,9 +1,10 @@
 import { addDays, daysBetween } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
 import type { ServiceInterval } from '../schemas/firearm.schema';
-import type { Firearm, GearBook, Maintenance } from './gear-book';
-import { lineOf } from './gear-usage';
-import { roundsSinceService } from './round-count';
+import type { GearIndex } from './gear-index';
+import type { Firearm, Maintenance } from './gear-records';
+import { getFiringHistory } from './gear-usage';
+import { countRoundsSinceService } from './round-count';
 import { serviceKindKey } from './service-kinds';
 
 /** From this share of an interval on, the service is announced. */
@@ -20,13 +21,13 @@ export interface ServiceStanding {
   state: 'ok' | 'soon' | 'due';
 }
 
-export function serviceStandings(
-  book: GearBook,
+export function listServiceStandings(
+  index: GearIndex,
   firearm: Firearm,
   today: PlainDate
 ): ServiceStanding[] {
-  const line = lineOf(book.usage, firearm.id);
-  const log = book.maintenanceByFirearm.get(firearm.id) ?? [];
+  const history = getFiringHistory(index.usage, firearm.id);
+  const log = index.maintenanceByFirearm.get(firearm.id) ?? [];
 
   return (firearm.serviceIntervals ?? []).map(interval => {
     const { everyRounds, everyDays } = interval;
@@ -48,7 +49,7 @@ export function serviceStandings(
     const date = last[0]?.date ?? interval.since;
     const roundsSince = Math.min(
       ...(last.length > 0 ? last : [{ date }]).map(service =>
-        roundsSinceService(service, firearm, line)
+        countRoundsSinceService(service, firearm, history)
       )
     );
     const daysSince = Math.max(0, daysBetween(date, today));
@@ -70,13 +71,13 @@ export function serviceStandings(
 }
 
 /** The services that are due or nearly so, the most overdue first. */
-export function pendingServices(
-  book: GearBook,
+export function listPendingServices(
+  index: GearIndex,
   today: PlainDate
 ): ServiceStanding[] {
-  return [...book.firearms.values()]
+  return [...index.firearms.values()]
     .filter(firearm => !firearm.isArchived)
-    .flatMap(firearm => serviceStandings(book, firearm, today))
+    .flatMap(firearm => listServiceStandings(index, firearm, today))
     .filter(({ state }) => state !== 'ok')
     .sort((a, b) => b.progress - a.progress);
 }

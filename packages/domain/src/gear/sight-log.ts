@@ -1,4 +1,4 @@
-import type { Sight } from './gear-book';
+import type { Sight } from './gear-records';
 
 export interface Clicks {
   clicksH: number;
@@ -14,7 +14,7 @@ export interface SightStep {
 const ZERO_CLICKS: Clicks = { clicksH: 0, clicksV: 0 };
 
 /** Takes and gives a log that runs oldest first. */
-export function sightSteps(log: readonly Sight[]): SightStep[] {
+export function listSightSteps(log: readonly Sight[]): SightStep[] {
   let net = ZERO_CLICKS;
 
   return log.map(entry => {

@@ -1,15 +1,16 @@
 import type { PlainDate } from '../dates/plain-date';
-import type { GearBook, Licence } from '../gear/gear-book';
-import { stockOf } from '../gear/lots';
+import type { GearIndex } from '../gear/gear-index';
+import type { Licence } from '../gear/gear-records';
+import { getStock } from '../gear/lots';
 import type { Limit } from '../schemas/licence.schema';
 import {
   coverageOf,
   coveredPurchases,
-  limitsOf,
+  listLimits,
   type PurchaseScope
 } from './limits';
 import {
-  standingOf,
+  getStanding,
   type AllowanceReturn,
   type LimitStanding
 } from './standings';
@@ -55,24 +56,24 @@ function firstRise(
 }
 
 /** How much a purchase may be for, or null where no limit covers it. One that is being edited does not count against itself. */
-export function allowanceFor(
-  book: GearBook,
+export function getAllowance(
+  index: GearIndex,
   licence: Licence,
   purchase: PurchaseScope & { id?: string; date: PlainDate }
 ): Allowance | null {
-  const saved = book.purchases.get(purchase.id ?? '');
-  const alreadyGone = saved ? saved.quantity - stockOf(book, saved) : 0;
-  const limits = limitsOf(licence)
-    .filter(limit => coverageOf(book, limit)(purchase))
+  const saved = index.purchases.get(purchase.id ?? '');
+  const alreadyGone = saved ? saved.quantity - getStock(index, saved) : 0;
+  const limits = listLimits(licence)
+    .filter(limit => coverageOf(index, limit)(purchase))
     .map(limit => ({
       limit,
-      others: coveredPurchases(book, licence, limit).filter(
+      others: coveredPurchases(index, licence, limit).filter(
         each => each !== saved
       )
     }));
   const roomsOn = (date: PlainDate): Room[] =>
     limits
-      .map(({ limit, others }) => standingOf(book, limit, others, date))
+      .map(({ limit, others }) => getStanding(index, limit, others, date))
       .filter(({ applies }) => applies)
       .map(standing => ({
         standing,

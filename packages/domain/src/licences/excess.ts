@@ -1,7 +1,8 @@
 import type { PlainDate } from '../dates/plain-date';
-import type { GearBook, Purchase } from '../gear/gear-book';
+import type { GearIndex } from '../gear/gear-index';
+import type { Purchase } from '../gear/gear-records';
 import type { Limit } from '../schemas/licence.schema';
-import { coveredPurchases, limitsOf } from './limits';
+import { coveredPurchases, listLimits } from './limits';
 import { dated, trailingWindows } from './trailing-window';
 
 export interface Excess {
@@ -40,13 +41,13 @@ function runningTotals(limit: Limit, purchases: Purchase[]): number[] {
  * The purchases that took a quota past its limit, each with its largest excess.
  * Being derived, it finds one that two devices made together.
  */
-export function excessByPurchase(book: GearBook): Map<string, Excess> {
+export function findExcesses(index: GearIndex): Map<string, Excess> {
   const excesses = new Map<string, Excess>();
 
-  for (const licence of book.licences.values()) {
-    for (const limit of limitsOf(licence)) {
+  for (const licence of index.licences.values()) {
+    for (const limit of listLimits(licence)) {
       const purchases =
-        limit.basis === 'stock' ? [] : coveredPurchases(book, licence, limit);
+        limit.basis === 'stock' ? [] : coveredPurchases(index, licence, limit);
       const totals = runningTotals(limit, purchases);
 
       purchases.forEach(({ id, quantity }, at) => {

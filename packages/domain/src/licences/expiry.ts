@@ -1,6 +1,6 @@
 import { daysBetween } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
-import type { Licence } from '../gear/gear-book';
+import type { Licence } from '../gear/gear-records';
 
 const EXPIRING_WITHIN_DAYS = 30;
 
@@ -10,7 +10,7 @@ export interface Expiry {
   state: 'valid' | 'expiring' | 'expired';
 }
 
-export function expiryOf(
+export function getExpiry(
   { expiryDate }: Pick<Licence, 'expiryDate'>,
   date: PlainDate
 ): Expiry {

@@ -1,4 +1,5 @@
-import type { GearBook, Licence, Purchase } from '../gear/gear-book';
+import type { GearIndex } from '../gear/gear-index';
+import type { Licence, Purchase } from '../gear/gear-records';
 import { isSameCalibre } from '../gear/calibres';
 import type { Limit } from '../schemas/licence.schema';
 
@@ -7,7 +8,7 @@ export type PurchaseScope = Partial<
 >;
 
 /** The main limit first. Without a period, it spans the licence's own dates. */
-export function limitsOf(licence: Licence): Limit[] {
+export function listLimits(licence: Licence): Limit[] {
   const { purchaseLimit: quantity, limitPeriodDays: days } = licence;
   const extra = licence.extraLimits ?? [];
 
@@ -33,14 +34,14 @@ export function limitsOf(licence: Licence): Limit[] {
  * unknown calibre, or no firearm named where the calibre fits the limit's one.
  */
 export function coverageOf(
-  book: GearBook,
+  index: GearIndex,
   limit: Limit
 ): (purchase: PurchaseScope) => boolean {
-  const firearm = book.firearms.get(limit.firearmId ?? '');
+  const firearm = index.firearms.get(limit.firearmId ?? '');
   const fits = new Map<string, { limit: boolean; firearm: boolean }>();
 
   function fitOf(profileId: string) {
-    const calibre = book.ammo.get(profileId)?.calibre;
+    const calibre = index.ammo.get(profileId)?.calibre;
     const fit = fits.get(profileId) ?? {
       limit:
         isSameCalibre(limit.calibre, calibre) !== Boolean(limit.exceptsCalibre),
@@ -64,11 +65,11 @@ export function coverageOf(
 
 /** Oldest first. */
 export function coveredPurchases(
-  book: GearBook,
+  index: GearIndex,
   licence: Licence,
   limit: Limit
 ): Purchase[] {
-  return (book.purchasesByLicence.get(licence.id) ?? []).filter(
-    coverageOf(book, limit)
+  return (index.purchasesByLicence.get(licence.id) ?? []).filter(
+    coverageOf(index, limit)
   );
 }

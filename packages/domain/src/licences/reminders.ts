@@ -1,8 +1,8 @@
 import { addDays } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
 import { instantAtWallClock, localDayAt } from '../dates/time-zone';
-import type { Licence } from '../gear/gear-book';
-import { expiryOf } from './expiry';
+import type { Licence } from '../gear/gear-records';
+import { getExpiry } from './expiry';
 
 const FIRE_TIME = '10:00:00';
 const CATCH_UP_MS = 60_000;
@@ -34,7 +34,7 @@ export interface ReminderRules {
 }
 
 /** Earliest first. */
-export function remindersOf(
+export function listReminders(
   licence: Licence,
   leadDays: readonly number[]
 ): Reminder[] {
@@ -70,7 +70,7 @@ export function planReminders(rules: ReminderRules): {
   const { licences, leadDays, marks, now, timeZone } = rules;
   const today = localDayAt(now, timeZone);
   const scheduled = licences
-    .flatMap(licence => remindersOf(licence, leadDays))
+    .flatMap(licence => listReminders(licence, leadDays))
     // One that is still awaited survives a flight that skips its day.
     .filter(
       each => (each.date >= today || marks[each.key]) && !wasSent(each, rules)
@@ -98,16 +98,16 @@ export function planReminders(rules: ReminderRules): {
 }
 
 /** For a device that cannot notify: each valid licence's latest reminder that has come up and was not yet seen. */
-export function unseenReminders(
+export function listUnseenReminders(
   licences: readonly Licence[],
   leadDays: readonly number[],
   seenKeys: readonly string[],
   today: PlainDate
 ): Reminder[] {
   return licences
-    .filter(licence => expiryOf(licence, today).state !== 'expired')
+    .filter(licence => getExpiry(licence, today).state !== 'expired')
     .flatMap(licence =>
-      remindersOf(licence, leadDays)
+      listReminders(licence, leadDays)
         .filter(({ date }) => date <= today)
         .slice(-1)
     )

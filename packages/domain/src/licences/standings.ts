@@ -4,10 +4,11 @@ import {
   dayNumber,
   type PlainDate
 } from '../dates/plain-date';
-import type { GearBook, Licence, Purchase } from '../gear/gear-book';
-import { roundsHeld, stockOf } from '../gear/lots';
+import type { GearIndex } from '../gear/gear-index';
+import type { Licence, Purchase } from '../gear/gear-records';
+import { countRoundsHeld, getStock } from '../gear/lots';
 import type { Limit } from '../schemas/licence.schema';
-import { coveredPurchases, limitsOf } from './limits';
+import { coveredPurchases, listLimits } from './limits';
 import { dated, trailingWindows } from './trailing-window';
 
 type LimitOf<Basis> = Extract<Limit, { basis: Basis }>;
@@ -79,7 +80,7 @@ function trailingTally(
 }
 
 function tallyOf(
-  book: GearBook,
+  index: GearIndex,
   limit: Limit,
   purchases: Purchase[],
   date: PlainDate
@@ -110,20 +111,20 @@ function tallyOf(
     }
 
     case 'stock': {
-      const counted = purchases.filter(lot => stockOf(book, lot) > 0);
+      const counted = purchases.filter(lot => getStock(index, lot) > 0);
 
-      return { used: roundsHeld(book, counted), counted, returns: [] };
+      return { used: countRoundsHeld(index, counted), counted, returns: [] };
     }
   }
 }
 
-export function standingOf(
-  book: GearBook,
+export function getStanding(
+  index: GearIndex,
   limit: Limit,
   purchases: Purchase[],
   date: PlainDate
 ): LimitStanding {
-  const tally = tallyOf(book, limit, purchases, date);
+  const tally = tallyOf(index, limit, purchases, date);
 
   return Object.assign(tally, {
     limit,
@@ -134,12 +135,12 @@ export function standingOf(
 }
 
 /** Each of a licence's limits on a day. A trailing one is held to its fullest window that contains the day. */
-export function limitStandings(
-  book: GearBook,
+export function listLimitStandings(
+  index: GearIndex,
   licence: Licence,
   date: PlainDate
 ): LimitStanding[] {
-  return limitsOf(licence).map(limit =>
-    standingOf(book, limit, coveredPurchases(book, licence, limit), date)
+  return listLimits(licence).map(limit =>
+    getStanding(index, limit, coveredPurchases(index, licence, limit), date)
   );
 }

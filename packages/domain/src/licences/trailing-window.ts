@@ -1,5 +1,5 @@
 import { dayNumber } from '../dates/plain-date';
-import type { Purchase } from '../gear/gear-book';
+import type { Purchase } from '../gear/gear-records';
 import { leadingCount } from '../sorted';
 
 export interface Bought {

@@ -1,6 +1,10 @@
 import { z } from 'zod';
-import { gearUsageOf, lineOf, type Firing } from '../gear/gear-usage';
-import { roundCountOf } from '../gear/round-count';
+import {
+  buildGearUsage,
+  getFiringHistory,
+  type Firing
+} from '../gear/gear-usage';
+import { getRoundCount } from '../gear/round-count';
 import { KIND_SCHEMAS, type Data, type Kind } from '../schemas/kinds';
 import { SESSION_SHAPE } from './public-session';
 import {
@@ -28,13 +32,16 @@ export const PUBLIC_KINDS = Object.keys(PUBLIC_SHAPES) as PublicKind[];
 
 /** Gives records as the API and the export show them. Round counts come from the sessions, newest first. */
 export function publicViewOf(sessions: readonly Firing[]) {
-  const usage = gearUsageOf(sessions);
+  const usage = buildGearUsage(sessions);
 
   return (kind: PublicKind, id: string, stored: Fields): Fields => ({
     id,
     ...PUBLIC_SHAPES[kind].toPublic(id, stored),
     ...(kind === 'firearms' && {
-      roundCount: roundCountOf(stored as Data<'firearms'>, lineOf(usage, id))
+      roundCount: getRoundCount(
+        stored as Data<'firearms'>,
+        getFiringHistory(usage, id)
+      )
     })
   });
 }

@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
-import { costLedgerOf } from '../../src/costs/cost-report';
+import { buildCostLedger } from '../../src/costs/cost-report';
 import { periodAt } from '../../src/costs/periods';
-import { sessionCostOf } from '../../src/costs/session-cost';
+import { getSessionCost } from '../../src/costs/session-cost';
 import { addDays } from '../../src/dates/calendar';
 import { localDayAt } from '../../src/dates/time-zone';
-import { lineOf } from '../../src/gear/gear-usage';
-import { ammoChoiceOf, lotPricePerRound } from '../../src/gear/lots';
+import { getFiringHistory } from '../../src/gear/gear-usage';
+import { getAmmoChoice, getLotPrice } from '../../src/gear/lots';
 import {
-  bookOf,
+  buildIndex,
   firing,
   PISTOL,
   purchase,
@@ -19,9 +19,9 @@ import {
   service
 } from '../gear/fixtures';
 
-const shares = (book: ReturnType<typeof bookOf>) =>
-  lineOf(book.usage, PISTOL.id).sessions.map(
-    session => sessionCostOf(book, session).upkeepCents
+const shares = (index: ReturnType<typeof buildIndex>) =>
+  getFiringHistory(index.usage, PISTOL.id).sessions.map(
+    session => getSessionCost(index, session).upkeepCents
   );
 
 test('9.50 for 500 is 0.019 a round, and warm-up shots are paid for', () => {
@@ -31,9 +31,12 @@ test('9.50 for 500 is 0.019 a round, and warm-up shots are paid for', () => {
     ammoLotId: lot.id,
     firearmId: undefined
   });
-  const cost = sessionCostOf(bookOf({ purchases: [lot] }, [session]), session);
+  const cost = getSessionCost(
+    buildIndex({ purchases: [lot] }, [session]),
+    session
+  );
 
-  assert.equal(lotPricePerRound(lot), 0.019);
+  assert.equal(getLotPrice(lot), 0.019);
   assert.equal(cost.ammoCents?.toFixed(6), '123.500000');
   assert.equal(cost.upkeepCents, 0);
 });
@@ -45,24 +48,24 @@ test("a profile's new price leaves an old session alone", () => {
   const session = firing(
     '2026-01-02',
     50,
-    ammoChoiceOf(bookOf(priced(0.2)), RIMFIRE.id)
+    getAmmoChoice(buildIndex(priced(0.2)), RIMFIRE.id)
   );
 
   assert.equal(
-    sessionCostOf(bookOf(priced(0.5), [session]), session).ammoCents,
+    getSessionCost(buildIndex(priced(0.5), [session]), session).ammoCents,
     1000
   );
 });
 
 test('an unknown price stays unknown and out of the averages', () => {
   const unpriced = firing('2026-01-02', 50, { ammoLotId: 'missing' });
-  const book = bookOf({}, [
+  const index = buildIndex({}, [
     unpriced,
     firing('2026-01-03', 50, { pricePerRound: 0.2, firearmId: undefined })
   ]);
-  const total = costLedgerOf(book).totalOf();
+  const total = buildCostLedger(index).getTotal();
 
-  assert.equal(sessionCostOf(book, unpriced).ammoCents, null);
+  assert.equal(getSessionCost(index, unpriced).ammoCents, null);
   assert.deepEqual(
     [
       total.unpricedSessions,
@@ -72,19 +75,19 @@ test('an unknown price stays unknown and out of the averages', () => {
     ],
     [1, 1000, 20, 1000]
   );
-  assert.equal(costLedgerOf(bookOf({})).totalOf().perShotCents, null);
+  assert.equal(buildCostLedger(buildIndex({})).getTotal().perShotCents, null);
 });
 
 test('a 60 € service over 30 sessions costs 60 €', () => {
   const sessions = Array.from({ length: 30 }, (_, at) =>
     firing(addDays('2026-01-02', at), 65)
   );
-  const book = bookOf(
+  const index = buildIndex(
     { maintenance: [service('2026-01-01', { costCents: 6000 })] },
     sessions
   );
 
-  assert.deepEqual(shares(book), Array(30).fill(200));
+  assert.deepEqual(shares(index), Array(30).fill(200));
 });
 
 test('a service reaches to the next paid one, and the last waits for rounds', () => {
@@ -95,15 +98,15 @@ test('a service reaches to the next paid one, and the last waits for rounds', ()
     service('2026-01-06', { costCents: 50 }),
     service('2026-01-08', { costCents: 700 })
   ];
-  const book = bookOf({ maintenance }, [
+  const index = buildIndex({ maintenance }, [
     firing('2026-01-01', 10),
     firing('2026-01-03', 10),
     firing('2026-01-05', 20),
     firing('2026-01-07', 10)
   ]);
 
-  assert.deepEqual(shares(book), [0, 300, 600, 150]);
-  assert.equal(costLedgerOf(book).unspreadCents, 700);
+  assert.deepEqual(shares(index), [0, 300, 600, 150]);
+  assert.equal(buildCostLedger(index).unspreadCents, 700);
 });
 
 test("a service's round count says which of that day's sessions came first", () => {
@@ -113,7 +116,7 @@ test("a service's round count says which of that day's sessions came first", () 
   ];
   const sharesAt = (atRoundCount?: number) =>
     shares(
-      bookOf(
+      buildIndex(
         {
           maintenance: [
             service('2026-01-01', { costCents: 1000, atRoundCount })
@@ -153,12 +156,16 @@ test('shares plus the part not yet spread equal what was paid', () => {
 
   fc.assert(
     fc.property(sessions, services, (fired, maintenance) => {
-      const book = bookOf({ maintenance }, fired);
-      const oneByOne = fired.map(each => sessionCostOf(book, each).upkeepCents);
-      const { totalOf, unspreadCents } = costLedgerOf(book);
-      const spread = totalOf().upkeepCents;
+      const index = buildIndex({ maintenance }, fired);
+      const oneByOne = fired.map(
+        each => getSessionCost(index, each).upkeepCents
+      );
+      const { getTotal, unspreadCents } = buildCostLedger(index);
+      const spread = getTotal().upkeepCents;
       const byMonth = [0, 1].map(at =>
-        totalOf(periodAt({ today: '2028-02-20', firstWeekday: 1 }, 'month', at))
+        getTotal(
+          periodAt({ today: '2028-02-20', firstWeekday: 1 }, 'month', at)
+        )
       );
 
       assert.equal(
@@ -185,8 +192,8 @@ function periods(
   today: string,
   firstWeekday = 1
 ) {
-  const { totalOf } = costLedgerOf(
-    bookOf(
+  const { getTotal } = buildCostLedger(
+    buildIndex(
       {},
       days.map(day => firing(day, 1, { pricePerRound: 1 }))
     )
@@ -194,7 +201,7 @@ function periods(
 
   return [-1, 0]
     .map(offset => periodAt({ today, firstWeekday }, unit, offset))
-    .map(period => [period.from, period.to, totalOf(period).totalCents]);
+    .map(period => [period.from, period.to, getTotal(period).totalCents]);
 }
 
 test('a Sunday ends a week that starts on Monday, and opens one that starts on Sunday', () => {

@@ -1,10 +1,10 @@
-import {
-  gearBookOf,
-  type GearRecords,
-  type Licence,
-  type Purchase
-} from '../../src/gear/gear-book';
-import { gearUsageOf, type Firing } from '../../src/gear/gear-usage';
+import { buildGearIndex } from '../../src/gear/gear-index';
+import type {
+  GearRecords,
+  Licence,
+  Purchase
+} from '../../src/gear/gear-records';
+import { buildGearUsage, type Firing } from '../../src/gear/gear-usage';
 import { newestFirst } from '../../src/sessions/session-summary';
 
 export const SEED = { seed: 2026, numRuns: 300 };
@@ -74,8 +74,11 @@ export function licence(rest: Partial<Licence> = {}): Licence {
   };
 }
 
-export function bookOf(records: Partial<GearRecords>, sessions: Firing[] = []) {
-  return gearBookOf(
+export function buildIndex(
+  records: Partial<GearRecords>,
+  sessions: Firing[] = []
+) {
+  return buildGearIndex(
     {
       firearms: [PISTOL],
       ammo: [RIMFIRE],
@@ -85,6 +88,6 @@ export function bookOf(records: Partial<GearRecords>, sessions: Firing[] = []) {
       licences: [],
       ...records
     },
-    gearUsageOf(sessions.slice().sort(newestFirst))
+    buildGearUsage(sessions.slice().sort(newestFirst))
   );
 }

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isInUse } from '../../src/gear/gear-book';
+import { isInUse } from '../../src/gear/gear-index';
 import { lastUsedGear } from '../../src/gear/last-used-gear';
 import { compareLots } from '../../src/gear/lot-comparison';
 import { currentGear } from '../../src/gear/lots';
-import { sightSteps } from '../../src/gear/sight-log';
-import { percentOfSoundSpeed, velocityBandOf } from '../../src/gear/velocity';
-import { bookOf, firing, PISTOL, purchase, RIMFIRE } from './fixtures';
+import { listSightSteps } from '../../src/gear/sight-log';
+import { percentOfSoundSpeed, getVelocityBand } from '../../src/gear/velocity';
+import { buildIndex, firing, PISTOL, purchase, RIMFIRE } from './fixtures';
 
 const disciplineCode = '25m-pistol' as const;
 
 test('acceptance check 9: 320 m/s is transonic', () => {
-  assert.deepEqual([314, 314.7, 320, 360.2, 361].map(velocityBandOf), [
+  assert.deepEqual([314, 314.7, 320, 360.2, 361].map(getVelocityBand), [
     'subsonic',
     'transonic',
     'transonic',
@@ -28,8 +28,8 @@ test("net clicks restart at a new zero, in the order of the day's entries", () =
     { ...entry, id: 'b', sequence: 2, clicksH: 1, clicksV: 0, isZero: true },
     { ...entry, id: 'c', sequence: 1, clicksH: 3, clicksV: -2 }
   ];
-  const steps = sightSteps(
-    bookOf({ sights }).sightsByFirearm.get(PISTOL.id) ?? []
+  const steps = listSightSteps(
+    buildIndex({ sights }).sightsByFirearm.get(PISTOL.id) ?? []
   );
 
   assert.deepEqual(
@@ -71,14 +71,14 @@ test("a new session drops archived gear and takes today's price", () => {
     isArchived: true,
     totalPriceCents: 500
   });
-  const book = bookOf({
+  const index = buildIndex({
     firearms: [{ ...PISTOL, isArchived: true }],
     ammo: [{ ...RIMFIRE, pricePerRound: 0.3 }],
     purchases: [lot]
   });
 
   assert.deepEqual(
-    currentGear(book, { firearmId: PISTOL.id, ammoLotId: lot.id }),
+    currentGear(index, { firearmId: PISTOL.id, ammoLotId: lot.id }),
     {
       firearmId: undefined,
       ammoLotId: undefined,
@@ -90,17 +90,17 @@ test("a new session drops archived gear and takes today's price", () => {
 
 test('gear that history names is in use', () => {
   const lot = purchase('2026-01-01', 50);
-  const uses = (book: ReturnType<typeof bookOf>) => [
-    isInUse(book, 'firearms', PISTOL.id),
-    isInUse(book, 'ammo', RIMFIRE.id),
-    isInUse(book, 'purchases', lot.id),
-    isInUse(book, 'licences', 'licence')
+  const uses = (index: ReturnType<typeof buildIndex>) => [
+    isInUse(index, 'firearms', PISTOL.id),
+    isInUse(index, 'ammo', RIMFIRE.id),
+    isInUse(index, 'purchases', lot.id),
+    isInUse(index, 'licences', 'licence')
   ];
 
-  assert.deepEqual(uses(bookOf({})), [false, false, false, false]);
+  assert.deepEqual(uses(buildIndex({})), [false, false, false, false]);
   assert.deepEqual(
     uses(
-      bookOf({ purchases: [lot] }, [
+      buildIndex({ purchases: [lot] }, [
         firing('2026-01-02', 1, { ammoLotId: lot.id })
       ])
     ),
@@ -123,7 +123,7 @@ function group(
 }
 
 test("a lot's mean radius weighs each session by its shots", () => {
-  const [comparison] = compareLots(bookOf({}), [
+  const [comparison] = compareLots(buildIndex({}), [
     group('a', 60, 10),
     group('a', 20, 14),
     group('a', 3, 1),
@@ -146,10 +146,10 @@ test('a session that names a spent lot is a group of the lot that gave most of i
     ...group(old.id, 60, radius),
     shotAt: at
   }));
-  const book = bookOf({ purchases: [old, next] }, sessions);
+  const index = buildIndex({ purchases: [old, next] }, sessions);
 
   assert.deepEqual(
-    compareLots(book, sessions)[0]?.lots.map(lot => [
+    compareLots(index, sessions)[0]?.lots.map(lot => [
       lot.lotId,
       lot.meanRadiusMm
     ]),
@@ -162,7 +162,7 @@ test('a session that names a spent lot is a group of the lot that gave most of i
 
 test('a lot is called best only when its lead is beyond chance, from the same firearm', () => {
   const best = (...groups: ReturnType<typeof group>[]) =>
-    compareLots(bookOf({}), groups)[0]?.bestLotId;
+    compareLots(buildIndex({}), groups)[0]?.bestLotId;
 
   assert.equal(best(group('a', 60, 10), group('b', 60, 11)), null);
   assert.equal(best(group('a', 600, 10), group('b', 600, 11)), 'a');

@@ -2,18 +2,26 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
-import { costLedgerOf } from '../../src/costs/cost-report';
-import { sessionCostOf } from '../../src/costs/session-cost';
+import { buildCostLedger } from '../../src/costs/cost-report';
+import { getSessionCost } from '../../src/costs/session-cost';
 import { addDays } from '../../src/dates/calendar';
-import {
-  isInUse,
-  type GearBook,
-  type Purchase
-} from '../../src/gear/gear-book';
+import { isInUse, type GearIndex } from '../../src/gear/gear-index';
+import type { Purchase } from '../../src/gear/gear-records';
 import type { Firing } from '../../src/gear/gear-usage';
-import { stockOf, withCountedStock, withStockedLot } from '../../src/gear/lots';
-import { allowanceFor } from '../../src/licences/allowance';
-import { bookOf, firing, licence, purchase, RIMFIRE, SEED } from './fixtures';
+import {
+  getStock,
+  withCountedStock,
+  withStockedLot
+} from '../../src/gear/lots';
+import { getAllowance } from '../../src/licences/allowance';
+import {
+  buildIndex,
+  firing,
+  licence,
+  purchase,
+  RIMFIRE,
+  SEED
+} from './fixtures';
 
 const lotless = (day: string, rounds: number) =>
   firing(day, rounds, { ammoProfileId: RIMFIRE.id });
@@ -22,14 +30,14 @@ const naming = (lot: Purchase, day: string, rounds: number) =>
   firing(day, rounds, { ammoLotId: lot.id });
 
 function stocks(purchases: Purchase[], sessions: Firing[]): number[] {
-  const book = bookOf({ purchases }, sessions);
+  const index = buildIndex({ purchases }, sessions);
 
-  return purchases.map(lot => stockOf(book, lot));
+  return purchases.map(lot => getStock(index, lot));
 }
 
-const ammoCosts = (book: GearBook, sessions: Firing[]) =>
+const ammoCosts = (index: GearIndex, sessions: Firing[]) =>
   sessions.map(each => {
-    const { ammoCents } = sessionCostOf(book, each);
+    const { ammoCents } = getSessionCost(index, each);
 
     return ammoCents && Math.round(ammoCents);
   });
@@ -64,10 +72,12 @@ test('sessions with and without a lot share the stock', () => {
 });
 
 test('it frees a cap on stock held', () => {
-  const book = bookOf({ purchases: [JANUARY] }, [lotless('2026-01-02', 60)]);
+  const index = buildIndex({ purchases: [JANUARY] }, [
+    lotless('2026-01-02', 60)
+  ]);
   const held = licence({ extraLimits: [{ basis: 'stock', quantity: 150 }] });
 
-  assert.equal(allowanceFor(book, held, { date: '2026-01-03' })?.allowed, 110);
+  assert.equal(getAllowance(index, held, { date: '2026-01-03' })?.allowed, 110);
 });
 
 test('sessions that keep naming a spent lot draw on the next, at its price', () => {
@@ -77,15 +87,15 @@ test('sessions that keep naming a spent lot draw on the next, at its price', () 
     naming(spent, '2026-03-01', 50),
     naming(spent, '2026-03-03', 40)
   ];
-  const book = bookOf(
+  const index = buildIndex(
     { purchases: [spent, { ...MARCH, totalPriceCents: 2000 }] },
     sessions
   );
   const held = licence({ extraLimits: [{ basis: 'stock', quantity: 150 }] });
 
-  assert.deepEqual([stockOf(book, spent), stockOf(book, MARCH)], [0, 30]);
-  assert.equal(allowanceFor(book, held, { date: '2026-03-04' })?.allowed, 120);
-  assert.deepEqual(ammoCosts(book, sessions), [800, 200 + 600, 800]);
+  assert.deepEqual([getStock(index, spent), getStock(index, MARCH)], [0, 30]);
+  assert.equal(getAllowance(index, held, { date: '2026-03-04' })?.allowed, 120);
+  assert.deepEqual(ammoCosts(index, sessions), [800, 200 + 600, 800]);
 });
 
 test('rounds from a lot with no price have an unknown cost', () => {
@@ -95,7 +105,7 @@ test('rounds from a lot with no price have an unknown cost', () => {
   ];
   const costs = (january?: number, march?: number) =>
     ammoCosts(
-      bookOf(
+      buildIndex(
         {
           purchases: [
             { ...JANUARY, totalPriceCents: january },
@@ -114,7 +124,7 @@ test('rounds from a lot with no price have an unknown cost', () => {
 test('a lot that prices a session is in use, though none names it', () => {
   const isMarchInUse = (rounds: number) =>
     isInUse(
-      bookOf({ purchases: [JANUARY, MARCH] }, [
+      buildIndex({ purchases: [JANUARY, MARCH] }, [
         naming(JANUARY, '2026-03-01', rounds)
       ]),
       'purchases',
@@ -139,9 +149,9 @@ test('firing all that was bought costs what was paid, whichever lot the sessions
       const sessions = boxes.map(({ rounds, named }) =>
         naming(lots[named % lots.length] as Purchase, '2026-02-01', rounds)
       );
-      const { ammoCents } = costLedgerOf(
-        bookOf({ purchases: lots }, sessions)
-      ).totalOf();
+      const { ammoCents } = buildCostLedger(
+        buildIndex({ purchases: lots }, sessions)
+      ).getTotal();
 
       assert.equal(
         Math.round(ammoCents),
@@ -231,9 +241,14 @@ test('a count sets the stock of its own lot and moves no other', () => {
           sessions.push(naming(lots[at] as Purchase, date, rounds));
         } else {
           const expected = stocks(lots, sessions).fill(rounds, at, at + 1);
-          const book = bookOf({ purchases: lots }, sessions);
+          const index = buildIndex({ purchases: lots }, sessions);
 
-          lots[at] = withCountedStock(book, lots[at] as Purchase, rounds, date);
+          lots[at] = withCountedStock(
+            index,
+            lots[at] as Purchase,
+            rounds,
+            date
+          );
           assert.deepEqual(stocks(lots, sessions), expected);
         }
       });
@@ -245,7 +260,7 @@ test('a count sets the stock of its own lot and moves no other', () => {
 test('a new session moves on from a spent lot once another was bought', () => {
   const lotOn = (day: string, fired: number) =>
     withStockedLot(
-      bookOf({ purchases: [JANUARY, MARCH] }, [
+      buildIndex({ purchases: [JANUARY, MARCH] }, [
         naming(JANUARY, '2026-01-02', fired)
       ]),
       { ammoLotId: JANUARY.id },

@@ -3,17 +3,31 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../../src/dates/calendar';
-import type { Firearm, Maintenance } from '../../src/gear/gear-book';
-import { lineOf, roundsFired, type Firing } from '../../src/gear/gear-usage';
-import { stockOf, withCountedStock } from '../../src/gear/lots';
-import { roundCountOf } from '../../src/gear/round-count';
-import { pendingServices, serviceStandings } from '../../src/gear/service-due';
-import { bookOf, firing, PISTOL, purchase, SEED, service } from './fixtures';
+import type { Firearm, Maintenance } from '../../src/gear/gear-records';
+import {
+  getFiringHistory,
+  roundsFired,
+  type Firing
+} from '../../src/gear/gear-usage';
+import { getStock, withCountedStock } from '../../src/gear/lots';
+import { getRoundCount } from '../../src/gear/round-count';
+import {
+  listPendingServices,
+  listServiceStandings
+} from '../../src/gear/service-due';
+import {
+  buildIndex,
+  firing,
+  PISTOL,
+  purchase,
+  SEED,
+  service
+} from './fixtures';
 
 function count(firearm: Partial<Firearm>, sessions: Firing[], day?: string) {
-  return roundCountOf(
+  return getRoundCount(
     firearm,
-    lineOf(bookOf({}, sessions).usage, PISTOL.id),
+    getFiringHistory(buildIndex({}, sessions).usage, PISTOL.id),
     day
   );
 }
@@ -44,16 +58,16 @@ test('a dated opening count leaves earlier sessions out', () => {
 
 test('stock may go negative, and a count corrects it', () => {
   const lot = purchase('2026-01-01', 50);
-  const book = bookOf({ purchases: [lot] }, [
+  const index = buildIndex({ purchases: [lot] }, [
     firing('2026-01-02', 65, { ammoLotId: lot.id })
   ]);
-  const counted = withCountedStock(book, lot, 10, '2026-01-03');
+  const counted = withCountedStock(index, lot, 10, '2026-01-03');
 
-  assert.equal(stockOf(book, lot), -15);
+  assert.equal(getStock(index, lot), -15);
   assert.deepEqual(counted.corrections, [
     { date: '2026-01-03', rounds: 25, counted: 10 }
   ]);
-  assert.equal(stockOf(book, counted), 10);
+  assert.equal(getStock(index, counted), 10);
 });
 
 test('round count and stock follow any edit, and return after its reverse', () => {
@@ -71,7 +85,7 @@ test('round count and stock follow any edit, and return after its reverse', () =
     .map(fields => firing(fields.day, 0, fields));
   const figures = (sessions: Firing[]) => [
     count(opening, sessions),
-    stockOf(bookOf({}, sessions), lot)
+    getStock(buildIndex({}, sessions), lot)
   ];
   const byHand = (sessions: Firing[]) => [
     77 +
@@ -122,8 +136,8 @@ function standing(
   today: string,
   firearm = SERVICED
 ) {
-  const [found] = serviceStandings(
-    bookOf({ maintenance }, sessions),
+  const [found] = listServiceStandings(
+    buildIndex({ maintenance }, sessions),
     firearm,
     today
   );
@@ -186,7 +200,8 @@ test('rounds in the opening count that followed a service count toward the next'
 
 test('an archived firearm is never due', () => {
   const due = (firearm: Firearm) =>
-    pendingServices(bookOf({ firearms: [firearm] }), '2027-01-01').length;
+    listPendingServices(buildIndex({ firearms: [firearm] }), '2027-01-01')
+      .length;
 
   assert.deepEqual(
     [due(SERVICED), due({ ...SERVICED, isArchived: true })],

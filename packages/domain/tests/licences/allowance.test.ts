@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { dateOfDayNumber } from '../../src/dates/plain-date';
-import type { Licence, Purchase } from '../../src/gear/gear-book';
-import { allowanceFor } from '../../src/licences/allowance';
-import { excessByPurchase } from '../../src/licences/excess';
-import { limitsOf } from '../../src/licences/limits';
-import { limitStandings } from '../../src/licences/standings';
+import type { Licence, Purchase } from '../../src/gear/gear-records';
+import { getAllowance } from '../../src/licences/allowance';
+import { findExcesses } from '../../src/licences/excess';
+import { listLimits } from '../../src/licences/limits';
+import { listLimitStandings } from '../../src/licences/standings';
 import {
-  bookOf,
+  buildIndex,
   firing,
   licence,
   PISTOL,
@@ -26,9 +26,9 @@ function allowed(
   date: string,
   rest: Partial<Purchase> = {}
 ) {
-  const book = bookOf({ purchases, ammo: [RIMFIRE, NINE] });
+  const index = buildIndex({ purchases, ammo: [RIMFIRE, NINE] });
 
-  return allowanceFor(book, held, { ammoProfileId: RIMFIRE.id, date, ...rest })
+  return getAllowance(index, held, { ammoProfileId: RIMFIRE.id, date, ...rest })
     ?.allowed;
 }
 
@@ -52,7 +52,8 @@ test('900 bought on 1 June 2026 count on 31 May 2027 and are free on 1 June', ()
   assert.equal(allowed(YEARLY, purchases, '2027-05-31'), 100);
   assert.equal(allowed(YEARLY, purchases, '2027-06-01'), 1000);
   assert.deepEqual(
-    limitStandings(bookOf({ purchases }), YEARLY, '2026-07-01')[0]?.returns,
+    listLimitStandings(buildIndex({ purchases }), YEARLY, '2026-07-01')[0]
+      ?.returns,
     [{ date: '2027-06-01', remaining: 1000 }]
   );
 });
@@ -118,7 +119,8 @@ test('a calendar-year limit returns on 1 January', () => {
   assert.equal(allowed(held, purchases, '2026-01-01'), 20);
   assert.equal(allowed(held, purchases, '2027-01-01'), 100);
   assert.deepEqual(
-    limitStandings(bookOf({ purchases }), held, '2026-12-31')[0]?.returns,
+    listLimitStandings(buildIndex({ purchases }), held, '2026-12-31')[0]
+      ?.returns,
     [{ date: '2027-01-01', remaining: 100 }]
   );
 });
@@ -177,14 +179,14 @@ test('the tightest limit decides, and firing frees a stock cap', () => {
     extraLimits: [{ basis: 'stock', quantity: 150 } as const]
   };
   const lot = purchase('2026-06-01', 140);
-  const book = bookOf({ purchases: [lot] }, [
+  const index = buildIndex({ purchases: [lot] }, [
     firing('2026-06-02', 60, { ammoLotId: lot.id })
   ]);
-  const allowance = allowanceFor(book, held, { date: '2026-06-03' });
+  const allowance = getAllowance(index, held, { date: '2026-06-03' });
 
   assert.equal(allowance?.allowed, 70);
   assert.equal(allowance?.tightest.basis, 'stock');
-  assert.equal(allowanceFor(book, held, lot)?.allowed, 210);
+  assert.equal(getAllowance(index, held, lot)?.allowed, 210);
 });
 
 test('an excess that two devices made between them is found', () => {
@@ -199,16 +201,19 @@ test('an excess that two devices made between them is found', () => {
   });
 
   for (const held of [YEARLY, calendar]) {
-    const book = bookOf({
+    const index = buildIndex({
       purchases: [...purchases, purchase('2027-07-01', 80)],
       licences: [held]
     });
 
     assert.deepEqual(
-      [...excessByPurchase(book)],
-      [[late.id, { rounds: 60, limit: limitsOf(held)[0] }]]
+      [...findExcesses(index)],
+      [[late.id, { rounds: 60, limit: listLimits(held)[0] }]]
     );
-    assert.equal(limitStandings(book, held, '2026-06-04')[0]?.remaining, -60);
+    assert.equal(
+      listLimitStandings(index, held, '2026-06-04')[0]?.remaining,
+      -60
+    );
   }
 });
 
@@ -238,8 +243,8 @@ test('the allowance and its returns equal a brute-force search of all windows', 
           purchase(dateOfDayNumber(at), quantity)
         );
         const held = licence({ purchaseLimit: 1000, limitPeriodDays: days });
-        const [standing] = limitStandings(
-          bookOf({ purchases }),
+        const [standing] = listLimitStandings(
+          buildIndex({ purchases }),
           held,
           dateOfDayNumber(today)
         );

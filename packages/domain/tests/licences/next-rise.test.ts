@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../../src/dates/calendar';
-import type { Purchase } from '../../src/gear/gear-book';
-import { allowanceFor } from '../../src/licences/allowance';
+import type { Purchase } from '../../src/gear/gear-records';
+import { getAllowance } from '../../src/licences/allowance';
 import type { Limit } from '../../src/schemas/licence.schema';
-import { bookOf, licence, purchase, SEED } from '../gear/fixtures';
+import { buildIndex, licence, purchase, SEED } from '../gear/fixtures';
 
 function allowance(extraLimits: Limit[], purchases: Purchase[], date: string) {
-  return allowanceFor(bookOf({ purchases }), licence({ extraLimits }), {
+  return getAllowance(buildIndex({ purchases }), licence({ extraLimits }), {
     date
   });
 }

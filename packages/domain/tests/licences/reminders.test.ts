@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { expiryOf } from '../../src/licences/expiry';
+import { getExpiry } from '../../src/licences/expiry';
 import {
   MAX_SCHEDULED_REMINDERS,
   planReminders,
-  unseenReminders,
+  listUnseenReminders,
   type ReminderRules
 } from '../../src/licences/reminders';
 import { licence } from '../gear/fixtures';
@@ -32,7 +32,7 @@ function times(given: ReminderRules): string[] {
 
 test('a licence is valid through its expiry date, and expiring from 30 days before', () => {
   const states = ['2028-02-13', '2028-02-14', '2028-03-15', '2028-03-16'].map(
-    date => expiryOf({ expiryDate: '2028-03-15' }, date)
+    date => getExpiry({ expiryDate: '2028-03-15' }, date)
   );
 
   assert.deepEqual(states, [
@@ -113,7 +113,7 @@ test('only the soonest reminders are handed to the system', () => {
 
 test('without notifications the latest reminder waits in the app until it is seen', () => {
   const unseen = (today: string, seen: string[] = []) =>
-    unseenReminders(
+    listUnseenReminders(
       [licence({ expiryDate: '2027-02-20' })],
       [60, 30, 7],
       seen,

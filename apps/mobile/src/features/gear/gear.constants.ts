@@ -1,7 +1,3 @@
-import type { GearRecords } from '@shooting/domain/gear/gear-book';
-
-export type GearKind = keyof GearRecords;
-
 export const GEAR_TABS = [
   'firearms',
   'ammo',

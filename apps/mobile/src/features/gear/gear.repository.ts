@@ -1,26 +1,20 @@
 import {
-  gearBookOf,
-  type GearBook,
-  type GearRecords
-} from '@shooting/domain/gear/gear-book';
-import { gearUsageOf } from '@shooting/domain/gear/gear-usage';
-import type { Data } from '@shooting/domain/schemas/kinds';
+  buildGearIndex,
+  type GearIndex
+} from '@shooting/domain/gear/gear-index';
+import type { GearRecords } from '@shooting/domain/gear/gear-records';
+import { buildGearUsage } from '@shooting/domain/gear/gear-usage';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
-import type {
-  RecordStore,
-  RecordWrite,
-  Undo
-} from '@shooting/sync/store/record-store';
-import type { GearKind } from '@/features/gear/gear.constants';
+import type { RecordStore, Undo } from '@shooting/sync/store/record-store';
 
-interface KeptBook {
+interface KeptIndex {
   records: GearRecords;
   sessions: readonly SessionSummary[];
-  book: GearBook;
+  index: GearIndex;
 }
 
-const keptBooks = new WeakMap<RecordStore, KeptBook>();
+const keptIndexes = new WeakMap<RecordStore, KeptIndex>();
 
 export function readGearRecords(store: RecordStore): GearRecords {
   return {
@@ -33,39 +27,27 @@ export function readGearRecords(store: RecordStore): GearRecords {
   };
 }
 
-/** One book for every screen. The sessions are gone through again only after one of them changes. */
-export function readGearBook(store: RecordStore): GearBook {
-  const kept = keptBooks.get(store);
+/** One index for every screen. The sessions are gone through again only after one of them changes. */
+export function readGearIndex(store: RecordStore): GearIndex {
+  const kept = keptIndexes.get(store);
   const records = readGearRecords(store);
   const sessions = store.summaries.all();
-  const usage = kept?.sessions === sessions ? kept.book.usage : undefined;
-  const kinds = Object.keys(records) as GearKind[];
+  const usage = kept?.sessions === sessions ? kept.index.usage : undefined;
+  const kinds = Object.keys(records) as (keyof GearRecords)[];
 
   if (
     kept &&
     usage &&
     kinds.every(kind => kept.records[kind] === records[kind])
   ) {
-    return kept.book;
+    return kept.index;
   }
 
-  const book = gearBookOf(records, usage ?? gearUsageOf(sessions));
+  const index = buildGearIndex(records, usage ?? buildGearUsage(sessions));
 
-  keptBooks.set(store, { records, sessions, book });
+  keptIndexes.set(store, { records, sessions, index });
 
-  return book;
-}
-
-/** Lays fields over the latest copy, so that those a form does not show are kept. */
-export function saveFields<K extends GearKind>(
-  store: RecordStore,
-  kind: K,
-  id: string,
-  fields: Partial<Data<K>>
-): Promise<Undo> {
-  const data: object = { ...store.get(kind, id), ...fields };
-
-  return store.saveMany([{ kind, id, data } as RecordWrite]);
+  return index;
 }
 
 /** Changes the firearm, the ammunition or both; a part that is not given stays as it is. */

@@ -1,35 +1,37 @@
 import type { PlainDate } from '@shooting/domain/dates/plain-date';
-import type { GearBook } from '@shooting/domain/gear/gear-book';
-import { lotPricePerRound } from '@shooting/domain/gear/lots';
+import type { GearIndex } from '@shooting/domain/gear/gear-index';
+import { getLotPrice } from '@shooting/domain/gear/lots';
 import { isPellet, isSameCalibre } from '@shooting/domain/gear/calibres';
-import { pickable, reversed, sole } from '@/features/gear/gear.utils';
+import { filterPickable, reversed, findSole } from '@/lib/lists';
 
 const CARTRIDGE_BOXES = [50, 100, 500];
 const PELLET_TINS = [500, 1000, 5000];
 
 /** What was bought last, or the only profile there is. */
-export function suggestedAmmoId(book: GearBook): string | undefined {
-  const profiles = pickable([...book.ammo.values()]);
+export function suggestedAmmoId(index: GearIndex): string | undefined {
+  const profiles = filterPickable([...index.ammo.values()]);
 
   return (
-    reversed([...book.purchases.values()]).find(({ ammoProfileId }) =>
+    reversed([...index.purchases.values()]).find(({ ammoProfileId }) =>
       profiles.some(({ id }) => id === ammoProfileId)
-    )?.ammoProfileId ?? sole(profiles)?.id
+    )?.ammoProfileId ?? findSole(profiles)?.id
   );
 }
 
 /** The firearm that this ammunition was last bought for, or the only one that takes it. */
 export function suggestedFirearmId(
-  book: GearBook,
+  index: GearIndex,
   ammoId: string | undefined
 ): string | undefined {
-  const calibre = book.ammo.get(ammoId ?? '')?.calibre;
-  const firearms = pickable([...book.firearms.values()]);
-  const lastId = book.purchasesByAmmo.get(ammoId ?? '')?.at(-1)?.firearmId;
+  const calibre = index.ammo.get(ammoId ?? '')?.calibre;
+  const firearms = filterPickable([...index.firearms.values()]);
+  const lastId = index.purchasesByAmmo.get(ammoId ?? '')?.at(-1)?.firearmId;
 
   return (
     firearms.find(({ id }) => id === lastId) ??
-    sole(firearms.filter(firearm => isSameCalibre(firearm.calibre, calibre)))
+    findSole(
+      firearms.filter(firearm => isSameCalibre(firearm.calibre, calibre))
+    )
   )?.id;
 }
 
@@ -39,13 +41,13 @@ export function suggestedFirearmId(
  * choose, so that cartridges never escape a limit by default.
  */
 export function suggestedLicenceId(
-  book: GearBook,
+  index: GearIndex,
   ammoId: string | undefined,
   date: PlainDate
 ): string | null | undefined {
-  const licences = pickable([...book.licences.values()]);
-  const last = book.purchasesByAmmo.get(ammoId ?? '')?.at(-1);
-  const firearm = book.firearms.get(suggestedFirearmId(book, ammoId) ?? '');
+  const licences = filterPickable([...index.licences.values()]);
+  const last = index.purchasesByAmmo.get(ammoId ?? '')?.at(-1);
+  const firearm = index.firearms.get(suggestedFirearmId(index, ammoId) ?? '');
 
   if (licences.length === 0) {
     return null;
@@ -59,7 +61,7 @@ export function suggestedLicenceId(
     return known;
   }
 
-  if (isPellet(book.ammo.get(ammoId ?? '')?.calibre)) {
+  if (isPellet(index.ammo.get(ammoId ?? '')?.calibre)) {
     return null;
   }
 
@@ -69,19 +71,19 @@ export function suggestedLicenceId(
   }
 
   return (
-    sole(licences) ??
-    sole(licences.filter(({ expiryDate }) => expiryDate >= date))
+    findSole(licences) ??
+    findSole(licences.filter(({ expiryDate }) => expiryDate >= date))
   )?.id;
 }
 
 /** What was bought of this ammunition lately and the usual boxes, less those over the allowance, which is offered in their place. */
 export function suggestedQuantities(
-  book: GearBook,
+  index: GearIndex,
   ammoId: string | undefined,
   allowed = Infinity
 ): number[] {
-  const lots = book.purchasesByAmmo.get(ammoId ?? '') ?? [];
-  const boxes = isPellet(book.ammo.get(ammoId ?? '')?.calibre)
+  const lots = index.purchasesByAmmo.get(ammoId ?? '') ?? [];
+  const boxes = isPellet(index.ammo.get(ammoId ?? '')?.calibre)
     ? PELLET_TINS
     : CARTRIDGE_BOXES;
   const quantities = [...lots.slice(-2).map(lot => lot.quantity), ...boxes].map(
@@ -95,16 +97,16 @@ export function suggestedQuantities(
 
 /** The quantity at the price that was last paid for this ammunition, or else at its profile's. */
 export function suggestedTotalCents(
-  book: GearBook,
+  index: GearIndex,
   ammoId: string | undefined,
   quantity: number
 ): number | undefined {
-  const paid = reversed(book.purchasesByAmmo.get(ammoId ?? '')).find(
+  const paid = reversed(index.purchasesByAmmo.get(ammoId ?? '')).find(
     lot => lot.totalPriceCents
   );
   const price = paid
-    ? lotPricePerRound(paid)
-    : book.ammo.get(ammoId ?? '')?.pricePerRound;
+    ? getLotPrice(paid)
+    : index.ammo.get(ammoId ?? '')?.pricePerRound;
 
   return price && quantity > 0 ? Math.round(price * quantity * 100) : undefined;
 }

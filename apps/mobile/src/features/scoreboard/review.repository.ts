@@ -19,7 +19,7 @@ import type {
   RecordWrite,
   Undo
 } from '@shooting/sync/store/record-store';
-import { readGearBook } from '@/features/gear/gear.repository';
+import { readGearIndex } from '@/features/gear/gear.repository';
 
 /** The user's layer, with the shots that it was made on. */
 export type SessionEdits = Pick<Session, 'edits' | 'unscoredRounds' | 'shots'>;
@@ -99,7 +99,7 @@ function withUsualGear(
 
   return {
     ...session,
-    ...(origin?.isBackfill ? gear : currentGear(readGearBook(store), gear))
+    ...(origin?.isBackfill ? gear : currentGear(readGearIndex(store), gear))
   };
 }
 

@@ -26,6 +26,7 @@ export const common = {
     search: 'Search',
     seeAll: 'See all',
     share: 'Share',
+    showMore: 'Show more',
     undo: 'Undo'
   },
   word: {
@@ -37,6 +38,7 @@ export const common = {
     none: 'None',
     notes: 'Notes',
     optional: 'optional',
+    suggestions: 'Suggestions: {{field}}',
     today: 'Today',
     unknown: 'Unknown'
   },
@@ -57,6 +59,18 @@ export const common = {
     scoreboard: 'Scoreboard link',
     sync: 'Sync',
     settings: 'Settings'
+  },
+  record: {
+    archive: 'Archive',
+    unarchive: 'Restore from archive',
+    archiveHint: 'Leaves the pickers. History keeps it.',
+    inUseHint: 'Other records name it, so it is archived instead of deleted.',
+    archived: 'Archived',
+    unarchived: 'Restored',
+    deleted: 'Deleted',
+    saved: 'Changes saved',
+    missingTitle: 'This record is not here',
+    missingBody: 'It was deleted, or has not synced to this device yet.'
   },
   failure: {
     action: 'That did not work. Try again.',

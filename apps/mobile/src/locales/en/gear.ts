@@ -18,20 +18,6 @@ export const gear = {
   licence: 'Licence',
   note: 'Note',
   perRound: '{{price}} a round',
-  showMore: 'Show more',
-  suggestions: 'Suggestions: {{field}}',
-  record: {
-    archive: 'Archive',
-    unarchive: 'Restore from archive',
-    archiveHint: 'Leaves the pickers. History keeps it.',
-    inUseHint: 'Other records name it, so it is archived instead of deleted.',
-    archived: 'Archived',
-    unarchived: 'Restored',
-    deleted: 'Deleted',
-    saved: 'Changes saved',
-    missingTitle: 'This record is not here',
-    missingBody: 'It was deleted, or has not synced to this device yet.'
-  },
   firearm: {
     one: 'Firearm',
     add: 'Add firearm',

@@ -21,6 +21,7 @@ export const common: typeof english = {
     search: 'Buscar',
     seeAll: 'Ver todo',
     share: 'Compartir',
+    showMore: 'Ver más',
     undo: 'Deshacer'
   },
   word: {
@@ -32,6 +33,7 @@ export const common: typeof english = {
     none: 'Ninguna',
     notes: 'Notas',
     optional: 'opcional',
+    suggestions: 'Sugerencias: {{field}}',
     today: 'Hoy',
     unknown: 'Sin datos'
   },
@@ -52,6 +54,20 @@ export const common: typeof english = {
     scoreboard: 'Marcador electrónico',
     sync: 'Sincronización',
     settings: 'Ajustes'
+  },
+  record: {
+    archive: 'Archivar',
+    unarchive: 'Sacar del archivo',
+    archiveHint: 'Deja de ofrecerse. El historial lo conserva.',
+    inUseHint:
+      'Otros registros lo usan, así que se archiva en vez de eliminarse.',
+    archived: 'Archivado',
+    unarchived: 'Restaurado',
+    deleted: 'Eliminado',
+    saved: 'Cambios guardados',
+    missingTitle: 'Este registro no está aquí',
+    missingBody:
+      'Se ha eliminado o aún no se ha sincronizado con este dispositivo.'
   },
   failure: {
     action: 'No ha funcionado. Inténtalo de nuevo.',

@@ -19,22 +19,6 @@ export const gear: typeof english = {
   licence: 'Licencia',
   note: 'Nota',
   perRound: '{{price}} por unidad',
-  showMore: 'Ver más',
-  suggestions: 'Sugerencias: {{field}}',
-  record: {
-    archive: 'Archivar',
-    unarchive: 'Sacar del archivo',
-    archiveHint: 'Deja de ofrecerse. El historial lo conserva.',
-    inUseHint:
-      'Otros registros lo usan, así que se archiva en vez de eliminarse.',
-    archived: 'Archivado',
-    unarchived: 'Restaurado',
-    deleted: 'Eliminado',
-    saved: 'Cambios guardados',
-    missingTitle: 'Este registro no está aquí',
-    missingBody:
-      'Se ha eliminado o aún no se ha sincronizado con este dispositivo.'
-  },
   firearm: {
     one: 'Arma',
     add: 'Añadir arma',

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { BarChart } from '@/components/charts/bar-chart';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { useCostAmount } from '@/features/costs/hooks/use-cost-amount';
 import type { useCostsScreen } from '@/features/costs/hooks/use-costs-screen';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
-import { reversed } from '@/features/gear/gear.utils';
 import { useFormat } from '@/lib/format/use-format';
+import { reversed } from '@/lib/lists';
 
 const UNITS = ['week', 'month'] as const;
 
@@ -23,10 +23,10 @@ export function PeriodCosts({
 }) {
   const { t } = useTranslation('costs');
   const format = useFormat();
-  const amountOf = useCostAmount();
+  const formatAmount = useCostAmount();
   const { unit, periods } = costs;
   const shot = reversed(periods).filter(period => period.sessions > 0);
-  const titleOf = ({ from, to }: Period) =>
+  const getTitle = ({ from, to }: Period) =>
     unit === 'month'
       ? format.month(from)
       : `${format.shortDay(from)} – ${format.day(to)}`;
@@ -51,7 +51,7 @@ export function PeriodCosts({
                 unit === 'month'
                   ? format.shortMonth(period.from)
                   : format.shortDay(period.from),
-              title: titleOf(period),
+              title: getTitle(period),
               value: period.totalCents
             }))}
           />
@@ -82,13 +82,13 @@ export function PeriodCosts({
           {period => (
             <ListRow
               key={period.from}
-              title={titleOf(period)}
+              title={getTitle(period)}
               detail={[
                 t('sessions', { count: period.sessions }),
                 period.upkeepCents > 0 &&
                   t('upkeepShare', { amount: format.money(period.upkeepCents) })
               ]}
-              value={amountOf(period)}
+              value={formatAmount(period)}
             />
           )}
         </FoldedRows>

@@ -1,4 +1,4 @@
-import { pricePerRoundOf } from '@shooting/domain/gear/lots';
+import { getPricePerRound } from '@shooting/domain/gear/lots';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -17,10 +17,10 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
     return null;
   }
 
-  const { book, format } = gear;
+  const { index, format } = gear;
   const { firearmId, ammoLotId, ammoProfileId } = found.session;
   const { rounds, ammoCents, upkeepCents } = found.cost;
-  const lot = book.purchases.get(ammoLotId ?? '');
+  const lot = index.purchases.get(ammoLotId ?? '');
   const totalCents = (ammoCents ?? 0) + upkeepCents;
   const isPriced = ammoCents !== null;
   const unpricedTotal =
@@ -53,12 +53,13 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
             lot
               ? gear.lotName(lot)
               : ammoProfileId && gear.ammoName(ammoProfileId),
-            gear.perRound(pricePerRoundOf(book, found.session)) ?? t('noPrice')
+            gear.perRound(getPricePerRound(index, found.session)) ??
+              t('noPrice')
           ]}
           value={isPriced ? format.money(ammoCents) : t('word.unknown')}
           onPress={isPriced ? undefined : chooseGear}
         >
-          {book.drawsBySession.get(sessionId)?.map((draw, at) => (
+          {index.drawsBySession.get(sessionId)?.map((draw, at) => (
             <Text key={at} variant="small" tone="info">
               {t('drawn', {
                 ...gear.counted(draw.rounds),

@@ -1,41 +1,41 @@
-import { costLedgerOf } from '@shooting/domain/costs/cost-report';
+import { buildCostLedger } from '@shooting/domain/costs/cost-report';
 import { periodAt, type PeriodUnit } from '@shooting/domain/costs/periods';
 import { range } from 'es-toolkit/math';
 import { useState } from 'react';
-import { listed } from '@/features/gear/gear.utils';
-import { useGearBook } from '@/features/gear/hooks/use-gear-book';
+import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
 import { useFormat } from '@/lib/format/use-format';
+import { listByName } from '@/lib/lists';
 import { useToday } from '@/lib/use-today';
 
 const PERIODS_SHOWN = 12;
 
 export function useCostsScreen() {
-  const book = useGearBook();
+  const index = useGearIndex();
   const calendar = { today: useToday(), firstWeekday: useFormat().weekStart };
   const [firearmId, setFirearmId] = useState<string | null>(null);
   const [{ unit, pagesBack }, setView] = useState<{
     unit: PeriodUnit;
     pagesBack: number;
   }>({ unit: 'month', pagesBack: 0 });
-  const { firstDay, unspreadCents, totalOf } = costLedgerOf(
-    book,
+  const { firstDay, unspreadCents, getTotal } = buildCostLedger(
+    index,
     firearmId ?? undefined
   );
   const oldest = 1 - (pagesBack + 1) * PERIODS_SHOWN;
   const periods = range(oldest, oldest + PERIODS_SHOWN)
     .map(offset => periodAt(calendar, unit, offset))
-    .map(period => ({ ...period, ...totalOf(period) }));
+    .map(period => ({ ...period, ...getTotal(period) }));
 
   return {
-    isEmpty: book.usage.lines.size + book.maintenanceByFirearm.size === 0,
-    firearms: listed(book.firearms),
+    isEmpty: index.usage.histories.size + index.maintenanceByFirearm.size === 0,
+    firearms: listByName(index.firearms),
     firearmId,
     setFirearmId,
     unit,
     setUnit: (chosen: PeriodUnit) => setView({ unit: chosen, pagesBack: 0 }),
-    total: totalOf(),
-    thisWeek: totalOf(periodAt(calendar, 'week')),
-    thisMonth: totalOf(periodAt(calendar, 'month')),
+    total: getTotal(),
+    thisWeek: getTotal(periodAt(calendar, 'week')),
+    thisMonth: getTotal(periodAt(calendar, 'month')),
     unspreadCents,
     periods,
     hasEarlier:

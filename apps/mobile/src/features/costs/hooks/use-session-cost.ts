@@ -1,10 +1,10 @@
-import { sessionCostOf } from '@shooting/domain/costs/session-cost';
-import { useGearBook } from '@/features/gear/hooks/use-gear-book';
+import { getSessionCost } from '@shooting/domain/costs/session-cost';
+import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
 import { useSessionSummary } from '@/store/use-records';
 
 export function useSessionCost(sessionId: string) {
-  const book = useGearBook();
+  const index = useGearIndex();
   const session = useSessionSummary(sessionId);
 
-  return session && { session, cost: sessionCostOf(book, session) };
+  return session && { session, cost: getSessionCost(index, session) };
 }

@@ -10,8 +10,8 @@ import { LoadingView, EmptyView } from '@/components/ui/states';
 import { PeriodCosts } from '@/features/costs/components/period-costs';
 import { useCostAmount } from '@/features/costs/hooks/use-cost-amount';
 import { useCostsScreen } from '@/features/costs/hooks/use-costs-screen';
-import { useIsDownloading } from '@/features/gear/hooks/use-gear-record';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useIsDownloading } from '@/lib/records/use-is-downloading';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function CostsScreen() {
@@ -22,12 +22,12 @@ export function CostsScreen() {
   const costs = useCostsScreen();
   const { total, firearms, unspreadCents } = costs;
   const unknown = t('word.unknown');
-  const amountOf = useCostAmount();
+  const formatAmount = useCostAmount();
   // "At least" and an amount do not fit on one line of a tile.
-  const figureOf = (sum: typeof total) =>
+  const getFigure = (sum: typeof total) =>
     sum.unpricedSessions > 0 && sum.totalCents > 0
       ? { value: format.money(sum.totalCents), note: t('orMore') }
-      : { value: amountOf(sum) };
+      : { value: formatAmount(sum) };
 
   if (costs.isEmpty) {
     return (
@@ -82,12 +82,12 @@ export function CostsScreen() {
           },
           {
             label: t('thisWeek'),
-            ...figureOf(costs.thisWeek),
+            ...getFigure(costs.thisWeek),
             testID: 'cost-week'
           },
           {
             label: t('thisMonth'),
-            ...figureOf(costs.thisMonth),
+            ...getFigure(costs.thisMonth),
             testID: 'cost-month'
           }
         ]}
@@ -108,7 +108,7 @@ export function CostsScreen() {
         <RowGroup>
           <ListRow
             title={t('ammo')}
-            value={amountOf({ ...total, totalCents: total.ammoCents })}
+            value={formatAmount({ ...total, totalCents: total.ammoCents })}
           />
           <ListRow
             title={t('upkeep')}
@@ -117,7 +117,7 @@ export function CostsScreen() {
           <ListRow
             title={t('total')}
             detail={t('sessions', { count: total.sessions })}
-            value={amountOf(total)}
+            value={formatAmount(total)}
           />
           {unspreadCents > 0 && (
             <ListRow

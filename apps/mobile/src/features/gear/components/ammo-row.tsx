@@ -1,16 +1,16 @@
-import type { Ammo } from '@shooting/domain/gear/gear-book';
-import { roundsHeld } from '@shooting/domain/gear/lots';
+import type { Ammo } from '@shooting/domain/gear/gear-records';
+import { countRoundsHeld } from '@shooting/domain/gear/lots';
+import { BadgeRow } from '@/components/ui/badge-row';
 import { ListRow } from '@/components/ui/list-row';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { RowFigure } from '@/features/gear/components/row-figure';
+import { RowFigure } from '@/components/ui/row-figure';
 import { VelocityBadge } from '@/features/gear/components/velocity-badge';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function AmmoRow({ ammo }: { ammo: Ammo }) {
-  const { t, book, format, perRound } = useGearText();
+  const { t, index, format, perRound } = useGearText();
   const navigation = useAppNavigation();
-  const lots = book.purchasesByAmmo.get(ammo.id);
+  const lots = index.purchasesByAmmo.get(ammo.id);
 
   return (
     <ListRow
@@ -23,7 +23,7 @@ export function AmmoRow({ ammo }: { ammo: Ammo }) {
       trailing={
         lots && (
           <RowFigure
-            value={format.number(roundsHeld(book, lots))}
+            value={format.number(countRoundsHeld(index, lots))}
             caption={t('lot.stockCaption')}
           />
         )

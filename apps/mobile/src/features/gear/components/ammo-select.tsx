@@ -1,12 +1,12 @@
-import type { Ammo } from '@shooting/domain/gear/gear-book';
+import type { Ammo } from '@shooting/domain/gear/gear-records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChoiceProps } from '@/components/ui/choice.types';
 import type { PickerFieldProps } from '@/components/ui/picker-field';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetForm } from '@/components/ui/sheet-form';
 import { AmmoFields } from '@/features/gear/components/ammo-fields';
-import { SheetForm } from '@/features/gear/components/sheet-form';
 import { ADD_NEW } from '@/features/gear/gear.constants';
 import { useAmmoForm } from '@/features/gear/hooks/use-ammo-form';
 

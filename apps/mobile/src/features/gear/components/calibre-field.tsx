@@ -1,5 +1,5 @@
+import { SuggestField } from '@/components/ui/suggest-field';
 import type { TextFieldProps } from '@/components/ui/text-field';
-import { SuggestField } from '@/features/gear/components/suggest-field';
 import { useFormat } from '@/lib/format/use-format';
 
 const COMMON_CARTRIDGES = [

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { SuggestField } from '@/components/ui/suggest-field';
 import { TextField } from '@/components/ui/text-field';
 import { CalibreField } from '@/features/gear/components/calibre-field';
-import { SuggestField } from '@/features/gear/components/suggest-field';
 import type { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
 
 const TYPES = ['airPistol', 'airRifle', 'pistol', 'revolver', 'rifle'] as const;

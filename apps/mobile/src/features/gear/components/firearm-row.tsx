@@ -1,22 +1,27 @@
-import type { Firearm } from '@shooting/domain/gear/gear-book';
-import { lineOf } from '@shooting/domain/gear/gear-usage';
-import { roundCountOf } from '@shooting/domain/gear/round-count';
-import { serviceStandings } from '@shooting/domain/gear/service-due';
+import type { Firearm } from '@shooting/domain/gear/gear-records';
+import { getFiringHistory } from '@shooting/domain/gear/gear-usage';
+import { getRoundCount } from '@shooting/domain/gear/round-count';
+import { listServiceStandings } from '@shooting/domain/gear/service-due';
+import { BadgeRow } from '@/components/ui/badge-row';
 import { ListRow } from '@/components/ui/list-row';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { RowFigure } from '@/features/gear/components/row-figure';
+import { RowFigure } from '@/components/ui/row-figure';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useToday } from '@/lib/use-today';
 
 export function FirearmRow({ firearm }: { firearm: Firearm }) {
-  const { t, book, format } = useGearText();
+  const { t, index, format } = useGearText();
   const navigation = useAppNavigation();
   const today = useToday();
-  const count = roundCountOf(firearm, lineOf(book.usage, firearm.id));
+  const count = getRoundCount(
+    firearm,
+    getFiringHistory(index.usage, firearm.id)
+  );
   const isDue =
     !firearm.isArchived &&
-    serviceStandings(book, firearm, today).some(({ state }) => state === 'due');
+    listServiceStandings(index, firearm, today).some(
+      ({ state }) => state === 'due'
+    );
 
   return (
     <ListRow

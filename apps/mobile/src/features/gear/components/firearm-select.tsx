@@ -3,12 +3,13 @@ import type { ChoiceProps } from '@/components/ui/choice.types';
 import type { PickerFieldProps } from '@/components/ui/picker-field';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetForm } from '@/components/ui/sheet-form';
 import { FirearmFields } from '@/features/gear/components/firearm-fields';
-import { SheetForm } from '@/features/gear/components/sheet-form';
 import { ADD_NEW } from '@/features/gear/gear.constants';
-import { joinFacts, listed, pickable } from '@/features/gear/gear.utils';
 import { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { joinFacts } from '@/lib/format/join-facts';
+import { listByName, filterPickable } from '@/lib/lists';
 
 interface Props
   extends Omit<ChoiceProps<string | null>, 'options'>, PickerFieldProps {
@@ -37,11 +38,11 @@ function NewFirearm({
 
 /** A picker that can also add a firearm without leaving the form around it. */
 export function FirearmSelect({ noneLabel, onChange, ...field }: Props) {
-  const { t, book } = useGearText();
+  const { t, index } = useGearText();
   const [adding, setAdding] = useState(false);
   const close = () => setAdding(false);
   const options = [
-    ...pickable(listed(book.firearms), field.value).map(firearm => ({
+    ...filterPickable(listByName(index.firearms), field.value).map(firearm => ({
       value: firearm.id,
       label: firearm.name,
       detail: joinFacts(firearm.calibre, firearm.type)

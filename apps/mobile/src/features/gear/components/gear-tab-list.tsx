@@ -1,20 +1,20 @@
-import { oldestFirst } from '@shooting/domain/gear/gear-book';
+import { oldestFirst } from '@shooting/domain/gear/gear-records';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wrench from 'lucide-react-native/icons/wrench';
+import { RecordList } from '@/components/records/record-list';
+import { AllowanceSection } from '@/features/gear/components/allowance-section';
 import { AmmoRow } from '@/features/gear/components/ammo-row';
 import { FirearmRow } from '@/features/gear/components/firearm-row';
-import { GearList } from '@/features/gear/components/gear-list';
 import { MaintenanceRow } from '@/features/gear/components/maintenance-row';
 import { NeedsGearNotice } from '@/features/gear/components/needs-gear-notice';
 import { PurchaseRow } from '@/features/gear/components/purchase-row';
 import { ServiceDueSection } from '@/features/gear/components/service-due-section';
 import type { GearTab } from '@/features/gear/gear.constants';
-import { reversed, listed } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { AllowanceSection } from '@/features/licences/components/allowance-section';
+import { reversed, listByName } from '@/lib/lists';
 
 interface Props {
   tab: GearTab;
@@ -22,14 +22,14 @@ interface Props {
 }
 
 export function GearTabList({ tab, add }: Props) {
-  const { t, book } = useGearText();
+  const { t, index } = useGearText();
   const action = { ...add, icon: Plus };
 
   switch (tab) {
     case 'firearms':
       return (
-        <GearList
-          items={listed(book.firearms)}
+        <RecordList
+          items={listByName(index.firearms)}
           header={<NeedsGearNotice />}
           empty={{
             icon: Crosshair,
@@ -39,12 +39,12 @@ export function GearTabList({ tab, add }: Props) {
           }}
         >
           {firearm => <FirearmRow firearm={firearm} />}
-        </GearList>
+        </RecordList>
       );
     case 'ammo':
       return (
-        <GearList
-          items={listed(book.ammo)}
+        <RecordList
+          items={listByName(index.ammo)}
           empty={{
             icon: Boxes,
             title: t('ammo.emptyTitle'),
@@ -53,12 +53,12 @@ export function GearTabList({ tab, add }: Props) {
           }}
         >
           {ammo => <AmmoRow ammo={ammo} />}
-        </GearList>
+        </RecordList>
       );
     case 'purchases':
       return (
-        <GearList
-          items={reversed([...book.purchases.values()])}
+        <RecordList
+          items={reversed([...index.purchases.values()])}
           header={<AllowanceSection />}
           title={t('tab.purchases')}
           empty={{
@@ -69,12 +69,12 @@ export function GearTabList({ tab, add }: Props) {
           }}
         >
           {purchase => <PurchaseRow purchase={purchase} />}
-        </GearList>
+        </RecordList>
       );
     case 'maintenance':
       return (
-        <GearList
-          items={[...book.maintenanceByFirearm.values()]
+        <RecordList
+          items={[...index.maintenanceByFirearm.values()]
             .flat()
             .sort((a, b) => oldestFirst(b, a))}
           header={<ServiceDueSection />}
@@ -87,7 +87,7 @@ export function GearTabList({ tab, add }: Props) {
           }}
         >
           {entry => <MaintenanceRow entry={entry} namesFirearm />}
-        </GearList>
+        </RecordList>
       );
   }
 }

@@ -1,17 +1,17 @@
-import type { Purchase } from '@shooting/domain/gear/gear-book';
+import type { Purchase } from '@shooting/domain/gear/gear-records';
 import type { LotComparison } from '@shooting/domain/gear/lot-comparison';
-import { lotPricePerRound } from '@shooting/domain/gear/lots';
+import { getLotPrice } from '@shooting/domain/gear/lots';
 import { View } from 'react-native';
+import { BadgeRow } from '@/components/ui/badge-row';
+import { EmptyHint } from '@/components/ui/empty-hint';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
+import { RowFigure } from '@/components/ui/row-figure';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { EmptyHint } from '@/features/gear/components/empty-hint';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
-import { RowFigure } from '@/features/gear/components/row-figure';
-import { joinFacts } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useLotComparisons } from '@/features/gear/hooks/use-lot-comparisons';
+import { joinFacts } from '@/lib/format/join-facts';
 
 interface Props {
   firearmId?: string;
@@ -30,7 +30,7 @@ function Comparison({
   namesFirearm: boolean;
   shows: (lotId: string) => boolean;
 }) {
-  const { t, book, format, counted, firearmName, lotName, perRound } =
+  const { t, index, format, counted, firearmName, lotName, perRound } =
     useGearText();
   const { firearmId, disciplineCode, bestLotId } = comparison;
   const lots = comparison.lots.filter(({ lotId }) => shows(lotId));
@@ -47,7 +47,7 @@ function Comparison({
       </Text>
       <FoldedRows items={lots}>
         {({ lotId, shots, meanRadiusMm, hasEnoughShots }) => {
-          const lot = book.purchases.get(lotId);
+          const lot = index.purchases.get(lotId);
 
           return (
             <ListRow
@@ -55,7 +55,7 @@ function Comparison({
               title={lot ? lotName(lot) : t('ammo.unknown')}
               detail={[
                 t('shots', counted(shots)),
-                lot && perRound(lotPricePerRound(lot))
+                lot && perRound(getLotPrice(lot))
               ]}
               trailing={
                 <RowFigure
@@ -91,10 +91,10 @@ export function LotComparisonSection({
   includesLot,
   isAlone = false
 }: Props) {
-  const { t, book } = useGearText();
+  const { t, index } = useGearText();
 
   function isOwn(lotId: string) {
-    const lot = book.purchases.get(lotId);
+    const lot = index.purchases.get(lotId);
 
     return !includesLot || (lot !== undefined && includesLot(lot));
   }

@@ -1,6 +1,6 @@
-import type { Maintenance } from '@shooting/domain/gear/gear-book';
+import type { Maintenance } from '@shooting/domain/gear/gear-records';
 import { ListRow } from '@/components/ui/list-row';
-import { RowNote } from '@/features/gear/components/row-note';
+import { RowNote } from '@/components/ui/row-note';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 

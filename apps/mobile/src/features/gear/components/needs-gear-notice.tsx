@@ -1,15 +1,15 @@
-import { lineOf, NO_FIREARM } from '@shooting/domain/gear/gear-usage';
+import { getFiringHistory, NO_FIREARM } from '@shooting/domain/gear/gear-usage';
 import { Notice } from '@/components/ui/notice';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 /** For a firearm, it counts only the sessions that have none, and offers them that one. */
 export function NeedsGearNotice({ firearmId }: { firearmId?: string }) {
-  const { t, book, counted } = useGearText();
+  const { t, index, counted } = useGearText();
   const navigation = useAppNavigation();
   const count = firearmId
-    ? lineOf(book.usage, NO_FIREARM).sessions.length
-    : book.usage.sessionsNeedingGear;
+    ? getFiringHistory(index.usage, NO_FIREARM).sessions.length
+    : index.usage.sessionsNeedingGear;
 
   return count === 0 ? null : (
     <Notice

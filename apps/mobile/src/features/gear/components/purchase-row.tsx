@@ -1,17 +1,17 @@
-import type { Purchase } from '@shooting/domain/gear/gear-book';
-import { stockOf } from '@shooting/domain/gear/lots';
+import type { Purchase } from '@shooting/domain/gear/gear-records';
+import { getStock } from '@shooting/domain/gear/lots';
+import { BadgeRow } from '@/components/ui/badge-row';
 import { ListRow } from '@/components/ui/list-row';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { RowFigure } from '@/features/gear/components/row-figure';
+import { RowFigure } from '@/components/ui/row-figure';
+import { useExcesses } from '@/features/gear/hooks/use-excesses';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useExcesses } from '@/features/licences/hooks/use-excesses';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function PurchaseRow({ purchase }: { purchase: Purchase }) {
-  const { t, book, format, counted, ammoName, lotName } = useGearText();
+  const { t, index, format, counted, ammoName, lotName } = useGearText();
   const navigation = useAppNavigation();
   const excess = useExcesses().get(purchase.id);
-  const stock = stockOf(book, purchase);
+  const stock = getStock(index, purchase);
   const { id, date, quantity, totalPriceCents } = purchase;
 
   return (

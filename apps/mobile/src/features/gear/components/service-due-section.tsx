@@ -1,6 +1,6 @@
-import { pendingServices } from '@shooting/domain/gear/service-due';
+import { listPendingServices } from '@shooting/domain/gear/service-due';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { Section } from '@/components/ui/section';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
 import { ServiceRow } from '@/features/gear/components/service-row';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
@@ -8,9 +8,9 @@ import { useToday } from '@/lib/use-today';
 
 /** A press opens the form that logs the service. */
 export function ServiceDueSection() {
-  const { t, book } = useGearText();
+  const { t, index } = useGearText();
   const navigation = useAppNavigation();
-  const pending = pendingServices(book, useToday());
+  const pending = listPendingServices(index, useToday());
 
   return pending.length === 0 ? null : (
     <Section title={t('service.pending')}>

@@ -1,15 +1,15 @@
-import type { Firearm } from '@shooting/domain/gear/gear-book';
-import { serviceStandings } from '@shooting/domain/gear/service-due';
+import type { Firearm } from '@shooting/domain/gear/gear-records';
+import { listServiceStandings } from '@shooting/domain/gear/service-due';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CountFields } from '@/components/ui/count-fields';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetForm } from '@/components/ui/sheet-form';
+import { SuggestField } from '@/components/ui/suggest-field';
 import { Text } from '@/components/ui/text';
-import { CountFields } from '@/features/gear/components/count-fields';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
 import { ServiceRow } from '@/features/gear/components/service-row';
-import { SheetForm } from '@/features/gear/components/sheet-form';
-import { SuggestField } from '@/features/gear/components/suggest-field';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useIntervalForm } from '@/features/gear/hooks/use-interval-form';
 import { useServiceKinds } from '@/features/gear/hooks/use-service-kinds';
@@ -48,8 +48,8 @@ function IntervalEditor({ firearm, place, onClose }: EditorProps) {
 }
 
 export function ServiceIntervalsSection({ firearm }: { firearm: Firearm }) {
-  const { t, book } = useGearText();
-  const standings = serviceStandings(book, firearm, useToday());
+  const { t, index } = useGearText();
+  const standings = listServiceStandings(index, firearm, useToday());
   const [editing, setEditing] = useState<{ place?: number }>();
   const close = () => setEditing(undefined);
 

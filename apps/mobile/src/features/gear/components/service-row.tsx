@@ -2,8 +2,8 @@ import type { ServiceStanding } from '@shooting/domain/gear/service-due';
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { joinFacts } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { joinFacts } from '@/lib/format/join-facts';
 
 const TONES = { ok: 'primary', soon: 'warning', due: 'danger' } as const;
 

@@ -1,4 +1,4 @@
-import { ammoChoiceOf, stockOf } from '@shooting/domain/gear/lots';
+import { getAmmoChoice, getStock } from '@shooting/domain/gear/lots';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import { View } from 'react-native';
 import { AmmoSelect } from '@/features/gear/components/ammo-select';
@@ -13,17 +13,17 @@ interface Props {
 }
 
 export function SessionGearFields({ value, onChange }: Props) {
-  const { t, book, counted } = useGearText();
+  const { t, index, counted } = useGearText();
   const choices = useAmmoChoices(value);
   const { firearmId, ammoLotId, ammoProfileId, pricePerRound } = value;
   const ammoId = ammoLotId ?? ammoProfileId ?? null;
-  const lot = book.purchases.get(ammoLotId ?? '');
-  const stock = lot && stockOf(book, lot);
+  const lot = index.purchases.get(ammoLotId ?? '');
+  const stock = lot && getStock(index, lot);
 
   function chooseAmmo(id: string | null) {
     // Picking the same one again must not bring today's price to an old session.
     if (id !== ammoId || pricePerRound === undefined) {
-      onChange({ firearmId, ...ammoChoiceOf(book, id ?? undefined) });
+      onChange({ firearmId, ...getAmmoChoice(index, id ?? undefined) });
     }
   }
 

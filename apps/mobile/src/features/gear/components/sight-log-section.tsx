@@ -1,18 +1,20 @@
-import { sightSteps } from '@shooting/domain/gear/sight-log';
+import { listSightSteps } from '@shooting/domain/gear/sight-log';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
+import { RowNote } from '@/components/ui/row-note';
 import { Section } from '@/components/ui/section';
 import { StatTiles } from '@/components/ui/stat-tiles';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
-import { RowNote } from '@/features/gear/components/row-note';
-import { reversed } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { reversed } from '@/lib/lists';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function SightLogSection({ firearmId }: { firearmId: string }) {
-  const { t, book, format, clicks } = useGearText();
+  const { t, index, format, clicks } = useGearText();
   const navigation = useAppNavigation();
-  const steps = reversed(sightSteps(book.sightsByFirearm.get(firearmId) ?? []));
+  const steps = reversed(
+    listSightSteps(index.sightsByFirearm.get(firearmId) ?? [])
+  );
   const [latest] = steps;
 
   return (

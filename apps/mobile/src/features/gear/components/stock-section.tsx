@@ -1,33 +1,33 @@
-import type { Purchase } from '@shooting/domain/gear/gear-book';
-import { stockOf, withCountedStock } from '@shooting/domain/gear/lots';
+import type { Purchase } from '@shooting/domain/gear/gear-records';
+import { getStock, withCountedStock } from '@shooting/domain/gear/lots';
 import { count } from '@shooting/domain/schemas/fields';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { z } from 'zod';
 import { IconButton } from '@/components/ui/button';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetForm } from '@/components/ui/sheet-form';
 import { TextField } from '@/components/ui/text-field';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
-import { SheetForm } from '@/features/gear/components/sheet-form';
-import { withItem } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import { attempt } from '@/lib/actions';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields, fieldText } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
+import { withItem } from '@/lib/lists';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useToday } from '@/lib/use-today';
 
 const countSchema = z.object({ counted: count });
 
 function StockCount({ lot, onClose }: { lot: Purchase; onClose: () => void }) {
-  const { t, book } = useGearText();
+  const { t, index } = useGearText();
   const today = useToday();
-  const writes = useGearWrites('purchases');
+  const writes = useRecordWrites('purchases');
   const form = useForm({
-    initial: { counted: fieldText(Math.max(0, stockOf(book, lot))) },
+    initial: { counted: fieldText(Math.max(0, getStock(index, lot))) },
     check: draft => {
       const fields = readFields(draft);
 
@@ -39,7 +39,7 @@ function StockCount({ lot, onClose }: { lot: Purchase; onClose: () => void }) {
     },
     async onSubmit({ counted }) {
       await writes.change(lot.id, {
-        corrections: withCountedStock(book, lot, counted, today).corrections
+        corrections: withCountedStock(index, lot, counted, today).corrections
       });
       onClose();
     }
@@ -60,7 +60,7 @@ function StockCount({ lot, onClose }: { lot: Purchase; onClose: () => void }) {
 
 export function StockSection({ lot }: { lot: Purchase }) {
   const { t, format } = useGearText();
-  const writes = useGearWrites('purchases');
+  const writes = useRecordWrites('purchases');
   const [counting, setCounting] = useState(false);
   const close = () => setCounting(false);
   const remove = (place: number) =>

@@ -1,6 +1,6 @@
 import {
   percentOfSoundSpeed,
-  velocityBandOf
+  getVelocityBand
 } from '@shooting/domain/gear/velocity';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function VelocityBadge({
     return null;
   }
 
-  const band = velocityBandOf(velocityMs);
+  const band = getVelocityBand(velocityMs);
 
   return (
     <View className="flex-row flex-wrap items-center gap-2">

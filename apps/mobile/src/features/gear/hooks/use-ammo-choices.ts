@@ -1,14 +1,10 @@
-import { lotPricePerRound, stockOf } from '@shooting/domain/gear/lots';
+import { getLotPrice, getStock } from '@shooting/domain/gear/lots';
 import { isSameCalibre } from '@shooting/domain/gear/calibres';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import type { Choice } from '@/components/ui/choice.types';
-import {
-  joinFacts,
-  listed,
-  pickable,
-  reversed
-} from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { joinFacts } from '@/lib/format/join-facts';
+import { listByName, filterPickable, reversed } from '@/lib/lists';
 
 /** For each profile. Older ones are a tap away, through their own Assign to sessions. */
 const EMPTY_LOTS_OFFERED = 3;
@@ -19,33 +15,35 @@ export function useAmmoChoices({
   ammoLotId,
   ammoProfileId
 }: SessionGear): Choice<string>[] {
-  const { t, book, counted, lotName, perRound } = useGearText();
-  const calibre = book.firearms.get(firearmId ?? '')?.calibre;
-  const chosenLot = book.purchases.get(ammoLotId ?? '');
+  const { t, index, counted, lotName, perRound } = useGearText();
+  const calibre = index.firearms.get(firearmId ?? '')?.calibre;
+  const chosenLot = index.purchases.get(ammoLotId ?? '');
   const misfit = (other: string) =>
     Number(isSameCalibre(calibre, other) === false);
-  const profiles = pickable(
-    listed(book.ammo),
+  const profiles = filterPickable(
+    listByName(index.ammo),
     chosenLot?.ammoProfileId ?? ammoProfileId
   ).sort((a, b) => misfit(a.calibre) - misfit(b.calibre));
   const choices = profiles.flatMap(profile => {
-    const lots = pickable(
-      reversed(book.purchasesByAmmo.get(profile.id)),
+    const lots = filterPickable(
+      reversed(index.purchasesByAmmo.get(profile.id)),
       ammoLotId
     );
     const spent = lots
-      .filter(lot => stockOf(book, lot) <= 0)
+      .filter(lot => getStock(index, lot) <= 0)
       .filter((lot, at) => at < EMPTY_LOTS_OFFERED || lot === chosenLot);
 
     return [
-      ...[...lots.filter(lot => stockOf(book, lot) > 0), ...spent].map(lot => ({
-        value: lot.id,
-        label: lotName(lot),
-        detail: joinFacts(
-          t('lot.left', counted(stockOf(book, lot))),
-          perRound(lotPricePerRound(lot))
-        )
-      })),
+      ...[...lots.filter(lot => getStock(index, lot) > 0), ...spent].map(
+        lot => ({
+          value: lot.id,
+          label: lotName(lot),
+          detail: joinFacts(
+            t('lot.left', counted(getStock(index, lot))),
+            perRound(getLotPrice(lot))
+          )
+        })
+      ),
       {
         value: profile.id,
         label: profile.name,

@@ -1,10 +1,10 @@
-import type { Ammo } from '@shooting/domain/gear/gear-book';
+import type { Ammo } from '@shooting/domain/gear/gear-records';
 import { ammoSchema } from '@shooting/domain/schemas/ammo.schema';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import { useFormat } from '@/lib/format/use-format';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { fieldText, readFields } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 
 /** No price per round has thousands, so "1.250" is one and a quarter. */
 const HIGHEST_PRICE = 999;
@@ -14,7 +14,7 @@ export function useAmmoForm(
   onSaved: (saved: Ammo) => void
 ) {
   const format = useFormat();
-  const writes = useGearWrites('ammo');
+  const writes = useRecordWrites('ammo');
   const initial = {
     name: ammo?.name ?? '',
     calibre: ammo?.calibre ?? '',

@@ -1,6 +1,6 @@
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import { needsGear } from '@shooting/domain/gear/gear-usage';
-import { ammoChoiceOf } from '@shooting/domain/gear/lots';
+import { getAmmoChoice } from '@shooting/domain/gear/lots';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import { useState } from 'react';
 import { assignGear } from '@/features/gear/gear.repository';
@@ -17,18 +17,18 @@ export interface AssignStart {
 }
 
 export function useAssignGear({ firearmId, ammoId }: AssignStart) {
-  const { t, book, counted } = useGearText();
+  const { t, index, counted } = useGearText();
   const store = useUserStore();
   const sessions = useSessionSummaries();
   const navigation = useAppNavigation();
   const { run, busy } = useAttempt();
   const [gear, setGear] = useState<SessionGear>({
     firearmId,
-    ...ammoChoiceOf(book, ammoId)
+    ...getAmmoChoice(index, ammoId)
   });
   const [filter, setFilter] = useState({
     discipline: null as DisciplineCode | null,
-    onlyNeeded: book.usage.sessionsNeedingGear > 0 || sessions.length === 0,
+    onlyNeeded: index.usage.sessionsNeedingGear > 0 || sessions.length === 0,
     from: '',
     to: ''
   });

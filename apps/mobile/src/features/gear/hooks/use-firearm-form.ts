@@ -1,18 +1,18 @@
 import { isPellet } from '@shooting/domain/gear/calibres';
-import type { Firearm } from '@shooting/domain/gear/gear-book';
+import type { Firearm } from '@shooting/domain/gear/gear-records';
 import {
   firearmSchema,
   type ClickValue
 } from '@shooting/domain/schemas/firearm.schema';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { fieldText, readFields } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 
 /** Neither a click nor its distance has thousands, so "1.047" is a decimal. */
 const LARGEST_CLICK_FIGURE = 999;
 
-function draftOf(firearm: Firearm | undefined) {
+function toDraft(firearm: Firearm | undefined) {
   const click = firearm?.clickValue;
 
   return {
@@ -32,7 +32,7 @@ function draftOf(firearm: Firearm | undefined) {
   };
 }
 
-function check(draft: ReturnType<typeof draftOf>) {
+function check(draft: ReturnType<typeof toDraft>) {
   const fields = readFields(draft);
   const figure = (name: 'horizontal' | 'vertical' | 'atDistanceM') =>
     fields.decimal(name, LARGEST_CLICK_FIGURE);
@@ -73,9 +73,9 @@ export function useFirearmForm(
   onSaved: (id: string) => void,
   usualLicenceId?: string
 ) {
-  const writes = useGearWrites('firearms');
+  const writes = useRecordWrites('firearms');
 
-  function licenceOf({ licenceId, calibre }: ReturnType<typeof draftOf>) {
+  function licenceOf({ licenceId, calibre }: ReturnType<typeof toDraft>) {
     const takesCartridges = calibre.trim() !== '' && !isPellet(calibre);
 
     return (
@@ -86,7 +86,7 @@ export function useFirearmForm(
   }
 
   const form = useForm({
-    initial: draftOf(firearm),
+    initial: toDraft(firearm),
     check: draft => check({ ...draft, licenceId: licenceOf(draft) }),
     onSubmit: async value => onSaved(await writes.save(firearm, value))
   });

@@ -1,7 +1,7 @@
 import type { PlainDate } from '@shooting/domain/dates/plain-date';
 import { compareText } from '@shooting/domain/sorted';
-import { joinFacts } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { joinFacts } from '@/lib/format/join-facts';
 
 interface GearEvent {
   day: PlainDate;
@@ -12,8 +12,8 @@ interface GearEvent {
 
 /** Services and sight changes, oldest first, for marks on a chart. */
 export function useGearEvents(): GearEvent[] {
-  const { t, book, clicks } = useGearText();
-  const services = [...book.maintenanceByFirearm.values()]
+  const { t, index, clicks } = useGearText();
+  const services = [...index.maintenanceByFirearm.values()]
     .flat()
     .map(({ date, firearmId, kind }): GearEvent => ({
       day: date,
@@ -21,7 +21,7 @@ export function useGearEvents(): GearEvent[] {
       firearmId,
       label: kind
     }));
-  const sights = [...book.sightsByFirearm.values()]
+  const sights = [...index.sightsByFirearm.values()]
     .flat()
     .map((entry): GearEvent => ({
       day: entry.date,

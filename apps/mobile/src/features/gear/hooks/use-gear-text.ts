@@ -1,27 +1,28 @@
-import type { Purchase } from '@shooting/domain/gear/gear-book';
+import type { Purchase } from '@shooting/domain/gear/gear-records';
 import type { Clicks } from '@shooting/domain/gear/sight-log';
 import { useTranslation } from 'react-i18next';
-import { joinFacts } from '@/features/gear/gear.utils';
-import { useGearBook } from '@/features/gear/hooks/use-gear-book';
+import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
+import { joinFacts } from '@/lib/format/join-facts';
 import { useFormat } from '@/lib/format/use-format';
 
 const PRICE_DIGITS = 4;
 
-/** The gear book, with the words and formats that describe it. */
+/** The gear index, with the words and formats that describe it. */
 export function useGearText() {
   const { t } = useTranslation('gear');
   const format = useFormat();
-  const book = useGearBook();
+  const index = useGearIndex();
 
   const counted = (count: number) => ({ count, amount: format.number(count) });
-  const ammoName = (id: string) => book.ammo.get(id)?.name ?? t('ammo.unknown');
+  const ammoName = (id: string) =>
+    index.ammo.get(id)?.name ?? t('ammo.unknown');
   const price = (perRound: number) =>
     format.money(perRound * 100, PRICE_DIGITS);
 
   return {
     t,
     format,
-    book,
+    index,
     /** Options for a plural key that shows `amount`. */
     counted,
     ammoName,
@@ -32,7 +33,7 @@ export function useGearText() {
         ? undefined
         : t('perRound', { price: price(perRound) }),
     firearmName: (id: string) =>
-      book.firearms.get(id)?.name ?? t('firearm.unknown'),
+      index.firearms.get(id)?.name ?? t('firearm.unknown'),
     lotName: ({ ammoProfileId, lotNumber, date }: Purchase) =>
       lotNumber
         ? t('lot.named', { name: ammoName(ammoProfileId), number: lotNumber })

@@ -1,15 +1,15 @@
-import type { Firearm } from '@shooting/domain/gear/gear-book';
+import type { Firearm } from '@shooting/domain/gear/gear-records';
 import {
   serviceIntervalSchema,
   type ServiceInterval
 } from '@shooting/domain/schemas/firearm.schema';
 import { useTranslation } from 'react-i18next';
-import { withItem } from '@/features/gear/gear.utils';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import { attempt } from '@/lib/actions';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields, fieldText } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
+import { withItem } from '@/lib/lists';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useToday } from '@/lib/use-today';
 
 /** Edits the firearm's interval at a place, or with none adds one. */
@@ -20,7 +20,7 @@ export function useIntervalForm(
 ) {
   const { t } = useTranslation('gear');
   const today = useToday();
-  const writes = useGearWrites('firearms');
+  const writes = useRecordWrites('firearms');
   const edited = firearm.serviceIntervals?.[place ?? -1];
 
   async function save(interval?: ServiceInterval) {

@@ -1,24 +1,24 @@
-import type { GearBook } from '@shooting/domain/gear/gear-book';
+import type { GearIndex } from '@shooting/domain/gear/gear-index';
 import {
   compareLots,
   type LotComparison
 } from '@shooting/domain/gear/lot-comparison';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
-import { useGearBook } from '@/features/gear/hooks/use-gear-book';
+import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
 import { useSessionSummaries } from '@/store/use-records';
 
-/** A change to any session makes a new book. */
-const comparisonsOfBooks = new WeakMap<GearBook, LotComparison[]>();
+/** A change to any session makes a new index. */
+const comparisonsByIndex = new WeakMap<GearIndex, LotComparison[]>();
 
-function comparisonsOf(book: GearBook, sessions: readonly SessionSummary[]) {
+function getComparisons(index: GearIndex, sessions: readonly SessionSummary[]) {
   const comparisons =
-    comparisonsOfBooks.get(book) ?? compareLots(book, sessions);
+    comparisonsByIndex.get(index) ?? compareLots(index, sessions);
 
-  comparisonsOfBooks.set(book, comparisons);
+  comparisonsByIndex.set(index, comparisons);
 
   return comparisons;
 }
 
 export function useLotComparisons(): LotComparison[] {
-  return comparisonsOf(useGearBook(), useSessionSummaries());
+  return getComparisons(useGearIndex(), useSessionSummaries());
 }

@@ -1,13 +1,13 @@
-import type { Maintenance } from '@shooting/domain/gear/gear-book';
-import { lineOf } from '@shooting/domain/gear/gear-usage';
-import { roundCountOf } from '@shooting/domain/gear/round-count';
+import type { Maintenance } from '@shooting/domain/gear/gear-records';
+import { getFiringHistory } from '@shooting/domain/gear/gear-usage';
+import { getRoundCount } from '@shooting/domain/gear/round-count';
 import { maintenanceSchema } from '@shooting/domain/schemas/maintenance.schema';
-import { pickable, listed, sole } from '@/features/gear/gear.utils';
-import { useGearBook } from '@/features/gear/hooks/use-gear-book';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
+import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields, fieldText } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
+import { filterPickable, listByName, findSole } from '@/lib/lists';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useToday } from '@/lib/use-today';
 
@@ -15,14 +15,14 @@ export function useMaintenanceForm(
   entry: Maintenance | undefined,
   start: { firearmId?: string; kind?: string }
 ) {
-  const book = useGearBook();
+  const index = useGearIndex();
   const today = useToday();
   const navigation = useAppNavigation();
-  const writes = useGearWrites('maintenance');
-  const firearms = pickable(listed(book.firearms));
+  const writes = useRecordWrites('maintenance');
+  const firearms = filterPickable(listByName(index.firearms));
   const initial = {
     firearmId:
-      entry?.firearmId ?? start.firearmId ?? sole(firearms)?.id ?? null,
+      entry?.firearmId ?? start.firearmId ?? findSole(firearms)?.id ?? null,
     kind: entry?.kind ?? start.kind ?? '',
     date: entry?.date ?? today,
     // Until it is typed, it follows the firearm and the date.
@@ -36,12 +36,17 @@ export function useMaintenanceForm(
     date,
     atRoundCount
   }: typeof initial): string {
-    const firearm = book.firearms.get(firearmId ?? '');
+    const firearm = index.firearms.get(firearmId ?? '');
 
     return (
       atRoundCount ??
       fieldText(
-        firearm && roundCountOf(firearm, lineOf(book.usage, firearm.id), date)
+        firearm &&
+          getRoundCount(
+            firearm,
+            getFiringHistory(index.usage, firearm.id),
+            date
+          )
       )
     );
   }

@@ -1,11 +1,10 @@
-import type { Purchase } from '@shooting/domain/gear/gear-book';
-import { allowanceFor } from '@shooting/domain/licences/allowance';
-import { expiryOf } from '@shooting/domain/licences/expiry';
+import type { Purchase } from '@shooting/domain/gear/gear-records';
+import { getAllowance } from '@shooting/domain/licences/allowance';
+import { getExpiry } from '@shooting/domain/licences/expiry';
 import { purchaseSchema } from '@shooting/domain/schemas/purchase.schema';
 import { askToConfirm } from '@/components/ui/confirm.store';
-import { useAfterSave } from '@/features/gear/hooks/use-after-save';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import {
   suggestedAmmoId,
   suggestedFirearmId,
@@ -13,10 +12,11 @@ import {
   suggestedQuantities,
   suggestedTotalCents
 } from '@/features/gear/purchase-form.domain';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields, fieldText } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
+import { useAfterSave } from '@/lib/records/use-after-save';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useToday } from '@/lib/use-today';
 
 export interface PurchaseStart {
@@ -25,7 +25,7 @@ export interface PurchaseStart {
 }
 
 /** In the three pickers undefined follows the suggestion, and null is a chosen "none". */
-function draftOf(
+function toDraft(
   purchase: Purchase | undefined,
   start: PurchaseStart,
   today: string
@@ -47,23 +47,23 @@ export function usePurchaseForm(
   purchase: Purchase | undefined,
   start: PurchaseStart
 ) {
-  const { t, book, format } = useGearText();
+  const { t, index, format } = useGearText();
   const text = useLicenceText();
   const today = useToday();
-  const writes = useGearWrites('purchases');
+  const writes = useRecordWrites('purchases');
   const afterSave = useAfterSave('PurchaseDetail', purchase);
-  const initial = draftOf(purchase, start, today);
+  const initial = toDraft(purchase, start, today);
 
   function read(draft: typeof initial) {
     const fields = readFields(draft);
-    const ammoProfileId = draft.ammoProfileId ?? suggestedAmmoId(book);
+    const ammoProfileId = draft.ammoProfileId ?? suggestedAmmoId(index);
     const licenceId =
       draft.licenceId === undefined
-        ? suggestedLicenceId(book, ammoProfileId, draft.date)
+        ? suggestedLicenceId(index, ammoProfileId, draft.date)
         : draft.licenceId;
     const firearmId =
       draft.firearmId === undefined
-        ? suggestedFirearmId(book, ammoProfileId)
+        ? suggestedFirearmId(index, ammoProfileId)
         : draft.firearmId;
     const candidate = {
       ammoProfileId,
@@ -88,10 +88,11 @@ export function usePurchaseForm(
   }
 
   function allowanceOf(candidate: Partial<Purchase> & { date: string }) {
-    const licence = book.licences.get(candidate.licenceId ?? '');
+    const licence = index.licences.get(candidate.licenceId ?? '');
 
     return (
-      licence && allowanceFor(book, licence, { ...candidate, id: purchase?.id })
+      licence &&
+      getAllowance(index, licence, { ...candidate, id: purchase?.id })
     );
   }
 
@@ -118,10 +119,10 @@ export function usePurchaseForm(
     }
   });
   const { candidate, licenceId } = read(form.draft);
-  const licence = book.licences.get(licenceId ?? '');
+  const licence = index.licences.get(licenceId ?? '');
   const allowance = allowanceOf(candidate) ?? null;
   const { ammoProfileId, quantity = 0 } = candidate;
-  const usualCents = suggestedTotalCents(book, ammoProfileId, quantity);
+  const usualCents = suggestedTotalCents(index, ammoProfileId, quantity);
 
   return {
     form,
@@ -130,13 +131,13 @@ export function usePurchaseForm(
     licence,
     allowance,
     quantities: suggestedQuantities(
-      book,
+      index,
       ammoProfileId,
       allowance?.allowed
     ).map(each => format.number(each)),
     totals: usualCents ? [format.number(usualCents / 100, 2)] : [],
     isExpired:
       licence !== undefined &&
-      expiryOf(licence, candidate.date).state === 'expired'
+      getExpiry(licence, candidate.date).state === 'expired'
   };
 }

@@ -6,8 +6,8 @@ import { useGearText } from '@/features/gear/hooks/use-gear-text';
 export function useServiceKinds(
   firearmId: string | null | undefined
 ): string[] {
-  const { t, book } = useGearText();
-  const intervals = book.firearms.get(firearmId ?? '')?.serviceIntervals ?? [];
+  const { t, index } = useGearText();
+  const intervals = index.firearms.get(firearmId ?? '')?.serviceIntervals ?? [];
 
   return uniqBy(
     [

@@ -1,34 +1,34 @@
-import type { Sight } from '@shooting/domain/gear/gear-book';
+import type { Sight } from '@shooting/domain/gear/gear-records';
 import { nextSequence } from '@shooting/domain/gear/sight-log';
 import { sightSchema } from '@shooting/domain/schemas/sight.schema';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useToday } from '@/lib/use-today';
 
-const signOf = (clicks = 0): number => (clicks < 0 ? -1 : 1);
-const sizeOf = (clicks = 0) => (clicks === 0 ? '' : String(Math.abs(clicks)));
+const getSign = (clicks = 0): number => (clicks < 0 ? -1 : 1);
+const getSize = (clicks = 0) => (clicks === 0 ? '' : String(Math.abs(clicks)));
 
 /** A direction and a size for each axis, since a phone's number pad has no minus. */
 export function useSightForm(
   entry: Sight | undefined,
   firearmId: string | undefined
 ) {
-  const { t, book } = useGearText();
+  const { t, index } = useGearText();
   const today = useToday();
   const navigation = useAppNavigation();
-  const writes = useGearWrites('sights');
+  const writes = useRecordWrites('sights');
 
   return useForm({
     initial: {
       firearmId: entry?.firearmId ?? firearmId ?? null,
-      signH: signOf(entry?.clicksH),
-      clicksH: sizeOf(entry?.clicksH),
-      signV: signOf(entry?.clicksV),
-      clicksV: sizeOf(entry?.clicksV),
+      signH: getSign(entry?.clicksH),
+      clicksH: getSize(entry?.clicksH),
+      signV: getSign(entry?.clicksV),
+      clicksV: getSize(entry?.clicksV),
       date: entry?.date ?? today,
       isZero: entry?.isZero ?? false,
       note: entry?.note ?? ''
@@ -47,7 +47,9 @@ export function useSightForm(
         isZero: draft.isZero || undefined,
         sequence: entry
           ? entry.sequence
-          : nextSequence(book.sightsByFirearm.get(draft.firearmId ?? '') ?? []),
+          : nextSequence(
+              index.sightsByFirearm.get(draft.firearmId ?? '') ?? []
+            ),
         note: fields.text('note')
       };
       const isEmpty =

@@ -4,7 +4,7 @@ import {
 } from '@shooting/domain/gear/last-used-gear';
 import { currentGear, withStockedLot } from '@shooting/domain/gear/lots';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
-import { readGearBook } from '@/features/gear/gear.repository';
+import { readGearIndex } from '@/features/gear/gear.repository';
 import { useUserStore } from '@/store/use-account';
 
 /** Gives a new session's gear: what was last used, less anything archived or spent, at today's price. */
@@ -12,9 +12,9 @@ export function useSuggestedGear() {
   const store = useUserStore();
 
   return (session: Pick<GearUse, 'disciplineCode' | 'day'>): SessionGear => {
-    const book = readGearBook(store);
+    const index = readGearIndex(store);
     const last = lastUsedGear(store.summaries.all(), session);
 
-    return withStockedLot(book, currentGear(book, last), session.day);
+    return withStockedLot(index, currentGear(index, last), session.day);
   };
 }

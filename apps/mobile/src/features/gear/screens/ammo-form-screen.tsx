@@ -1,10 +1,10 @@
-import type { Ammo } from '@shooting/domain/gear/gear-book';
+import type { Ammo } from '@shooting/domain/gear/gear-records';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/records/form-screen';
+import { FormGate } from '@/components/records/record-gate';
 import { AmmoFields } from '@/features/gear/components/ammo-fields';
-import { FormScreen } from '@/features/gear/components/form-screen';
-import { FormGate } from '@/features/gear/components/record-gate';
-import { useAfterSave } from '@/features/gear/hooks/use-after-save';
 import { useAmmoForm } from '@/features/gear/hooks/use-ammo-form';
+import { useAfterSave } from '@/lib/records/use-after-save';
 
 function AmmoForm({ ammo }: { ammo: Ammo | undefined }) {
   const { t } = useTranslation('gear');

@@ -1,29 +1,30 @@
-import type { Ammo } from '@shooting/domain/gear/gear-book';
-import { roundsHeld } from '@shooting/domain/gear/lots';
+import { isInUse } from '@shooting/domain/gear/gear-index';
+import type { Ammo } from '@shooting/domain/gear/gear-records';
+import { countRoundsHeld } from '@shooting/domain/gear/lots';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { DetailGate } from '@/components/records/record-gate';
 import { HeaderMenu } from '@/components/ui/action-sheet';
+import { BadgeRow } from '@/components/ui/badge-row';
+import { DetailHeading } from '@/components/ui/detail-heading';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { StatTiles } from '@/components/ui/stat-tiles';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { DetailHeading } from '@/features/gear/components/detail-heading';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
 import { LotComparisonSection } from '@/features/gear/components/lot-comparison-section';
 import { PurchaseRow } from '@/features/gear/components/purchase-row';
-import { DetailGate } from '@/features/gear/components/record-gate';
 import { VelocityBadge } from '@/features/gear/components/velocity-badge';
-import { reversed } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useRecordMenu } from '@/features/gear/hooks/use-record-menu';
+import { reversed } from '@/lib/lists';
+import { useRecordMenu } from '@/lib/records/use-record-menu';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 function AmmoDetail({ ammo }: { ammo: Ammo }) {
-  const { t, book, format, price } = useGearText();
+  const { t, index, format, price } = useGearText();
   const navigation = useAppNavigation();
-  const menu = useRecordMenu('ammo', ammo);
+  const menu = useRecordMenu('ammo', ammo, isInUse(index, 'ammo', ammo.id));
   const { id, velocityMs, pricePerRound } = ammo;
-  const lots = reversed(book.purchasesByAmmo.get(id));
+  const lots = reversed(index.purchasesByAmmo.get(id));
   const unknown = t('word.unknown');
 
   return (
@@ -60,7 +61,7 @@ function AmmoDetail({ ammo }: { ammo: Ammo }) {
           },
           {
             label: t('lot.stock'),
-            value: format.number(roundsHeld(book, lots))
+            value: format.number(countRoundsHeld(index, lots))
           }
         ]}
       />

@@ -15,12 +15,12 @@ import { EmptyView } from '@/components/ui/states';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { SessionGearFields } from '@/features/gear/components/session-gear-fields';
-import { joinFacts } from '@/features/gear/gear.utils';
 import {
   useAssignGear,
   type AssignStart
 } from '@/features/gear/hooks/use-assign-gear';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { joinFacts } from '@/lib/format/join-facts';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 
 interface RowProps {
@@ -30,9 +30,9 @@ interface RowProps {
 }
 
 function SessionTickRow({ session, isTicked, onPress }: RowProps) {
-  const { t, book, format, firearmName, ammoName, lotName } = useGearText();
+  const { t, index, format, firearmName, ammoName, lotName } = useGearText();
   const { disciplineCode, firearmId, ammoLotId, ammoProfileId } = session;
-  const lot = book.purchases.get(ammoLotId ?? '');
+  const lot = index.purchases.get(ammoLotId ?? '');
 
   return (
     <ListRow

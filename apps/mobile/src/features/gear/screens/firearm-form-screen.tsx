@@ -1,19 +1,19 @@
-import type { Firearm } from '@shooting/domain/gear/gear-book';
+import type { Firearm } from '@shooting/domain/gear/gear-records';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/records/form-screen';
+import { FormGate } from '@/components/records/record-gate';
 import { ChipRow } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { TextField } from '@/components/ui/text-field';
 import { FirearmFields } from '@/features/gear/components/firearm-fields';
-import { FormScreen } from '@/features/gear/components/form-screen';
-import { FormGate } from '@/features/gear/components/record-gate';
+import { LicenceSelect } from '@/features/gear/components/licence-select';
 import { CLICK_UNITS } from '@/features/gear/gear.constants';
-import { pickable, sole } from '@/features/gear/gear.utils';
-import { useAfterSave } from '@/features/gear/hooks/use-after-save';
 import { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
-import { LicenceSelect } from '@/features/licences/components/licence-select';
-import { useLicences } from '@/features/licences/hooks/use-licences';
+import { useLicences } from '@/features/gear/hooks/use-licences';
+import { filterPickable, findSole } from '@/lib/lists';
+import { useAfterSave } from '@/lib/records/use-after-save';
 import { useToday } from '@/lib/use-today';
 
 const UNITS = ['mm', 'moa', 'mrad'] as const;
@@ -24,7 +24,7 @@ function FirearmForm({ firearm }: { firearm: Firearm | undefined }) {
   const form = useFirearmForm(
     firearm,
     useAfterSave('FirearmDetail', firearm),
-    sole(pickable(useLicences()))?.id
+    findSole(filterPickable(useLicences()))?.id
   );
   const { unit, openingRoundCount, openingCountDate } = form.draft;
 

@@ -1,39 +1,45 @@
-import type { Firearm } from '@shooting/domain/gear/gear-book';
-import { lineOf } from '@shooting/domain/gear/gear-usage';
-import { roundCountOf } from '@shooting/domain/gear/round-count';
+import { isInUse } from '@shooting/domain/gear/gear-index';
+import type { Firearm } from '@shooting/domain/gear/gear-records';
+import { getFiringHistory } from '@shooting/domain/gear/gear-usage';
+import { getRoundCount } from '@shooting/domain/gear/round-count';
 import type { ClickValue } from '@shooting/domain/schemas/firearm.schema';
 import { sumBy } from 'es-toolkit/math';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { DetailGate } from '@/components/records/record-gate';
 import { HeaderMenu } from '@/components/ui/action-sheet';
+import { BadgeRow } from '@/components/ui/badge-row';
+import { DetailHeading } from '@/components/ui/detail-heading';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { RowGroup, ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { StatTiles } from '@/components/ui/stat-tiles';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { DetailHeading } from '@/features/gear/components/detail-heading';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
+import { LicenceRow } from '@/features/gear/components/licence-row';
 import { LotComparisonSection } from '@/features/gear/components/lot-comparison-section';
 import { MaintenanceRow } from '@/features/gear/components/maintenance-row';
 import { NeedsGearNotice } from '@/features/gear/components/needs-gear-notice';
-import { DetailGate } from '@/features/gear/components/record-gate';
 import { ServiceIntervalsSection } from '@/features/gear/components/service-intervals-section';
 import { SightLogSection } from '@/features/gear/components/sight-log-section';
 import { CLICK_UNITS } from '@/features/gear/gear.constants';
-import { reversed, joinFacts } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useRecordMenu } from '@/features/gear/hooks/use-record-menu';
-import { LicenceRow } from '@/features/licences/components/licence-row';
+import { joinFacts } from '@/lib/format/join-facts';
+import { reversed } from '@/lib/lists';
+import { useRecordMenu } from '@/lib/records/use-record-menu';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 function FirearmDetail({ firearm }: { firearm: Firearm }) {
-  const { t, book, format } = useGearText();
+  const { t, index, format } = useGearText();
   const navigation = useAppNavigation();
-  const menu = useRecordMenu('firearms', firearm);
+  const menu = useRecordMenu(
+    'firearms',
+    firearm,
+    isInUse(index, 'firearms', firearm.id)
+  );
   const { id, clickValue, purchaseDate } = firearm;
-  const line = lineOf(book.usage, id);
-  const log = book.maintenanceByFirearm.get(id) ?? [];
-  const licence = book.licences.get(firearm.licenceId ?? '');
+  const history = getFiringHistory(index.usage, id);
+  const log = index.maintenanceByFirearm.get(id) ?? [];
+  const licence = index.licences.get(firearm.licenceId ?? '');
   const edit = () => navigation.navigate('FirearmForm', { id });
 
   function clickText(click: ClickValue): string {
@@ -67,19 +73,19 @@ function FirearmDetail({ firearm }: { firearm: Firearm }) {
       >
         <BadgeRow isArchived={firearm.isArchived} />
       </DetailHeading>
-      {line.sessions.length === 0 && !firearm.isArchived && (
+      {history.sessions.length === 0 && !firearm.isArchived && (
         <NeedsGearNotice firearmId={id} />
       )}
       <StatTiles
         stats={[
           {
             label: t('firearm.roundCount'),
-            value: format.number(roundCountOf(firearm, line)),
+            value: format.number(getRoundCount(firearm, history)),
             testID: 'round-count'
           },
           {
             label: t('firearm.sessions'),
-            value: format.number(line.sessions.length)
+            value: format.number(history.sessions.length)
           },
           {
             label: t('firearm.upkeep'),

@@ -1,10 +1,10 @@
-import type { Maintenance } from '@shooting/domain/gear/gear-book';
+import type { Maintenance } from '@shooting/domain/gear/gear-records';
+import { FormScreen } from '@/components/records/form-screen';
+import { FormGate } from '@/components/records/record-gate';
 import { DateField } from '@/components/ui/date-field';
+import { SuggestField } from '@/components/ui/suggest-field';
 import { TextField } from '@/components/ui/text-field';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
-import { FormScreen } from '@/features/gear/components/form-screen';
-import { FormGate } from '@/features/gear/components/record-gate';
-import { SuggestField } from '@/features/gear/components/suggest-field';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useMaintenanceForm } from '@/features/gear/hooks/use-maintenance-form';
 import { useServiceKinds } from '@/features/gear/hooks/use-service-kinds';

@@ -1,25 +1,25 @@
-import type { Purchase } from '@shooting/domain/gear/gear-book';
-import { lotPricePerRound } from '@shooting/domain/gear/lots';
+import type { Purchase } from '@shooting/domain/gear/gear-records';
+import { getLotPrice } from '@shooting/domain/gear/lots';
 import { View } from 'react-native';
+import { FormScreen } from '@/components/records/form-screen';
+import { FormGate } from '@/components/records/record-gate';
 import { DateField } from '@/components/ui/date-field';
 import { RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { SuggestField } from '@/components/ui/suggest-field';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
+import { AllowanceNotice } from '@/features/gear/components/allowance-notice';
 import { AmmoSelect } from '@/features/gear/components/ammo-select';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
-import { FormScreen } from '@/features/gear/components/form-screen';
-import { FormGate } from '@/features/gear/components/record-gate';
-import { SuggestField } from '@/features/gear/components/suggest-field';
-import { pickable, listed } from '@/features/gear/gear.utils';
+import { LicenceSelect } from '@/features/gear/components/licence-select';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import {
   usePurchaseForm,
   type PurchaseStart
 } from '@/features/gear/hooks/use-purchase-form';
-import { AllowanceNotice } from '@/features/licences/components/allowance-notice';
-import { LicenceSelect } from '@/features/licences/components/licence-select';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { filterPickable, listByName } from '@/lib/lists';
 
 function PurchaseForm({
   purchase,
@@ -28,7 +28,7 @@ function PurchaseForm({
   purchase: Purchase | undefined;
   start: PurchaseStart;
 }) {
-  const { t, book, currencySign, perRound } = useGearText();
+  const { t, index, currencySign, perRound } = useGearText();
   const text = useLicenceText();
   const {
     form,
@@ -41,7 +41,7 @@ function PurchaseForm({
     totals
   } = usePurchaseForm(purchase, start);
   const { ammoProfileId, quantity = 0, totalPriceCents } = candidate;
-  const profiles = pickable(listed(book.ammo), ammoProfileId);
+  const profiles = filterPickable(listByName(index.ammo), ammoProfileId);
   // Where the firearm decides the allowance, it is asked for above it.
   const decidesByFirearm = licence?.extraLimits?.some(limit => limit.firearmId);
   const firearmField = (
@@ -99,7 +99,7 @@ function PurchaseForm({
         label={t('purchase.total')}
         hint={
           quantity > 0
-            ? perRound(lotPricePerRound({ quantity, totalPriceCents }))
+            ? perRound(getLotPrice({ quantity, totalPriceCents }))
             : undefined
         }
         optional

@@ -1,40 +1,45 @@
-import type { Purchase } from '@shooting/domain/gear/gear-book';
+import { isInUse } from '@shooting/domain/gear/gear-index';
+import type { Purchase } from '@shooting/domain/gear/gear-records';
 import {
-  firedFrom,
-  lotPricePerRound,
-  stockOf
+  countFiredFromLot,
+  getLotPrice,
+  getStock
 } from '@shooting/domain/gear/lots';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { DetailGate } from '@/components/records/record-gate';
 import { HeaderMenu } from '@/components/ui/action-sheet';
+import { BadgeRow } from '@/components/ui/badge-row';
+import { DetailHeading } from '@/components/ui/detail-heading';
 import { RowGroup, ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StatTiles } from '@/components/ui/stat-tiles';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { DetailHeading } from '@/features/gear/components/detail-heading';
+import { LicenceRow } from '@/features/gear/components/licence-row';
 import { LotComparisonSection } from '@/features/gear/components/lot-comparison-section';
-import { DetailGate } from '@/features/gear/components/record-gate';
 import { StockSection } from '@/features/gear/components/stock-section';
-import { joinFacts } from '@/features/gear/gear.utils';
+import { useExcesses } from '@/features/gear/hooks/use-excesses';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useRecordMenu } from '@/features/gear/hooks/use-record-menu';
-import { LicenceRow } from '@/features/licences/components/licence-row';
-import { useExcesses } from '@/features/licences/hooks/use-excesses';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+import { joinFacts } from '@/lib/format/join-facts';
+import { useRecordMenu } from '@/lib/records/use-record-menu';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 function PurchaseDetail({ lot }: { lot: Purchase }) {
-  const { t, book, format, counted, ammoName, lotName, firearmName, price } =
+  const { t, index, format, counted, ammoName, lotName, firearmName, price } =
     useGearText();
   const { limitName } = useLicenceText();
   const navigation = useAppNavigation();
-  const menu = useRecordMenu('purchases', lot);
+  const menu = useRecordMenu(
+    'purchases',
+    lot,
+    isInUse(index, 'purchases', lot.id)
+  );
   const excess = useExcesses().get(lot.id);
   const { id, ammoProfileId, firearmId, totalPriceCents } = lot;
-  const licence = book.licences.get(lot.licenceId ?? '');
-  const stock = stockOf(book, lot);
-  const each = lotPricePerRound(lot);
+  const licence = index.licences.get(lot.licenceId ?? '');
+  const stock = getStock(index, lot);
+  const each = getLotPrice(lot);
   const name = lot.lotNumber ? lotName(lot) : ammoName(ammoProfileId);
 
   return (
@@ -85,7 +90,7 @@ function PurchaseDetail({ lot }: { lot: Purchase }) {
           },
           {
             label: t('lot.fired'),
-            value: format.number(firedFrom(book, id))
+            value: format.number(countFiredFromLot(index, id))
           },
           {
             label: t('ammo.each'),

@@ -1,16 +1,16 @@
-import type { Sight } from '@shooting/domain/gear/gear-book';
+import type { Sight } from '@shooting/domain/gear/gear-records';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FormScreen } from '@/components/records/form-screen';
+import { FormGate } from '@/components/records/record-gate';
 import { DateField } from '@/components/ui/date-field';
 import { RowGroup } from '@/components/ui/list-row';
 import { Segments } from '@/components/ui/segments';
+import { SuggestField } from '@/components/ui/suggest-field';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
-import { FormScreen } from '@/features/gear/components/form-screen';
-import { FormGate } from '@/features/gear/components/record-gate';
-import { SuggestField } from '@/features/gear/components/suggest-field';
 import { useSightForm } from '@/features/gear/hooks/use-sight-form';
 import { useToday } from '@/lib/use-today';
 

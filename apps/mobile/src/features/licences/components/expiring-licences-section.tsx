@@ -1,21 +1,21 @@
-import { limitStandings } from '@shooting/domain/licences/standings';
+import { listLimitStandings } from '@shooting/domain/licences/standings';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { Section } from '@/components/ui/section';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
-import { pickable } from '@/features/gear/gear.utils';
-import { LicenceRow } from '@/features/licences/components/licence-row';
+import { LicenceRow } from '@/features/gear/components/licence-row';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+import { useLicences } from '@/features/gear/hooks/use-licences';
 import { ReminderNotices } from '@/features/licences/components/reminder-notices';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
-import { useLicences } from '@/features/licences/hooks/use-licences';
 import { useInAppReminders } from '@/features/licences/hooks/use-reminders';
+import { filterPickable } from '@/lib/lists';
 
 /** Licences that have expired, expire within 30 days or are over a limit. */
 export function ExpiringLicencesSection() {
-  const { t, book, today, expiry } = useLicenceText();
+  const { t, index, today, expiry } = useLicenceText();
   const { reminders, dismiss } = useInAppReminders();
-  const flagged = pickable(useLicences())
+  const flagged = filterPickable(useLicences())
     .map(licence => ({
       licence,
-      isOverLimit: limitStandings(book, licence, today).some(
+      isOverLimit: listLimitStandings(index, licence, today).some(
         ({ applies, remaining }) => applies && remaining < 0
       )
     }))

@@ -6,9 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { RowGroup, ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { withItem } from '@/features/gear/gear.utils';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import { LimitEditor } from '@/features/licences/components/limit-editor';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { withItem } from '@/lib/lists';
 
 interface Props {
   value: Limit[];

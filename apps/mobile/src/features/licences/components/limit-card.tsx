@@ -5,13 +5,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
+import { LimitMeter } from '@/features/gear/components/limit-meter';
 import { PurchaseRow } from '@/features/gear/components/purchase-row';
-import { reversed } from '@/features/gear/gear.utils';
-import { LimitMeter } from '@/features/licences/components/limit-meter';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+import { reversed } from '@/lib/lists';
 
 /** A limit with the dates and purchases behind its figures, which unfold on request. */
 export function LimitCard({

@@ -1,14 +1,14 @@
 import type { Limit } from '@shooting/domain/schemas/licence.schema';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/components/ui/chip';
+import { CountFields } from '@/components/ui/count-fields';
 import { DateField } from '@/components/ui/date-field';
 import { FieldFrame } from '@/components/ui/field-frame';
+import { SheetForm } from '@/components/ui/sheet-form';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { CalibreField } from '@/features/gear/components/calibre-field';
-import { CountFields } from '@/features/gear/components/count-fields';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
-import { SheetForm } from '@/features/gear/components/sheet-form';
 import { useLimitForm } from '@/features/licences/hooks/use-limit-form';
 
 const BASES = ['trailing', 'calendar-year', 'permit', 'stock'] as const;

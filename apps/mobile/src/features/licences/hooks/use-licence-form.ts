@@ -1,12 +1,12 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
+import type { Licence } from '@shooting/domain/gear/gear-records';
 import { licenceSchema } from '@shooting/domain/schemas/licence.schema';
 import { useTranslation } from 'react-i18next';
-import { useAfterSave } from '@/features/gear/hooks/use-after-save';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import { refreshReminderPermission } from '@/features/licences/reminders.service';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields, fieldText } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
+import { useAfterSave } from '@/lib/records/use-after-save';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useToday } from '@/lib/use-today';
 
 export function useLicenceForm(
@@ -15,7 +15,7 @@ export function useLicenceForm(
 ) {
   const { t } = useTranslation('licences');
   const today = useToday();
-  const writes = useGearWrites('licences');
+  const writes = useRecordWrites('licences');
   const afterSave = useAfterSave('LicenceDetail', licence);
 
   return useForm({

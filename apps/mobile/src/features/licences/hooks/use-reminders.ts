@@ -1,8 +1,8 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
+import type { Licence } from '@shooting/domain/gear/gear-records';
 import {
   marksKeptAfter,
-  remindersOf,
-  unseenReminders,
+  listReminders,
+  listUnseenReminders,
   type ReminderMarks
 } from '@shooting/domain/licences/reminders';
 import { useState, useEffect, useSyncExternalStore } from 'react';
@@ -94,7 +94,9 @@ export function useInAppReminders() {
   const isOff = permission !== undefined && permission !== 'granted';
 
   return {
-    reminders: isOff ? unseenReminders(licences, leadDays, seen, today) : [],
+    reminders: isOff
+      ? listUnseenReminders(licences, leadDays, seen, today)
+      : [],
     dismiss: (key: string) => attempt(() => setSeen([...seen, key])),
     /** Present where the user could let the system remind them. */
     turnOn:
@@ -119,7 +121,7 @@ export function useLicenceReminders(licence: Licence) {
     Math.max(0, ...Object.values(marksKeptAfter(marks, Date.now())))
   );
 
-  return remindersOf(licence, leadDays).map(reminder => {
+  return listReminders(licence, leadDays).map(reminder => {
     const isSent = (marks[reminder.key] ?? Infinity) <= lastFiredAt;
     const ahead = isGranted ? 'scheduled' : 'inApp';
     const unsent = reminder.date < today ? 'passed' : ahead;

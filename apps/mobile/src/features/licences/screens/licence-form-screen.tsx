@@ -1,15 +1,15 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
+import type { Licence } from '@shooting/domain/gear/gear-records';
 import { LICENCE_CLASSES } from '@shooting/domain/schemas/licence.schema';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/records/form-screen';
+import { FormGate } from '@/components/records/record-gate';
+import { CountFields } from '@/components/ui/count-fields';
 import { DateField } from '@/components/ui/date-field';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { CountFields } from '@/features/gear/components/count-fields';
-import { FormScreen } from '@/features/gear/components/form-screen';
-import { FormGate } from '@/features/gear/components/record-gate';
 import { ExtraLimitsField } from '@/features/licences/components/extra-limits-field';
 import { useLicenceForm } from '@/features/licences/hooks/use-licence-form';
 

@@ -1,34 +1,36 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
-import { limitStandings } from '@shooting/domain/licences/standings';
+import { isInUse } from '@shooting/domain/gear/gear-index';
+import type { Licence } from '@shooting/domain/gear/gear-records';
+import { listLimitStandings } from '@shooting/domain/licences/standings';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
+import { DetailGate } from '@/components/records/record-gate';
 import { HeaderMenu } from '@/components/ui/action-sheet';
+import { BadgeRow } from '@/components/ui/badge-row';
 import { Button } from '@/components/ui/button';
+import { DetailHeading } from '@/components/ui/detail-heading';
+import { EmptyHint } from '@/components/ui/empty-hint';
+import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { DetailHeading } from '@/features/gear/components/detail-heading';
-import { EmptyHint } from '@/features/gear/components/empty-hint';
 import { FirearmRow } from '@/features/gear/components/firearm-row';
-import { FoldedRows } from '@/features/gear/components/folded-rows';
-import { DetailGate } from '@/features/gear/components/record-gate';
-import { listed, joinFacts } from '@/features/gear/gear.utils';
-import { useRecordMenu } from '@/features/gear/hooks/use-record-menu';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import { LimitCard } from '@/features/licences/components/limit-card';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
 import { useLicenceReminders } from '@/features/licences/hooks/use-reminders';
 import { shareStatement } from '@/features/licences/statement.service';
 import { attempt } from '@/lib/actions';
+import { joinFacts } from '@/lib/format/join-facts';
+import { listByName } from '@/lib/lists';
+import { useRecordMenu } from '@/lib/records/use-record-menu';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 function LicenceDetail({ licence }: { licence: Licence }) {
   const {
     t,
-    book,
+    index,
     format,
     today,
     className,
@@ -37,12 +39,16 @@ function LicenceDetail({ licence }: { licence: Licence }) {
     expiredWarning
   } = useLicenceText();
   const navigation = useAppNavigation();
-  const menu = useRecordMenu('licences', licence);
+  const menu = useRecordMenu(
+    'licences',
+    licence,
+    isInUse(index, 'licences', licence.id)
+  );
   const reminders = useLicenceReminders(licence);
   const { id } = licence;
   const { state, badge, date } = expiry(licence);
-  const standings = limitStandings(book, licence, today);
-  const firearms = listed(book.firearms).filter(
+  const standings = listLimitStandings(index, licence, today);
+  const firearms = listByName(index.firearms).filter(
     firearm => firearm.licenceId === id
   );
   const edit = () => navigation.navigate('LicenceForm', { id });
@@ -99,12 +105,12 @@ function LicenceDetail({ licence }: { licence: Licence }) {
         ))}
         {standings.length === 0 && <EmptyHint message={t('limit.none')} />}
       </Section>
-      {book.purchasesByLicence.has(id) && (
+      {index.purchasesByLicence.has(id) && (
         <Button
           variant="secondary"
           icon={Share}
           label={t('statement.export')}
-          onPress={() => attempt(() => shareStatement(book, licence))}
+          onPress={() => attempt(() => shareStatement(index, licence))}
         />
       )}
       {!licence.isArchived && (

@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { LoadingView, EmptyView } from '@/components/ui/states';
-import { useIsDownloading } from '@/features/gear/hooks/use-gear-record';
-import { LicenceCard } from '@/features/licences/components/licence-card';
+import { LicenceCard } from '@/features/gear/components/licence-card';
+import { useLicences } from '@/features/gear/hooks/use-licences';
 import { ReminderNotices } from '@/features/licences/components/reminder-notices';
-import { useLicences } from '@/features/licences/hooks/use-licences';
 import { useInAppReminders } from '@/features/licences/hooks/use-reminders';
+import { useIsDownloading } from '@/lib/records/use-is-downloading';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function LicencesScreen() {

@@ -2,7 +2,7 @@ import type { LimitStanding } from '@shooting/domain/licences/standings';
 import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 
 const WORDS = {
   quota: { left: 'allowance.remain', taken: 'allowance.bought' },

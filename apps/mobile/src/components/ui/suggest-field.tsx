@@ -8,14 +8,14 @@ export function SuggestField({
   suggestions,
   ...field
 }: TextFieldProps & { suggestions: readonly string[] }) {
-  const { t } = useTranslation('gear');
+  const { t } = useTranslation();
 
   return (
     <View className="gap-1">
       <TextField autoCorrect={false} {...field} />
       {suggestions.length > 0 && (
         <ChipRow
-          label={t('suggestions', { field: field.label })}
+          label={t('word.suggestions', { field: field.label })}
           options={[...new Set(suggestions)].map(value => ({
             value,
             label: field.unit ? `${value} ${field.unit}` : value

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { VirtualList } from '@/components/styled/virtual-list';
 import { Section } from '@/components/ui/section';
 import { LoadingView, EmptyView } from '@/components/ui/states';
-import { useIsDownloading } from '@/features/gear/hooks/use-gear-record';
+import { useIsDownloading } from '@/lib/records/use-is-downloading';
 
 /** Opening costs what its rows cost: a screenful goes in one layout pass, with few drawn beyond it. */
 const FIRST_ROWS = { initialDrawBatchSize: 10 };
@@ -19,7 +19,7 @@ interface Props<Item> {
 }
 
 /** A screen's one long list, with its empty state. */
-export function GearList<Item extends { id: string }>({
+export function RecordList<Item extends { id: string }>({
   items,
   header,
   title,

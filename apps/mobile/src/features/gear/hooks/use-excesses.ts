@@ -1,40 +1,37 @@
 import {
-  gearBookOf,
-  type GearBook,
-  type GearRecords
-} from '@shooting/domain/gear/gear-book';
-import { gearUsageOf } from '@shooting/domain/gear/gear-usage';
-import {
-  excessByPurchase,
-  type Excess
-} from '@shooting/domain/licences/excess';
+  buildGearIndex,
+  type GearIndex
+} from '@shooting/domain/gear/gear-index';
+import type { GearRecords } from '@shooting/domain/gear/gear-records';
+import { buildGearUsage } from '@shooting/domain/gear/gear-usage';
+import { findExcesses, type Excess } from '@shooting/domain/licences/excess';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';
 import { readGearRecords } from '@/features/gear/gear.repository';
-import { useGearBook } from '@/features/gear/hooks/use-gear-book';
-import { useIsDownloading } from '@/features/gear/hooks/use-gear-record';
+import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
+import { useIsDownloading } from '@/lib/records/use-is-downloading';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useUserStore } from '@/store/use-account';
 
-const excessesOfBooks = new WeakMap<GearBook, Map<string, Excess>>();
+const excessesByIndex = new WeakMap<GearIndex, Map<string, Excess>>();
 
-function excessesOf(book: GearBook): ReadonlyMap<string, Excess> {
-  const excesses = excessesOfBooks.get(book) ?? excessByPurchase(book);
+function getExcesses(index: GearIndex): ReadonlyMap<string, Excess> {
+  const excesses = excessesByIndex.get(index) ?? findExcesses(index);
 
-  excessesOfBooks.set(book, excesses);
+  excessesByIndex.set(index, excesses);
 
   return excesses;
 }
 
 /** By how many rounds each purchase went past a limit; the others are absent. */
 export function useExcesses(): ReadonlyMap<string, Excess> {
-  return excessesOf(useGearBook());
+  return getExcesses(useGearIndex());
 }
 
 /** Quotas do not depend on sessions. */
 function excessesIn(records: GearRecords) {
-  return excessByPurchase(gearBookOf(records, gearUsageOf([])));
+  return findExcesses(buildGearIndex(records, buildGearUsage([])));
 }
 
 /** Says so when a sync puts a purchase over a limit. A new device's first download is history, and stays quiet. */

@@ -1,10 +1,10 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
+import type { Licence } from '@shooting/domain/gear/gear-records';
+import { EmptyHint } from '@/components/ui/empty-hint';
 import { Section } from '@/components/ui/section';
-import { EmptyHint } from '@/features/gear/components/empty-hint';
-import { pickable } from '@/features/gear/gear.utils';
-import { LicenceCard } from '@/features/licences/components/licence-card';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
-import { useLicences } from '@/features/licences/hooks/use-licences';
+import { LicenceCard } from '@/features/gear/components/licence-card';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+import { useLicences } from '@/features/gear/hooks/use-licences';
+import { filterPickable } from '@/lib/lists';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 /** What each licence allows today, above the list of purchases. */
@@ -13,7 +13,7 @@ export function AllowanceSection() {
   const navigation = useAppNavigation();
   const lapsed = (licence: Licence) =>
     Number(expiry(licence).state === 'expired');
-  const licences = pickable(useLicences()).sort(
+  const licences = filterPickable(useLicences()).sort(
     (a, b) => lapsed(a) - lapsed(b)
   );
 

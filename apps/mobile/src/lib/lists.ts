@@ -7,7 +7,7 @@ interface Archivable {
 }
 
 /** By name, with archived records last. */
-export function listed<T extends Archivable & { name: string }>(
+export function listByName<T extends Archivable & { name: string }>(
   records: ReadonlyMap<string, T>
 ): T[] {
   return [...records.values()].sort(
@@ -18,7 +18,7 @@ export function listed<T extends Archivable & { name: string }>(
 }
 
 /** An archived record is offered only while it is the chosen one. */
-export function pickable<T extends Archivable>(
+export function filterPickable<T extends Archivable>(
   records: readonly T[],
   chosenId?: string | null
 ): T[] {
@@ -46,10 +46,6 @@ export function withItem<T>(
   return changed;
 }
 
-export function joinFacts(...facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
-export function sole<T>(items: readonly T[]): T | undefined {
+export function findSole<T>(items: readonly T[]): T | undefined {
   return items.length === 1 ? items[0] : undefined;
 }

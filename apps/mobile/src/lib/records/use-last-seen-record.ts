@@ -1,16 +1,9 @@
-import type { Entity } from '@shooting/domain/schemas/kinds';
+import type { Entity, Kind } from '@shooting/domain/schemas/kinds';
 import { useState } from 'react';
-import type { GearKind } from '@/features/gear/gear.constants';
 import { useRecord } from '@/store/use-records';
-import { useSyncState } from '@/store/use-sync';
-
-/** True while a new device is still fetching the account's history. */
-export function useIsDownloading(): boolean {
-  return useSyncState(state => !state.isRestored && state.failure === null);
-}
 
 /** A record as it is now, and as it was last seen, which outlives its deletion. */
-export function useGearRecord<K extends GearKind>(
+export function useLastSeenRecord<K extends Kind>(
   kind: K,
   id: string | undefined
 ) {

@@ -1,5 +1,5 @@
 import { compareText } from '@shooting/domain/sorted';
-import type { Licence } from '@shooting/domain/gear/gear-book';
+import type { Licence } from '@shooting/domain/gear/gear-records';
 import { useRecords } from '@/store/use-records';
 
 /** The soonest to expire first, and archived ones last. */

@@ -1,8 +1,8 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
+import type { Licence } from '@shooting/domain/gear/gear-records';
 import type { Allowance } from '@shooting/domain/licences/allowance';
-import { limitsOf } from '@shooting/domain/licences/limits';
+import { listLimits } from '@shooting/domain/licences/limits';
 import { Notice } from '@/components/ui/notice';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 
 interface Props {
   licence: Licence;
@@ -19,7 +19,9 @@ export function AllowanceNotice({ licence, allowance, quantity }: Props) {
       <Notice
         tone="neutral"
         message={t(
-          limitsOf(licence).length === 0 ? 'limit.none' : 'allowance.notCovered'
+          listLimits(licence).length === 0
+            ? 'limit.none'
+            : 'allowance.notCovered'
         )}
       />
     );

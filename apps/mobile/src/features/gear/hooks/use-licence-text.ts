@@ -1,11 +1,11 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
+import type { Licence } from '@shooting/domain/gear/gear-records';
 import type { Allowance } from '@shooting/domain/licences/allowance';
 import type { AllowanceReturn } from '@shooting/domain/licences/standings';
-import { expiryOf } from '@shooting/domain/licences/expiry';
+import { getExpiry } from '@shooting/domain/licences/expiry';
 import type { Limit } from '@shooting/domain/schemas/licence.schema';
 import { useTranslation } from 'react-i18next';
-import { joinFacts } from '@/features/gear/gear.utils';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { joinFacts } from '@/lib/format/join-facts';
 import { useToday } from '@/lib/use-today';
 
 const EXPIRY_TONES = {
@@ -16,7 +16,7 @@ const EXPIRY_TONES = {
 
 export function useLicenceText() {
   const { t } = useTranslation('licences');
-  const { book, format, counted, firearmName } = useGearText();
+  const { index, format, counted, firearmName } = useGearText();
   const today = useToday();
 
   const className = (licence: Licence) => t('name', { class: licence.class });
@@ -67,7 +67,7 @@ export function useLicenceText() {
 
   return {
     t,
-    book,
+    index,
     format,
     counted,
     today,
@@ -88,7 +88,7 @@ export function useLicenceText() {
     }),
 
     expiry(licence: Licence) {
-      const { state, daysLeft } = expiryOf(licence, today);
+      const { state, daysLeft } = getExpiry(licence, today);
       const soon =
         daysLeft === 0
           ? t('expiry.today')

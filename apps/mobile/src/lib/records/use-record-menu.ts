@@ -1,24 +1,26 @@
-import { isInUse } from '@shooting/domain/gear/gear-book';
+import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '@/components/ui/action-sheet';
-import { useGearText } from '@/features/gear/hooks/use-gear-text';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
 import { attempt } from '@/lib/actions';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
-type ArchivableKind = Parameters<typeof isInUse>[1];
+type ArchivableKind = {
+  [K in Kind]: 'isArchived' extends keyof Data<K> ? K : never;
+}[Kind];
 
 /** Archive and Delete for a record's own screen. One that history names can only be archived. */
 export function useRecordMenu(
   kind: ArchivableKind,
-  { id, isArchived }: { id: string; isArchived?: boolean }
+  { id, isArchived }: { id: string; isArchived?: boolean },
+  inUse: boolean
 ): (SheetAction | false)[] {
-  const { t, book } = useGearText();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const writes = useGearWrites(kind);
-  const inUse = isInUse(book, kind, id);
+  const writes = useRecordWrites(kind);
 
   async function remove() {
     if (await writes.remove(id)) {

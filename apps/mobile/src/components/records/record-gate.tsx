@@ -1,17 +1,14 @@
-import type { Entity } from '@shooting/domain/schemas/kinds';
+import type { Entity, Kind } from '@shooting/domain/schemas/kinds';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/screen';
 import { LoadingView, EmptyView } from '@/components/ui/states';
-import type { GearKind } from '@/features/gear/gear.constants';
-import {
-  useGearRecord,
-  useIsDownloading
-} from '@/features/gear/hooks/use-gear-record';
+import { useIsDownloading } from '@/lib/records/use-is-downloading';
+import { useLastSeenRecord } from '@/lib/records/use-last-seen-record';
 
 function MissingRecord() {
-  const { t } = useTranslation('gear');
+  const { t } = useTranslation();
 
   return (
     <Screen>
@@ -29,30 +26,30 @@ function MissingRecord() {
   );
 }
 
-interface Props<K extends GearKind, Shown> {
+interface Props<K extends Kind, Shown> {
   kind: K;
   id: string | undefined;
   children: (record: Shown) => ReactNode;
 }
 
 /** A record's own screen, or the reason why it cannot be shown. */
-export function DetailGate<K extends GearKind>({
+export function DetailGate<K extends Kind>({
   kind,
   id,
   children
 }: Props<K, Entity<K>>) {
-  const { record } = useGearRecord(kind, id);
+  const { record } = useLastSeenRecord(kind, id);
 
   return record ? children(record) : <MissingRecord />;
 }
 
 /** A form for a new record, or for the one named. It stays open if another device deletes that one. */
-export function FormGate<K extends GearKind>({
+export function FormGate<K extends Kind>({
   kind,
   id,
   children
 }: Props<K, Entity<K> | undefined>) {
-  const { lastSeen } = useGearRecord(kind, id);
+  const { lastSeen } = useLastSeenRecord(kind, id);
 
   return id && !lastSeen ? <MissingRecord /> : children(lastSeen);
 }

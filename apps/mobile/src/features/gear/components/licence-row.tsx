@@ -1,8 +1,8 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
+import type { Licence } from '@shooting/domain/gear/gear-records';
 import IdCard from 'lucide-react-native/icons/id-card';
+import { BadgeRow } from '@/components/ui/badge-row';
 import { ListRow } from '@/components/ui/list-row';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function LicenceRow({

@@ -13,7 +13,7 @@ export function BadgeRow({
   badges?: Entry[];
   isArchived?: boolean;
 }) {
-  const { t } = useTranslation('gear');
+  const { t } = useTranslation();
   const shown = [
     isArchived && { label: t('record.archived') },
     ...(badges ?? [])

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyHint } from '@/components/ui/empty-hint';
 import { RowGroup, ListRow } from '@/components/ui/list-row';
-import { EmptyHint } from '@/features/gear/components/empty-hint';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 20;
@@ -15,7 +15,7 @@ interface Props<Item> {
 
 /** A log inside a page: its first rows, and more on request. */
 export function FoldedRows<Item>({ items, empty, children }: Props<Item>) {
-  const { t } = useTranslation('gear');
+  const { t } = useTranslation();
   const [shown, setShown] = useState(FIRST_ROWS);
 
   if (items.length === 0) {
@@ -27,7 +27,7 @@ export function FoldedRows<Item>({ items, empty, children }: Props<Item>) {
       {items.slice(0, shown).map((item, place) => children(item, place))}
       {items.length > shown && (
         <ListRow
-          title={t('showMore')}
+          title={t('action.showMore')}
           tone="accent"
           chevron={false}
           onPress={() => setShown(shown + MORE_ROWS)}

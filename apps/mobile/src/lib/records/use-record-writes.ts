@@ -1,24 +1,28 @@
-import type { Data, Entity } from '@shooting/domain/schemas/kinds';
+import type { Data, Entity, Kind } from '@shooting/domain/schemas/kinds';
+import type { RecordWrite } from '@shooting/sync/store/record-store';
 import { useTranslation } from 'react-i18next';
-import type { GearKind } from '@/features/gear/gear.constants';
-import { saveFields } from '@/features/gear/gear.repository';
 import { attempt, offerUndo } from '@/lib/actions';
 import { haptic } from '@/platform/haptics';
 import { newId } from '@/store/new-id';
 import { useUserStore } from '@/store/use-account';
 
-/** Writes to one kind of gear record. All but an addition offer Undo. */
-export function useGearWrites<K extends GearKind>(kind: K) {
-  const { t } = useTranslation('gear');
+/** Writes to one kind of record. All but an addition offer Undo. */
+export function useRecordWrites<K extends Kind>(kind: K) {
+  const { t } = useTranslation();
   const store = useUserStore();
 
-  /** Rejects when the write fails. */
+  /** Lays fields over the latest copy. Rejects when the write fails. */
   async function change(
     id: string,
     fields: Partial<Data<K>>,
     message = t('record.saved')
   ) {
-    offerUndo(message, await saveFields(store, kind, id, fields));
+    const data: object = { ...store.get(kind, id), ...fields };
+
+    offerUndo(
+      message,
+      await store.saveMany([{ kind, id, data } as RecordWrite])
+    );
   }
 
   return {

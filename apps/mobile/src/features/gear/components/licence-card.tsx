@@ -1,24 +1,25 @@
-import type { Licence } from '@shooting/domain/gear/gear-book';
-import { limitStandings } from '@shooting/domain/licences/standings';
+import type { Licence } from '@shooting/domain/gear/gear-records';
+import { listLimitStandings } from '@shooting/domain/licences/standings';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { View } from 'react-native';
+import { BadgeRow } from '@/components/ui/badge-row';
 import { TappableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { BadgeRow } from '@/features/gear/components/badge-row';
-import { LimitMeter } from '@/features/licences/components/limit-meter';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
+import { LimitMeter } from '@/features/gear/components/limit-meter';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import { classes } from '@/lib/classes';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function LicenceCard({ licence }: { licence: Licence }) {
-  const { t, book, today, fullName, expiry } = useLicenceText();
+  const { t, index, today, fullName, expiry } = useLicenceText();
   const navigation = useAppNavigation();
   const { state, badge, date } = expiry(licence);
   // An expired licence allows nothing, whatever is left of its limits.
-  const all = state === 'expired' ? [] : limitStandings(book, licence, today);
+  const all =
+    state === 'expired' ? [] : listLimitStandings(index, licence, today);
   const standings = all
     .filter(({ applies }) => applies)
     .sort((a, b) => a.remaining - b.remaining);

@@ -1,11 +1,11 @@
+import type { Kind } from '@shooting/domain/schemas/kinds';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FormFooter } from '@/components/ui/form-footer';
 import { Screen } from '@/components/ui/screen';
-import type { GearKind } from '@/features/gear/gear.constants';
-import { useGearWrites } from '@/features/gear/hooks/use-gear-writes';
+import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useHeaderTitle, useAppNavigation } from '@/lib/use-app-navigation';
 
 interface FormControls {
@@ -19,7 +19,7 @@ interface Props {
   title?: string;
   form: FormControls;
   /** For a log entry, which has no screen of its own to delete it from. */
-  deletes?: { kind: GearKind; id: string };
+  deletes?: { kind: Kind; id: string };
   children: ReactNode;
 }
 
@@ -28,13 +28,13 @@ function DeleteButton({
   id,
   form
 }: {
-  kind: GearKind;
+  kind: Kind;
   id: string;
   form: FormControls;
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const writes = useGearWrites(kind);
+  const writes = useRecordWrites(kind);
 
   async function remove() {
     if (await writes.remove(id)) {

@@ -1,9 +1,9 @@
 import type { ChoiceProps } from '@/components/ui/choice.types';
 import type { FieldProps } from '@/components/ui/field-frame';
 import { SelectField } from '@/components/ui/select-field';
-import { pickable } from '@/features/gear/gear.utils';
-import { useLicenceText } from '@/features/licences/hooks/use-licence-text';
-import { useLicences } from '@/features/licences/hooks/use-licences';
+import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+import { useLicences } from '@/features/gear/hooks/use-licences';
+import { filterPickable } from '@/lib/lists';
 
 interface Props
   extends
@@ -15,7 +15,7 @@ interface Props
 
 export function LicenceSelect({ noneDetail, ...field }: Props) {
   const { t, fullName, expiry } = useLicenceText();
-  const licences = pickable(useLicences(), field.value);
+  const licences = filterPickable(useLicences(), field.value);
 
   return (
     <SelectField
