@@ -3,13 +3,37 @@ import { useTranslation } from 'react-i18next';
 import { RenderGuard } from '@/components/ui/render-guard';
 import { Screen } from '@/components/ui/screen';
 import { ScreenBarsContext } from '@/components/ui/screen.context';
-import { ErrorView } from '@/components/ui/states';
+import { ErrorView, LoadingView } from '@/components/ui/states';
+import { useLoaded } from '@/lib/use-loaded';
 import type { AnyRoute } from '@/navigation/route.types';
 
 interface Props {
   route: AnyRoute;
   params: object | undefined;
   inTabs?: boolean;
+}
+
+function LoadedScreen({ route, params }: Props) {
+  const { t } = useTranslation();
+  const screen = useLoaded(route.screen);
+
+  if (screen.status === 'loaded') {
+    return createElement(screen.value as ComponentType<object>, params);
+  }
+
+  return (
+    <Screen>
+      {screen.status === 'loading' ? (
+        <LoadingView />
+      ) : (
+        <ErrorView
+          title={t('failure.screenTitle')}
+          message={t('failure.download')}
+          onRetry={screen.retry}
+        />
+      )}
+    </Screen>
+  );
 }
 
 export function RouteView({ route, params, inTabs = false }: Props) {
@@ -30,7 +54,7 @@ export function RouteView({ route, params, inTabs = false }: Props) {
           </Screen>
         )}
       >
-        {createElement(route.screen() as ComponentType<object>, params)}
+        <LoadedScreen route={route} params={params} />
       </RenderGuard>
     </ScreenBarsContext>
   );

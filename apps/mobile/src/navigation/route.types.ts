@@ -13,8 +13,8 @@ export interface Route<Props> {
   alias?: string[];
   /** For params that are not strings. */
   parse?: PathConfig<object>['parse'];
-  /** A function, so that the screen's module runs only when it is opened. */
-  screen: () => ComponentType<Props>;
+  /** Uses `import()`, so that a browser downloads the screen when it is opened. */
+  screen: () => Promise<ComponentType<Props>> | ComponentType<Props>;
   title: (t: Translate) => string;
   /** A `form` rises from the bottom. A `bare` screen has no header. */
   kind?: 'form' | 'bare';

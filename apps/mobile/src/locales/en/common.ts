@@ -80,6 +80,8 @@ export const common = {
     unreachable:
       'The server cannot be reached. Check your connection and try again.',
     tooOften: 'Too many attempts. Wait a few minutes and try again.',
+    download:
+      'Part of the app could not be downloaded. Check the connection and try again.',
     screenTitle: 'This screen could not be shown',
     screenBody: 'Your data is safe. Try again, or go back.'
   },

@@ -77,6 +77,8 @@ export const common: typeof english = {
     unreachable:
       'No hay conexión con el servidor. Comprueba tu conexión e inténtalo de nuevo.',
     tooOften: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
+    download:
+      'No se ha podido descargar una parte de la aplicación. Comprueba la conexión y vuelve a intentarlo.',
     screenTitle: 'No se ha podido mostrar esta pantalla',
     screenBody: 'Tus datos están a salvo. Inténtalo de nuevo o vuelve atrás.'
   },

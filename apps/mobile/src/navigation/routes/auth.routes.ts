@@ -1,4 +1,3 @@
-import { OnboardingScreen } from '@/features/auth/screens/onboarding-screen';
 import { ResetPasswordScreen } from '@/features/auth/screens/reset-password-screen';
 import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
 import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
@@ -34,7 +33,10 @@ export type OnboardingParams = { Onboarding: undefined };
 export const onboardingRoutes: RouteTable<OnboardingParams> = {
   Onboarding: {
     path: 'onboarding',
-    screen: () => OnboardingScreen,
+    screen: () =>
+      import('@/features/auth/screens/onboarding-screen').then(
+        m => m.OnboardingScreen
+      ),
     title: t => t('auth:onboarding.title'),
     kind: 'bare'
   }

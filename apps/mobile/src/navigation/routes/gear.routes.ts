@@ -1,21 +1,4 @@
-import { CostsScreen } from '@/features/costs/screens/costs-screen';
 import type { GearTab } from '@/features/gear/gear.constants';
-import { AmmoFormScreen } from '@/features/gear/screens/ammo-form-screen';
-import { AmmoScreen } from '@/features/gear/screens/ammo-screen';
-import { AssignGearScreen } from '@/features/gear/screens/assign-gear-screen';
-import { FirearmFormScreen } from '@/features/gear/screens/firearm-form-screen';
-import { FirearmScreen } from '@/features/gear/screens/firearm-screen';
-import { GearScreen } from '@/features/gear/screens/gear-screen';
-import { MaintenanceFormScreen } from '@/features/gear/screens/maintenance-form-screen';
-import { PurchaseFormScreen } from '@/features/gear/screens/purchase-form-screen';
-import { PurchaseScreen } from '@/features/gear/screens/purchase-screen';
-import { SightFormScreen } from '@/features/gear/screens/sight-form-screen';
-import {
-  LicenceRenewalScreen,
-  LicenceFormScreen
-} from '@/features/licences/screens/licence-form-screen';
-import { LicenceScreen } from '@/features/licences/screens/licence-screen';
-import { LicencesScreen } from '@/features/licences/screens/licences-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type GearTabParams = { Gear: { tab?: GearTab } | undefined };
@@ -23,7 +6,8 @@ export type GearTabParams = { Gear: { tab?: GearTab } | undefined };
 export const gearTab: RouteTable<GearTabParams> = {
   Gear: {
     path: 'gear',
-    screen: () => GearScreen,
+    screen: () =>
+      import('@/features/gear/screens/gear-screen').then(m => m.GearScreen),
     title: t => t('route.gear')
   }
 };
@@ -50,79 +34,117 @@ export type GearParams = {
 export const gearRoutes: RouteTable<GearParams> = {
   FirearmForm: {
     path: 'gear/firearms/new',
-    screen: () => FirearmFormScreen,
+    screen: () =>
+      import('@/features/gear/screens/firearm-form-screen').then(
+        m => m.FirearmFormScreen
+      ),
     title: t => t('gear:firearm.add'),
     kind: 'form'
   },
   FirearmDetail: {
     path: 'gear/firearms/:id',
-    screen: () => FirearmScreen,
+    screen: () =>
+      import('@/features/gear/screens/firearm-screen').then(
+        m => m.FirearmScreen
+      ),
     title: t => t('gear:firearm.one')
   },
   AmmoForm: {
     path: 'gear/ammo/new',
-    screen: () => AmmoFormScreen,
+    screen: () =>
+      import('@/features/gear/screens/ammo-form-screen').then(
+        m => m.AmmoFormScreen
+      ),
     title: t => t('gear:ammo.add'),
     kind: 'form'
   },
   AmmoDetail: {
     path: 'gear/ammo/:id',
-    screen: () => AmmoScreen,
+    screen: () =>
+      import('@/features/gear/screens/ammo-screen').then(m => m.AmmoScreen),
     title: t => t('gear:ammo.one')
   },
   PurchaseForm: {
     path: 'gear/purchases/new',
-    screen: () => PurchaseFormScreen,
+    screen: () =>
+      import('@/features/gear/screens/purchase-form-screen').then(
+        m => m.PurchaseFormScreen
+      ),
     title: t => t('gear:purchase.add'),
     kind: 'form'
   },
   PurchaseDetail: {
     path: 'gear/purchases/:id',
-    screen: () => PurchaseScreen,
+    screen: () =>
+      import('@/features/gear/screens/purchase-screen').then(
+        m => m.PurchaseScreen
+      ),
     title: t => t('gear:purchase.one')
   },
   MaintenanceForm: {
     path: 'gear/maintenance/new',
-    screen: () => MaintenanceFormScreen,
+    screen: () =>
+      import('@/features/gear/screens/maintenance-form-screen').then(
+        m => m.MaintenanceFormScreen
+      ),
     title: t => t('gear:service.add'),
     kind: 'form'
   },
   SightForm: {
     path: 'gear/sights/new',
-    screen: () => SightFormScreen,
+    screen: () =>
+      import('@/features/gear/screens/sight-form-screen').then(
+        m => m.SightFormScreen
+      ),
     title: t => t('gear:sight.add'),
     kind: 'form'
   },
   AssignGear: {
     path: 'gear/assign',
-    screen: () => AssignGearScreen,
+    screen: () =>
+      import('@/features/gear/screens/assign-gear-screen').then(
+        m => m.AssignGearScreen
+      ),
     title: t => t('gear:assign.title')
   },
   Licences: {
     path: 'licences',
-    screen: () => LicencesScreen,
+    screen: () =>
+      import('@/features/licences/screens/licences-screen').then(
+        m => m.LicencesScreen
+      ),
     title: t => t('route.licences')
   },
   LicenceForm: {
     path: 'licences/new',
-    screen: () => LicenceFormScreen,
+    screen: () =>
+      import('@/features/licences/screens/licence-form-screen').then(
+        m => m.LicenceFormScreen
+      ),
     title: t => t('licences:add'),
     kind: 'form'
   },
   LicenceRenewal: {
     path: 'licences/:id/renew',
-    screen: () => LicenceRenewalScreen,
+    screen: () =>
+      import('@/features/licences/screens/licence-form-screen').then(
+        m => m.LicenceRenewalScreen
+      ),
     title: t => t('licences:renewTitle'),
     kind: 'form'
   },
   LicenceDetail: {
     path: 'licences/:id',
-    screen: () => LicenceScreen,
+    screen: () =>
+      import('@/features/licences/screens/licence-screen').then(
+        m => m.LicenceScreen
+      ),
     title: t => t('licences:one')
   },
   Costs: {
     path: 'costs',
-    screen: () => CostsScreen,
+    screen: () =>
+      import('@/features/costs/screens/costs-screen').then(m => m.CostsScreen),
     title: t => t('route.costs')
   }
 };

@@ -1,4 +1,3 @@
-import { HomeScreen } from '@/features/home/screens/home-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type HomeTabParams = { Home: undefined };
@@ -6,7 +5,8 @@ export type HomeTabParams = { Home: undefined };
 export const homeTab: RouteTable<HomeTabParams> = {
   Home: {
     path: 'home',
-    screen: () => HomeScreen,
+    screen: () =>
+      import('@/features/home/screens/home-screen').then(m => m.HomeScreen),
     title: t => t('route.home')
   }
 };

@@ -1,7 +1,3 @@
-import { RecommendationsScreen } from '@/features/recommendations/screens/recommendations-screen';
-import { RulesChapterScreen } from '@/features/rules/screens/rules-chapter-screen';
-import { RulesScreen } from '@/features/rules/screens/rules-screen';
-import { TimerScreen } from '@/features/timer/screens/timer-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type PracticeParams = {
@@ -14,22 +10,30 @@ export type PracticeParams = {
 export const practiceRoutes: RouteTable<PracticeParams> = {
   Timer: {
     path: 'timer',
-    screen: () => TimerScreen,
+    screen: () =>
+      import('@/features/timer/screens/timer-screen').then(m => m.TimerScreen),
     title: t => t('route.timer')
   },
   Recommendations: {
     path: 'recommendations',
-    screen: () => RecommendationsScreen,
+    screen: () =>
+      import('@/features/recommendations/screens/recommendations-screen').then(
+        m => m.RecommendationsScreen
+      ),
     title: t => t('route.recommendations')
   },
   Rules: {
     path: 'rules',
-    screen: () => RulesScreen,
+    screen: () =>
+      import('@/features/rules/screens/rules-screen').then(m => m.RulesScreen),
     title: t => t('route.rules')
   },
   RulesChapter: {
     path: 'rules/:id',
-    screen: () => RulesChapterScreen,
+    screen: () =>
+      import('@/features/rules/screens/rules-chapter-screen').then(
+        m => m.RulesChapterScreen
+      ),
     title: t => t('route.rules')
   }
 };

@@ -1,8 +1,4 @@
-import { ProgressScreen } from '@/features/progress/screens/progress-screen';
-import {
-  RecordDetailScreen,
-  type RecordDetailProps
-} from '@/features/progress/screens/record-detail-screen';
+import type { RecordDetailProps } from '@/features/progress/screens/record-detail-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type ProgressTabParams = { Progress: undefined };
@@ -10,7 +6,10 @@ export type ProgressTabParams = { Progress: undefined };
 export const progressTab: RouteTable<ProgressTabParams> = {
   Progress: {
     path: 'progress',
-    screen: () => ProgressScreen,
+    screen: () =>
+      import('@/features/progress/screens/progress-screen').then(
+        m => m.ProgressScreen
+      ),
     title: t => t('route.progress')
   }
 };
@@ -20,7 +19,10 @@ export type ProgressParams = { RecordDetail: RecordDetailProps };
 export const progressRoutes: RouteTable<ProgressParams> = {
   RecordDetail: {
     path: 'progress/records/:discipline/:record',
-    screen: () => RecordDetailScreen,
+    screen: () =>
+      import('@/features/progress/screens/record-detail-screen').then(
+        m => m.RecordDetailScreen
+      ),
     title: t => t('progress:records.record')
   }
 };

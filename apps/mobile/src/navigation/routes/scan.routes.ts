@@ -1,4 +1,3 @@
-import { ScanScreen } from '@/features/scan/screens/scan-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type ScanParams = {
@@ -8,7 +7,8 @@ export type ScanParams = {
 export const scanRoutes: RouteTable<ScanParams> = {
   Scan: {
     path: 'scan',
-    screen: () => ScanScreen,
+    screen: () =>
+      import('@/features/scan/screens/scan-screen').then(m => m.ScanScreen),
     title: t => t('route.scan')
   }
 };

@@ -1,6 +1,3 @@
-import { DeletedSessionsScreen } from '@/features/scoreboard/screens/deleted-sessions-screen';
-import { ScoreboardScreen } from '@/features/scoreboard/screens/scoreboard-screen';
-import { ScoreboardShotsScreen } from '@/features/scoreboard/screens/scoreboard-shots-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type ScoreboardParams = {
@@ -12,17 +9,26 @@ export type ScoreboardParams = {
 export const scoreboardRoutes: RouteTable<ScoreboardParams> = {
   Scoreboard: {
     path: 'scoreboard',
-    screen: () => ScoreboardScreen,
+    screen: () =>
+      import('@/features/scoreboard/screens/scoreboard-screen').then(
+        m => m.ScoreboardScreen
+      ),
     title: t => t('route.scoreboard')
   },
   DeletedSessions: {
     path: 'scoreboard/deleted',
-    screen: () => DeletedSessionsScreen,
+    screen: () =>
+      import('@/features/scoreboard/screens/deleted-sessions-screen').then(
+        m => m.DeletedSessionsScreen
+      ),
     title: t => t('scoreboard:deleted.title')
   },
   ScoreboardShots: {
     path: 'sessions/:id/shots',
-    screen: () => ScoreboardShotsScreen,
+    screen: () =>
+      import('@/features/scoreboard/screens/scoreboard-shots-screen').then(
+        m => m.ScoreboardShotsScreen
+      ),
     title: t => t('scoreboard:edit.title'),
     kind: 'form'
   }

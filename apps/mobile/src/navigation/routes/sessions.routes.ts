@@ -1,10 +1,3 @@
-import { RangeFileScreen } from '@/features/sessions/screens/range-file-screen';
-import { SessionDetailScreen } from '@/features/sessions/screens/session-detail-screen';
-import {
-  EditSessionScreen,
-  NewSessionScreen
-} from '@/features/sessions/screens/session-form-screen';
-import { SessionsScreen } from '@/features/sessions/screens/sessions-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type SessionsTabParams = { Sessions: undefined };
@@ -12,7 +5,10 @@ export type SessionsTabParams = { Sessions: undefined };
 export const sessionsTab: RouteTable<SessionsTabParams> = {
   Sessions: {
     path: 'sessions',
-    screen: () => SessionsScreen,
+    screen: () =>
+      import('@/features/sessions/screens/sessions-screen').then(
+        m => m.SessionsScreen
+      ),
     title: t => t('route.sessions')
   }
 };
@@ -27,23 +23,35 @@ export type SessionsParams = {
 export const sessionsRoutes: RouteTable<SessionsParams> = {
   SessionForm: {
     path: 'sessions/new',
-    screen: () => NewSessionScreen,
+    screen: () =>
+      import('@/features/sessions/screens/session-form-screen').then(
+        m => m.NewSessionScreen
+      ),
     title: t => t('route.newSession'),
     kind: 'form'
   },
   RangeFileImport: {
     path: 'sessions/import',
-    screen: () => RangeFileScreen,
+    screen: () =>
+      import('@/features/sessions/screens/range-file-screen').then(
+        m => m.RangeFileScreen
+      ),
     title: t => t('sessions:import.title')
   },
   SessionDetail: {
     path: 'sessions/:id',
-    screen: () => SessionDetailScreen,
+    screen: () =>
+      import('@/features/sessions/screens/session-detail-screen').then(
+        m => m.SessionDetailScreen
+      ),
     title: t => t('route.session')
   },
   SessionEdit: {
     path: 'sessions/:id/edit',
-    screen: () => EditSessionScreen,
+    screen: () =>
+      import('@/features/sessions/screens/session-form-screen').then(
+        m => m.EditSessionScreen
+      ),
     title: t => t('sessions:form.editTitle'),
     kind: 'form'
   }

@@ -1,14 +1,14 @@
-import { ChangePasswordScreen } from '@/features/auth/screens/change-password-screen';
-import { RecoveryCodeScreen } from '@/features/auth/screens/recovery-code-screen';
-import { ExportScreen } from '@/features/settings/screens/export-screen';
-import { MoreScreen } from '@/features/settings/screens/more-screen';
-import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type SettingsTabParams = { More: undefined };
 
 export const settingsTab: RouteTable<SettingsTabParams> = {
-  More: { path: 'more', screen: () => MoreScreen, title: t => t('route.more') }
+  More: {
+    path: 'more',
+    screen: () =>
+      import('@/features/settings/screens/more-screen').then(m => m.MoreScreen),
+    title: t => t('route.more')
+  }
 };
 
 export type SettingsParams = {
@@ -21,23 +21,35 @@ export type SettingsParams = {
 export const settingsRoutes: RouteTable<SettingsParams> = {
   Settings: {
     path: 'settings',
-    screen: () => SettingsScreen,
+    screen: () =>
+      import('@/features/settings/screens/settings-screen').then(
+        m => m.SettingsScreen
+      ),
     title: t => t('route.settings')
   },
   ChangePassword: {
     path: 'settings/password',
-    screen: () => ChangePasswordScreen,
+    screen: () =>
+      import('@/features/auth/screens/change-password-screen').then(
+        m => m.ChangePasswordScreen
+      ),
     title: t => t('settings:changePassword'),
     kind: 'form'
   },
   RecoveryCode: {
     path: 'settings/recovery-code',
-    screen: () => RecoveryCodeScreen,
+    screen: () =>
+      import('@/features/auth/screens/recovery-code-screen').then(
+        m => m.RecoveryCodeScreen
+      ),
     title: t => t('settings:recoveryCode')
   },
   Export: {
     path: 'settings/export',
-    screen: () => ExportScreen,
+    screen: () =>
+      import('@/features/settings/screens/export-screen').then(
+        m => m.ExportScreen
+      ),
     title: t => t('settings:export.title')
   }
 };

@@ -1,4 +1,3 @@
-import { SyncStatusScreen } from '@/features/sync/screens/sync-status-screen';
 import type { RouteTable } from '@/navigation/route.types';
 
 export type SyncParams = {
@@ -8,7 +7,10 @@ export type SyncParams = {
 export const syncRoutes: RouteTable<SyncParams> = {
   SyncStatus: {
     path: 'sync',
-    screen: () => SyncStatusScreen,
+    screen: () =>
+      import('@/features/sync/screens/sync-status-screen').then(
+        m => m.SyncStatusScreen
+      ),
     title: t => t('sync:title')
   }
 };
