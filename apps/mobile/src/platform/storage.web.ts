@@ -97,3 +97,6 @@ export const openDeviceStore: OpenDeviceStore = async (name, onDisplaced) => {
     }
   };
 };
+
+/** Clearing a site's data takes its sign-in too. */
+export const wasRemovedWithApp = (_name: string): boolean => false;

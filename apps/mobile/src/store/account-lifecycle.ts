@@ -8,7 +8,12 @@ import { useAccountStore, type AccountState } from '@/store/account.store';
 import { queryClient } from '@/store/query-client';
 import { server } from '@/store/server';
 import { startSyncRunner } from '@/store/sync-runner';
-import { forgetUser, noteUser, openUserDevice } from '@/store/user-devices';
+import {
+  forgetUser,
+  isFromEarlierInstall,
+  noteUser,
+  openUserDevice
+} from '@/store/user-devices';
 
 /** A user is leaving this device, so whatever shows on their behalf must go. */
 export const departures = new Listeners<{ userId: string }>();
@@ -93,10 +98,12 @@ export async function resumeAccount(): Promise<void> {
 
   try {
     const kept = await secrets.read(signInSecret());
+    const grant = kept && (JSON.parse(kept) as Grant);
 
-    if (kept) {
-      await openAccount(JSON.parse(kept) as Grant);
+    if (grant && !isFromEarlierInstall(grant)) {
+      await openAccount(grant);
     } else {
+      await secrets.remove(signInSecret());
       switchTo({ status: 'signed-out' });
     }
   } catch (error) {

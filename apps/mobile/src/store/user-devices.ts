@@ -1,13 +1,20 @@
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
 import type { Grant } from '@shooting/sync/protocol/accounts';
 import { secrets } from '@/platform/secrets';
-import { openDeviceStore } from '@/platform/storage';
+import { openDeviceStore, wasRemovedWithApp } from '@/platform/storage';
 import { server } from '@/store/server';
 
 type User = Grant['user'];
 
+const getStoreName = (userId: string) =>
+  `user.${derivedId(server.url, userId)}`;
+
+/** Whether a kept sign-in is left over from before the app was reinstalled. */
+export const isFromEarlierInstall = ({ user }: Grant) =>
+  wasRemovedWithApp(getStoreName(user.id));
+
 export function openUserDevice(userId: string, onDisplaced: () => void) {
-  return openDeviceStore(`user.${derivedId(server.url, userId)}`, onDisplaced);
+  return openDeviceStore(getStoreName(userId), onDisplaced);
 }
 
 /** Which account this device first knew under an e-mail. A server restored from backup can lose it. */
