@@ -9,6 +9,8 @@ interface DeviceLocale {
   /** 0 is Sunday, 1 is Monday. */
   weekStart: number;
   timeZone: string;
+  /** The phone's own switch. A browser does not tell. */
+  uses24HourClock?: boolean;
 }
 
 const MONDAY = 2;
@@ -29,7 +31,7 @@ function browserFirstWeekday(tag: string): number | undefined {
 export function deviceLocale(): DeviceLocale {
   const locales = getLocales();
   const [{ languageTag, regionCode }] = locales;
-  const [{ firstWeekday, timeZone }] = getCalendars();
+  const [{ firstWeekday, timeZone, uses24hourClock }] = getCalendars();
   const weekday =
     process.env.EXPO_OS === 'web'
       ? browserFirstWeekday(languageTag)
@@ -40,6 +42,7 @@ export function deviceLocale(): DeviceLocale {
     region: regionCode,
     languages: locales.flatMap(locale => locale.languageCode ?? []),
     weekStart: (weekday ?? MONDAY) - 1,
-    timeZone: timeZone ?? 'UTC'
+    timeZone: timeZone ?? 'UTC',
+    uses24HourClock: uses24hourClock ?? undefined
   };
 }

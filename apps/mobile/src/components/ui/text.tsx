@@ -1,4 +1,5 @@
 import { Text as PlainText, type TextProps } from 'react-native';
+import { LiveText } from '@/components/ui/live-text';
 import { classes } from '@/lib/classes';
 import { FONT_FAMILY, type FontWeight } from '@/theme/fonts';
 import type { Tone } from '@/theme/palette';
@@ -60,8 +61,10 @@ export function Text({
   style,
   ...rest
 }: Props) {
+  const Base = (rest['aria-live'] ?? 'off') === 'off' ? PlainText : LiveText;
+
   return (
-    <PlainText
+    <Base
       maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...rest}

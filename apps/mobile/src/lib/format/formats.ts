@@ -6,6 +6,8 @@ interface FormatOptions extends Pick<Preferences, 'units' | 'currency'> {
   /** Month and day names follow the app's language. */
   dateLocale: string;
   weekStart: number;
+  /** Without it the clock follows `dateLocale`. */
+  uses24HourClock?: boolean;
 }
 
 type Instant = Date | number | string;
@@ -31,6 +33,19 @@ function decimals(least: number, most = least): Intl.NumberFormatOptions {
   return { minimumFractionDigits: least, maximumFractionDigits: most };
 }
 
+/** Rounds a half away from zero, as Intl should. On iOS it goes to the even digit. */
+function roundHalfUp(value: number, digits: number): number {
+  if (Number.isInteger(value) || !Number.isFinite(value)) {
+    return value;
+  }
+
+  // Shifted as text, because 1.005 * 100 is below 100.5.
+  const [mantissa, exponent] = Math.abs(value).toExponential().split('e');
+  const shifted = Number(`${mantissa}e${Number(exponent) + digits}`);
+
+  return (Math.sign(value) * Math.round(shifted)) / 10 ** digits;
+}
+
 export function createFormats(options: FormatOptions) {
   const { numberLocale, dateLocale, units, currency, weekStart } = options;
   const numbers = cached(
@@ -43,14 +58,20 @@ export function createFormats(options: FormatOptions) {
   );
 
   const number = (value: number, digits = 0) =>
-    numbers(decimals(digits)).format(value);
+    numbers(decimals(digits)).format(roundHalfUp(value, digits));
   const instant = (style: Intl.DateTimeFormatOptions) => (at: Instant) =>
     dates(style).format(new Date(at));
   const plain = (style: Intl.DateTimeFormatOptions) => (day: string) =>
     dates({ ...style, timeZone: 'UTC' }).format(new Date(day));
 
   const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-  const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+  const TIME: Intl.DateTimeFormatOptions = {
+    hour: 'numeric',
+    minute: '2-digit',
+    ...(options.uses24HourClock !== undefined && {
+      hourCycle: options.uses24HourClock ? 'h23' : 'h12'
+    })
+  };
   const decimalMark: DecimalMark = number(0.5, 1).includes(',') ? ',' : '.';
   const metric = units === 'metric';
   const lengthUnit = metric ? 'mm' : 'in';
@@ -76,17 +97,21 @@ export function createFormats(options: FormatOptions) {
       (value > 0 ? '+' : '') + number(value, digits),
     /** As a user would type it into a field: no grouping, no padding. */
     editable: (value: number, mostDigits = 4) =>
-      numbers({ ...decimals(0, mostDigits), useGrouping: false }).format(value),
+      numbers({ ...decimals(0, mostDigits), useGrouping: false }).format(
+        roundHalfUp(value, mostDigits)
+      ),
     /** From a share of one: 0.93 is 93%. */
     percent: (share: number, digits = 0) =>
-      numbers({ style: 'percent', ...decimals(digits) }).format(share),
+      numbers({ style: 'percent', ...decimals(digits) }).format(
+        roundHalfUp(share, digits + 2)
+      ),
     /** From cents. A price per round passes more digits, such as 4. */
     money: (cents: number, mostDigits = 2) =>
       numbers({
         style: 'currency',
         currency,
         ...decimals(Math.min(2, mostDigits), mostDigits)
-      }).format(cents / 100),
+      }).format(roundHalfUp(cents / 100, mostDigits)),
     length: (mm: number) =>
       number(mm / mmPerLengthUnit, metric ? 1 : 2) +
       NO_BREAK_SPACE +

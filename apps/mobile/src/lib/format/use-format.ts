@@ -15,14 +15,15 @@ function formatsFor(preferences: Preferences): Formats {
     return known;
   }
 
-  const { tag, region, weekStart } = deviceLocale();
+  const { tag, region, weekStart, uses24HourClock } = deviceLocale();
   const language = resolveLanguage(preferences.language);
   const formats = createFormats({
     numberLocale: tag,
     dateLocale: region ? `${language}-${region}` : language,
     units: preferences.units,
     currency: preferences.currency,
-    weekStart
+    weekStart,
+    uses24HourClock
   });
   formatsByPreferences.set(preferences, formats);
 
