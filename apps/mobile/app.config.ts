@@ -76,7 +76,13 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: brand.orange }
+      {
+        icon: './assets/notification-icon.png',
+        color: brand.orange,
+        sounds: ['load', 'attention', 'start', 'warning', 'stop'].map(
+          cue => `./assets/tones/${cue}.wav`
+        )
+      }
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -4,10 +4,12 @@ import {
   type NavigatorScreenParams,
   type ParamListBase
 } from '@react-navigation/native';
+import { APP_LINK_PREFIX } from '@/lib/app-link';
 import { awaitedAddress, openWhenSignedIn } from '@/lib/awaited-address';
 import { STACK_ROUTES, TAB_ROUTES } from '@/navigation/route-tables';
 import type { AnyRoute } from '@/navigation/route.types';
 import { authRoutes, onboardingRoutes } from '@/navigation/routes/auth.routes';
+import { incomingLinks } from '@/platform/incoming-links';
 
 /** The part of the app that the account's state allows. */
 export type Area = 'auth' | 'onboarding' | 'main';
@@ -71,7 +73,8 @@ export function noteAreaShown(area: Area): void {
 
 export function linkingFor(area: Area): Linking {
   return {
-    prefixes: ['shootingsport://'],
+    ...incomingLinks,
+    prefixes: [APP_LINK_PREFIX],
     config: CONFIGS[area],
     getStateFromPath(path, config) {
       if (area !== 'main' && getStateFromPath(path, CONFIGS.main)) {

@@ -1,8 +1,8 @@
-import type { Haptic } from '@/platform/haptics.types';
+import { CUE_VIBRATION_MS, type Haptic } from '@/platform/haptics.types';
 
 /** A browser's motor is too coarse for small ticks, so only cues vibrate. */
 export function haptic(kind: Haptic): void {
   if (kind === 'heavy' && 'vibrate' in navigator) {
-    navigator.vibrate(200);
+    navigator.vibrate(CUE_VIBRATION_MS);
   }
 }

@@ -12,9 +12,12 @@ export const watchConnection: Watch = report => {
 };
 
 export const watchForeground: Watch = report => {
-  const subscription = AppState.addEventListener('change', state =>
-    report(state === 'active')
-  );
+  const subscription = AppState.addEventListener('change', state => {
+    // Under Control Centre or a system question iOS says `inactive`, and the app runs on.
+    if (state !== 'inactive') {
+      report(state === 'active');
+    }
+  });
 
   return () => subscription.remove();
 };

@@ -1,28 +1,29 @@
 import {
-  AndroidImportance,
   cancelScheduledNotificationAsync,
   dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getPermissionsAsync,
   getPresentedNotificationsAsync,
-  requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
-  setNotificationChannelAsync,
   setNotificationHandler,
-  type NotificationPermissionsStatus,
   type NotificationRequest,
   type NotificationTriggerInput
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { i18n } from '@/locales/i18n';
+import {
+  ensureChannel,
+  getChannelId,
+  getSoundFile
+} from '@/platform/notification-channels';
+import {
+  readPermission,
+  requestPermission
+} from '@/platform/notification-permission';
 import type {
   LocalNotification,
-  NotificationPermission,
   Notifications
 } from '@/platform/notifications.types';
-
-const channelId = 'general';
 
 setNotificationHandler({
   handleNotification: async () => ({
@@ -33,92 +34,84 @@ setNotificationHandler({
   })
 });
 
-const identifierOf = (userId: string, id: string) => `${userId}/${id}`;
+const toIdentifier = (userId: string, id: string) => `${userId}/${id}`;
 
-function idsOf(userId: string, requests: NotificationRequest[]): string[] {
-  const prefix = identifierOf(userId, '');
+function listIds(userId: string, requests: NotificationRequest[]): string[] {
+  const prefix = toIdentifier(userId, '');
 
   return requests
     .filter(({ identifier }) => identifier.startsWith(prefix))
     .map(({ identifier }) => identifier.slice(prefix.length));
 }
 
-function toPermission(
-  status: NotificationPermissionsStatus
-): NotificationPermission {
-  if (status.granted) {
-    return 'granted';
+function createTrigger(
+  { cue }: LocalNotification,
+  date?: Date
+): NotificationTriggerInput {
+  const channelId = getChannelId(cue);
+
+  if (!date) {
+    return Platform.OS === 'android' ? { channelId } : null;
   }
 
-  return status.canAskAgain ? 'undetermined' : 'denied';
-}
-
-/** Android needs a channel before it asks for permission or shows anything. */
-async function ensureChannel(): Promise<void> {
-  if (Platform.OS === 'android') {
-    await setNotificationChannelAsync(channelId, {
-      name: i18n.t('appName'),
-      importance: AndroidImportance.HIGH
-    });
-  }
+  // On iOS the library cuts a date down to whole seconds, but keeps an interval's fraction.
+  return cue && Platform.OS === 'ios'
+    ? {
+        type: SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: Math.max(date.getTime() - Date.now(), 1) / 1000
+      }
+    : { type: SchedulableTriggerInputTypes.DATE, date, channelId };
 }
 
 async function post(
-  { userId, id, title, body }: LocalNotification,
-  trigger: NotificationTriggerInput
+  notification: LocalNotification,
+  date?: Date
 ): Promise<void> {
-  await ensureChannel();
+  const { userId, id, title, body, path, cue } = notification;
+
+  await ensureChannel(cue);
   await scheduleNotificationAsync({
-    identifier: identifierOf(userId, id),
-    content: { title, body, sound: true },
-    trigger
+    identifier: toIdentifier(userId, id),
+    content: {
+      title,
+      body,
+      data: { path },
+      sound: cue ? getSoundFile(cue) : true
+    },
+    trigger: createTrigger(notification, date)
   });
 }
 
 export const notifications: Notifications = {
   canSchedule: true,
-
-  permission: async () => toPermission(await getPermissionsAsync()),
-
-  async requestPermission() {
-    await ensureChannel();
-
-    return (await requestPermissionsAsync()).granted ? 'granted' : 'denied';
-  },
+  permission: readPermission,
+  requestPermission,
 
   async show(notification) {
     if ((await getPermissionsAsync()).granted) {
-      await post(
-        notification,
-        Platform.OS === 'android' ? { channelId } : null
-      );
+      await post(notification);
     }
   },
 
-  schedule: (notification, date) =>
-    post(notification, {
-      type: SchedulableTriggerInputTypes.DATE,
-      date,
-      channelId
-    }),
+  schedule: post,
 
   cancel: (userId, id) =>
-    cancelScheduledNotificationAsync(identifierOf(userId, id)),
+    cancelScheduledNotificationAsync(toIdentifier(userId, id)),
 
   scheduledIds: async userId =>
-    idsOf(userId, await getAllScheduledNotificationsAsync()),
+    listIds(userId, await getAllScheduledNotificationsAsync()),
 
   async cancelAll(userId) {
     const scheduled = await notifications.scheduledIds(userId);
     const presented = await getPresentedNotificationsAsync();
-    const shown = idsOf(
+    const shown = listIds(
       userId,
       presented.map(({ request }) => request)
     );
 
     await Promise.all([
       ...scheduled.map(id => notifications.cancel(userId, id)),
-      ...shown.map(id => dismissNotificationAsync(identifierOf(userId, id)))
+      ...shown.map(id => dismissNotificationAsync(toIdentifier(userId, id)))
     ]);
   }
 };

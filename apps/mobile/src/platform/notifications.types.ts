@@ -1,3 +1,5 @@
+import type { Cue } from '@shooting/domain/timer/programme';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {
@@ -6,13 +8,17 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
+  /** The address under /app/ that a tap opens, such as `licences`. */
+  path: string;
+  /** Makes it a timer's signal, with that cue's sound. */
+  cue?: Cue;
 }
 
 export interface Notifications {
   /** False in a browser, where reminders show only in the app. */
   canSchedule: boolean;
   permission(): Promise<NotificationPermission>;
-  /** Asks the user, unless they have answered for good. */
+  /** Asks the user, once. After that only the system's settings change it. */
   requestPermission(): Promise<NotificationPermission>;
   /** Shows at once, with the app open too. Without permission it does nothing. */
   show(notification: LocalNotification): Promise<void>;

@@ -63,13 +63,17 @@ const permission = async () => ({
 
 export const notifications = {
   AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidAudioUsage: { ALARM: 4 },
+  SchedulableTriggerInputTypes: { DATE: 'date', TIME_INTERVAL: 'timeInterval' },
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: () => undefined,
+  addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: permission,
   requestPermissionsAsync: permission,
   async scheduleNotificationAsync(request: NotificationRequestInput) {
-    if (request.trigger && 'date' in request.trigger) {
+    if (request.trigger && 'type' in request.trigger) {
       device.scheduled.set(request.identifier, request);
     } else {
       device.shown.push(request);

@@ -87,6 +87,7 @@ async function rebuild({
         {
           userId,
           id: ID_PREFIX + key,
+          path: `licences/${licence.id}`,
           title: t('reminder.heading'),
           // The class only: the number stays off the lock screen.
           body: t('reminder.body', {

@@ -31,6 +31,7 @@ export async function announceRecord(
   await notifications.show({
     userId,
     id: `record/${mark.result.id}`,
+    path: `sessions/${mark.result.id}`,
     title,
     body
   });

@@ -29,6 +29,8 @@ async function scheduleAlerts(userId: string, run: TimerRun): Promise<void> {
         {
           userId,
           id: ID_PREFIX + place,
+          path: 'timer',
+          cue: next?.cue ?? 'stop',
           title: t(next ? `alert.${next.phase}` : 'alert.finished'),
           body: seriesText(
             t,

@@ -80,6 +80,31 @@ export const timer = {
     fire: 'Firing time',
     unload: 'Unload'
   },
+  background: {
+    phasesOnly:
+      'If you lock the phone or leave the app, only changes of phase are signalled: not “Attention”, time warnings or each 3/7 shot.',
+    ios: 'Silent mode and Focus mute those signals.',
+    android:
+      'They use the alarm volume. Do Not Disturb can mute them, and battery saving can delay them.',
+    web: 'Keep this page in view: a browser may give no signal once it is hidden or the phone is locked.',
+    notifications: {
+      message:
+        'Notifications are off, so the timer signals only while the app is on screen.',
+      action: 'Open settings'
+    },
+    exactAlarms: {
+      message:
+        'With the phone locked, signals can come late until you allow “Alarms & reminders”.',
+      action: 'Allow alarms'
+    }
+  },
+  channel: {
+    load: 'Timer: load',
+    attention: 'Timer: attention',
+    start: 'Timer: start',
+    warning: 'Timer: warning',
+    stop: 'Timer: stop'
+  },
   alert: {
     prepare: 'Rest is over: prepare',
     fire: 'Firing time has begun',

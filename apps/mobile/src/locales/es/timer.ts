@@ -82,6 +82,31 @@ export const timer: typeof english = {
     fire: 'Tiempo de tiro',
     unload: 'Descarguen'
   },
+  background: {
+    phasesOnly:
+      'Si bloqueas el teléfono o sales de la app, solo se avisan los cambios de fase: no suenan «Atención», los avisos de tiempo ni cada disparo del duelo.',
+    ios: 'El modo Silencio y los modos de concentración silencian esas señales.',
+    android:
+      'Usan el volumen de alarma. No molestar puede silenciarlas y el ahorro de batería, retrasarlas.',
+    web: 'Mantén esta página a la vista: el navegador puede dejar de dar señales si la ocultas o bloqueas el teléfono.',
+    notifications: {
+      message:
+        'Las notificaciones están desactivadas: el cronómetro solo avisa con la app en pantalla.',
+      action: 'Abrir ajustes'
+    },
+    exactAlarms: {
+      message:
+        'Con el teléfono bloqueado, las señales pueden llegar tarde hasta que permitas «Alarmas y recordatorios».',
+      action: 'Permitir alarmas'
+    }
+  },
+  channel: {
+    load: 'Cronómetro: carguen',
+    attention: 'Cronómetro: atención',
+    start: 'Cronómetro: fuego',
+    warning: 'Cronómetro: aviso',
+    stop: 'Cronómetro: alto'
+  },
   alert: {
     prepare: 'Fin del descanso: prepárate',
     fire: 'Empieza el tiempo de tiro',

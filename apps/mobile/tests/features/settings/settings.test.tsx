@@ -40,7 +40,7 @@ test('signing out names unsent work and cancels only that user’s reminders', a
 
   for (const owner of [userId, 'another']) {
     await notifications.schedule(
-      { userId: owner, id: 'note', title: 'Title', body: 'Body' },
+      { userId: owner, id: 'note', path: 'home', title: 'Title', body: 'Body' },
       new Date('2100-01-01')
     );
   }

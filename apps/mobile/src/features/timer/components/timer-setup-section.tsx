@@ -14,6 +14,10 @@ import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
+import {
+  BackgroundLimitsNote,
+  BackgroundPermissionNotice
+} from '@/features/timer/components/background-signals';
 import { useTimerSetup } from '@/features/timer/hooks/use-timer-setup';
 import { hasMatchClock } from '@/features/timer/timer.utils';
 
@@ -62,6 +66,7 @@ export function TimerSetupSection() {
         </>
       }
     >
+      <BackgroundPermissionNotice />
       {DISCIPLINE_CODES.map(code => (
         <Section key={code} title={t(`discipline.${code}`)}>
           <RowGroup role="radiogroup" aria-label={t(`discipline.${code}`)}>
@@ -82,6 +87,7 @@ export function TimerSetupSection() {
       <Text variant="small" tone="muted">
         {t('practiceOnly')}
       </Text>
+      <BackgroundLimitsNote />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { setTimerAlerts } from '@/features/timer/timer-alerts.service';
 import { haptic } from '@/platform/haptics';
 import { keepScreenAwake } from '@/platform/keep-awake';
 import { watchForeground } from '@/platform/network';
+import { notifications } from '@/platform/notifications';
 import { tones } from '@/platform/tones';
 import { useAccount } from '@/store/use-account';
 
@@ -21,14 +22,19 @@ const DEVICE_CLOCK: Clock = {
 function startSignals(userId: string, run: TimerRun): () => void {
   tones.prepare();
 
+  let isLeftToAlerts = false;
   const allowSleep = keepScreenAwake();
-  const stopWatching = watchForeground(isInFront =>
-    setTimerAlerts(userId, isInFront ? undefined : run)
-  );
+  const stopWatching = watchForeground(isInFront => {
+    isLeftToAlerts = !isInFront && notifications.canSchedule;
+    setTimerAlerts(userId, isInFront ? undefined : run);
+  });
   const stopCues = playCues(run, DEVICE_CLOCK, {
     onCue(cue) {
-      tones.play(cue);
-      haptic('heavy');
+      // The app runs on for a moment in the background, where a cue would sound twice.
+      if (!isLeftToAlerts) {
+        tones.play(cue);
+        haptic('heavy');
+      }
     },
     onEnd: allowSleep
   });

@@ -1,0 +1,2 @@
+/** React Navigation follows the address bar by itself. */
+export const incomingLinks = {};
