@@ -28,7 +28,7 @@ const NO_FEATURES = ban(
   'Shared code must not know a feature.'
 );
 const NO_STORE = ban(
-  '^@/store/|\\.repository$',
+  '^@/store/(?!catalogue$)|\\.repository$',
   'Views reach stored data through a hook.'
 );
 const NO_VIEWS = ban(

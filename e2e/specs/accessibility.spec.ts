@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   recordsOf,
   sampleHistory
-} from '@shooting/domain/sample/sample-history';
+} from '@shooting/testing/sample/sample-history';
 import { en, es } from '../support/app-texts';
 import { expect, test } from '../support/fixtures';
 import { enlargeText } from '../support/large-text';

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   recordsOf,
   sampleHistory
-} from '@shooting/domain/sample/sample-history';
+} from '@shooting/testing/sample/sample-history';
 import { expect, test } from '../support/fixtures';
 
 const press = (page: Page, name: string | RegExp) =>

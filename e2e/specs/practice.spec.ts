@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
-import { simulateSession } from '@shooting/domain/sample/simulated-shooter';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
+import { simulateSession } from '@shooting/testing/sample/simulated-shooter';
 import { expect, test } from '../support/fixtures';
 import { expectAccessible } from '../support/screen-checks';
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { FACES } from '@shooting/domain/disciplines/faces';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { drawCard } from '@shooting/scan/generated/draw-card';
 import type { Picture } from '@shooting/scan/picture';
 import { test as base, expect } from '../support/fixtures';

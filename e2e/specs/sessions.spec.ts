@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import {
   recordsOf,
   sampleHistory
-} from '@shooting/domain/sample/sample-history';
+} from '@shooting/testing/sample/sample-history';
 import { expect, test } from '../support/fixtures';
 import { chooseFromMenu, tapKeys } from '../support/session-form';
 import type { Shooter } from '../support/shooter';

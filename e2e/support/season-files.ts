@@ -1,6 +1,6 @@
 import { dayNumber } from '@shooting/domain/dates/plain-date';
 import { FACES } from '@shooting/domain/disciplines/faces';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { drawCard } from '@shooting/scan/generated/draw-card';
 import sharp from 'sharp';
 import {

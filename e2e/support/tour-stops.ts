@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
-import type { SampleHistory } from '@shooting/domain/sample/sample-history';
+import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
+import type { SampleHistory } from '@shooting/testing/sample/sample-history';
 import type { Texts } from './app-texts';
 
 /** An address under /app/, then the names of controls to press, each of which shows something new. */
@@ -55,7 +55,7 @@ function newestIds(history: SampleHistory) {
 /** Every route of a signed-in user. Throws for one whose params have no example here. */
 export function routeStops(history: SampleHistory): Stop[] {
   const ids = newestIds(history);
-  const { code, scoring } = DISCIPLINES['10m-air-pistol'];
+  const { code, scoring } = BUILT_IN['10m-air-pistol'];
   const examples: Record<string, string[]> = {
     'sessions/:id': [ids.synced],
     'sessions/:id/edit': [ids.typed],

@@ -7,6 +7,7 @@ import { PRUNE_EVERY_MS, pruneExpired } from './housekeeping';
 import { api } from './http/api';
 import { sendError } from './http/errors';
 import { loggerOptions, type LogStream } from './http/logging';
+import { upgradeAccounts } from './records/upgrade-accounts';
 import { repeat } from './repeat';
 import { loadSecretKey } from './secret-key';
 import { withDefaults, type ServerSettings } from './settings';
@@ -59,6 +60,9 @@ async function buildApp({
     app.log.error({ err: error }, 'background work failed');
   const secretKey = await loadSecretKey(settings);
   const database = await openDatabase(settings, report);
+
+  await upgradeAccounts(database.db);
+
   const context = { settings, db: database.db, now, secretKey };
   const stopPruning = repeat(
     PRUNE_EVERY_MS,

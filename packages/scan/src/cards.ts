@@ -1,5 +1,5 @@
 import type { Discipline } from '@shooting/domain/disciplines/disciplines';
-import { FACES, type Face } from '@shooting/domain/disciplines/faces';
+import { getFace, type Face } from '@shooting/domain/disciplines/faces';
 import {
   scorePosition,
   type Position
@@ -21,7 +21,7 @@ export function faceOfStage(
 ): Face | null {
   const code = discipline.stages[stage]?.face;
 
-  return code ? FACES[code] : null;
+  return code ? getFace(code) : null;
 }
 
 /**

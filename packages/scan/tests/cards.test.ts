@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  DISCIPLINES,
-  type DisciplineCode
-} from '@shooting/domain/disciplines/disciplines';
+import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
+import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import { shotsOfCards, type Card } from '../src/cards';
 
 function card(count: number, stage = 0, xMm = 0): Card {
@@ -21,7 +19,7 @@ function card(count: number, stage = 0, xMm = 0): Card {
 function seriesLengths(code: DisciplineCode, cards: Card[]): number[] {
   const lengths: number[] = [];
 
-  for (const { seriesNo, index } of shotsOfCards(DISCIPLINES[code], cards)) {
+  for (const { seriesNo, index } of shotsOfCards(BUILT_IN[code], cards)) {
     assert.equal(index, (lengths[seriesNo - 1] ?? 0) + 1);
     lengths[seriesNo - 1] = index;
   }
@@ -44,7 +42,7 @@ test('a card is never split between series', () => {
 });
 
 test('each card is scored on the face of its stage, in a series of that stage', () => {
-  const shots = shotsOfCards(DISCIPLINES['25m-pistol'], [
+  const shots = shotsOfCards(BUILT_IN['25m-pistol'], [
     card(1, 0, 45),
     card(1, 1, 45)
   ]);
@@ -60,7 +58,7 @@ test('each card is scored on the face of its stage, in a series of that stage', 
 
 test('F-Class has no face to score on', () => {
   assert.throws(
-    () => shotsOfCards(DISCIPLINES['f-class-50m'], [card(1)]),
+    () => shotsOfCards(BUILT_IN['f-class-50m'], [card(1)]),
     /no known face/
   );
 });

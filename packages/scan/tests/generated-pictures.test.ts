@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { scatteredHoles } from '../src/generated/scattered-holes';
 import { median } from '../src/maths/order';
 import { drawAndScan, pairedGaps } from './scan-support';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FACES } from '@shooting/domain/disciplines/faces';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { pixelToPosition, positionToPixel } from '../src/geometry/target-map';
 import { workingSize } from '../src/picture';
 import { scanInSteps, scanPicture } from '../src/scan-picture';

@@ -1,5 +1,5 @@
 import { FACES, type FaceCode } from '@shooting/domain/disciplines/faces';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import { drawCard, type CardScene } from '../src/generated/draw-card';
 import { pairNearest } from '../src/generated/pair-nearest';

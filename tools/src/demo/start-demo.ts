@@ -3,7 +3,7 @@ import { localDayAt } from '@shooting/domain/dates/time-zone';
 import {
   recordsOf,
   sampleHistory
-} from '@shooting/domain/sample/sample-history';
+} from '@shooting/testing/sample/sample-history';
 import { startServer } from '@shooting/server/server';
 import { settingsFromEnvironment } from '@shooting/server/settings';
 import { startStandInScoreboard } from '@shooting/server/stand-in/stand-in-scoreboard';

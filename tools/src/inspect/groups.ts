@@ -7,7 +7,7 @@ import {
 import { potentialOf } from '@shooting/domain/analysis/potential';
 import { FACE_CODES, FACES } from '@shooting/domain/disciplines/faces';
 import { LIMITS } from '@shooting/domain/limits';
-import { TOO_MANY_SHOTS } from '@shooting/domain/schemas/session.schema';
+import { TOO_MANY_SHOTS } from '@shooting/domain/schemas/capture.schema';
 import { scorePosition } from '@shooting/domain/scoring/score-position';
 import { totalOf } from '@shooting/domain/scoring/totals';
 import { z } from 'zod';

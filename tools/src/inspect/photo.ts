@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
+import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
 import {
   FACE_CODES,
-  FACES,
+  getFace,
   type FaceCode
 } from '@shooting/domain/disciplines/faces';
 import { LIMITS } from '@shooting/domain/limits';
@@ -33,7 +33,7 @@ function faceCodeOf(option = ''): FaceCode {
 /** The smallest gauge among the disciplines that are shot on a face. */
 function gaugeFor(code: FaceCode): number {
   return Math.min(
-    ...Object.values(DISCIPLINES)
+    ...Object.values(BUILT_IN)
       .filter(({ stages }) => stages.some(stage => stage.face === code))
       .map(discipline => discipline.gaugeMm)
   );
@@ -80,7 +80,7 @@ export async function inspectPhoto(path: string, options: InspectOptions) {
   const code = faceCodeOf(options.face);
   const gaugeMm = gaugeFor(code);
   const { picture, scale } = await decode(path);
-  const { refusal, target } = scanPicture(picture, FACES[code], gaugeMm);
+  const { refusal, target } = scanPicture(picture, getFace(code), gaugeMm);
 
   if (refusal) {
     return { hits: [], reason: REASONS[refusal] };
@@ -91,7 +91,7 @@ export async function inspectPhoto(path: string, options: InspectOptions) {
   return {
     hits: target.hits.map(hit => {
       const { x, y } = positionToPixel(target.map, hit);
-      const { value } = scorePosition(FACES[code], gaugeMm, hit);
+      const { value } = scorePosition(getFace(code), gaugeMm, hit);
 
       return { ...hit, value, xPx: inPhoto(x), yPx: inPhoto(y) };
     })

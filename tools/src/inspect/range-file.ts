@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { isTimeZone, localDayAt } from '@shooting/domain/dates/time-zone';
 import { dayInYear, likelyDay } from '@shooting/domain/range-file/card-day';
-import { startOf } from '@shooting/domain/range-file/card-session';
+import { startOf } from '@shooting/domain/range-file/to-cards';
 import { cardTotals } from '@shooting/domain/range-file/card-totals';
 import { readRangeFile } from '@shooting/domain/range-file/range-cards';
 import { assertReadable } from '@shooting/domain/range-file/read-rows';

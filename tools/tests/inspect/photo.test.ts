@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { FACES } from '@shooting/domain/disciplines/faces';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { drawCard } from '@shooting/scan/generated/draw-card';
 import sharp, { type Sharp } from 'sharp';
 import { inspectPhoto } from '../../src/inspect/photo';

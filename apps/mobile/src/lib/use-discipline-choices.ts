@@ -1,15 +1,28 @@
-import {
-  DISCIPLINE_CODES,
-  type DisciplineCode
+import type {
+  Discipline,
+  DisciplineCode
 } from '@shooting/domain/disciplines/disciplines';
-import { useTranslation } from 'react-i18next';
+import { orderByUse } from '@shooting/domain/disciplines/order-by-use';
 import type { Choice } from '@/components/ui/choice.types';
+import { useDisciplineNames } from '@/lib/discipline-names';
+import { useCatalogue } from '@/store/catalogue';
+import { useUserSettings } from '@/store/settings';
+import { useSessionSummaries } from '@/store/use-records';
 
-/** Disciplines as options for a select or a chip row. */
+/** The given codes in their order, or the catalogue's disciplines led by those that the user shoots. */
 export function useDisciplineChoices(
-  codes: readonly DisciplineCode[] = DISCIPLINE_CODES
+  wanted:
+    readonly DisciplineCode[] | ((discipline: Discipline) => boolean) = () =>
+    true
 ): Choice<DisciplineCode>[] {
-  const { t } = useTranslation();
+  const names = useDisciplineNames();
+  const { all } = useCatalogue();
+  const { mainDiscipline } = useUserSettings();
+  const sessions = useSessionSummaries();
+  const codes =
+    typeof wanted === 'function'
+      ? orderByUse(all.filter(wanted), sessions, mainDiscipline)
+      : wanted;
 
-  return codes.map(value => ({ value, label: t(`discipline.${value}`) }));
+  return codes.map(value => ({ value, label: names.discipline(value) }));
 }

@@ -1,5 +1,5 @@
 import type { Restore } from '@shooting/sync/service/epochs';
-import { jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn, revColumn } from '../database/columns';
 
 export const users = pgTable('users', {
@@ -10,6 +10,8 @@ export const users = pgTable('users', {
   /** Random, and the start of each of the user's tokens, so that one hash recognises them all. */
   tokenPrefix: text('token_prefix').notNull(),
   createdAt: instantColumn('created_at'),
+  /** A row from an older database or backup takes the default, and its records are then upgraded. */
+  recordFormat: integer('record_format').notNull().default(1),
   lastRev: revColumn('last_rev').default(0),
   epoch: revColumn('epoch').default(0),
   restores: jsonb('restores').$type<Restore[]>().notNull().default([])

@@ -1,3 +1,4 @@
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import { refusal } from '@shooting/sync/service/api-error';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -31,6 +32,7 @@ export function createAccount(
         email,
         passwordHash,
         tokenPrefix: randomSecret(),
+        recordFormat: RECORD_FORMAT,
         createdAt: new Date(now())
       })
       .onConflictDoNothing()

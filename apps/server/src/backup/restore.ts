@@ -6,6 +6,7 @@ import { grants } from '../auth/auth.table';
 import { digestOf } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
+import { upgradeAccounts } from '../records/upgrade-accounts';
 import { SetupError } from '../settings';
 import {
   batchSchema,
@@ -130,6 +131,7 @@ export function restoreBackup(
 
     await insertLines(transaction, lines);
     await settleUsers(transaction, now());
+    await upgradeAccounts(transaction);
     await transaction.execute(sql`
       update ${users} set password_hash = live.password_hash, recovery_code_hash = live.recovery_code_hash
       from live_users live where live.id = users.id`);

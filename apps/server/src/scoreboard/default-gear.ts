@@ -8,6 +8,7 @@ import type {
   Session,
   SessionGear
 } from '@shooting/domain/schemas/session.schema';
+import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import type { RecordReader } from '@shooting/sync/service/record-table';
 
 async function liveRecord<K extends Kind>(
@@ -32,7 +33,7 @@ export async function defaultGear(
 ): Promise<SessionGear> {
   const gear = lastUsedGear(gearUses, session);
 
-  if (session.origin?.isBackfill) {
+  if (getFirstCard(session)?.isBackfill) {
     return gear;
   }
 

@@ -1,6 +1,5 @@
 import type { GearUse } from '@shooting/domain/gear/last-used-gear';
 import type { Session } from '@shooting/domain/schemas/session.schema';
-import { disciplineOf } from '@shooting/domain/sessions/counted-shots';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { records } from '../records/records.table';
@@ -27,7 +26,6 @@ export async function selectGearUses(
 
     return {
       ...session,
-      disciplineCode: disciplineOf(session)?.code ?? null,
       shotAt: Date.parse(session.date)
     };
   });

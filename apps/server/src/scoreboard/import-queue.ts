@@ -4,6 +4,7 @@ import {
   InvalidRecordError,
   parseRecord
 } from '@shooting/domain/schemas/kinds';
+import { createSession } from '@shooting/domain/import/card-session';
 import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
 import type { Settings } from '@shooting/domain/schemas/settings.schema';
 import { QUIET_MS } from '@shooting/domain/scoreboard/review';
@@ -14,7 +15,7 @@ import {
   type Attempt
 } from './exercises.repository';
 import { selectGearUses } from './gear-history';
-import { importedSession } from './imported-session';
+import { toCard } from './exercise-card';
 import { ProviderError } from './provider';
 import { RenewalError } from './provider-access';
 import { saveBatch, type Fetched } from './save-batch';
@@ -77,13 +78,16 @@ async function fetchExercise(
       return { listing, attempt: tryAgain(now(), exercise, 'empty') };
     }
 
-    const session = parseRecord(
+    const card = toCard(provider.id, exercise, shots);
+
+    // Checked here, so that one impossible card never stops its batch.
+    parseRecord(
       'sessions',
       importedSessionId(link.userId, provider.id, listing.externalId),
-      importedSession(provider.id, exercise, shots, settings)
+      createSession([card], settings)
     );
 
-    return { listing, session, attempt: attemptAfter(now(), exercise, shots) };
+    return { listing, card, attempt: attemptAfter(now(), exercise, shots) };
   } catch (error) {
     const isOwnFault =
       error instanceof InvalidRecordError ||
@@ -174,7 +178,7 @@ export async function importQueue(
   while (retries.length > 0) {
     const fetched = await importBatch(retries.splice(0, BATCH_SIZE));
 
-    if (!fetched.some(({ session }) => session)) {
+    if (!fetched.some(({ card }) => card)) {
       break;
     }
 

@@ -1,6 +1,5 @@
 import type { GearUse } from '@shooting/domain/gear/last-used-gear';
-import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
-import type { Session } from '@shooting/domain/schemas/session.schema';
+import type { Card } from '@shooting/domain/import/card';
 import {
   recordAttempt,
   selectVersions,
@@ -16,7 +15,7 @@ export interface Fetched {
   listing: Exercise;
   attempt: Attempt;
   /** Missing when the attempt failed. */
-  session?: Session;
+  card?: Card;
 }
 
 /** The sessions, their place in the queue and the link's history commit together. */
@@ -41,18 +40,8 @@ export async function saveBatch(
       );
       const written = await writeSessions(
         writer,
-        latest.flatMap(({ listing, session }) =>
-          session
-            ? {
-                id: importedSessionId(
-                  userId,
-                  link.provider,
-                  listing.externalId
-                ),
-                session
-              }
-            : []
-        ),
+        userId,
+        latest.flatMap(({ card }) => card ?? []),
         gearUses
       );
 

@@ -1,11 +1,25 @@
+import { getSessionDiscipline } from '@shooting/domain/disciplines/catalogue';
 import type { GearUse } from '@shooting/domain/gear/last-used-gear';
+import type { Card } from '@shooting/domain/import/card';
+import { createImportHistory } from '@shooting/domain/import/import-history';
+import { planImport } from '@shooting/domain/import/plan-import';
+import { isSameJson } from '@shooting/domain/json';
+import type { OwnDiscipline } from '@shooting/domain/schemas/discipline.schema';
 import type { Session } from '@shooting/domain/schemas/session.schema';
+import type { Settings } from '@shooting/domain/schemas/settings.schema';
+import {
+  findRememberedDiscipline,
+  suitsScoreboard
+} from '@shooting/domain/scoreboard/exercise-names';
 import { isSightersOnly } from '@shooting/domain/scoreboard/review';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import type { Row } from '@shooting/sync/protocol/apply-operations';
-import type { RecordWriter } from '@shooting/sync/service/record-table';
+import { readSettings } from '@shooting/sync/service/account-settings';
+import type {
+  RecordReader,
+  RecordWriter
+} from '@shooting/sync/service/record-table';
 import { defaultGear } from './default-gear';
-import { updatedSession } from './imported-session';
 
 function needsReview(session: Session): boolean {
   return (
@@ -14,40 +28,89 @@ function needsReview(session: Session): boolean {
   );
 }
 
+async function findChosenDiscipline(
+  reader: RecordReader,
+  card: Card,
+  { exerciseDisciplines }: Settings
+) {
+  const id =
+    !card.disciplineHint &&
+    findRememberedDiscipline(exerciseDisciplines, card.exerciseName);
+
+  if (!id) {
+    return undefined;
+  }
+
+  const [own] = await reader.rows([{ kind: 'disciplines', id }]);
+  const discipline = getSessionDiscipline({
+    disciplineCode: id,
+    ownDiscipline: (own?.data ?? undefined) as OwnDiscipline | undefined
+  });
+
+  return discipline && suitsScoreboard(discipline) ? discipline : undefined;
+}
+
 /** Raises each row's `rev` but never its `editRev`, so no edit of the user's can conflict with it. */
 export async function writeSessions(
   writer: RecordWriter,
-  sessions: readonly { id: string; session: Session }[],
+  userId: string,
+  cards: readonly Card[],
   gearUses: readonly GearUse[] = []
 ) {
   const kind = 'sessions';
-  const stored = new Map(
-    (await writer.rows(sessions.map(({ id }) => ({ kind, id })))).map(row => [
-      row.id,
-      row
-    ])
-  );
+  const stored = new Map<string, Row>();
+  // A provider's card is always found under its own id.
+  const history = createImportHistory({
+    userId,
+    summaries: [],
+    deleted: [],
+    read(id) {
+      const row = stored.get(id);
+
+      return (
+        row && {
+          id,
+          session: (row.data ?? undefined) as Session | undefined,
+          isDeleted: Boolean(row.deletedAt)
+        }
+      );
+    }
+  });
+
+  for (const row of await writer.rows(
+    cards.map(card => ({ kind, id: history.getSessionId(card) }))
+  )) {
+    stored.set(row.id, row);
+  }
+
+  const settings = await readSettings(writer);
   const counts = { added: 0, updated: 0, toReview: 0 };
   const rows: Row[] = [];
   let { lastRev } = writer.counter;
 
-  for (const { id, session } of sessions) {
-    const row = stored.get(id);
-    const update = row?.data && updatedSession(row.data as Session, session);
+  for (const card of cards) {
+    const { outcome, writes } = planImport([card], history, {
+      timeZone: settings.timeZone,
+      discipline: await findChosenDiscipline(writer, card, settings)
+    });
 
-    if (!row) {
-      const data = {
-        ...(await defaultGear(writer, gearUses, session)),
-        ...session
-      };
+    for (const { id, session } of writes) {
+      const row = stored.get(id);
 
-      rows.push({ kind, id, rev: ++lastRev, editRev: 0, forkRev: 0, data });
-      counts.added += 1;
-      counts.toReview += Number(needsReview(session));
-    } else if (update) {
-      // A deleted session stays deleted, but is current if the user restores it.
-      rows.push({ ...row, rev: ++lastRev, data: update });
-      counts.updated += Number(!row.deletedAt);
+      if (!row) {
+        const data = {
+          ...(await defaultGear(writer, gearUses, session)),
+          ...session
+        };
+
+        rows.push({ kind, id, rev: ++lastRev, editRev: 0, forkRev: 0, data });
+        counts.added += 1;
+        counts.toReview += Number(needsReview(session));
+      } else if (row.data && !isSameJson(row.data, session)) {
+        // A deleted session stays deleted, but is current if the user restores it.
+        rows.push({ ...row, rev: ++lastRev, data: session });
+        counts.updated += Number(outcome === 'updated');
+      }
     }
   }
 

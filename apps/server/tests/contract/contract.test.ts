@@ -1,4 +1,4 @@
-import { createFakeServer } from '@shooting/sync/fake/fake-server';
+import { createFakeServer } from '@shooting/testing/fake/fake-server';
 import { after, before, describe } from 'node:test';
 import { backUp } from '../../src/backup/back-up';
 import { restoreBackup } from '../../src/backup/restore';

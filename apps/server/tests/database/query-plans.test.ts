@@ -24,7 +24,7 @@ it(
       data: {
         ...SAMPLES.sessions[0],
         day: '2026-03-01',
-        shots: NO_SHOTS,
+        capture: { via: 'manual', shots: NO_SHOTS },
         notes: 'x'.repeat(900)
       }
     }));

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
 import type { RecordReader } from '@shooting/sync/service/record-table';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import { defaultGear } from '../../src/scoreboard/default-gear';
 
 const RECORDS: Record<string, object> = {
@@ -21,14 +22,14 @@ const lastTime = {
 
 async function gearOf(isBackfill: boolean) {
   const disciplineCode = '10m-air-pistol';
-  const session: Session = {
+  const session: Session = makeSession({
     disciplineCode,
     date: '2026-06-02T10:00:00Z',
     day: '2026-06-02',
-    source: 'scoreboard',
+    via: 'provider',
     shots: NO_SHOTS,
-    origin: { provider: 'sius', externalId: 'a', isBackfill }
-  };
+    card: { id: 'a', isBackfill }
+  });
   const gear = await defaultGear(
     reader,
     [{ ...lastTime, disciplineCode, day: '2026-06-01', shotAt: 0 }],

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { DAY_MS } from '@shooting/domain/dates/plain-date';
 import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import { deviceTotal } from '../support/stand-in/exercises';
 import { ENGINES } from '../support/test-server';
 import { NOTHING, useRig } from './scoreboard-rig';
@@ -45,7 +46,9 @@ for (const [engine, options] of ENGINES) {
       await shooter.sync();
 
       assert.deepEqual(
-        (await shooter.sessions()).map(({ data }) => data.origin?.isBackfill),
+        (await shooter.sessions()).map(
+          ({ data }) => data.cards?.[0]?.isBackfill
+        ),
         [true, undefined]
       );
     });
@@ -172,14 +175,14 @@ for (const [engine, options] of ENGINES) {
       await shooter.upload(
         { id: randomUUID(), rev: 0 },
         {
-          data: {
+          data: makeSession({
             ...gear,
             disciplineCode: '10m-air-pistol',
             date,
             day: date.slice(0, 10),
-            source: 'manual',
+            via: 'manual',
             shots: NO_SHOTS
-          }
+          })
         }
       );
       shooter.account.shoot({ startAt: rig.now - 9 * DAY_MS });

@@ -107,7 +107,7 @@ for (const [engine, options] of ENGINES) {
       await shooter.link();
       assert.equal((await shooter.sync()).added, 1);
       assert.equal(
-        (await shooter.sessions())[0]?.data.origin?.isBackfill,
+        (await shooter.sessions())[0]?.data.cards?.[0]?.isBackfill,
         undefined
       );
     });

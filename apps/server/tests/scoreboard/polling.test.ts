@@ -130,8 +130,9 @@ for (const [engine, options] of ENGINES) {
       assert.ok(progress?.total === 210 && progress.done >= 24);
       await until(async () => (await shooter.state()).progress === null);
       assert.equal(
-        (await shooter.sessions()).filter(({ data }) => data.origin?.isBackfill)
-          .length,
+        (await shooter.sessions()).filter(
+          ({ data }) => data.cards?.[0]?.isBackfill
+        ).length,
         210
       );
       assert.equal(

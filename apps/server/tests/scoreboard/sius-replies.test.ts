@@ -8,6 +8,7 @@ import { scorePosition } from '@shooting/domain/scoring/score-position';
 import { totalOf } from '@shooting/domain/scoring/totals';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
 import { hasPosition } from '@shooting/domain/sessions/shot';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import fc from 'fast-check';
 import { ProviderError } from '../../src/scoreboard/provider';
 import { parseExerciseList } from '../../src/scoreboard/sius/sius-list';
@@ -274,13 +275,15 @@ test('fuzzing ends only in storable results or named errors', () => {
         account.shoot({ disciplineCode, startAt, shots: 7, sighters: 2 })
       ),
       json =>
-        sessionSchema.parse({
-          disciplineCode,
-          date: '2026-11-03T00:00:00Z',
-          day: '2026-11-03',
-          source: 'scoreboard',
-          shots: packShots(parse(json))
-        })
+        sessionSchema.parse(
+          makeSession({
+            disciplineCode,
+            date: '2026-11-03T00:00:00Z',
+            day: '2026-11-03',
+            via: 'program',
+            shots: packShots(parse(json))
+          })
+        )
     );
   }
 

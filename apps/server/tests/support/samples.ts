@@ -61,6 +61,21 @@ export const SAMPLES: Record<PublicKind, [record: Json, change: Json]> = {
     },
     { expiryDate: '2031-01-01' }
   ],
+  disciplines: [
+    {
+      name: 'Club 40',
+      weapon: 'pistol',
+      distanceM: 10,
+      gaugeMm: 4.5,
+      maxRing: 10,
+      scoring: 'whole',
+      shotsPerSeries: 10,
+      stages: [
+        { face: '10m-air-pistol', seriesCount: 4, timing: 'match-clock' }
+      ]
+    },
+    { name: 'Club forty' }
+  ],
   recommendations: [
     { category: 'Suggested training', text: 'Dry fire', status: 'open' },
     { status: 'done', linkedSessionId: OTHER_ID }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Session } from '@shooting/domain/schemas/session.schema';
+import type { Card } from '@shooting/domain/import/card';
 import { send, type Server } from '@shooting/sync/client/http';
 import { grantSchema } from '@shooting/sync/protocol/accounts';
 import { counterAfterRestore } from '@shooting/sync/service/epochs';
@@ -44,6 +44,7 @@ export async function createFuzzAccount(
 
   return {
     server,
+    userId,
     signIn: () => enter('/auth/login'),
     expireAccessTokens: () => void (clock.nowMs += HOUR_MS),
     readSessions: async () =>
@@ -51,9 +52,9 @@ export async function createFuzzAccount(
         rowOf
       ),
 
-    writeFromScoreboard: (id: string, session: Session) =>
+    writeFromScoreboard: (card: Card) =>
       withUserLock(context, userId, writer =>
-        writeSessions(writer, [{ id, session }])
+        writeSessions(writer, userId, [card])
       ),
 
     /** Only this user's rows, so that one database serves thousands of runs. */

@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
+import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
 import {
   seededRandom,
   type SeededRandom
-} from '@shooting/domain/sample/seeded-random';
+} from '@shooting/testing/sample/seeded-random';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
+import {
+  makeSession,
+  type SessionFields
+} from '@shooting/testing/sample/session-fields';
 import type { FuzzAccount } from './fuzz-account';
 import { FuzzDevice } from './fuzz-device';
 import { FuzzJudge } from './fuzz-judge';
@@ -14,7 +19,7 @@ import type { Sabotage } from './sabotage';
 
 const STEPS = 24;
 
-function sessionOf(shots: number, fields: Partial<Session>): Session {
+function listNines(count: number) {
   const shot = {
     seriesNo: 1,
     value: 9,
@@ -23,16 +28,11 @@ function sessionOf(shots: number, fields: Partial<Session>): Session {
     isWarmup: false
   };
 
-  return {
-    disciplineCode: '10m-air-pistol',
-    date: '2026-06-01T10:00:00Z',
-    day: '2026-06-01',
-    source: 'manual',
-    shots: packShots(
-      Array.from({ length: shots }, (_, at) => ({ ...shot, index: at + 1 }))
-    ),
-    ...fields
-  };
+  return Array.from({ length: count }, (_, at) => ({ ...shot, index: at + 1 }));
+}
+
+function sessionOf(shots: number, fields: SessionFields): Session {
+  return makeSession({ shots: packShots(listNines(shots)), ...fields });
 }
 
 /** One seeded story of up to three devices, a scoreboard and an unreliable network. */
@@ -52,7 +52,10 @@ export class FuzzRun {
     sabotage: Sabotage = {}
   ) {
     this.random = seededRandom(seed);
-    this.cloud = { id: this.random.id(), shots: 0 };
+    this.cloud = {
+      id: importedSessionId(account.userId, 'sius', 'one'),
+      shots: 0
+    };
     this.network = new FuzzNetwork({
       server: account.server,
       random: this.random,
@@ -129,15 +132,14 @@ export class FuzzRun {
   }
 
   private growCloudSession(): Promise<unknown> {
-    const { id } = this.cloud;
-
-    return this.account.writeFromScoreboard(
-      id,
-      sessionOf(++this.cloud.shots, {
-        source: 'scoreboard',
-        origin: { provider: 'sius', externalId: id }
-      })
-    );
+    return this.account.writeFromScoreboard({
+      via: 'provider',
+      source: 'sius',
+      id: 'one',
+      startedAt: Date.UTC(2026, 5),
+      disciplineHint: '10m-air-pistol',
+      shots: listNines(++this.cloud.shots)
+    });
   }
 
   private async restoreServer(restore: () => Promise<void>): Promise<void> {
@@ -218,8 +220,9 @@ export class FuzzRun {
       'A device was signed out.'
     );
     assert.equal(
-      rows.find(({ id }) => id === cloud.id)?.data?.shots,
-      cloud.shots > 0 ? sessionOf(cloud.shots, {}).shots : undefined,
+      (rows.find(({ id }) => id === cloud.id)?.data as Session | undefined)
+        ?.capture.shots,
+      cloud.shots > 0 ? sessionOf(cloud.shots, {}).capture.shots : undefined,
       'The scoreboard’s shots were lost.'
     );
   }

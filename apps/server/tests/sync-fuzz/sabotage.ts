@@ -1,4 +1,4 @@
-import type { SeededRandom } from '@shooting/domain/sample/seeded-random';
+import type { SeededRandom } from '@shooting/testing/sample/seeded-random';
 import type {
   SyncRequest,
   SyncResponse

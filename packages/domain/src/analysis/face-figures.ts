@@ -1,10 +1,13 @@
-import { FACES, type FaceCode } from '../disciplines/faces';
+import { getFace, type FaceCode } from '../disciplines/faces';
 import { packHeatCells } from '../progress/heat-cells';
 import { countRings } from '../scoring/totals';
 import type { CountedShot, CountedShots } from '../sessions/counted-shots';
 import { hasPosition } from '../sessions/shot';
 import { groupOf, type Group } from './group';
 import { potentialOf } from './potential';
+
+/** One shot is no group. */
+export const MIN_GROUP_SHOTS = 2;
 
 export interface FaceShots {
   /** Null where the face is unknown. */
@@ -42,7 +45,8 @@ export function faceFigures(
   { discipline, scoring }: Pick<CountedShots, 'discipline' | 'scoring'>
 ): FaceFigures {
   const positioned = shots.filter(hasPosition);
-  const group = groupOf(positioned);
+  const group =
+    positioned.length < MIN_GROUP_SHOTS ? null : groupOf(positioned);
 
   return {
     face,
@@ -52,7 +56,7 @@ export function faceFigures(
     potential:
       group && face && discipline
         ? potentialOf(shots, group.centre, {
-            face: FACES[face],
+            face: getFace(face),
             gaugeMm: discipline.gaugeMm,
             scoring
           })

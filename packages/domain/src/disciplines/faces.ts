@@ -1,31 +1,47 @@
+import { range } from 'es-toolkit/math';
+
 export const FACE_CODES = [
   '10m-air-pistol',
   '10m-air-rifle',
   '25m-precision',
   '25m-rapid',
   '50m-rifle',
+  '300m-rifle',
   'bench-rest-50m',
   'bench-rest-25m'
 ] as const;
 
-export type FaceCode = (typeof FACE_CODES)[number];
+export type PrintedFaceCode = (typeof FACE_CODES)[number];
+
+/** A measured face's code lists its sizes, so other sizes are another face. */
+export type FaceCode = PrintedFaceCode | `measured:${string}`;
 
 export interface Face {
   code: FaceCode;
-  /** From the ten outward. */
+  /** From the top ring outward. */
   ringDiametersMm: readonly number[];
   lowestRing: number;
-  /** An inner ten either touches this circle or covers it completely. */
+  /** An inner ten either touches this circle or covers it completely. A diameter of 0 means none. */
   innerTen: { diameterMm: number; rule: 'touch' | 'cover' };
   /** Bench rest bulls have no black. */
   blackDiameterMm: number | null;
   numberedRings: readonly number[];
   numberLayout: 'cross' | 'vertical';
+  /** What a shot inside the bull's box but outside the rings scores. */
+  boxValue?: number;
+}
+
+/** Diameters that the user took from a real card. */
+export interface MeasuredRings {
+  /** From the top ring outward. */
+  ringDiametersMm: number[];
+  innerDiameterMm?: number;
+  blackDiameterMm?: number;
 }
 
 const ONE_TO_EIGHT = [1, 2, 3, 4, 5, 6, 7, 8];
 
-export const FACES: Record<FaceCode, Face> = {
+export const FACES: Record<PrintedFaceCode, Face> = {
   '10m-air-pistol': {
     code: '10m-air-pistol',
     ringDiametersMm: [
@@ -75,6 +91,15 @@ export const FACES: Record<FaceCode, Face> = {
     numberedRings: ONE_TO_EIGHT,
     numberLayout: 'cross'
   },
+  '300m-rifle': {
+    code: '300m-rifle',
+    ringDiametersMm: [100, 200, 300, 400, 500, 600, 700, 800, 900, 1000],
+    lowestRing: 1,
+    innerTen: { diameterMm: 50, rule: 'touch' },
+    blackDiameterMm: 600,
+    numberedRings: [...ONE_TO_EIGHT, 9],
+    numberLayout: 'cross'
+  },
   'bench-rest-50m': {
     code: 'bench-rest-50m',
     ringDiametersMm: [6.35, 12.7, 19.05, 25.4, 31.75, 38.1],
@@ -82,7 +107,8 @@ export const FACES: Record<FaceCode, Face> = {
     innerTen: { diameterMm: 0.792, rule: 'touch' },
     blackDiameterMm: null,
     numberedRings: [],
-    numberLayout: 'vertical'
+    numberLayout: 'vertical',
+    boxValue: 4
   },
   'bench-rest-25m': {
     code: 'bench-rest-25m',
@@ -91,6 +117,43 @@ export const FACES: Record<FaceCode, Face> = {
     innerTen: { diameterMm: 2, rule: 'cover' },
     blackDiameterMm: null,
     numberedRings: [],
-    numberLayout: 'vertical'
+    numberLayout: 'vertical',
+    boxValue: 4
   }
 };
+
+export function isPrintedFace(code: FaceCode): code is PrintedFaceCode {
+  return code in FACES;
+}
+
+export function toMeasuredCode(
+  { ringDiametersMm, innerDiameterMm = 0, blackDiameterMm = 0 }: MeasuredRings,
+  maxRing: number
+): FaceCode {
+  return `measured:${[maxRing, innerDiameterMm, blackDiameterMm, ...ringDiametersMm].join(':')}`;
+}
+
+export function getFace(code: FaceCode): Face {
+  if (isPrintedFace(code)) {
+    return FACES[code];
+  }
+
+  const [, maxRing = 10, innerMm = 0, blackMm, ...ringDiametersMm] = code
+    .split(':')
+    .map(Number);
+  const lowestRing = maxRing + 1 - ringDiametersMm.length;
+
+  return {
+    code,
+    ringDiametersMm,
+    lowestRing,
+    innerTen: { diameterMm: innerMm, rule: 'touch' },
+    blackDiameterMm: blackMm || null,
+    numberedRings: range(lowestRing, maxRing),
+    numberLayout: 'vertical'
+  };
+}
+
+export function getTopRing({ lowestRing, ringDiametersMm }: Face): number {
+  return lowestRing + ringDiametersMm.length - 1;
+}

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { bestShotTenths, DISCIPLINES } from '../disciplines/disciplines';
+import { bestShotTenths } from '../disciplines/disciplines';
 import { LIMITS } from '../limits';
 import { parseDecimal, parseWholeNumber } from '../numbers/typed-number';
 import {
@@ -12,7 +12,7 @@ import type { Cell } from './shot-entry';
 
 type ShotFault = 'above-top-ring' | 'needs-decimal';
 type TotalFault = 'bad-total' | 'needs-whole-total' | 'needs-tenths';
-type Rules = Pick<DraftScores, 'disciplineCode' | 'scoring'>;
+type Rules = Pick<DraftScores, 'discipline' | 'scoring'>;
 
 export type DraftProblem =
   | { field: 'session'; code: 'no-shots' | 'too-many-shots' }
@@ -34,9 +34,9 @@ export function typedCount(text: string): number {
 
 export function shotFault(
   { value, hasDecimal }: EnteredShot,
-  { disciplineCode, scoring }: Rules
+  { discipline, scoring }: Rules
 ): ShotFault | null {
-  if (Math.floor(value) > DISCIPLINES[disciplineCode].maxRing) {
+  if (Math.floor(value) > discipline.maxRing) {
     return 'above-top-ring';
   }
 
@@ -47,10 +47,9 @@ export function shotFault(
 
 export function typedTotal(
   { total, shots }: DraftSeries,
-  { disciplineCode, scoring }: Rules
+  { discipline, scoring }: Rules
 ): { best: number; value?: number; fault?: TotalFault } {
-  const best =
-    (shots.length * bestShotTenths(DISCIPLINES[disciplineCode], scoring)) / 10;
+  const best = (shots.length * bestShotTenths(discipline, scoring)) / 10;
   const { value, problem } = parseDecimal(total, best);
 
   if (problem === 'empty') {
@@ -91,7 +90,7 @@ export function dropsScores({ method, series }: DraftScores): boolean {
 }
 
 function seriesProblems(scores: DraftScores): DraftProblem[] {
-  const best = DISCIPLINES[scores.disciplineCode].maxRing;
+  const best = scores.discipline.maxRing;
 
   return scores.series.flatMap((each, series): DraftProblem[] => {
     if (scores.method === 'totals') {

@@ -4,7 +4,7 @@ import {
   localDayAt,
   wallClockAt
 } from '../dates/time-zone';
-import { DISCIPLINES } from '../disciplines/disciplines';
+import { referToDiscipline } from '../disciplines/catalogue';
 import { LIMITS } from '../limits';
 import type { Session } from '../schemas/session.schema';
 import { packShots } from '../sessions/packed-shots';
@@ -48,9 +48,8 @@ export function draftProblems(
     : problems;
 }
 
-function scoreFields(scores: DraftScores) {
-  const { disciplineCode, scoring, method, series } = scores;
-  const discipline = DISCIPLINES[disciplineCode];
+function scoreFields(scores: DraftScores, via: Session['capture']['via']) {
+  const { discipline, scoring, method, series } = scores;
   const stated = (stage: number) =>
     discipline.stages.length > 1 ? stage : undefined;
   const warmupShots = typedCount(scores.warmupShots);
@@ -62,7 +61,7 @@ function scoreFields(scores: DraftScores) {
     .flatMap((each, at) =>
       enteredIn(each).map(({ placedOn, xMm, yMm, ...shot }, place): Shot => ({
         ...shot,
-        ...(placedOn === faceOfStage(disciplineCode, each.stage) && {
+        ...(placedOn === faceOfStage(discipline, each.stage) && {
           xMm,
           yMm
         }),
@@ -82,14 +81,17 @@ function scoreFields(scores: DraftScores) {
   });
 
   return {
-    disciplineCode,
-    scoring: scoring === discipline.scoring ? undefined : scoring,
-    shots: packShots([...warmups, ...scored]),
-    seriesTotals: totals.length > 0 ? totals : undefined,
+    ...referToDiscipline(discipline),
+    capture: {
+      via,
+      scoring: scoring === discipline.scoring ? undefined : scoring,
+      shots: packShots([...warmups, ...scored]),
+      totals: totals.length > 0 ? totals : undefined
+    },
     extraWarmupRounds: warmupShots - warmups.length || undefined,
     unscoredRounds: typedCount(scores.unscoredRounds) || undefined,
     // The draft was made with these applied.
-    edits: undefined
+    shotRoles: undefined
   };
 }
 
@@ -113,9 +115,9 @@ export function sessionOfDraft(
   timeZone: string
 ): Session {
   return {
-    source: 'manual',
+    timeZone,
     ...dateFields(nowMs, draft.day, timeZone),
-    ...scoreFields(draft.scores),
+    ...scoreFields(draft.scores, 'manual'),
     ...draft.gear,
     isMatch: draft.isMatch || undefined,
     notes: draft.notes.trim() || undefined
@@ -136,7 +138,7 @@ export function editedSession(
     ...latest,
     ...(changed('day') &&
       dateFields(Date.parse(latest.date), draft.day, timeZone)),
-    ...(changed('scores') && scoreFields(draft.scores)),
+    ...(changed('scores') && scoreFields(draft.scores, latest.capture.via)),
     ...(changed('gear') && { ...NO_GEAR, ...draft.gear }),
     ...(changed('isMatch') && { isMatch: draft.isMatch || undefined }),
     ...(changed('notes') && { notes: draft.notes.trim() || undefined })

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit/math';
 import type { PlainDate } from '../dates/plain-date';
 import {
-  DISCIPLINES,
   stageAtShot,
-  type DisciplineCode,
+  type Discipline,
   type ScoringMode
 } from '../disciplines/disciplines';
+import { DEFAULT_DISCIPLINE } from '../disciplines/built-in';
 import type { FaceCode } from '../disciplines/faces';
 import { splitWhere } from '../group-by';
 import type { Session, SessionGear } from '../schemas/session.schema';
@@ -33,7 +33,7 @@ export interface DraftSeries {
 
 /** Every method's input is kept, so that switching between them loses nothing. */
 export interface DraftScores {
-  disciplineCode: DisciplineCode;
+  discipline: Discipline;
   scoring: ScoringMode;
   method: (typeof ENTRY_METHODS)[number];
   /** The one stage that was shot; null follows the whole course. */
@@ -56,31 +56,27 @@ export interface SessionDraft {
 }
 
 export interface Course {
-  disciplineCode: DisciplineCode;
+  discipline: Discipline;
   stage: number | null;
   seriesCount: number;
   shotsPerSeries: number;
 }
 
 export function usualCourse(
-  disciplineCode: DisciplineCode,
+  discipline: Discipline,
   stage: number | null = null
 ): Course {
-  const { stages, shotsPerSeries } = DISCIPLINES[disciplineCode];
+  const { stages, shotsPerSeries } = discipline;
   const seriesCount = sumBy(stages, (each, at) =>
     (stage ?? at) === at ? each.seriesCount : 0
   );
 
-  return { disciplineCode, stage, seriesCount, shotsPerSeries };
+  return { discipline, stage, seriesCount, shotsPerSeries };
 }
 
-export function courseOf({
-  disciplineCode,
-  stage,
-  series
-}: DraftScores): Course {
+export function courseOf({ discipline, stage, series }: DraftScores): Course {
   return {
-    disciplineCode,
+    discipline,
     stage,
     seriesCount: series.length,
     shotsPerSeries: Math.max(...series.map(({ shots }) => shots.length))
@@ -92,10 +88,10 @@ export function enteredIn({ shots }: DraftSeries): EnteredShot[] {
 }
 
 export function faceOfStage(
-  disciplineCode: DisciplineCode,
+  discipline: Discipline,
   stage: number
 ): FaceCode | null {
-  return DISCIPLINES[disciplineCode].stages[stage]?.face ?? null;
+  return discipline.stages[stage]?.face ?? null;
 }
 
 /** How many series it takes to hold what was entered. */
@@ -119,10 +115,9 @@ function padded(
 
 /** Lays the entered shots out on another course, which grows as needed to hold them all. */
 export function onCourse(scores: DraftScores, course: Course): DraftScores {
-  const { disciplineCode, stage, shotsPerSeries } = course;
-  const discipline = DISCIPLINES[disciplineCode];
+  const { discipline, stage, shotsPerSeries } = course;
   const before = courseOf(scores);
-  const isSameDiscipline = disciplineCode === before.disciplineCode;
+  const isSameDiscipline = discipline.code === before.discipline.code;
   const isSameLength = shotsPerSeries === before.shotsPerSeries;
   const keepsStages =
     isSameDiscipline && isSameLength && stage === before.stage;
@@ -145,7 +140,7 @@ export function onCourse(scores: DraftScores, course: Course): DraftScores {
 
   return {
     ...scores,
-    disciplineCode,
+    discipline,
     stage,
     // Scores that are already entered keep their meaning.
     scoring:
@@ -156,11 +151,11 @@ export function onCourse(scores: DraftScores, course: Course): DraftScores {
   };
 }
 
-export function emptyScores(disciplineCode: DisciplineCode): DraftScores {
+export function emptyScores(discipline: Discipline): DraftScores {
   return onCourse(
     {
-      disciplineCode,
-      scoring: DISCIPLINES[disciplineCode].scoring,
+      discipline,
+      scoring: discipline.scoring,
       method: 'shots',
       stage: null,
       series: [],
@@ -168,14 +163,14 @@ export function emptyScores(disciplineCode: DisciplineCode): DraftScores {
       warmupShots: '',
       unscoredRounds: ''
     },
-    usualCourse(disciplineCode)
+    usualCourse(discipline)
   );
 }
 
 function scoresOfSession(session: Session): DraftScores {
   const { discipline, scoring, series, warmups } = countShots(session);
   const summary = summariseSession('', session);
-  const empty = emptyScores(discipline?.code ?? '10m-air-pistol');
+  const empty = emptyScores(discipline ?? DEFAULT_DISCIPLINE);
   const length =
     series.length > 1
       ? Math.max(...series.map(shots => shots.length))
@@ -186,7 +181,7 @@ function scoresOfSession(session: Session): DraftScores {
     return {
       ...rest,
       hasDecimal: shot.hasDecimal || scoring === 'decimal',
-      placedOn: faceOfStage(empty.disciplineCode, stage)
+      placedOn: faceOfStage(empty.discipline, stage)
     };
   };
   const rows = summary.series.map(({ stage, shots, total }, at) => ({

@@ -1,5 +1,4 @@
-import { DISCIPLINES } from '../disciplines/disciplines';
-import { FACES } from '../disciplines/faces';
+import { getFace } from '../disciplines/faces';
 import { scorePosition, type Position } from '../scoring/score-position';
 import {
   faceOfStage,
@@ -65,10 +64,10 @@ export function nextEmptyCell(
   return null;
 }
 
-function scorerAt({ disciplineCode, series }: DraftScores, cell: Cell) {
-  const code = faceOfStage(disciplineCode, series[cell.series]?.stage ?? 0);
+function scorerAt({ discipline, series }: DraftScores, cell: Cell) {
+  const code = faceOfStage(discipline, series[cell.series]?.stage ?? 0);
 
-  return code && { face: FACES[code], ...DISCIPLINES[disciplineCode] };
+  return code && { face: getFace(code), ...discipline };
 }
 
 /** Most tenths of a ten lie wholly inside or outside the inner ten; only the one on its edge needs the X key. */

@@ -1,12 +1,10 @@
 import { wallClockAt } from '../dates/time-zone';
-import type { DisciplineCode } from '../disciplines/disciplines';
+import type { DisciplineReference } from '../disciplines/catalogue';
 import type { Entity } from '../schemas/kinds';
-import type { Session } from '../schemas/session.schema';
+import type { Session, SessionSource } from '../schemas/session.schema';
 import { countShots, type CountedShot } from '../sessions/counted-shots';
-import {
-  summariseSession,
-  type SessionSummary
-} from '../sessions/session-summary';
+import { getFirstCard } from '../sessions/session-source';
+import { summariseSession } from '../sessions/session-summary';
 import { csvLines, toCsv, type CsvCell, type DecimalMark } from './csv';
 
 export type ShotRole = 'scored' | 'warmup' | 'setAside';
@@ -15,8 +13,8 @@ export interface TableOptions {
   decimalMark: DecimalMark;
   timeZone: string;
   heading(column: SessionColumn | ShotColumn): string;
-  disciplineName(code: DisciplineCode): string;
-  sourceName(source: Session['source']): string;
+  disciplineName(session: DisciplineReference): string;
+  sourceName(source: SessionSource): string;
   roleName(role: ShotRole): string;
   /** Of a firearm, a lot or an ammunition profile. */
   gearName(id: string | undefined): string | undefined;
@@ -64,20 +62,18 @@ function hundredths(value: number | null | undefined): number | null {
 }
 
 /** Reading a zone's clock is slow, so a session's offset serves all its shots. */
-function clockFor(session: Session, timeZone: string) {
+function clockFor(session: Session, accountZone: string) {
   const start = Date.parse(session.date);
-  const offset = wallClockAt(start, timeZone) - start;
+  const offset = wallClockAt(start, session.timeZone ?? accountZone) - start;
 
   return (instant: number) =>
     new Date(instant + offset).toISOString().slice(-13, -5);
 }
 
-function disciplineCell(
-  session: Session,
-  code: SessionSummary['disciplineCode'] | undefined,
-  options: TableOptions
-): CsvCell {
-  return code ? options.disciplineName(code) : session.origin?.exerciseName;
+function disciplineCell(session: Session, options: TableOptions): CsvCell {
+  return session.disciplineCode
+    ? options.disciplineName(session)
+    : getFirstCard(session)?.exerciseName;
 }
 
 function sessionRows(
@@ -90,15 +86,16 @@ function sessionRows(
     {
       day: session.day,
       time: clockFor(session, options.timeZone)(summary.shotAt),
-      discipline: disciplineCell(session, summary.disciplineCode, options),
-      source: options.sourceName(session.source),
+      discipline: disciplineCell(session, options),
+      source: options.sourceName(summary.source),
       shots: summary.shotCount,
       warmupShots: summary.warmupShots,
       total: summary.total,
       maxTotal: summary.total === null ? null : summary.maxTotal,
       innerTens: summary.innerTens,
-      seriesTotals:
-        summary.series.length === 1
+      seriesTotals: summary.totalsBy
+        ? null
+        : summary.series.length === 1
           ? summary.total
           : summary.series
               .map(({ total }) =>
@@ -122,7 +119,7 @@ function shotRows(
 ): Record<ShotColumn, CsvCell>[] {
   const counted = countShots(session);
   const clock = clockFor(session, options.timeZone);
-  const discipline = disciplineCell(session, counted.discipline?.code, options);
+  const discipline = disciplineCell(session, options);
   const inRole = (role: ShotRole, shots: CountedShot[]) => {
     const name = options.roleName(role);
 

@@ -1,9 +1,15 @@
-import { DISCIPLINES, fullMatchShots } from '../disciplines/disciplines';
+import { getSessionDiscipline } from '../disciplines/catalogue';
+import { fullMatchShots } from '../disciplines/disciplines';
 import { QUIET_MS } from '../scoreboard/review';
-import { isCloudSession } from '../sessions/cloud-session';
+import { getFirstCard } from '../sessions/session-source';
 import type { SessionSummary } from '../sessions/session-summary';
 import { beats, marksOf, weightiestFirst, type Mark } from './marks';
-import { progressAfter, type Progress, type SessionChange } from './progress';
+import {
+  getResults,
+  progressAfter,
+  type Progress,
+  type SessionChange
+} from './progress';
 import { standingMark } from './records';
 import { resultOf } from './results';
 
@@ -50,7 +56,7 @@ function heldMarks(progress: Progress, session: SessionSummary | undefined) {
     return [];
   }
 
-  const results = progress[result.course.disciplineCode];
+  const results = getResults(progress, result.course.disciplineCode);
 
   return marksOf(result).filter(
     ({ key }) => standingMark(results, key)?.result.id === result.id
@@ -59,11 +65,11 @@ function heldMarks(progress: Progress, session: SessionSummary | undefined) {
 
 /** A scoreboard's session may grow until it has its full course or has been quiet for 30 minutes. */
 function finishedAt(session: SessionSummary, now: number): number {
+  const discipline = getSessionDiscipline(session);
   const isComplete =
-    session.disciplineCode !== null &&
-    session.scoredShots >= fullMatchShots(DISCIPLINES[session.disciplineCode]);
+    discipline !== null && session.scoredShots >= fullMatchShots(discipline);
 
-  return isComplete || !isCloudSession(session)
+  return isComplete || session.via !== 'provider'
     ? now
     : Math.min(session.lastShotAt ?? now, now) + QUIET_MS;
 }
@@ -80,7 +86,7 @@ function beatenBy(
     .sort(weightiestFirst)
     .flatMap(mark => {
       const previous = standingMark(
-        standing[mark.course.disciplineCode],
+        getResults(standing, mark.course.disciplineCode),
         mark.key
       );
 
@@ -111,7 +117,11 @@ export function checkRecords(
       if (held.length > 0) {
         retired.add(id);
       }
-    } else if (!retired.delete(id) && isNews && !session.origin?.isBackfill) {
+    } else if (
+      !retired.delete(id) &&
+      isNews &&
+      !getFirstCard(session)?.isBackfill
+    ) {
       contenders.set(id, {
         id,
         dueAt: finishedAt(session, now),

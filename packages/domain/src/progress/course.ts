@@ -1,9 +1,8 @@
 import { sum } from 'es-toolkit/math';
 import {
   bestShotTenths,
-  DISCIPLINE_CODES,
-  DISCIPLINES,
   fullStageShots,
+  type Discipline,
   type DisciplineCode,
   type ScoringMode
 } from '../disciplines/disciplines';
@@ -13,6 +12,7 @@ import { compareText } from '../sorted';
 export interface Course {
   key: string;
   disciplineCode: DisciplineCode;
+  discipline: Discipline;
   scoring: ScoringMode;
   /** Shots in each of the discipline's stages. */
   stageShots: readonly number[];
@@ -21,24 +21,19 @@ export interface Course {
   isFullMatch: boolean;
 }
 
-/** More than a stage can hold, so that a course's stages read as the digits of one number. */
-const STAGE_BASE = 2 ** 16;
-
-const courses = new Map<DisciplineCode, Map<number, Course>>(
-  DISCIPLINE_CODES.map(code => [code, new Map()])
-);
+const courses = new Map<string, Course>();
 
 function newCourse(
-  disciplineCode: DisciplineCode,
+  discipline: Discipline,
   scoring: ScoringMode,
   stageShots: readonly number[]
 ): Course {
-  const discipline = DISCIPLINES[disciplineCode];
   const shots = sum(stageShots);
 
   return {
     key: `${scoring}-${stageShots.join('-')}`,
-    disciplineCode,
+    disciplineCode: discipline.code,
+    discipline,
     scoring,
     stageShots,
     shots,
@@ -49,51 +44,49 @@ function newCourse(
   };
 }
 
-/** Equal courses are the same object. Runs for every session at start-up, so it builds no string. */
+/** Equal courses are the same object. */
 export function courseOf(
-  disciplineCode: DisciplineCode,
+  discipline: Discipline,
   scoring: ScoringMode,
   parts: readonly { stage: number; shots: number }[]
 ): Course {
-  const known = courses.get(disciplineCode);
-  let layout = scoring === 'decimal' ? 1 : 0;
+  const stageShots = discipline.stages.map(() => 0);
 
   for (const { stage, shots } of parts) {
-    layout += 2 * shots * STAGE_BASE ** stage;
+    stageShots[stage] = (stageShots[stage] ?? 0) + shots;
   }
 
-  let course = known?.get(layout);
+  // The user can change what their own discipline's full match is worth.
+  const rules = discipline.name && [
+    discipline.maxRing,
+    discipline.scoring,
+    discipline.shotsPerSeries,
+    fullStageShots(discipline)
+  ];
+  const key = `${discipline.code} ${rules} ${scoring} ${stageShots}`;
+  const course = courses.get(key) ?? newCourse(discipline, scoring, stageShots);
 
-  if (!course) {
-    const stageShots = DISCIPLINES[disciplineCode].stages.map(() => 0);
-
-    for (const { stage, shots } of parts) {
-      stageShots[stage] = (stageShots[stage] ?? 0) + shots;
-    }
-
-    course = newCourse(disciplineCode, scoring, stageShots);
-    known?.set(layout, course);
-  }
+  courses.set(key, course);
 
   return course;
 }
 
 export function fullMatchOf(
-  disciplineCode: DisciplineCode,
-  scoring = DISCIPLINES[disciplineCode].scoring
+  discipline: Discipline,
+  scoring = discipline.scoring
 ): Course {
   return courseOf(
-    disciplineCode,
+    discipline,
     scoring,
-    fullStageShots(DISCIPLINES[disciplineCode]).map((shots, stage) => ({
+    fullStageShots(discipline).map((shots, stage) => ({
       stage,
       shots
     }))
   );
 }
 
-export function hasUsualScoring({ disciplineCode, scoring }: Course): boolean {
-  return scoring === DISCIPLINES[disciplineCode].scoring;
+export function hasUsualScoring({ discipline, scoring }: Course): boolean {
+  return scoring === discipline.scoring;
 }
 
 /** The full match, then the longer before the shorter. */

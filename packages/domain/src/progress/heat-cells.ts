@@ -1,4 +1,4 @@
-import { FACES, type FaceCode } from '../disciplines/faces';
+import { getFace, type FaceCode } from '../disciplines/faces';
 import type { Position } from '../scoring/score-position';
 
 /** Cells from the centre to each edge. A row or column then fits in one printable character. */
@@ -11,7 +11,7 @@ const UNKNOWN_FACE_CELL_MM = 3;
 /** The grid just covers the face. */
 export function heatCellMm(face: FaceCode | null): number {
   return face
-    ? Math.max(...FACES[face].ringDiametersMm) / 2 / HEAT_REACH
+    ? Math.max(...getFace(face).ringDiametersMm) / 2 / HEAT_REACH
     : UNKNOWN_FACE_CELL_MM;
 }
 

@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit/math';
-import { DISCIPLINES, type DisciplineCode } from '../disciplines/disciplines';
-import { FACES, type FaceCode } from '../disciplines/faces';
+import type { Discipline } from '../disciplines/disciplines';
+import { getFace, type FaceCode } from '../disciplines/faces';
 import { zonesOf, type Zone } from '../scoring/totals';
 import { HEAT_REACH, HEAT_SIDE, heatCellMm, HeatCounter } from './heat-cells';
 import type { Result, Results } from './results';
@@ -138,10 +138,8 @@ function reachCells(
 }
 
 /** The faces of a discipline. The heat map shows one at a time. */
-export function facesOf(disciplineCode: DisciplineCode): (FaceCode | null)[] {
-  return [
-    ...new Set(DISCIPLINES[disciplineCode].stages.map(({ face }) => face))
-  ];
+export function facesOf(discipline: Discipline): (FaceCode | null)[] {
+  return [...new Set(discipline.stages.map(({ face }) => face))];
 }
 
 export function heatMapOf(
@@ -167,6 +165,6 @@ export function heatMapOf(
     reachMm: reach * cellMm,
     drawnShots,
     shots: sum(tally.ringCounts),
-    zones: zonesOf(tally.ringCounts, face ? FACES[face].lowestRing : 1)
+    zones: zonesOf(tally.ringCounts, face ? getFace(face).lowestRing : 1)
   };
 }

@@ -1,5 +1,6 @@
 import { mean } from 'es-toolkit/math';
-import { stageTotalsOf, type SeriesTotal } from '../sessions/session-summary';
+import { stageTotalsOf } from '../sessions/session-summary';
+import type { SeriesTotal } from '../sessions/session-totals';
 import type { Result, Results } from './results';
 import { latestItems } from './timeline';
 import { passesFilter, type TrendFilter } from './trend';

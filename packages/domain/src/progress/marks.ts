@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '../disciplines/disciplines';
 import { sumOfTotals } from '../scoring/totals';
 import {
   courseOf,
@@ -47,8 +46,8 @@ function slotOf(metric: RecordMetric, course: Course): RecordSlot {
 const contests = new Map<Course, Contest>();
 
 function newContest(course: Course): Contest {
-  const { disciplineCode, scoring } = course;
-  const fullMatch = fullMatchOf(disciplineCode, scoring);
+  const { discipline, scoring } = course;
+  const fullMatch = fullMatchOf(discipline, scoring);
   const contest = {
     total: slotOf('total', course),
     seriesBest: slotOf('seriesBest', fullMatch),
@@ -59,7 +58,7 @@ function newContest(course: Course): Contest {
             stage,
             slot: slotOf(
               'total',
-              courseOf(disciplineCode, scoring, [{ stage, shots }])
+              courseOf(discipline, scoring, [{ stage, shots }])
             )
           }
         : []
@@ -92,7 +91,7 @@ export function meanRadiusOf(
 
 export function marksOf(result: Result): Mark[] {
   const { course, session, total } = result;
-  const { shotsPerSeries } = DISCIPLINES[course.disciplineCode];
+  const { shotsPerSeries } = course.discipline;
   const contest = contests.get(course) ?? newContest(course);
   const meanRadius = meanRadiusOf(result, RADIUS_MIN_SHOTS);
   const marks = [markOf(result, contest.total, total, session.innerTens)];

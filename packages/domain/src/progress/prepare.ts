@@ -1,6 +1,6 @@
 import type { DisciplineCode } from '../disciplines/disciplines';
 import { facesOf, heatMeasure } from './heat-map';
-import { shotDisciplines, type Progress } from './progress';
+import { getResults, shotDisciplines, type Progress } from './progress';
 import { RISES } from './records';
 import { COURSES, coursesOf, type Results } from './results';
 import { measureInSteps } from './timeline';
@@ -21,7 +21,7 @@ function* prepareDiscipline(results: Results): Generator<void> {
   yield* measureInSteps(results, trendMeasure('total', filter));
   yield* measureInSteps(results, trendMeasure('meanRadius', filter));
 
-  for (const face of facesOf(course.disciplineCode)) {
+  for (const face of facesOf(course.discipline)) {
     yield* measureInSteps(results, heatMeasure(face));
   }
 }
@@ -32,6 +32,6 @@ export function* prepareInSteps(
   main: DisciplineCode | null
 ): Generator<void> {
   for (const code of shotDisciplines(progress, main)) {
-    yield* prepareDiscipline(progress[code]);
+    yield* prepareDiscipline(getResults(progress, code));
   }
 }

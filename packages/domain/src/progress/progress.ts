@@ -1,13 +1,18 @@
-import {
-  DISCIPLINE_CODES,
-  type DisciplineCode
-} from '../disciplines/disciplines';
+import { DEFAULT_DISCIPLINE } from '../disciplines/built-in';
+import type { DisciplineCode } from '../disciplines/disciplines';
+import { groupByKey } from '../group-by';
 import type { SessionSummary } from '../sessions/session-summary';
 import { resultOf, type Result, type Results } from './results';
 import { timelineOf, withItem, withoutItem } from './timeline';
 
 /** Every discipline's results at one moment. A change gives a new value and leaves this one whole. */
 export type Progress = Readonly<Record<DisciplineCode, Results>>;
+
+const NO_RESULTS = timelineOf<Result>([]);
+
+export function getResults(progress: Progress, code: DisciplineCode): Results {
+  return progress[code] ?? NO_RESULTS;
+}
 
 export interface SessionChange {
   before: SessionSummary | undefined;
@@ -16,19 +21,14 @@ export interface SessionChange {
 
 /** The summaries must be newest first. */
 export function progressOf(summaries: readonly SessionSummary[]): Progress {
-  const lists = new Map(DISCIPLINE_CODES.map(code => [code, [] as Result[]]));
-
-  for (const summary of summaries) {
-    const result = resultOf(summary);
-
-    if (result) {
-      lists.get(result.course.disciplineCode)?.push(result);
-    }
-  }
+  const lists = groupByKey(
+    summaries.map(resultOf).filter(result => result !== undefined),
+    ({ course }) => course.disciplineCode
+  );
 
   return Object.fromEntries(
     Array.from(lists, ([code, list]) => [code, timelineOf(list.reverse())])
-  ) as Progress;
+  );
 }
 
 export function progressAfter(
@@ -43,13 +43,13 @@ export function progressAfter(
     if (before?.disciplineCode && before.countsForScore) {
       const code = before.disciplineCode;
 
-      next[code] = withoutItem(next[code], before);
+      next[code] = withoutItem(getResults(next, code), before);
     }
 
     if (result) {
       const code = result.course.disciplineCode;
 
-      next[code] = withItem(next[code], result);
+      next[code] = withItem(getResults(next, code), result);
     }
   }
 
@@ -61,11 +61,13 @@ export function shotDisciplines(
   progress: Progress,
   main: DisciplineCode | null
 ): DisciplineCode[] {
-  return DISCIPLINE_CODES.filter(code => progress[code].count > 0).sort(
-    (a, b) =>
-      Number(b === main) - Number(a === main) ||
-      progress[b].count - progress[a].count
-  );
+  return Object.keys(progress)
+    .filter(code => getResults(progress, code).count > 0)
+    .sort(
+      (a, b) =>
+        Number(b === main) - Number(a === main) ||
+        getResults(progress, b).count - getResults(progress, a).count
+    );
 }
 
 /** The main discipline, unless it has no result and another has. */
@@ -73,5 +75,5 @@ export function leadingDiscipline(
   progress: Progress,
   main: DisciplineCode | null
 ): DisciplineCode {
-  return shotDisciplines(progress, main)[0] ?? main ?? DISCIPLINE_CODES[0];
+  return shotDisciplines(progress, main)[0] ?? main ?? DEFAULT_DISCIPLINE.code;
 }

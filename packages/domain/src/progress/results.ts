@@ -1,3 +1,4 @@
+import { getSessionDiscipline } from '../disciplines/catalogue';
 import type { SessionSummary } from '../sessions/session-summary';
 import { courseOf, leadingCourseFirst, type Course } from './course';
 import {
@@ -18,13 +19,18 @@ export interface Result extends Dated {
 export type Results = Timeline<Result>;
 
 export function resultOf(session: SessionSummary): Result | undefined {
-  const { id, shotAt, day, disciplineCode, total } = session;
+  const { id, shotAt, day, total, stageShots } = session;
+  const discipline = getSessionDiscipline(session);
 
-  if (!session.countsForScore || disciplineCode === null || total === null) {
+  if (!session.countsForScore || !discipline || total === null) {
     return undefined;
   }
 
-  const course = courseOf(disciplineCode, session.scoring, session.series);
+  const course = courseOf(
+    discipline,
+    session.scoring,
+    stageShots?.map((shots, stage) => ({ stage, shots })) ?? session.series
+  );
 
   return { id, shotAt, day, session, course, total };
 }

@@ -14,8 +14,8 @@ import {
   type PublicShape
 } from './public-shape';
 
-/** Settings are part of the account instead. */
-export type PublicKind = Exclude<Kind, 'settings'>;
+/** Settings are part of the account instead, and dismissals are the app's own. */
+export type PublicKind = Exclude<Kind, 'settings' | 'dismissals'>;
 
 export const PUBLIC_SHAPES: Record<PublicKind, PublicShape<Fields>> = {
   sessions: SESSION_SHAPE,
@@ -25,6 +25,7 @@ export const PUBLIC_SHAPES: Record<PublicKind, PublicShape<Fields>> = {
   maintenance: shapeWithMoney(KIND_SCHEMAS.maintenance, 'cost'),
   sights: plainShape(KIND_SCHEMAS.sights),
   licences: plainShape(KIND_SCHEMAS.licences),
+  disciplines: plainShape(KIND_SCHEMAS.disciplines),
   recommendations: plainShape(KIND_SCHEMAS.recommendations)
 };
 

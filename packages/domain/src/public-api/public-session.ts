@@ -1,25 +1,53 @@
+import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 import { localDayAt } from '../dates/time-zone';
-import { withDiscipline, withEdits } from '../scoreboard/shot-edits';
+import {
+  BUILT_IN_CATALOGUE,
+  getSessionDiscipline,
+  type DisciplineReference
+} from '../disciplines/catalogue';
+import { captureSchema } from '../schemas/capture.schema';
+import type { OwnDiscipline } from '../schemas/discipline.schema';
 import { InvalidRecordError } from '../schemas/kinds';
-import { sessionFields, type Session } from '../schemas/session.schema';
-import { countShots, disciplineOf } from '../sessions/counted-shots';
+import {
+  annotationsSchema,
+  SESSION_SOURCES,
+  sessionFields,
+  type Session
+} from '../schemas/session.schema';
+import { countShots } from '../sessions/counted-shots';
 import { NO_SHOTS } from '../sessions/packed-shots';
+import { getFirstCard, getSource } from '../sessions/session-source';
 import { summariseSession } from '../sessions/session-summary';
+import { withShotRoles } from '../sessions/shot-roles';
 import { acceptingNulls, withoutNulls, type PublicShape } from './public-shape';
 import {
-  editsOfLockedShots,
+  assertOneShotAPlace,
   publicShots,
+  readLockedRoles,
   ShotsLockedError,
   shotsSchema,
   storedShots
 } from './public-shots';
 
-const { origin, edits, declined, extraWarmupRounds, day, ...sharedFields } =
-  sessionFields.shape;
+const {
+  capture,
+  cards,
+  shotRoles,
+  unscoredAfter,
+  removal,
+  extraWarmupRounds,
+  day,
+  ...sharedFields
+} = sessionFields.shape;
 
 const sentSchema = acceptingNulls({
   ...sharedFields,
+  source: z.enum(SESSION_SOURCES),
+  seriesTotals: captureSchema.shape.totals,
+  totalsBy: captureSchema.shape.totalsBy,
+  scoring: captureSchema.shape.scoring,
+  seriesLength: captureSchema.shape.seriesLength,
   // Some programs write the year 1 or 9999 for a date that they lack.
   date: sharedFields.date.refine(
     date => date >= '1900' && date < '3000',
@@ -36,6 +64,10 @@ const sentSchema = acceptingNulls({
 
 type Sent = Partial<z.infer<typeof sentSchema>>;
 
+const ANNOTATIONS = annotationsSchema
+  .omit({ extraWarmupRounds: true, unscoredRounds: true })
+  .keyof().options;
+
 const figure = z.number().nullable();
 
 function isSameInstant(a: string, b: string | undefined): boolean {
@@ -44,13 +76,31 @@ function isSameInstant(a: string, b: string | undefined): boolean {
 
 function toPublic(id: string, session: Session) {
   const summary = summariseSession(id, session);
-  const { origin, edits, declined, extraWarmupRounds, ...shared } = session;
+  const {
+    capture,
+    cards,
+    shotRoles,
+    unscoredAfter,
+    removal,
+    extraWarmupRounds,
+    ...shared
+  } = session;
+  const card = getFirstCard(session);
 
   return {
     ...shared,
-    disciplineCode: summary.disciplineCode,
-    externalId: origin?.externalId ?? session.externalId,
-    exerciseName: origin?.exerciseName,
+    source: summary.source,
+    externalId: card?.id ?? session.externalId,
+    exerciseName: card?.exerciseName,
+    seriesTotals: capture.totals,
+    totalsBy: capture.totalsBy,
+    seriesLength: capture.seriesLength,
+    scoring:
+      summary.scoring === (getSessionDiscipline(session)?.scoring ?? 'whole')
+        ? capture.scoring
+        : summary.scoring,
+    unscoredRounds:
+      session.unscoredRounds && summary.shotCount - summary.scoredShots,
     shotCount: summary.shotCount,
     warmupShots: summary.warmupShots,
     total: summary.total,
@@ -63,74 +113,151 @@ function toPublic(id: string, session: Session) {
   };
 }
 
-/** A scoreboard's data stays as it came, and what differs from it becomes the user's layer. */
-function changeLocked(sent: Omit<Sent, 'warmupShots'>, stored: Session) {
-  const { disciplineCode, date, day, source, shots, externalId, ...free } =
-    sent;
-
-  if (date && !isSameInstant(date, stored.date)) {
-    throw new ShotsLockedError('date');
-  }
-
-  if (source && source !== stored.source) {
-    throw new ShotsLockedError('source');
-  }
-
-  const session = withEdits(
-    {
-      ...withoutNulls({ ...stored, ...free }),
-      disciplineCode: stored.disciplineCode
-    },
-    (shots && editsOfLockedShots(shots, stored.shots)) ?? {}
-  );
-
-  return disciplineCode ? withDiscipline(session, disciplineCode) : session;
-}
-
-function changeFree(
-  { shots, day, ...sent }: Omit<Sent, 'warmupShots'>,
+/** A session keeps its copy of the user's own discipline until it is given another. */
+function chooseDiscipline(
+  sent: Sent,
   stored: Session | undefined,
-  timeZone: string
-): Session {
-  const fields = withoutNulls({ shots: NO_SHOTS, ...stored, ...sent });
-  const { date = '', disciplineCode = null, source = 'manual' } = fields;
+  named: OwnDiscipline | undefined
+): DisciplineReference {
+  const isLocked =
+    (sent.source ?? (stored && getSource(stored))) === 'scoreboard';
+  const disciplineCode = sent.disciplineCode ?? stored?.disciplineCode ?? null;
 
-  if (!disciplineCode && source !== 'scoreboard') {
+  if (!isLocked && (!disciplineCode || sent.disciplineCode === null)) {
     throw new InvalidRecordError('disciplineCode: Name the discipline.');
   }
 
+  if (disciplineCode === stored?.disciplineCode) {
+    return { disciplineCode, ownDiscipline: stored.ownDiscipline };
+  }
+
+  const isOwn = disciplineCode && !BUILT_IN_CATALOGUE.find(disciplineCode);
+  const ownDiscipline = isOwn
+    ? stored
+      ? named
+      : (sent.ownDiscipline ?? named)
+    : undefined;
+
+  if (isOwn && !ownDiscipline) {
+    throw new InvalidRecordError('disciplineCode: Unknown discipline.');
+  }
+
+  return { disciplineCode, ownDiscipline };
+}
+
+/** A scoreboard's capture stays as it came. Only a file's date, which may be a guess, can change. */
+function changeLocked(sent: Sent, stored: Session, timeZone: string): Session {
+  const isMoved = sent.date && !isSameInstant(sent.date, stored.date);
+
+  if (isMoved && stored.capture.via !== 'file') {
+    throw new ShotsLockedError('date');
+  }
+
+  if (sent.source && sent.source !== 'scoreboard') {
+    throw new ShotsLockedError('source');
+  }
+
+  return {
+    ...(sent.shots
+      ? withShotRoles(stored, { roles: readLockedRoles(sent.shots, stored) })
+      : stored),
+    ...(isMoved && chooseDate(sent, stored, timeZone))
+  };
+}
+
+function chooseDate(
+  sent: Sent,
+  stored: Session | undefined,
+  accountZone: string
+) {
+  const date = sent.date ?? stored?.date ?? '';
+  const timeZone = sent.timeZone ?? accountZone;
+  const isSameMoment =
+    isSameInstant(date, stored?.date) &&
+    (sent.timeZone ?? stored?.timeZone) === stored?.timeZone;
   // A record that is read, given a new date and sent back still carries its old day.
-  const keptDay = isSameInstant(date, stored?.date) ? stored?.day : undefined;
-  const session = {
-    ...fields,
-    disciplineCode,
-    source,
+  const statedDay = sent.day === stored?.day ? undefined : sent.day;
+
+  return {
     date,
+    timeZone: isSameMoment ? stored?.timeZone : timeZone,
     day:
-      (day === stored?.day ? undefined : day) ??
-      keptDay ??
+      statedDay ??
+      (isSameMoment ? stored?.day : undefined) ??
       localDayAt(Date.parse(date), timeZone)
+  };
+}
+
+function changeFree(
+  sent: Sent,
+  stored: Session | undefined,
+  reference: DisciplineReference,
+  timeZone: string
+): Session {
+  const { source, shots } = sent;
+  const before = stored?.capture ?? { via: 'manual', shots: NO_SHOTS };
+  const {
+    seriesTotals: totals = before.totals,
+    totalsBy = before.totalsBy,
+    scoring = before.scoring,
+    seriesLength = before.seriesLength
+  } = sent;
+  const via = source === 'scoreboard' ? 'program' : (source ?? before.via);
+  const session: Session = {
+    ...stored,
+    ...reference,
+    ...chooseDate(sent, stored, timeZone),
+    capture: withoutNulls({
+      ...before,
+      via,
+      totals,
+      totalsBy,
+      scoring,
+      seriesLength
+    })
   };
 
   if (shots === undefined) {
     return session;
   }
 
-  const scoring = session.scoring ?? disciplineOf(session)?.scoring;
-  const packed = storedShots(shots ?? [], scoring === 'decimal');
+  const discipline = getSessionDiscipline(session);
+  const { packed, roles } = storedShots(
+    shots ?? [],
+    discipline,
+    (scoring ?? discipline?.scoring) === 'decimal'
+  );
 
-  return withEdits({ ...session, ...packed }, {});
+  if (packed !== before.shots) {
+    assertOneShotAPlace(shots ?? []);
+  }
+
+  return withShotRoles(
+    { ...session, capture: { ...session.capture, shots: packed } },
+    { roles }
+  );
 }
 
 function toStored(
-  { warmupShots, ...sent }: Sent,
+  sent: Sent,
   stored: Session | undefined,
-  timeZone: string
+  accountZone: string,
+  named?: OwnDiscipline
 ): Session {
+  const { warmupShots, unscoredRounds, externalId = stored?.externalId } = sent;
+  const reference = chooseDiscipline(sent, stored, named);
+  const captured =
+    stored && getSource(stored) === 'scoreboard'
+      ? changeLocked(sent, stored, accountZone)
+      : { ...changeFree(sent, stored, reference, accountZone), externalId };
+  const annotated = {
+    ...withoutNulls({ ...captured, ...pick(sent, ANNOTATIONS) }),
+    ...reference
+  };
   const session =
-    stored?.source === 'scoreboard'
-      ? changeLocked(sent, stored)
-      : changeFree(sent, stored, timeZone);
+    unscoredRounds === undefined
+      ? annotated
+      : withShotRoles(annotated, { unscoredRounds: unscoredRounds ?? 0 });
 
   if (warmupShots === undefined) {
     return session;
@@ -157,5 +284,7 @@ export const SESSION_SHAPE: PublicShape<Session> = {
     exerciseName: z.string().optional()
   },
   toPublic,
-  toStored
+  toStored,
+  findReference: ({ disciplineCode: id }: Sent) =>
+    id && !BUILT_IN_CATALOGUE.find(id) ? { kind: 'disciplines', id } : undefined
 };

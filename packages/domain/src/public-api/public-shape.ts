@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Kind } from '../schemas/kinds';
 
 export type Fields = Record<string, unknown>;
 
@@ -10,7 +11,14 @@ export interface PublicShape<Stored> {
   computed: z.ZodRawShape;
   toPublic(id: string, stored: Stored): Fields;
   /** Lays checked fields over the stored record, if there is one. The result is still to be validated. */
-  toStored(sent: Fields, stored: Stored | undefined, timeZone: string): Fields;
+  toStored(
+    sent: Fields,
+    stored: Stored | undefined,
+    timeZone: string,
+    referenced?: Fields
+  ): Fields;
+  /** Another record that `toStored` needs. */
+  findReference?(sent: Fields): { kind: Kind; id: string } | undefined;
 }
 
 /** Programs write null for "none", so an optional field takes it. In a change it clears the field. */

@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { stageAtShot, type Discipline } from '../disciplines/disciplines';
 import { LIMITS } from '../limits';
 import { instant } from '../schemas/fields';
 import { InvalidRecordError } from '../schemas/kinds';
-import { TOO_MANY_SHOTS, type Session } from '../schemas/session.schema';
-import { packShots, unpackShots } from '../sessions/packed-shots';
+import { TOO_MANY_SHOTS } from '../schemas/capture.schema';
+import type { Session } from '../schemas/session.schema';
+import { packShots } from '../sessions/packed-shots';
 import type { Shot } from '../sessions/shot';
+import { readShots, type ShotRole } from '../sessions/shot-roles';
 import { acceptingNulls, withoutNulls } from './public-shape';
 
 const ordinal = z.int().min(1).max(1_000_000);
@@ -51,8 +54,6 @@ export const shotsSchema = z.preprocess((shots, context) => {
 
 type PublicShot = z.infer<typeof shotSchema>;
 
-type StoredShots = Pick<Session, 'shots' | 'edits'>;
-
 export class ShotsLockedError extends InvalidRecordError {
   constructor(field: string) {
     super(
@@ -62,12 +63,11 @@ export class ShotsLockedError extends InvalidRecordError {
 }
 
 /** With the user's edits applied. */
-export function publicShots({ shots, edits }: StoredShots): PublicShot[] {
-  const flipped = new Set(edits?.flippedWarmups);
-  const aside = new Set(edits?.setAside);
+export function publicShots(session: Session): PublicShot[] {
+  const { shots, roles } = readShots(session);
 
   // Field by field, since a spread that adds one takes twice as long.
-  return unpackShots(shots).map((shot, place) => ({
+  return shots.map((shot, place) => ({
     seriesNo: shot.seriesNo,
     index: shot.index,
     value: shot.value,
@@ -76,8 +76,8 @@ export function publicShots({ shots, edits }: StoredShots): PublicShot[] {
     stage: shot.stage,
     xMm: shot.xMm,
     yMm: shot.yMm,
-    isWarmup: shot.isWarmup !== flipped.has(place),
-    isSetAside: aside.has(place) || undefined,
+    isWarmup: roles[place] === 'warmup',
+    isSetAside: roles[place] === 'aside' || undefined,
     firedAt:
       shot.firedAt === undefined
         ? undefined
@@ -107,28 +107,77 @@ function inCourseOrder(shots: readonly PublicShot[]): PublicShot[] {
   return shots.map(shot => (shot.isWarmup ? shot : (scored.shift() ?? shot)));
 }
 
-function placesWhere(
-  shots: readonly PublicShot[],
-  matches: (shot: PublicShot, place: number) => unknown
-): number[] {
-  return shots.flatMap((shot, place) => (matches(shot, place) ? place : []));
+function getRole({ isWarmup, isSetAside }: PublicShot): ShotRole {
+  return isWarmup ? 'warmup' : isSetAside ? 'aside' : 'scored';
 }
 
-function setAsidePlaces(shots: readonly PublicShot[]): number[] {
-  return placesWhere(shots, shot => shot.isSetAside && !shot.isWarmup);
+/** A series that was left out keeps its room, so the ones after it stay in their own stages. */
+function stageAroundGaps(shots: Shot[], discipline: Discipline | null): Shot[] {
+  const scored = shots.filter(shot => !shot.isWarmup);
+  const used = new Set(shots.map(({ seriesNo }) => seriesNo));
+  const numbers = [...new Set(scored.map(({ seriesNo }) => seriesNo))];
+  const first = numbers[0] ?? 1;
+  const countGapsBefore = (seriesNo: number) =>
+    seriesNo -
+    first -
+    [...used].filter(each => each >= first && each < seriesNo).length;
+
+  if (
+    !discipline ||
+    discipline.stages.length === 1 ||
+    countGapsBefore(numbers.at(-1) ?? first) === 0
+  ) {
+    return shots;
+  }
+
+  const length = Math.max(
+    ...numbers.map(each => scored.filter(shot => shot.seriesNo === each).length)
+  );
+  const stages = new Map(
+    numbers.map((seriesNo, at) => [
+      seriesNo,
+      stageAtShot(discipline, (at + countGapsBefore(seriesNo)) * length)
+    ])
+  );
+
+  return shots.map(shot =>
+    shot.isWarmup
+      ? shot
+      : { ...shot, stage: shot.stage ?? stages.get(shot.seriesNo) }
+  );
+}
+
+export function assertOneShotAPlace(sent: readonly PublicShot[]): void {
+  const taken = new Set<string>();
+
+  for (const { seriesNo, index } of sent.filter(shot => !shot.isWarmup)) {
+    const place = `shot ${index} of series ${seriesNo}`;
+
+    if (taken.has(place)) {
+      throw new InvalidRecordError(`shots: Two shots are ${place}.`);
+    }
+
+    taken.add(place);
+  }
 }
 
 export function storedShots(
   sent: readonly PublicShot[],
+  discipline: Discipline | null,
   isDecimal: boolean
-): StoredShots {
+): { packed: string; roles: ShotRole[] } {
   const shots = inCourseOrder(sent);
   const hasDecimal =
     isDecimal || shots.some(({ value }) => !Number.isInteger(value));
 
   return {
-    shots: packShots(shots.map(shot => shotOf(shot, hasDecimal))),
-    edits: { setAside: setAsidePlaces(shots) }
+    packed: packShots(
+      stageAroundGaps(
+        shots.map(shot => shotOf(shot, hasDecimal)),
+        discipline
+      )
+    ),
+    roles: shots.map(getRole)
   };
 }
 
@@ -144,22 +193,17 @@ function measured(shots: readonly Shot[]): string {
   );
 }
 
-/** The flags of the sent shots as the user's layer over a scoreboard's. */
-export function editsOfLockedShots(
+/** The roles that the sent shots give to a scoreboard's own. */
+export function readLockedRoles(
   sent: readonly PublicShot[],
-  packed: string
-): Session['edits'] {
-  const locked = unpackShots(packed);
-
-  if (measured(sent.map(shot => shotOf(shot, false))) !== measured(locked)) {
+  session: Session
+): ShotRole[] {
+  if (
+    measured(sent.map(shot => shotOf(shot, false))) !==
+    measured(readShots(session).shots)
+  ) {
     throw new ShotsLockedError('shots');
   }
 
-  return {
-    flippedWarmups: placesWhere(
-      sent,
-      (shot, place) => Boolean(shot.isWarmup) !== locked[place]?.isWarmup
-    ),
-    setAside: setAsidePlaces(sent)
-  };
+  return sent.map(getRole);
 }

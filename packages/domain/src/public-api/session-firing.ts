@@ -9,7 +9,7 @@ import { summariseSession } from '../sessions/session-summary';
  * a second. Flagged warm-up shots may be among `shotCount`: only the sum of the two is right.
  */
 export function firingOf(id: string, session: Session): Firing {
-  if (session.edits?.setAside) {
+  if (session.shotRoles ?? session.unscoredRounds) {
     return summariseSession(id, session);
   }
 
@@ -19,8 +19,8 @@ export function firingOf(id: string, session: Session): Firing {
     shotAt: Date.parse(session.date),
     firearmId: session.firearmId,
     shotCount:
-      packedShotCount(session.shots) +
-      sumBy(session.seriesTotals ?? [], series => series.shots) +
+      packedShotCount(session.capture.shots) +
+      sumBy(session.capture.totals ?? [], series => series.shots) +
       (session.unscoredRounds ?? 0),
     warmupShots: session.extraWarmupRounds ?? 0
   };

@@ -1,9 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
-import {
-  DISCIPLINES,
-  type Discipline,
-  type DisciplineCode
-} from '../disciplines/disciplines';
+import { BUILT_IN } from '../disciplines/built-in';
+import type { Discipline, DisciplineCode } from '../disciplines/disciplines';
 import type { FaceCode } from '../disciplines/faces';
 import { agreeingRows, type ScoredRow } from './scored-rows';
 
@@ -32,7 +29,7 @@ export function possibleDisciplines(
     0
   );
 
-  return Object.values(DISCIPLINES)
+  return Object.values(BUILT_IN)
     .filter(
       ({ stages, maxRing }) =>
         best < maxRing + 1 &&
@@ -54,7 +51,7 @@ function isCentreFire(rows: readonly ScoredRow[]): boolean {
         : 0
     );
 
-  return fit(DISCIPLINES['25m-centre-fire']) > fit(DISCIPLINES['25m-pistol']);
+  return fit(BUILT_IN['25m-centre-fire']) > fit(BUILT_IN['25m-pistol']);
 }
 
 /** Three positions is the only rifle match with sighters after twenty shots. */

@@ -1,8 +1,5 @@
-import {
-  DISCIPLINES,
-  type DisciplineCode,
-  type ScoringMode
-} from '../disciplines/disciplines';
+import { BUILT_IN_CATALOGUE } from '../disciplines/catalogue';
+import type { Discipline, ScoringMode } from '../disciplines/disciplines';
 import { totalOf } from '../scoring/totals';
 import { rowsOf, type RangeCard } from './range-cards';
 
@@ -17,9 +14,10 @@ export interface CardTotals {
 /** In the discipline's scoring, where the file allows it. Finals at 10 m and 50 m count decimals. */
 export function cardTotals(
   card: RangeCard,
-  code: DisciplineCode | null = card.disciplineCode
+  discipline: Discipline | undefined = BUILT_IN_CATALOGUE.find(
+    card.disciplineCode
+  )
 ): CardTotals {
-  const discipline = code && DISCIPLINES[code];
   const rows = rowsOf(card.parts);
   const scored = rows.filter(row => row.phase !== 'sighter');
   const wantsDecimals =

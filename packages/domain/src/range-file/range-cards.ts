@@ -1,6 +1,6 @@
 import { DAY_MS } from '../dates/plain-date';
+import { BUILT_IN_CATALOGUE } from '../disciplines/catalogue';
 import {
-  DISCIPLINES,
   fullStageShots,
   type DisciplineCode
 } from '../disciplines/disciplines';
@@ -86,7 +86,8 @@ function isSecondHalf(card: ScoredRow[], next: ScoredRow[]): boolean {
   }
 
   const code = guessDiscipline(card.concat(next));
-  const stages = code ? fullStageShots(DISCIPLINES[code]) : [];
+  const discipline = BUILT_IN_CATALOGUE.find(code);
+  const stages = discipline ? fullStageShots(discipline) : [];
 
   return (
     stages.length === 2 &&

@@ -1,5 +1,5 @@
-import { DISCIPLINES } from '../disciplines/disciplines';
-import { FACES, type FaceCode } from '../disciplines/faces';
+import { BUILT_IN } from '../disciplines/built-in';
+import { FACES, getFace, type FaceCode } from '../disciplines/faces';
 import { scorePosition } from '../scoring/score-position';
 import { mapInSteps, type Steps } from '../steps';
 import type { ShotRow } from './shot-row';
@@ -32,7 +32,7 @@ export function agreeingRows(
   gaugeMm: number
 ): number {
   return rows.filter(({ position, value, hasDecimal, isX }) => {
-    const ours = position && scorePosition(FACES[face], gaugeMm, position);
+    const ours = position && scorePosition(getFace(face), gaugeMm, position);
 
     return (
       ours?.isX === isX &&
@@ -43,7 +43,7 @@ export function agreeingRows(
 
 function usualGaugeMm(face: FaceCode): number {
   return (
-    Object.values(DISCIPLINES).find(({ stages }) =>
+    Object.values(BUILT_IN).find(({ stages }) =>
       stages.some(stage => stage.face === face)
     )?.gaugeMm ?? 0
   );
@@ -87,7 +87,7 @@ function provesHundredRings(row: ShotRow): boolean {
     Number.isInteger(primaryScore) &&
     face !== undefined &&
     position !== undefined &&
-    scorePosition(FACES[face], usualGaugeMm(face), position).value ===
+    scorePosition(getFace(face), usualGaugeMm(face), position).value ===
       fromHundredRings(primaryScore)
   );
 }

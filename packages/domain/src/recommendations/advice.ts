@@ -1,11 +1,7 @@
-import {
-  DISCIPLINES,
-  type Discipline,
-  type StageCode
-} from '../disciplines/disciplines';
+import type { Discipline, StageCode } from '../disciplines/disciplines';
 import type { Settings } from '../schemas/settings.schema';
 import type { Position } from '../scoring/score-position';
-import type { Drill, Fault, Finding } from './finding';
+import type { Drill, Fault, Finding } from '../schemas/finding.schema';
 
 /** Clockwise from twelve, each with what to check when a right-hander's pistol shots go there. */
 const WHEEL = [
@@ -56,15 +52,16 @@ export function directionsOf({ xMm, yMm }: Position): {
 
 export function checksFor(
   finding: Finding,
-  hand: Settings['hand']
+  hand: Settings['hand'],
+  discipline: Discipline | undefined
 ): readonly Check[] {
   if (finding.rule !== 'off-centre') {
     return CHECKS[finding.rule];
   }
 
-  const { xMm, yMm, disciplineCode } = finding;
+  const { xMm, yMm } = finding;
 
-  return DISCIPLINES[disciplineCode].weapon === 'pistol'
+  return discipline?.weapon === 'pistol'
     ? [sectorOf({ xMm: hand === 'left' ? -xMm : xMm, yMm })[1]]
     : ['natural-aim'];
 }
@@ -90,17 +87,15 @@ const FAULT_DRILLS: Record<Fault['rule'], Drill> = {
   'uneven-rhythm': 'put-it-down'
 };
 
-export function drillFor(fault: Fault): Drill {
-  const stage =
-    fault.rule === 'weak-stage' &&
-    DISCIPLINES[fault.disciplineCode].stages[fault.stage];
+export function drillFor(fault: Fault, { stages }: Discipline): Drill {
+  const stage = fault.rule === 'weak-stage' && stages[fault.stage];
 
   return (stage && STAGE_DRILLS[stage.code]) || FAULT_DRILLS[fault.rule];
 }
 
 /** What to work through, in turn, while no fault asks for a drill of its own. */
-export function basicDrills({ code, weapon, stages }: Discipline): Drill[] {
-  const basics: Drill[] = /^(bench-rest|f-class)/.test(code)
+export function basicDrills({ isRested, weapon, stages }: Discipline): Drill[] {
+  const basics: Drill[] = isRested
     ? ['wind-card', 'rebuild-position', 'follow-through']
     : weapon === 'rifle'
       ? ['rebuild-position', 'call-the-shot', 'follow-through', 'natural-aim']

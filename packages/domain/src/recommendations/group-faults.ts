@@ -5,7 +5,7 @@ import type { FaceCode } from '../disciplines/faces';
 import { sumOfTotals } from '../scoring/totals';
 import type { SessionSummary } from '../sessions/session-summary';
 import { toTenths, weigh } from './evidence';
-import type { Fault } from './finding';
+import type { Fault } from '../schemas/finding.schema';
 
 const FEWEST_SHOTS = 5;
 const FEWEST_SHOTS_FOR_SHAPE = 10;

@@ -1,16 +1,17 @@
 import { DAY_MS, dayNumber, type PlainDate } from '../dates/plain-date';
-import {
-  DISCIPLINES,
-  type Discipline,
-  type DisciplineCode
-} from '../disciplines/disciplines';
+import type { Catalogue } from '../disciplines/catalogue';
+import type { Discipline, DisciplineCode } from '../disciplines/disciplines';
 import { groupByKey } from '../group-by';
 import { meanShareOf } from '../progress/level';
 import { derivedId } from '../schemas/derived-ids';
 import type { Entity } from '../schemas/kinds';
 import type { SessionSummary } from '../sessions/session-summary';
 import { basicDrills, drillFor } from './advice';
-import { CATEGORY_OF_RULE, type Fault, type Finding } from './finding';
+import {
+  CATEGORY_OF_RULE,
+  type Fault,
+  type Finding
+} from '../schemas/finding.schema';
 import { offCentre, stretchedGroup } from './group-faults';
 import { unevenRhythm, weakSeries, weakStage } from './score-faults';
 
@@ -21,6 +22,7 @@ export interface RecommendationInput {
   sessions: readonly SessionSummary[];
   stored: readonly Recommendation[];
   mainDiscipline: DisciplineCode | null;
+  catalogue: Catalogue;
   today: PlainDate;
 }
 
@@ -100,11 +102,11 @@ function training(
   const basics = basicDrills(discipline);
   const turn = earlier.length % basics.length;
   const drill = [
-    ...faults.map(drillFor),
+    ...faults.map(fault => drillFor(fault, discipline)),
     ...basics.slice(turn),
     ...basics
   ].find(each => last?.rule !== 'training' || each !== last.drill);
-  const fault = faults.find(each => drillFor(each) === drill);
+  const fault = faults.find(each => drillFor(each, discipline) === drill);
   const scored = sessions.flatMap(({ countsForScore, total, maxTotal }) =>
     countsForScore && maxTotal > 0 ? { total: total ?? 0, maxTotal } : []
   );
@@ -121,9 +123,13 @@ function training(
 
 function findingsIn(
   sessions: readonly SessionSummary[],
-  discipline: Discipline,
+  discipline: Discipline | undefined,
   topics: Topics
 ): Finding[] {
+  if (!discipline) {
+    return [];
+  }
+
   const scored = sessions.filter(({ countsForScore }) => countsForScore);
   const faults = Object.entries(FAULT_RULES).flatMap(([topic, rule]) => {
     const earlier = topics.get(`${topic}/${discipline.code}`);
@@ -165,7 +171,7 @@ function recommendationOf(
 }
 
 function computed(
-  { sessions, mainDiscipline, today }: RecommendationInput,
+  { sessions, mainDiscipline, catalogue, today }: RecommendationInput,
   topics: Topics
 ): Recommendation[] {
   // A session with a mistyped year would hold back every topic closed after it.
@@ -187,14 +193,16 @@ function computed(
   const findings = codes.flatMap(code =>
     findingsIn(
       recent.filter(({ disciplineCode }) => disciplineCode === code),
-      DISCIPLINES[code],
+      catalogue.find(code),
       topics
     )
   );
   const longBreak: Finding = { rule: 'long-break', lastDay: newest.day };
 
   if (codes.length === 0 && mainDiscipline) {
-    findings.push(...findingsIn(recent, DISCIPLINES[mainDiscipline], topics));
+    findings.push(
+      ...findingsIn(recent, catalogue.find(mainDiscipline), topics)
+    );
   }
 
   if (

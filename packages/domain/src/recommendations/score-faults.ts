@@ -2,7 +2,7 @@ import { mean, sum } from 'es-toolkit/math';
 import { bestShotTenths, type Discipline } from '../disciplines/disciplines';
 import type { SessionSummary } from '../sessions/session-summary';
 import { sumOfSquares, toTenths, weigh } from './evidence';
-import type { Fault } from './finding';
+import type { Fault } from '../schemas/finding.schema';
 
 const FEWEST_SESSIONS = 3;
 const FEWEST_OTHER_SERIES = 2;

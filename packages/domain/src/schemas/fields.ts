@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DISCIPLINE_CODES } from '../disciplines/disciplines';
+import { isTimeZone } from '../dates/time-zone';
 import { LIMITS } from '../limits';
 
 /** Any 8-4-4-4-12 hex id, so that ids made by other programs are welcome. */
@@ -27,4 +27,12 @@ export const dayCount = z.int().min(1).max(36_500);
 
 export const cents = z.int().min(0).max(100_000_000_000);
 
-export const disciplineCode = z.enum(DISCIPLINE_CODES);
+/** Any code is kept, since it may be a later release's. */
+export const disciplineCode = z
+  .string()
+  .regex(/^[a-z\d-]{1,40}$/, 'Unknown discipline.');
+
+export const timeZone = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, 'Unknown time zone.');

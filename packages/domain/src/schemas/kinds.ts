@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 import { ammoSchema } from './ammo.schema';
+import { disciplineSchema } from './discipline.schema';
+import { dismissalSchema } from './dismissal.schema';
 import { recordId } from './fields';
 import { firearmSchema } from './firearm.schema';
 import { licenceSchema } from './licence.schema';
@@ -20,6 +22,8 @@ export const KIND_SCHEMAS = {
   maintenance: maintenanceSchema,
   sights: sightSchema,
   licences: licenceSchema,
+  disciplines: disciplineSchema,
+  dismissals: dismissalSchema,
   recommendations: recommendationSchema
 };
 

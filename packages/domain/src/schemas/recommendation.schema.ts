@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findingSchema } from '../recommendations/finding';
+import { findingSchema } from './finding.schema';
 import { freeText, instant, recordId, requiredText } from './fields';
 
 export const recommendationSchema = z.object({

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { isTimeZone } from '../dates/time-zone';
-import { disciplineCode, freeText } from './fields';
+import { disciplineCode, freeText, timeZone } from './fields';
 
 /** Each setting syncs as a record of its own, so two devices never clash over different ones. */
 export const settingsSchema = z.object({
@@ -11,7 +10,7 @@ export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   hand: z.enum(['right', 'left']),
   reminderLeadDays: z.array(z.int().min(0).max(730)).max(6),
-  timeZone: z.string().max(64).refine(isTimeZone, 'Unknown time zone.'),
+  timeZone,
   /** The discipline that the user chose for each unknown scoreboard exercise name. */
   exerciseDisciplines: z.record(freeText, disciplineCode),
   startNumber: z.int().min(0).nullable()

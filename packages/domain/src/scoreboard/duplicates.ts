@@ -1,11 +1,5 @@
 import { groupBy } from '../group-by';
-import { LIMITS } from '../limits';
-import type { Session } from '../schemas/session.schema';
-import { isCloudSession } from '../sessions/cloud-session';
-import {
-  summariseSession,
-  type SessionSummary
-} from '../sessions/session-summary';
+import type { SessionSummary } from '../sessions/session-summary';
 
 export interface Duplicate {
   /** The better source: a cloud service before a range file, and either before the user's own entry. */
@@ -15,7 +9,7 @@ export interface Duplicate {
 
 function rankOf(session: SessionSummary): number {
   return (
-    Number(session.source === 'scoreboard') + Number(isCloudSession(session))
+    Number(session.source === 'scoreboard') + Number(session.via === 'provider')
   );
 }
 
@@ -63,33 +57,4 @@ export function findDuplicates(
       return [];
     })
   );
-}
-
-/** The scoreboard's shots, with all that only the user could know. */
-export function mergeSessions(kept: Session, extra: Session): Session {
-  const has = summariseSession('', kept);
-  const typed = summariseSession('', extra);
-  const raised = (own: number | undefined, missing: number) =>
-    missing > 0 ? Math.min(LIMITS.shotsPerSession, (own ?? 0) + missing) : own;
-  // The scoreboard's gear is mostly a default, so what the user picked outranks it.
-  const ammo = (extra.ammoLotId ?? extra.ammoProfileId) ? extra : kept;
-  const notes = [...new Set([kept.notes, extra.notes])].filter(Boolean);
-
-  return {
-    ...kept,
-    firearmId: extra.firearmId ?? kept.firearmId,
-    ammoLotId: ammo.ammoLotId,
-    ammoProfileId: ammo.ammoProfileId,
-    pricePerRound: ammo.pricePerRound,
-    isMatch: extra.isMatch || kept.isMatch,
-    notes: notes.join('\n\n') || undefined,
-    unscoredRounds: raised(
-      kept.unscoredRounds,
-      typed.shotCount - has.shotCount
-    ),
-    extraWarmupRounds: raised(
-      kept.extraWarmupRounds,
-      typed.warmupShots - has.warmupShots
-    )
-  };
 }

@@ -1,21 +1,15 @@
-import {
-  DISCIPLINE_CODES,
-  DISCIPLINES,
-  type DisciplineCode
-} from '../disciplines/disciplines';
+import type { Discipline, DisciplineCode } from '../disciplines/disciplines';
 import type { Settings } from '../schemas/settings.schema';
 
 /** A scoreboard counts to ten, so it cannot have scored F-Class. */
-export const SCOREBOARD_DISCIPLINES = DISCIPLINE_CODES.filter(
-  code => DISCIPLINES[code].maxRing === 10
-);
+export function suitsScoreboard({ maxRing }: Discipline): boolean {
+  return maxRing === 10;
+}
 
 /** The discipline that the user once chose for this exercise name. */
-export function rememberedDiscipline(
+export function findRememberedDiscipline(
   answers: Settings['exerciseDisciplines'],
   exerciseName: string | undefined
-): DisciplineCode | null {
-  const answer = exerciseName ? answers[exerciseName] : undefined;
-
-  return SCOREBOARD_DISCIPLINES.find(code => code === answer) ?? null;
+): DisciplineCode | undefined {
+  return Object.entries(answers).find(([name]) => name === exerciseName)?.[1];
 }

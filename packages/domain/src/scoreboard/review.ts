@@ -1,7 +1,8 @@
 import { DAY_MS } from '../dates/plain-date';
-import { DISCIPLINES } from '../disciplines/disciplines';
+import { getSessionDiscipline } from '../disciplines/catalogue';
 import { groupBy } from '../group-by';
-import type { Session } from '../schemas/session.schema';
+import type { IsDismissed } from '../schemas/dismissal.schema';
+import { getFirstCard } from '../sessions/session-source';
 import type { SessionSummary } from '../sessions/session-summary';
 import { findDuplicates, type Duplicate } from './duplicates';
 
@@ -20,15 +21,13 @@ export type ReviewItem =
   | { kind: 'sighters'; session: SessionSummary }
   | ({ kind: 'duplicate' } & Duplicate);
 
-type Declined = (sessionId: string) => Session['declined'];
-
 /** At least a series of sighters and nothing scored. Fewer is an abandoned start. */
 export function isSightersOnly(session: SessionSummary): boolean {
   return (
     session.source === 'scoreboard' &&
-    session.disciplineCode !== null &&
     session.scoredShots === 0 &&
-    session.warmupShots >= DISCIPLINES[session.disciplineCode].shotsPerSeries
+    session.warmupShots >=
+      (getSessionDiscipline(session)?.shotsPerSeries ?? Infinity)
   );
 }
 
@@ -36,31 +35,31 @@ export function isSightersOnly(session: SessionSummary): boolean {
 export function disciplineQuestions(sessions: readonly SessionSummary[]) {
   return groupBy(
     sessions.filter(({ disciplineCode }) => disciplineCode === null),
-    ({ id, origin }) => origin?.exerciseName || id
+    session => getFirstCard(session)?.exerciseName || session.id
   ).map(named => ({
     kind: 'discipline' as const,
-    exerciseName: named[0]?.origin?.exerciseName || undefined,
+    exerciseName: getFirstCard(named[0] ?? {})?.exerciseName || undefined,
     sessions: named
   }));
 }
 
 function mergeQuestions(
   sessions: readonly SessionSummary[],
-  declined: Declined
+  isDismissed: IsDismissed
 ) {
   return findDuplicates(sessions, ({ kept, extra }) =>
-    Boolean(declined(kept.id)?.mergeWith?.includes(extra.id))
+    isDismissed('merge', kept.id, extra.id)
   ).map(pair => ({ kind: 'duplicate' as const, ...pair }));
 }
 
 function sighterQuestions(
   sessions: readonly SessionSummary[],
-  declined: Declined
+  isDismissed: IsDismissed
 ) {
   return sessions
     .filter(
       session =>
-        isSightersOnly(session) && !declined(session.id)?.scoringSighters
+        isSightersOnly(session) && !isDismissed('score-sighters', session.id)
     )
     .map(session => ({ kind: 'sighters' as const, session }));
 }
@@ -68,7 +67,7 @@ function sighterQuestions(
 /** Every open question. Sighters are asked about only for a recent training that is over. */
 export function reviewItems(
   sessions: readonly SessionSummary[],
-  declined: Declined,
+  isDismissed: IsDismissed,
   now: number
 ): ReviewItem[] {
   const recent = sessions.filter(
@@ -78,24 +77,24 @@ export function reviewItems(
 
   return [
     ...disciplineQuestions(sessions),
-    ...mergeQuestions(sessions, declined),
-    ...sighterQuestions(recent, declined)
+    ...mergeQuestions(sessions, isDismissed),
+    ...sighterQuestions(recent, isDismissed)
   ];
 }
 
 export function reviewItemsOf(
   session: SessionSummary,
   sessions: readonly SessionSummary[],
-  declined: Declined
+  isDismissed: IsDismissed
 ): ReviewItem[] {
   const isThis = ({ id }: SessionSummary) => id === session.id;
   const sameDay = sessions.filter(({ day }) => day === session.day);
 
   return [
     ...disciplineQuestions(sessions).filter(item => item.sessions.some(isThis)),
-    ...mergeQuestions(sameDay, declined).filter(
+    ...mergeQuestions(sameDay, isDismissed).filter(
       ({ kept, extra }) => isThis(kept) || isThis(extra)
     ),
-    ...sighterQuestions([session], declined)
+    ...sighterQuestions([session], isDismissed)
   ];
 }

@@ -1,4 +1,4 @@
-import type { Face } from '../disciplines/faces';
+import { getTopRing, type Face } from '../disciplines/faces';
 
 /** Millimetres from the target's centre, +x right and +y up. */
 export interface Position {
@@ -27,7 +27,7 @@ export function scorePosition(
   const innerTenLimit = micrometres(
     (gaugeMm + (rule === 'touch' ? diameterMm : -diameterMm)) / 2
   );
-  let ring = 10;
+  let ring = getTopRing(face);
   let innerLimit = 0;
 
   for (const ringDiameterMm of face.ringDiametersMm) {
@@ -40,7 +40,7 @@ export function scorePosition(
 
       return {
         value: (ring * 10 + 10 - Math.max(1, step)) / 10,
-        isX: radius <= innerTenLimit
+        isX: diameterMm > 0 && radius <= innerTenLimit
       };
     }
 

@@ -1,16 +1,18 @@
+import { getSessionDiscipline } from '../disciplines/catalogue';
 import {
-  DISCIPLINES,
+  getSeriesLength,
   stageAtShot,
   type Discipline,
   type ScoringMode
 } from '../disciplines/disciplines';
 import { splitWhere } from '../group-by';
 import type { Session } from '../schemas/session.schema';
-import { unpackShots } from './packed-shots';
+import { isImported } from './session-source';
+import { readShots } from './shot-roles';
 import type { Shot } from './shot';
 
 export interface CountedShot extends Shot {
-  /** Its place among the stored shots, which edits refer to. */
+  /** Its place among the stored shots. */
   place: number;
   stage: number;
 }
@@ -23,20 +25,15 @@ export interface CountedShots {
   series: CountedShot[][];
   warmups: CountedShot[];
   setAside: CountedShot[];
+  unscoredRounds: number;
 }
 
 type Draft = Shot & { place: number };
 
-export function disciplineOf(
-  session: Pick<Session, 'disciplineCode' | 'edits'>
-): Discipline | null {
-  const code = session.edits?.disciplineCode ?? session.disciplineCode;
-
-  return code ? DISCIPLINES[code] : null;
-}
+const USUAL_SERIES_LENGTH = 10;
 
 /** A stated stage, where the discipline has it, or the one at that place in the course. */
-export function stageOf(
+export function resolveStage(
   discipline: Discipline | null,
   stated: number | undefined,
   coursePlace: number
@@ -50,37 +47,63 @@ export function stageOf(
     : stageAtShot(discipline, coursePlace);
 }
 
-function intoSeries(
+/** Counts the shots off into whole series, since the user's flags have changed which are scored. */
+function renumber(scored: Draft[], discipline: Discipline | null): void {
+  let seriesNo = 0;
+  let index = 0;
+  let length = 0;
+
+  scored.forEach((shot, at) => {
+    if (index === length || shot.stage !== scored[at - 1]?.stage) {
+      seriesNo += 1;
+      index = 0;
+      length = discipline
+        ? getSeriesLength(discipline, resolveStage(discipline, shot.stage, at))
+        : USUAL_SERIES_LENGTH;
+    }
+
+    shot.seriesNo = seriesNo;
+    shot.index = ++index;
+  });
+}
+
+/** A card that was given row by row is still one card. */
+function joinRowsIntoCards(scored: Draft[], cardLength: number): void {
+  const rowLength = Math.max(...scored.map(({ index }) => index));
+
+  if (cardLength % rowLength === 0) {
+    for (const shot of scored) {
+      const bull = (shot.seriesNo - 1) * rowLength + shot.index - 1;
+
+      shot.seriesNo = Math.floor(bull / cardLength) + 1;
+      shot.index = (bull % cardLength) + 1;
+    }
+  }
+}
+
+function splitIntoSeries(
   scored: Draft[],
-  discipline: Discipline | null,
-  isRegrouped: boolean
+  discipline: Discipline | null
 ): CountedShot[][] {
-  const seriesLength = discipline?.shotsPerSeries ?? 10;
   const groups = splitWhere(
     scored,
     (shot, group) =>
-      shot.stage !== group[0]?.stage ||
-      (isRegrouped
-        ? group.length === seriesLength
-        : shot.seriesNo !== group[0]?.seriesNo)
+      shot.stage !== group[0]?.stage || shot.seriesNo !== group[0]?.seriesNo
   );
   // A series cut short still takes a whole series' room in the course.
-  const room = Math.min(
-    seriesLength,
-    Math.max(...groups.map(group => group.length))
-  );
+  const longest = Math.max(...groups.map(group => group.length));
   let coursePlace = 0;
 
-  return groups.flatMap((group, at) => {
+  return groups.flatMap(group => {
     group.forEach((shot, step) => {
-      shot.stage = stageOf(discipline, shot.stage, coursePlace + step);
-
-      if (isRegrouped) {
-        shot.seriesNo = at + 1;
-        shot.index = step + 1;
-      }
+      shot.stage = resolveStage(discipline, shot.stage, coursePlace + step);
     });
-    coursePlace += Math.max(room, group.length);
+
+    const length = discipline
+      ? getSeriesLength(discipline, group[0]?.stage ?? 0)
+      : 0;
+
+    coursePlace += Math.max(Math.min(length, longest), group.length);
 
     return splitWhere(
       group as CountedShot[],
@@ -89,32 +112,55 @@ function intoSeries(
   });
 }
 
+/** A source's whole rings must not pass for a decimal total. */
+function hasWholeRingsOnly(session: Session, shots: readonly Shot[]): boolean {
+  return (
+    isImported(session) &&
+    !shots.some(({ hasDecimal }) => hasDecimal) &&
+    shots.some(({ value }) => value > 0)
+  );
+}
+
 export function countShots(session: Session): CountedShots {
-  const discipline = disciplineOf(session);
-  const flipped = new Set(session.edits?.flippedWarmups);
-  const aside = new Set(session.edits?.setAside);
+  const discipline = getSessionDiscipline(session);
+  const { shots, roles, unscoredRounds } = readShots(session);
   const scored: Draft[] = [];
   const warmups: CountedShot[] = [];
   const setAside: CountedShot[] = [];
+  let isRegrouped = false;
 
   // The shots are freshly unpacked, so changing them in place saves a copy of each.
-  (unpackShots(session.shots) as Draft[]).forEach((shot, place) => {
-    shot.place = place;
-    shot.isWarmup = shot.isWarmup !== flipped.has(place);
+  (shots as Draft[]).forEach((shot, place) => {
+    const role = roles[place];
 
-    if (shot.isWarmup || aside.has(place)) {
-      shot.stage = stageOf(discipline, shot.stage, scored.length);
-      (shot.isWarmup ? warmups : setAside).push(shot as CountedShot);
-    } else {
+    isRegrouped ||= shot.isWarmup !== (role === 'warmup');
+    shot.place = place;
+    shot.isWarmup = role === 'warmup';
+
+    if (role === 'scored') {
       scored.push(shot);
+    } else {
+      shot.stage = resolveStage(discipline, shot.stage, scored.length);
+      (shot.isWarmup ? warmups : setAside).push(shot as CountedShot);
     }
   });
 
+  if (isRegrouped) {
+    renumber(scored, discipline);
+  } else if (discipline?.isByCard && !session.capture.seriesLength) {
+    joinRowsIntoCards(scored, discipline.shotsPerSeries);
+  }
+
   return {
     discipline,
-    scoring: session.scoring ?? discipline?.scoring ?? 'whole',
-    series: intoSeries(scored, discipline, flipped.size > 0),
+    scoring:
+      session.capture.scoring ??
+      (discipline?.scoring === 'decimal' && !hasWholeRingsOnly(session, shots)
+        ? 'decimal'
+        : 'whole'),
+    series: splitIntoSeries(scored, discipline),
     warmups,
-    setAside
+    setAside,
+    unscoredRounds
   };
 }

@@ -6,34 +6,33 @@ import {
   type FaceShots
 } from '../analysis/face-figures';
 import { rhythmOf, type Rhythm } from '../analysis/rhythm';
-import {
-  bestShotTenths,
-  type DisciplineCode,
-  type ScoringMode
-} from '../disciplines/disciplines';
+import { bestShotTenths, type ScoringMode } from '../disciplines/disciplines';
 import type { PlainDate } from '../dates/plain-date';
-import type { Session, SessionGear } from '../schemas/session.schema';
+import type { DisciplineReference } from '../disciplines/catalogue';
+import type { Capture, CardEntry } from '../schemas/capture.schema';
+import type {
+  Session,
+  SessionGear,
+  SessionSource
+} from '../schemas/session.schema';
 import { sumOfTotals, totalOf } from '../scoring/totals';
-import { countShots, stageOf, type CountedShots } from './counted-shots';
+import { countShots, type CountedShots } from './counted-shots';
+import { getSource, isEditedSource } from './session-source';
+import { tallyScores, type SeriesTotal } from './session-totals';
 
 /** Raise this when a summary's fields or meaning change; stored ones are then rebuilt. */
-export const SUMMARY_VERSION = 1;
-
-export interface SeriesTotal {
-  stage: number;
-  shots: number;
-  total: number;
-}
+export const SUMMARY_VERSION = 2;
 
 /** All that lists, records, charts and costs need of a session. Null means unknown. */
-export interface SessionSummary extends SessionGear {
+export interface SessionSummary
+  extends SessionGear, DisciplineReference, Pick<Session, 'dryFireMin'> {
   id: string;
-  disciplineCode: DisciplineCode | null;
   /** Milliseconds since 1970. */
   shotAt: number;
   day: PlainDate;
-  source: Session['source'];
-  origin?: Session['origin'];
+  source: SessionSource;
+  via: Capture['via'];
+  cards?: CardEntry[];
   isMatch: boolean;
   /** A scoreboard's shots, changed by the user. */
   isEdited: boolean;
@@ -51,38 +50,17 @@ export interface SessionSummary extends SessionGear {
   innerTens: number | null;
   /** Only in a discipline of several stages. */
   stageInnerTens?: number[];
+  /** Each is a whole stage where `totalsBy` says so. A lone total of several stages has none. */
   series: SeriesTotal[];
+  totalsBy?: Capture['totalsBy'];
+  /** The shots in each stage of a lone total, which its series cannot tell. */
+  stageShots?: number[];
   faces: FaceFigures[];
   positionedShots: number;
   meanRadiusMm: number | null;
   potential: number | null;
   rhythm: Rhythm | null;
   lastShotAt: number | null;
-}
-
-function seriesTotalsOf(
-  session: Session,
-  { discipline, scoring, series }: CountedShots
-): SeriesTotal[] {
-  let coursePlace = 0;
-
-  if (!session.seriesTotals?.length) {
-    return series.map(shots => ({
-      stage: shots[0]?.stage ?? 0,
-      shots: shots.length,
-      total: totalOf(shots, scoring)
-    }));
-  }
-
-  return session.seriesTotals.map(({ shots, total, stage }) => {
-    coursePlace += shots;
-
-    return {
-      stage: stageOf(discipline, stage, coursePlace - shots),
-      shots,
-      total
-    };
-  });
 }
 
 /** Each shot is measured from the centre of its own face's group. */
@@ -110,9 +88,10 @@ export function summariseSession(id: string, session: Session): SessionSummary {
   const counted = countShots(session);
   const { discipline, scoring, warmups } = counted;
   const shots = counted.series.flat();
-  const series = seriesTotalsOf(session, counted);
-  const scoredShots = sumBy(series, each => each.shots);
-  const isSynced = session.source === 'scoreboard';
+  const tally = tallyScores(session.capture, counted);
+  const { scoredShots } = tally;
+  const source = getSource(session);
+  const isSynced = source === 'scoreboard';
   const knowsOtherTotal =
     shots.length > 0 &&
     (scoring === 'decimal' ||
@@ -124,47 +103,33 @@ export function summariseSession(id: string, session: Session): SessionSummary {
 
   return {
     id,
-    disciplineCode: discipline?.code ?? null,
+    disciplineCode: session.disciplineCode,
+    ownDiscipline: session.ownDiscipline,
     shotAt: Date.parse(session.date),
     day: session.day,
-    source: session.source,
-    origin: session.origin,
+    source,
+    via: session.capture.via,
+    cards: session.cards,
+    dryFireMin: session.dryFireMin,
     firearmId: session.firearmId,
     ammoLotId: session.ammoLotId,
     ammoProfileId: session.ammoProfileId,
     pricePerRound: session.pricePerRound,
     isMatch: session.isMatch ?? false,
-    isEdited:
-      isSynced &&
-      Boolean(
-        session.edits?.flippedWarmups?.length ||
-        counted.setAside.length ||
-        session.unscoredRounds
-      ),
-    shotCount: scoredShots + (session.unscoredRounds ?? 0),
-    scoredShots,
+    isEdited: isSynced && isEditedSource(session, counted.unscoredRounds),
+    shotCount: scoredShots + counted.unscoredRounds,
     warmupShots: warmups.length + (session.extraWarmupRounds ?? 0),
     countsForScore:
       discipline !== null &&
       scoredShots >= (isSynced ? discipline.shotsPerSeries : 1),
     scoring,
-    total: scoredShots > 0 ? sumOfTotals(series) : null,
     maxTotal:
       (scoredShots * (discipline ? bestShotTenths(discipline, scoring) : 100)) /
       10,
     otherTotal: knowsOtherTotal
       ? totalOf(shots, scoring === 'whole' ? 'decimal' : 'whole')
       : null,
-    innerTens: shots.length > 0 ? shots.filter(shot => shot.isX).length : null,
-    ...(discipline &&
-      discipline.stages.length > 1 &&
-      shots.length > 0 && {
-        stageInnerTens: discipline.stages.map(
-          (_, stage) =>
-            shots.filter(shot => shot.isX && shot.stage === stage).length
-        )
-      }),
-    series,
+    ...tally,
     ...groupFigures(shotsByFace(counted), counted),
     rhythm: rhythmOf(counted.series),
     lastShotAt: lastShotAt || null

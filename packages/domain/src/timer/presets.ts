@@ -1,18 +1,15 @@
-import {
-  DISCIPLINES,
-  type DisciplineCode,
-  type StageCode
-} from '../disciplines/disciplines';
+import { BUILT_IN, type BuiltInCode } from '../disciplines/built-in';
+import type { DisciplineCode, StageCode } from '../disciplines/disciplines';
 
 export interface TimerPreset {
-  disciplineCode: DisciplineCode;
+  disciplineCode: BuiltInCode;
   /** Untimed series, the whole course of fire, or one of its stages. */
   part: 'free' | 'whole' | StageCode;
   /** Where ranges differ: the times on offer, with the usual one first. */
   fireChoicesSec?: readonly [number, number];
 }
 
-const AIR_MATCH_SEC = (DISCIPLINES['10m-air-pistol'].matchTimeMin ?? 0) * 60;
+const AIR_MATCH_SEC = (BUILT_IN['10m-air-pistol'].matchTimeMin ?? 0) * 60;
 const AIR_MATCH_ON_PAPER_SEC = 90 * 60;
 const PRECISION_CHOICES_SEC = [240, 300] as const;
 
@@ -56,9 +53,7 @@ export interface TimerSetup {
 
 /** A match clock has its own sighting time, and free timing needs none. */
 export function offersSighters(presetId: TimerPresetId): boolean {
-  return (
-    DISCIPLINES[TIMER_PRESETS[presetId].disciplineCode].matchTimeMin === null
-  );
+  return BUILT_IN[TIMER_PRESETS[presetId].disciplineCode].matchTimeMin === null;
 }
 
 /** A whole match is shot as the rules have it; one stage is a drill. */

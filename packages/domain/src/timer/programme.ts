@@ -1,4 +1,5 @@
-import { DISCIPLINES, type Stage } from '../disciplines/disciplines';
+import { BUILT_IN } from '../disciplines/built-in';
+import type { Stage } from '../disciplines/disciplines';
 import { TIMER_PRESETS, type TimerSetup } from './presets';
 
 export type Phase = 'prepare' | 'fire' | 'rest';
@@ -94,7 +95,7 @@ function seriesOf({
   hasSighters
 }: TimerSetup): SeriesStep[][] {
   const { disciplineCode, part, fireChoicesSec } = TIMER_PRESETS[presetId];
-  const { stages, shotsPerSeries } = DISCIPLINES[disciplineCode];
+  const { stages, shotsPerSeries } = BUILT_IN[disciplineCode];
   const chosenSec =
     fireChoicesSec?.find(seconds => seconds === fireSec) ?? fireChoicesSec?.[0];
 

@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BUILT_IN } from '../../src/disciplines/built-in';
 import {
   bestShotTenths,
-  DISCIPLINE_CODES,
-  DISCIPLINES,
   fullMatchShots
 } from '../../src/disciplines/disciplines';
 
 test('each discipline has its full match and maximum', () => {
-  const maxima = DISCIPLINE_CODES.map(code => {
-    const discipline = DISCIPLINES[code];
+  const maxima = Object.keys(BUILT_IN).map(code => {
+    const discipline = BUILT_IN[code];
 
     return [
       code,
@@ -32,6 +31,11 @@ test('each discipline has its full match and maximum', () => {
     'bench-rest-50m': 250,
     'bench-rest-25m': 250,
     'f-class-50m': 300,
-    'f-class-100m': 300
+    'f-class-100m': 300,
+    '25m-9mm-pistol': 600,
+    '10m-air-pistol-final': 261.6,
+    '10m-air-rifle-final': 261.6,
+    '300m-rifle-prone': 600,
+    '300m-rifle-3p': 600
   });
 });

@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import {
-  DISCIPLINE_CODES,
-  type DisciplineCode
-} from '../../src/disciplines/disciplines';
+import { BUILT_IN } from '../../src/disciplines/built-in';
+import type { DisciplineCode } from '../../src/disciplines/disciplines';
 import { dropsScores } from '../../src/entry/draft-problems';
 import {
   draftProblems,
@@ -28,8 +26,8 @@ import {
   withShot,
   type Key
 } from '../../src/entry/shot-entry';
-import { seededRandom } from '../../src/sample/seeded-random';
-import { simulateSession } from '../../src/sample/simulated-shooter';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
+import { simulateSession } from '@shooting/testing/sample/simulated-shooter';
 import { sessionSchema } from '../../src/schemas/session.schema';
 import { countShots } from '../../src/sessions/counted-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
@@ -68,7 +66,7 @@ const codesOf = (scores: DraftScores) =>
   draftProblems(draftOf(scores)).map(({ code }) => code);
 
 function totals(code: DisciplineCode, texts: string[]): DraftScores {
-  const scores = emptyScores(code);
+  const scores = emptyScores(BUILT_IN[code]);
 
   return {
     ...scores,
@@ -95,7 +93,7 @@ test('10 X, 20 tens, 29 nines and a miss are 561, without the warm-up', () => {
     ...rings(1, 0)
   ];
   const summary = saved({
-    ...tap(emptyScores('10m-air-pistol'), keys),
+    ...tap(emptyScores(BUILT_IN['10m-air-pistol']), keys),
     warmupShots: '5'
   });
 
@@ -107,7 +105,7 @@ test('10 X, 20 tens, 29 nines and a miss are 561, without the warm-up', () => {
 });
 
 test('an earlier day keeps the time of day, across a clock change', () => {
-  const scores = tap(emptyScores('10m-air-pistol'), rings(1, 9));
+  const scores = tap(emptyScores(BUILT_IN['10m-air-pistol']), rings(1, 9));
   const dateOn = (day: string) =>
     sessionOfDraft(draftOf(scores, day), NOW, ZONE).date;
 
@@ -117,7 +115,11 @@ test('an earlier day keeps the time of day, across a clock change', () => {
 
 test('a tenth decides the inner ten, except on its edge, where the key does', () => {
   const isX = (code: DisciplineCode, tenth: number, keyIsX: boolean) =>
-    keyedShot(emptyScores(code), FIRST, { ring: 10, tenth, isX: keyIsX }).isX;
+    keyedShot(emptyScores(BUILT_IN[code]), FIRST, {
+      ring: 10,
+      tenth,
+      isX: keyIsX
+    }).isX;
 
   assert.equal(isX('10m-air-rifle', 2, false), true);
   assert.equal(isX('10m-air-rifle', 1, true), false);
@@ -129,8 +131,8 @@ test('a tenth decides the inner ten, except on its edge, where the key does', ()
 
 test('a single stage is scored on its own face', () => {
   const rapid = onCourse(
-    emptyScores('25m-pistol'),
-    usualCourse('25m-pistol', 1)
+    emptyScores(BUILT_IN['25m-pistol']),
+    usualCourse(BUILT_IN['25m-pistol'], 1)
   );
   const shot = placedShot(rapid, FIRST, { xMm: 60, yMm: 0 });
   const summary = saved(withShot(rapid, FIRST, shot));
@@ -140,17 +142,18 @@ test('a single stage is scored on its own face', () => {
 });
 
 test('a position is left out on another face, and is back on its own', () => {
-  const pistol = emptyScores('10m-air-pistol');
+  const pistol = emptyScores(BUILT_IN['10m-air-pistol']);
   const placed = withShot(
     pistol,
     FIRST,
     placedShot(pistol, FIRST, { xMm: 3, yMm: 4 })
   );
-  const rifle = onCourse(placed, usualCourse('10m-air-rifle'));
+  const rifle = onCourse(placed, usualCourse(BUILT_IN['10m-air-rifle']));
 
-  assert.equal(saved(rifle).positionedShots, 0);
+  assert.equal(saved(rifle).faces[0]!.heatCells.length / 2, 0);
   assert.equal(
-    saved(onCourse(rifle, usualCourse('10m-air-pistol'))).positionedShots,
+    saved(onCourse(rifle, usualCourse(BUILT_IN['10m-air-pistol']))).faces[0]!
+      .heatCells.length / 2,
     1
   );
 });
@@ -163,7 +166,7 @@ test('series totals take either decimal mark and skip empty series', () => {
 
 test('unscored rounds count without a total', () => {
   const summary = saved({
-    ...emptyScores('25m-pistol'),
+    ...emptyScores(BUILT_IN['25m-pistol']),
     method: 'unscored',
     unscoredRounds: '1.000'
   });
@@ -172,9 +175,11 @@ test('unscored rounds count without a total', () => {
 });
 
 test('each impossible entry has a problem that names it', () => {
-  const nine = tap(emptyScores('10m-air-pistol'), rings(1, 9));
+  const nine = tap(emptyScores(BUILT_IN['10m-air-pistol']), rings(1, 9));
 
-  assert.deepEqual(codesOf(emptyScores('10m-air-pistol')), ['no-shots']);
+  assert.deepEqual(codesOf(emptyScores(BUILT_IN['10m-air-pistol'])), [
+    'no-shots'
+  ]);
   assert.deepEqual(
     codesOf(totals('10m-air-pistol', ['101', '95,5', 'x', '-1'])),
     ['bad-total', 'needs-whole-total', 'bad-total', 'bad-total']
@@ -184,16 +189,17 @@ test('each impossible entry has a problem that names it', () => {
   ]);
   assert.deepEqual(codesOf({ ...nine, warmupShots: '1,5' }), ['not-a-count']);
   assert.deepEqual(codesOf({ ...nine, scoring: 'decimal' }), ['needs-decimal']);
-  assert.deepEqual(codesOf(onCourse(nine, usualCourse('f-class-50m'))), [
-    'above-top-ring'
-  ]);
+  assert.deepEqual(
+    codesOf(onCourse(nine, usualCourse(BUILT_IN['f-class-50m']))),
+    ['above-top-ring']
+  );
   assert.equal(dropsScores(nine), false);
   assert.equal(dropsScores({ ...nine, method: 'totals' }), true);
 });
 
 test('no change of course loses or reorders a shot', () => {
   const course = fc.record({
-    disciplineCode: fc.constantFrom(...DISCIPLINE_CODES),
+    discipline: fc.constantFrom(...Object.values(BUILT_IN)),
     stage: fc.constantFrom(null, 0),
     seriesCount: fc.integer({ min: 1, max: 14 }),
     shotsPerSeries: fc.integer({ min: 1, max: 12 })
@@ -207,7 +213,7 @@ test('no change of course loses or reorders a shot', () => {
         const keys = values.map(ring => ({ ring, isX: false }));
         const scores = courses.reduce(
           onCourse,
-          tap(emptyScores('10m-air-pistol'), keys)
+          tap(emptyScores(BUILT_IN['10m-air-pistol']), keys)
         );
 
         assert.deepEqual(
@@ -225,7 +231,7 @@ test('no change of course loses or reorders a shot', () => {
 });
 
 test('an edit keeps the positions and times of every shot that it does not touch', () => {
-  for (const code of DISCIPLINE_CODES) {
+  for (const code of Object.keys(BUILT_IN)) {
     const session = simulated(code);
     const opened = draftOfSession('a', session);
     const miss = keyedShot(opened.scores, FIRST, { ring: 0, isX: false });
@@ -278,8 +284,8 @@ test('an edit of the notes leaves alone what another device changed', () => {
 
 test('a saved stage or sheet of totals opens as it was entered', () => {
   const rapid = onCourse(
-    emptyScores('25m-pistol'),
-    usualCourse('25m-pistol', 1)
+    emptyScores(BUILT_IN['25m-pistol']),
+    usualCourse(BUILT_IN['25m-pistol'], 1)
   );
   const reopened = (scores: DraftScores) =>
     draftOfSession('a', sessionOfDraft(draftOf(scores), NOW, ZONE)).scores;

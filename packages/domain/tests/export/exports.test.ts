@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import { accountJson } from '../../src/export/account-json';
 import {
   sessionsCsv,
@@ -11,9 +12,10 @@ import type { Fields } from '../../src/public-api/public-shape';
 import {
   sampleHistory,
   type SampleHistory
-} from '../../src/sample/sample-history';
+} from '@shooting/testing/sample/sample-history';
 import type { Entity } from '../../src/schemas/kinds';
 import { DEFAULT_SETTINGS } from '../../src/schemas/settings.schema';
+import { withShotCount } from '../../src/scoreboard/shot-edits';
 import { packShots, unpackShots } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
 
@@ -23,7 +25,7 @@ const OPTIONS: TableOptions = {
   decimalMark: ',',
   timeZone: 'Europe/Madrid',
   heading: column => column,
-  disciplineName: code => code,
+  disciplineName: ({ disciplineCode }) => String(disciplineCode),
   sourceName: source => source,
   roleName: role => role,
   gearName: id => id && `name of ${id}`
@@ -41,12 +43,12 @@ const shot = (index: number, value: number, xMm: number, yMm: number) => ({
   firedAt: START + index * 30_000
 });
 
-const SESSION: Entity<'sessions'> = {
+const SESSION: Entity<'sessions'> = makeSession({
   id: 's1',
   disciplineCode: '10m-air-pistol',
   date: new Date(START).toISOString(),
   day: '2026-11-01',
-  source: 'manual',
+  via: 'manual',
   firearmId: 'f1',
   notes: '=cold; windy',
   shots: packShots([
@@ -56,7 +58,7 @@ const SESSION: Entity<'sessions'> = {
     shot(3, 8, 3, 20),
     shot(4, 8, 11, 20)
   ])
-};
+});
 
 const linesOf = (parts: Iterable<string>) =>
   [...parts].join('').trimEnd().split('\r\n');
@@ -68,7 +70,7 @@ test('a session is one row of its figures, on its local day', () => {
 });
 
 test('shots keep their order and say which ones count', () => {
-  const edited = { ...SESSION, edits: { setAside: [4] } };
+  const edited = withShotCount(SESSION, 3);
 
   assert.deepEqual(linesOf(shotsCsv([edited], OPTIONS)).slice(1), [
     '2026-11-01;10m-air-pistol;warmup;1;1;7;0;-20,5;1;;s1',
@@ -80,15 +82,15 @@ test('shots keep their order and say which ones count', () => {
 });
 
 test('a session of series totals has a row, and no shots', () => {
-  const totals = {
+  const totals = makeSession({
     ...SESSION,
     shots: packShots([]),
     scoring: 'decimal' as const,
-    seriesTotals: [
+    totals: [
       { shots: 10, total: 98.5 },
       { shots: 10, total: 101 }
     ]
-  };
+  });
 
   assert.match(
     linesOf(sessionsCsv([totals], OPTIONS))[1] ?? '',
@@ -127,13 +129,13 @@ test('the JSON holds the settings, every record and every shot', () => {
 
   assert.deepEqual(
     file.sessions?.map(({ shots }) => (shots as unknown[]).length),
-    history.sessions.map(({ shots }) => unpackShots(shots).length)
+    history.sessions.map(({ capture }) => unpackShots(capture.shots).length)
   );
 });
 
 test('the JSON has the API’s fields: totals, round counts and decimal money', () => {
   const { sessions, firearms, maintenance } = exported({
-    sessions: [{ ...SESSION, edits: { setAside: [4] } }],
+    sessions: [withShotCount(SESSION, 3)],
     firearms: [
       {
         id: 'f1',
@@ -159,4 +161,18 @@ test('the JSON has the API’s fields: totals, round counts and decimal money', 
   assert.equal((sessions?.[0]?.shots as Fields[])[4]?.isSetAside, true);
   assert.equal(firearms?.[0]?.roundCount, 104);
   assert.equal(maintenance?.[0]?.cost, 60.5);
+});
+
+test('a session is exported on the clock of the place where it was shot', () => {
+  const away = {
+    ...SESSION,
+    date: '2026-08-10T18:00:00-07:00',
+    day: '2026-08-10',
+    timeZone: 'America/Los_Angeles'
+  };
+
+  assert.match(
+    [...sessionsCsv([away], OPTIONS)].join(''),
+    /2026-08-10;18:00:00;/
+  );
 });

@@ -18,8 +18,8 @@ const celebrated = ({ celebrations }: Phone) =>
   );
 
 const synced = (extra: Card = {}, isBackfill = false): Card => ({
-  source: 'scoreboard',
-  origin: { provider: 'sius', externalId: '1', isBackfill },
+  via: 'provider',
+  card: { id: '1', isBackfill },
   ...extra
 });
 

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { makeSession } from '@shooting/testing/sample/session-fields';
+import { BUILT_IN } from '../../src/disciplines/built-in';
 import { facesOf, heatMapOf } from '../../src/progress/heat-map';
 import { packShots } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
@@ -7,23 +9,26 @@ import type { Shot } from '../../src/sessions/shot';
 import { resultsOf, scored } from './sessions';
 
 function heatOf(...shots: Partial<Shot>[]) {
-  const session = summariseSession('id', {
-    disciplineCode: '10m-air-pistol',
-    date: '2026-06-01T10:00:00Z',
-    day: '2026-06-01',
-    source: 'manual',
-    shots: packShots(
-      shots.map((shot, at) => ({
-        seriesNo: 1,
-        index: at + 1,
-        value: 9,
-        hasDecimal: false,
-        isX: false,
-        isWarmup: false,
-        ...shot
-      }))
-    )
-  });
+  const session = summariseSession(
+    'id',
+    makeSession({
+      disciplineCode: '10m-air-pistol',
+      date: '2026-06-01T10:00:00Z',
+      day: '2026-06-01',
+      via: 'manual',
+      shots: packShots(
+        shots.map((shot, at) => ({
+          seriesNo: 1,
+          index: at + 1,
+          value: 9,
+          hasDecimal: false,
+          isX: false,
+          isWarmup: false,
+          ...shot
+        }))
+      )
+    })
+  );
 
   return heatMapOf(resultsOf([session]), '10m-air-pistol');
 }
@@ -71,7 +76,9 @@ test('the two faces of 25m Pistol are never mixed', () => {
   );
 
   assert.deepEqual(
-    facesOf(disciplineCode).map(face => heatMapOf(results, face).drawnShots),
+    facesOf(BUILT_IN[disciplineCode]).map(
+      face => heatMapOf(results, face).drawnShots
+    ),
     [30, 10]
   );
 });

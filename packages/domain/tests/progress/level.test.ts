@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BUILT_IN } from '../../src/disciplines/built-in';
 import { fullMatchOf } from '../../src/progress/course';
 import {
   averageAt,
@@ -42,7 +43,10 @@ test('a point short of Elite never reads as 94%', () => {
   assert.ok(level);
   assert.equal(level.percent, 93.9);
   assert.equal(level.next?.name, 'elite');
-  assert.equal(averageAt(level, fullMatchOf('10m-air-pistol')), 563.9);
+  assert.equal(
+    averageAt(level, fullMatchOf(BUILT_IN['10m-air-pistol'])),
+    563.9
+  );
 });
 
 test('each session is held to its own maximum', () => {
@@ -64,6 +68,12 @@ test('only the last ten by shooting date count', () => {
 });
 
 test('the next level is given as a match average', () => {
-  assert.equal(averageNeeded(LEVELS[3], fullMatchOf('10m-air-pistol')), 564);
-  assert.equal(averageNeeded(LEVELS[3], fullMatchOf('10m-air-rifle')), 614.8);
+  assert.equal(
+    averageNeeded(LEVELS[3], fullMatchOf(BUILT_IN['10m-air-pistol'])),
+    564
+  );
+  assert.equal(
+    averageNeeded(LEVELS[3], fullMatchOf(BUILT_IN['10m-air-rifle'])),
+    614.8
+  );
 });

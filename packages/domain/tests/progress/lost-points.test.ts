@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BUILT_IN } from '../../src/disciplines/built-in';
 import type { DisciplineCode } from '../../src/disciplines/disciplines';
 import { fullMatchOf } from '../../src/progress/course';
 import { lostPointsOf } from '../../src/progress/lost-points';
-import { seededRandom } from '../../src/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import {
   simulateSession,
   type Shooter
-} from '../../src/sample/simulated-shooter';
+} from '@shooting/testing/sample/simulated-shooter';
 import {
   summariseSession,
   type SessionSummary
@@ -19,7 +20,7 @@ function lostIn(
   code: DisciplineCode = '10m-air-pistol'
 ) {
   return lostPointsOf(resultsOf(sessions, code), {
-    course: fullMatchOf(code),
+    course: fullMatchOf(BUILT_IN[code]),
     kind: 'all'
   });
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { heatMapOf } from '../../src/progress/heat-map';
 import { levelOf } from '../../src/progress/level';
+import { getResults } from '../../src/progress/progress';
 import { podiumOf, riseOf, seasonOf } from '../../src/progress/records';
 import type { Results } from '../../src/progress/results';
 import { ALL_TIME, type DayRange } from '../../src/progress/timeline';
@@ -105,7 +106,7 @@ function assertPlain(results: Results, oldestFirst: SessionSummary[]): void {
 
 function assertMatchesRecomputation(phone: Phone): void {
   for (const code of DISCIPLINES) {
-    const results = phone.tracker.current()[code];
+    const results = getResults(phone.tracker.current(), code);
     const own = [...phone.sessions.values()]
       .filter(({ disciplineCode }) => disciplineCode === code)
       .sort((a, b) => a.shotAt - b.shotAt || (a.id < b.id ? -1 : 1));

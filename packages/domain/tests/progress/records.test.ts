@@ -66,7 +66,7 @@ test('equal totals go to more inner tens, then to the older session', () => {
 
 test('best series needs a full series, and series totals count', () => {
   const totals = (id: string, shots: number, total: number) =>
-    scored(id, 0, 0, { seriesTotals: [{ shots, total }] });
+    scored(id, 0, 0, { totals: [{ shots, total }] });
 
   assert.equal(boardOf(totals('short', 9, 90))?.seriesBest, undefined);
   assert.equal(
@@ -111,7 +111,7 @@ test('a stage of a match competes with that stage shot alone', () => {
 
 test('a synced session of less than a series holds no record', () => {
   assert.equal(
-    boardOf(scored('a', 0, 20, { shots: 2, source: 'scoreboard' })),
+    boardOf(scored('a', 0, 20, { shots: 2, via: 'program' })),
     undefined
   );
 });

@@ -1,6 +1,7 @@
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import type { DisciplineCode } from '../../src/disciplines/disciplines';
 import type { BeatenRecord } from '../../src/progress/celebration';
-import { progressOf } from '../../src/progress/progress';
+import { getResults, progressOf } from '../../src/progress/progress';
 import {
   ProgressTracker,
   type ProgressSource
@@ -34,34 +35,37 @@ export function scored(
 ): SessionSummary {
   const perSeries = rest.disciplineCode?.startsWith('25m') ? 5 : 10;
 
-  return summariseSession(id, {
-    disciplineCode: '10m-air-pistol',
-    date: `${dayAt(offset)}T10:00:00Z`,
-    day: dayAt(offset),
-    source: 'manual',
-    shots: rest.seriesTotals
-      ? NO_SHOTS
-      : packShots(
-          Array.from({ length: shots }, (_, at) => ({
-            seriesNo: Math.floor(at / perSeries) + 1,
-            index: (at % perSeries) + 1,
-            value: Math.floor(total / shots) + Number(at < total % shots),
-            hasDecimal: false,
-            isX: at < innerTens,
-            isWarmup: false,
-            firedAt: lastShotAt,
-            ...(radiusMm && { xMm: at % 2 ? radiusMm : -radiusMm, yMm: 0 })
-          }))
-        ),
-    ...rest
-  });
+  return summariseSession(
+    id,
+    makeSession({
+      disciplineCode: '10m-air-pistol',
+      date: `${dayAt(offset)}T10:00:00Z`,
+      day: dayAt(offset),
+      via: 'manual',
+      shots: rest.totals
+        ? NO_SHOTS
+        : packShots(
+            Array.from({ length: shots }, (_, at) => ({
+              seriesNo: Math.floor(at / perSeries) + 1,
+              index: (at % perSeries) + 1,
+              value: Math.floor(total / shots) + Number(at < total % shots),
+              hasDecimal: false,
+              isX: at < innerTens,
+              isWarmup: false,
+              firedAt: lastShotAt,
+              ...(radiusMm && { xMm: at % 2 ? radiusMm : -radiusMm, yMm: 0 })
+            }))
+          ),
+      ...rest
+    })
+  );
 }
 
 export function resultsOf(
   sessions: readonly SessionSummary[],
   discipline: DisciplineCode = '10m-air-pistol'
 ) {
-  return progressOf([...sessions].sort(newestFirst))[discipline];
+  return getResults(progressOf([...sessions].sort(newestFirst)), discipline);
 }
 
 type Listener = Parameters<ProgressSource['summaries']['subscribe']>[0];

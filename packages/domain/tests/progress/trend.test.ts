@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BUILT_IN } from '../../src/disciplines/built-in';
 import { fullMatchOf } from '../../src/progress/course';
 import { ALL_TIME } from '../../src/progress/timeline';
 import {
@@ -13,7 +14,7 @@ import {
 import { dayAt, resultsOf, scored } from './sessions';
 
 const MATCHES: TrendFilter = {
-  course: fullMatchOf('10m-air-pistol'),
+  course: fullMatchOf(BUILT_IN['10m-air-pistol']),
   isAnyLength: false,
   kind: 'all'
 };

@@ -1,3 +1,4 @@
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
@@ -7,7 +8,7 @@ import {
   PUBLIC_SHAPES
 } from '../../src/public-api/public-records';
 import { firingOf } from '../../src/public-api/session-firing';
-import { sampleHistory } from '../../src/sample/sample-history';
+import { sampleHistory } from '@shooting/testing/sample/sample-history';
 import { parseRecord } from '../../src/schemas/kinds';
 import { toggleWarmup, withShotCount } from '../../src/scoreboard/shot-edits';
 import { NO_SHOTS } from '../../src/sessions/packed-shots';
@@ -51,7 +52,11 @@ it('counts the same rounds with and without a summary', () => {
   for (const { id, ...session } of history.sessions) {
     for (const variant of [
       { ...session, extraWarmupRounds: 7 },
-      { ...session, shots: NO_SHOTS, seriesTotals: [{ shots: 10, total: 90 }] },
+      makeSession({
+        ...session,
+        shots: NO_SHOTS,
+        totals: [{ shots: 10, total: 90 }]
+      }),
       toggleWarmup(session, 0),
       withShotCount(session, 3),
       withShotCount(session, 200)

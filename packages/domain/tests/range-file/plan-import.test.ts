@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import type { CardChoices } from '../../src/range-file/card-session';
-import {
-  otherHalfOf,
-  planImport,
-  type ImportHistory
-} from '../../src/range-file/plan-import';
+import { BUILT_IN } from '../../src/disciplines/built-in';
+import { createImportHistory } from '../../src/import/import-history';
+import { planImport } from '../../src/import/plan-import';
+import { findOtherHalf } from '../../src/range-file/other-half';
+import { toCards, type CardChoices } from '../../src/range-file/to-cards';
 import { readRangeFile } from '../../src/range-file/range-cards';
 import { sessionSchema, type Session } from '../../src/schemas/session.schema';
+import { toggleWarmup, withShotCount } from '../../src/scoreboard/shot-edits';
 import { summariseSession } from '../../src/sessions/session-summary';
+import { readShots } from '../../src/sessions/shot-roles';
 import { RAPID, rowText, shotRows, SIGHTERS } from '../support/range-file-text';
 
 const PRECISION_ROWS = [...shotRows(5, SIGHTERS), ...shotRows(30)];
@@ -16,14 +17,14 @@ const RAPID_ROWS = shotRows(30, RAPID);
 
 function newDevice() {
   const live = new Map<string, Session>();
-  const deleted: ImportHistory['deleted'][number][] = [];
+  const deleted: (Session & { id: string })[] = [];
   const summaries = () =>
     Array.from(live, ([id, session]) => summariseSession(id, session));
 
   function importRows(rows: string[], day = '2026-03-10', joins = false) {
     const [card] = readRangeFile('range.csv', rows.join('\n'));
     const choices: CardChoices = {
-      disciplineCode: '25m-pistol',
+      discipline: BUILT_IN['25m-pistol'],
       day,
       timeZone: 'Europe/Madrid'
     };
@@ -31,15 +32,23 @@ function newDevice() {
     assert.ok(card);
 
     const plan = planImport(
-      card,
-      choices,
-      {
+      toCards(card, choices),
+      createImportHistory({
         userId: 'u',
         summaries: summaries(),
         deleted,
-        read: id => live.get(id)
-      },
-      joins ? otherHalfOf(card, choices, summaries())?.id : undefined
+        read(id) {
+          const session = live.get(id) ?? deleted.find(each => each.id === id);
+
+          return session && { id, session, isDeleted: !live.has(id) };
+        }
+      }),
+      {
+        ...choices,
+        joinToId: joins
+          ? findOtherHalf(card, choices, summaries())?.id
+          : undefined
+      }
     );
 
     if (plan.outcome !== 'deleted') {
@@ -51,8 +60,8 @@ function newDevice() {
     return plan;
   }
 
-  function change(id: string, fields: Partial<Session>) {
-    live.set(id, sessionSchema.parse({ ...live.get(id), ...fields }));
+  function change(id: string, edit: (session: Session) => Session) {
+    live.set(id, sessionSchema.parse(edit(live.get(id)!)));
   }
 
   return { live, deleted, summaries, importRows, change };
@@ -102,7 +111,7 @@ test('a longer file updates in place under the edits, and a shorter one changes 
   const { importRows, live, summaries, change } = newDevice();
   const { id } = importRows(PRECISION_ROWS.slice(0, 15));
 
-  change(id, { notes: 'Windy', edits: { flippedWarmups: [5] } });
+  change(id, session => ({ ...toggleWarmup(session, 5), notes: 'Windy' }));
 
   assert.equal(importRows(PRECISION_ROWS).outcome, 'updated');
   assert.equal(importRows(PRECISION_ROWS.slice(0, 15)).outcome, 'unchanged');
@@ -116,7 +125,9 @@ test('a longer file updates in place under the edits, and a shorter one changes 
 test('the shots of a longer file replace the rounds that the user added for them', () => {
   const { importRows, summaries, change } = newDevice();
 
-  change(importRows(PRECISION_ROWS.slice(0, 15)).id, { unscoredRounds: 25 });
+  change(importRows(PRECISION_ROWS.slice(0, 15)).id, session =>
+    withShotCount(session, 35)
+  );
   importRows(PRECISION_ROWS);
 
   assert.deepEqual(
@@ -141,10 +152,10 @@ test('edits follow their shots when the jury annuls an earlier one', () => {
   const { importRows, live, change } = newDevice();
   const { id } = importRows(shotRows(10));
 
-  change(id, { edits: { setAside: [9] } });
+  change(id, session => withShotCount(session, 9));
   importRows([rowText({ editMark: 2 }), ...shotRows(10).slice(1)]);
 
-  assert.deepEqual(live.get(id)?.edits?.setAside, [8]);
+  assert.equal(readShots(live.get(id)!).roles.indexOf('aside'), 8);
 });
 
 test('the halves of a match join in either order, and neither file adds anything later', () => {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { sessionOfCard } from '../../src/range-file/card-session';
 import {
   readCardsInSteps,
   readRangeFile
@@ -13,6 +12,7 @@ import {
 import { sessionSchema } from '../../src/schemas/session.schema';
 import { finish } from '../../src/steps';
 import { RAPID, rowText, shotRows, SIGHTERS } from '../support/range-file-text';
+import { sessionOfCard } from '../support/range-session';
 
 const read = (rows: string[]) => readRangeFile('range.csv', rows.join('\n'));
 

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { DISCIPLINES } from '../../src/disciplines/disciplines';
-import { sessionOfCard } from '../../src/range-file/card-session';
+import { BUILT_IN } from '../../src/disciplines/built-in';
 import { cardTotals } from '../../src/range-file/card-totals';
 import {
   readRangeFile,
@@ -12,6 +11,7 @@ import {
 import { agreeingRows } from '../../src/range-file/scored-rows';
 import { sessionSchema } from '../../src/schemas/session.schema';
 import { summariseSession } from '../../src/sessions/session-summary';
+import { sessionOfCard } from '../support/range-session';
 
 const folder = join(process.env.REAL_DATA_DIR ?? '', 'sius-csv');
 const skip = !process.env.REAL_DATA_DIR && 'REAL_DATA_DIR is not set';
@@ -56,7 +56,7 @@ test('scoring from positions gives every device score', { skip }, () => {
   let lateShots = 0;
 
   for (const card of expected().flatMap(([name]) => cardsOf(name))) {
-    const { gaugeMm } = DISCIPLINES[card.disciplineCode ?? '25m-pistol'];
+    const { gaugeMm } = BUILT_IN[card.disciplineCode ?? '25m-pistol'];
     const rows = card.parts.flatMap(part => part.rows);
 
     for (const row of rows.filter(each => each.position)) {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { makeSession } from '@shooting/testing/sample/session-fields';
+import { BUILT_IN } from '../../src/disciplines/built-in';
 import { checksFor, directionsOf } from '../../src/recommendations/advice';
-import type { Finding, Rule } from '../../src/recommendations/finding';
+import type { Finding, Rule } from '../../src/schemas/finding.schema';
 import { packShots } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
 import { historyOf, openFor, rulesOf, type Plan } from './shooters';
@@ -99,14 +101,17 @@ test('series totals alone show a weak last series, with its size', () => {
     [92, 93, 92, 93, 92, 90],
     [94, 95, 94, 95, 94, 92]
   ].map((totals, at) =>
-    summariseSession(`session-${at}`, {
-      disciplineCode: '10m-air-pistol',
-      date: `2026-03-0${9 - at}T10:00:00Z`,
-      day: `2026-03-0${9 - at}`,
-      source: 'manual',
-      shots: packShots([]),
-      seriesTotals: totals.map(total => ({ shots: 10, total }))
-    })
+    summariseSession(
+      `session-${at}`,
+      makeSession({
+        disciplineCode: '10m-air-pistol',
+        date: `2026-03-0${9 - at}T10:00:00Z`,
+        day: `2026-03-0${9 - at}`,
+        via: 'manual',
+        shots: packShots([]),
+        totals: totals.map(total => ({ shots: 10, total }))
+      })
+    )
   );
 
   assert.deepEqual(openFor(sessions)[0]?.finding, {
@@ -154,11 +159,26 @@ const offset = (xMm: number, yMm: number) =>
   }) satisfies Finding;
 
 test('technique advice is mirrored for a left-hander, and the sight correction is not', () => {
-  assert.deepEqual(checksFor(offset(-5, -5), 'right'), ['jerking']);
-  assert.deepEqual(checksFor(offset(5, -5), 'left'), ['jerking']);
-  assert.deepEqual(checksFor(offset(-5, -5), 'left'), ['tightening']);
-  assert.deepEqual(checksFor(offset(-5, 0), 'left'), ['thumb']);
-  assert.deepEqual(checksFor(offset(0, -5), 'left'), ['wrist-down']);
+  assert.deepEqual(
+    checksFor(offset(-5, -5), 'right', BUILT_IN['10m-air-pistol']),
+    ['jerking']
+  );
+  assert.deepEqual(
+    checksFor(offset(5, -5), 'left', BUILT_IN['10m-air-pistol']),
+    ['jerking']
+  );
+  assert.deepEqual(
+    checksFor(offset(-5, -5), 'left', BUILT_IN['10m-air-pistol']),
+    ['tightening']
+  );
+  assert.deepEqual(
+    checksFor(offset(-5, 0), 'left', BUILT_IN['10m-air-pistol']),
+    ['thumb']
+  );
+  assert.deepEqual(
+    checksFor(offset(0, -5), 'left', BUILT_IN['10m-air-pistol']),
+    ['wrist-down']
+  );
   assert.deepEqual(directionsOf(offset(-5, -5)), {
     group: 'low-left',
     correction: 'high-right'
@@ -167,7 +187,11 @@ test('technique advice is mirrored for a left-hander, and the sight correction i
 
 test('the pistol error wheel is not applied to a rifle', () => {
   assert.deepEqual(
-    checksFor({ ...offset(-5, -5), disciplineCode: '10m-air-rifle' }, 'right'),
+    checksFor(
+      { ...offset(-5, -5), disciplineCode: '10m-air-rifle' },
+      'right',
+      BUILT_IN['10m-air-rifle']
+    ),
     ['natural-aim']
   );
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DISCIPLINE_CODES } from '../../src/disciplines/disciplines';
+import { BUILT_IN } from '../../src/disciplines/built-in';
+import { BUILT_IN_CATALOGUE } from '../../src/disciplines/catalogue';
 import {
   recommend,
   type Recommendation
@@ -22,7 +23,7 @@ const closedAs = (status: Recommendation['status']) =>
 test('there is nothing before the first session, and a drill from then on, in every discipline', () => {
   assert.deepEqual(openFor([]), []);
 
-  for (const disciplineCode of DISCIPLINE_CODES) {
+  for (const disciplineCode of Object.keys(BUILT_IN)) {
     const open = openFor(
       historyOf({ disciplineCode, sessions: 1, isTyped: true })
     );
@@ -33,6 +34,7 @@ test('there is nothing before the first session, and a drill from then on, in ev
 
 test('a session of an unknown exercise brings a drill for the main discipline', () => {
   const { open } = recommend({
+    catalogue: BUILT_IN_CATALOGUE,
     sessions: historyOf({ sessions: 1 }).map(session => ({
       ...session,
       disciplineCode: null,

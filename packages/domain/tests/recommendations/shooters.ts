@@ -1,14 +1,15 @@
 import { DAY_MS } from '../../src/dates/plain-date';
+import { BUILT_IN_CATALOGUE } from '../../src/disciplines/catalogue';
 import type { DisciplineCode } from '../../src/disciplines/disciplines';
 import {
   recommend,
   type Recommendation
 } from '../../src/recommendations/recommend';
-import { seededRandom } from '../../src/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import {
   simulateSession,
   type Shooter
-} from '../../src/sample/simulated-shooter';
+} from '@shooting/testing/sample/simulated-shooter';
 import {
   summariseSession,
   type SessionSummary
@@ -69,7 +70,13 @@ export function openFor(
   stored: readonly Recommendation[] = [],
   today = sessions[0]?.day ?? '2026-01-01'
 ): Recommendation[] {
-  return recommend({ sessions, stored, mainDiscipline: null, today }).open;
+  return recommend({
+    catalogue: BUILT_IN_CATALOGUE,
+    sessions,
+    stored,
+    mainDiscipline: null,
+    today
+  }).open;
 }
 
 export function rulesOf(recommendations: readonly Recommendation[]) {

@@ -28,12 +28,12 @@ const REFUSED: [string, Session, RegExp][] = [
   ],
   [
     'a series above its maximum',
-    buildSession([], { seriesTotals: [{ shots: 10, total: 101 }] }),
+    buildSession([], { totals: [{ shots: 10, total: 101 }] }),
     /Series 1/
   ],
   [
     'shots beside series totals',
-    buildSession(buildShots([9]), { seriesTotals: [{ shots: 10, total: 90 }] }),
+    buildSession(buildShots([9]), { totals: [{ shots: 10, total: 90 }] }),
     /not both/
   ],
   [

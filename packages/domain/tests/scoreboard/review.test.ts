@@ -1,36 +1,44 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import { DAY_MS } from '../../src/dates/plain-date';
+import { toJson } from '../../src/json';
+import {
+  createDismissal,
+  indexDismissals,
+  type Dismissal
+} from '../../src/schemas/dismissal.schema';
 import type { Session } from '../../src/schemas/session.schema';
-import { mergeSessions } from '../../src/scoreboard/duplicates';
-import { rememberedDiscipline } from '../../src/scoreboard/exercise-names';
+import { mergeSessions, unmergeSessions } from '../../src/scoreboard/merge';
+import { findRememberedDiscipline } from '../../src/scoreboard/exercise-names';
 import { reviewItems } from '../../src/scoreboard/review';
 import { NO_SHOTS } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
 import { scoreboardSession, START } from './scoreboard-session';
 
 const synced = scoreboardSession(5, 60);
-const fromFile = {
+const fromFile = makeSession({
   ...synced,
-  origin: { provider: 'range-file', externalId: 'card' }
-};
-const typed: Session = {
+  via: 'file'
+});
+const typed: Session = makeSession({
   ...synced,
-  source: 'manual',
-  origin: undefined,
+  via: 'manual',
+  cards: undefined,
   shots: NO_SHOTS,
-  seriesTotals: Array.from({ length: 6 }, () => ({ shots: 10, total: 90 }))
-};
+  totals: Array.from({ length: 6 }, () => ({ shots: 10, total: 90 }))
+});
 
 function questions(
   sessions: Record<string, Session>,
-  now = START + DAY_MS
+  now = START + DAY_MS,
+  dismissals: Dismissal[] = []
 ): string[] {
   const summaries = Object.entries(sessions).map(([id, session]) =>
     summariseSession(id, session)
   );
 
-  return reviewItems(summaries, id => sessions[id]?.declined, now).map(item => {
+  return reviewItems(summaries, indexDismissals(dismissals), now).map(item => {
     if (item.kind === 'duplicate') {
       return `${item.extra.id} into ${item.kept.id}`;
     }
@@ -56,7 +64,7 @@ test('whole rings match a decimal card', () => {
   assert.equal(
     questions({
       synced: { ...synced, disciplineCode },
-      typed: { ...typed, disciplineCode, scoring: 'whole' }
+      typed: makeSession({ ...typed, disciplineCode, scoring: 'whole' })
     }).length,
     1
   );
@@ -67,8 +75,8 @@ test('makes no offer for another day, discipline, length or total, nor twice', (
     synced,
     { ...typed, day: '2026-11-04' },
     { ...typed, disciplineCode: '50m-pistol' },
-    { ...typed, seriesTotals: [{ shots: 59, total: 540 }] },
-    { ...typed, seriesTotals: [{ shots: 60, total: 541 }] }
+    makeSession({ ...typed, totals: [{ shots: 59, total: 540 }] }),
+    makeSession({ ...typed, totals: [{ shots: 60, total: 541 }] })
   ];
 
   for (const other of others) {
@@ -76,34 +84,34 @@ test('makes no offer for another day, discipline, length or total, nor twice', (
   }
 
   assert.deepEqual(
-    questions({
-      typed,
-      synced: { ...synced, declined: { mergeWith: ['typed'] } }
-    }),
+    questions({ typed, synced }, START, [
+      createDismissal('merge', 'typed', 'synced')
+    ]),
     []
   );
 });
 
-test('a merge keeps the shots and all that the user entered', () => {
-  const merged = mergeSessions(
-    {
-      ...synced,
-      firearmId: 'default',
-      ammoLotId: 'default lot',
-      notes: 'Lane 7'
-    },
-    {
-      ...typed,
-      firearmId: 'picked',
-      ammoProfileId: 'pellets',
-      pricePerRound: 0.019,
-      notes: 'Cold',
-      isMatch: true,
-      extraWarmupRounds: 12
-    }
-  );
+test('a merge keeps the shots and all that the user entered, and can be undone', () => {
+  const kept = {
+    id: 'kept',
+    ...synced,
+    firearmId: 'default',
+    ammoLotId: 'default lot',
+    notes: 'Lane 7'
+  };
+  const extra = {
+    id: 'extra',
+    ...typed,
+    firearmId: 'picked',
+    ammoProfileId: 'pellets',
+    pricePerRound: 0.019,
+    notes: 'Cold',
+    isMatch: true,
+    extraWarmupRounds: 12
+  };
+  const { kept: merged, extra: removed } = mergeSessions(kept, extra);
 
-  assert.equal(merged.shots, synced.shots);
+  assert.equal(merged.capture, synced.capture);
   assert.deepEqual(
     [
       merged.firearmId,
@@ -116,13 +124,23 @@ test('a merge keeps the shots and all that the user entered', () => {
     ['picked', undefined, 'pellets', 0.019, 'Lane 7\n\nCold', true]
   );
   assert.equal(summariseSession('id', merged).warmupShots, 12);
+
+  const undone = unmergeSessions(
+    { ...merged, firearmId: 'later' },
+    { ...removed, id: 'extra' }
+  );
+
+  assert.deepEqual(
+    toJson(undone),
+    toJson({ kept: { ...kept, firearmId: 'later' }, extra })
+  );
 });
 
 test('asks once for each unknown name', () => {
   const named = (exerciseName: string) =>
     scoreboardSession(0, 10, {
       disciplineCode: null,
-      origin: { provider: 'sius', externalId: 'one', exerciseName }
+      card: { id: 'one', exerciseName }
     });
 
   assert.deepEqual(
@@ -136,10 +154,10 @@ test('asks once for each unknown name', () => {
     ['name a,c', 'name b', 'name d', 'name e']
   );
   assert.equal(
-    rememberedDiscipline({ Club: '50m-pistol' }, 'Club'),
+    findRememberedDiscipline({ Club: '50m-pistol' }, 'Club'),
     '50m-pistol'
   );
-  assert.equal(rememberedDiscipline({}, 'constructor'), null);
+  assert.equal(findRememberedDiscipline({}, 'constructor'), undefined);
 });
 
 test('asks about a recent training of sighters once it is over', () => {
@@ -152,9 +170,9 @@ test('asks about a recent training of sighters once it is over', () => {
   assert.deepEqual(questions({ training }, START + 45 * 60_000), []);
   assert.deepEqual(questions({ training }, START + 31 * DAY_MS), []);
   assert.deepEqual(
-    questions({
-      training: { ...training, declined: { scoringSighters: true } }
-    }),
+    questions({ training }, START + DAY_MS, [
+      createDismissal('score-sighters', 'training')
+    ]),
     []
   );
 });

@@ -1,3 +1,7 @@
+import {
+  makeSession,
+  type SessionFields
+} from '@shooting/testing/sample/session-fields';
 import type { Session } from '../../src/schemas/session.schema';
 import { packShots } from '../../src/sessions/packed-shots';
 import type { Shot } from '../../src/sessions/shot';
@@ -25,15 +29,19 @@ export function shotsOf(sighters: number, scored: number): Shot[] {
 export function scoreboardSession(
   sighters: number,
   scored: number,
-  fields: Partial<Session> = {}
+  fields: SessionFields = {}
 ): Session {
-  return {
+  return makeSession({
     disciplineCode: '10m-air-pistol',
     date: new Date(START).toISOString(),
     day: '2026-11-03',
-    source: 'scoreboard',
-    origin: { provider: 'sius', externalId: 'one' },
+    via: 'provider',
+    card: {
+      id: 'one',
+      disciplineHint:
+        fields.disciplineCode === null ? undefined : '10m-air-pistol'
+    },
     shots: packShots(shotsOf(sighters, scored)),
     ...fields
-  };
+  });
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import type { Session } from '../../src/schemas/session.schema';
+import type { SessionFields } from '@shooting/testing/sample/session-fields';
+import { toggleWarmup, withShotCount } from '../../src/scoreboard/shot-edits';
 import {
   stageTotalsOf,
   summariseSession
@@ -10,7 +11,7 @@ import { buildSession, buildShots, times } from '../support/build-session';
 
 function summarise(
   shots: (number | Partial<Shot>)[],
-  fields: Partial<Session> = {},
+  fields: SessionFields = {},
   perSeries = 10
 ) {
   return summariseSession(
@@ -180,7 +181,7 @@ test('F-Class has group figures but no potential', () => {
 
 test('series totals score, and unscored rounds only wear', () => {
   const totals = summarise([], {
-    seriesTotals: [
+    totals: [
       { shots: 10, total: 92 },
       { shots: 10, total: 94 }
     ]
@@ -198,26 +199,26 @@ test('series totals score, and unscored rounds only wear', () => {
 });
 
 test('a synced session needs a whole series and a discipline to count for score', () => {
+  assert.equal(summarise([9, 9], { via: 'program' }).countsForScore, false);
   assert.equal(
-    summarise([9, 9], { source: 'scoreboard' }).countsForScore,
-    false
-  );
-  assert.equal(
-    summarise(times(10, 9), { source: 'scoreboard', disciplineCode: null })
+    summarise(times(10, 9), { via: 'program', disciplineCode: null })
       .countsForScore,
     false
   );
   assert.equal(
-    summarise(times(10, 9), { source: 'scoreboard' }).countsForScore,
+    summarise(times(10, 9), { via: 'program' }).countsForScore,
     true
   );
 });
 
 test('edits regroup the series and set shots aside without touching them', () => {
-  const summary = summarise([5, 5, ...times(21, 9)], {
-    source: 'scoreboard',
-    edits: { flippedWarmups: [0, 1], setAside: [22] }
+  const session = buildSession(buildShots([5, 5, ...times(21, 9)]), {
+    via: 'program'
   });
+  const summary = summariseSession(
+    'id',
+    withShotCount(toggleWarmup(toggleWarmup(session, 0), 1), 20)
+  );
 
   assert.deepEqual(
     summary.series.map(({ total }) => total),
@@ -226,5 +227,41 @@ test('edits regroup the series and set shots aside without touching them', () =>
   assert.deepEqual(
     [summary.shotCount, summary.warmupShots, summary.isEdited],
     [20, 2, true]
+  );
+});
+
+test('one placed shot has no group figures', () => {
+  const { meanRadiusMm, potential, faces } = summarise([
+    { value: 9, xMm: 11, yMm: 4 },
+    10
+  ]);
+
+  assert.deepEqual(
+    [meanRadiusMm, potential, faces[0]?.group],
+    [null, null, null]
+  );
+});
+
+test('a lone total knows its stages’ lengths and inner tens, but no stage’s score', () => {
+  const { total, innerTens, series, stageShots } = summarise([], {
+    disciplineCode: '25m-standard-pistol',
+    totalsBy: 'session',
+    totals: [{ shots: 60, total: 528, innerTens: 4 }]
+  });
+
+  assert.deepEqual(
+    [total, innerTens, series, stageShots],
+    [528, 4, [], [20, 20, 20]]
+  );
+});
+
+test('bench rest shots that were given in rows of five go by card', () => {
+  assert.deepEqual(
+    summarise(
+      [...times(25, 10), ...times(25, 4)],
+      { disciplineCode: 'bench-rest-50m' },
+      5
+    ).series.map(({ total }) => total),
+    [250, 100]
   );
 });

@@ -1,3 +1,7 @@
+import {
+  makeSession,
+  type SessionFields
+} from '@shooting/testing/sample/session-fields';
 import type { Session } from '../../src/schemas/session.schema';
 import { packShots } from '../../src/sessions/packed-shots';
 import type { Shot } from '../../src/sessions/shot';
@@ -31,16 +35,16 @@ export function buildShots(
 
 export function buildSession(
   shots: Shot[],
-  fields: Partial<Session> = {}
+  fields: SessionFields = {}
 ): Session {
-  return {
+  return makeSession({
     disciplineCode: '10m-air-pistol',
     date: '2026-06-01T10:00:00Z',
     day: '2026-06-01',
-    source: 'manual',
+    via: 'manual',
     shots: packShots(shots),
     ...fields
-  };
+  });
 }
 
 export function times<T>(count: number, item: T): T[] {

@@ -1,10 +1,4 @@
-import {
-  isEditedBefore,
-  refersToShots,
-  withLaterShots
-} from '@shooting/domain/scoreboard/shot-edits';
-import type { Session } from '@shooting/domain/schemas/session.schema';
-import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
+import { SOURCE_RULES } from '@shooting/domain/source-rules';
 import {
   recordKey,
   revisionOf,
@@ -12,7 +6,12 @@ import {
   type OperationResult,
   type RecordAddress
 } from '../protocol/messages';
-import { asCloudSession, isSameState, stateOf } from '../protocol/record-state';
+import {
+  isSameState,
+  isSourceHeld,
+  stateOf,
+  withSourcePart
+} from '../protocol/record-state';
 import type { Batch, LocalDatabase } from '../store/local-database';
 import { PREFIX, type Conflict, type LocalRecord } from '../store/store-format';
 import { takeChange } from './pull';
@@ -26,8 +25,11 @@ function operationOf(
   sent: NonNullable<LocalRecord['sent']>
 ): Operation {
   const state = sent.state ?? stateOf(record);
-  const synced = record.rev > 0 && asCloudSession(kind, state);
-  const omitsShots = synced && !refersToShots(synced);
+  const userPart =
+    record.rev > 0 &&
+    state.data &&
+    isSourceHeld(kind, state) &&
+    SOURCE_RULES[kind]?.withoutSourcePart(state.data);
 
   return {
     opId: sent.opId,
@@ -36,7 +38,7 @@ function operationOf(
     baseRev: record.editRev ?? record.rev,
     isRecovery: sent.isRecovery,
     ...state,
-    ...(omitsShots && { data: { ...state.data, shots: undefined } })
+    ...(userPart && { data: userPart })
   };
 }
 
@@ -132,24 +134,16 @@ export function settleOperation(
     batch.mark(operation, unsent);
   } else {
     const revision = revisionOf(result.rev, result.editRev ?? result.rev);
-    const scoreboardCopy = asCloudSession(kind, result.current);
     const settled = {
       ...stateOf(record),
       ...revision,
       dirty: isEditedSince || undefined
     };
 
-    if (scoreboardCopy && record.data) {
-      const mine = record.data as Session;
-
+    if (isSourceHeld(kind, result.current)) {
       batch.put(operation, {
         ...settled,
-        data: withScoreboardData(
-          isEditedBefore(mine, scoreboardCopy)
-            ? withLaterShots(mine, scoreboardCopy.shots)
-            : mine,
-          scoreboardCopy
-        )
+        data: withSourcePart(kind, record.data, result.current)
       });
     } else {
       batch.mark(operation, settled);

@@ -3,12 +3,6 @@ import {
   InvalidRecordError,
   parseRecord
 } from '@shooting/domain/schemas/kinds';
-import type { Session } from '@shooting/domain/schemas/session.schema';
-import {
-  isEditedBefore,
-  withLaterShots
-} from '@shooting/domain/scoreboard/shot-edits';
-import { withScoreboardData } from '@shooting/domain/sessions/cloud-session';
 import {
   recordKey,
   revisionOf,
@@ -19,10 +13,11 @@ import {
   type RecordState
 } from './messages';
 import {
-  asCloudSession,
+  isSourceHeld,
   isSameState,
   stateOf,
-  tombstoneOf
+  tombstoneOf,
+  withSourcePart
 } from './record-state';
 
 export interface Row extends RecordAddress, RecordState {
@@ -66,30 +61,10 @@ function changeOf(row: Row): Change {
   };
 }
 
-/** The sender may not have seen the scoreboard's latest shots. */
-function underScoreboardData(id: string, data: object, current: Session) {
-  const merged = withScoreboardData(data, current);
-
-  if (!isEditedBefore(data, current)) {
-    return merged;
-  }
-
-  const { shots } = data as Session;
-
-  return withLaterShots(
-    parseRecord('sessions', id, { ...merged, shots }),
-    current.shots
-  );
-}
-
 function wantedState(operation: Operation, row: Row | undefined): RecordState {
   const { kind, id, deletedAt } = operation;
-  const scoreboardCopy = asCloudSession(kind, row);
   const data = operation.data ?? (deletedAt ? row?.data : null) ?? null;
-  const merged =
-    data && scoreboardCopy
-      ? underScoreboardData(id, data, scoreboardCopy)
-      : data;
+  const merged = withSourcePart(kind, data, row);
 
   if (deletedAt && !tombstoneOf(kind, merged, deletedAt).data) {
     assertRecordId(kind, id);
@@ -196,7 +171,7 @@ export function applyOperations(
 
     return applied(
       receipt,
-      isRepeat || asCloudSession(kind, row) ? row : undefined
+      isRepeat || isSourceHeld(kind, row) ? row : undefined
     );
   }
 

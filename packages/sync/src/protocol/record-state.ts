@@ -1,6 +1,5 @@
 import type { Kind } from '@shooting/domain/schemas/kinds';
-import type { Session } from '@shooting/domain/schemas/session.schema';
-import { isCloudSession } from '@shooting/domain/sessions/cloud-session';
+import { SOURCE_RULES } from '@shooting/domain/source-rules';
 import { dequal } from 'dequal';
 import type { RecordState } from './messages';
 
@@ -15,27 +14,33 @@ export function isSameState(a: RecordState, b: RecordState): boolean {
     : dequal(a.data, b.data);
 }
 
-/** Only a scoreboard session outlives its deletion, so that the user can restore it. */
+/** Only an imported record outlives its deletion, so that the user can restore it. */
 export function tombstoneOf(
   kind: Kind,
   data: RecordState['data'],
   deletedAt: string
 ): RecordState {
   return {
-    data: kind === 'sessions' && data?.source === 'scoreboard' ? data : null,
+    data: data && SOURCE_RULES[kind]?.isAlwaysRestorable(data) ? data : null,
     deletedAt
   };
 }
 
-/** The record as a session, when a scoreboard keeps its shots up to date. */
-export function asCloudSession(
+/** True when a source on the server keeps part of the record up to date. */
+export function isSourceHeld(
   kind: Kind,
   state: RecordState | undefined
-): Session | undefined {
-  const session =
-    kind === 'sessions'
-      ? (state?.data as Session | null | undefined)
-      : undefined;
+): boolean {
+  return Boolean(state?.data && SOURCE_RULES[kind]?.isSourceHeld(state.data));
+}
 
-  return session && isCloudSession(session) ? session : undefined;
+/** The user's copy, with the source's part as the server has it. */
+export function withSourcePart(
+  kind: Kind,
+  mine: RecordState['data'],
+  server: RecordState | undefined
+): RecordState['data'] {
+  return mine && server?.data && isSourceHeld(kind, server)
+    ? (SOURCE_RULES[kind]?.withSourcePart(mine, server.data) ?? mine)
+    : mine;
 }

@@ -95,9 +95,17 @@ async function storedState(
   writer: RecordWriter
 ): Promise<RecordState> {
   const { timeZone } = await readSettings(writer);
+  const shape = PUBLIC_SHAPES[kind];
+  const reference = shape.findReference?.(sent);
+  const [referenced] = reference ? await writer.rows([reference]) : [];
 
   try {
-    const data = PUBLIC_SHAPES[kind].toStored(sent, stored, timeZone);
+    const data = shape.toStored(
+      sent,
+      stored,
+      timeZone,
+      referenced?.data ?? undefined
+    );
 
     // As it will be read back, so that a repeat compares equal.
     return { data: JSON.parse(JSON.stringify(data)) as Fields };

@@ -1,5 +1,6 @@
 import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
 import { KINDS, type Entity } from '@shooting/domain/schemas/kinds';
+import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import type { RecordStore, RecordWrite } from './record-store';
 
 /**
@@ -12,10 +13,13 @@ export async function carryOver(
   toUserId: string
 ): Promise<void> {
   // An imported session's id comes from its owner's, and a new link must find it under that id.
-  const idOf = ({ id, origin }: Entity<'sessions'>) =>
-    origin
-      ? importedSessionId(toUserId, origin.provider, origin.externalId)
-      : id;
+  const idOf = (session: Entity<'sessions'>) => {
+    const card = getFirstCard(session);
+
+    return card
+      ? importedSessionId(toUserId, card.source, card.id)
+      : session.id;
+  };
   const deleted = from.restorableSessions();
   const newIds = new Map(
     [...from.list('sessions'), ...deleted].map(session => [

@@ -13,6 +13,7 @@ import {
   STORE_FORMAT,
   type LocalRecord
 } from './store-format';
+import { upgradeStore } from './upgrade-store';
 
 /** `restore` is the first download of an account's history onto this device. */
 export type ChangeCause = 'save' | 'remove' | 'undo' | 'pull' | 'restore';
@@ -70,6 +71,10 @@ export class LocalDatabase {
       throw new NewerStoreError(
         'This data was saved by a newer version of the app.'
       );
+    }
+
+    if (format === 1) {
+      await upgradeStore(device);
     }
 
     const upkeep: Entry[] =

@@ -5,7 +5,7 @@ import type {
   Revision
 } from '../protocol/messages';
 
-export const STORE_FORMAT = 1;
+export const STORE_FORMAT = 2;
 
 export const KEY = {
   format: 'format',

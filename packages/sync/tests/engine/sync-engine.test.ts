@@ -5,7 +5,7 @@ import { ApiClient } from '../../src/client/api-client';
 import { UnreachableError } from '../../src/client/errors';
 import type { Server } from '../../src/client/http';
 import { SyncEngine } from '../../src/engine/sync-engine';
-import { createFakeServer } from '../../src/fake/fake-server';
+import { createFakeServer } from '@shooting/testing/fake/fake-server';
 import type { SyncRequest } from '../../src/protocol/messages';
 import { createMemoryStore } from '../../src/store/key-value-store';
 import { RecordStore } from '../../src/store/record-store';

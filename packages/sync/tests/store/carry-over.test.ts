@@ -3,19 +3,22 @@ import { test } from 'node:test';
 import {
   recordsOf,
   sampleHistory
-} from '@shooting/domain/sample/sample-history';
+} from '@shooting/testing/sample/sample-history';
 import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import { carryOver } from '../../src/store/carry-over';
 import { createMemoryStore } from '../../src/store/key-value-store';
 import { RecordStore } from '../../src/store/record-store';
 
 test('a lost account moves into a new one, with imports under the ids that a new link gives them', async () => {
   const history = sampleHistory({ sessions: 12, seed: 3, today: '2026-06-01' });
-  const [kept, deleted] = history.sessions.map((session, at) => ({
-    ...session,
-    source: 'scoreboard' as const,
-    origin: { provider: 'sius', externalId: `e${at}` }
-  }));
+  const [kept, deleted] = history.sessions.map((session, at) =>
+    makeSession({
+      ...session,
+      via: 'provider' as const,
+      card: { id: `e${at}` }
+    })
+  );
   const from = await RecordStore.open(createMemoryStore(), Date.now);
   const to = await RecordStore.open(createMemoryStore(), Date.now);
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import {
   recordsOf,
   sampleHistory
-} from '@shooting/domain/sample/sample-history';
+} from '@shooting/testing/sample/sample-history';
 import {
   newestFirst,
   summariseSession
@@ -16,7 +16,9 @@ import { RecordStore } from '../../src/store/record-store';
 import { NewerStoreError, PREFIX } from '../../src/store/store-format';
 
 const history = sampleHistory({ sessions: 50, seed: 7, today: '2026-06-01' });
-const session = history.sessions.find(({ source }) => source === 'manual')!;
+const session = history.sessions.find(
+  ({ capture }) => capture.via === 'manual'
+)!;
 const now = () => Date.parse('2026-06-01T12:00:00Z');
 
 async function filledStore(values = new Map<string, string>()) {
@@ -49,12 +51,12 @@ test('a deleted scoreboard session can be restored', async () => {
 
   await store.save('sessions', session.id, {
     ...session,
-    source: 'scoreboard'
+    capture: { ...session.capture, via: 'file' }
   });
   await store.remove('sessions', session.id);
   assert.deepEqual(
-    store.restorableSessions().map(({ id, shots }) => [id, shots]),
-    [[session.id, session.shots]]
+    store.restorableSessions().map(({ id, capture }) => [id, capture.shots]),
+    [[session.id, session.capture.shots]]
   );
 });
 

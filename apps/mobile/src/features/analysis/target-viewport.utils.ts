@@ -1,5 +1,5 @@
 import { ellipseOf, groupOf } from '@shooting/domain/analysis/group';
-import { FACES, type FaceCode } from '@shooting/domain/disciplines/faces';
+import { getFace, type FaceCode } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import { clamp } from 'es-toolkit/math';
 
@@ -36,7 +36,7 @@ export function toPosition(viewport: Viewport, x: number, y: number): Position {
 
 /** Shows the face out to a ring; by default, all of it. */
 export function radiusToRing(face: FaceCode, ring = 0): number {
-  const { ringDiametersMm, lowestRing } = FACES[face];
+  const { ringDiametersMm, lowestRing } = getFace(face);
 
   return (MARGIN * (ringDiametersMm[10 - Math.max(ring, lowestRing)] ?? 0)) / 2;
 }

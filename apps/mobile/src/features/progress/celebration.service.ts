@@ -1,6 +1,7 @@
 import type { BeatenRecord } from '@shooting/domain/progress/celebration';
 import { AccessibilityInfo } from 'react-native';
 import { progressWords } from '@/features/progress/progress-words.utils';
+import { currentDisciplineNames } from '@/lib/discipline-names';
 import { currentFormat } from '@/lib/format/use-format';
 import { i18n } from '@/locales/i18n';
 import { haptic } from '@/platform/haptics';
@@ -12,7 +13,7 @@ export async function announceRecord(
   { mark, previous }: BeatenRecord
 ): Promise<void> {
   const t = i18n.getFixedT(null, 'progress');
-  const words = progressWords(t, currentFormat());
+  const words = progressWords(t, currentFormat(), currentDisciplineNames());
   const title = t('celebration.title');
   const body = t('celebration.notification', {
     discipline: words.discipline(mark.course),

@@ -1,12 +1,16 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { hasUsualScoring, type Course } from '@shooting/domain/progress/course';
 import { marginOver, type Mark } from '@shooting/domain/progress/marks';
 import type { TFunction } from 'i18next';
 import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
+import type { DisciplineNames } from '@/lib/discipline-names';
 import type { Formats } from '@/lib/format/formats';
 
 /** How courses, records and margins read, the same on every screen and in a notification. */
-export function progressWords(t: TFunction<'progress'>, format: Formats) {
+export function progressWords(
+  t: TFunction<'progress'>,
+  format: Formats,
+  names: DisciplineNames
+) {
   const score = (value: number, { scoring }: Course) =>
     totalText(format, value, scoring);
 
@@ -23,15 +27,15 @@ export function progressWords(t: TFunction<'progress'>, format: Formats) {
       : `${name} (${t(`course.${course.scoring}`)})`;
 
   /** The stage's name, for a course that is one of several stages. */
-  function soleStageOf({ disciplineCode, stageShots, shots }: Course) {
-    const { stages } = DISCIPLINES[disciplineCode];
+  function soleStageOf({ discipline, stageShots, shots }: Course) {
+    const { stages } = discipline;
     const stage = stages.length > 1 && stages[stageShots.indexOf(shots)];
 
-    return stage ? t(`stage.${stage.code}`) : null;
+    return stage ? names.stage(stage) : null;
   }
 
   function lengthOf(of: Course) {
-    const { stages } = DISCIPLINES[of.disciplineCode];
+    const { stages } = of.discipline;
     const shots = t('course.shots', { count: of.shots });
     const stage = soleStageOf(of);
 
@@ -80,7 +84,7 @@ export function progressWords(t: TFunction<'progress'>, format: Formats) {
     margin,
     ownRecord,
     value: (mark: Mark) => amount(mark.value, mark),
-    discipline: (of: Course) => t(`discipline.${of.disciplineCode}`),
+    discipline: (of: Course) => names.discipline(of.disciplineCode),
 
     /** The course is named unless it is the full match. */
     record: ({ metric, course: of }: Mark) =>
@@ -91,9 +95,7 @@ export function progressWords(t: TFunction<'progress'>, format: Formats) {
     /** The day, and what else is worth knowing about a mark. */
     facts: ({ result, innerTens, course: of }: Mark) => [
       format.day(result.day),
-      ...(innerTens
-        ? [innerTensText(innerTens, DISCIPLINES[of.disciplineCode].maxRing)]
-        : []),
+      ...(innerTens ? [innerTensText(innerTens, of.discipline.maxRing)] : []),
       ...(result.session.isMatch ? [t('trend.match')] : [])
     ],
 

@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { nameKey } from '@shooting/domain/gear/names';
 import {
   checksFor,
@@ -8,13 +7,15 @@ import {
   CATEGORIES,
   type Category,
   type Finding
-} from '@shooting/domain/recommendations/finding';
+} from '@shooting/domain/schemas/finding.schema';
 import type { Recommendation } from '@shooting/domain/recommendations/recommend';
 import type { Settings } from '@shooting/domain/schemas/settings.schema';
 import type { TFunction } from 'i18next';
+import { currentDisciplineNames } from '@/lib/discipline-names';
 import type { Formats } from '@/lib/format/formats';
 import { en } from '@/locales/en';
 import { es } from '@/locales/es';
+import { currentCatalogue } from '@/store/catalogue';
 
 type Translate = TFunction<'recommendations'>;
 
@@ -41,12 +42,17 @@ export function categoryText(t: Translate, item: Recommendation): string {
   return category ? t(`category.${category}`) : item.category;
 }
 
+function findDiscipline(finding: Finding) {
+  return currentCatalogue().find(
+    'disciplineCode' in finding ? finding.disciplineCode : null
+  );
+}
+
 function stageText(t: Translate, finding: Finding): string | undefined {
   const stage =
-    'stage' in finding &&
-    DISCIPLINES[finding.disciplineCode].stages[finding.stage ?? -1];
+    'stage' in finding && findDiscipline(finding)?.stages[finding.stage ?? -1];
 
-  return stage ? t(`stage.${stage.code}`) : undefined;
+  return stage ? currentDisciplineNames(t).stage(stage) : undefined;
 }
 
 /** What the finding is about: its discipline and, for a group, the stage. */
@@ -56,7 +62,7 @@ export function scopeText(
 ): string | undefined {
   return finding && 'disciplineCode' in finding
     ? [
-        t(`discipline.${finding.disciplineCode}`),
+        currentDisciplineNames(t).discipline(finding.disciplineCode),
         finding.rule === 'off-centre' && stageText(t, finding)
       ]
         .filter(Boolean)
@@ -142,7 +148,9 @@ export function checkTexts(
   finding: Finding,
   hand: Settings['hand']
 ): string[] {
-  const checks = checksFor(finding, hand).map(check => t(`check.${check}`));
+  const checks = checksFor(finding, hand, findDiscipline(finding)).map(check =>
+    t(`check.${check}`)
+  );
 
   if (finding.rule !== 'off-centre') {
     return checks;

@@ -1,6 +1,7 @@
-import {
-  DISCIPLINES,
-  type DisciplineCode
+import { referToDiscipline } from '@shooting/domain/disciplines/catalogue';
+import type {
+  Discipline,
+  DisciplineCode
 } from '@shooting/domain/disciplines/disciplines';
 import type { PlainDate } from '@shooting/domain/dates/plain-date';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
@@ -36,17 +37,19 @@ export function writeDraft(
 
 export async function saveScannedSession(
   store: RecordStore,
-  draft: ScanDraft
+  draft: ScanDraft,
+  discipline: Discipline,
+  timeZone: string
 ): Promise<void> {
-  const { sessionId, disciplineCode, date, day, gear, cards } = draft;
+  const { sessionId, date, day, gear, cards } = draft;
 
   await store.save('sessions', sessionId, {
     ...gear,
-    disciplineCode,
+    ...referToDiscipline(discipline),
     date,
     day,
-    source: 'scan',
-    shots: packShots(shotsOfCards(DISCIPLINES[disciplineCode], cards))
+    timeZone,
+    capture: { via: 'scan', shots: packShots(shotsOfCards(discipline, cards)) }
   });
   await writeDraft(store, undefined);
 }

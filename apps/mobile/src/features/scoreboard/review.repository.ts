@@ -1,19 +1,23 @@
-import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
+import type {
+  Discipline,
+  DisciplineCode
+} from '@shooting/domain/disciplines/disciplines';
 import { lastUsedGear } from '@shooting/domain/gear/last-used-gear';
 import { currentGear } from '@shooting/domain/gear/lots';
+import {
+  createDismissal,
+  getDismissalId
+} from '@shooting/domain/schemas/dismissal.schema';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { settingsFrom } from '@shooting/domain/schemas/settings.schema';
-import {
-  mergeSessions,
-  type Duplicate
-} from '@shooting/domain/scoreboard/duplicates';
+import type { Duplicate } from '@shooting/domain/scoreboard/duplicates';
+import { mergeSessions } from '@shooting/domain/scoreboard/merge';
 import { ReviewDays } from '@shooting/domain/scoreboard/review-days';
 import {
   withDiscipline,
-  withLaterShots,
   withSightersScored
 } from '@shooting/domain/scoreboard/shot-edits';
-import { disciplineOf } from '@shooting/domain/sessions/counted-shots';
+import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import type {
   RecordStore,
   RecordWrite,
@@ -21,8 +25,16 @@ import type {
 } from '@shooting/sync/store/record-store';
 import { readGearIndex } from '@/features/gear/gear.repository';
 
-/** The user's layer, with the shots that it was made on. */
-export type SessionEdits = Pick<Session, 'edits' | 'unscoredRounds' | 'shots'>;
+const EDITS = [
+  'disciplineCode',
+  'ownDiscipline',
+  'shotRoles',
+  'unscoredRounds',
+  'unscoredAfter'
+] as const;
+
+/** What the user can overrule of a scoreboard's session. */
+export type SessionEdits = Pick<Session, (typeof EDITS)[number]>;
 
 const keptDays = new WeakMap<RecordStore, ReviewDays>();
 
@@ -41,15 +53,11 @@ export function readReviewDays(store: RecordStore): ReviewDays {
   return days;
 }
 
-export function withLayer(
-  session: Session,
-  { edits, unscoredRounds, shots }: SessionEdits
-): Session {
-  const edited = { ...session, edits, unscoredRounds, shots };
-
-  return shots === session.shots
-    ? edited
-    : withLaterShots(edited, session.shots);
+/** With every field, so that one that was cleared is cleared where this is laid over. */
+export function pickEdits(session: SessionEdits): SessionEdits {
+  return Object.fromEntries(
+    EDITS.map(name => [name, session[name]])
+  ) as SessionEdits;
 }
 
 /** The write that changes the latest copy of a session; none if it is gone. */
@@ -94,12 +102,14 @@ function withUsualGear(
     return session;
   }
 
-  const { day, origin } = session;
+  const { day } = session;
   const gear = lastUsedGear(store.summaries.all(), { disciplineCode, day });
 
   return {
     ...session,
-    ...(origin?.isBackfill ? gear : currentGear(readGearIndex(store), gear))
+    ...(getFirstCard(session)?.isBackfill
+      ? gear
+      : currentGear(readGearIndex(store), gear))
   };
 }
 
@@ -110,13 +120,15 @@ export function answerDiscipline(
     exerciseName?: string;
     sessions: readonly { id: string }[];
   },
-  code: DisciplineCode
+  discipline: Discipline
 ): Promise<Undo> {
+  const { code } = discipline;
+
   return store.saveMany([
     ...remember(store, question.exerciseName, code),
     ...question.sessions.flatMap(({ id }) =>
       change(store, id, session =>
-        withUsualGear(store, withDiscipline(session, code), code)
+        withUsualGear(store, withDiscipline(session, discipline), code)
       )
     )
   ]);
@@ -129,18 +141,29 @@ export function saveEdits(
   layer: SessionEdits,
   rememberFor?: string
 ): Promise<Undo> {
-  const code =
-    layer.edits?.disciplineCode ?? store.get('sessions', id)?.disciplineCode;
+  const code = layer.disciplineCode;
 
   return store.saveMany([
     ...(code ? remember(store, rememberFor, code) : []),
     ...change(store, id, session => {
-      const edited = withLayer(session, layer);
+      const edited = { ...session, ...pickEdits(layer) };
 
-      return code && !disciplineOf(session)
+      return code && !session.disciplineCode
         ? withUsualGear(store, edited, code)
         : edited;
     })
+  ]);
+}
+
+function dismiss(
+  store: RecordStore,
+  offer: string,
+  ...sessionIds: string[]
+): Promise<Undo> {
+  const data = createDismissal(offer, ...sessionIds);
+
+  return store.saveMany([
+    { kind: 'dismissals', id: getDismissalId(data), data }
   ]);
 }
 
@@ -149,12 +172,7 @@ export function scoreSighters(store: RecordStore, id: string): Promise<Undo> {
 }
 
 export function keepSighters(store: RecordStore, id: string): Promise<Undo> {
-  return store.saveMany(
-    change(store, id, session => ({
-      ...session,
-      declined: { ...session.declined, scoringSighters: true }
-    }))
-  );
+  return dismiss(store, 'score-sighters', id);
 }
 
 export function mergeDuplicate(
@@ -162,16 +180,17 @@ export function mergeDuplicate(
   { kept, extra }: Duplicate
 ): Promise<Undo> {
   const extraSession = store.get('sessions', extra.id);
-  const merged = extraSession
-    ? change(store, kept.id, session => mergeSessions(session, extraSession))
-    : [];
+  const keptSession = store.get('sessions', kept.id);
 
-  if (merged.length === 0) {
+  if (!keptSession || !extraSession) {
     return Promise.reject(new Error('One of the two sessions is gone.'));
   }
 
+  const merged = mergeSessions(keptSession, extraSession);
+
   return store.saveMany([
-    ...merged,
+    { kind: 'sessions', id: kept.id, data: merged.kept },
+    { kind: 'sessions', id: extra.id, data: merged.extra },
     ...store
       .list('recommendations')
       .filter(({ linkedSessionId }) => linkedSessionId === extra.id)
@@ -188,13 +207,5 @@ export function keepBoth(
   store: RecordStore,
   { kept, extra }: Duplicate
 ): Promise<Undo> {
-  return store.saveMany(
-    change(store, kept.id, session => ({
-      ...session,
-      declined: {
-        ...session.declined,
-        mergeWith: [...(session.declined?.mergeWith ?? []), extra.id]
-      }
-    }))
-  );
+  return dismiss(store, 'merge', kept.id, extra.id);
 }

@@ -1,10 +1,19 @@
-import type { CardChoices } from '@shooting/domain/range-file/card-session';
+import { createImportHistory } from '@shooting/domain/import/import-history';
 import {
+  findHolder,
   planImport,
   type ImportPlan
-} from '@shooting/domain/range-file/plan-import';
+} from '@shooting/domain/import/plan-import';
 import type { RangeCard } from '@shooting/domain/range-file/range-cards';
-import type { SessionGear } from '@shooting/domain/schemas/session.schema';
+import {
+  toCardAddress,
+  toCards,
+  type CardChoices
+} from '@shooting/domain/range-file/to-cards';
+import type {
+  Session,
+  SessionGear
+} from '@shooting/domain/schemas/session.schema';
 import type {
   RecordStore,
   RecordWrite
@@ -17,6 +26,39 @@ interface CardImport extends CardChoices {
   joinToId?: string;
 }
 
+function readImportHistory(store: RecordStore, userId: string) {
+  return createImportHistory({
+    userId,
+    summaries: store.summaries.all(),
+    deleted: store.restorableSessions().filter(({ removal }) => !removal),
+    read(id) {
+      const record = store.database.read({ kind: 'sessions', id });
+
+      return (
+        record && {
+          id,
+          session: (record.data ?? undefined) as Session | undefined,
+          isDeleted: Boolean(record.deletedAt)
+        }
+      );
+    }
+  });
+}
+
+/** The session that already has some of the card, live or deleted. */
+export function findCardHolder(
+  store: RecordStore,
+  userId: string,
+  card: RangeCard
+) {
+  const history = readImportHistory(store, userId);
+  const holders = card.parts.flatMap(
+    part => findHolder(toCardAddress(part), history) ?? []
+  );
+
+  return holders.find(({ isDeleted }) => !isDeleted) ?? holders[0];
+}
+
 /** Restores a card that the user deleted, so ask before calling it for one. */
 export async function importCard(
   store: RecordStore,
@@ -24,15 +66,9 @@ export async function importCard(
   { card, gear, isMatch, joinToId, ...choices }: CardImport
 ): Promise<ImportPlan> {
   const plan = planImport(
-    card,
-    choices,
-    {
-      userId,
-      summaries: store.summaries.all(),
-      deleted: store.restorableSessions(),
-      read: id => store.get('sessions', id)
-    },
-    joinToId
+    toCards(card, choices),
+    readImportHistory(store, userId),
+    { ...choices, joinToId }
   );
   const userFields = plan.outcome === 'added' && {
     ...gear,

@@ -7,6 +7,7 @@ import {
   type TableOptions
 } from '@shooting/domain/export/session-tables';
 import type { RecordStore } from '@shooting/sync/store/record-store';
+import { currentDisciplineNames } from '@/lib/discipline-names';
 import { i18n } from '@/locales/i18n';
 import { deviceLocale } from '@/platform/device-locale';
 import type { SharedFile } from '@/platform/sharing.types';
@@ -37,13 +38,14 @@ function tableOptions(
   timeZone: string
 ): TableOptions {
   const t = i18n.getFixedT(null, 'settings');
+  const names = currentDisciplineNames();
 
   return {
     decimalMark,
     timeZone,
     heading: column => t(`export.column.${column}`),
     // A filter typed in a spreadsheet would not match a no-break space.
-    disciplineName: code => t(`discipline.${code}`).replace(/\s/g, ' '),
+    disciplineName: session => names.session(session).replace(/\s/g, ' '),
     sourceName: source => t(`export.source.${source}`),
     roleName: role => t(`export.role.${role}`),
     gearName: id =>

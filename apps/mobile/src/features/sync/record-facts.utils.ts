@@ -1,7 +1,7 @@
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
+import { currentDisciplineNames } from '@/lib/discipline-names';
 import type { Formats } from '@/lib/format/formats';
-import { i18n } from '@/locales/i18n';
 
 type Facts = (string | false | null | undefined)[];
 
@@ -10,10 +10,10 @@ const LONGEST_FACT = 80;
 const FACTS: { [K in Kind]: (data: Data<K>, format: Formats) => Facts } = {
   settings: () => [],
   sessions(session, format) {
-    const { disciplineCode, total, scoring } = summariseSession('', session);
+    const { total, scoring } = summariseSession('', session);
 
     return [
-      disciplineCode && i18n.t(`discipline.${disciplineCode}`),
+      currentDisciplineNames().session(session),
       format.day(session.day),
       total !== null && format.number(total, scoring === 'decimal' ? 1 : 0),
       session.notes
@@ -36,6 +36,8 @@ const FACTS: { [K in Kind]: (data: Data<K>, format: Formats) => Facts } = {
     licence.number,
     format.day(licence.expiryDate)
   ],
+  disciplines: ({ name }) => [name],
+  dismissals: () => [],
   recommendations: ({ text }) => [text]
 };
 

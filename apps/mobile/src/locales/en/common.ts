@@ -1,8 +1,6 @@
-import type {
-  DisciplineCode,
-  StageCode
-} from '@shooting/domain/disciplines/disciplines';
-import type { FaceCode } from '@shooting/domain/disciplines/faces';
+import type { BuiltInCode } from '@shooting/domain/disciplines/built-in';
+import type { StageCode } from '@shooting/domain/disciplines/disciplines';
+import type { PrintedFaceCode } from '@shooting/domain/disciplines/faces';
 
 /** Every namespace falls back to these keys. */
 export const common = {
@@ -40,7 +38,9 @@ export const common = {
     optional: 'optional',
     suggestions: 'Suggestions: {{field}}',
     today: 'Today',
-    unknown: 'Unknown'
+    unknown: 'Unknown',
+    unknownDiscipline: 'Unknown discipline',
+    measuredFace: 'Measured target'
   },
   route: {
     home: 'Home',
@@ -126,8 +126,13 @@ export const common = {
     'bench-rest-50m': 'Bench Rest 50m',
     'bench-rest-25m': 'Bench Rest 25m',
     'f-class-50m': 'F-Class 50m',
-    'f-class-100m': 'F-Class 100m'
-  } satisfies Record<DisciplineCode, string>,
+    'f-class-100m': 'F-Class 100m',
+    '25m-9mm-pistol': '25m 9mm Pistol',
+    '10m-air-pistol-final': '10m Air Pistol Final',
+    '10m-air-rifle-final': '10m Air Rifle Final',
+    '300m-rifle-prone': '300m Rifle Prone',
+    '300m-rifle-3p': '300m Rifle 3 Positions'
+  } satisfies Record<BuiltInCode, string>,
   stage: {
     match: 'Match',
     precision: 'Precision',
@@ -141,7 +146,9 @@ export const common = {
     prone: 'Prone',
     standing: 'Standing',
     'first-card': 'First card',
-    'second-card': 'Second card'
+    'second-card': 'Second card',
+    'opening-series': 'Opening series',
+    'single-shots': 'Single shots'
   } satisfies Record<StageCode, string>,
   face: {
     '10m-air-pistol': '10m air pistol target',
@@ -149,7 +156,8 @@ export const common = {
     '25m-precision': '25/50m precision target',
     '25m-rapid': '25m rapid fire target',
     '50m-rifle': '50m rifle target',
+    '300m-rifle': '300m rifle target',
     'bench-rest-50m': '50m bench rest target',
     'bench-rest-25m': '25m bench rest target'
-  } satisfies Record<FaceCode, string>
+  } satisfies Record<PrintedFaceCode, string>
 };

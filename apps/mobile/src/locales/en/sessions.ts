@@ -1,5 +1,4 @@
 export const sessions = {
-  unknownDiscipline: 'Unknown discipline',
   shots_one: '{{count}} shot',
   shots_other: '{{count}} shots',
   warmups_one: '{{count}} warm-up shot',

@@ -51,6 +51,8 @@ export const sync = {
   kind: {
     settings: 'Setting',
     sessions: 'Session',
+    disciplines: 'Discipline',
+    dismissals: 'Declined offer',
     firearms: 'Firearm',
     ammo: 'Ammunition',
     purchases: 'Purchase',

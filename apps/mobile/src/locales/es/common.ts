@@ -35,6 +35,8 @@ export const common: typeof english = {
     optional: 'opcional',
     suggestions: 'Sugerencias: {{field}}',
     today: 'Hoy',
+    unknownDiscipline: 'Modalidad desconocida',
+    measuredFace: 'Blanco medido',
     unknown: 'Sin datos'
   },
   route: {
@@ -123,7 +125,12 @@ export const common: typeof english = {
     'bench-rest-50m': 'Bench Rest 50\u00A0m',
     'bench-rest-25m': 'Bench Rest 25\u00A0m',
     'f-class-50m': 'F-Class 50\u00A0m',
-    'f-class-100m': 'F-Class 100\u00A0m'
+    'f-class-100m': 'F-Class 100\u00A0m',
+    '25m-9mm-pistol': 'Pistola 9\u00A0mm',
+    '10m-air-pistol-final': 'Final Pistola Aire 10\u00A0m',
+    '10m-air-rifle-final': 'Final Carabina Aire 10\u00A0m',
+    '300m-rifle-prone': 'Fusil Tendido 300\u00A0m',
+    '300m-rifle-3p': 'Fusil 3 Posiciones 300\u00A0m'
   },
   stage: {
     match: 'Competición',
@@ -138,7 +145,9 @@ export const common: typeof english = {
     prone: 'Tendido',
     standing: 'De pie',
     'first-card': 'Primer blanco',
-    'second-card': 'Segundo blanco'
+    'second-card': 'Segundo blanco',
+    'opening-series': 'Series iniciales',
+    'single-shots': 'Tiro a tiro'
   },
   face: {
     '10m-air-pistol': 'Blanco de pistola aire 10 m',
@@ -146,6 +155,7 @@ export const common: typeof english = {
     '25m-precision': 'Blanco de precisión 25/50 m',
     '25m-rapid': 'Blanco de velocidad 25 m',
     '50m-rifle': 'Blanco de carabina 50 m',
+    '300m-rifle': 'Blanco de fusil 300 m',
     'bench-rest-50m': 'Blanco de bench rest 50 m',
     'bench-rest-25m': 'Blanco de bench rest 25 m'
   }

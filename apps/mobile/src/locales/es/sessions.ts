@@ -1,7 +1,6 @@
 import type { sessions as english } from '@/locales/en/sessions';
 
 export const sessions: typeof english = {
-  unknownDiscipline: 'Modalidad desconocida',
   shots_one: '{{count}} disparo',
   shots_other: '{{count}} disparos',
   warmups_one: '{{count}} de ensayo',

@@ -54,6 +54,8 @@ export const sync: typeof english = {
   kind: {
     settings: 'Ajuste',
     sessions: 'Sesión',
+    disciplines: 'Modalidad',
+    dismissals: 'Propuesta descartada',
     firearms: 'Arma',
     ammo: 'Munición',
     purchases: 'Compra',

@@ -1,6 +1,7 @@
 import { addDays } from '@shooting/domain/dates/calendar';
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { deviceToday } from '@/lib/use-today';
 import { newId } from '@/store/new-id';
@@ -32,15 +33,18 @@ export const licence = (fields: Partial<Data<'licences'>> = {}) =>
   });
 
 export const session = (day: string, fields: Partial<Data<'sessions'>> = {}) =>
-  record('sessions', {
-    disciplineCode: '25m-pistol',
-    date: `${day}T10:00:00Z`,
-    day,
-    source: 'manual',
-    shots: packShots([]),
-    unscoredRounds: 50,
-    ...fields
-  });
+  record(
+    'sessions',
+    makeSession({
+      disciplineCode: '25m-pistol',
+      date: `${day}T10:00:00Z`,
+      day,
+      via: 'manual',
+      shots: packShots([]),
+      unscoredRounds: 50,
+      ...fields
+    })
+  );
 
 export function type(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -89,16 +89,16 @@ test('200 old sessions that arrive in two batches notify once', async () => {
 test('a synced session that stops short celebrates after 30 minutes, with no further change', async () => {
   const half = (total: number) => [{ shots: 10, total }];
   const { store } = await renderApp({
-    records: [match(0, { ...LONG_AGO, seriesTotals: half(90) })]
+    records: [match(0, { ...LONG_AGO, totals: half(90) })]
   });
 
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   await act(() =>
     store.saveMany([
       match(0, {
-        seriesTotals: half(95),
-        source: 'scoreboard',
-        origin: { provider: 'sius', externalId: '1' }
+        totals: half(95),
+        via: 'provider',
+        card: { id: '1' }
       })
     ])
   );

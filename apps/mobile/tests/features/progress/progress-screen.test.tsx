@@ -1,7 +1,7 @@
 import {
   recordsOf,
   sampleHistory
-} from '@shooting/domain/sample/sample-history';
+} from '@shooting/testing/sample/sample-history';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { deviceToday } from '@/lib/use-today';
 import { press } from '../../support/press';
@@ -103,7 +103,7 @@ test('the heat map can be narrowed to a period', async () => {
 /** Standard Pistol, stopped halfway through its last stage. */
 const partial = match(0, {
   disciplineCode: '25m-standard-pistol',
-  seriesTotals: Array.from({ length: 10 }, () => ({ shots: 5, total: 45 }))
+  totals: Array.from({ length: 10 }, () => ({ shots: 5, total: 45 }))
 });
 
 test("a session's records share one row, which opens the weightiest", async () => {

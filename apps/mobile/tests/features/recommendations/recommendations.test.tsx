@@ -1,5 +1,5 @@
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
-import { simulateSession } from '@shooting/domain/sample/simulated-shooter';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
+import { simulateSession } from '@shooting/testing/sample/simulated-shooter';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../support/render-app';
 

@@ -1,6 +1,6 @@
 import { camera, resetCamera, writeCachedPhoto } from './fake-camera';
 import { FACES } from '@shooting/domain/disciplines/faces';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { drawCard, type CardScene } from '@shooting/scan/generated/draw-card';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';

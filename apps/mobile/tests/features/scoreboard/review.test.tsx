@@ -53,7 +53,7 @@ test("an answer gives a new session today's price and nothing archived, and hist
   const recent = synced(20, { disciplineCode: null });
   const history = synced(10, {
     disciplineCode: null,
-    origin: { ...recent.data.origin!, isBackfill: true }
+    card: { exerciseName: 'Club night', isBackfill: true }
   });
   const { store } = await openReview([
     {
@@ -112,8 +112,7 @@ test('a training of sighters is counted as scored in one tap', async () => {
 test('a merge waits for the user, moves what they entered and can be undone', async () => {
   const kept = synced(20);
   const typed = synced(20, {
-    source: 'manual',
-    origin: undefined,
+    via: 'manual',
     notes: 'Cold hands'
   });
   const adviceId = newId();
@@ -148,7 +147,7 @@ test('a merge waits for the user, moves what they entered and can be undone', as
 });
 
 test("merging from the typed session's screen leads to the one that is left", async () => {
-  const typed = synced(20, { source: 'manual', origin: undefined });
+  const typed = synced(20, { via: 'manual' });
 
   await renderApp({
     path: `sessions/${typed.id}`,
@@ -163,7 +162,7 @@ test("merging from the typed session's screen leads to the one that is left", as
 test('both sessions of a possible merge can be looked at first', async () => {
   await openReview([
     synced(20),
-    synced(20, { source: 'manual', origin: undefined, notes: 'Cold hands' })
+    synced(20, { via: 'manual', notes: 'Cold hands' })
   ]);
 
   await press('See the one you logged');

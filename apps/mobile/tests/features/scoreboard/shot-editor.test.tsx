@@ -1,3 +1,4 @@
+import { toggleWarmup } from '@shooting/domain/scoreboard/shot-edits';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { newId } from '@/store/new-id';
 import { press } from '../../support/press';
@@ -66,10 +67,8 @@ test('shots that arrive while the form is open replace the rounds added in it', 
 });
 
 test('a bad count is refused, and a reset brings the original back', async () => {
-  const session = synced(30, {
-    origin: { provider: 'range-file', externalId: 'card' },
-    edits: { flippedWarmups: [0] }
-  });
+  const imported = synced(30, { via: 'file' });
+  const session = { ...imported, data: toggleWarmup(imported.data, 0) };
   const { store } = await renderApp({
     path: `sessions/${session.id}/shots`,
     records: [session]

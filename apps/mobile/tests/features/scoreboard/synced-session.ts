@@ -1,13 +1,17 @@
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
-import { simulateSession } from '@shooting/domain/sample/simulated-shooter';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
+import {
+  makeSession,
+  type SessionFields
+} from '@shooting/testing/sample/session-fields';
+import { simulateSession } from '@shooting/testing/sample/simulated-shooter';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { newId } from '@/store/new-id';
 
 const YESTERDAY = Date.now() - 86_400_000;
 export const PISTOL = { name: 'Pistol', calibre: '4.5 mm', type: 'Air pistol' };
 
-export function synced(shots: number, fields: Partial<Session> = {}) {
-  const data: Session = {
+export function synced(shots: number, fields: SessionFields = {}) {
+  const data: Session = makeSession({
     ...simulateSession(
       seededRandom(1),
       { spread: 1 },
@@ -18,10 +22,10 @@ export function synced(shots: number, fields: Partial<Session> = {}) {
         warmupShots: 10
       }
     ),
-    source: 'scoreboard',
-    origin: { provider: 'sius', externalId: 'one', exerciseName: 'Club night' },
+    via: 'provider',
+    card: { id: 'one', exerciseName: 'Club night' },
     ...fields
-  };
+  });
 
   return { kind: 'sessions' as const, id: newId(), data };
 }

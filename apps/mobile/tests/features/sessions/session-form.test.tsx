@@ -1,3 +1,5 @@
+import { toJson } from '@shooting/domain/json';
+import { withShotCount } from '@shooting/domain/scoreboard/shot-edits';
 import { countShots } from '@shooting/domain/sessions/counted-shots';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { press } from '../../support/press';
@@ -158,11 +160,11 @@ test('correcting one shot keeps the positions of the others', async () => {
 });
 
 test('a scoreboard’s session offers only its gear, notes and match mark', async () => {
-  const record = sessionRecord('25m-pistol', {
-    source: 'scoreboard',
-    origin: { provider: 'sius', externalId: 'one' },
-    edits: { setAside: [59] }
+  const synced = sessionRecord('25m-pistol', {
+    via: 'provider',
+    card: { id: 'one' }
   });
+  const record = { ...synced, data: toJson(withShotCount(synced.data, 59)) };
   const { store } = await renderApp({
     path: `sessions/${record.id}/edit`,
     records: [record]
@@ -183,8 +185,8 @@ test('a scoreboard’s session offers only its gear, notes and match mark', asyn
 
 test('its shots are adjusted from the form, and neither save undoes the other', async () => {
   const record = sessionRecord('25m-pistol', {
-    source: 'scoreboard',
-    origin: { provider: 'sius', externalId: 'one' }
+    via: 'provider',
+    card: { id: 'one' }
   });
   const { store } = await renderApp({
     path: `sessions/${record.id}/edit`,
@@ -196,7 +198,7 @@ test('its shots are adjusted from the form, and neither save undoes the other', 
   await act(() =>
     store.update('sessions', record.id, session => ({
       ...session,
-      edits: { setAside: [59] }
+      shotRoles: withShotCount(record.data, 59).shotRoles
     }))
   );
   await press('Cancel');
@@ -204,7 +206,7 @@ test('its shots are adjusted from the form, and neither save undoes the other', 
 
   expect(store.get('sessions', record.id)).toMatchObject({
     notes: 'New grip',
-    edits: { setAside: [59] }
+    shotRoles: withShotCount(record.data, 59).shotRoles
   });
 });
 

@@ -12,7 +12,7 @@ test('the list filters by discipline and source, and marks what is unsent', asyn
     path: 'sessions',
     records: [
       sessionRecord('10m-air-pistol'),
-      sessionRecord('10m-air-pistol', { source: 'scan' }),
+      sessionRecord('10m-air-pistol', { via: 'scan' }),
       sessionRecord('25m-pistol')
     ]
   });

@@ -1,5 +1,5 @@
 import { LIMITS } from '@shooting/domain/limits';
-import { TOO_MANY_SHOTS } from '@shooting/domain/schemas/session.schema';
+import { TOO_MANY_SHOTS } from '@shooting/domain/schemas/capture.schema';
 import type { Shot } from '@shooting/domain/sessions/shot';
 import { z } from 'zod';
 import { ProviderError } from '../provider';

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@shooting/domain/dates/plain-date';
-import {
-  DISCIPLINES,
-  fullMatchShots
-} from '@shooting/domain/disciplines/disciplines';
+import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
+import { fullMatchShots } from '@shooting/domain/disciplines/disciplines';
 import { EXERCISE_NAMES, type StandInExercise } from './exercises';
 
 const HOUR_MS = 3_600_000;
@@ -32,7 +30,7 @@ export class StandInAccount {
       disciplineCode,
       startAt: Date.now() - HOUR_MS,
       sighters: 5,
-      shots: fullMatchShots(DISCIPLINES[disciplineCode]),
+      shots: fullMatchShots(BUILT_IN[disciplineCode]),
       spread: 1,
       seed: ++this.shotSoFar,
       ...exercise

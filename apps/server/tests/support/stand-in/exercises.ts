@@ -1,9 +1,9 @@
 import {
-  DISCIPLINES,
-  type DisciplineCode
-} from '@shooting/domain/disciplines/disciplines';
-import { seededRandom } from '@shooting/domain/sample/seeded-random';
-import { simulateShots } from '@shooting/domain/sample/simulated-shooter';
+  BUILT_IN,
+  type BuiltInCode
+} from '@shooting/domain/disciplines/built-in';
+import { seededRandom } from '@shooting/testing/sample/seeded-random';
+import { simulateShots } from '@shooting/testing/sample/simulated-shooter';
 import { totalOf } from '@shooting/domain/scoring/totals';
 import type { Shot } from '@shooting/domain/sessions/shot';
 
@@ -11,7 +11,7 @@ import type { Shot } from '@shooting/domain/sessions/shot';
 export interface StandInExercise {
   id: string;
   name: string;
-  disciplineCode: DisciplineCode;
+  disciplineCode: BuiltInCode;
   /** Milliseconds since 1970. */
   startAt: number;
   sighters: number;
@@ -27,7 +27,7 @@ export interface StandInExercise {
   brokenReply?: { status: number; body: string };
 }
 
-export const EXERCISE_NAMES: Partial<Record<DisciplineCode, string>> = {
+export const EXERCISE_NAMES: Partial<Record<BuiltInCode, string>> = {
   '10m-air-pistol': '10m Air Pistol',
   '10m-air-rifle': '10m Air Rifle',
   '25m-pistol': '25m Pistol',
@@ -49,7 +49,7 @@ function shotsOf(exercise: StandInExercise): Shot[] {
 export function deviceTotal(exercise: StandInExercise): number {
   return totalOf(
     shotsOf(exercise).filter(shot => !shot.isWarmup),
-    DISCIPLINES[exercise.disciplineCode].scoring
+    BUILT_IN[exercise.disciplineCode].scoring
   );
 }
 
@@ -108,8 +108,7 @@ function shotLine(shot: Shot, shotNumber: number, isDecimalEvent: boolean) {
 }
 
 export function shotReply(exercise: StandInExercise) {
-  const { stages, shotsPerSeries, scoring } =
-    DISCIPLINES[exercise.disciplineCode];
+  const { stages, shotsPerSeries, scoring } = BUILT_IN[exercise.disciplineCode];
   const lines = shotsOf(exercise).map((shot, at) =>
     shotLine(
       shot,

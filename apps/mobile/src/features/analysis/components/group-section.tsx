@@ -4,6 +4,7 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 
 const ROW = 'min-h-12';
@@ -11,6 +12,7 @@ const ROW = 'min-h-12';
 /** The figures of the hits that the target shows. */
 export function GroupSection({ selection }: { selection: TargetSelection }) {
   const { t } = useTranslation('analysis');
+  const names = useDisciplineNames();
   const format = useFormat();
   const { group, extremeSpreadMm, seriesAt, unplacedShots, face } = selection;
 
@@ -23,7 +25,7 @@ export function GroupSection({ selection }: { selection: TargetSelection }) {
   const isPart = seriesAt !== null || selection.faces.length > 1;
   const part =
     seriesAt === null
-      ? face && t(`face.${face}`)
+      ? face && names.face(face)
       : t('target.seriesNumber', { number: seriesAt + 1 });
   const offset = (side: 'left' | 'right' | 'up' | 'down', mm: number) => {
     const length = format.length(Math.abs(mm));

@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { shotText, totalText } from '@/features/analysis/score-text.utils';
 import { classes } from '@/lib/classes';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 import { useCrowded } from '@/theme/use-crowded';
 
@@ -37,6 +38,7 @@ function SumRow({ label, total }: { label: string; total: string }) {
 /** A score sheet: each series with its shots, and a subtotal for each stage. */
 export function SeriesTable({ summary, counted, highlighted }: Props) {
   const { t } = useTranslation('analysis');
+  const names = useDisciplineNames();
   const format = useFormat();
   const isCrowded = useCrowded();
   const { series, scoring } = summary;
@@ -113,9 +115,7 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
           )}
           {hasStages && (
             <SumRow
-              label={t(
-                `stage.${counted.discipline?.stages[stage]?.code ?? 'match'}`
-              )}
+              label={names.stage(counted.discipline?.stages[stage])}
               total={text(total)}
             />
           )}

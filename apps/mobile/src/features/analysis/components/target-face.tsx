@@ -1,5 +1,5 @@
 import {
-  FACES,
+  getFace,
   type Face,
   type FaceCode
 } from '@shooting/domain/disciplines/faces';
@@ -158,7 +158,7 @@ export function TargetFace({ face, viewport, scheme }: Props) {
         color={TARGET_COLORS.paper[scheme]}
       />
       {face ? (
-        <Rings face={FACES[face]} viewport={viewport} />
+        <Rings face={getFace(face)} viewport={viewport} />
       ) : (
         <Grid viewport={viewport} />
       )}

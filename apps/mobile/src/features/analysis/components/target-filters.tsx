@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/components/ui/chip';
 import { Segments } from '@/components/ui/segments';
 import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
+import { useDisciplineNames } from '@/lib/discipline-names';
 
 interface Props {
   selection: TargetSelection;
@@ -11,6 +12,7 @@ interface Props {
 
 export function TargetFilters({ selection, discipline }: Props) {
   const { t } = useTranslation('analysis');
+  const names = useDisciplineNames();
   const { faces, seriesOnFace } = selection;
 
   return (
@@ -20,8 +22,8 @@ export function TargetFilters({ selection, discipline }: Props) {
           label={t('target.faces')}
           options={faces.map((face, value) => ({
             value,
-            label: t(
-              `stage.${discipline?.stages.find(stage => stage.face === face)?.code ?? 'match'}`
+            label: names.stage(
+              discipline?.stages.find(stage => stage.face === face)
             )
           }))}
           value={selection.faceAt}

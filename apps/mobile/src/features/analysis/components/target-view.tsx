@@ -16,6 +16,7 @@ import {
   radiusToRing
 } from '@/features/analysis/target-viewport.utils';
 import { classes } from '@/lib/classes';
+import { useDisciplineNames } from '@/lib/discipline-names';
 
 interface Props {
   selection: TargetSelection;
@@ -33,6 +34,7 @@ export function TargetView({
   showsControls
 }: Props) {
   const { t } = useTranslation('analysis');
+  const names = useDisciplineNames();
   const [isWhole, setIsWhole] = useState(false);
   const { face, faceHits, hits, group, seriesAt } = selection;
   const radiusMm =
@@ -45,7 +47,7 @@ export function TargetView({
       <TargetCanvas
         {...{ face, radiusMm, canvasRef }}
         label={t('target.picture', {
-          face: face ? t(`face.${face}`) : t('target.grid'),
+          face: face ? names.face(face) : t('target.grid'),
           count: hits.length
         })}
       >

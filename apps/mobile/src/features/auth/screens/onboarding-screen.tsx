@@ -1,7 +1,3 @@
-import {
-  DISCIPLINE_CODES,
-  DISCIPLINES
-} from '@shooting/domain/disciplines/disciplines';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
@@ -10,11 +6,15 @@ import { RowGroup } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useOnboarding } from '@/features/auth/hooks/use-onboarding';
+import { useDisciplineNames } from '@/lib/discipline-names';
+import { useCatalogue } from '@/store/catalogue';
 
 const WEAPONS = ['pistol', 'rifle'] as const;
 
 export function OnboardingScreen() {
   const { t } = useTranslation('auth');
+  const catalogue = useCatalogue();
+  const names = useDisciplineNames();
   const { discipline, setDiscipline, busy, finish, finishAndLink, leave } =
     useOnboarding();
 
@@ -37,16 +37,16 @@ export function OnboardingScreen() {
       {WEAPONS.map(weapon => (
         <Section key={weapon} title={t(`onboarding.${weapon}`)}>
           <RowGroup role="radiogroup" aria-label={t(`onboarding.${weapon}`)}>
-            {DISCIPLINE_CODES.filter(
-              code => DISCIPLINES[code].weapon === weapon
-            ).map(code => (
-              <ChoiceRow
-                key={code}
-                title={t(`discipline.${code}`)}
-                selected={code === discipline}
-                onPress={() => setDiscipline(code)}
-              />
-            ))}
+            {catalogue.all
+              .filter(each => each.weapon === weapon && !each.isFinal)
+              .map(({ code }) => (
+                <ChoiceRow
+                  key={code}
+                  title={names.discipline(code)}
+                  selected={code === discipline}
+                  onPress={() => setDiscipline(code)}
+                />
+              ))}
           </RowGroup>
         </Section>
       ))}

@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useLotComparisons } from '@/features/gear/hooks/use-lot-comparisons';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { joinFacts } from '@/lib/format/join-facts';
 
 interface Props {
@@ -32,6 +33,7 @@ function Comparison({
 }) {
   const { t, index, format, counted, firearmName, lotName, perRound } =
     useGearText();
+  const names = useDisciplineNames();
   const { firearmId, disciplineCode, bestLotId } = comparison;
   const lots = comparison.lots.filter(({ lotId }) => shows(lotId));
   const isUndecided =
@@ -41,7 +43,7 @@ function Comparison({
     <View className="gap-2">
       <Text variant="small" weight="medium" tone="soft">
         {joinFacts(
-          t(`discipline.${disciplineCode}`),
+          names.discipline(disciplineCode),
           namesFirearm && firearmId && firearmName(firearmId)
         )}
       </Text>

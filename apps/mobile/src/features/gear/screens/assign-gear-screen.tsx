@@ -20,6 +20,7 @@ import {
   type AssignStart
 } from '@/features/gear/hooks/use-assign-gear';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { joinFacts } from '@/lib/format/join-facts';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 
@@ -31,19 +32,15 @@ interface RowProps {
 
 function SessionTickRow({ session, isTicked, onPress }: RowProps) {
   const { t, index, format, firearmName, ammoName, lotName } = useGearText();
-  const { disciplineCode, firearmId, ammoLotId, ammoProfileId } = session;
+  const names = useDisciplineNames();
+  const { firearmId, ammoLotId, ammoProfileId } = session;
   const lot = index.purchases.get(ammoLotId ?? '');
 
   return (
     <ListRow
       role="checkbox"
       aria-checked={isTicked}
-      title={joinFacts(
-        format.day(session.day),
-        disciplineCode
-          ? t(`discipline.${disciplineCode}`)
-          : session.origin?.exerciseName
-      )}
+      title={joinFacts(format.day(session.day), names.session(session))}
       detail={
         joinFacts(
           firearmId && firearmName(firearmId),

@@ -1,9 +1,11 @@
+import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import {
   facesOf,
   heatMapOf,
   type HeatMap
 } from '@shooting/domain/progress/heat-map';
+import { getResults } from '@shooting/domain/progress/progress';
 import {
   periodRange,
   TREND_PERIODS,
@@ -25,8 +27,10 @@ import { HeatLayer } from '@/features/progress/components/heat-layer';
 import { HEAT_STOPS } from '@/features/progress/heat-colors.utils';
 import { useProgress } from '@/features/progress/hooks/use-progress';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 import { useToday } from '@/lib/use-today';
+import { useCatalogue } from '@/store/catalogue';
 
 interface Props {
   /** The one shown at first. */
@@ -76,14 +80,16 @@ function HeatCard({ heat }: { heat: HeatMap }) {
 
 export function HeatMapSection({ discipline, disciplines }: Props) {
   const { t } = useProgressWords();
+  const catalogue = useCatalogue();
+  const names = useDisciplineNames();
   const options = useDisciplineChoices(disciplines);
   const [chosen, setChosen] = useState(discipline);
   const [faceAt, setFaceAt] = useState(0);
   const [period, setPeriod] = useState<TrendPeriod>('all');
   const today = useToday();
   const shown = disciplines.includes(chosen) ? chosen : discipline;
-  const faces = facesOf(shown);
-  const results = useProgress()[shown];
+  const faces = facesOf(catalogue.find(shown) ?? DEFAULT_DISCIPLINE);
+  const results = getResults(useProgress(), shown);
   const range = periodRange(period, today);
   const heat = heatMapOf(results, faces[faceAt] ?? faces[0] ?? null, range);
   const noShots = results.lastDay < range.from ? 'noSessions' : 'noShots';
@@ -120,7 +126,7 @@ export function HeatMapSection({ discipline, disciplines }: Props) {
           onChange={setFaceAt}
           options={faces.map((face, value) => ({
             value,
-            label: face ? t(`face.${face}`) : t('word.unknown')
+            label: face ? names.face(face) : t('word.unknown')
           }))}
         />
       )}

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import { fullMatchOf } from '@shooting/domain/progress/course';
 import {
@@ -8,6 +9,7 @@ import {
   levelOf,
   LEVELS
 } from '@shooting/domain/progress/level';
+import { getResults } from '@shooting/domain/progress/progress';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, TappableCard } from '@/components/ui/card';
@@ -19,6 +21,7 @@ import {
 } from '@/features/progress/hooks/use-progress';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import { useAppNavigation } from '@/lib/use-app-navigation';
+import { useCatalogue } from '@/store/catalogue';
 
 interface Props {
   discipline: DisciplineCode;
@@ -52,10 +55,11 @@ function LevelSteps({ percent }: { percent: number }) {
 
 function LevelFigures({ discipline }: Props) {
   const { t, format, words } = useProgressWords();
-  const results = useProgress()[discipline];
+  const catalogue = useCatalogue();
+  const results = getResults(useProgress(), discipline);
   const isFocused = useIsFocused();
   const level = levelOf(results);
-  const match = fullMatchOf(discipline);
+  const match = fullMatchOf(catalogue.find(discipline) ?? DEFAULT_DISCIPLINE);
 
   return (
     <>

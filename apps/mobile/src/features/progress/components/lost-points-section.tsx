@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import {
   BREAKDOWN_MIN_SESSIONS,
   FORM_SESSIONS,
@@ -18,6 +17,7 @@ import { EmptyView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { PartAveragesCard } from '@/features/progress/components/part-averages-card';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+import { useDisciplineNames } from '@/lib/discipline-names';
 
 const FORM_LOOKS = {
   up: { icon: TrendingUp, iconTone: 'success' },
@@ -68,8 +68,9 @@ export function LostPointsSection({
   filter: TrendFilter;
 }) {
   const { t, words } = useProgressWords();
+  const names = useDisciplineNames();
   const lost = lostPointsOf(results, filter);
-  const { stages } = DISCIPLINES[filter.course.disciplineCode];
+  const { stages } = filter.course.discipline;
 
   return (
     <Section title={t('lost.title')}>
@@ -94,7 +95,7 @@ export function LostPointsSection({
             title={t('lost.byStage')}
             parts={lost.byStage.map(part => ({
               ...part,
-              name: t(`stage.${(stages[part.stage] ?? stages[0]).code}`)
+              name: names.stage(stages[part.stage])
             }))}
           />
           <PartAveragesCard

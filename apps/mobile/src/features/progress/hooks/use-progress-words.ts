@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { progressWords } from '@/features/progress/progress-words.utils';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 
 export function useProgressWords() {
   const { t } = useTranslation('progress');
   const format = useFormat();
+  const names = useDisciplineNames();
 
-  return { t, format, words: progressWords(t, format) };
+  return { t, format, words: progressWords(t, format, names) };
 }

@@ -1,3 +1,4 @@
+import { getResults } from '@shooting/domain/progress/progress';
 import { honoursOf, type Honour } from '@shooting/domain/progress/records';
 import { resultOf } from '@shooting/domain/progress/results';
 import { useProgress } from '@/features/progress/hooks/use-progress';
@@ -11,6 +12,10 @@ export function useSessionHonours(sessionId: string): Honour[] {
   const result = summary && resultOf(summary);
 
   return result
-    ? honoursOf(progress[result.course.disciplineCode], result, today)
+    ? honoursOf(
+        getResults(progress, result.course.disciplineCode),
+        result,
+        today
+      )
     : [];
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import { fullMatchOf } from '@shooting/domain/progress/course';
 import { coursesOf, type Results } from '@shooting/domain/progress/results';
@@ -9,6 +10,7 @@ import {
 } from '@shooting/domain/progress/trend';
 import { useState } from 'react';
 import { useToday } from '@/lib/use-today';
+import { useCatalogue } from '@/store/catalogue';
 
 export const ANY_LENGTH = 'any';
 
@@ -17,6 +19,7 @@ type ScoreMetric = 'total' | 'perTen';
 /** What the charts show. Totals compare within one length only, so all lengths means per ten shots. */
 export function useTrendChoices(discipline: DisciplineCode, results: Results) {
   const today = useToday();
+  const catalogue = useCatalogue();
   const [chosenPeriod, setPeriod] = useState<TrendPeriod>();
   const [courseKey, setCourseKey] = useState<string>();
   const [isAnyLength, setIsAnyLength] = useState(false);
@@ -26,7 +29,7 @@ export function useTrendChoices(discipline: DisciplineCode, results: Results) {
   const course =
     courses.find(({ key }) => key === courseKey) ??
     courses[0] ??
-    fullMatchOf(discipline);
+    fullMatchOf(catalogue.find(discipline) ?? DEFAULT_DISCIPLINE);
   const period = chosenPeriod ?? openingPeriod(results, today);
 
   return {

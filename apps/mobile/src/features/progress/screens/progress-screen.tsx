@@ -1,5 +1,8 @@
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
-import { shotDisciplines } from '@shooting/domain/progress/progress';
+import {
+  getResults,
+  shotDisciplines
+} from '@shooting/domain/progress/progress';
 import Plus from 'lucide-react-native/icons/plus';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
@@ -28,7 +31,7 @@ export function ProgressScreen() {
   const disciplines = shotDisciplines(progress, leading);
   const options = useDisciplineChoices(disciplines);
   const discipline = disciplines.find(code => code === chosen) ?? leading;
-  const results = progress[discipline];
+  const results = getResults(progress, discipline);
 
   return (
     <Screen title={t('route.progress')}>

@@ -1,4 +1,4 @@
-import { DISCIPLINE_CODES } from '@shooting/domain/disciplines/disciplines';
+import { getResults } from '@shooting/domain/progress/progress';
 import { podiumOf, riseOf } from '@shooting/domain/progress/records';
 import Medal from 'lucide-react-native/icons/medal';
 import { Button } from '@/components/ui/button';
@@ -15,6 +15,7 @@ import { useProgress } from '@/features/progress/hooks/use-progress';
 import { useProgressLinks } from '@/features/progress/hooks/use-progress-links';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import { useRecordPeriod } from '@/features/progress/hooks/use-record-period';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useHeaderTitle } from '@/lib/use-app-navigation';
 
 /** These come from an address, so they may be anything. */
@@ -30,15 +31,20 @@ export function RecordDetailScreen({
   period
 }: RecordDetailProps) {
   const { t, words } = useProgressWords();
+  const names = useDisciplineNames();
   const { openSession } = useProgressLinks();
   const progress = useProgress();
   const choice = useRecordPeriod(period === 'season' ? period : 'all');
-  const code = DISCIPLINE_CODES.find(each => each === discipline);
-  const rise = code ? riseOf(progress[code], record, choice.range) : [];
-  const podium = code ? podiumOf(progress[code], record, choice.range) : [];
+  const code = Object.keys(progress).find(each => each === discipline);
+  const rise = code
+    ? riseOf(getResults(progress, code), record, choice.range)
+    : [];
+  const podium = code
+    ? podiumOf(getResults(progress, code), record, choice.range)
+    : [];
   const [standing] = rise;
 
-  useHeaderTitle(code && t(`discipline.${code}`));
+  useHeaderTitle(code && names.discipline(code));
 
   return (
     <Screen>

@@ -1,5 +1,5 @@
 import { groupBy } from '@shooting/domain/group-by';
-import { CATEGORIES } from '@shooting/domain/recommendations/finding';
+import { CATEGORIES } from '@shooting/domain/schemas/finding.schema';
 import type { Recommendation } from '@shooting/domain/recommendations/recommend';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

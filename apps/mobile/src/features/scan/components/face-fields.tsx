@@ -5,6 +5,7 @@ import { Segments } from '@/components/ui/segments';
 import { SelectField } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
 import type { ScanSession } from '@/features/scan/hooks/use-scan-session';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 /** What the next card is. The first card fixes the session's discipline. */
 export function FaceFields({ session, locked }: Props) {
   const { t } = useTranslation('scan');
+  const names = useDisciplineNames();
   const disciplines = useDisciplineChoices();
   const { discipline, face, cards, place } = session;
 
@@ -34,7 +36,7 @@ export function FaceFields({ session, locked }: Props) {
               {t('card.numbered', { number: place + 1 })}
             </Text>
             <Text variant="small" tone="muted">
-              {t(`discipline.${discipline.code}`)}
+              {names.discipline(discipline.code)}
             </Text>
           </View>
           <Button
@@ -47,9 +49,9 @@ export function FaceFields({ session, locked }: Props) {
       {face && discipline.stages.length > 1 && (
         <Segments
           label={t('capture.stage')}
-          options={discipline.stages.map(({ code }, value) => ({
+          options={discipline.stages.map((stage, value) => ({
             value,
-            label: t(`stage.${code}`)
+            label: names.stage(stage)
           }))}
           value={session.stage}
           onChange={session.chooseStage}

@@ -17,10 +17,12 @@ import {
   type CardProps
 } from '@/features/scan/components/hit-editor-section';
 import { SightCorrectionSection } from '@/features/scan/components/sight-correction-section';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 
 export function ReviewSection({ session, card, face }: CardProps) {
   const { t } = useTranslation('scan');
+  const names = useDisciplineNames();
   const format = useFormat();
   const { draft, discipline, cards, shots, place } = session;
   const isTooLong = shots.length > LIMITS.shotsPerSession;
@@ -29,7 +31,7 @@ export function ReviewSection({ session, card, face }: CardProps) {
 
   const facts = [
     t('score.shots', { count: shots.length }),
-    t(`discipline.${discipline.code}`),
+    names.discipline(discipline.code),
     draft && format.shortDay(draft.day)
   ];
 

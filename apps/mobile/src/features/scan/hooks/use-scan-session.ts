@@ -1,5 +1,5 @@
+import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import {
-  DISCIPLINES,
   stageAtShot,
   type DisciplineCode
 } from '@shooting/domain/disciplines/disciplines';
@@ -18,6 +18,7 @@ import {
 import { attempt, useAttempt } from '@/lib/actions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useToday } from '@/lib/use-today';
+import { useCatalogue } from '@/store/catalogue';
 import { newId } from '@/store/new-id';
 import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
@@ -32,21 +33,22 @@ interface ShownPhoto {
 /** The cards of one session. `place` is the card on show, or the one about to be photographed. */
 export function useScanSession() {
   const store = useUserStore();
+  const catalogue = useCatalogue();
   const navigation = useAppNavigation();
   const today = useToday();
   const suggestGear = useSuggestedGear();
-  const { mainDiscipline } = useUserSettings();
+  const { mainDiscipline, timeZone } = useUserSettings();
   const saving = useAttempt();
   const [draft, setDraft] = useState(() => readDraft(store));
   const [chosenCode, setChosenCode] = useState(
-    draft?.disciplineCode ?? mainDiscipline ?? '10m-air-pistol'
+    draft?.disciplineCode ?? mainDiscipline
   );
   const [chosenStage, setChosenStage] = useState<number>();
   const [place, setPlace] = useState(draft ? draft.cards.length - 1 : 0);
   const [isCapturing, setIsCapturing] = useState(!draft);
   const [photo, setPhoto] = useState<ShownPhoto>();
 
-  const discipline = DISCIPLINES[chosenCode];
+  const discipline = catalogue.find(chosenCode) ?? DEFAULT_DISCIPLINE;
   const cards = draft?.cards ?? [];
   const shots = shotsOfCards(discipline, cards);
   const stageInCourse = stageAtShot(discipline, shots.length);
@@ -107,10 +109,10 @@ export function useScanSession() {
       keep({
         ...(draft ?? {
           sessionId: newId(),
-          disciplineCode: chosenCode,
+          disciplineCode: discipline.code,
           date: new Date().toISOString(),
           day: today,
-          gear: suggestGear({ disciplineCode: chosenCode, day: today }),
+          gear: suggestGear({ disciplineCode: discipline.code, day: today }),
           sightedFrom: 0
         }),
         cards: withCard({ stage, hits, holeDiameterMm })
@@ -129,7 +131,12 @@ export function useScanSession() {
     },
 
     async save() {
-      if (draft && (await saving.run(() => saveScannedSession(store, draft)))) {
+      if (
+        draft &&
+        (await saving.run(() =>
+          saveScannedSession(store, draft, discipline, timeZone)
+        ))
+      ) {
         navigation.replace('SessionDetail', { id: draft.sessionId });
       }
     }

@@ -1,4 +1,4 @@
-import { SCOREBOARD_DISCIPLINES } from '@shooting/domain/scoreboard/exercise-names';
+import { suitsScoreboard } from '@shooting/domain/scoreboard/exercise-names';
 import type { ReviewItem } from '@shooting/domain/scoreboard/review';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -68,7 +68,7 @@ function DisciplineQuestion({ item }: { item: ItemOf<'discipline'> }) {
   const { t } = useTranslation('scoreboard');
   const answers = useReviewAnswers();
   const factsOf = useSessionFacts();
-  const options = useDisciplineChoices(SCOREBOARD_DISCIPLINES);
+  const options = useDisciplineChoices(suitsScoreboard);
   const [open, setOpen] = useState(false);
   const { exerciseName: name, sessions } = item;
   const [only] = sessions.length === 1 ? sessions : [];

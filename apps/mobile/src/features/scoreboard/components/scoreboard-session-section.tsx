@@ -1,4 +1,4 @@
-import { isCloudSession } from '@shooting/domain/sessions/cloud-session';
+import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -37,11 +37,11 @@ export function ScoreboardSessionSection({ sessionId }: { sessionId: string }) {
               title={t('edit.title')}
               detail={[
                 t(
-                  isCloudSession(summary)
+                  summary.via === 'provider'
                     ? 'session.fromCloud'
                     : 'session.fromFile'
                 ),
-                summary.origin?.exerciseName,
+                getFirstCard(summary)?.exerciseName,
                 summary.isEdited && t('session.edited')
               ]}
               onPress={() =>

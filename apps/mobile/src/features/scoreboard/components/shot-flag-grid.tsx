@@ -1,7 +1,7 @@
 import { splitWhere } from '@shooting/domain/group-by';
 import type { Session } from '@shooting/domain/schemas/session.schema';
-import { unpackShots } from '@shooting/domain/sessions/packed-shots';
 import type { Shot } from '@shooting/domain/sessions/shot';
+import { readShots } from '@shooting/domain/sessions/shot-roles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable } from '@/components/ui/tappable';
@@ -53,9 +53,9 @@ function ShotCell({ shot, place, state, onToggle }: CellProps) {
 }
 
 /** Grouped as the scoreboard sent them, so that no cell moves when it is tapped. */
-function groupsOf(packedShots: string) {
+function groupsOf(shots: readonly Shot[]) {
   return splitWhere(
-    unpackShots(packedShots).map((shot, place) => ({ ...shot, place })),
+    shots.map((shot, place) => ({ ...shot, place })),
     (shot, [first]) =>
       first?.isWarmup !== shot.isWarmup || first.seriesNo !== shot.seriesNo
   );
@@ -66,18 +66,9 @@ export function ShotFlagGrid({
   onToggle
 }: { session: Session } & Pick<CellProps, 'onToggle'>) {
   const { t } = useTranslation('scoreboard');
-  const flipped = new Set(session.edits?.flippedWarmups);
-  const aside = new Set(session.edits?.setAside);
+  const { shots: all, roles } = readShots(session);
 
-  function stateOf(shot: Shot, place: number): CellProps['state'] {
-    if (shot.isWarmup !== flipped.has(place)) {
-      return 'warmup';
-    }
-
-    return aside.has(place) ? 'aside' : 'scored';
-  }
-
-  return groupsOf(session.shots).map((shots, at) => (
+  return groupsOf(all).map((shots, at) => (
     <View key={at} className="gap-1">
       <Text variant="caption" tone="muted">
         {shots[0]?.isWarmup
@@ -90,7 +81,7 @@ export function ShotFlagGrid({
             key={shot.place}
             shot={shot}
             place={shot.place}
-            state={stateOf(shot, shot.place)}
+            state={roles[shot.place] ?? 'scored'}
             onToggle={onToggle}
           />
         ))}

@@ -1,6 +1,5 @@
-import { rememberedDiscipline } from '@shooting/domain/scoreboard/exercise-names';
+import { findRememberedDiscipline } from '@shooting/domain/scoreboard/exercise-names';
 import { disciplineQuestions } from '@shooting/domain/scoreboard/review';
-import { isCloudSession } from '@shooting/domain/sessions/cloud-session';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useSessionsToReview } from '@/features/scoreboard/hooks/use-review';
@@ -8,6 +7,7 @@ import { useScoreboardLink } from '@/features/scoreboard/hooks/use-scoreboard-li
 import { useScoreboardSync } from '@/features/scoreboard/hooks/use-scoreboard-sync';
 import { answerDiscipline } from '@/features/scoreboard/review.repository';
 import { isActive } from '@/features/scoreboard/scoreboard.utils';
+import { readCatalogue } from '@/store/catalogue';
 import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
 import { useSync } from '@/store/use-sync';
@@ -60,17 +60,18 @@ export function useRememberedDisciplines(): void {
 
   useEffect(() => {
     for (const question of disciplineQuestions(
-      sessions.filter(isCloudSession)
+      sessions.filter(({ via }) => via === 'provider')
     )) {
-      const code = rememberedDiscipline(
-        exerciseDisciplines,
-        question.exerciseName
+      const discipline = readCatalogue(store).find(
+        findRememberedDiscipline(exerciseDisciplines, question.exerciseName)
       );
 
-      if (code) {
-        answerDiscipline(store, { sessions: question.sessions }, code).catch(
-          console.warn
-        );
+      if (discipline) {
+        answerDiscipline(
+          store,
+          { sessions: question.sessions },
+          discipline
+        ).catch(console.warn);
       }
     }
   }, [store, sessions, exerciseDisciplines]);

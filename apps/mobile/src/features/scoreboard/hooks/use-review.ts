@@ -1,4 +1,6 @@
+import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
+import { indexDismissals } from '@shooting/domain/schemas/dismissal.schema';
 import type { Duplicate } from '@shooting/domain/scoreboard/duplicates';
 import {
   reviewItems,
@@ -17,8 +19,10 @@ import {
   scoreSighters
 } from '@/features/scoreboard/review.repository';
 import { offerUndo, useAttempt } from '@/lib/actions';
+import { useDisciplineNames } from '@/lib/discipline-names';
+import { useCatalogue } from '@/store/catalogue';
 import { useUserStore } from '@/store/use-account';
-import { useSessionSummary } from '@/store/use-records';
+import { useRecords, useSessionSummary } from '@/store/use-records';
 
 const CLOCK_TICK_MS = 5 * 60_000;
 
@@ -32,9 +36,8 @@ export function useSessionsToReview() {
   );
 }
 
-// A declined offer changes its session, and with it the summaries, so these reads never go stale.
 export function useReviewItems(): ReviewItem[] {
-  const store = useUserStore();
+  const isDismissed = indexDismissals(useRecords('dismissals'));
   const sessions = useSessionsToReview();
   const [now, setNow] = useState(Date.now);
 
@@ -44,29 +47,25 @@ export function useReviewItems(): ReviewItem[] {
     return () => clearInterval(timer);
   }, []);
 
-  return reviewItems(sessions, id => store.get('sessions', id)?.declined, now);
+  return reviewItems(sessions, isDismissed, now);
 }
 
 export function useSessionReview(sessionId: string) {
-  const store = useUserStore();
+  const isDismissed = indexDismissals(useRecords('dismissals'));
   const sessions = useSessionsToReview();
   const summary = useSessionSummary(sessionId);
 
   return {
     summary,
-    items: summary
-      ? reviewItemsOf(
-          summary,
-          sessions,
-          id => store.get('sessions', id)?.declined
-        )
-      : []
+    items: summary ? reviewItemsOf(summary, sessions, isDismissed) : []
   };
 }
 
 /** Each answer can be undone, and resolves to whether it was saved. */
 export function useReviewAnswers() {
   const { t } = useTranslation('scoreboard');
+  const catalogue = useCatalogue();
+  const names = useDisciplineNames();
   const store = useUserStore();
   const { run } = useAttempt();
   const answer = (message: string, write: () => Promise<Undo>) =>
@@ -78,8 +77,13 @@ export function useReviewAnswers() {
       code: DisciplineCode
     ) =>
       answer(
-        t('review.disciplineSet', { discipline: t(`discipline.${code}`) }),
-        () => answerDiscipline(store, question, code)
+        t('review.disciplineSet', { discipline: names.discipline(code) }),
+        () =>
+          answerDiscipline(
+            store,
+            question,
+            catalogue.find(code) ?? DEFAULT_DISCIPLINE
+          )
       ),
     scoreSighters: (id: string) =>
       answer(t('review.scored'), () => scoreSighters(store, id)),

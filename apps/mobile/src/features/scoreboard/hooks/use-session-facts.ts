@@ -1,6 +1,7 @@
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
 import { totalText } from '@/features/analysis/score-text.utils';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 
 type Fact = 'day' | 'discipline' | 'total';
@@ -8,6 +9,7 @@ type Fact = 'day' | 'discipline' | 'total';
 /** One line that tells a session from its neighbours. Facts that it lacks are left out. */
 export function useSessionFacts() {
   const { t } = useTranslation('scoreboard');
+  const names = useDisciplineNames();
   const format = useFormat();
 
   return (
@@ -16,7 +18,7 @@ export function useSessionFacts() {
   ): string => {
     const facts = {
       day: format.day(day),
-      discipline: disciplineCode && t(`discipline.${disciplineCode}`),
+      discipline: disciplineCode && names.discipline(disciplineCode),
       total:
         total !== null &&
         t('totalOfShots', {

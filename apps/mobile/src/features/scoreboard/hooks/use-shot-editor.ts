@@ -10,17 +10,22 @@ import {
   withShotCount,
   withSightersScored
 } from '@shooting/domain/scoreboard/shot-edits';
+import {
+  getFirstCard,
+  getSource
+} from '@shooting/domain/sessions/session-source';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
 import {
   saveEdits,
-  withLayer,
+  pickEdits,
   type SessionEdits
 } from '@/features/scoreboard/review.repository';
 import { useForm } from '@/lib/forms/use-form';
 import { useFormat } from '@/lib/format/use-format';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { haptic } from '@/platform/haptics';
+import { useCatalogue } from '@/store/catalogue';
 import { useUserStore } from '@/store/use-account';
 import { useRecord } from '@/store/use-records';
 
@@ -28,10 +33,6 @@ interface Draft extends SessionEdits {
   /** What is being typed. Otherwise the count follows the shots. */
   countText?: string;
   remembers: boolean;
-}
-
-function editsOf({ edits, unscoredRounds, shots }: Session): SessionEdits {
-  return { edits, unscoredRounds, shots };
 }
 
 function countIn(text: string): number | undefined {
@@ -43,19 +44,20 @@ function countIn(text: string): number | undefined {
 export function useScoreboardSession(id: string) {
   const session = useRecord('sessions', id);
 
-  return session?.source === 'scoreboard' ? session : undefined;
+  return session && getSource(session) === 'scoreboard' ? session : undefined;
 }
 
 /** The draft holds only the user's layer, so shots that arrive meanwhile show up under it. */
 export function useShotEditor(stored: Entity<'sessions'>) {
   const { t } = useTranslation('scoreboard');
+  const catalogue = useCatalogue();
   const format = useFormat();
   const store = useUserStore();
   const navigation = useAppNavigation();
-  const exerciseName = stored.origin?.exerciseName;
+  const exerciseName = getFirstCard(stored)?.exerciseName;
 
   const form = useForm<Draft, Draft>({
-    initial: { ...editsOf(stored), countText: undefined, remembers: false },
+    initial: { ...pickEdits(stored), countText: undefined, remembers: false },
     check: draft =>
       draft.countText !== undefined && countIn(draft.countText) === undefined
         ? {
@@ -76,10 +78,10 @@ export function useShotEditor(stored: Entity<'sessions'>) {
       navigation.goBack();
     }
   });
-  const session = withLayer(stored, form.draft);
+  const session = { ...stored, ...pickEdits(form.draft) };
   const summary = summariseSession(stored.id, session);
   const apply = (edited: Session, countText?: string) =>
-    form.update({ ...editsOf(edited), countText });
+    form.update({ ...pickEdits(edited), countText });
 
   return {
     form,
@@ -87,12 +89,12 @@ export function useShotEditor(stored: Entity<'sessions'>) {
     summary,
     /** Set once the discipline differs from the saved one. */
     nameToRemember:
-      session.edits?.disciplineCode === stored.edits?.disciplineCode
+      session.disciplineCode === stored.disciplineCode
         ? undefined
         : exerciseName,
     canReset:
-      JSON.stringify(editsOf(withoutEdits(session))) !==
-      JSON.stringify(editsOf(session)),
+      JSON.stringify(pickEdits(withoutEdits(session))) !==
+      JSON.stringify(pickEdits(session)),
     countField: {
       ...form.field('countText'),
       value: form.draft.countText ?? String(summary.shotCount),
@@ -109,8 +111,13 @@ export function useShotEditor(stored: Entity<'sessions'>) {
       haptic('selection');
       apply(toggleWarmup(session, place));
     },
-    chooseDiscipline: (code: DisciplineCode | null) =>
-      code && apply(withDiscipline(session, code)),
+    chooseDiscipline(code: DisciplineCode | null) {
+      const discipline = catalogue.find(code);
+
+      if (discipline) {
+        apply(withDiscipline(session, discipline));
+      }
+    },
     scoreSighters: () => apply(withSightersScored(session)),
     reset: () => apply(withoutEdits(session)),
     cancel: () => navigation.goBack()

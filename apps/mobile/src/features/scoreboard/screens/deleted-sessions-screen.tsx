@@ -12,6 +12,7 @@ import {
   type DeletedSession
 } from '@/features/scoreboard/hooks/use-deleted-sessions';
 import { useSessionFacts } from '@/features/scoreboard/hooks/use-session-facts';
+import { useDisciplineNames } from '@/lib/discipline-names';
 
 function DeletedRow({
   session,
@@ -21,17 +22,13 @@ function DeletedRow({
   onRestore: () => void;
 }) {
   const { t } = useTranslation('scoreboard');
+  const names = useDisciplineNames();
   const factsOf = useSessionFacts();
   const summary = summariseSession(session.id, session);
-  const code = summary.disciplineCode;
 
   return (
     <ListRow
-      title={
-        code
-          ? t(`discipline.${code}`)
-          : session.origin?.exerciseName || t('unnamed')
-      }
+      title={names.session(summary)}
       detail={factsOf(summary, ['day', 'total'])}
       trailing={
         <Button

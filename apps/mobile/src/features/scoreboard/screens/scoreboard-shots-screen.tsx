@@ -1,5 +1,5 @@
 import type { Entity } from '@shooting/domain/schemas/kinds';
-import { SCOREBOARD_DISCIPLINES } from '@shooting/domain/scoreboard/exercise-names';
+import { suitsScoreboard } from '@shooting/domain/scoreboard/exercise-names';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
@@ -23,7 +23,7 @@ import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 function ShotEditor({ stored }: { stored: Entity<'sessions'> }) {
   const { t } = useTranslation('scoreboard');
   const editor = useShotEditor(stored);
-  const disciplines = useDisciplineChoices(SCOREBOARD_DISCIPLINES);
+  const disciplines = useDisciplineChoices(suitsScoreboard);
   const factsOf = useSessionFacts();
   const { form, summary, nameToRemember } = editor;
 

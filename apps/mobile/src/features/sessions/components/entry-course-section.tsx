@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { usualCourse } from '@shooting/domain/entry/session-draft';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,6 +14,7 @@ import {
   useEntryCourse,
   useSeriesInUse
 } from '@/features/sessions/hooks/use-entry-course';
+import { useDisciplineNames } from '@/lib/discipline-names';
 
 interface StepperProps {
   label: string;
@@ -61,11 +61,12 @@ function StepperRow({ label, value, min = 1, max, onChange }: StepperProps) {
 
 export function EntryCourseSection() {
   const { t } = useTranslation('sessions');
+  const names = useDisciplineNames();
   const { changeScores } = useEntryActions();
   const course = useEntryCourse();
   const seriesInUse = useSeriesInUse();
   const scoring = useEntry(state => state.draft.scores.scoring);
-  const { stages, maxRing } = DISCIPLINES[course.disciplineCode];
+  const { stages, maxRing } = course.discipline;
 
   return (
     <Section title={t('form.course')}>
@@ -75,14 +76,14 @@ export function EntryCourseSection() {
             label={t('form.stage')}
             options={[
               { value: null, label: t('form.allStages') },
-              ...stages.map(({ code }, value) => ({
+              ...stages.map((stage, value) => ({
                 value,
-                label: t(`stage.${code}`)
+                label: names.stage(stage)
               }))
             ]}
             value={course.stage}
             onChange={stage =>
-              course.change(usualCourse(course.disciplineCode, stage))
+              course.change(usualCourse(course.discipline, stage))
             }
           />
         )}

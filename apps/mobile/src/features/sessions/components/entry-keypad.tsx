@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { keyedShot, type Key } from '@shooting/domain/entry/shot-entry';
 import Delete from 'lucide-react-native/icons/delete';
 import { useState, type ReactNode } from 'react';
@@ -48,9 +47,7 @@ export function EntryKeypad() {
   const format = useFormat();
   const { store, put } = useEntryActions();
   const scoring = useEntry(state => state.draft.scores.scoring);
-  const maxRing = useEntry(
-    state => DISCIPLINES[state.draft.scores.disciplineCode].maxRing
-  );
+  const maxRing = useEntry(state => state.draft.scores.discipline.maxRing);
   const isFull = useEntry(state => state.cursor === null);
   const [ringKey, setRingKey] = useState<Key | null>(null);
   const pending = scoring === 'decimal' && !isFull ? ringKey : null;

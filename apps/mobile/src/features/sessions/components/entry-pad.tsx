@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import { enteredIn, faceOfStage } from '@shooting/domain/entry/session-draft';
 import { shotAt } from '@shooting/domain/entry/shot-entry';
 import { totalOf } from '@shooting/domain/scoring/totals';
@@ -20,9 +19,7 @@ import { useFormat } from '@/lib/format/use-format';
 function RunningTotal() {
   const { t } = useTranslation('sessions');
   const format = useFormat();
-  const { series, scoring, disciplineCode } = useEntry(
-    state => state.draft.scores
-  );
+  const { series, scoring, discipline } = useEntry(state => state.draft.scores);
   const hasCursor = useEntry(state => state.cursor !== null);
   const entered = series.flatMap(enteredIn);
   const planned = sumBy(series, ({ shots }) => shots.length);
@@ -36,7 +33,7 @@ function RunningTotal() {
         </Text>
         {innerTens > 0 && (
           <Text weight="semibold" tone="accent" numeric>
-            {innerTensText(innerTens, DISCIPLINES[disciplineCode].maxRing)}
+            {innerTensText(innerTens, discipline.maxRing)}
           </Text>
         )}
       </View>
@@ -86,7 +83,7 @@ export function EntryPad() {
     ({ cursor, draft }) => cursor?.series ?? draft.scores.series.length - 1
   );
   const face = useEntry(({ draft: { scores } }) =>
-    faceOfStage(scores.disciplineCode, scores.series[at]?.stage ?? 0)
+    faceOfStage(scores.discipline, scores.series[at]?.stage ?? 0)
   );
   const usesTarget = useEntry(state => state.input === 'target');
 

@@ -45,7 +45,7 @@ export function EntrySeriesCard({ at }: { at: number }) {
   const { t } = useTranslation('sessions');
   const format = useFormat();
   const { store } = useEntryActions();
-  const { series, scoring, disciplineCode, title } = useEntrySeries(at);
+  const { series, scoring, discipline, title } = useEntrySeries(at);
   const current = useEntry(({ cursor }) =>
     cursor?.series === at ? cursor.shot : null
   );
@@ -71,8 +71,7 @@ export function EntrySeriesCard({ at }: { at: number }) {
       </View>
       <View className="-m-0.5 flex-row flex-wrap">
         {series.shots.map((entry, shot) => {
-          const isWrong =
-            entry && shotFault(entry, { disciplineCode, scoring });
+          const isWrong = entry && shotFault(entry, { discipline, scoring });
           const text =
             entry && shotText(format, entry, isWrong ? 'whole' : scoring);
 

@@ -1,4 +1,3 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
 import type { FaceCode } from '@shooting/domain/disciplines/faces';
 import {
   enteredIn,
@@ -40,9 +39,7 @@ export function EntryTargetPad({ face, at }: { face: FaceCode; at: number }) {
   const format = useFormat();
   const { width, height } = useWindowDimensions();
   const { store, put } = useEntryActions();
-  const { series, scoring, disciplineCode } = useEntry(
-    state => state.draft.scores
-  );
+  const { series, scoring, discipline } = useEntry(state => state.draft.scores);
   const [isWhole, setIsWhole] = useState(false);
   const [held, setHeld] = useState<EnteredShot | null>(null);
   const size = Math.floor(
@@ -50,7 +47,7 @@ export function EntryTargetPad({ face, at }: { face: FaceCode; at: number }) {
   );
   const radiusMm = radiusToRing(face, isWhole ? 0 : CLOSE_RING);
   const viewport = { size, radiusMm };
-  const { gaugeMm } = DISCIPLINES[disciplineCode];
+  const { gaugeMm } = discipline;
   const placed = (from: number, to: number) =>
     series
       .slice(from, to)

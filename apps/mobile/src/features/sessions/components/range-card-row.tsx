@@ -8,7 +8,9 @@ import { Text } from '@/components/ui/text';
 import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
 import { RowScore } from '@/features/sessions/components/row-score';
 import type { ListedCard } from '@/features/sessions/hooks/use-range-file';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
+import { useCatalogue } from '@/store/catalogue';
 
 interface Props extends ListedCard {
   /** In place of the card's own guess. */
@@ -25,10 +27,12 @@ export function RangeCardRow({
   onPress
 }: Props) {
   const { t } = useTranslation('sessions');
+  const catalogue = useCatalogue();
+  const names = useDisciplineNames();
   const format = useFormat();
   const { total, innerTens, shotCount, warmupShots, scoring } = cardTotals(
     card,
-    disciplineCode
+    catalogue.find(disciplineCode)
   );
   const lane = t('import.lane', { number: card.lane });
   const clock = new Date(card.msIntoYear).toISOString().slice(11, 16);
@@ -58,7 +62,7 @@ export function RangeCardRow({
     >
       {disciplineCode && (
         <Text variant="small" tone="muted">
-          {t(`discipline.${disciplineCode}`)}
+          {names.discipline(disciplineCode)}
         </Text>
       )}
       {(isYours || isImported || card.isFinal) && (

@@ -1,7 +1,4 @@
-import {
-  otherHalfOf,
-  sessionHolding
-} from '@shooting/domain/range-file/plan-import';
+import { findOtherHalf } from '@shooting/domain/range-file/other-half';
 import { RangeFileError } from '@shooting/domain/range-file/range-file-error';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import { useState } from 'react';
@@ -10,9 +7,13 @@ import { showSnack } from '@/components/ui/snackbar.store';
 import { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';
 import type { ListedCard } from '@/features/sessions/hooks/use-range-file';
 import { refusalText } from '@/features/sessions/range-file-words.utils';
-import { importCard } from '@/features/sessions/range-import.repository';
+import {
+  findCardHolder,
+  importCard
+} from '@/features/sessions/range-import.repository';
 import { ExplainedError, useAttempt } from '@/lib/actions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
+import { useCatalogue } from '@/store/catalogue';
 import { useUserSettings } from '@/store/settings';
 import { useAccount } from '@/store/use-account';
 import { useSessionSummaries } from '@/store/use-records';
@@ -25,15 +26,14 @@ function explained(error: unknown): never {
 
 export function useCardImport({ card, day: fileDay }: ListedCard) {
   const { t } = useTranslation('sessions');
+  const catalogue = useCatalogue();
   const { store, user } = useAccount();
   const { timeZone } = useUserSettings();
   const navigation = useAppNavigation();
   const summaries = useSessionSummaries();
   const suggestGear = useSuggestedGear();
   const { run, busy } = useAttempt();
-  const [deleted] = useState(() =>
-    sessionHolding(card, store.restorableSessions())
-  );
+  const [known] = useState(() => findCardHolder(store, user.id, card));
   const [disciplineCode, setDisciplineCode] = useState(card.disciplineCode);
   const [day, setDay] = useState(fileDay);
   const [chosenGear, setGear] = useState<SessionGear>();
@@ -41,12 +41,11 @@ export function useCardImport({ card, day: fileDay }: ListedCard) {
   const [joins, setJoins] = useState(true);
   const [attention, setAttention] = useState(0);
 
-  const holder = sessionHolding(card, summaries);
-  const known = holder ?? deleted;
-  const code = known?.disciplineCode ?? disciplineCode;
-  const choices = code && { disciplineCode: code, day, timeZone };
+  const code = known?.session?.disciplineCode ?? disciplineCode;
+  const discipline = catalogue.find(code);
+  const choices = discipline && { discipline, day, timeZone };
   const otherHalf =
-    choices && !known ? otherHalfOf(card, choices, summaries) : undefined;
+    choices && !known ? findOtherHalf(card, choices, summaries) : undefined;
   const gear = chosenGear ?? suggestGear({ disciplineCode, day });
 
   async function confirm() {
@@ -74,8 +73,7 @@ export function useCardImport({ card, day: fileDay }: ListedCard) {
   }
 
   return {
-    // The store shows the new session a moment before the screen leaves.
-    state: holder && !busy ? 'known' : deleted ? 'deleted' : 'new',
+    state: known ? (known.isDeleted ? 'deleted' : 'known') : 'new',
     discipline: {
       value: code,
       onChange: setDisciplineCode,

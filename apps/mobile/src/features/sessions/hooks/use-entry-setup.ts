@@ -2,12 +2,14 @@ import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import { usualCourse } from '@shooting/domain/entry/session-draft';
 import { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';
 import { useEntry, useEntryActions } from '@/features/sessions/hooks/use-entry';
+import { useCatalogue } from '@/store/catalogue';
 
 /** The discipline and the day. The gear follows them until the user picks some. */
 export function useEntrySetup() {
   const gearFor = useSuggestedGear();
+  const catalogue = useCatalogue();
   const { store, change, setCourse } = useEntryActions();
-  const disciplineCode = useEntry(state => state.draft.scores.disciplineCode);
+  const disciplineCode = useEntry(state => state.draft.scores.discipline.code);
   const day = useEntry(state => state.draft.day);
 
   function suggestGear() {
@@ -16,7 +18,7 @@ export function useEntrySetup() {
     if (!isGearChosen) {
       change({
         gear: gearFor({
-          disciplineCode: draft.scores.disciplineCode,
+          disciplineCode: draft.scores.discipline.code,
           day: draft.day
         })
       });
@@ -27,8 +29,10 @@ export function useEntrySetup() {
     discipline: {
       value: disciplineCode,
       onChange(code: DisciplineCode) {
-        if (code !== disciplineCode) {
-          setCourse(usualCourse(code));
+        const chosen = catalogue.find(code);
+
+        if (chosen && code !== disciplineCode) {
+          setCourse(usualCourse(chosen));
           suggestGear();
         }
       }

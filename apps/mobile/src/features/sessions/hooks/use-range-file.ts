@@ -1,5 +1,6 @@
-import { importedPartKeys } from '@shooting/domain/range-file/plan-import';
+import { toCardKey } from '@shooting/domain/import/card';
 import type { RangeCard } from '@shooting/domain/range-file/range-cards';
+import { toCardAddress } from '@shooting/domain/range-file/to-cards';
 import { useState } from 'react';
 import { refusalText } from '@/features/sessions/range-file-words.utils';
 import { pickRangeFile } from '@/features/sessions/range-file.service';
@@ -18,7 +19,9 @@ export interface ListedCard {
 /** The chosen file's cards, with those of the remembered start number first. */
 export function useRangeFile() {
   const { startNumber } = useUserSettings();
-  const imported = importedPartKeys(useSessionSummaries());
+  const imported = new Set(
+    useSessionSummaries().flatMap(({ cards = [] }) => cards.map(toCardKey))
+  );
   const { run, busy } = useAttempt();
   const { progress, track, cancel } = useSlicedWork();
   const [file, setFile] = useState<Awaited<ReturnType<typeof pickRangeFile>>>();
@@ -50,7 +53,9 @@ export function useRangeFile() {
       card,
       day,
       isYours: card.startNumber === startNumber,
-      isImported: card.parts.every(({ key }) => imported.has(key))
+      isImported: card.parts.every(part =>
+        imported.has(toCardKey(toCardAddress(part)))
+      )
     }));
 
   const cards = [

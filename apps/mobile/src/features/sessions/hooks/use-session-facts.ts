@@ -1,24 +1,22 @@
-import { DISCIPLINES } from '@shooting/domain/disciplines/disciplines';
-import { RANGE_FILE_PROVIDER } from '@shooting/domain/schemas/session.schema';
+import { getSessionDiscipline } from '@shooting/domain/disciplines/catalogue';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
 import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 import { useIsUnsent } from '@/store/use-sync';
 
 /** A session in words, for its row and the top of its screen. */
 export function useSessionFacts(summary: SessionSummary) {
   const { t } = useTranslation('sessions');
+  const names = useDisciplineNames();
   const format = useFormat();
-  const { disciplineCode, origin, total, innerTens, shotCount } = summary;
-  const discipline = disciplineCode && DISCIPLINES[disciplineCode];
-  const source =
-    origin?.provider === RANGE_FILE_PROVIDER ? 'rangeFile' : summary.source;
+  const { total, innerTens, shotCount } = summary;
+  const discipline = getSessionDiscipline(summary);
+  const source = summary.via === 'file' ? 'rangeFile' : summary.source;
 
   return {
-    title: disciplineCode
-      ? t(`discipline.${disciplineCode}`)
-      : (origin?.exerciseName ?? t('unknownDiscipline')),
+    title: names.session(summary),
     source: t(`source.${source}`),
     shots:
       shotCount > 0

@@ -1,7 +1,4 @@
-import {
-  DISCIPLINE_CODES,
-  type DisciplineCode
-} from '@shooting/domain/disciplines/disciplines';
+import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useState } from 'react';
 import { useSessionSummaries } from '@/store/use-records';
@@ -21,8 +18,8 @@ export function useSessionFilter() {
         (!discipline || summary.disciplineCode === discipline) &&
         (!source || summary.source === source)
     ),
-    disciplines: DISCIPLINE_CODES.filter(
-      code => used.has(code) || code === discipline
+    disciplines: [...new Set([...used, discipline])].filter(
+      code => code !== null
     ),
     discipline,
     setDiscipline,

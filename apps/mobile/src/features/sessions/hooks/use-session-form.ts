@@ -1,3 +1,4 @@
+import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import {
   dropsScores,
   type DraftProblem
@@ -28,6 +29,7 @@ import { useAttempt } from '@/lib/actions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { deviceToday } from '@/lib/use-today';
 import { haptic } from '@/platform/haptics';
+import { useCatalogue } from '@/store/catalogue';
 import { newId } from '@/store/new-id';
 import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
@@ -56,6 +58,7 @@ export function useSessionForm(
   opensOnGear: boolean
 ) {
   const { t } = useTranslation('sessions');
+  const catalogue = useCatalogue();
   const records = useUserStore();
   const { mainDiscipline, timeZone } = useUserSettings();
   const navigation = useAppNavigation();
@@ -67,10 +70,10 @@ export function useSessionForm(
       return freshEntry(draftOfSession(original.id, original), true);
     }
 
-    const disciplineCode = mainDiscipline ?? '10m-air-pistol';
+    const discipline = catalogue.find(mainDiscipline) ?? DEFAULT_DISCIPLINE;
     const day = deviceToday();
-    const gear = gearFor({ disciplineCode, day });
-    const scores = emptyScores(disciplineCode);
+    const gear = gearFor({ disciplineCode: discipline.code, day });
+    const scores = emptyScores(discipline);
 
     return freshEntry(
       { id: newId(), day, scores, gear, isMatch: false, notes: '' },

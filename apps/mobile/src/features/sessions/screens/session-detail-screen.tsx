@@ -1,4 +1,4 @@
-import { FACES } from '@shooting/domain/disciplines/faces';
+import { getFace } from '@shooting/domain/disciplines/faces';
 import { countRings, zonesOf } from '@shooting/domain/scoring/totals';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -96,7 +96,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
           <ZoneTable
             zones={zonesOf(
               countRings(shots, discipline?.maxRing ?? 10),
-              firstFace ? FACES[firstFace].lowestRing : undefined
+              firstFace ? getFace(firstFace).lowestRing : undefined
             )}
           />
           {!selection && (

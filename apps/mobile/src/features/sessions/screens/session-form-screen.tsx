@@ -1,4 +1,5 @@
 import type { Entity } from '@shooting/domain/schemas/kinds';
+import { getSource } from '@shooting/domain/sessions/session-source';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -35,7 +36,8 @@ function SessionForm({
     opensOnGear
   );
   const { store } = entry;
-  const isLocked = original?.source === 'scoreboard';
+  const isLocked =
+    original !== undefined && getSource(original) === 'scoreboard';
   const part = useStore(store, state => (isLocked ? 'details' : state.part));
   const method = useStore(store, state => state.draft.scores.method);
   const draftId = useStore(store, state => state.draft.id);

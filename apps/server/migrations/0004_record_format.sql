@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "record_format" integer DEFAULT 1 NOT NULL;

@@ -1,0 +1,51 @@
+import { groupByKey } from '../group-by';
+import { importedSessionId } from '../schemas/derived-ids';
+import type { Session } from '../schemas/session.schema';
+import type { SessionSummary } from '../sessions/session-summary';
+import { toCardKey, type CardAddress } from './card';
+
+export interface StoredSession {
+  id: string;
+  /** Missing once it is deleted for good. */
+  session: Session | undefined;
+  isDeleted: boolean;
+}
+
+/** The user's sessions, as far as an import needs them. */
+export interface ImportHistory {
+  /** The id of a session made from the card, which is the same on every device. */
+  getSessionId: (card: CardAddress) => string;
+  /** The session that lists the card, where that is known without its id. */
+  findHolderId: (card: CardAddress) => string | undefined;
+  read: (id: string) => StoredSession | undefined;
+  listDay: (day: string) => readonly SessionSummary[];
+}
+
+interface Sessions {
+  userId: string;
+  summaries: readonly SessionSummary[];
+  /** Those that can be restored. */
+  deleted: readonly (Pick<Session, 'cards'> & { id: string })[];
+  read: ImportHistory['read'];
+}
+
+export function createImportHistory({
+  userId,
+  summaries,
+  deleted,
+  read
+}: Sessions): ImportHistory {
+  const holders = new Map<string, string>();
+  const byDay = groupByKey(summaries, ({ day }) => day);
+
+  for (const { id, cards } of [...deleted, ...summaries]) {
+    cards?.forEach(card => holders.set(toCardKey(card), id));
+  }
+
+  return {
+    getSessionId: ({ source, id }) => importedSessionId(userId, source, id),
+    findHolderId: card => holders.get(toCardKey(card)),
+    read,
+    listDay: day => byDay.get(day) ?? []
+  };
+}

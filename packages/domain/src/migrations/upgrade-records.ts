@@ -1,0 +1,87 @@
+import { toJson } from '../json';
+import { getDismissalId } from '../schemas/dismissal.schema';
+import {
+  newestFirst,
+  summariseSession,
+  type SessionSummary
+} from '../sessions/session-summary';
+import type {
+  AccountUpgrade,
+  OldAccount,
+  UpgradedRecord
+} from './account-upgrades';
+import {
+  listDeclinedOffers,
+  upgradeSession,
+  type SessionFormat1
+} from './session-format-1';
+
+const ACCOUNT_UPGRADES: AccountUpgrade[] = [];
+
+type Fields = Record<string, unknown>;
+
+export interface OldRecord {
+  kind: string;
+  id: string;
+  data: Fields | null;
+  deletedAt?: string;
+}
+
+function isOldSession(
+  kind: string,
+  data: object | null
+): data is SessionFormat1 {
+  return kind === 'sessions' && data !== null && !('capture' in data);
+}
+
+/** One record's content in today's format. Running it again changes nothing. */
+export function upgradeContent(
+  kind: string,
+  data: Fields | null
+): Fields | null {
+  return isOldSession(kind, data) ? upgradeSession(data) : data;
+}
+
+/** Takes each of an account's format 1 records, then gives what must be written besides their own upgrade. */
+export class AccountUpgrader {
+  private readonly summaries: SessionSummary[] = [];
+  private readonly others: OldRecord[] = [];
+  private readonly dismissals = new Map<string, UpgradedRecord>();
+
+  add(record: OldRecord): void {
+    const { kind, id, data, deletedAt } = record;
+
+    if (isOldSession(kind, data)) {
+      for (const offer of listDeclinedOffers(id, data)) {
+        const offerId = getDismissalId(offer);
+
+        this.dismissals.set(offerId, {
+          kind: 'dismissals',
+          id: offerId,
+          data: offer
+        });
+      }
+
+      if (!deletedAt) {
+        this.summaries.push(summariseSession(id, upgradeSession(data)));
+      }
+    } else if (data && !deletedAt) {
+      this.others.push(record);
+    }
+  }
+
+  finish(): UpgradedRecord[] {
+    const account: OldAccount = {
+      summaries: this.summaries.sort(newestFirst),
+      list: <Old>(kind: string) =>
+        this.others
+          .filter(record => record.kind === kind)
+          .map(({ id, data }) => ({ ...(data as Old), id }))
+    };
+
+    return toJson([
+      ...this.dismissals.values(),
+      ...ACCOUNT_UPGRADES.flatMap(upgrade => upgrade(account))
+    ]);
+  }
+}

@@ -1,0 +1,175 @@
+import {
+  PUBLIC_KINDS,
+  type PublicKind
+} from '@shooting/domain/public-api/public-records';
+import { syncRequestSchema } from '@shooting/sync/protocol/messages';
+import {
+  passwordChangeSchema,
+  plainRecoveryCode,
+  refreshSchema,
+  resetSchema,
+  settingsChangeSchema,
+  signInSchema,
+  signUpSchema
+} from '@shooting/sync/service/account-requests';
+import { changeSettings } from '@shooting/sync/service/account-settings';
+import { answerSync } from '@shooting/sync/service/answer-sync';
+import { refusal } from '@shooting/sync/service/api-error';
+import { parseInput } from '@shooting/sync/service/parse-input';
+import { listRecords, readRecord } from '@shooting/sync/service/read-records';
+import {
+  bodySchemasOf,
+  changeQuerySchema,
+  listQuerySchema,
+  recordParamsSchema
+} from '@shooting/sync/service/record-requests';
+import type { FiringsCache } from '@shooting/sync/service/session-firings';
+import {
+  changeRecord,
+  createRecord,
+  deleteRecord
+} from '@shooting/sync/service/write-records';
+import type { FakeAccounts, FakeUser } from './fake-accounts';
+
+interface FakeRequest {
+  /** Refuses unless the request carries a good access token. */
+  user(): FakeUser;
+  id?: string;
+  query: Record<string, string>;
+  body: unknown;
+  idempotencyKey?: string;
+}
+
+/** By method and path. A handler gives the answer's body, or nothing for a 204. */
+type FakeRoutes = Record<string, (request: FakeRequest) => unknown>;
+
+function authRoutes(accounts: FakeAccounts): FakeRoutes {
+  return {
+    'POST /auth/signup': ({ body }) => {
+      const { email, password } = parseInput(signUpSchema, body);
+
+      return accounts.grant(accounts.create(email, password));
+    },
+    'POST /auth/login': ({ body }) => {
+      const { email, password } = parseInput(signInSchema, body);
+      const user = accounts.users.get(email);
+
+      if (user?.password !== password) {
+        throw refusal('invalid_credentials');
+      }
+
+      return accounts.grant(user);
+    },
+    'POST /auth/refresh': ({ body }) =>
+      accounts.refresh(parseInput(refreshSchema, body).refreshToken),
+    'POST /auth/logout': ({ body }) =>
+      accounts.signOut(parseInput(refreshSchema, body).refreshToken),
+    'POST /auth/reset': ({ body }) => {
+      const reset = parseInput(resetSchema, body);
+      const user = accounts.users.get(reset.email);
+
+      if (user?.recoveryCode !== plainRecoveryCode(reset.recoveryCode)) {
+        throw refusal('invalid_recovery_code');
+      }
+
+      user.recoveryCode = undefined;
+
+      return accounts.setPassword(user, reset.newPassword);
+    }
+  };
+}
+
+function accountRoutes(accounts: FakeAccounts): FakeRoutes {
+  return {
+    'GET /account': ({ user }) => accounts.profileOf(user()),
+    'PATCH /account': async ({ user, body }) => {
+      await changeSettings(
+        user().records,
+        parseInput(settingsChangeSchema, body),
+        accounts.newId
+      );
+
+      return accounts.profileOf(user());
+    },
+    'DELETE /account': ({ user }) => accounts.delete(user()),
+    'POST /account/password': ({ user, body }) => {
+      const { password } = user();
+      const change = parseInput(passwordChangeSchema, body);
+
+      if (change.currentPassword !== password) {
+        throw refusal('wrong_password');
+      }
+
+      return accounts.setPassword(user(), change.newPassword);
+    },
+    'POST /account/recovery-code': ({ user }) => {
+      const recoveryCode = accounts.newId().slice(0, 23).toUpperCase();
+
+      user().recoveryCode = plainRecoveryCode(recoveryCode);
+
+      return { recoveryCode };
+    }
+  };
+}
+
+function recordRoutes(kind: PublicKind, now: () => number): FakeRoutes {
+  const bodies = bodySchemasOf(kind);
+  const firingsCache: FiringsCache = new Map();
+  const collection = ({ user, idempotencyKey }: FakeRequest) => ({
+    records: user().records,
+    userId: user().id,
+    kind,
+    firingsCache,
+    idempotencyKey
+  });
+  const record = (request: FakeRequest) => ({
+    ...collection(request),
+    ...parseInput(recordParamsSchema, request)
+  });
+  const baseRev = ({ query }: FakeRequest) =>
+    parseInput(changeQuerySchema, query).baseRev;
+
+  return {
+    [`GET /${kind}`]: request =>
+      listRecords(
+        collection(request),
+        parseInput(listQuerySchema, request.query).since
+      ),
+    [`GET /${kind}/:id`]: request =>
+      readRecord(collection(request), record(request).id),
+    [`POST /${kind}`]: request => {
+      const owned = collection(request);
+      const { id, ...sent } = parseInput(bodies.create, request.body);
+
+      return createRecord({ ...owned, id }, sent);
+    },
+    [`PATCH /${kind}/:id`]: request =>
+      changeRecord(
+        record(request),
+        baseRev(request),
+        parseInput(bodies.change, request.body)
+      ),
+    [`DELETE /${kind}/:id`]: request =>
+      deleteRecord(record(request), baseRev(request), now())
+  };
+}
+
+export function fakeRoutes(accounts: FakeAccounts): FakeRoutes {
+  const routes: FakeRoutes = {
+    'GET /health': () => ({ status: 'ok' }),
+    'POST /sync': ({ user, body }) =>
+      answerSync(
+        user().records,
+        parseInput(syncRequestSchema, body),
+        accounts.now
+      ),
+    ...authRoutes(accounts),
+    ...accountRoutes(accounts)
+  };
+
+  for (const kind of PUBLIC_KINDS) {
+    Object.assign(routes, recordRoutes(kind, accounts.now));
+  }
+
+  return routes;
+}
