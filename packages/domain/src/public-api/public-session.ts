@@ -171,12 +171,13 @@ function chooseDate(
   accountZone: string
 ) {
   const date = sent.date ?? stored?.date ?? '';
-  const timeZone = sent.timeZone ?? accountZone;
-  const isSameMoment =
-    isSameInstant(date, stored?.date) &&
-    (sent.timeZone ?? stored?.timeZone) === stored?.timeZone;
-  // A record that is read, given a new date and sent back still carries its old day.
-  const statedDay = sent.day === stored?.day ? undefined : sent.day;
+  // A record that is read, given a new date and sent back still carries its old day and zone.
+  const isSentBack = stored !== undefined && sent.day === stored.day;
+  const statedDay = isSentBack ? undefined : sent.day;
+  const isSameZone = (sent.timeZone ?? stored?.timeZone) === stored?.timeZone;
+  const timeZone =
+    (isSentBack && isSameZone ? undefined : sent.timeZone) ?? accountZone;
+  const isSameMoment = isSameInstant(date, stored?.date) && isSameZone;
 
   return {
     date,
