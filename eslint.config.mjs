@@ -2,6 +2,7 @@ import stylistic from '@stylistic/eslint-plugin';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { featureImports } from './scripts/feature-imports.mjs';
 
 const BLOCKS = ['if', 'for', 'while', 'switch', 'try', 'function'];
 const APP = 'apps/mobile/src';
@@ -14,7 +15,7 @@ const APP_BANS = [
     '^lucide-react-native$',
     'Import each icon from lucide-react-native/icons/.'
   ),
-  ban('^@shooting/(server|tools)', 'The app imports packages only.')
+  ban('^@shooting/(server|testing|tools)', 'The app imports packages only.')
 ].map(entry => ({
   ...entry,
   allowTypeImports: entry.regex.includes('lucide')
@@ -34,6 +35,10 @@ const NO_STORE = ban(
 const NO_VIEWS = ban(
   '/(screens|components|hooks)/',
   'A repository knows no view or hook.'
+);
+const NO_TESTING = ban(
+  '^@shooting/testing',
+  'Samples and fakes stay out of the product.'
 );
 const NO_PLATFORM = ban(
   '^(node:|react|expo|@shooting/(server|tools|mobile))',
@@ -127,14 +132,32 @@ export default defineConfig(
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' }
   },
-  layer(['packages/*/src/**'], [NO_PLATFORM]),
+  {
+    files: [`${APP}/features/**`],
+    plugins: { app: { rules: { 'feature-imports': featureImports } } },
+    rules: { 'app/feature-imports': 'error' }
+  },
+  layer(['packages/*/src/**'], [NO_PLATFORM, NO_TESTING]),
   layer(
     ['packages/domain/src/**'],
     [NO_PLATFORM, ban('^@shooting/', 'The domain depends on no other package.')]
   ),
   layer(
+    ['packages/domain/src/schemas/**'],
+    [
+      NO_PLATFORM,
+      ban(
+        '^@shooting/|^\\.\\./(?!(dates|disciplines|sessions)/|[^/]+$)',
+        'Schemas import no feature.'
+      )
+    ]
+  ),
+  layer(
     ['apps/server/src/**'],
-    [ban('^@shooting/(tools|mobile)', 'The server imports packages only.')]
+    [
+      NO_TESTING,
+      ban('^@shooting/(tools|mobile)', 'The server imports packages only.')
+    ]
   ),
   layer([`${APP}/**`], APP_BANS),
   layer([`${APP}/features/**`], [...APP_BANS, NO_ROUTES]),

@@ -1,7 +1,7 @@
 import { hasUsualScoring, type Course } from '@shooting/domain/progress/course';
 import { marginOver, type Mark } from '@shooting/domain/progress/marks';
 import type { TFunction } from 'i18next';
-import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
+import { innerTensText, totalText } from '@/features/analysis';
 import type { DisciplineNames } from '@/lib/discipline-names';
 import type { Formats } from '@/lib/format/formats';
 

@@ -23,7 +23,7 @@ import type {
   RecordWrite,
   Undo
 } from '@shooting/sync/store/record-store';
-import { readGearIndex } from '@/features/gear/gear.repository';
+import { readGearIndex } from '@/features/gear';
 
 const EDITS = [
   'disciplineCode',

@@ -24,7 +24,7 @@ export const sessionsRoutes: RouteTable<SessionsParams> = {
   SessionForm: {
     path: 'sessions/new',
     screen: () =>
-      import('@/features/sessions/screens/session-form-screen').then(
+      import('@/features/entry/screens/session-form-screen').then(
         m => m.NewSessionScreen
       ),
     title: t => t('route.newSession'),
@@ -33,7 +33,7 @@ export const sessionsRoutes: RouteTable<SessionsParams> = {
   RangeFileImport: {
     path: 'sessions/import',
     screen: () =>
-      import('@/features/sessions/screens/range-file-screen').then(
+      import('@/features/import/screens/range-file-screen').then(
         m => m.RangeFileScreen
       ),
     title: t => t('sessions:import.title')
@@ -41,7 +41,7 @@ export const sessionsRoutes: RouteTable<SessionsParams> = {
   SessionDetail: {
     path: 'sessions/:id',
     screen: () =>
-      import('@/features/sessions/screens/session-detail-screen').then(
+      import('@/features/session-detail/screens/session-detail-screen').then(
         m => m.SessionDetailScreen
       ),
     title: t => t('route.session')
@@ -49,7 +49,7 @@ export const sessionsRoutes: RouteTable<SessionsParams> = {
   SessionEdit: {
     path: 'sessions/:id/edit',
     screen: () =>
-      import('@/features/sessions/screens/session-form-screen').then(
+      import('@/features/entry/screens/session-form-screen').then(
         m => m.EditSessionScreen
       ),
     title: t => t('sessions:form.editTitle'),

@@ -9,29 +9,27 @@ import { choose, sessionRecord } from './session-fixtures';
 /** What was drawn: a series by its place, or a part of the form. */
 const mockDrawn: (number | string)[] = [];
 
-jest.mock('@/features/sessions/hooks/use-session-form', () => ({
+jest.mock('@/features/entry/hooks/use-session-form', () => ({
   useSessionForm(original: unknown) {
     mockDrawn.push('form');
 
     return jest
-      .requireActual('@/features/sessions/hooks/use-session-form')
+      .requireActual('@/features/entry/hooks/use-session-form')
       .useSessionForm(original);
   }
 }));
-jest.mock('@/features/sessions/hooks/use-entry-setup', () => ({
+jest.mock('@/features/entry/hooks/use-entry-setup', () => ({
   useEntrySetup() {
     mockDrawn.push('scores');
 
     return jest
-      .requireActual('@/features/sessions/hooks/use-entry-setup')
+      .requireActual('@/features/entry/hooks/use-entry-setup')
       .useEntrySetup();
   }
 }));
 
-jest.mock('@/features/sessions/hooks/use-entry-series', () => {
-  const actual = jest.requireActual(
-    '@/features/sessions/hooks/use-entry-series'
-  );
+jest.mock('@/features/entry/hooks/use-entry-series', () => {
+  const actual = jest.requireActual('@/features/entry/hooks/use-entry-series');
 
   return {
     useEntrySeries(at: number) {

@@ -4,7 +4,7 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useSessionCost } from '@/features/costs/hooks/use-session-cost';
-import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useGearText } from '@/features/gear';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function SessionCostSection({ sessionId }: { sessionId: string }) {

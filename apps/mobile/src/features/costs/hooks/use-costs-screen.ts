@@ -2,7 +2,7 @@ import { buildCostLedger } from '@shooting/domain/costs/cost-report';
 import { periodAt, type PeriodUnit } from '@shooting/domain/costs/periods';
 import { range } from 'es-toolkit/math';
 import { useState } from 'react';
-import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
+import { useGearIndex } from '@/features/gear';
 import { useFormat } from '@/lib/format/use-format';
 import { listByName } from '@/lib/lists';
 import { useToday } from '@/lib/use-today';

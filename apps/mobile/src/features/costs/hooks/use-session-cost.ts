@@ -1,5 +1,5 @@
 import { getSessionCost } from '@shooting/domain/costs/session-cost';
-import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
+import { useGearIndex } from '@/features/gear';
 import { useSessionSummary } from '@/store/use-records';
 
 export function useSessionCost(sessionId: string) {

@@ -10,7 +10,7 @@ import { LoadingView, EmptyView } from '@/components/ui/states';
 import { PeriodCosts } from '@/features/costs/components/period-costs';
 import { useCostAmount } from '@/features/costs/hooks/use-cost-amount';
 import { useCostsScreen } from '@/features/costs/hooks/use-costs-screen';
-import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useGearText } from '@/features/gear';
 import { useIsDownloading } from '@/lib/records/use-is-downloading';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 

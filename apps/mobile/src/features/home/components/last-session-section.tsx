@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { EmptyView, LoadingView } from '@/components/ui/states';
 import { useLastSession } from '@/features/home/hooks/use-last-session';
-import { SessionRow } from '@/features/sessions/components/session-row';
+import { SessionRow } from '@/features/sessions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function LastSessionSection() {

@@ -2,19 +2,17 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { RecoveryOfferNotice } from '@/features/auth/components/recovery-offer-notice';
-import { useRecoveryOffer } from '@/features/auth/hooks/use-recovery-offer';
-import { ServiceDueSection } from '@/features/gear/components/service-due-section';
+import { RecoveryOfferNotice, useRecoveryOffer } from '@/features/auth';
+import { ServiceDueSection } from '@/features/gear';
 import { LastSessionSection } from '@/features/home/components/last-session-section';
 import { QuickActions } from '@/features/home/components/quick-actions';
 import { useSyncButton } from '@/features/home/hooks/use-sync-button';
-import { ExpiringLicencesSection } from '@/features/licences/components/expiring-licences-section';
-import { HomeLevelCard } from '@/features/progress/components/level-card';
-import { RecentRecordsSection } from '@/features/progress/components/recent-records-section';
-import { TopRecommendationSection } from '@/features/recommendations/components/top-recommendation-section';
-import { ScoreboardReviewSection } from '@/features/scoreboard/components/scoreboard-review-section';
-import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
-import { TimerNotice } from '@/features/timer/components/timer-notice';
+import { ExpiringLicencesSection } from '@/features/licences';
+import { HomeLevelCard, RecentRecordsSection } from '@/features/progress';
+import { TopRecommendationSection } from '@/features/recommendations';
+import { ScoreboardReviewSection } from '@/features/scoreboard';
+import { SyncStatusBanner } from '@/features/sync';
+import { TimerNotice } from '@/features/timer';
 
 export function HomeScreen() {
   const { t } = useTranslation('home');

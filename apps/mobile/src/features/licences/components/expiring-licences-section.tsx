@@ -1,9 +1,7 @@
 import { listLimitStandings } from '@shooting/domain/licences/standings';
 import { FoldedRows } from '@/components/ui/folded-rows';
 import { Section } from '@/components/ui/section';
-import { LicenceRow } from '@/features/gear/components/licence-row';
-import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
-import { useLicences } from '@/features/gear/hooks/use-licences';
+import { LicenceRow, useLicences, useLicenceText } from '@/features/gear';
 import { ReminderNotices } from '@/features/licences/components/reminder-notices';
 import { useInAppReminders } from '@/features/licences/hooks/use-reminders';
 import { filterPickable } from '@/lib/lists';

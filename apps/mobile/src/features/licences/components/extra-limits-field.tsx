@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { RowGroup, ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+import { useLicenceText } from '@/features/gear';
 import { LimitEditor } from '@/features/licences/components/limit-editor';
 import { withItem } from '@/lib/lists';
 

@@ -1,4 +1,4 @@
-import { useExcessAlert } from '@/features/gear/hooks/use-excesses';
+import { useExcessAlert } from '@/features/gear';
 import { useReminderScheduling } from '@/features/licences/hooks/use-reminders';
 
 export function LicencesHost() {

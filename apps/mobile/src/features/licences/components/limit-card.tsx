@@ -8,9 +8,7 @@ import { Card } from '@/components/ui/card';
 import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { LimitMeter } from '@/features/gear/components/limit-meter';
-import { PurchaseRow } from '@/features/gear/components/purchase-row';
-import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+import { LimitMeter, PurchaseRow, useLicenceText } from '@/features/gear';
 import { reversed } from '@/lib/lists';
 
 /** A limit with the dates and purchases behind its figures, which unfold on request. */

@@ -7,8 +7,7 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { SheetForm } from '@/components/ui/sheet-form';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { CalibreField } from '@/features/gear/components/calibre-field';
-import { FirearmSelect } from '@/features/gear/components/firearm-select';
+import { CalibreField, FirearmSelect } from '@/features/gear';
 import { useLimitForm } from '@/features/licences/hooks/use-limit-form';
 
 const BASES = ['trailing', 'calendar-year', 'permit', 'stock'] as const;

@@ -1,7 +1,7 @@
 import type { Reminder } from '@shooting/domain/licences/reminders';
 import Bell from 'lucide-react-native/icons/bell';
 import { Notice } from '@/components/ui/notice';
-import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+import { useLicenceText } from '@/features/gear';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 interface Props {

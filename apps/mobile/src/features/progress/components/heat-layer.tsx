@@ -1,9 +1,6 @@
 import type { HeatMap } from '@shooting/domain/progress/heat-map';
 import { AlphaType, ColorType, Image, Skia } from '@shopify/react-native-skia';
-import {
-  pixelsPerMm,
-  type Viewport
-} from '@/features/analysis/target-viewport.utils';
+import { pixelsPerMm, type Viewport } from '@/features/analysis';
 import { heatPixels } from '@/features/progress/heat-colors.utils';
 
 /** The cubic filter that rounds the cells off without ringing. */

@@ -9,7 +9,7 @@ import {
   type TrendMetric
 } from '@shooting/domain/progress/trend';
 import { axisPlaces } from '@/components/charts/time-axis';
-import { useGearEvents } from '@/features/gear/hooks/use-gear-events';
+import { useGearEvents } from '@/features/gear';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 
 export interface TrendQuery {

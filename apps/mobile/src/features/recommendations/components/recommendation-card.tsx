@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useRecommendationView } from '@/features/recommendations/hooks/use-recommendation-view';
-import { SessionRow } from '@/features/sessions/components/session-row';
+import { SessionRow } from '@/features/sessions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 interface Props {

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/section';
 import { EmptyView } from '@/components/ui/states';
 import { RecommendationCard } from '@/features/recommendations/components/recommendation-card';
 import { useRecommendationsScreen } from '@/features/recommendations/hooks/use-recommendations-screen';
-import { SessionPickerSheet } from '@/features/sessions/components/session-picker-sheet';
+import { SessionPickerSheet } from '@/features/sessions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function RecommendationsScreen() {

@@ -2,7 +2,7 @@ import type { Face } from '@shooting/domain/disciplines/faces';
 import type { ScannedTarget } from '@shooting/scan/scan-picture';
 import { Canvas, Group, Image } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
-import { TargetFace } from '@/features/analysis/components/target-face';
+import { TargetFace } from '@/features/analysis';
 import { toSkiaImage } from '@/features/scan/photo-pixels.service';
 import { useScheme } from '@/theme/use-theme';
 

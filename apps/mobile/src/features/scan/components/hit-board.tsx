@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G } from 'react-native-svg';
-import { TARGET_COLORS } from '@/features/analysis/target-colors.constants';
+import { TARGET_COLORS } from '@/features/analysis';
 import { CardCanvas } from '@/features/scan/components/card-canvas';
 import type { HitEditor } from '@/features/scan/hooks/use-hit-editor';
 

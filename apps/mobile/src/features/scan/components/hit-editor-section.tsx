@@ -15,7 +15,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
-import { shotText } from '@/features/analysis/score-text.utils';
+import { shotText } from '@/features/analysis';
 import { HitBoard } from '@/features/scan/components/hit-board';
 import { useHitEditor } from '@/features/scan/hooks/use-hit-editor';
 import type { ScanSession } from '@/features/scan/hooks/use-scan-session';

@@ -10,8 +10,8 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
-import { totalText } from '@/features/analysis/score-text.utils';
-import { SessionGearFields } from '@/features/gear/components/session-gear-fields';
+import { totalText } from '@/features/analysis';
+import { SessionGearFields } from '@/features/gear';
 import {
   HitEditorSection,
   type CardProps

@@ -5,7 +5,7 @@ import { CameraView } from 'expo-camera';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { TARGET_COLORS } from '@/features/analysis/target-colors.constants';
+import { TARGET_COLORS } from '@/features/analysis';
 
 interface Props {
   ref: Ref<CameraView>;

@@ -8,7 +8,7 @@ import { faceOfStage, shotsOfCards, type Card } from '@shooting/scan/cards';
 import type { ScannedTarget } from '@shooting/scan/scan-picture';
 import { useState } from 'react';
 import { confirmDiscard } from '@/components/ui/confirm.store';
-import { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';
+import { useSuggestedGear } from '@/features/gear';
 import {
   readDraft,
   saveScannedSession,

@@ -1,6 +1,6 @@
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
-import { totalText } from '@/features/analysis/score-text.utils';
+import { totalText } from '@/features/analysis';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 

@@ -1,7 +1,7 @@
 import { getSessionDiscipline } from '@shooting/domain/disciplines/catalogue';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
-import { innerTensText, totalText } from '@/features/analysis/score-text.utils';
+import { innerTensText, totalText } from '@/features/analysis';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 import { useIsUnsent } from '@/store/use-sync';

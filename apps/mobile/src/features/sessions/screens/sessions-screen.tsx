@@ -14,7 +14,7 @@ import { SessionRow } from '@/features/sessions/components/session-row';
 import { useIsDownloading } from '@/features/sessions/hooks/use-is-downloading';
 import { usePullToSync } from '@/features/sessions/hooks/use-pull-to-sync';
 import { useSessionFilter } from '@/features/sessions/hooks/use-session-filter';
-import { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';
+import { SyncStatusBanner } from '@/features/sync';
 import { useFormat } from '@/lib/format/use-format';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 

@@ -1,0 +1,2 @@
+export { RecoveryOfferNotice } from '@/features/auth/components/recovery-offer-notice';
+export { useRecoveryOffer } from '@/features/auth/hooks/use-recovery-offer';

@@ -1,0 +1,1 @@
+export { SessionCostSection } from '@/features/costs/components/session-cost-section';

@@ -1,0 +1,29 @@
+import { TextField } from '@/components/ui/text-field';
+import {
+  useEntry,
+  useEntryActions,
+  useFieldProblem
+} from '@/features/entry/hooks/use-entry';
+
+interface Props {
+  name: 'warmupShots' | 'unscoredRounds';
+  label: string;
+  className?: string;
+}
+
+export function EntryCountField({ name, ...field }: Props) {
+  const { changeScores } = useEntryActions();
+  const value = useEntry(state => state.draft.scores[name]);
+  const problem = useFieldProblem(({ field }) => field === name);
+
+  return (
+    <TextField
+      {...field}
+      {...problem}
+      value={value}
+      inputMode="numeric"
+      placeholder="0"
+      onChange={text => changeScores({ [name]: text })}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import {
+  courseOf,
+  seriesInUse,
+  type Course
+} from '@shooting/domain/entry/session-draft';
+import { LIMITS } from '@shooting/domain/limits';
+import { useShallow } from 'zustand/react/shallow';
+import { useEntry, useEntryActions } from '@/features/entry/hooks/use-entry';
+
+export function useEntryCourse() {
+  const { setCourse } = useEntryActions();
+  const course = useEntry(useShallow(state => courseOf(state.draft.scores)));
+  const fitting = (each: number) => Math.floor(LIMITS.shotsPerSession / each);
+
+  return {
+    ...course,
+    mostSeries: fitting(course.shotsPerSeries),
+    mostShotsPerSeries: fitting(course.seriesCount),
+    change: (fields: Partial<Course>) => setCourse({ ...course, ...fields })
+  };
+}
+
+export function useSeriesInUse(): number {
+  return useEntry(state => seriesInUse(state.draft.scores.series));
+}

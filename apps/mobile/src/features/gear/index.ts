@@ -1,0 +1,17 @@
+export { CalibreField } from '@/features/gear/components/calibre-field';
+export { FirearmRow } from '@/features/gear/components/firearm-row';
+export { FirearmSelect } from '@/features/gear/components/firearm-select';
+export { LicenceCard } from '@/features/gear/components/licence-card';
+export { LicenceRow } from '@/features/gear/components/licence-row';
+export { LimitMeter } from '@/features/gear/components/limit-meter';
+export { PurchaseRow } from '@/features/gear/components/purchase-row';
+export { ServiceDueSection } from '@/features/gear/components/service-due-section';
+export { SessionGearFields } from '@/features/gear/components/session-gear-fields';
+export { readGearIndex } from '@/features/gear/gear.repository';
+export { useExcessAlert } from '@/features/gear/hooks/use-excesses';
+export { useGearEvents } from '@/features/gear/hooks/use-gear-events';
+export { useGearIndex } from '@/features/gear/hooks/use-gear-index';
+export { useGearText } from '@/features/gear/hooks/use-gear-text';
+export { useLicenceText } from '@/features/gear/hooks/use-licence-text';
+export { useLicences } from '@/features/gear/hooks/use-licences';
+export { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';

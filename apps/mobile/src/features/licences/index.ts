@@ -1,0 +1,1 @@
+export { ExpiringLicencesSection } from '@/features/licences/components/expiring-licences-section';

@@ -1,0 +1,2 @@
+export { ScoreboardReviewSection } from '@/features/scoreboard/components/scoreboard-review-section';
+export { ScoreboardSessionSection } from '@/features/scoreboard/components/scoreboard-session-section';

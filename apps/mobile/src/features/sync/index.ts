@@ -1,0 +1,1 @@
+export { SyncStatusBanner } from '@/features/sync/components/sync-status-banner';

@@ -1,0 +1,1 @@
+export { TimerNotice } from '@/features/timer/components/timer-notice';
