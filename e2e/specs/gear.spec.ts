@@ -118,8 +118,8 @@ test('acceptance check 7: with 900 of 1000 bought, 200 more warns that 100 remai
   const statement = await readFile(await (await download).path(), 'utf8');
 
   expect(statement.trim().split('\r\n').slice(1)).toEqual([
-    `${inDays(-40)},F F-20417,'=Match,.22 LR,,,900,162.5,EUR,No,`,
-    `${inDays(0)},F F-20417,'=Match,.22 LR,,,200,,EUR,No,100`
+    `${inDays(-40)},F F-20417,'=Match,.22 LR,,,900,162.5,EUR,No,,Ordinary quota,`,
+    `${inDays(0)},F F-20417,'=Match,.22 LR,,,200,,EUR,No,100,Ordinary quota,`
   ]);
 });
 

@@ -1,5 +1,6 @@
 import { compareText } from '@shooting/domain/sorted';
 import { nameKey } from '@shooting/domain/gear/names';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 interface Archivable {
   id: string;
@@ -48,4 +49,15 @@ export function withItem<T>(
 
 export function findSole<T>(items: readonly T[]): T | undefined {
   return items.length === 1 ? items[0] : undefined;
+}
+
+/** `withItem` by value, so that it finds the right item after another device has changed the list. */
+export function replaceItem<T>(
+  items: readonly T[] = [],
+  old: T | undefined,
+  item?: T
+): T[] {
+  const place = items.findIndex(each => isEqual(each, old));
+
+  return withItem(items, place < 0 ? undefined : place, item);
 }

@@ -46,6 +46,10 @@ export const SAMPLES: Record<PublicKind, [record: Json, change: Json]> = {
     { firearmId: OTHER_ID, date: '2026-06-01', kind: 'cleaning', cost: 60 },
     { note: 'New spring' }
   ],
+  documents: [
+    { name: 'Federation card', number: '0042', expiryDate: '2027-12-31' },
+    { firearmId: OTHER_ID }
+  ],
   sights: [
     { firearmId: OTHER_ID, date: '2026-06-01', clicksH: -2, clicksV: 3 },
     { clicksV: 0 }

@@ -7,7 +7,7 @@ import {
   type Firing,
   type FiringHistory
 } from '../gear/gear-usage';
-import { getPricePerRound } from '../gear/lots';
+import { getAmmoCents } from '../gear/lots';
 import { leadingCount } from '../sorted';
 import type { Period } from './periods';
 import { spreadUpkeep } from './upkeep';
@@ -33,7 +33,7 @@ export interface CostLedger {
   getTotal: (period?: Period) => CostTotal;
 }
 
-function stretchOf(
+function sliceByPeriod(
   { sessions, starts, rounds }: FiringHistory,
   period?: Period
 ) {
@@ -51,22 +51,25 @@ function stretchOf(
   };
 }
 
-function ammoOf(index: GearIndex, sessions: readonly Firing[]) {
+/** Dry fire costs nothing, and is not counted as a session. */
+function priceSessions(index: GearIndex, sessions: readonly Firing[]) {
   const priced = { sessions: 0, rounds: 0, cents: 0 };
+  let fired = 0;
 
   sessions.forEach(session => {
-    const price = getPricePerRound(index, session);
+    const rounds = roundsFired(session);
+    const cents = rounds > 0 ? getAmmoCents(index, session) : null;
 
-    if (price !== undefined) {
-      const rounds = roundsFired(session);
+    fired += rounds > 0 ? 1 : 0;
 
+    if (cents !== null) {
       priced.sessions++;
       priced.rounds += rounds;
-      priced.cents += price * rounds * 100;
+      priced.cents += cents;
     }
   });
 
-  return priced;
+  return { sessions: fired, priced };
 }
 
 /** The costs of one firearm's sessions, or of all sessions. */
@@ -87,12 +90,11 @@ export function buildCostLedger(
 
   function getTotal(period?: Period): CostTotal {
     const parts = accounts.map(({ history, upkeep }) => {
-      const { sessions, start, end } = stretchOf(history, period);
+      const { sessions, start, end } = sliceByPeriod(history, period);
 
       return {
-        sessions: sessions.length,
+        ...priceSessions(index, sessions),
         rounds: end - start,
-        priced: ammoOf(index, sessions),
         upkeepCents: upkeep.centsThrough(end) - upkeep.centsThrough(start)
       };
     });

@@ -7,7 +7,7 @@ import {
   roundsFired,
   type Firing
 } from '../gear/gear-usage';
-import { getPricePerRound } from '../gear/lots';
+import { getAmmoCents } from '../gear/lots';
 import { spreadUpkeep } from './upkeep';
 
 export interface SessionCost {
@@ -21,7 +21,6 @@ export interface SessionCost {
 export function getSessionCost(index: GearIndex, session: Firing): SessionCost {
   const firearmId = session.firearmId ?? NO_FIREARM;
   const rounds = roundsFired(session);
-  const price = getPricePerRound(index, session);
   const { centsThrough } = spreadUpkeep(index, firearmId);
   const start = findOffsetAfter(
     getFiringHistory(index.usage, firearmId),
@@ -30,7 +29,7 @@ export function getSessionCost(index: GearIndex, session: Firing): SessionCost {
 
   return {
     rounds,
-    ammoCents: price === undefined ? null : price * rounds * 100,
+    ammoCents: getAmmoCents(index, session),
     upkeepCents: centsThrough(start + rounds) - centsThrough(start)
   };
 }

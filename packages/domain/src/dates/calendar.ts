@@ -28,3 +28,8 @@ export function startOfWeek(date: PlainDate, firstWeekday: number): PlainDate {
 export function startOfMonth(date: PlainDate, months = 0): PlainDate {
   return plainDateOf(midnightOf(date).startOf('month').add(months, 'months'));
 }
+
+/** The same day of the month, or the month's last. */
+export function addMonths(date: PlainDate, months: number): PlainDate {
+  return plainDateOf(midnightOf(date).add(months, 'months'));
+}

@@ -51,16 +51,10 @@ export function buildGearIndex(
       entry => entry.firearmId
     ),
     sightsByFirearm: groupByKey(
-      records.sights
-        .slice()
-        .sort(
-          (a, b) =>
-            (a.date === b.date ? (a.sequence ?? 0) - (b.sequence ?? 0) : 0) ||
-            oldestFirst(a, b)
-        ),
+      records.sights.slice().sort(oldestFirst),
       entry => entry.firearmId
     ),
-    ...drawOnLots(purchasesByAmmo, usage),
+    ...drawOnLots(purchasesByAmmo, usage.sessions),
     usage
   };
 }
@@ -72,6 +66,12 @@ export function isInUse(
   id: string
 ): boolean {
   const { usage } = index;
+  const isNamed = (field: 'ammoLotId' | 'ammoProfileId') =>
+    usage.sessions.some(
+      session =>
+        session[field] === id ||
+        session.lotShares?.some(share => share[field] === id)
+    );
 
   switch (kind) {
     case 'firearms':
@@ -85,12 +85,12 @@ export function isInUse(
         )
       );
     case 'ammo':
-      return usage.lotlessProfiles.has(id) || index.purchasesByAmmo.has(id);
+      return index.purchasesByAmmo.has(id) || isNamed('ammoProfileId');
     case 'purchases':
       return (
-        usage.firedByLot.has(id) ||
+        isNamed('ammoLotId') ||
         [...index.drawsBySession.values()].some(draws =>
-          draws.some(({ lot }) => lot.id === id)
+          draws.some(({ lot }) => lot?.id === id)
         )
       );
     case 'licences':

@@ -7,6 +7,8 @@ export type Purchase = Entity<'purchases'>;
 export type Maintenance = Entity<'maintenance'>;
 export type Sight = Entity<'sights'>;
 export type Licence = Entity<'licences'>;
+export type Paper = Entity<'documents'>;
+export type StockCorrection = NonNullable<Purchase['corrections']>[number];
 
 export interface GearRecords {
   firearms: readonly Firearm[];
@@ -17,10 +19,28 @@ export interface GearRecords {
   licences: readonly Licence[];
 }
 
-/** The id breaks ties, so every device has the same order. */
-export function oldestFirst(
-  a: Pick<Purchase, 'id' | 'date'>,
-  b: Pick<Purchase, 'id' | 'date'>
-): number {
-  return compareText(a.date, b.date) || compareText(a.id, b.id);
+type LogEntry = Pick<Sight, 'id' | 'date' | 'enteredAt' | 'sequence'>;
+
+/** A day's entries run in the order of entry. The id breaks ties, so every device has the same order. */
+export function oldestFirst(a: LogEntry, b: LogEntry): number {
+  return (
+    compareText(a.date, b.date) ||
+    compareText(a.enteredAt ?? '', b.enteredAt ?? '') ||
+    (a.sequence ?? 0) - (b.sequence ?? 0) ||
+    compareText(a.id, b.id)
+  );
+}
+
+/** The `enteredAt` that puts a new entry after all others, even on a device whose clock is behind. */
+export function getNextEntryTime(
+  log: readonly Pick<LogEntry, 'enteredAt'>[],
+  now: number
+): string {
+  return new Date(
+    log.reduce(
+      (last, { enteredAt }) =>
+        enteredAt ? Math.max(last, Date.parse(enteredAt) + 1) : last,
+      now
+    )
+  ).toISOString();
 }

@@ -1,12 +1,17 @@
 import type { PlainDate } from '../dates/plain-date';
+import type { AmmoChoice } from '../schemas/session-ammo.schema';
 import type { SessionGear } from '../schemas/session.schema';
 import { newestFirst, type SessionSummary } from '../sessions/session-summary';
 import { compareText, leadingCount } from '../sorted';
+import type { LotShare } from './lot-shares';
 
 export type Firing = SessionGear &
-  Pick<SessionSummary, 'id' | 'day' | 'shotAt' | 'shotCount' | 'warmupShots'>;
+  Pick<
+    SessionSummary,
+    'id' | 'day' | 'shotAt' | 'shotCount' | 'warmupShots'
+  > & { lotShares?: LotShare[] };
 
-/** The logged rounds of one firearm, laid end to end. An offset on it is a number of rounds from its start. */
+/** The logged rounds of one firearm, laid end to end. An offset is a number of rounds from the start. */
 export interface FiringHistory {
   /** Oldest first. */
   sessions: Firing[];
@@ -17,18 +22,14 @@ export interface FiringHistory {
 
 /** All that the gear logs need from the sessions. */
 export interface GearUsage {
-  /** Newest first. */
+  /** Oldest first. */
   sessions: readonly Firing[];
   /** By firearm. */
   histories: ReadonlyMap<string, FiringHistory>;
-  /** The profiles that a session names with no lot. */
-  lotlessProfiles: ReadonlySet<string>;
-  /** Only the sessions that name the lot. */
-  firedByLot: ReadonlyMap<string, number>;
   sessionsNeedingGear: number;
 }
 
-/** The history of the sessions that name no firearm. */
+/** Stands for the firearm of the sessions that name none. */
 export const NO_FIREARM = '';
 
 const EMPTY_HISTORY: FiringHistory = { sessions: [], starts: [], rounds: 0 };
@@ -37,82 +38,64 @@ export function roundsFired(session: Firing): number {
   return session.shotCount + session.warmupShots;
 }
 
-export function needsGear(gear: SessionGear): boolean {
-  return !gear.firearmId || !(gear.ammoLotId ?? gear.ammoProfileId);
+/** Each ammunition that a session names, with its rounds. */
+export function listAmmoUses(
+  session: Firing
+): readonly (AmmoChoice & { rounds: number })[] {
+  const { ammoLotId, ammoProfileId, pricePerRound } = session;
+
+  return (
+    session.lotShares ?? [
+      { ammoLotId, ammoProfileId, pricePerRound, rounds: roundsFired(session) }
+    ]
+  );
+}
+
+/** Dry fire needs none. */
+export function needsGear(session: Firing): boolean {
+  return (
+    roundsFired(session) > 0 &&
+    (!session.firearmId || !(session.ammoLotId ?? session.ammoProfileId))
+  );
 }
 
 export function firingOrder(a: Firing, b: Firing): number {
   return compareText(a.day, b.day) || newestFirst(b, a);
 }
 
-function extend(history: FiringHistory, session: Firing, rounds: number): void {
-  history.sessions.push(session);
-  history.starts.push(history.rounds);
-  history.rounds += rounds;
-}
-
-function putInDayOrder(history: FiringHistory): void {
-  const sessions = history.sessions.sort(firingOrder);
-
-  Object.assign(history, { sessions: [], starts: [], rounds: 0 });
-  sessions.forEach(session => extend(history, session, roundsFired(session)));
-}
-
-/** A single pass over sessions that come newest first. */
-export function buildGearUsage(sessions: readonly Firing[]): GearUsage {
+/** Takes sessions that come newest first. */
+export function buildGearUsage(newest: readonly Firing[]): GearUsage {
+  const sessions = newest.slice().reverse();
   const histories = new Map<string, FiringHistory>();
-  const lotlessProfiles = new Set<string>();
-  const firedByLot = new Map<string, number>();
-  // After a change of time zone, a later session can carry an earlier day.
-  const disordered = new Set<FiringHistory>();
   let sessionsNeedingGear = 0;
+  let lastDay = '';
 
-  function add(id: string, session: Firing, rounds: number) {
-    const history = histories.get(id);
+  for (let at = 0; at < sessions.length; at++) {
+    const session = sessions[at] as Firing;
+    const firearmId = session.firearmId ?? NO_FIREARM;
+    let history = histories.get(firearmId);
+
+    // After a change of time zone, a later session can carry an earlier day.
+    if (session.day < lastDay) {
+      return buildGearUsage(sessions.sort((a, b) => firingOrder(b, a)));
+    }
 
     if (!history) {
-      histories.set(id, { sessions: [session], starts: [0], rounds });
-
-      return;
+      history = { sessions: [], starts: [], rounds: 0 };
+      histories.set(firearmId, history);
     }
 
-    if (
-      session.day <
-      (history.sessions[history.sessions.length - 1] as Firing).day
-    ) {
-      disordered.add(history);
-    }
-
-    extend(history, session, rounds);
-  }
-
-  for (let at = sessions.length - 1; at >= 0; at--) {
-    const session = sessions[at] as Firing;
-    const { firearmId, ammoLotId, ammoProfileId } = session;
-    const rounds = roundsFired(session);
-
-    add(firearmId ?? NO_FIREARM, session, rounds);
-
-    if (ammoLotId) {
-      firedByLot.set(ammoLotId, (firedByLot.get(ammoLotId) ?? 0) + rounds);
-    } else if (ammoProfileId) {
-      lotlessProfiles.add(ammoProfileId);
-    }
+    lastDay = session.day;
+    history.sessions.push(session);
+    history.starts.push(history.rounds);
+    history.rounds += roundsFired(session);
 
     if (needsGear(session)) {
       sessionsNeedingGear++;
     }
   }
 
-  disordered.forEach(putInDayOrder);
-
-  return {
-    sessions,
-    histories,
-    lotlessProfiles,
-    firedByLot,
-    sessionsNeedingGear
-  };
+  return { sessions, histories, sessionsNeedingGear };
 }
 
 export function getFiringHistory(
@@ -120,6 +103,18 @@ export function getFiringHistory(
   firearmId: string
 ): FiringHistory {
   return histories.get(firearmId) ?? EMPTY_HISTORY;
+}
+
+/** Both days are included. The sessions run oldest first. */
+export function listSessionsBetween(
+  sessions: readonly Firing[],
+  from: PlainDate,
+  to: PlainDate
+): Firing[] {
+  return sessions.slice(
+    leadingCount(sessions, ({ day }) => day < from),
+    leadingCount(sessions, ({ day }) => day <= to)
+  );
 }
 
 /** The offset of the first session that fails the test, or the end of the history. */
@@ -130,11 +125,4 @@ export function findOffsetAfter(
   return (
     history.starts[leadingCount(history.sessions, isEarlier)] ?? history.rounds
   );
-}
-
-export function getOffsetAtDayStart(
-  history: FiringHistory,
-  day: PlainDate
-): number {
-  return findOffsetAfter(history, session => session.day < day);
 }

@@ -1,57 +1,14 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
-import { sumBy } from 'es-toolkit/math';
 import type { PlainDate } from '../dates/plain-date';
+import type { AmmoChoice } from '../schemas/session-ammo.schema';
 import type { SessionGear } from '../schemas/session.schema';
 import type { GearIndex } from './gear-index';
 import type { Purchase } from './gear-records';
-import { roundsFired, type Firing } from './gear-usage';
+import { listAmmoUses, roundsFired, type Firing } from './gear-usage';
 import type { Draw } from './lot-draws';
+import { getStock } from './stock';
 
 type GearChoices = Pick<GearIndex, 'firearms' | 'purchases' | 'ammo'>;
-
-export function countFiredFromLot(index: GearIndex, lotId: string): number {
-  return (
-    (index.usage.firedByLot.get(lotId) ?? 0) +
-    (index.drawnByLot.get(lotId) ?? 0)
-  );
-}
-
-/** Bought, plus corrections, minus fired. It can be negative. */
-export function getStock(
-  index: GearIndex,
-  lot: Pick<Purchase, 'id' | 'quantity' | 'corrections'>
-): number {
-  return (
-    lot.quantity +
-    sumBy(lot.corrections ?? [], ({ rounds }) => rounds) -
-    countFiredFromLot(index, lot.id)
-  );
-}
-
-/** An overdrawn lot holds nothing, and takes nothing from the others. */
-export function countRoundsHeld(
-  index: GearIndex,
-  lots: readonly Purchase[]
-): number {
-  return sumBy(lots, lot => Math.max(0, getStock(index, lot)));
-}
-
-/** The lot with a correction that makes its stock what the user counted. */
-export function withCountedStock<Lot extends Purchase>(
-  index: GearIndex,
-  lot: Lot,
-  counted: number,
-  date: PlainDate
-): Lot {
-  const rounds = counted - getStock(index, lot);
-
-  return rounds === 0
-    ? lot
-    : {
-        ...lot,
-        corrections: [...(lot.corrections ?? []), { date, rounds, counted }]
-      };
-}
 
 /** In currency units and never rounded. */
 export function getLotPrice({
@@ -63,59 +20,57 @@ export function getLotPrice({
     : totalPriceCents / (quantity * 100);
 }
 
-/** Where a session's rounds came from, if its own lot ran out. No draw is empty. */
-function drawsOf(
-  index: GearIndex,
-  session: Firing
-): readonly Draw[] | undefined {
-  const others = index.drawsBySession.get(session.id);
-  const lot = others && index.purchases.get(session.ammoLotId ?? '');
-
-  if (!others || !lot) {
-    return undefined;
-  }
-
-  const rounds = roundsFired(session) - sumBy(others, draw => draw.rounds);
-
-  return rounds > 0 ? [{ lot, rounds }, ...others] : others;
+/** Where each of a session's rounds came from. */
+export function listDraws(index: GearIndex, session: Firing): readonly Draw[] {
+  return (
+    index.drawsBySession.get(session.id) ?? [
+      {
+        lot: index.purchases.get(session.ammoLotId ?? ''),
+        rounds: roundsFired(session),
+        use: 0
+      }
+    ]
+  );
 }
 
-/** The lot that gave most of a session's rounds: the one it names, until that runs out. */
+/** The lot that gave most of the rounds of one of a session's ammunition uses. */
 export function findMainLotId(
   index: GearIndex,
-  session: Firing
+  session: Firing,
+  use = 0
 ): string | undefined {
-  const draws = drawsOf(index, session);
+  const draws = index.drawsBySession
+    .get(session.id)
+    ?.filter(draw => draw.use === use);
 
-  return draws ? maxBy(draws, draw => draw.rounds)?.lot.id : session.ammoLotId;
+  return draws ? maxBy(draws, draw => draw.rounds)?.lot?.id : session.ammoLotId;
 }
 
-/** Each round costs what was paid for its lot, or else the price that the session kept. */
-export function getPricePerRound(
-  index: GearIndex,
-  session: Firing
+/** A round costs what was paid for its lot, or else the price that the session kept. */
+export function getDrawPrice(
+  session: Firing,
+  { lot, use }: Draw
 ): number | undefined {
-  const draws = drawsOf(index, session);
-  const priceOf = (source?: Purchase) =>
-    (source && getLotPrice(source)) ?? session.pricePerRound;
+  return (lot && getLotPrice(lot)) ?? listAmmoUses(session)[use]?.pricePerRound;
+}
 
-  if (!draws) {
-    return priceOf(index.purchases.get(session.ammoLotId ?? ''));
-  }
+/** Not rounded, so that sums stay right. Null when any round's price is unknown. */
+export function getAmmoCents(index: GearIndex, session: Firing): number | null {
+  const draws = listDraws(index, session);
+  let cents = 0;
 
-  let paid = 0;
-
-  for (const draw of draws) {
-    const price = priceOf(draw.lot);
+  for (let at = 0; at < draws.length; at++) {
+    const draw = draws[at] as Draw;
+    const price = draw.rounds && getDrawPrice(session, draw);
 
     if (price === undefined) {
-      return undefined;
+      return null;
     }
 
-    paid += price * draw.rounds;
+    cents += price * draw.rounds * 100;
   }
 
-  return paid / roundsFired(session);
+  return cents;
 }
 
 /**
@@ -125,7 +80,7 @@ export function getPricePerRound(
 export function getAmmoChoice(
   index: GearChoices,
   id: string | undefined
-): Omit<SessionGear, 'firearmId'> {
+): AmmoChoice {
   const lot = id ? index.purchases.get(id) : undefined;
   const profile = index.ammo.get(lot?.ammoProfileId ?? id ?? '');
 
@@ -163,13 +118,10 @@ export function withStockedLot(
 ): SessionGear {
   const spent = index.purchases.get(gear.ammoLotId ?? '');
   const next =
-    spent && getStock(index, spent) <= 0
+    spent && spent.date <= day && getStock(index, spent, day) <= 0
       ? index.purchasesByAmmo
           .get(spent.ammoProfileId)
-          ?.find(
-            lot =>
-              !lot.isArchived && lot.date <= day && getStock(index, lot) > 0
-          )
+          ?.find(lot => !lot.isArchived && getStock(index, lot, day) > 0)
       : undefined;
 
   return next ? { ...gear, ...getAmmoChoice(index, next.id) } : gear;

@@ -1,83 +1,124 @@
 import type { PlainDate } from '../dates/plain-date';
+import { leadingCount } from '../sorted';
 import type { Firearm, Maintenance } from './gear-records';
-import {
-  findOffsetAfter,
-  getOffsetAtDayStart,
-  type FiringHistory
-} from './gear-usage';
+import { findOffsetAfter, type FiringHistory } from './gear-usage';
+import { getTimeAfter, isShotBefore, type Moment } from './moments';
 
 type Opening = Pick<Firearm, 'openingRoundCount' | 'openingCountDate'>;
 
-function getOffsetAtDayEnd(history: FiringHistory, day: PlainDate): number {
-  return findOffsetAfter(history, session => session.day <= day);
+type Service = Pick<
+  Maintenance,
+  'date' | 'time' | 'atRoundCount' | 'carriedRounds'
+>;
+
+function getOffset(history: FiringHistory, date: PlainDate, time: string) {
+  const moment = { date, time };
+
+  return findOffsetAfter(history, session => isShotBefore(session, moment));
 }
 
 /** Sessions before a dated opening count are already in it. */
 function getOpeningOffset(
   { openingCountDate }: Opening,
   history: FiringHistory
-): number {
-  return openingCountDate ? getOffsetAtDayStart(history, openingCountDate) : 0;
+) {
+  return openingCountDate ? getOffset(history, openingCountDate, 'start') : 0;
 }
 
-function countAtOffset(
-  firearm: Opening,
-  history: FiringHistory,
-  offset: number
-): number {
-  return (
-    (firearm.openingRoundCount ?? 0) +
-    offset -
-    getOpeningOffset(firearm, history)
-  );
+/** The round count at offset 0. */
+function getBaseCount(firearm: Opening, history: FiringHistory): number {
+  return (firearm.openingRoundCount ?? 0) - getOpeningOffset(firearm, history);
 }
 
-/** The opening count plus every round since, warm-up included; up to the end of a day if one is given. */
+/** The opening count plus every round since, warm-up included; up to a moment if one is given. */
 export function getRoundCount(
   firearm: Opening,
   history: FiringHistory,
-  day?: PlainDate
+  moment?: Moment
 ): number {
-  return Math.max(
-    0,
-    countAtOffset(
-      firearm,
-      history,
-      day ? getOffsetAtDayEnd(history, day) : history.rounds
-    )
-  );
+  const offset = moment
+    ? getOffset(history, moment.date, moment.time)
+    : history.rounds;
+
+  return Math.max(0, getBaseCount(firearm, history) + offset);
 }
 
 /**
- * Where a service lies among the rounds. Its date decides, since a written
- * count goes stale when old sessions arrive; the count only places it within
- * its day. With no count, that day's rounds come after it.
+ * Where a service lies among the rounds. A program may send one with no time:
+ * its count then places it within its day, or else that day's rounds follow it.
  */
 export function getServiceOffset(
-  { date, atRoundCount }: Pick<Maintenance, 'date' | 'atRoundCount'>,
+  { date, time, atRoundCount = -Infinity, carriedRounds = 0 }: Service,
   firearm: Opening,
   history: FiringHistory
 ): number {
-  const written =
-    (atRoundCount ?? -Infinity) - countAtOffset(firearm, history, 0);
+  const offset = time
+    ? getOffset(history, date, time) - carriedRounds
+    : Math.min(
+        atRoundCount - getBaseCount(firearm, history),
+        getOffset(history, date, 'end')
+      );
 
-  return Math.min(
-    Math.max(written, getOffsetAtDayStart(history, date)),
-    getOffsetAtDayEnd(history, date)
-  );
+  return Math.max(offset, getOffset(history, date, 'start'));
 }
 
 export function countRoundsSinceService(
-  service: Pick<Maintenance, 'date' | 'atRoundCount'>,
+  service: Service,
   firearm: Opening,
   history: FiringHistory
 ): number {
-  const offset = getServiceOffset(service, firearm, history);
+  const { date, time, atRoundCount, carriedRounds = 0 } = service;
+  const offset = time
+    ? getOffset(history, date, time) - carriedRounds
+    : getServiceOffset(service, firearm, history);
+  const isBeforeLog = time
+    ? date < (firearm.openingCountDate ?? '')
+    : offset <= getOpeningOffset(firearm, history);
   const logged = history.rounds - offset;
 
-  // A service from before the log began was followed by rounds that only the opening count holds.
-  return service.atRoundCount !== undefined &&
-    offset <= getOpeningOffset(firearm, history)
-    ? Math.max(logged, getRoundCount(firearm, history) - service.atRoundCount)
+  // Rounds that only the opening count holds may have followed it.
+  return isBeforeLog && atRoundCount !== undefined
+    ? Math.max(logged, getRoundCount(firearm, history) - atRoundCount)
     : logged;
+}
+
+/** For a service from before the first session: the rounds of the opening count that followed it. */
+export function countCarriedRounds(
+  { date, time, atRoundCount = Infinity }: Service & Moment,
+  firearm: Opening,
+  history: FiringHistory
+): number | undefined {
+  const isFirst =
+    date >= (firearm.openingCountDate ?? '') &&
+    getOffset(history, date, time) === getOpeningOffset(firearm, history);
+  const carried = (firearm.openingRoundCount ?? 0) - atRoundCount;
+
+  return isFirst && carried > 0 ? carried : undefined;
+}
+
+/** The moment that keeps a service with no time where its count places it now. */
+export function pinService(
+  { date, atRoundCount }: Service,
+  firearm: Opening,
+  history: FiringHistory
+): { time: string; carriedRounds: number | undefined } {
+  const offset = getServiceOffset({ date, atRoundCount }, firearm, history);
+  const last =
+    history.sessions[leadingCount(history.starts, start => start < offset) - 1];
+
+  if (last?.day !== date) {
+    const first = { date, time: 'start', atRoundCount };
+
+    return {
+      time: first.time,
+      carriedRounds: countCarriedRounds(first, firearm, history)
+    };
+  }
+
+  const time = getTimeAfter(last);
+
+  return {
+    time,
+    carriedRounds: getOffset(history, date, time) - offset || undefined
+  };
 }

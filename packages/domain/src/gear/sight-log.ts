@@ -28,10 +28,3 @@ export function listSightSteps(log: readonly Sight[]): SightStep[] {
     return { entry, net };
   });
 }
-
-/** The sequence that puts a new entry after all others. */
-export function nextSequence(log: readonly Sight[]): number {
-  return (
-    log.reduce((last, entry) => Math.max(last, entry.sequence ?? 0), 0) + 1
-  );
-}

@@ -1,10 +1,11 @@
 import { addDays } from '../dates/calendar';
 import type { PlainDate } from '../dates/plain-date';
 import { instantAtWallClock, localDayAt } from '../dates/time-zone';
-import type { Licence } from '../gear/gear-records';
+import type { Deadline } from './deadlines';
 import { getExpiry } from './expiry';
 
-const FIRE_TIME = '10:00:00';
+export const REMINDER_HOUR = 10;
+
 const CATCH_UP_MS = 60_000;
 
 /** iOS keeps 64 scheduled notifications in all, and the timer's longest match needs the rest. */
@@ -14,9 +15,9 @@ export const MAX_SCHEDULED_REMINDERS = 23;
 export type ReminderMarks = Readonly<Record<string, number>>;
 
 export interface Reminder {
-  /** One for each licence, expiry date and lead. */
+  /** One for each deadline, expiry date and lead. */
   key: string;
-  licence: Licence;
+  deadline: Deadline;
   leadDays: number;
   date: PlainDate;
 }
@@ -26,7 +27,7 @@ export interface ScheduledReminder extends Reminder {
 }
 
 export interface ReminderRules {
-  licences: readonly Licence[];
+  deadlines: readonly Deadline[];
   leadDays: readonly number[];
   marks: ReminderMarks;
   now: number;
@@ -35,16 +36,16 @@ export interface ReminderRules {
 
 /** Earliest first. */
 export function listReminders(
-  licence: Licence,
+  deadline: Deadline,
   leadDays: readonly number[]
 ): Reminder[] {
-  return [...new Set(licence.isArchived ? [] : leadDays)]
+  return [...new Set(leadDays)]
     .sort((a, b) => b - a)
     .map(lead => ({
-      key: `${licence.id}:${licence.expiryDate}:${lead}`,
-      licence,
+      key: `${deadline.id}:${deadline.expiryDate}:${lead}`,
+      deadline,
       leadDays: lead,
-      date: addDays(licence.expiryDate, -lead)
+      date: addDays(deadline.expiryDate, -lead)
     }));
 }
 
@@ -67,17 +68,17 @@ export function planReminders(rules: ReminderRules): {
   scheduled: ScheduledReminder[];
   marks: ReminderMarks;
 } {
-  const { licences, leadDays, marks, now, timeZone } = rules;
+  const { deadlines, leadDays, marks, now, timeZone } = rules;
   const today = localDayAt(now, timeZone);
-  const scheduled = licences
-    .flatMap(licence => listReminders(licence, leadDays))
+  const scheduled = deadlines
+    .flatMap(deadline => listReminders(deadline, leadDays))
     // One that is still awaited survives a flight that skips its day.
     .filter(
       each => (each.date >= today || marks[each.key]) && !wasSent(each, rules)
     )
     .map(reminder => {
       const usual = instantAtWallClock(
-        Date.parse(`${reminder.date}T${FIRE_TIME}Z`),
+        Date.parse(`${reminder.date}T${REMINDER_HOUR}:00:00Z`),
         timeZone
       );
       const soon = Math.min(marks[reminder.key] ?? Infinity, now + CATCH_UP_MS);
@@ -90,24 +91,24 @@ export function planReminders(rules: ReminderRules): {
   return {
     scheduled,
     marks: Object.fromEntries([
-      // Sent marks outlive their licence, so an undone delete or edit repeats nothing.
+      // Sent marks outlive their deadline, so an undone delete or edit repeats nothing.
       ...Object.entries(marksKeptAfter(marks, now)),
       ...scheduled.map(({ key, fireAt }) => [key, fireAt] as const)
     ])
   };
 }
 
-/** For a device that cannot notify: each valid licence's latest reminder that has come up and was not yet seen. */
+/** For a device that cannot notify: each open deadline's latest reminder that has come up and was not yet seen. */
 export function listUnseenReminders(
-  licences: readonly Licence[],
+  deadlines: readonly Deadline[],
   leadDays: readonly number[],
   seenKeys: readonly string[],
   today: PlainDate
 ): Reminder[] {
-  return licences
-    .filter(licence => getExpiry(licence, today).state !== 'expired')
-    .flatMap(licence =>
-      listReminders(licence, leadDays)
+  return deadlines
+    .filter(deadline => getExpiry(deadline, today).state !== 'expired')
+    .flatMap(deadline =>
+      listReminders(deadline, leadDays)
         .filter(({ date }) => date <= today)
         .slice(-1)
     )

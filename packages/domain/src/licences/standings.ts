@@ -1,17 +1,17 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math';
 import {
   dateOfDayNumber,
   dayNumber,
   type PlainDate
 } from '../dates/plain-date';
-import type { GearIndex } from '../gear/gear-index';
-import type { Licence, Purchase } from '../gear/gear-records';
-import { countRoundsHeld, getStock } from '../gear/lots';
-import type { Limit } from '../schemas/licence.schema';
-import { coveredPurchases, listLimits } from './limits';
+import type { Purchase } from '../gear/gear-records';
+import { countRoundsHeld, getStock } from '../gear/stock';
+import { isInForce, type PurchaseScope, type Rule } from './limits';
+import type { Account, QuotaLedger } from './quota-ledger';
 import { dated, trailingWindows } from './trailing-window';
 
-type LimitOf<Basis> = Extract<Limit, { basis: Basis }>;
+type LimitOf<Basis> = Extract<Rule, { basis: Basis }>;
 
 export interface AllowanceReturn {
   date: PlainDate;
@@ -20,7 +20,9 @@ export interface AllowanceReturn {
 }
 
 export interface LimitStanding {
-  limit: Limit;
+  limit: Rule;
+  /** The limit as the user entered it. */
+  source: Rule;
   /** False on a day outside a permit's dates. */
   applies: boolean;
   used: number;
@@ -33,7 +35,7 @@ export interface LimitStanding {
 
 type Tally = Pick<LimitStanding, 'used' | 'counted' | 'returns'>;
 
-const quantityOf = (purchase: Purchase) => purchase.quantity;
+const getQuantity = (purchase: Purchase) => purchase.quantity;
 
 function between(purchases: Purchase[], from: PlainDate, to: PlainDate) {
   return purchases.filter(({ date }) => date >= from && date <= to);
@@ -79,12 +81,31 @@ function trailingTally(
   };
 }
 
-function tallyOf(
-  index: GearIndex,
-  limit: Limit,
+/** A permit's own cap replaces the ordinary ones; of two permits, the higher holds. */
+export function listCapsInForce(
+  { caps }: QuotaLedger,
+  lot: PurchaseScope,
+  date: PlainDate
+): Account[] {
+  const covering = caps.filter(
+    ({ limit, covers }) => isInForce(limit, date) && covers(lot)
+  );
+  const highest = maxBy(
+    covering.filter(({ limit }) => limit.permit),
+    ({ limit }) => limit.quantity
+  );
+
+  return highest ? [highest] : covering;
+}
+
+function tally(
+  ledger: QuotaLedger,
+  account: Account,
   purchases: Purchase[],
   date: PlainDate
 ): Tally {
+  const { limit } = account;
+
   switch (limit.basis) {
     case 'trailing':
       return trailingTally(limit, purchases, date);
@@ -92,9 +113,9 @@ function tallyOf(
     case 'calendar-year': {
       const year = Number(date.slice(0, 4));
       const counted = inYear(purchases, year);
-      const used = sumBy(counted, quantityOf);
+      const used = sumBy(counted, getQuantity);
       const remaining =
-        limit.quantity - sumBy(inYear(purchases, year + 1), quantityOf);
+        limit.quantity - sumBy(inYear(purchases, year + 1), getQuantity);
       const isGain = remaining > Math.max(0, limit.quantity - used);
 
       return {
@@ -104,43 +125,63 @@ function tallyOf(
       };
     }
 
+    case 'term':
     case 'permit': {
       const counted = between(purchases, limit.from, limit.to);
 
-      return { used: sumBy(counted, quantityOf), counted, returns: [] };
+      return { used: sumBy(counted, getQuantity), counted, returns: [] };
     }
 
     case 'stock': {
-      const counted = purchases.filter(lot => getStock(index, lot) > 0);
+      const counted = purchases.filter(
+        lot =>
+          getStock(ledger.index, lot, date) > 0 &&
+          listCapsInForce(ledger, lot, date).includes(account)
+      );
 
-      return { used: countRoundsHeld(index, counted), counted, returns: [] };
+      return {
+        used: countRoundsHeld(ledger.index, counted, date),
+        counted,
+        returns: []
+      };
     }
   }
 }
 
+/** A trailing limit is held to its fullest window that contains the day. */
 export function getStanding(
-  index: GearIndex,
-  limit: Limit,
-  purchases: Purchase[],
-  date: PlainDate
+  ledger: QuotaLedger,
+  account: Account,
+  date: PlainDate,
+  withoutId?: string
 ): LimitStanding {
-  const tally = tallyOf(index, limit, purchases, date);
+  const { limit, source, purchases } = account;
+  const figures = tally(
+    ledger,
+    account,
+    withoutId ? purchases.filter(({ id }) => id !== withoutId) : purchases,
+    date
+  );
 
-  return Object.assign(tally, {
+  return Object.assign(figures, {
     limit,
-    applies:
-      limit.basis !== 'permit' || (date >= limit.from && date <= limit.to),
-    remaining: limit.quantity - tally.used
+    source,
+    applies: isInForce(limit, date),
+    remaining: limit.quantity - figures.used
   });
 }
 
-/** Each of a licence's limits on a day. A trailing one is held to its fullest window that contains the day. */
+/** Each of a licence's limits on a day, but for those of an archived firearm that count nothing. */
 export function listLimitStandings(
-  index: GearIndex,
-  licence: Licence,
+  ledger: QuotaLedger,
   date: PlainDate
 ): LimitStanding[] {
-  return listLimits(licence).map(limit =>
-    getStanding(index, limit, coveredPurchases(index, licence, limit), date)
-  );
+  return [...ledger.quotas, ...ledger.permits, ...ledger.caps]
+    .map(account => getStanding(ledger, account, date))
+    .filter(
+      ({ limit, source, used }) =>
+        used > 0 ||
+        limit === source ||
+        !ledger.index.firearms.get(limit.firearmId ?? '')?.isArchived
+    );
 }

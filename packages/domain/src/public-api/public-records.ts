@@ -24,6 +24,7 @@ export const PUBLIC_SHAPES: Record<PublicKind, PublicShape<Fields>> = {
   purchases: shapeWithMoney(KIND_SCHEMAS.purchases, 'totalPrice'),
   maintenance: shapeWithMoney(KIND_SCHEMAS.maintenance, 'cost'),
   sights: plainShape(KIND_SCHEMAS.sights),
+  documents: plainShape(KIND_SCHEMAS.documents),
   licences: plainShape(KIND_SCHEMAS.licences),
   disciplines: plainShape(KIND_SCHEMAS.disciplines),
   recommendations: plainShape(KIND_SCHEMAS.recommendations)

@@ -2,6 +2,7 @@ import { ISSF_EQUIPMENT_CHAPTERS } from './issf/equipment';
 import { ISSF_RANGE_CHAPTERS } from './issf/range';
 import { ISSF_RESULTS_CHAPTERS } from './issf/results';
 import type { RulesDocument } from './rules-document';
+import { SPAIN_DUTY_CHAPTERS } from './spain/duties';
 import { SPAIN_KEEPING_CHAPTERS } from './spain/keeping';
 import { SPAIN_LICENCE_CHAPTERS } from './spain/licences';
 
@@ -45,6 +46,10 @@ export const RULES_DOCUMENTS: readonly [RulesDocument, RulesDocument] = [
         url: 'https://www.boe.es/eli/es/rd/2015/10/30/989'
       }
     ],
-    chapters: [...SPAIN_LICENCE_CHAPTERS, ...SPAIN_KEEPING_CHAPTERS]
+    chapters: [
+      ...SPAIN_LICENCE_CHAPTERS,
+      ...SPAIN_DUTY_CHAPTERS,
+      ...SPAIN_KEEPING_CHAPTERS
+    ]
   }
 ];

@@ -9,6 +9,10 @@ import {
   requiredText
 } from './fields';
 
+export const LICENSED_KINDS = ['handgun', 'rifle', 'shotgun'] as const;
+
+export type FirearmKind = (typeof LICENSED_KINDS)[number] | 'air';
+
 const clickSize = z.number().positive().max(1000);
 const clickSizes = z.object({ horizontal: clickSize, vertical: clickSize });
 
@@ -38,7 +42,12 @@ export const firearmSchema = z.object({
   name: requiredText,
   calibre: freeText,
   type: freeText,
+  /** For limits, where the type does not say. */
+  kind: z.enum(LICENSED_KINDS).optional(),
   licenceId: recordId.optional(),
+  serialNumber: freeText.optional(),
+  /** Of its ownership certificate, the guía de pertenencia. */
+  guiaNumber: freeText.optional(),
   purchaseDate: plainDate.optional(),
   openingRoundCount: count.optional(),
   /** Sessions before this day are already in the opening count. */

@@ -3,6 +3,7 @@ import { ammoSchema } from './ammo.schema';
 import { disciplineSchema } from './discipline.schema';
 import { dismissalSchema } from './dismissal.schema';
 import { recordId } from './fields';
+import { documentSchema } from './document.schema';
 import { firearmSchema } from './firearm.schema';
 import { licenceSchema } from './licence.schema';
 import { maintenanceSchema } from './maintenance.schema';
@@ -21,6 +22,7 @@ export const KIND_SCHEMAS = {
   purchases: purchaseSchema,
   maintenance: maintenanceSchema,
   sights: sightSchema,
+  documents: documentSchema,
   licences: licenceSchema,
   disciplines: disciplineSchema,
   dismissals: dismissalSchema,

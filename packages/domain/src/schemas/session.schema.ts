@@ -16,6 +16,11 @@ import {
   recordId,
   timeZone
 } from './fields';
+import {
+  ammoChoiceSchema,
+  MAX_OTHER_LOTS,
+  otherLotSchema
+} from './session-ammo.schema';
 
 export const SESSION_SOURCES = ['scoreboard', 'manual', 'scan'] as const;
 
@@ -32,11 +37,9 @@ const place = z.int().min(1).max(100_000);
 
 export const sessionGearSchema = z.object({
   firearmId: recordId.optional(),
-  /** The purchase that the rounds came from. */
-  ammoLotId: recordId.optional(),
-  /** With no lot: the profile, and its price on that day. */
-  ammoProfileId: recordId.optional(),
-  pricePerRound: z.number().min(0).optional()
+  ...ammoChoiceSchema.shape,
+  /** The ammunition above gave the rounds that these leave. */
+  otherLots: z.array(otherLotSchema).max(MAX_OTHER_LOTS).optional()
 });
 
 /** The user's part of a session, which no source writes. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { count, freeText, plainDate, recordId } from './fields';
+import { count, freeText, instant, plainDate, recordId } from './fields';
 
 const clicks = z.int().min(-10_000).max(10_000);
 
@@ -11,7 +11,8 @@ export const sightSchema = z.object({
   clicksV: clicks,
   /** The sights' position after this entry is the new zero. */
   isZero: z.boolean().optional(),
-  /** Orders the entries of one day. */
+  /** Orders the entries of one day. Those without it come first, by their sequence. */
+  enteredAt: instant.optional(),
   sequence: count.optional(),
   note: freeText.optional()
 });

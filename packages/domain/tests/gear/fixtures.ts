@@ -1,10 +1,14 @@
-import { buildGearIndex } from '../../src/gear/gear-index';
+import { buildGearIndex, type GearIndex } from '../../src/gear/gear-index';
 import type {
   GearRecords,
   Licence,
+  Maintenance,
   Purchase
 } from '../../src/gear/gear-records';
 import { buildGearUsage, type Firing } from '../../src/gear/gear-usage';
+import { planCharge, type PlannedPurchase } from '../../src/licences/allowance';
+import { buildQuotaLedger } from '../../src/licences/quota-ledger';
+import { listLimitStandings } from '../../src/licences/standings';
 import { newestFirst } from '../../src/sessions/session-summary';
 
 export const SEED = { seed: 2026, numRuns: 300 };
@@ -50,10 +54,7 @@ export function purchase(
   };
 }
 
-export function service(
-  date: string,
-  rest: { costCents?: number; atRoundCount?: number; kind?: string } = {}
-) {
+export function service(date: string, rest: Partial<Maintenance> = {}) {
   return {
     id: `service-${++lastId}`,
     firearmId: PISTOL.id,
@@ -90,4 +91,19 @@ export function buildIndex(
     },
     buildGearUsage(sessions.slice().sort(newestFirst))
   );
+}
+
+/** After everything in any test. */
+export const LAST_DAY = '2099-01-01';
+
+export function getAllowance(
+  index: GearIndex,
+  held: Licence,
+  planned: PlannedPurchase
+) {
+  return planCharge(buildQuotaLedger(index, held), planned).allowance;
+}
+
+export function listStandings(index: GearIndex, held: Licence, date: string) {
+  return listLimitStandings(buildQuotaLedger(index, held), date);
 }

@@ -8,15 +8,13 @@ import { addDays } from '../../src/dates/calendar';
 import { isInUse, type GearIndex } from '../../src/gear/gear-index';
 import type { Purchase } from '../../src/gear/gear-records';
 import type { Firing } from '../../src/gear/gear-usage';
-import {
-  getStock,
-  withCountedStock,
-  withStockedLot
-} from '../../src/gear/lots';
-import { getAllowance } from '../../src/licences/allowance';
+import { withStockedLot } from '../../src/gear/lots';
+import { createStockCount, getStock } from '../../src/gear/stock';
 import {
   buildIndex,
   firing,
+  getAllowance,
+  LAST_DAY,
   licence,
   purchase,
   RIMFIRE,
@@ -32,7 +30,7 @@ const naming = (lot: Purchase, day: string, rounds: number) =>
 function stocks(purchases: Purchase[], sessions: Firing[]): number[] {
   const index = buildIndex({ purchases }, sessions);
 
-  return purchases.map(lot => getStock(index, lot));
+  return purchases.map(lot => getStock(index, lot, LAST_DAY));
 }
 
 const ammoCosts = (index: GearIndex, sessions: Firing[]) =>
@@ -93,7 +91,10 @@ test('sessions that keep naming a spent lot draw on the next, at its price', () 
   );
   const held = licence({ extraLimits: [{ basis: 'stock', quantity: 150 }] });
 
-  assert.deepEqual([getStock(index, spent), getStock(index, MARCH)], [0, 30]);
+  assert.deepEqual(
+    [getStock(index, spent, LAST_DAY), getStock(index, MARCH, LAST_DAY)],
+    [0, 30]
+  );
   assert.equal(getAllowance(index, held, { date: '2026-03-04' })?.allowed, 120);
   assert.deepEqual(ammoCosts(index, sessions), [800, 200 + 600, 800]);
 });
@@ -182,7 +183,9 @@ test('a session dated before the lot that it names still takes from that lot', (
 });
 
 test('a session that arrives after its lot was counted as empty draws on the next', () => {
-  const corrections = [{ date: '2026-03-05', rounds: -100, counted: 0 }];
+  const corrections = [
+    { date: '2026-03-05', time: 'start', rounds: -100, counted: 0 }
+  ];
 
   assert.deepEqual(
     stocks(
@@ -193,27 +196,47 @@ test('a session that arrives after its lot was counted as empty draws on the nex
   );
 });
 
-test('an overdraft is not taken twice from a lot counted in release 0.1', () => {
-  const corrections = [{ date: '2026-03-05', rounds: -30 }];
+test('a count of 400 stays 400 when a forgotten session from before it is logged', () => {
+  const lot = purchase('2026-01-01', 500, {
+    corrections: [
+      {
+        date: '2026-01-10',
+        time: '2026-01-10T12:00:00Z',
+        rounds: -100,
+        counted: 400
+      }
+    ]
+  });
+  const at = (time: string) => ({
+    ...naming(lot, '2026-01-10', 40),
+    shotAt: Date.parse(`2026-01-10T${time}Z`)
+  });
 
   assert.deepEqual(
-    stocks(
-      [JANUARY, { ...MARCH, corrections }],
-      [naming(JANUARY, '2026-03-02', 130), naming(JANUARY, '2026-03-06', 10)]
-    ),
-    [-30, 60]
+    stocks([lot], [naming(lot, '2026-01-03', 40), at('11:00')]),
+    [400]
+  );
+  assert.deepEqual(stocks([lot], [at('13:00')]), [360]);
+});
+
+test('60 rounds from the oldest lot, bought at 500 for 100 €, cost 12 €', () => {
+  const sessions = [lotless('2026-01-02', 60)];
+  const purchases = [purchase('2026-01-01', 500, { totalPriceCents: 10_000 })];
+
+  assert.deepEqual(
+    ammoCosts(buildIndex({ purchases }, sessions), sessions),
+    [1200]
   );
 });
 
-test('a correction from release 0.1 already holds the sessions before it', () => {
-  const lot = {
-    ...JANUARY,
-    corrections: [{ date: '2026-01-05', rounds: -60 }]
-  };
+test('a future purchase is not in stock, and a future session has taken nothing', () => {
+  const index = buildIndex({ purchases: [JANUARY, MARCH] }, [
+    naming(JANUARY, '2026-02-02', 60)
+  ]);
 
   assert.deepEqual(
-    stocks([lot], [lotless('2026-01-05', 60), lotless('2026-01-06', 10)]),
-    [30]
+    [JANUARY, MARCH].map(lot => getStock(index, lot, '2026-02-01')),
+    [100, 0]
   );
 });
 
@@ -243,12 +266,16 @@ test('a count sets the stock of its own lot and moves no other', () => {
           const expected = stocks(lots, sessions).fill(rounds, at, at + 1);
           const index = buildIndex({ purchases: lots }, sessions);
 
-          lots[at] = withCountedStock(
-            index,
-            lots[at] as Purchase,
-            rounds,
-            date
-          );
+          const lot = lots[at] as Purchase;
+          const count = createStockCount(index, lot, rounds, {
+            date,
+            time: 'end'
+          });
+
+          lots[at] = {
+            ...lot,
+            corrections: [...(lot.corrections ?? []), count]
+          };
           assert.deepEqual(stocks(lots, sessions), expected);
         }
       });

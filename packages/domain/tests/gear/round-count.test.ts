@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { getSessionCost } from '../../src/costs/session-cost';
 import { addDays } from '../../src/dates/calendar';
 import type { Firearm, Maintenance } from '../../src/gear/gear-records';
 import {
@@ -9,7 +10,8 @@ import {
   roundsFired,
   type Firing
 } from '../../src/gear/gear-usage';
-import { getStock, withCountedStock } from '../../src/gear/lots';
+import { resolveTime } from '../../src/gear/moments';
+import { createStockCount, getStock } from '../../src/gear/stock';
 import { getRoundCount } from '../../src/gear/round-count';
 import {
   listPendingServices,
@@ -18,6 +20,7 @@ import {
 import {
   buildIndex,
   firing,
+  LAST_DAY,
   PISTOL,
   purchase,
   SEED,
@@ -28,7 +31,7 @@ function count(firearm: Partial<Firearm>, sessions: Firing[], day?: string) {
   return getRoundCount(
     firearm,
     getFiringHistory(buildIndex({}, sessions).usage, PISTOL.id),
-    day
+    day ? { date: day, time: 'end' } : undefined
   );
 }
 
@@ -61,13 +64,25 @@ test('stock may go negative, and a count corrects it', () => {
   const index = buildIndex({ purchases: [lot] }, [
     firing('2026-01-02', 65, { ammoLotId: lot.id })
   ]);
-  const counted = withCountedStock(index, lot, 10, '2026-01-03');
+  const counted = {
+    ...lot,
+    corrections: [
+      createStockCount(index, lot, 10, { date: '2026-01-03', time: 'end' })
+    ]
+  };
 
-  assert.equal(getStock(index, lot), -15);
+  assert.equal(getStock(index, lot, LAST_DAY), -15);
   assert.deepEqual(counted.corrections, [
-    { date: '2026-01-03', rounds: 25, counted: 10 }
+    { date: '2026-01-03', time: 'end', rounds: 25, counted: 10 }
   ]);
-  assert.equal(getStock(index, counted), 10);
+  assert.equal(
+    getStock(
+      buildIndex({ purchases: [counted] }, [...index.usage.sessions]),
+      lot,
+      LAST_DAY
+    ),
+    10
+  );
 });
 
 test('round count and stock follow any edit, and return after its reverse', () => {
@@ -85,7 +100,7 @@ test('round count and stock follow any edit, and return after its reverse', () =
     .map(fields => firing(fields.day, 0, fields));
   const figures = (sessions: Firing[]) => [
     count(opening, sessions),
-    getStock(buildIndex({}, sessions), lot)
+    getStock(buildIndex({ purchases: [lot] }, sessions), lot, LAST_DAY)
   ];
   const byHand = (sessions: Firing[]) => [
     77 +
@@ -207,4 +222,40 @@ test('an archived firearm is never due', () => {
     [due(SERVICED), due({ ...SERVICED, isArchived: true })],
     [1, 0]
   );
+});
+
+test('a service keeps its place and its cost when an earlier session is added', () => {
+  const today = firing('2026-01-10', 60, {
+    shotAt: Date.parse('2026-01-10T17:00Z')
+  });
+  const sessions = [today, firing('2026-01-07', 60)];
+  const done = service(today.day, {
+    kind: 'Revisión',
+    time: '2026-01-10T19:00:00Z',
+    atRoundCount: 60,
+    costCents: 3000
+  });
+
+  assert.deepEqual(standing([done], sessions, today.day), ['ok', 0]);
+  assert.equal(
+    getSessionCost(buildIndex({ maintenance: [done] }, sessions), today)
+      .upkeepCents,
+    0
+  );
+  assert.deepEqual(
+    standing([done], [], today.day, { ...SERVICED, openingRoundCount: 12_000 }),
+    ['ok', 0]
+  );
+});
+
+test("today's entry takes the clock's time, and another day's must be placed if it has a session", () => {
+  const clock = { today: '2026-01-10', now: Date.parse('2026-01-10T19:00Z') };
+  const resolve = (date: string, sessions: Firing[], time?: string) =>
+    resolveTime({ date, time }, sessions, clock);
+  const earlier = firing('2026-01-07', 60);
+
+  assert.equal(resolve(clock.today, []), '2026-01-10T19:00:00.000Z');
+  assert.equal(resolve(earlier.day, []), 'end');
+  assert.equal(resolve(earlier.day, [earlier]), undefined);
+  assert.equal(resolve(earlier.day, [earlier], 'start'), 'start');
 });

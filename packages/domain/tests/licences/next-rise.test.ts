@@ -3,9 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../../src/dates/calendar';
 import type { Purchase } from '../../src/gear/gear-records';
-import { getAllowance } from '../../src/licences/allowance';
 import type { Limit } from '../../src/schemas/licence.schema';
-import { buildIndex, licence, purchase, SEED } from '../gear/fixtures';
+import {
+  buildIndex,
+  getAllowance,
+  licence,
+  purchase,
+  SEED
+} from '../gear/fixtures';
 
 function allowance(extraLimits: Limit[], purchases: Purchase[], date: string) {
   return getAllowance(buildIndex({ purchases }), licence({ extraLimits }), {

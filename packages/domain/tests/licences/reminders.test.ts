@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import type { Licence } from '../../src/gear/gear-records';
+import { listDeadlines } from '../../src/licences/deadlines';
 import { getExpiry } from '../../src/licences/expiry';
 import {
   MAX_SCHEDULED_REMINDERS,
@@ -9,13 +11,16 @@ import {
 } from '../../src/licences/reminders';
 import { licence } from '../gear/fixtures';
 
+const toDeadlines = (licences: Licence[]) =>
+  listDeadlines(licences, [], undefined);
+
 function rules(
   expiryDate: string,
   now: string,
   rest: Partial<ReminderRules> = {}
 ): ReminderRules {
   return {
-    licences: [licence({ expiryDate })],
+    deadlines: toDeadlines([licence({ expiryDate })]),
     leadDays: [60, 30, 7],
     marks: {},
     now: Date.parse(now),
@@ -96,7 +101,10 @@ test('a renewal starts the reminders afresh, and archiving ends them', () => {
 
   assert.equal(times(renewed).length, 3);
   assert.deepEqual(
-    times({ ...renewed, licences: [licence({ isArchived: true })] }),
+    times({
+      ...renewed,
+      deadlines: toDeadlines([licence({ isArchived: true })])
+    }),
     []
   );
 });
@@ -105,7 +113,9 @@ test('only the soonest reminders are handed to the system', () => {
   const licences = Array.from({ length: 40 }, (_, at) =>
     licence({ id: `licence-${at}`, expiryDate: `${2070 - at}-06-01` })
   );
-  const planned = times(rules('', '2027-01-01T00:00Z', { licences }));
+  const planned = times(
+    rules('', '2027-01-01T00:00Z', { deadlines: toDeadlines(licences) })
+  );
 
   assert.equal(planned.length, MAX_SCHEDULED_REMINDERS);
   assert.equal(planned[0], '2031-04-02T08:00');
@@ -114,7 +124,7 @@ test('only the soonest reminders are handed to the system', () => {
 test('without notifications the latest reminder waits in the app until it is seen', () => {
   const unseen = (today: string, seen: string[] = []) =>
     listUnseenReminders(
-      [licence({ expiryDate: '2027-02-20' })],
+      toDeadlines([licence({ expiryDate: '2027-02-20' })]),
       [60, 30, 7],
       seen,
       today

@@ -66,3 +66,11 @@ test('money', () => {
     '0,019': 'too-many-decimals'
   });
 });
+
+test("a number reads back as any locale's own digits write it", () => {
+  for (const locale of ['ar-EG', 'mr-IN', 'fa-IR', 'bn-BD', 'my-MM', 'ne-NP']) {
+    assert.equal(parseWholeNumber((1500).toLocaleString(locale)).value, 1500);
+    assert.equal(parseCents((1234.56).toLocaleString(locale)).value, 123_456);
+    assert.equal(parseDecimal((-0.019).toLocaleString(locale)).value, -0.019);
+  }
+});

@@ -142,6 +142,7 @@ export function sampleHistory({
     purchases: [],
     maintenance: [],
     sights: [],
+    documents: [],
     sessions: [],
     disciplines: [],
     dismissals: [],

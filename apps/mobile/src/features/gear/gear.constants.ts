@@ -11,3 +11,6 @@ export type GearTab = (typeof GEAR_TABS)[number];
 export const ADD_NEW = 'add-new';
 
 export const CLICK_UNITS = { mm: 'mm', moa: 'MOA', mrad: 'mrad' } as const;
+
+/** The charge, in the purchase form, of rounds that never left the range. */
+export const AT_RANGE = 'range';

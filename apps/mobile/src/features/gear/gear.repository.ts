@@ -2,9 +2,15 @@ import {
   buildGearIndex,
   type GearIndex
 } from '@shooting/domain/gear/gear-index';
-import type { GearRecords } from '@shooting/domain/gear/gear-records';
+import {
+  getNextEntryTime,
+  type GearRecords
+} from '@shooting/domain/gear/gear-records';
 import { buildGearUsage } from '@shooting/domain/gear/gear-usage';
-import type { SessionGear } from '@shooting/domain/schemas/session.schema';
+import type {
+  Session,
+  SessionGear
+} from '@shooting/domain/schemas/session.schema';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import type { RecordStore, Undo } from '@shooting/sync/store/record-store';
 
@@ -61,17 +67,34 @@ export function assignGear(
     ...((ammoLotId ?? ammoProfileId) && {
       ammoLotId,
       ammoProfileId,
-      pricePerRound
+      pricePerRound,
+      otherLots: undefined
     })
   };
 
+  return changeSessions(store, sessionIds, session => ({
+    ...session,
+    ...changes
+  }));
+}
+
+export function changeSessions(
+  store: RecordStore,
+  ids: readonly string[],
+  change: (session: Session) => Session
+): Promise<Undo> {
   return store.saveMany(
-    sessionIds.flatMap(id => {
+    ids.flatMap(id => {
       const session = store.peek('sessions', id);
 
-      return session
-        ? { kind: 'sessions', id, data: { ...session, ...changes } }
-        : [];
+      return session ? { kind: 'sessions', id, data: change(session) } : [];
     })
   );
+}
+
+/** The `enteredAt` of an entry that joins a log now. */
+export function stampEntry(
+  log: readonly { enteredAt?: string }[] = []
+): string {
+  return getNextEntryTime(log, Date.now());
 }

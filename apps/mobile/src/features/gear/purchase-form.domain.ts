@@ -1,73 +1,109 @@
 import type { PlainDate } from '@shooting/domain/dates/plain-date';
-import type { GearIndex } from '@shooting/domain/gear/gear-index';
-import { getLotPrice } from '@shooting/domain/gear/lots';
 import { isPellet, isSameCalibre } from '@shooting/domain/gear/calibres';
+import type { GearIndex } from '@shooting/domain/gear/gear-index';
+import type { Ammo, Licence } from '@shooting/domain/gear/gear-records';
+import { getLotPrice } from '@shooting/domain/gear/lots';
+import type { PlannedPurchase } from '@shooting/domain/licences/allowance';
+import { ORDINARY_QUOTA } from '@shooting/domain/licences/quota-ledger';
 import { filterPickable, reversed, findSole } from '@/lib/lists';
 
 const CARTRIDGE_BOXES = [50, 100, 500];
 const PELLET_TINS = [500, 1000, 5000];
+const MAX_SHOPS = 4;
 
-/** What was bought last, or the only profile there is. */
-export function suggestedAmmoId(index: GearIndex): string | undefined {
-  const profiles = filterPickable([...index.ammo.values()]);
+export function findLastLot(index: GearIndex, ammoId: string | undefined) {
+  return index.purchasesByAmmo.get(ammoId ?? '')?.at(-1);
+}
 
-  return (
-    reversed([...index.purchases.values()]).find(({ ammoProfileId }) =>
-      profiles.some(({ id }) => id === ammoProfileId)
-    )?.ammoProfileId ?? findSole(profiles)?.id
+/** The profile that was bought last, or the only one. Under a licence, never pellets. */
+export function suggestAmmoId(
+  index: GearIndex,
+  among: readonly Ammo[],
+  licenceId?: string
+): string | undefined {
+  const profiles = filterPickable(among).filter(
+    ({ calibre }) => !licenceId || !isPellet(calibre)
+  );
+  const lots = reversed([...index.purchases.values()]).filter(
+    ({ ammoProfileId }) => profiles.some(({ id }) => id === ammoProfileId)
+  );
+  const last =
+    lots.find(lot => licenceId && lot.licenceId === licenceId) ?? lots[0];
+
+  return last?.ammoProfileId ?? findSole(profiles)?.id;
+}
+
+function listFirearmsTaking(
+  index: GearIndex,
+  ammoId: string | undefined,
+  licenceId?: string
+) {
+  const calibre = index.ammo.get(ammoId ?? '')?.calibre;
+  const lastId = findLastLot(index, ammoId)?.firearmId;
+
+  return filterPickable([...index.firearms.values()]).filter(
+    firearm =>
+      (firearm.id === lastId || isSameCalibre(firearm.calibre, calibre)) &&
+      (!licenceId || (firearm.licenceId ?? licenceId) === licenceId)
   );
 }
 
 /** The firearm that this ammunition was last bought for, or the only one that takes it. */
-export function suggestedFirearmId(
+export function suggestFirearmId(
   index: GearIndex,
-  ammoId: string | undefined
+  ammoId: string | undefined,
+  licenceId?: string
 ): string | undefined {
-  const calibre = index.ammo.get(ammoId ?? '')?.calibre;
-  const firearms = filterPickable([...index.firearms.values()]);
-  const lastId = index.purchasesByAmmo.get(ammoId ?? '')?.at(-1)?.firearmId;
+  const firearms = listFirearmsTaking(index, ammoId, licenceId);
+  const lastId = findLastLot(index, ammoId)?.firearmId;
 
+  return (firearms.find(({ id }) => id === lastId) ?? findSole(firearms))?.id;
+}
+
+export function hasFirearmLimits(licence: Licence | undefined): boolean {
+  return (licence?.extraLimits ?? []).some(
+    limit => limit.firearmId ?? limit.firearmKind ?? limit.isPerFirearm
+  );
+}
+
+/** True where a purchase that named no firearm would count toward the quotas of several. */
+export function needsFirearm(
+  index: GearIndex,
+  { ammoProfileId, licenceId }: PlannedPurchase,
+  charge: string | undefined
+): boolean {
   return (
-    firearms.find(({ id }) => id === lastId) ??
-    findSole(
-      firearms.filter(firearm => isSameCalibre(firearm.calibre, calibre))
-    )
-  )?.id;
+    charge === ORDINARY_QUOTA &&
+    hasFirearmLimits(index.licences.get(licenceId ?? '')) &&
+    listFirearmsTaking(index, ammoProfileId, licenceId).length > 1
+  );
 }
 
 /**
- * The licence that this ammunition was last bought under, or its firearm's, or
- * the only one; pellets have none (null). Undefined means that the user must
- * choose, so that cartridges never escape a limit by default.
+ * The licence of the chosen firearm, or the one that this ammunition was last
+ * bought under, or the only one. Undefined means that the user must choose, so
+ * that cartridges never escape a limit by default.
  */
-export function suggestedLicenceId(
+export function suggestLicenceId(
   index: GearIndex,
   ammoId: string | undefined,
-  date: PlainDate
+  { date, firearmId }: { date: PlainDate; firearmId?: string | null }
 ): string | null | undefined {
   const licences = filterPickable([...index.licences.values()]);
-  const last = index.purchasesByAmmo.get(ammoId ?? '')?.at(-1);
-  const firearm = index.firearms.get(suggestedFirearmId(index, ammoId) ?? '');
+  const last = findLastLot(index, ammoId);
+  const known = [
+    index.firearms.get(firearmId ?? ''),
+    last,
+    index.firearms.get(suggestFirearmId(index, ammoId) ?? '')
+  ].find(each => licences.some(({ id }) => id === each?.licenceId));
 
   if (licences.length === 0) {
     return null;
   }
 
-  const known = [last?.licenceId, firearm?.licenceId].find(id =>
-    licences.some(licence => licence.id === id)
-  );
-
-  if (known) {
-    return known;
-  }
-
-  if (isPellet(index.ammo.get(ammoId ?? '')?.calibre)) {
-    return null;
-  }
-
-  // These cartridges may have had no licence only because it was not yet in the app.
-  if (last) {
-    return undefined;
+  // Cartridges may have had no licence only because it was not yet in the app.
+  if (known ?? last) {
+    return known?.licenceId;
   }
 
   return (
@@ -77,7 +113,7 @@ export function suggestedLicenceId(
 }
 
 /** What was bought of this ammunition lately and the usual boxes, less those over the allowance, which is offered in their place. */
-export function suggestedQuantities(
+export function suggestQuantities(
   index: GearIndex,
   ammoId: string | undefined,
   allowed = Infinity
@@ -96,7 +132,7 @@ export function suggestedQuantities(
 }
 
 /** The quantity at the price that was last paid for this ammunition, or else at its profile's. */
-export function suggestedTotalCents(
+export function suggestTotalCents(
   index: GearIndex,
   ammoId: string | undefined,
   quantity: number
@@ -109,4 +145,13 @@ export function suggestedTotalCents(
     : index.ammo.get(ammoId ?? '')?.pricePerRound;
 
   return price && quantity > 0 ? Math.round(price * quantity * 100) : undefined;
+}
+
+/** The latest first. */
+export function suggestShops(index: GearIndex): string[] {
+  const shops = reversed([...index.purchases.values()]).flatMap(
+    lot => lot.shop ?? []
+  );
+
+  return [...new Set(shops)].slice(0, MAX_SHOPS);
 }

@@ -6,8 +6,7 @@ import {
 } from '@shooting/domain/licences/reminders';
 import type { RecordStore } from '@shooting/sync/store/record-store';
 import { create } from 'zustand';
-import { currentFormat } from '@/lib/format/use-format';
-import { i18n } from '@/locales/i18n';
+import { describeDeadline } from '@/features/licences/deadline.utils';
 import { deviceLocale } from '@/platform/device-locale';
 import { notifications } from '@/platform/notifications';
 import type { NotificationPermission } from '@/platform/notifications.types';
@@ -38,7 +37,7 @@ export async function refreshReminderPermission({
   );
 }
 
-interface Rebuild extends Pick<ReminderRules, 'licences' | 'leadDays'> {
+interface Rebuild extends Pick<ReminderRules, 'deadlines' | 'leadDays'> {
   store: RecordStore;
   userId: string;
   /** True once a newer rebuild waits, or the user has left. */
@@ -48,7 +47,7 @@ interface Rebuild extends Pick<ReminderRules, 'licences' | 'leadDays'> {
 async function rebuild({
   store,
   userId,
-  licences,
+  deadlines,
   leadDays,
   isStale
 }: Rebuild): Promise<void> {
@@ -61,7 +60,7 @@ async function rebuild({
   const marks = store.local.get<ReminderMarks>(SENT_MARKS) ?? {};
   const leftAt = store.local.get<number>(LEFT_AT);
   const plan = planReminders({
-    licences,
+    deadlines,
     leadDays,
     marks: marksKeptAfter(marks, leftAt),
     now: Date.now(),
@@ -70,10 +69,9 @@ async function rebuild({
   const isWanted = (key: string) =>
     // Android may deliver late, so one whose time has passed is not withdrawn while it is true.
     key in plan.marks &&
-    licences.some(({ id, expiryDate }) =>
+    deadlines.some(({ id, expiryDate }) =>
       key.startsWith(`${id}:${expiryDate}:`)
     );
-  const t = i18n.getFixedT(null, 'licences');
 
   // All at once, so that a sign-out that follows finds every one of them to cancel.
   await Promise.all([
@@ -82,18 +80,16 @@ async function rebuild({
         id => id.startsWith(ID_PREFIX) && !isWanted(id.slice(ID_PREFIX.length))
       )
       .map(id => notifications.cancel(userId, id)),
-    ...plan.scheduled.map(({ key, licence, fireAt }) =>
+    ...plan.scheduled.map(({ key, deadline, fireAt }) =>
       notifications.schedule(
         {
           userId,
           id: ID_PREFIX + key,
-          path: `licences/${licence.id}`,
-          title: t('reminder.heading'),
-          // The class only: the number stays off the lock screen.
-          body: t('reminder.body', {
-            class: licence.class,
-            date: currentFormat().day(licence.expiryDate)
-          })
+          path:
+            deadline.kind === 'document'
+              ? 'licences'
+              : `licences/${deadline.licence.id}`,
+          ...describeDeadline(deadline)
         },
         new Date(fireAt)
       )
@@ -111,7 +107,7 @@ async function rebuild({
 
 let lastRebuild: Promise<unknown> = Promise.resolve();
 
-/** Makes the system's licence reminders match the records. Rebuilds run one at a time. */
+/** Makes the system's reminders match the records. Rebuilds run one at a time. */
 export function rebuildReminders(request: Rebuild): Promise<void> {
   const done = lastRebuild.then(() => rebuild(request));
 

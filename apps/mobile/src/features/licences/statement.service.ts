@@ -1,7 +1,6 @@
 import { toCsv } from '@shooting/domain/export/csv';
-import type { GearIndex } from '@shooting/domain/gear/gear-index';
 import type { Licence } from '@shooting/domain/gear/gear-records';
-import { findExcesses } from '@shooting/domain/licences/excess';
+import type { QuotaLedger } from '@shooting/domain/licences/quota-ledger';
 import { currentFormat } from '@/lib/format/use-format';
 import { i18n } from '@/locales/i18n';
 import { shareFile } from '@/platform/sharing';
@@ -16,17 +15,20 @@ const COLUMNS = [
   'total',
   'currency',
   'atRange',
-  'excess'
+  'excess',
+  'chargedTo',
+  'shop'
 ] as const;
 
 /** Every purchase under a licence, oldest first, as a CSV file. */
 export function shareStatement(
-  index: GearIndex,
-  licence: Licence
+  ledger: QuotaLedger,
+  licence: Licence,
+  getChargeName: (ledger: QuotaLedger, purchaseId: string) => string
 ): Promise<void> {
   const t = i18n.getFixedT(null, 'licences');
   const { currency, decimalMark } = currentFormat();
-  const excesses = findExcesses(index);
+  const { index, excesses } = ledger;
   const rows = (index.purchasesByLicence.get(licence.id) ?? []).map(
     purchase => {
       const ammo = index.ammo.get(purchase.ammoProfileId);
@@ -42,7 +44,9 @@ export function shareStatement(
         purchase.totalPriceCents && purchase.totalPriceCents / 100,
         currency,
         t(purchase.isUsedAtRange ? 'statement.yes' : 'statement.no'),
-        excesses.get(purchase.id)?.rounds
+        excesses.get(purchase.id)?.rounds,
+        getChargeName(ledger, purchase.id),
+        purchase.shop
       ];
     }
   );

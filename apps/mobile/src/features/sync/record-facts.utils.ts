@@ -27,6 +27,10 @@ const FACTS: { [K in Kind]: (data: Data<K>, format: Formats) => Facts } = {
     totalPriceCents !== undefined && format.money(totalPriceCents)
   ],
   maintenance: ({ date, note }, format) => [format.day(date), note],
+  documents: ({ name, expiryDate }, format) => [
+    name,
+    expiryDate && format.day(expiryDate)
+  ],
   sights: ({ date, clicksH, clicksV }, format) => [
     format.day(date),
     `${format.signed(clicksH)} / ${format.signed(clicksV)}`

@@ -2,6 +2,7 @@ import {
   parseCents,
   parseDecimal,
   parseWholeNumber,
+  toAsciiDigits,
   withoutCurrency,
   type TypedNumber
 } from '@shooting/domain/numbers/typed-number';
@@ -13,6 +14,16 @@ type TextKey<Draft> = string &
     [Name in keyof Draft]: Draft[Name] extends string ? Name : never;
   }[keyof Draft];
 
+/** Two clear spellings of what was typed: "1,050" is 1050 or 1,05. */
+function listReadings(text: string) {
+  const typed = toAsciiDigits(withoutCurrency(text)).trim();
+
+  return {
+    whole: typed.replace(/[.,]/, ''),
+    decimal: typed.endsWith('0') ? typed.slice(0, -1) : `${typed}0`
+  };
+}
+
 /** Reads a draft's typed text. An empty field is undefined; pass `errors` on to `checkAgainst`. */
 export function readFields<Draft>(draft: Draft) {
   const errors: Record<string, string | undefined> = {};
@@ -22,7 +33,10 @@ export function readFields<Draft>(draft: Draft) {
     const { value, problem } = parse(textOf(name));
 
     if (problem && problem !== 'empty') {
-      errors[name] = i18n.t(`invalidNumber.${problem}`);
+      errors[name] = i18n.t(
+        `invalidNumber.${problem}`,
+        listReadings(textOf(name))
+      );
     }
 
     return value;

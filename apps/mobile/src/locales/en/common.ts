@@ -98,7 +98,7 @@ export const common = {
     'not-a-number': 'Enter a number.',
     'not-whole': 'Enter a whole number.',
     ambiguous:
-      'This could mean thousands or decimals. Write it as 1250 or 1.25.',
+      'This could mean thousands or decimals. Write it as {{whole}} or {{decimal}}.',
     'too-many-decimals': 'Use at most two decimals.'
   },
   discard: {

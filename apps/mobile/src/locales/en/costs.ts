@@ -7,8 +7,6 @@ export const costs = {
   orMore: 'or more',
   rounds: '{{rounds}}, warm-up included',
   perShotNote: '{{amount}} a shot',
-  drawn_one: 'That lot had run out, so {{amount}} round came from {{lot}}',
-  drawn_other: 'That lot had run out, so {{amount}} rounds came from {{lot}}',
   noPrice:
     'Choose a lot, or ammunition with a price, to see what the rounds cost.',
   perShot: 'Per shot',
@@ -41,5 +39,6 @@ export const costs = {
   emptyTitle: 'No costs yet',
   emptyBody:
     'Log a session with a firearm and a lot, and its cost appears here.',
-  nothingToChart: 'No known costs in these dates.'
+  nothingToChart: 'No known costs in these dates.',
+  drawn: 'In place of {{lot}}, which had run out'
 };

@@ -42,7 +42,18 @@ export const gear = {
     openingDate: 'Counted on',
     openingDateHint: 'Sessions before this day are then left out of the count.',
     roundsCaption_one: 'round',
-    roundsCaption_other: 'rounds'
+    roundsCaption_other: 'rounds',
+    serial: 'Serial number',
+    guia: 'Guía number',
+    addDocument: 'Add document',
+    kind: 'Counts as',
+    kindHint:
+      'Decides which of the licence’s limits apply. Until you choose, all do.',
+    kinds: {
+      handgun: 'Handgun',
+      rifle: 'Rifled long gun',
+      shotgun: 'Shotgun'
+    }
   },
   click: {
     title: 'Click value',
@@ -134,8 +145,7 @@ export const gear = {
     },
     ofSound: '{{percent}} of the speed of sound',
     price: 'Price per round',
-    priceHint:
-      'For sessions with no priced lot. A new price leaves earlier sessions alone.',
+    priceHint: 'For rounds that come from no priced lot.',
     lots: 'Lots',
     noLots: 'Each purchase becomes a lot, with its own stock and price.',
     each: 'Per round'
@@ -153,14 +163,15 @@ export const gear = {
       'More rounds are logged from this lot than it held. Add a missing purchase on its date, count the stock, or move sessions to another lot.',
     empty: 'This lot has no rounds left. You can still save.',
     count: 'Count stock',
-    counted: 'Rounds left now',
-    wasCounted: 'counted {{amount}}',
-    countHint:
-      'The difference is kept as a correction. Costs and limits on purchases do not change.',
-    corrections: 'Stock corrections',
+    counted: 'Rounds left',
+    wasCounted: 'Counted {{amount}}',
+    countHint: 'The count holds even if you add or correct earlier sessions.',
+    corrections: 'Stock counts',
     removeCorrection: 'Remove the correction of {{date}}',
     stockCaption: 'in stock',
-    noCorrections: 'If the box and the app disagree, count what is left.'
+    noCorrections: 'If the box and the app disagree, count what is left.',
+    adjustment: 'Adjustment',
+    future: 'Not yet in stock'
   },
   compare: {
     title: 'Groups by lot',
@@ -179,20 +190,22 @@ export const gear = {
     add: 'Add purchase',
     edit: 'Edit purchase',
     emptyTitle: 'No purchases yet',
-    emptyBody: 'Log what you buy, and see how many more your licence allows.',
+    emptyBody: 'Log what you buy to follow its stock and its cost.',
     quantity: 'Quantity',
     total: 'Total price',
     forFirearm: 'Bought for',
     noLicence: 'No licence',
-    noLicenceHint: 'Pellets, for example. Counts toward no limit.',
+    noLicenceHint: 'Counts toward no limit.',
     atRange: 'Used at the range',
-    atRangeHint: 'Never left the premises. Counts toward no limit.',
     over: '{{amount}} over the limit',
     overBody:
-      'With this purchase the licence went past its limit of {{limit}}. Purchases from your other devices count too.',
+      'This purchase went past a limit ({{limit}}). Purchases from your other devices count too.',
     saveAnyway: 'Save anyway',
     chooseLicence: 'Choose a licence, or No licence.',
-    anyFirearm: 'No particular firearm'
+    anyFirearm: 'No particular firearm',
+    shop: 'Shop',
+    chargedTo: 'Charged to',
+    chooseFirearm: 'Choose the firearm whose quota this uses.'
   },
   assign: {
     title: 'Assign gear',
@@ -215,5 +228,67 @@ export const gear = {
     submit_other: 'Assign to {{amount}} sessions',
     done_one: 'Gear assigned to {{amount}} session',
     done_other: 'Gear assigned to {{amount}} sessions'
+  },
+  reload: {
+    one: 'Reload',
+    add: 'Add reloads',
+    edit: 'Edit reloads',
+    origin: 'Bought or reloaded',
+    bought: 'Bought',
+    made: 'Reloaded',
+    forFirearm: 'Loaded for',
+    cost: 'Cost of the components',
+    recipe: 'Recipe',
+    recipeHint: 'Bullet, powder and charge, primer, case and overall length.'
+  },
+  moment: {
+    label: 'When that day',
+    before_one: 'Before the session',
+    before_other: 'Before the first session',
+    after_one: 'After the session',
+    after_other: 'After the last session',
+    afterTime: 'After the {{time}} session',
+    needed: 'You shot that day. Was this before or after?'
+  },
+  counter: {
+    title: 'Ammunition today',
+    allowed: 'May buy',
+    lasts: 'Lasts about',
+    'no-limit': 'No limit set',
+    expired: 'Expired',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    weeks_one: '{{count}} week',
+    weeks_other: '{{count}} weeks',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    years_one: '{{count}} year',
+    years_other: '{{count}} years'
+  },
+  split: {
+    add: 'Add another lot',
+    one: 'Another lot',
+    title: 'Other lots',
+    hint: 'The ammunition above gave the other rounds, warm-up included.',
+    by: 'Split by',
+    bySeries: 'By series',
+    byRounds: 'By rounds',
+    series: 'Series fired with it',
+    needsSeries: 'Choose at least one series.',
+    rounds: 'Rounds fired with it',
+    roundsHint: 'They count as fired after the lots listed before this one.',
+    seriesList_one: 'Series {{list}}',
+    seriesList_other: 'Series {{list}}'
+  },
+  price: {
+    title_one: 'Correct {{amount}} past session too?',
+    title_other: 'Correct {{amount}} past sessions too?',
+    was: 'The price was {{old}} a round. Correct it to {{price}} if that was a mistake, or keep it if the price has only changed.',
+    wasUnknown:
+      'This ammunition had no price then. Rounds from no priced lot would cost {{price}} each.',
+    correct: 'Correct',
+    keep: 'Keep',
+    done_one: 'Price corrected in {{amount}} session',
+    done_other: 'Price corrected in {{amount}} sessions'
   }
 };

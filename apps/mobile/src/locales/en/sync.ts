@@ -57,6 +57,7 @@ export const sync = {
     ammo: 'Ammunition',
     purchases: 'Purchase',
     maintenance: 'Maintenance',
+    documents: 'Document',
     sights: 'Sight change',
     licences: 'Licence',
     recommendations: 'Recommendation'

@@ -96,7 +96,8 @@ export const common: typeof english = {
   invalidNumber: {
     'not-a-number': 'Escribe un número.',
     'not-whole': 'Escribe un número entero.',
-    ambiguous: 'Podrían ser miles o decimales. Escríbelo como 1250 o 1,25.',
+    ambiguous:
+      'Podrían ser miles o decimales. Escríbelo como {{whole}} o {{decimal}}.',
     'too-many-decimals': 'Usa dos decimales como máximo.'
   },
   discard: {

@@ -9,9 +9,6 @@ export const costs: typeof english = {
   orMore: 'o más',
   rounds: '{{rounds}}, ensayo incluido',
   perShotNote: '{{amount}} por disparo',
-  drawn_one: 'Ese lote se agotó, así que {{amount}} disparo salió de {{lot}}',
-  drawn_other:
-    'Ese lote se agotó, así que {{amount}} disparos salieron de {{lot}}',
   noPrice:
     'Elige un lote, o una munición con precio, para ver cuánto costaron los disparos.',
   perShot: 'Por disparo',
@@ -44,5 +41,6 @@ export const costs: typeof english = {
   emptyTitle: 'Aún no hay costes',
   emptyBody:
     'Registra una sesión con un arma y un lote, y su coste aparecerá aquí.',
-  nothingToChart: 'No hay costes conocidos en estas fechas.'
+  nothingToChart: 'No hay costes conocidos en estas fechas.',
+  drawn: 'En lugar de {{lot}}, que se había agotado'
 };

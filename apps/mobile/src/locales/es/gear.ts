@@ -43,7 +43,18 @@ export const gear: typeof english = {
     openingDate: 'Fecha del recuento',
     openingDateHint: 'Las sesiones anteriores a este día no se suman.',
     roundsCaption_one: 'disparo',
-    roundsCaption_other: 'disparos'
+    roundsCaption_other: 'disparos',
+    serial: 'Número de serie',
+    guia: 'Número de guía',
+    addDocument: 'Añadir documento',
+    kind: 'Cuenta como',
+    kindHint:
+      'Decide qué cupos de la licencia se aplican. Si no eliges, se aplican todos.',
+    kinds: {
+      handgun: 'Arma corta',
+      rifle: 'Arma larga rayada',
+      shotgun: 'Escopeta'
+    }
   },
   click: {
     title: 'Valor del clic',
@@ -135,8 +146,7 @@ export const gear: typeof english = {
     },
     ofSound: '{{percent}} de la velocidad del sonido',
     price: 'Precio por unidad',
-    priceHint:
-      'Para sesiones sin un lote con precio. Un precio nuevo no cambia las sesiones anteriores.',
+    priceHint: 'Para los disparos que no salen de un lote con precio.',
     lots: 'Lotes',
     noLots: 'Cada compra es un lote, con sus existencias y su precio.',
     each: 'Por unidad'
@@ -155,13 +165,15 @@ export const gear: typeof english = {
     empty: 'Este lote está agotado. Puedes guardar igualmente.',
     count: 'Hacer recuento',
     counted: 'Unidades que quedan',
-    wasCounted: 'recuento: {{amount}}',
+    wasCounted: 'Recuento: {{amount}}',
     countHint:
-      'La diferencia se guarda como corrección. Los costes y los cupos de compra no cambian.',
-    corrections: 'Correcciones de existencias',
+      'El recuento se mantiene aunque añadas o corrijas sesiones anteriores.',
+    corrections: 'Recuentos',
     removeCorrection: 'Quitar la corrección del {{date}}',
     stockCaption: 'en existencias',
-    noCorrections: 'Si la caja y la app no coinciden, cuenta lo que queda.'
+    noCorrections: 'Si la caja y la app no coinciden, cuenta lo que queda.',
+    adjustment: 'Ajuste',
+    future: 'Aún sin recibir'
   },
   compare: {
     title: 'Agrupación por lote',
@@ -180,21 +192,22 @@ export const gear: typeof english = {
     add: 'Añadir compra',
     edit: 'Editar compra',
     emptyTitle: 'Aún no hay compras',
-    emptyBody:
-      'Anota lo que compras y verás cuánto más te permite tu licencia.',
+    emptyBody: 'Anota lo que compras para seguir sus existencias y su coste.',
     quantity: 'Cantidad',
     total: 'Precio total',
     forFirearm: 'Comprada para',
     noLicence: 'Sin licencia',
-    noLicenceHint: 'Balines, por ejemplo. No cuenta para ningún límite.',
+    noLicenceHint: 'No cuenta para ningún cupo.',
     atRange: 'Consumida en el campo de tiro',
-    atRangeHint: 'No sale de la instalación. No cuenta para ningún límite.',
-    over: '{{amount}} por encima del límite',
+    over: '{{amount}} por encima del cupo',
     overBody:
-      'Con esta compra la licencia superó su límite de {{limit}}. También cuentan las compras de tus otros dispositivos.',
+      'Esta compra superó un cupo ({{limit}}). También cuentan las compras de tus otros dispositivos.',
     saveAnyway: 'Guardar igualmente',
     chooseLicence: 'Elige una licencia o Sin licencia.',
-    anyFirearm: 'Ningún arma en concreto'
+    anyFirearm: 'Ningún arma en concreto',
+    shop: 'Armería',
+    chargedTo: 'Con cargo a',
+    chooseFirearm: 'Elige el arma a cuyo cupo se carga.'
   },
   assign: {
     title: 'Asignar equipo',
@@ -204,12 +217,12 @@ export const gear: typeof english = {
     noFirearm_other: '{{amount}} sesiones no tienen arma.',
     toSessions: 'Asignar a sesiones',
     hint: 'Elige un arma, una munición o ambas. Lo que dejes en Ninguna no cambia.',
-    onlyNeeded: 'Solo sesiones sin equipo',
+    onlyNeeded: 'Solo sesiones sin arma o munición',
     from: 'Desde',
     to: 'Hasta',
     selectAll: 'Seleccionar todas',
     selectNone: 'Quitar la selección',
-    needsGear: 'Falta equipo',
+    needsGear: 'Falta arma o munición',
     needsChoice: 'Elige antes un arma o una munición.',
     emptyTitle: 'No hay sesiones que mostrar',
     emptyBody: 'Cambia los filtros de arriba para ver otras.',
@@ -217,5 +230,68 @@ export const gear: typeof english = {
     submit_other: 'Asignar a {{amount}} sesiones',
     done_one: 'Equipo asignado a {{amount}} sesión',
     done_other: 'Equipo asignado a {{amount}} sesiones'
+  },
+  reload: {
+    one: 'Recarga',
+    add: 'Añadir recarga',
+    edit: 'Editar recarga',
+    origin: 'Comprada o recargada',
+    bought: 'Comprada',
+    made: 'Recargada',
+    forFirearm: 'Recargada para',
+    cost: 'Coste de los componentes',
+    recipe: 'Receta',
+    recipeHint: 'Punta, pólvora y carga, pistón, vaina y longitud total.'
+  },
+  moment: {
+    label: 'En qué momento del día',
+    before_one: 'Antes de la sesión',
+    before_other: 'Antes de la primera sesión',
+    after_one: 'Después de la sesión',
+    after_other: 'Después de la última sesión',
+    afterTime: 'Tras la sesión de las {{time}}',
+    needed: 'Ese día tiraste. ¿Fue antes o después?'
+  },
+  counter: {
+    title: 'Munición hoy',
+    allowed: 'Puedes comprar',
+    lasts: 'Dura aprox.',
+    'no-limit': 'Sin cupo indicado',
+    expired: 'Caducada',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    weeks_one: '{{count}} semana',
+    weeks_other: '{{count}} semanas',
+    months_one: '{{count}} mes',
+    months_other: '{{count}} meses',
+    years_one: '{{count}} año',
+    years_other: '{{count}} años'
+  },
+  split: {
+    add: 'Añadir otro lote',
+    one: 'Otro lote',
+    title: 'Otros lotes',
+    hint: 'Los demás disparos, con los de prueba, son de la munición de arriba.',
+    by: 'Repartir por',
+    bySeries: 'Por series',
+    byRounds: 'Por disparos',
+    series: 'Series tiradas con él',
+    needsSeries: 'Elige al menos una serie.',
+    rounds: 'Disparos hechos con él',
+    roundsHint:
+      'Cuentan como disparados después de los lotes anteriores de la lista.',
+    seriesList_one: 'Serie {{list}}',
+    seriesList_other: 'Series {{list}}'
+  },
+  price: {
+    title_one: '¿Corregir también {{amount}} sesión anterior?',
+    title_other: '¿Corregir también {{amount}} sesiones anteriores?',
+    was: 'El precio era de {{old}} por unidad. Corrígelo a {{price}} si fue un error, o mantenlo si solo ha cambiado el precio.',
+    wasUnknown:
+      'Esta munición no tenía precio entonces. Los disparos sin un lote con precio costarían {{price}} cada uno.',
+    correct: 'Corregir',
+    keep: 'Mantener',
+    done_one: 'Precio corregido en {{amount}} sesión',
+    done_other: 'Precio corregido en {{amount}} sesiones'
   }
 };

@@ -60,6 +60,7 @@ export const sync: typeof english = {
     ammo: 'Munición',
     purchases: 'Compra',
     maintenance: 'Mantenimiento',
+    documents: 'Documento',
     sights: 'Ajuste de miras',
     licences: 'Licencia',
     recommendations: 'Recomendación'

@@ -28,6 +28,7 @@ export type GearParams = {
   LicenceForm: { id?: string } | undefined;
   LicenceRenewal: { id: string };
   LicenceDetail: { id: string };
+  DocumentForm: { id?: string; firearmId?: string } | undefined;
   Costs: undefined;
 };
 
@@ -140,6 +141,15 @@ export const gearRoutes: RouteTable<GearParams> = {
         m => m.LicenceScreen
       ),
     title: t => t('licences:one')
+  },
+  DocumentForm: {
+    path: 'documents/new',
+    screen: () =>
+      import('@/features/licences/screens/document-form-screen').then(
+        m => m.DocumentFormScreen
+      ),
+    title: t => t('licences:document.add'),
+    kind: 'form'
   },
   Costs: {
     path: 'costs',

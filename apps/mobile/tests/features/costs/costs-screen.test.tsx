@@ -58,6 +58,6 @@ test('a session that outlasts its lot names the next one, and pays its price', a
   });
 
   expect(await screen.findByTestId('session-cost')).toHaveTextContent(
-    /20 rounds came from Club · lot B.*€9\.00/
+    /lot B · 20 rounds.*In place of Club · lot A.*€9\.00/
   );
 });

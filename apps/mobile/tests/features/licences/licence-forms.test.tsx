@@ -39,10 +39,10 @@ test('a reversed pair of dates and a zero-day period are named at their fields, 
 
   await pickDay(/^Expiry date/, `${month}16`);
   type('Period in days', '365');
-  await press(/^Add another limit/);
+  await press('Save');
+  await press('Add limit');
   await choose('Stock held');
   type('Rounds allowed', '150');
-  await press('Done');
   await press('Save');
 
   expect(store.list('licences')).toMatchObject([
@@ -91,11 +91,11 @@ test('a purchase refuses a negative quantity and an ambiguous price, and warns o
 
   expect(screen.getByText(/^Licence F was valid only until/)).toBeTruthy();
   type('Quantity', '-50');
-  type('Total price', '1.250');
+  type('Total price', '1,050');
   await press('Save');
 
   expect(screen.getByText('Enter 1 or more.')).toBeTruthy();
-  expect(screen.getByText(/thousands or decimals/)).toBeTruthy();
+  expect(screen.getByText(/Write it as 1050 or 1,05\./)).toBeTruthy();
 
   type('Quantity', '500');
   type('Total price', '9,50 €');
@@ -119,7 +119,7 @@ test('with two licences and nothing to go by, the purchase asks which', async ()
   expect(store.list('purchases')).toEqual([]);
 });
 
-test('pellets are bought under no licence unless one is chosen', async () => {
+test('pellets are bought under no licence', async () => {
   const { store } = await renderApp({
     path: 'gear/purchases/new',
     records: [

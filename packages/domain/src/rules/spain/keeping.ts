@@ -106,6 +106,7 @@ export const SPAIN_KEEPING_CHAPTERS: readonly RulesChapter[] = [
     title: { en: 'Ammunition and reloading', es: 'Munición y recarga' },
     entries: [
       {
+        id: 'quota',
         reference: 'RC 136.1, 136.2, 136.4',
         en: [
           'Ammunition purchase limits',
@@ -117,6 +118,7 @@ export const SPAIN_KEEPING_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'holding',
         reference: 'RC 136.1, 136.2, 136.4',
         en: [
           'How much ammunition you may hold',
@@ -128,6 +130,7 @@ export const SPAIN_KEEPING_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'at-range',
         reference: 'RC 136.3',
         en: [
           'Ammunition bought at the range',
@@ -139,6 +142,7 @@ export const SPAIN_KEEPING_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'permit',
         reference: 'RC 136.3',
         en: [
           'Special ammunition permit',
@@ -161,6 +165,7 @@ export const SPAIN_KEEPING_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'reloading',
         reference: 'RC 104, 136, 167.4; ITC 15',
         en: [
           'Reloading limits',

@@ -39,6 +39,7 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'air-gun-card',
         reference: 'RA 105',
         en: [
           'Air gun cards A and B',
@@ -56,6 +57,7 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
     title: { en: 'Licences', es: 'Licencias' },
     entries: [
       {
+        id: 'licence-f',
         reference: 'RA 129, 130, 132, 134',
         en: [
           'Licence F',
@@ -67,6 +69,7 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'licence-d',
         reference: 'RA 100',
         en: [
           'Licence D',
@@ -78,6 +81,7 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'licence-e',
         reference: 'RA 101',
         en: [
           'Licence E',
@@ -100,6 +104,7 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'renewal',
         reference: 'RA 97.1, 103, 104, 134',
         en: [
           'Renewal and endorsement',
@@ -161,6 +166,7 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
     title: { en: "Each gun's papers", es: 'Documentación del arma' },
     entries: [
       {
+        id: 'guia',
         reference: 'RA 88, 89, 142',
         en: [
           'Ownership certificate (guía)',
@@ -172,6 +178,7 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
         ]
       },
       {
+        id: 'inspection',
         reference: 'RA 90',
         en: [
           'Inspection (revista)',

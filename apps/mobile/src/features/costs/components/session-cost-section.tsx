@@ -1,4 +1,5 @@
-import { getPricePerRound } from '@shooting/domain/gear/lots';
+import { listAmmoUses } from '@shooting/domain/gear/gear-usage';
+import { getDrawPrice, listDraws } from '@shooting/domain/gear/lots';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -13,14 +14,15 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
   const navigation = useAppNavigation();
   const found = useSessionCost(sessionId);
 
-  if (!found) {
+  if (!found || found.cost.rounds === 0) {
     return null;
   }
 
+  const { session } = found;
   const { index, format } = gear;
-  const { firearmId, ammoLotId, ammoProfileId } = found.session;
+  const { firearmId, ammoLotId, ammoProfileId } = session;
   const { rounds, ammoCents, upkeepCents } = found.cost;
-  const lot = index.purchases.get(ammoLotId ?? '');
+  const uses = listAmmoUses(session);
   const totalCents = (ammoCents ?? 0) + upkeepCents;
   const isPriced = ammoCents !== null;
   const unpricedTotal =
@@ -47,27 +49,39 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
   return (
     <Section title={t('session')} testID="session-cost">
       <RowGroup>
-        <ListRow
-          title={t('ammo')}
-          detail={[
-            lot
-              ? gear.lotName(lot)
-              : ammoProfileId && gear.ammoName(ammoProfileId),
-            gear.perRound(getPricePerRound(index, found.session)) ??
-              t('noPrice')
-          ]}
-          value={isPriced ? format.money(ammoCents) : t('word.unknown')}
-          onPress={isPriced ? undefined : chooseGear}
-        >
-          {index.drawsBySession.get(sessionId)?.map((draw, at) => (
-            <Text key={at} variant="small" tone="info">
-              {t('drawn', {
-                ...gear.counted(draw.rounds),
-                lot: gear.lotName(draw.lot)
-              })}
-            </Text>
-          ))}
-        </ListRow>
+        {listDraws(index, session).map((draw, at) => {
+          const named = uses[draw.use] ?? session;
+          const price = getDrawPrice(session, draw);
+
+          return (
+            <ListRow
+              key={at}
+              title={t('ammo')}
+              detail={[
+                draw.lot
+                  ? gear.lotName(draw.lot)
+                  : named.ammoProfileId && gear.ammoName(named.ammoProfileId),
+                draw.rounds < rounds &&
+                  gear.t('rounds', gear.counted(draw.rounds)),
+                gear.perRound(price) ?? t('noPrice')
+              ]}
+              value={
+                price === undefined
+                  ? t('word.unknown')
+                  : format.money(price * draw.rounds * 100)
+              }
+              onPress={price === undefined ? chooseGear : undefined}
+            >
+              {draw.lot &&
+                named.ammoLotId &&
+                named.ammoLotId !== draw.lot.id && (
+                  <Text variant="small" tone="info">
+                    {t('drawn', { lot: gear.choiceName(named) })}
+                  </Text>
+                )}
+            </ListRow>
+          );
+        })}
         <ListRow
           title={t('upkeep')}
           detail={

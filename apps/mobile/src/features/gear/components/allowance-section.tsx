@@ -1,5 +1,4 @@
 import type { Licence } from '@shooting/domain/gear/gear-records';
-import { EmptyHint } from '@/components/ui/empty-hint';
 import { Section } from '@/components/ui/section';
 import { LicenceCard } from '@/features/gear/components/licence-card';
 import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
@@ -17,7 +16,7 @@ export function AllowanceSection() {
     (a, b) => lapsed(a) - lapsed(b)
   );
 
-  return (
+  return licences.length === 0 ? null : (
     <Section
       title={t('allowance.title')}
       action={{
@@ -28,7 +27,6 @@ export function AllowanceSection() {
       {licences.map(licence => (
         <LicenceCard key={licence.id} licence={licence} />
       ))}
-      {licences.length === 0 && <EmptyHint message={t('emptyBody')} />}
     </Section>
   );
 }

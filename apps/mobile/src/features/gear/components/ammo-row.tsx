@@ -1,5 +1,5 @@
 import type { Ammo } from '@shooting/domain/gear/gear-records';
-import { countRoundsHeld } from '@shooting/domain/gear/lots';
+import { countRoundsHeld } from '@shooting/domain/gear/stock';
 import { BadgeRow } from '@/components/ui/badge-row';
 import { ListRow } from '@/components/ui/list-row';
 import { RowFigure } from '@/components/ui/row-figure';
@@ -8,7 +8,7 @@ import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function AmmoRow({ ammo }: { ammo: Ammo }) {
-  const { t, index, format, perRound } = useGearText();
+  const { t, index, today, format, perRound } = useGearText();
   const navigation = useAppNavigation();
   const lots = index.purchasesByAmmo.get(ammo.id);
 
@@ -23,7 +23,7 @@ export function AmmoRow({ ammo }: { ammo: Ammo }) {
       trailing={
         lots && (
           <RowFigure
-            value={format.number(countRoundsHeld(index, lots))}
+            value={format.number(countRoundsHeld(index, lots, today))}
             caption={t('lot.stockCaption')}
           />
         )

@@ -15,19 +15,27 @@ interface Props
   extends Omit<ChoiceProps<string | null>, 'options'>, PickerFieldProps {
   /** Offers the choice of no firearm, under this name. */
   noneLabel?: string;
+  /** For a firearm that is added here. */
+  licenceId?: string;
 }
 
 function NewFirearm({
+  licenceId,
   onAdd,
   onClose
 }: {
+  licenceId: string | undefined;
   onAdd: (id: string) => void;
   onClose: () => void;
 }) {
-  const form = useFirearmForm(undefined, id => {
-    onClose();
-    onAdd(id);
-  });
+  const form = useFirearmForm(
+    undefined,
+    id => {
+      onClose();
+      onAdd(id);
+    },
+    licenceId
+  );
 
   return (
     <SheetForm form={form} onCancel={onClose}>
@@ -37,7 +45,12 @@ function NewFirearm({
 }
 
 /** A picker that can also add a firearm without leaving the form around it. */
-export function FirearmSelect({ noneLabel, onChange, ...field }: Props) {
+export function FirearmSelect({
+  noneLabel,
+  licenceId,
+  onChange,
+  ...field
+}: Props) {
   const { t, index } = useGearText();
   const [adding, setAdding] = useState(false);
   const close = () => setAdding(false);
@@ -62,7 +75,7 @@ export function FirearmSelect({ noneLabel, onChange, ...field }: Props) {
         }
       />
       <Sheet open={adding} onClose={close} title={t('firearm.add')}>
-        <NewFirearm onAdd={onChange} onClose={close} />
+        <NewFirearm licenceId={licenceId} onAdd={onChange} onClose={close} />
       </Sheet>
     </>
   );

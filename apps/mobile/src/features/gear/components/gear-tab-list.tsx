@@ -7,12 +7,14 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { RecordList } from '@/components/records/record-list';
 import { AllowanceSection } from '@/features/gear/components/allowance-section';
 import { AmmoRow } from '@/features/gear/components/ammo-row';
+import { CounterSection } from '@/features/gear/components/counter-section';
 import { FirearmRow } from '@/features/gear/components/firearm-row';
 import { MaintenanceRow } from '@/features/gear/components/maintenance-row';
 import { NeedsGearNotice } from '@/features/gear/components/needs-gear-notice';
 import { PurchaseRow } from '@/features/gear/components/purchase-row';
 import { ServiceDueSection } from '@/features/gear/components/service-due-section';
 import type { GearTab } from '@/features/gear/gear.constants';
+import { useCounterLines } from '@/features/gear/hooks/use-counter-lines';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { reversed, listByName } from '@/lib/lists';
 
@@ -23,6 +25,7 @@ interface Props {
 
 export function GearTabList({ tab, add }: Props) {
   const { t, index } = useGearText();
+  const lines = useCounterLines();
   const action = { ...add, icon: Plus };
 
   switch (tab) {
@@ -30,7 +33,13 @@ export function GearTabList({ tab, add }: Props) {
       return (
         <RecordList
           items={listByName(index.firearms)}
-          header={<NeedsGearNotice />}
+          header={
+            <>
+              <CounterSection lines={lines} />
+              <NeedsGearNotice />
+            </>
+          }
+          title={lines.length > 0 ? t('tab.firearms') : undefined}
           empty={{
             icon: Crosshair,
             title: t('firearm.emptyTitle'),

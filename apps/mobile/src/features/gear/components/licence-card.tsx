@@ -1,4 +1,5 @@
 import type { Licence } from '@shooting/domain/gear/gear-records';
+import { buildQuotaLedger } from '@shooting/domain/licences/quota-ledger';
 import { listLimitStandings } from '@shooting/domain/licences/standings';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -14,15 +15,16 @@ import { classes } from '@/lib/classes';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function LicenceCard({ licence }: { licence: Licence }) {
-  const { t, index, today, fullName, expiry } = useLicenceText();
+  const { t, index, today, fullName, capacity, expiry } = useLicenceText();
   const navigation = useAppNavigation();
   const { state, badge, date } = expiry(licence);
+  const held = capacity(licence);
   // An expired licence allows nothing, whatever is left of its limits.
   const all =
-    state === 'expired' ? [] : listLimitStandings(index, licence, today);
-  const standings = all
-    .filter(({ applies }) => applies)
-    .sort((a, b) => a.remaining - b.remaining);
+    state === 'expired'
+      ? []
+      : listLimitStandings(buildQuotaLedger(index, licence), today);
+  const standings = all.filter(({ applies }) => applies);
 
   return (
     <TappableCard
@@ -37,12 +39,17 @@ export function LicenceCard({ licence }: { licence: Licence }) {
         />
         <View className="flex-1 gap-1">
           <Text weight="semibold">{fullName(licence)}</Text>
+          {held.text !== '' && (
+            <Text variant="small" tone="soft">
+              {held.text}
+            </Text>
+          )}
           <Text variant="small" tone={state === 'expired' ? 'danger' : 'muted'}>
             {date}
           </Text>
           <BadgeRow
             isArchived={licence.isArchived}
-            badges={[state !== 'valid' && badge]}
+            badges={[state !== 'valid' && badge, held.badge]}
           />
         </View>
         <Icon icon={ChevronRight} tone="muted" />

@@ -17,7 +17,7 @@ export function LicenceSelect({ noneDetail, ...field }: Props) {
   const { t, fullName, expiry } = useLicenceText();
   const licences = filterPickable(useLicences(), field.value);
 
-  return (
+  return licences.length === 0 && !field.value ? null : (
     <SelectField
       {...field}
       label={t('one')}

@@ -1,5 +1,5 @@
 import type { Purchase } from '@shooting/domain/gear/gear-records';
-import { getStock } from '@shooting/domain/gear/lots';
+import { getStock } from '@shooting/domain/gear/stock';
 import { BadgeRow } from '@/components/ui/badge-row';
 import { ListRow } from '@/components/ui/list-row';
 import { RowFigure } from '@/components/ui/row-figure';
@@ -8,10 +8,10 @@ import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function PurchaseRow({ purchase }: { purchase: Purchase }) {
-  const { t, index, format, counted, ammoName, lotName } = useGearText();
+  const { t, index, today, format, counted, ammoName, lotName } = useGearText();
   const navigation = useAppNavigation();
   const excess = useExcesses().get(purchase.id);
-  const stock = getStock(index, purchase);
+  const stock = getStock(index, purchase, today);
   const { id, date, quantity, totalPriceCents } = purchase;
 
   return (
@@ -23,12 +23,17 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }) {
       }
       detail={[
         format.day(date),
+        purchase.shop,
         totalPriceCents !== undefined && format.money(totalPriceCents)
       ]}
       trailing={
         <RowFigure
           value={format.number(quantity)}
-          caption={t('lot.left', counted(Math.max(0, stock)))}
+          caption={
+            date > today
+              ? t('lot.future')
+              : t('lot.left', counted(Math.max(0, stock)))
+          }
         />
       }
       onPress={() => navigation.navigate('PurchaseDetail', { id })}
@@ -44,6 +49,7 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }) {
             label: t('lot.overdrawn', counted(stock)),
             tone: 'warning'
           },
+          purchase.isReload && { label: t('reload.one') },
           purchase.isUsedAtRange && { label: t('purchase.atRange') }
         ]}
       />

@@ -1,31 +1,31 @@
-import { getAmmoChoice, getStock } from '@shooting/domain/gear/lots';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmmoSelect } from '@/features/gear/components/ammo-select';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
-import { useAmmoChoices } from '@/features/gear/hooks/use-ammo-choices';
-import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { LotSelect } from '@/features/gear/components/lot-select';
+import { OtherLotsField } from '@/features/gear/components/other-lots-field';
 
 interface Props {
   value: SessionGear;
-  /** Gets all four fields, with undefined for those that were cleared. */
+  /** Gets every field, with undefined for those that were cleared. */
   onChange: (gear: SessionGear) => void;
+  /** Of the one session that is being entered, which can then be split between lots. */
+  seriesCount?: number;
 }
 
-export function SessionGearFields({ value, onChange }: Props) {
-  const { t, index, counted } = useGearText();
-  const choices = useAmmoChoices(value);
-  const { firearmId, ammoLotId, ammoProfileId, pricePerRound } = value;
-  const ammoId = ammoLotId ?? ammoProfileId ?? null;
-  const lot = index.purchases.get(ammoLotId ?? '');
-  const stock = lot && getStock(index, lot);
-
-  function chooseAmmo(id: string | null) {
-    // Picking the same one again must not bring today's price to an old session.
-    if (id !== ammoId || pricePerRound === undefined) {
-      onChange({ firearmId, ...getAmmoChoice(index, id ?? undefined) });
-    }
-  }
+export function SessionGearFields({ value, onChange, seriesCount }: Props) {
+  const { t } = useTranslation('gear');
+  const { firearmId, ammoLotId, ammoProfileId, pricePerRound, otherLots } =
+    value;
+  const change = (changes: SessionGear) =>
+    onChange({
+      firearmId,
+      ammoLotId,
+      ammoProfileId,
+      pricePerRound,
+      otherLots,
+      ...changes
+    });
 
   return (
     <View className="gap-4">
@@ -33,35 +33,20 @@ export function SessionGearFields({ value, onChange }: Props) {
         label={t('firearm.one')}
         noneLabel={t('word.none')}
         value={firearmId ?? null}
-        onChange={id =>
-          onChange({
-            firearmId: id ?? undefined,
-            ammoLotId,
-            ammoProfileId,
-            pricePerRound
-          })
-        }
+        onChange={id => change({ firearmId: id ?? undefined })}
       />
-      <AmmoSelect
-        options={[...choices, { value: null, label: t('word.none') }]}
-        value={ammoId}
-        hint={
-          stock === undefined
-            ? undefined
-            : stock > 0
-              ? t('lot.left', counted(stock))
-              : t('lot.empty')
-        }
-        onChange={chooseAmmo}
-        onAdd={ammo =>
-          onChange({
-            firearmId,
-            ammoLotId: undefined,
-            ammoProfileId: ammo.id,
-            pricePerRound: ammo.pricePerRound
-          })
-        }
-      />
+      <LotSelect firearmId={firearmId} value={value} onChange={change} />
+      {seriesCount !== undefined &&
+        (ammoLotId ?? ammoProfileId ?? otherLots) && (
+          <OtherLotsField
+            firearmId={firearmId}
+            seriesCount={seriesCount}
+            value={otherLots ?? []}
+            onChange={lots =>
+              change({ otherLots: lots.length > 0 ? lots : undefined })
+            }
+          />
+        )}
     </View>
   );
 }

@@ -1,49 +1,28 @@
-import type { Purchase } from '@shooting/domain/gear/gear-records';
-import { getStock, withCountedStock } from '@shooting/domain/gear/lots';
-import { count } from '@shooting/domain/schemas/fields';
+import type {
+  Purchase,
+  StockCorrection
+} from '@shooting/domain/gear/gear-records';
+import { listCorrections } from '@shooting/domain/gear/stock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { z } from 'zod';
 import { IconButton } from '@/components/ui/button';
+import { DateField } from '@/components/ui/date-field';
 import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetForm } from '@/components/ui/sheet-form';
 import { TextField } from '@/components/ui/text-field';
+import { MomentField } from '@/features/gear/components/moment-field';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useStockCountForm } from '@/features/gear/hooks/use-stock-count-form';
 import { attempt } from '@/lib/actions';
-import { checkAgainst } from '@/lib/forms/form-check';
-import { readFields, fieldText } from '@/lib/forms/read-fields';
-import { useForm } from '@/lib/forms/use-form';
-import { withItem } from '@/lib/lists';
+import { replaceItem, reversed } from '@/lib/lists';
 import { useRecordWrites } from '@/lib/records/use-record-writes';
-import { useToday } from '@/lib/use-today';
-
-const countSchema = z.object({ counted: count });
 
 function StockCount({ lot, onClose }: { lot: Purchase; onClose: () => void }) {
-  const { t, index } = useGearText();
-  const today = useToday();
-  const writes = useRecordWrites('purchases');
-  const form = useForm({
-    initial: { counted: fieldText(Math.max(0, getStock(index, lot))) },
-    check: draft => {
-      const fields = readFields(draft);
-
-      return checkAgainst(
-        countSchema,
-        { counted: fields.whole('counted') },
-        fields.errors
-      );
-    },
-    async onSubmit({ counted }) {
-      await writes.change(lot.id, {
-        corrections: withCountedStock(index, lot, counted, today).corrections
-      });
-      onClose();
-    }
-  });
+  const { t, today } = useGearText();
+  const { form, sessions, time } = useStockCountForm(lot, onClose);
 
   return (
     <SheetForm form={form} onCancel={onClose}>
@@ -54,20 +33,28 @@ function StockCount({ lot, onClose }: { lot: Purchase; onClose: () => void }) {
         selectTextOnFocus
         {...form.field('counted')}
       />
+      <DateField
+        label={t('word.date')}
+        min={lot.date}
+        max={today}
+        {...form.field('date')}
+        onChange={date => form.update({ date, time: undefined })}
+      />
+      <MomentField sessions={sessions} {...form.field('time')} value={time} />
     </SheetForm>
   );
 }
 
 export function StockSection({ lot }: { lot: Purchase }) {
-  const { t, format } = useGearText();
+  const { t, index, format } = useGearText();
   const writes = useRecordWrites('purchases');
   const [counting, setCounting] = useState(false);
   const close = () => setCounting(false);
-  const remove = (place: number) =>
+  const remove = (correction: StockCorrection) =>
     attempt(() =>
       writes.change(
         lot.id,
-        { corrections: withItem(lot.corrections, place) },
+        { corrections: replaceItem(lot.corrections, correction) },
         t('record.deleted')
       )
     );
@@ -77,22 +64,30 @@ export function StockSection({ lot }: { lot: Purchase }) {
       title={t('lot.corrections')}
       action={{ label: t('lot.count'), onPress: () => setCounting(true) }}
     >
-      <FoldedRows items={lot.corrections ?? []} empty={t('lot.noCorrections')}>
-        {({ date, rounds, counted }, place) => (
+      <FoldedRows
+        items={reversed(listCorrections(index, lot.id))}
+        empty={t('lot.noCorrections')}
+      >
+        {({ correction, difference }, place) => (
           <ListRow
             key={place}
-            title={format.signed(rounds)}
-            detail={[
-              format.day(date),
-              counted !== undefined &&
-                t('lot.wasCounted', { amount: format.number(counted) })
-            ]}
+            title={
+              correction.counted === undefined
+                ? t('lot.adjustment')
+                : t('lot.wasCounted', {
+                    amount: format.number(correction.counted)
+                  })
+            }
+            detail={format.day(correction.date)}
+            value={format.signed(difference)}
             trailing={
               <IconButton
                 icon={Trash}
                 tone="muted"
-                label={t('lot.removeCorrection', { date: format.day(date) })}
-                onPress={() => remove(place)}
+                label={t('lot.removeCorrection', {
+                  date: format.day(correction.date)
+                })}
+                onPress={() => remove(correction)}
               />
             }
           />

@@ -1,5 +1,6 @@
-import { getLotPrice, getStock } from '@shooting/domain/gear/lots';
+import { getLotPrice } from '@shooting/domain/gear/lots';
 import { isSameCalibre } from '@shooting/domain/gear/calibres';
+import { getStock } from '@shooting/domain/gear/stock';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import type { Choice } from '@/components/ui/choice.types';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
@@ -15,7 +16,7 @@ export function useAmmoChoices({
   ammoLotId,
   ammoProfileId
 }: SessionGear): Choice<string>[] {
-  const { t, index, counted, lotName, perRound } = useGearText();
+  const { t, index, today, counted, lotName, perRound } = useGearText();
   const calibre = index.firearms.get(firearmId ?? '')?.calibre;
   const chosenLot = index.purchases.get(ammoLotId ?? '');
   const misfit = (other: string) =>
@@ -30,16 +31,16 @@ export function useAmmoChoices({
       ammoLotId
     );
     const spent = lots
-      .filter(lot => getStock(index, lot) <= 0)
+      .filter(lot => getStock(index, lot, today) <= 0)
       .filter((lot, at) => at < EMPTY_LOTS_OFFERED || lot === chosenLot);
 
     return [
-      ...[...lots.filter(lot => getStock(index, lot) > 0), ...spent].map(
+      ...[...lots.filter(lot => getStock(index, lot, today) > 0), ...spent].map(
         lot => ({
           value: lot.id,
           label: lotName(lot),
           detail: joinFacts(
-            t('lot.left', counted(getStock(index, lot))),
+            t('lot.left', counted(getStock(index, lot, today))),
             perRound(getLotPrice(lot))
           )
         })

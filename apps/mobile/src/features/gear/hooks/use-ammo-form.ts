@@ -1,5 +1,7 @@
 import type { Ammo } from '@shooting/domain/gear/gear-records';
 import { ammoSchema } from '@shooting/domain/schemas/ammo.schema';
+import { useState } from 'react';
+import { usePriceCorrection } from '@/features/gear/hooks/use-price-correction';
 import { useFormat } from '@/lib/format/use-format';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { fieldText, readFields } from '@/lib/forms/read-fields';
@@ -15,6 +17,8 @@ export function useAmmoForm(
 ) {
   const format = useFormat();
   const writes = useRecordWrites('ammo');
+  const offerCorrection = usePriceCorrection();
+  const [opened] = useState(ammo);
   const initial = {
     name: ammo?.name ?? '',
     calibre: ammo?.calibre ?? '',
@@ -50,8 +54,15 @@ export function useAmmoForm(
 
       return checkAgainst(ammoSchema, candidate, errors);
     },
-    onSubmit: async value =>
-      onSaved({ ...value, id: await writes.save(ammo, value) })
+    async onSubmit(value) {
+      const id = await writes.save(ammo, value);
+
+      if (opened) {
+        await offerCorrection(opened, value.pricePerRound);
+      }
+
+      onSaved({ ...value, id });
+    }
   });
 
   return { ...form, velocityMs: read(form.draft).candidate.velocityMs };

@@ -4,7 +4,10 @@ import {
 } from '@shooting/domain/gear/gear-index';
 import type { GearRecords } from '@shooting/domain/gear/gear-records';
 import { buildGearUsage } from '@shooting/domain/gear/gear-usage';
-import { findExcesses, type Excess } from '@shooting/domain/licences/excess';
+import {
+  findExcesses,
+  type Excess
+} from '@shooting/domain/licences/quota-ledger';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';

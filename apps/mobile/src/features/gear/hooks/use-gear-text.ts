@@ -1,9 +1,12 @@
 import type { Purchase } from '@shooting/domain/gear/gear-records';
 import type { Clicks } from '@shooting/domain/gear/sight-log';
+import { toAsciiDigits } from '@shooting/domain/numbers/typed-number';
+import type { AmmoChoice } from '@shooting/domain/schemas/session-ammo.schema';
 import { useTranslation } from 'react-i18next';
 import { useGearIndex } from '@/features/gear/hooks/use-gear-index';
 import { joinFacts } from '@/lib/format/join-facts';
 import { useFormat } from '@/lib/format/use-format';
+import { useToday } from '@/lib/use-today';
 
 const PRICE_DIGITS = 4;
 
@@ -12,10 +15,15 @@ export function useGearText() {
   const { t } = useTranslation('gear');
   const format = useFormat();
   const index = useGearIndex();
+  const today = useToday();
 
   const counted = (count: number) => ({ count, amount: format.number(count) });
   const ammoName = (id: string) =>
     index.ammo.get(id)?.name ?? t('ammo.unknown');
+  const lotName = ({ ammoProfileId, lotNumber, date }: Purchase) =>
+    lotNumber
+      ? t('lot.named', { name: ammoName(ammoProfileId), number: lotNumber })
+      : joinFacts(ammoName(ammoProfileId), format.day(date));
   const price = (perRound: number) =>
     format.money(perRound * 100, PRICE_DIGITS);
 
@@ -23,10 +31,11 @@ export function useGearText() {
     t,
     format,
     index,
+    today,
     /** Options for a plural key that shows `amount`. */
     counted,
     ammoName,
-    currencySign: format.money(0, 0).replace(/[\d\s]/g, ''),
+    currencySign: toAsciiDigits(format.money(0, 0)).replace(/[\d\s]/g, ''),
     price,
     perRound: (perRound: number | undefined) =>
       perRound === undefined
@@ -34,10 +43,12 @@ export function useGearText() {
         : t('perRound', { price: price(perRound) }),
     firearmName: (id: string) =>
       index.firearms.get(id)?.name ?? t('firearm.unknown'),
-    lotName: ({ ammoProfileId, lotNumber, date }: Purchase) =>
-      lotNumber
-        ? t('lot.named', { name: ammoName(ammoProfileId), number: lotNumber })
-        : joinFacts(ammoName(ammoProfileId), format.day(date)),
+    lotName,
+    choiceName({ ammoLotId = '', ammoProfileId = '' }: AmmoChoice) {
+      const lot = index.purchases.get(ammoLotId);
+
+      return lot ? lotName(lot) : ammoName(ammoProfileId);
+    },
     clicks: ({ clicksH, clicksV }: Clicks) =>
       joinFacts(
         clicksH !== 0 &&

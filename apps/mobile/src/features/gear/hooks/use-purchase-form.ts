@@ -1,30 +1,36 @@
+import { isPellet } from '@shooting/domain/gear/calibres';
 import type { Purchase } from '@shooting/domain/gear/gear-records';
-import { getAllowance } from '@shooting/domain/licences/allowance';
-import { getExpiry } from '@shooting/domain/licences/expiry';
+import {
+  affectsLimits,
+  planCharge,
+  type PlannedPurchase
+} from '@shooting/domain/licences/allowance';
+import { buildQuotaLedger } from '@shooting/domain/licences/quota-ledger';
 import { purchaseSchema } from '@shooting/domain/schemas/purchase.schema';
 import { askToConfirm } from '@/components/ui/confirm.store';
+import { AT_RANGE } from '@/features/gear/gear.constants';
+import { stampEntry } from '@/features/gear/gear.repository';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import {
-  suggestedAmmoId,
-  suggestedFirearmId,
-  suggestedLicenceId,
-  suggestedQuantities,
-  suggestedTotalCents
+  findLastLot,
+  needsFirearm,
+  suggestAmmoId,
+  suggestFirearmId,
+  suggestLicenceId
 } from '@/features/gear/purchase-form.domain';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields, fieldText } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
 import { useAfterSave } from '@/lib/records/use-after-save';
 import { useRecordWrites } from '@/lib/records/use-record-writes';
-import { useToday } from '@/lib/use-today';
 
 export interface PurchaseStart {
   ammoId?: string;
   licenceId?: string;
 }
 
-/** In the three pickers undefined follows the suggestion, and null is a chosen "none". */
+/** Undefined follows the suggestion, and null is a chosen "none". */
 function toDraft(
   purchase: Purchase | undefined,
   start: PurchaseStart,
@@ -33,13 +39,16 @@ function toDraft(
   return {
     ammoProfileId: (purchase?.ammoProfileId ?? start.ammoId) as
       string | null | undefined,
-    licenceId: purchase ? (purchase.licenceId ?? null) : start.licenceId,
+    isReload: purchase && Boolean(purchase.isReload),
+    licenceId: purchase && (purchase.licenceId ?? null),
+    firearmId: purchase && (purchase.firearmId ?? null),
+    chargedTo: purchase?.isUsedAtRange ? AT_RANGE : purchase?.chargedTo,
     quantity: fieldText(purchase?.quantity),
     totalPriceCents: fieldText(purchase?.totalPriceCents, 100),
     date: purchase?.date ?? today,
-    firearmId: purchase && (purchase.firearmId ?? null),
     lotNumber: purchase?.lotNumber ?? '',
-    isUsedAtRange: purchase?.isUsedAtRange ?? false
+    shop: purchase?.shop ?? '',
+    recipe: purchase && (purchase.recipe ?? '')
   };
 }
 
@@ -47,24 +56,39 @@ export function usePurchaseForm(
   purchase: Purchase | undefined,
   start: PurchaseStart
 ) {
-  const { t, index, format } = useGearText();
+  const { t, index, today } = useGearText();
   const text = useLicenceText();
-  const today = useToday();
   const writes = useRecordWrites('purchases');
   const afterSave = useAfterSave('PurchaseDetail', purchase);
   const initial = toDraft(purchase, start, today);
+  const usualAmmoId = suggestAmmoId(
+    index,
+    [...index.ammo.values()],
+    start.licenceId
+  );
 
   function read(draft: typeof initial) {
-    const fields = readFields(draft);
-    const ammoProfileId = draft.ammoProfileId ?? suggestedAmmoId(index);
+    const ammoProfileId = draft.ammoProfileId ?? usualAmmoId;
+    const last = findLastLot(index, ammoProfileId);
+    const isPellets = isPellet(index.ammo.get(ammoProfileId ?? '')?.calibre);
+    const isReload = !isPellets && (draft.isReload ?? last?.isReload);
+    const recipe = draft.recipe ?? last?.recipe ?? '';
+    const fields = readFields({ ...draft, recipe });
+    const {
+      firearmId = suggestFirearmId(
+        index,
+        ammoProfileId,
+        draft.licenceId ?? start.licenceId
+      )
+    } = draft;
+    const {
+      licenceId: chosenId = start.licenceId ??
+        suggestLicenceId(index, ammoProfileId, draft)
+    } = draft;
+    // Pellets name no licence, but one that was saved stays until the user removes it.
     const licenceId =
-      draft.licenceId === undefined
-        ? suggestedLicenceId(index, ammoProfileId, draft.date)
-        : draft.licenceId;
-    const firearmId =
-      draft.firearmId === undefined
-        ? suggestedFirearmId(index, ammoProfileId)
-        : draft.firearmId;
+      isPellets && purchase?.ammoProfileId !== ammoProfileId ? null : chosenId;
+    const charge = isReload ? undefined : draft.chargedTo;
     const candidate = {
       ammoProfileId,
       licenceId: licenceId ?? undefined,
@@ -73,26 +97,41 @@ export function usePurchaseForm(
       totalPriceCents: fields.cents('totalPriceCents'),
       firearmId: firearmId ?? undefined,
       lotNumber: fields.text('lotNumber'),
-      isUsedAtRange: draft.isUsedAtRange || undefined
+      chargedTo: charge === AT_RANGE ? undefined : charge,
+      isUsedAtRange: charge === AT_RANGE || undefined,
+      isReload: isReload || undefined,
+      shop: isReload ? undefined : fields.text('shop'),
+      recipe: isReload ? fields.text('recipe') : undefined
     };
 
     return {
       candidate,
       licenceId,
+      isPellets,
+      recipe,
       errors: {
         ...fields.errors,
         licenceId:
-          licenceId === undefined ? t('purchase.chooseLicence') : undefined
+          licenceId === undefined ? t('purchase.chooseLicence') : undefined,
+        firearmId:
+          firearmId === undefined &&
+          needsFirearm(index, candidate, plan(candidate)?.charge)
+            ? t('purchase.chooseFirearm')
+            : undefined
       }
     };
   }
 
-  function allowanceOf(candidate: Partial<Purchase> & { date: string }) {
+  function plan(candidate: PlannedPurchase) {
     const licence = index.licences.get(candidate.licenceId ?? '');
 
     return (
       licence &&
-      getAllowance(index, licence, { ...candidate, id: purchase?.id })
+      planCharge(buildQuotaLedger(index, licence), {
+        ...candidate,
+        date: candidate.date || today,
+        id: purchase?.id
+      })
     );
   }
 
@@ -104,40 +143,42 @@ export function usePurchaseForm(
       return checkAgainst(purchaseSchema, candidate, errors);
     },
     async onSubmit(value) {
-      const allowance = allowanceOf(value);
-      const mayGoOn =
-        !allowance ||
-        value.quantity <= allowance.allowed ||
-        (await askToConfirm({
+      const {
+        allowance,
+        charge,
+        permits = []
+      } = (affectsLimits(purchase, value) && plan(value)) || {};
+      const isOver = allowance && value.quantity > allowance.allowed;
+
+      if (
+        isOver &&
+        !(await askToConfirm({
           ...text.excessWarning(allowance, value.quantity),
           confirmLabel: t('purchase.saveAnyway')
-        }));
-
-      if (mayGoOn) {
-        afterSave(await writes.save(purchase, value));
+        }))
+      ) {
+        return;
       }
+
+      afterSave(
+        await writes.save(purchase, {
+          ...value,
+          // The charge that was shown is kept. One over its limit stays free for a permit added later.
+          chargedTo: permits.length > 0 && !isOver ? charge : value.chargedTo,
+          enteredAt:
+            purchase?.date === value.date
+              ? purchase.enteredAt
+              : stampEntry([...index.purchases.values()])
+        })
+      );
     }
   });
-  const { candidate, licenceId } = read(form.draft);
-  const licence = index.licences.get(licenceId ?? '');
-  const allowance = allowanceOf(candidate) ?? null;
-  const { ammoProfileId, quantity = 0 } = candidate;
-  const usualCents = suggestedTotalCents(index, ammoProfileId, quantity);
+  const current = read(form.draft);
 
   return {
+    ...current,
     form,
-    candidate,
-    licenceId,
-    licence,
-    allowance,
-    quantities: suggestedQuantities(
-      index,
-      ammoProfileId,
-      allowance?.allowed
-    ).map(each => format.number(each)),
-    totals: usualCents ? [format.number(usualCents / 100, 2)] : [],
-    isExpired:
-      licence !== undefined &&
-      getExpiry(licence, candidate.date).state === 'expired'
+    licence: index.licences.get(current.licenceId ?? ''),
+    plan: plan(current.candidate)
   };
 }

@@ -1,6 +1,6 @@
 import type { Sight } from '@shooting/domain/gear/gear-records';
-import { nextSequence } from '@shooting/domain/gear/sight-log';
 import { sightSchema } from '@shooting/domain/schemas/sight.schema';
+import { stampEntry } from '@/features/gear/gear.repository';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields } from '@/lib/forms/read-fields';
@@ -45,11 +45,6 @@ export function useSightForm(
         clicksH: across && across * draft.signH,
         clicksV: upward && upward * draft.signV,
         isZero: draft.isZero || undefined,
-        sequence: entry
-          ? entry.sequence
-          : nextSequence(
-              index.sightsByFirearm.get(draft.firearmId ?? '') ?? []
-            ),
         note: fields.text('note')
       };
       const isEmpty =
@@ -62,7 +57,12 @@ export function useSightForm(
       });
     },
     async onSubmit(value) {
-      await writes.save(entry, value);
+      await writes.save(entry, {
+        ...value,
+        enteredAt: entry
+          ? entry.enteredAt
+          : stampEntry(index.sightsByFirearm.get(value.firearmId))
+      });
       navigation.goBack();
     }
   });

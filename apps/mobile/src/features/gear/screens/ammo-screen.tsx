@@ -1,6 +1,6 @@
 import { isInUse } from '@shooting/domain/gear/gear-index';
 import type { Ammo } from '@shooting/domain/gear/gear-records';
-import { countRoundsHeld } from '@shooting/domain/gear/lots';
+import { countRoundsHeld } from '@shooting/domain/gear/stock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { DetailGate } from '@/components/records/record-gate';
@@ -20,7 +20,7 @@ import { useRecordMenu } from '@/lib/records/use-record-menu';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 function AmmoDetail({ ammo }: { ammo: Ammo }) {
-  const { t, index, format, price } = useGearText();
+  const { t, index, today, format, price } = useGearText();
   const navigation = useAppNavigation();
   const menu = useRecordMenu('ammo', ammo, isInUse(index, 'ammo', ammo.id));
   const { id, velocityMs, pricePerRound } = ammo;
@@ -61,7 +61,7 @@ function AmmoDetail({ ammo }: { ammo: Ammo }) {
           },
           {
             label: t('lot.stock'),
-            value: format.number(countRoundsHeld(index, lots))
+            value: format.number(countRoundsHeld(index, lots, today))
           }
         ]}
       />

@@ -8,11 +8,9 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { TextField } from '@/components/ui/text-field';
 import { FirearmFields } from '@/features/gear/components/firearm-fields';
-import { LicenceSelect } from '@/features/gear/components/licence-select';
+import { RuleLink } from '@/features/gear/components/rule-link';
 import { CLICK_UNITS } from '@/features/gear/gear.constants';
 import { useFirearmForm } from '@/features/gear/hooks/use-firearm-form';
-import { useLicences } from '@/features/gear/hooks/use-licences';
-import { filterPickable, findSole } from '@/lib/lists';
 import { useAfterSave } from '@/lib/records/use-after-save';
 import { useToday } from '@/lib/use-today';
 
@@ -21,17 +19,31 @@ const UNITS = ['mm', 'moa', 'mrad'] as const;
 function FirearmForm({ firearm }: { firearm: Firearm | undefined }) {
   const { t } = useTranslation('gear');
   const today = useToday();
-  const form = useFirearmForm(
-    firearm,
-    useAfterSave('FirearmDetail', firearm),
-    findSole(filterPickable(useLicences()))?.id
-  );
+  const form = useFirearmForm(firearm, useAfterSave('FirearmDetail', firearm));
   const { unit, openingRoundCount, openingCountDate } = form.draft;
 
   return (
     <FormScreen title={firearm && t('firearm.edit')} form={form}>
       <FirearmFields form={form} />
-      <LicenceSelect {...form.field('licenceId')} value={form.licenceId} />
+      <TextField
+        label={t('firearm.serial')}
+        optional
+        autoCorrect={false}
+        autoCapitalize="characters"
+        {...form.field('serialNumber')}
+      />
+      {(form.showsLicence || Boolean(firearm?.guiaNumber)) && (
+        <>
+          <TextField
+            label={t('firearm.guia')}
+            optional
+            autoCorrect={false}
+            autoCapitalize="characters"
+            {...form.field('guiaNumber')}
+          />
+          <RuleLink id="guia" />
+        </>
+      )}
       <DateField
         label={t('firearm.purchaseDate')}
         optional

@@ -4,6 +4,7 @@ import { getFiringHistory } from '@shooting/domain/gear/gear-usage';
 import { getRoundCount } from '@shooting/domain/gear/round-count';
 import type { ClickValue } from '@shooting/domain/schemas/firearm.schema';
 import { sumBy } from 'es-toolkit/math';
+import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { DetailGate } from '@/components/records/record-gate';
@@ -15,6 +16,7 @@ import { RowGroup, ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { StatTiles } from '@/components/ui/stat-tiles';
+import { DocumentRow } from '@/features/gear/components/document-row';
 import { LicenceRow } from '@/features/gear/components/licence-row';
 import { LotComparisonSection } from '@/features/gear/components/lot-comparison-section';
 import { MaintenanceRow } from '@/features/gear/components/maintenance-row';
@@ -23,6 +25,7 @@ import { ServiceIntervalsSection } from '@/features/gear/components/service-inte
 import { SightLogSection } from '@/features/gear/components/sight-log-section';
 import { CLICK_UNITS } from '@/features/gear/gear.constants';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
+import { useDocuments } from '@/features/gear/hooks/use-licences';
 import { joinFacts } from '@/lib/format/join-facts';
 import { reversed } from '@/lib/lists';
 import { useRecordMenu } from '@/lib/records/use-record-menu';
@@ -31,10 +34,13 @@ import { useAppNavigation } from '@/lib/use-app-navigation';
 function FirearmDetail({ firearm }: { firearm: Firearm }) {
   const { t, index, format } = useGearText();
   const navigation = useAppNavigation();
+  const documents = useDocuments().filter(
+    each => each.firearmId === firearm.id
+  );
   const menu = useRecordMenu(
     'firearms',
     firearm,
-    isInUse(index, 'firearms', firearm.id)
+    documents.length > 0 || isInUse(index, 'firearms', firearm.id)
   );
   const { id, clickValue, purchaseDate } = firearm;
   const history = getFiringHistory(index.usage, id);
@@ -63,6 +69,12 @@ function FirearmDetail({ firearm }: { firearm: Firearm }) {
             label: t('assign.toSessions'),
             icon: ListChecks,
             onPress: () => navigation.navigate('AssignGear', { firearmId: id })
+          },
+          {
+            label: t('firearm.addDocument'),
+            icon: FileText,
+            onPress: () =>
+              navigation.navigate('DocumentForm', { firearmId: id })
           },
           ...menu
         ]}
@@ -95,6 +107,15 @@ function FirearmDetail({ firearm }: { firearm: Firearm }) {
       />
       <RowGroup>
         {licence && <LicenceRow licence={licence} />}
+        {documents.map(each => (
+          <DocumentRow key={each.id} document={each} />
+        ))}
+        {firearm.serialNumber ? (
+          <ListRow title={t('firearm.serial')} value={firearm.serialNumber} />
+        ) : null}
+        {firearm.guiaNumber ? (
+          <ListRow title={t('firearm.guia')} value={firearm.guiaNumber} />
+        ) : null}
         <ListRow
           title={t('click.title')}
           value={clickValue ? clickText(clickValue) : t('click.unset')}

@@ -5,6 +5,7 @@ import { DateField } from '@/components/ui/date-field';
 import { SuggestField } from '@/components/ui/suggest-field';
 import { TextField } from '@/components/ui/text-field';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
+import { MomentField } from '@/features/gear/components/moment-field';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useMaintenanceForm } from '@/features/gear/hooks/use-maintenance-form';
 import { useServiceKinds } from '@/features/gear/hooks/use-service-kinds';
@@ -24,7 +25,7 @@ function MaintenanceForm({
 }) {
   const { t, currencySign } = useGearText();
   const today = useToday();
-  const { form, roundsText } = useMaintenanceForm(entry, start);
+  const { form, roundsText, sessions, time } = useMaintenanceForm(entry, start);
   const kinds = useServiceKinds(form.draft.firearmId);
 
   return (
@@ -33,13 +34,23 @@ function MaintenanceForm({
       form={form}
       deletes={entry && { kind: 'maintenance', id: entry.id }}
     >
-      <FirearmSelect label={t('firearm.one')} {...form.field('firearmId')} />
+      <FirearmSelect
+        label={t('firearm.one')}
+        {...form.field('firearmId')}
+        onChange={firearmId => form.update({ firearmId, time: undefined })}
+      />
       <SuggestField
         label={t('service.kind')}
         suggestions={kinds}
         {...form.field('kind')}
       />
-      <DateField label={t('word.date')} max={today} {...form.field('date')} />
+      <DateField
+        label={t('word.date')}
+        max={today}
+        {...form.field('date')}
+        onChange={date => form.update({ date, time: undefined })}
+      />
+      <MomentField sessions={sessions} {...form.field('time')} value={time} />
       <TextField
         label={t('service.atRoundCount')}
         optional

@@ -4,21 +4,28 @@ import { View } from 'react-native';
 import { FormScreen } from '@/components/records/form-screen';
 import { FormGate } from '@/components/records/record-gate';
 import { DateField } from '@/components/ui/date-field';
-import { RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Segments } from '@/components/ui/segments';
 import { SuggestField } from '@/components/ui/suggest-field';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 import { AllowanceNotice } from '@/features/gear/components/allowance-notice';
 import { AmmoSelect } from '@/features/gear/components/ammo-select';
+import { ChargeField } from '@/features/gear/components/charge-field';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
 import { LicenceSelect } from '@/features/gear/components/licence-select';
+import { RuleLink } from '@/features/gear/components/rule-link';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import {
   usePurchaseForm,
   type PurchaseStart
 } from '@/features/gear/hooks/use-purchase-form';
+import {
+  hasFirearmLimits,
+  suggestQuantities,
+  suggestShops,
+  suggestTotalCents
+} from '@/features/gear/purchase-form.domain';
 import { filterPickable, listByName } from '@/lib/lists';
 
 function PurchaseForm({
@@ -28,33 +35,37 @@ function PurchaseForm({
   purchase: Purchase | undefined;
   start: PurchaseStart;
 }) {
-  const { t, index, currencySign, perRound } = useGearText();
+  const { t, index, format, currencySign, perRound } = useGearText();
   const text = useLicenceText();
+  const { form, candidate, licenceId, licence, plan, isPellets, recipe } =
+    usePurchaseForm(purchase, start);
   const {
-    form,
-    candidate,
-    licenceId,
-    licence,
-    allowance,
-    isExpired,
-    quantities,
-    totals
-  } = usePurchaseForm(purchase, start);
-  const { ammoProfileId, quantity = 0, totalPriceCents } = candidate;
+    ammoProfileId,
+    quantity = 0,
+    totalPriceCents,
+    isReload = false
+  } = candidate;
   const profiles = filterPickable(listByName(index.ammo), ammoProfileId);
+  const usualCents = suggestTotalCents(index, ammoProfileId, quantity);
   // Where the firearm decides the allowance, it is asked for above it.
-  const decidesByFirearm = licence?.extraLimits?.some(limit => limit.firearmId);
+  const decidesByFirearm = hasFirearmLimits(licence);
   const firearmField = (
     <FirearmSelect
       {...form.field('firearmId')}
       value={candidate.firearmId ?? null}
-      label={t('purchase.forFirearm')}
+      label={t(isReload ? 'reload.forFirearm' : 'purchase.forFirearm')}
       noneLabel={t('purchase.anyFirearm')}
+      licenceId={licence?.id}
     />
   );
 
   return (
-    <FormScreen title={purchase && t('purchase.edit')} form={form}>
+    <FormScreen
+      title={t(
+        `${isReload ? 'reload' : 'purchase'}.${purchase ? 'edit' : 'add'}`
+      )}
+      form={form}
+    >
       <AmmoSelect
         {...form.field('ammoProfileId')}
         value={ammoProfileId}
@@ -66,13 +77,26 @@ function PurchaseForm({
         }))}
         onAdd={ammo => form.update({ ammoProfileId: ammo.id })}
       />
-      <LicenceSelect
-        {...form.field('licenceId')}
-        value={licenceId}
-        noneDetail={t('purchase.noLicenceHint')}
-      />
+      {ammoProfileId !== undefined && !isPellets && (
+        <Segments
+          label={t('reload.origin')}
+          options={[
+            { value: false, label: t('reload.bought') },
+            { value: true, label: t('reload.made') }
+          ]}
+          {...form.field('isReload')}
+          value={isReload}
+        />
+      )}
+      {(!isPellets || licence) && (
+        <LicenceSelect
+          {...form.field('licenceId')}
+          value={licenceId}
+          noneDetail={t('purchase.noLicenceHint')}
+        />
+      )}
       {decidesByFirearm && firearmField}
-      {licence && isExpired && (
+      {licence && licence.expiryDate < candidate.date && (
         <Notice
           tone="danger"
           title={text.t('expiry.expired')}
@@ -80,23 +104,33 @@ function PurchaseForm({
         />
       )}
       <View className="gap-3">
-        {licence && !candidate.isUsedAtRange && (
+        {plan && !isReload && (
+          <ChargeField
+            plan={plan}
+            onChange={chargedTo => form.update({ chargedTo })}
+          />
+        )}
+        {licence && plan && (plan.charge ?? plan.allowance) && (
           <AllowanceNotice
             licence={licence}
-            allowance={allowance}
+            allowance={plan.allowance}
             quantity={quantity}
           />
         )}
         <SuggestField
-          suggestions={quantities}
+          suggestions={suggestQuantities(
+            index,
+            ammoProfileId,
+            plan?.allowance?.allowed
+          ).map(each => format.number(each))}
           label={t('purchase.quantity')}
           inputMode="numeric"
           {...form.field('quantity')}
         />
       </View>
       <SuggestField
-        suggestions={totals}
-        label={t('purchase.total')}
+        suggestions={usualCents ? [format.number(usualCents / 100, 2)] : []}
+        label={t(isReload ? 'reload.cost' : 'purchase.total')}
         hint={
           quantity > 0
             ? perRound(getLotPrice({ quantity, totalPriceCents }))
@@ -108,7 +142,7 @@ function PurchaseForm({
         {...form.field('totalPriceCents')}
       />
       <DateField label={t('word.date')} {...form.field('date')} />
-      {!decidesByFirearm && firearmField}
+      {!decidesByFirearm && !isPellets && firearmField}
       <TextField
         label={t('lot.number')}
         optional
@@ -116,13 +150,26 @@ function PurchaseForm({
         autoCapitalize="characters"
         {...form.field('lotNumber')}
       />
-      <RowGroup>
-        <SwitchRow
-          label={t('purchase.atRange')}
-          detail={t('purchase.atRangeHint')}
-          {...form.field('isUsedAtRange')}
+      {isReload ? (
+        <>
+          <TextField
+            label={t('reload.recipe')}
+            hint={t('reload.recipeHint')}
+            optional
+            multiline
+            {...form.field('recipe')}
+            value={recipe}
+          />
+          <RuleLink id="reloading" />
+        </>
+      ) : (
+        <SuggestField
+          suggestions={suggestShops(index)}
+          label={t('purchase.shop')}
+          optional
+          {...form.field('shop')}
         />
-      </RowGroup>
+      )}
     </FormScreen>
   );
 }

@@ -1,10 +1,8 @@
 import { isInUse } from '@shooting/domain/gear/gear-index';
 import type { Purchase } from '@shooting/domain/gear/gear-records';
-import {
-  countFiredFromLot,
-  getLotPrice,
-  getStock
-} from '@shooting/domain/gear/lots';
+import { getLotPrice } from '@shooting/domain/gear/lots';
+import { countFiredFromLot, getStock } from '@shooting/domain/gear/stock';
+import { buildQuotaLedger } from '@shooting/domain/licences/quota-ledger';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { DetailGate } from '@/components/records/record-gate';
@@ -23,12 +21,21 @@ import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 import { joinFacts } from '@/lib/format/join-facts';
 import { useRecordMenu } from '@/lib/records/use-record-menu';
-import { useAppNavigation } from '@/lib/use-app-navigation';
+import { useAppNavigation, useHeaderTitle } from '@/lib/use-app-navigation';
 
 function PurchaseDetail({ lot }: { lot: Purchase }) {
-  const { t, index, format, counted, ammoName, lotName, firearmName, price } =
-    useGearText();
-  const { limitName } = useLicenceText();
+  const {
+    t,
+    index,
+    today,
+    format,
+    counted,
+    ammoName,
+    lotName,
+    firearmName,
+    price
+  } = useGearText();
+  const { limitName, chargeName } = useLicenceText();
   const navigation = useAppNavigation();
   const menu = useRecordMenu(
     'purchases',
@@ -38,9 +45,11 @@ function PurchaseDetail({ lot }: { lot: Purchase }) {
   const excess = useExcesses().get(lot.id);
   const { id, ammoProfileId, firearmId, totalPriceCents } = lot;
   const licence = index.licences.get(lot.licenceId ?? '');
-  const stock = getStock(index, lot);
+  const stock = getStock(index, lot, today);
   const each = getLotPrice(lot);
   const name = lot.lotNumber ? lotName(lot) : ammoName(ammoProfileId);
+
+  useHeaderTitle(t(lot.isReload ? 'reload.one' : 'purchase.one'));
 
   return (
     <Screen>
@@ -69,7 +78,10 @@ function PurchaseDetail({ lot }: { lot: Purchase }) {
       >
         <BadgeRow
           isArchived={lot.isArchived}
-          badges={[lot.isUsedAtRange && { label: t('purchase.atRange') }]}
+          badges={[
+            lot.date > today && { label: t('lot.future') },
+            lot.isUsedAtRange && { label: t('purchase.atRange') }
+          ]}
         />
       </DetailHeading>
       {excess !== undefined && (
@@ -107,7 +119,7 @@ function PurchaseDetail({ lot }: { lot: Purchase }) {
           }
         />
         <ListRow
-          title={t('purchase.total')}
+          title={t(lot.isReload ? 'reload.cost' : 'purchase.total')}
           value={
             totalPriceCents === undefined
               ? t('word.unknown')
@@ -116,20 +128,34 @@ function PurchaseDetail({ lot }: { lot: Purchase }) {
         />
         {firearmId !== undefined && (
           <ListRow
-            title={t('purchase.forFirearm')}
+            title={t(
+              lot.isReload ? 'reload.forFirearm' : 'purchase.forFirearm'
+            )}
             value={firearmName(firearmId)}
           />
         )}
-        {licence ? (
-          <LicenceRow licence={licence} />
-        ) : (
+        {lot.shop ? (
+          <ListRow title={t('purchase.shop')} value={lot.shop} />
+        ) : null}
+        {lot.recipe ? (
+          <ListRow title={t('reload.recipe')} detail={lot.recipe} />
+        ) : null}
+        {licence && !lot.isReload && (
+          <ListRow
+            testID="charged-to"
+            title={t('purchase.chargedTo')}
+            value={chargeName(buildQuotaLedger(index, licence), id)}
+          />
+        )}
+        {licence && <LicenceRow licence={licence} />}
+        {!licence && index.licences.size > 0 && (
           <ListRow
             title={t('licence')}
             value={t(lot.licenceId ? 'word.unknown' : 'purchase.noLicence')}
           />
         )}
       </RowGroup>
-      <StockSection lot={lot} />
+      {lot.date <= today && <StockSection lot={lot} />}
       <LotComparisonSection isAlone includesLot={other => other.id === id} />
     </Screen>
   );

@@ -1,9 +1,10 @@
 import type { LimitStanding } from '@shooting/domain/licences/standings';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FoldedRows } from '@/components/ui/folded-rows';
 import { ListRow } from '@/components/ui/list-row';
@@ -14,12 +15,16 @@ import { reversed } from '@/lib/lists';
 /** A limit with the dates and purchases behind its figures, which unfold on request. */
 export function LimitCard({
   standing,
-  startsOpen
+  startsOpen,
+  onEdit,
+  children
 }: {
   standing: LimitStanding;
   startsOpen: boolean;
+  onEdit: () => void;
+  children?: ReactNode;
 }) {
-  const { t, format, counted } = useLicenceText();
+  const { t, format, counted, limitName } = useLicenceText();
   const [isOpen, setIsOpen] = useState(startsOpen);
   const { returns } = standing;
   const hasDetail = standing.counted.length > 0;
@@ -28,16 +33,27 @@ export function LimitCard({
     <View className="gap-3">
       <Card>
         <LimitMeter standing={standing} />
-        {hasDetail && (
-          <Button
-            variant="ghost"
-            aria-expanded={isOpen}
-            icon={isOpen ? ChevronUp : ChevronDown}
-            label={t(isOpen ? 'allowance.hide' : 'allowance.show')}
-            className="-my-2 -ml-2 self-start px-2"
-            onPress={() => setIsOpen(!isOpen)}
+        {children}
+        <View className="-mx-2 -my-3 flex-row items-center justify-between">
+          <View className="shrink">
+            {hasDetail && (
+              <Button
+                variant="ghost"
+                aria-expanded={isOpen}
+                icon={isOpen ? ChevronUp : ChevronDown}
+                label={t(isOpen ? 'allowance.hide' : 'allowance.show')}
+                className="px-2"
+                onPress={() => setIsOpen(!isOpen)}
+              />
+            )}
+          </View>
+          <IconButton
+            icon={Pencil}
+            tone="muted"
+            label={t('limit.edit', { limit: limitName(standing.limit) })}
+            onPress={onEdit}
           />
-        )}
+        </View>
       </Card>
       {hasDetail && isOpen && (
         <View className="mt-1 mb-3 gap-5">

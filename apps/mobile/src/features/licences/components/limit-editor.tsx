@@ -1,37 +1,38 @@
+import type { Licence } from '@shooting/domain/gear/gear-records';
 import type { Limit } from '@shooting/domain/schemas/licence.schema';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/components/ui/chip';
 import { CountFields } from '@/components/ui/count-fields';
-import { DateField } from '@/components/ui/date-field';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { SheetForm } from '@/components/ui/sheet-form';
-import { SideBySide } from '@/components/ui/side-by-side';
-import { SwitchRow } from '@/components/ui/switch-row';
-import { CalibreField, FirearmSelect } from '@/features/gear';
+import { RuleLink } from '@/features/gear';
+import { CalibreScopeFields } from '@/features/licences/components/calibre-scope-fields';
 import { useLimitForm } from '@/features/licences/hooks/use-limit-form';
+import { useLimitWrites } from '@/features/licences/hooks/use-limit-writes';
+import { attempt } from '@/lib/actions';
 
-const BASES = ['trailing', 'calendar-year', 'permit', 'stock'] as const;
+const BASES = ['calendar-year', 'trailing', 'stock'] as const;
 
 interface Props {
+  licence: Licence;
   limit: Limit | undefined;
-  /** With nothing, the limit is removed. */
-  onDone: (limit?: Limit) => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
-export function LimitEditor({ limit, onDone, onCancel }: Props) {
+export function LimitEditor({ licence, limit, onClose }: Props) {
   const { t } = useTranslation('licences');
-  const form = useLimitForm(limit, onDone);
-  const { basis, calibre } = form.draft;
+  const replace = useLimitWrites(licence);
+  const save = (next?: Limit) => replace(limit, next).then(onClose);
+  const { form, scopes } = useLimitForm(licence, limit, save);
+  const { basis } = form.draft;
 
   return (
     <SheetForm
       form={form}
-      saveLabel={t('action.done')}
-      onCancel={onCancel}
-      onDelete={limit && onDone}
+      onCancel={onClose}
+      onDelete={limit && (() => attempt(save))}
     >
-      <FieldFrame label={t('limit.countedBy')}>
+      <FieldFrame label={t('limit.countedBy')} className="gap-1">
         <ChipRow
           wrap
           label={t('limit.countedBy')}
@@ -40,6 +41,14 @@ export function LimitEditor({ limit, onDone, onCancel }: Props) {
             label: t(`limit.basis.${value}`)
           }))}
           {...form.field('basis')}
+        />
+      </FieldFrame>
+      <FieldFrame label={t('limit.appliesTo')} className="gap-1">
+        <ChipRow
+          wrap
+          label={t('limit.appliesTo')}
+          options={scopes}
+          {...form.field('scope')}
         />
       </FieldFrame>
       <CountFields
@@ -51,29 +60,11 @@ export function LimitEditor({ limit, onDone, onCancel }: Props) {
           }
         ]}
       />
-      {basis === 'permit' && (
-        <SideBySide stacks>
-          <DateField label={t('limit.from')} {...form.field('from')} />
-          <DateField label={t('limit.to')} {...form.field('to')} />
-        </SideBySide>
-      )}
-      <FirearmSelect
-        label={t('limit.firearm')}
-        noneLabel={t('limit.anyFirearm')}
-        {...form.field('firearmId')}
+      <RuleLink id={basis === 'stock' ? 'holding' : 'quota'} />
+      <CalibreScopeFields
+        calibre={form.field('calibre')}
+        excepts={form.field('exceptsCalibre')}
       />
-      <CalibreField
-        label={t('limit.calibre')}
-        optional
-        {...form.field('calibre')}
-      />
-      {calibre.trim() !== '' && (
-        <SwitchRow
-          label={t('limit.except')}
-          className="border-b-0 py-0"
-          {...form.field('exceptsCalibre')}
-        />
-      )}
     </SheetForm>
   );
 }

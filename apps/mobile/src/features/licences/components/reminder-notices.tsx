@@ -1,7 +1,9 @@
+import type { Deadline } from '@shooting/domain/licences/deadlines';
 import type { Reminder } from '@shooting/domain/licences/reminders';
 import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
-import { useLicenceText } from '@/features/gear';
+import { describeDeadline } from '@/features/licences/deadline.utils';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 interface Props {
@@ -10,27 +12,35 @@ interface Props {
 }
 
 export function ReminderNotices({ reminders, onDismiss }: Props) {
-  const { t, format } = useLicenceText();
+  const { t } = useTranslation('licences');
   const navigation = useAppNavigation();
 
-  return reminders.map(({ key, licence }) => (
-    <Notice
-      key={key}
-      tone="warning"
-      icon={Bell}
-      title={t('reminder.heading')}
-      message={t('reminder.body', {
-        class: licence.class,
-        date: format.day(licence.expiryDate)
-      })}
-      actions={[
-        {
-          label: t('renew'),
-          onPress: () =>
-            navigation.navigate('LicenceRenewal', { id: licence.id })
-        },
-        { label: t('action.dismiss'), onPress: () => onDismiss(key) }
-      ]}
-    />
-  ));
+  const open = (deadline: Deadline) =>
+    deadline.kind === 'document'
+      ? navigation.navigate('DocumentForm', { id: deadline.id })
+      : navigation.navigate(
+          deadline.kind === 'licence' ? 'LicenceRenewal' : 'LicenceDetail',
+          { id: deadline.licence.id }
+        );
+
+  return reminders.map(({ key, deadline }) => {
+    const { title, body } = describeDeadline(deadline);
+
+    return (
+      <Notice
+        key={key}
+        tone="warning"
+        icon={Bell}
+        title={title}
+        message={body}
+        actions={[
+          {
+            label: t(deadline.kind === 'licence' ? 'renew' : 'allowance.view'),
+            onPress: () => open(deadline)
+          },
+          { label: t('action.dismiss'), onPress: () => onDismiss(key) }
+        ]}
+      />
+    );
+  });
 }

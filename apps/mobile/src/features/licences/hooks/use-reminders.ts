@@ -9,6 +9,7 @@ import { useState, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Linking } from 'react-native';
 import { showSnack } from '@/components/ui/snackbar.store';
+import { useDeadlines } from '@/features/licences/hooks/use-deadlines';
 import {
   rebuildReminders,
   refreshReminderPermission,
@@ -21,13 +22,13 @@ import { subscribeToClock, useToday } from '@/lib/use-today';
 import { notifications } from '@/platform/notifications';
 import { useUserSettings } from '@/store/settings';
 import { useAccount } from '@/store/use-account';
-import { useLocalValue, useRecords } from '@/store/use-records';
+import { useLocalValue } from '@/store/use-records';
 
 /** Rebuilds the reminders on sign-in, on each return to the app, and when anything that they say changes. */
 export function useReminderScheduling(): void {
   const { t } = useTranslation('licences');
   const { store, user } = useAccount();
-  const licences = useRecords('licences');
+  const deadlines = useDeadlines();
   const leadDays = useUserSettings().reminderLeadDays;
   const permission = useReminderPermission();
   const today = useToday();
@@ -48,11 +49,11 @@ export function useReminderScheduling(): void {
     return () => subscription.remove();
   }, []);
 
-  // On a new phone the licences arrive by sync, so no form has asked.
+  // On a new phone the papers arrive by sync, so no form has asked.
   const mustAsk =
     notifications.canSchedule &&
     permission === 'undetermined' &&
-    licences.length > 0;
+    deadlines.length > 0;
 
   useEffect(() => {
     if (mustAsk) {
@@ -67,7 +68,7 @@ export function useReminderScheduling(): void {
       rebuildReminders({
         store,
         userId,
-        licences: permission === 'granted' ? licences : [],
+        deadlines: permission === 'granted' ? deadlines : [],
         leadDays,
         isStale: () => isStale
       }).catch((error: unknown) => {
@@ -81,12 +82,12 @@ export function useReminderScheduling(): void {
     return () => {
       isStale = true;
     };
-  }, [store, userId, licences, leadDays, permission, today, returns, t]);
+  }, [store, userId, deadlines, leadDays, permission, today, returns, t]);
 }
 
 /** The reminders that wait in the app because the device cannot notify. */
 export function useInAppReminders() {
-  const licences = useRecords('licences');
+  const deadlines = useDeadlines();
   const leadDays = useUserSettings().reminderLeadDays;
   const permission = useReminderPermission();
   const today = useToday();
@@ -95,7 +96,7 @@ export function useInAppReminders() {
 
   return {
     reminders: isOff
-      ? listUnseenReminders(licences, leadDays, seen, today)
+      ? listUnseenReminders(deadlines, leadDays, seen, today)
       : [],
     dismiss: (key: string) => attempt(() => setSeen([...seen, key])),
     /** Present where the user could let the system remind them. */
@@ -121,11 +122,13 @@ export function useLicenceReminders(licence: Licence) {
     Math.max(0, ...Object.values(marksKeptAfter(marks, Date.now())))
   );
 
-  return listReminders(licence, leadDays).map(reminder => {
-    const isSent = (marks[reminder.key] ?? Infinity) <= lastFiredAt;
-    const ahead = isGranted ? 'scheduled' : 'inApp';
-    const unsent = reminder.date < today ? 'passed' : ahead;
+  return listReminders({ ...licence, kind: 'licence', licence }, leadDays).map(
+    reminder => {
+      const isSent = (marks[reminder.key] ?? Infinity) <= lastFiredAt;
+      const ahead = isGranted ? 'scheduled' : 'inApp';
+      const unsent = reminder.date < today ? 'passed' : ahead;
 
-    return { ...reminder, state: isSent ? 'sent' : unsent } as const;
-  });
+      return { ...reminder, state: isSent ? 'sent' : unsent } as const;
+    }
+  );
 }

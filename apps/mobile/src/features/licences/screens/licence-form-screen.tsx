@@ -1,8 +1,12 @@
 import type { Licence } from '@shooting/domain/gear/gear-records';
-import { LICENCE_CLASSES } from '@shooting/domain/schemas/licence.schema';
+import {
+  F_GRADES,
+  LICENCE_CLASSES
+} from '@shooting/domain/schemas/licence.schema';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/records/form-screen';
 import { FormGate } from '@/components/records/record-gate';
+import { ChipRow } from '@/components/ui/chip';
 import { CountFields } from '@/components/ui/count-fields';
 import { DateField } from '@/components/ui/date-field';
 import { FieldFrame } from '@/components/ui/field-frame';
@@ -10,8 +14,10 @@ import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { ExtraLimitsField } from '@/features/licences/components/extra-limits-field';
+import { RuleLink } from '@/features/gear';
 import { useLicenceForm } from '@/features/licences/hooks/use-licence-form';
+
+const RULE_IDS = { F: 'licence-f', E: 'licence-e', D: 'licence-d' } as const;
 
 function LicenceForm({
   licence,
@@ -22,6 +28,8 @@ function LicenceForm({
 }) {
   const { t } = useTranslation('licences');
   const form = useLicenceForm(licence, isRenewal);
+  const { grade } = form.draft;
+  const isF = form.draft.class === 'F';
 
   return (
     <FormScreen
@@ -47,7 +55,44 @@ function LicenceForm({
       />
       <DateField label={t('issueDate')} {...form.field('issueDate')} />
       <DateField label={t('expiryDate')} {...form.field('expiryDate')} />
-      {!isRenewal && (
+      {isF && (
+        <FieldFrame label={t('grade.label')} optional className="gap-1">
+          <ChipRow
+            wrap
+            label={t('grade.label')}
+            options={F_GRADES.map(value => ({
+              value,
+              label: t(`grade.class${value}`)
+            }))}
+            value={grade}
+            onChange={chosen =>
+              form.update({ grade: chosen === grade ? null : chosen })
+            }
+          />
+        </FieldFrame>
+      )}
+      <TextField
+        label={t('maxFirearms')}
+        optional
+        inputMode="numeric"
+        {...form.field('maxFirearms')}
+      />
+      <RuleLink id={RULE_IDS[form.draft.class]} />
+      {isF && !isRenewal && (
+        <>
+          <TextField
+            label={t('activity.months')}
+            hint={t('activity.monthsHint')}
+            optional
+            inputMode="numeric"
+            {...form.field('activityMonths')}
+          />
+          <RuleLink id="yearly-activity" />
+        </>
+      )}
+      {isRenewal ? (
+        <RuleLink id="renewal" />
+      ) : (
         <Section title={t('limit.title')} className="mt-3">
           <Text variant="small" tone="muted">
             {t('limit.hint')}
@@ -61,7 +106,7 @@ function LicenceForm({
               { label: t('limit.period'), ...form.field('limitPeriodDays') }
             ]}
           />
-          <ExtraLimitsField {...form.field('extraLimits')} />
+          <RuleLink id="quota" />
         </Section>
       )}
     </FormScreen>

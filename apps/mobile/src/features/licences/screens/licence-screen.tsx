@@ -1,5 +1,6 @@
 import { isInUse } from '@shooting/domain/gear/gear-index';
 import type { Licence } from '@shooting/domain/gear/gear-records';
+import { buildQuotaLedger } from '@shooting/domain/licences/quota-ledger';
 import { listLimitStandings } from '@shooting/domain/licences/standings';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -10,14 +11,16 @@ import { HeaderMenu } from '@/components/ui/action-sheet';
 import { BadgeRow } from '@/components/ui/badge-row';
 import { Button } from '@/components/ui/button';
 import { DetailHeading } from '@/components/ui/detail-heading';
-import { EmptyHint } from '@/components/ui/empty-hint';
 import { FoldedRows } from '@/components/ui/folded-rows';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { FirearmRow, useLicenceText } from '@/features/gear';
-import { LimitCard } from '@/features/licences/components/limit-card';
+import { ActivityRow } from '@/features/licences/components/activity-row';
+import { LimitsSection } from '@/features/licences/components/limits-section';
+import { PermitsSection } from '@/features/licences/components/permits-section';
 import { useLicenceReminders } from '@/features/licences/hooks/use-reminders';
 import { shareStatement } from '@/features/licences/statement.service';
 import { attempt } from '@/lib/actions';
@@ -33,6 +36,8 @@ function LicenceDetail({ licence }: { licence: Licence }) {
     format,
     today,
     className,
+    capacity,
+    chargeName,
     fullName,
     expiry,
     expiredWarning
@@ -46,7 +51,9 @@ function LicenceDetail({ licence }: { licence: Licence }) {
   const reminders = useLicenceReminders(licence);
   const { id } = licence;
   const { state, badge, date } = expiry(licence);
-  const standings = listLimitStandings(index, licence, today);
+  const ledger = buildQuotaLedger(index, licence);
+  const standings = listLimitStandings(ledger, today);
+  const held = capacity(licence);
   const firearms = listByName(index.firearms).filter(
     firearm => firearm.licenceId === id
   );
@@ -79,7 +86,8 @@ function LicenceDetail({ licence }: { licence: Licence }) {
           t('issued', { date: format.day(licence.issueDate) })
         )}
       >
-        <BadgeRow isArchived={licence.isArchived} />
+        {held.text !== '' && <Text weight="medium">{held.text}</Text>}
+        <BadgeRow isArchived={licence.isArchived} badges={[held.badge]} />
       </DetailHeading>
       <Notice
         testID="licence-state"
@@ -88,28 +96,21 @@ function LicenceDetail({ licence }: { licence: Licence }) {
         message={state === 'expired' ? expiredWarning(licence) : date}
         actions={state === 'expiring' ? [renew] : []}
       />
-      <Section
-        title={t('limit.title')}
-        action={{
-          label: t(standings.length > 0 ? 'action.edit' : 'limit.set'),
-          onPress: edit
-        }}
-      >
-        {standings.map((standing, place) => (
-          <LimitCard
-            key={place}
-            standing={standing}
-            startsOpen={standings.length === 1}
-          />
-        ))}
-        {standings.length === 0 && <EmptyHint message={t('limit.none')} />}
-      </Section>
+      {licence.class === 'F' && !licence.isArchived && (
+        <RowGroup>
+          <ActivityRow licence={licence} onPress={edit} />
+        </RowGroup>
+      )}
+      <LimitsSection licence={licence} standings={standings} />
+      <PermitsSection licence={licence} standings={standings} />
       {index.purchasesByLicence.has(id) && (
         <Button
           variant="secondary"
           icon={Share}
           label={t('statement.export')}
-          onPress={() => attempt(() => shareStatement(index, licence))}
+          onPress={() =>
+            attempt(() => shareStatement(ledger, licence, chargeName))
+          }
         />
       )}
       {!licence.isArchived && (

@@ -1,4 +1,5 @@
 import { groupOf } from '@shooting/domain/analysis/group';
+import { getNextEntryTime } from '@shooting/domain/gear/gear-records';
 import { sightCorrection } from '@shooting/domain/sights/correction';
 import { useTranslation } from 'react-i18next';
 import type { ScanSession } from '@/features/scan/hooks/use-scan-session';
@@ -76,7 +77,8 @@ export function useSightCorrection({
               await store.save('sights', newId(), {
                 ...clicks,
                 firearmId,
-                date: today
+                date: today,
+                enteredAt: getNextEntryTime(store.list('sights'), Date.now())
               });
               markSightsMoved();
             })
