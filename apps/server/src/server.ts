@@ -2,6 +2,7 @@ import { LIMITS } from '@shooting/domain/limits';
 import { refusal } from '@shooting/sync/service/api-error';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
+import { startControlServer } from './control/control-server';
 import { openDatabase } from './database/open-database';
 import { PRUNE_EVERY_MS, pruneExpired } from './housekeeping';
 import { api } from './http/api';
@@ -18,15 +19,12 @@ export interface ServerOptions extends Partial<ServerSettings> {
   logStream?: LogStream;
 }
 
-interface BuiltApp {
+export interface RunningServer {
+  url: string;
   app: FastifyInstance;
   context: ServerContext;
   /** Finishes the requests under way, then closes the database. */
   close(): Promise<void>;
-}
-
-export interface RunningServer extends BuiltApp {
-  url: string;
 }
 
 /** Long enough for a full batch on a weak signal. */
@@ -41,15 +39,15 @@ function endConnectionsOnClose(app: FastifyInstance): void {
   });
 }
 
-async function buildApp({
+export async function startServer({
   now = Date.now,
   logStream,
   ...given
-}: ServerOptions): Promise<BuiltApp> {
+}: ServerOptions): Promise<RunningServer> {
   const settings = withDefaults(given);
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
-    bodyLimit: LIMITS.requestBytes,
+    bodyLimit: LIMITS.publicRequestBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy,
     frameworkErrors: sendError,
@@ -58,45 +56,42 @@ async function buildApp({
   });
   const report = (error: unknown) =>
     app.log.error({ err: error }, 'background work failed');
-  const secretKey = await loadSecretKey(settings);
   const database = await openDatabase(settings, report);
 
-  await upgradeAccounts(database.db);
-
-  const context = { settings, db: database.db, now, secretKey };
-  const stopPruning = repeat(
-    PRUNE_EVERY_MS,
-    () => pruneExpired(context),
-    report
-  );
-
-  // Added first, so it runs after every feature's own hook.
-  app.addHook('onClose', async () => {
-    await stopPruning();
-    await database.close();
-  });
+  // Closing runs these hooks last to first, so the database outlasts all that use it.
+  app.addHook('onClose', database.close);
   endConnectionsOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw refusal('not_found');
   });
-  app.register(webRoutes, settings);
-  app.register(api, context);
-  await app.ready();
-
-  return { app, context, close: () => app.close() };
-}
-
-export async function startServer(
-  options: ServerOptions
-): Promise<RunningServer> {
-  const built = await buildApp(options);
-  const { host, port } = built.context.settings;
 
   try {
-    return { ...built, url: await built.app.listen({ host, port }) };
+    await upgradeAccounts(database.untimedDb);
+
+    const secretKey = await loadSecretKey(settings, database.untimedDb);
+    const context = { settings, db: database.db, now, secretKey };
+
+    app.addHook(
+      'onClose',
+      repeat(PRUNE_EVERY_MS, () => pruneExpired(context), report)
+    );
+
+    if (database.folder) {
+      app.addHook(
+        'onClose',
+        await startControlServer(context, database.folder)
+      );
+    }
+
+    app.register(webRoutes, settings);
+    app.register(api, context);
+
+    const url = await app.listen({ host: settings.host, port: settings.port });
+
+    return { app, context, url, close: () => app.close() };
   } catch (error) {
-    await built.close();
+    await app.close();
     throw error;
   }
 }

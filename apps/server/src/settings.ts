@@ -27,6 +27,11 @@ const settingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address.')
     .optional(),
   databaseConnections: positive.default(10),
+  databaseTimeoutSeconds: positive.max(86_400).default(4),
+  maxAccountMb: positive.max(1_000_000).default(200),
+  backupPassphrase: z.string().optional(),
+  backupRecipients: z.string().optional(),
+  backupIdentityFile: z.string().optional(),
   secretKey: z
     .string()
     .regex(/^[\da-f]{64}$/i, 'Expected 64 hexadecimal digits.')
@@ -39,6 +44,10 @@ const settingsSchema = z.object({
       list =>
         list.split(',').every(entry => proxy.safeParse(entry.trim()).success),
       "Expected the proxy's addresses or ranges, such as loopback or 10.0.0.0/8."
+    )
+    .refine(
+      list => !/\/0\b/.test(list),
+      "A /0 range would let any caller claim any address and pass the rate limits. Name the proxy's own, such as loopback or 10.0.0.0/8."
     )
     .optional(),
   logLevel: z
@@ -65,7 +74,7 @@ const settingsSchema = z.object({
 
 export type ServerSettings = z.infer<typeof settingsSchema>;
 
-function variableOf(setting: PropertyKey | undefined): string {
+function toVariableName(setting: PropertyKey | undefined): string {
   return String(setting).replace(/[A-Z]/g, '_$&').toUpperCase();
 }
 
@@ -75,7 +84,7 @@ export function withDefaults(given: object): ServerSettings {
   if (error) {
     throw new SetupError(
       error.issues
-        .map(issue => `${variableOf(issue.path[0])}: ${issue.message}`)
+        .map(issue => `${toVariableName(issue.path[0])}: ${issue.message}`)
         .join('\n')
     );
   }
@@ -91,7 +100,7 @@ export function settingsFromEnvironment(
     Object.fromEntries(
       Object.keys(settingsSchema.shape).map(name => [
         name,
-        environment[variableOf(name)]?.trim() || undefined
+        environment[toVariableName(name)]?.trim() || undefined
       ])
     )
   );

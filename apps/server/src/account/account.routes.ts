@@ -1,18 +1,23 @@
+import { deviceListSchema } from '@shooting/sync/protocol/accounts';
 import {
   passwordChangeSchema,
   profileSchema,
+  recoveryCodeRequestSchema,
   settingsChangeSchema
 } from '@shooting/sync/service/account-requests';
 import { changeSettings } from '@shooting/sync/service/account-settings';
 import { refusal } from '@shooting/sync/service/api-error';
+import { recordParamsSchema } from '@shooting/sync/service/record-requests';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { changePassword, replaceRecoveryCode } from '../auth/credentials';
+import { listDevices } from '../auth/devices';
+import { signDeviceOut } from '../auth/grants';
 import { limitGuesses } from '../auth/rate-limits';
 import type { Routes } from '../context';
 import { recordsOf } from '../records/user-records';
 import { deleteAccount } from './delete-account';
-import { grantAnswerSchema, grantOf, profileOf } from './profile';
+import { grantAnswerSchema, describeGrant, readProfile } from './profile';
 
 const tags = ['account'];
 
@@ -26,7 +31,7 @@ export const accountRoutes: Routes = async (app, context) => {
         response: { 200: profileSchema }
       }
     },
-    ({ user }) => profileOf(context, user)
+    ({ user }) => readProfile(context, user)
   );
 
   app.patch(
@@ -42,7 +47,7 @@ export const accountRoutes: Routes = async (app, context) => {
     async ({ user, body }) => {
       await changeSettings(recordsOf(context, user), body, randomUUID);
 
-      return profileOf(context, user);
+      return readProfile(context, user);
     }
   );
 
@@ -65,6 +70,7 @@ export const accountRoutes: Routes = async (app, context) => {
   app.post(
     '/account/password',
     {
+      config: { hashesPassword: true },
       schema: {
         tags,
         summary: 'Change the password and sign other devices out',
@@ -72,32 +78,77 @@ export const accountRoutes: Routes = async (app, context) => {
         response: { 200: grantAnswerSchema }
       }
     },
-    async ({ user, body, ip }) => {
+    async ({ user, device, body, ip }) => {
       const signedIn = await limitGuesses(
         context,
         { account: user.email, secret: 'password', address: ip },
-        () => changePassword(context, user, body)
+        () => changePassword(context, user, body, device.name)
       );
 
       if (!signedIn) {
         throw refusal('wrong_password');
       }
 
-      return grantOf(context, signedIn);
+      return describeGrant(context, signedIn);
     }
   );
 
   app.post(
     '/account/recovery-code',
     {
+      config: { hashesPassword: true },
       schema: {
         tags,
         summary: 'Make a recovery code in place of the last one',
+        body: recoveryCodeRequestSchema,
         response: { 200: z.object({ recoveryCode: z.string() }) }
       }
     },
-    async ({ user }) => ({
-      recoveryCode: await replaceRecoveryCode(context, user)
+    async ({ user, body, ip }) => {
+      const recoveryCode = await limitGuesses(
+        context,
+        { account: user.email, secret: 'password', address: ip },
+        () => replaceRecoveryCode(context, user, body.password)
+      );
+
+      if (!recoveryCode) {
+        throw refusal('wrong_password');
+      }
+
+      return { recoveryCode };
+    }
+  );
+
+  app.get(
+    '/account/devices',
+    {
+      schema: {
+        tags,
+        summary: 'List the devices that are signed in',
+        response: { 200: deviceListSchema }
+      }
+    },
+    async ({ user, device }) => ({
+      devices: await listDevices(context, user.id, device.id)
     })
+  );
+
+  app.delete(
+    '/account/devices/:id',
+    {
+      schema: {
+        tags,
+        summary: 'Sign a device out',
+        params: recordParamsSchema,
+        response: { 204: z.null() }
+      }
+    },
+    async ({ user, params }, reply) => {
+      if (!(await signDeviceOut(context.db, user.id, params.id))) {
+        throw refusal('not_found');
+      }
+
+      return reply.code(204).send(null);
+    }
   );
 };

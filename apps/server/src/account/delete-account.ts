@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { forgetGuesses } from '../auth/rate-limits';
-import { digestOf } from '../auth/secrets';
+import { digest } from '../auth/secrets';
 import type { Database } from '../database/database';
 import { deletedAccounts, users, type User } from './users.table';
 
@@ -11,7 +11,7 @@ export function deleteAccount(db: Database, user: User): Promise<void> {
     await forgetGuesses(transaction, user);
     await transaction
       .insert(deletedAccounts)
-      .values({ tokenPrefixHash: digestOf(user.tokenPrefix) })
+      .values({ tokenPrefixHash: digest(user.tokenPrefix) })
       .onConflictDoNothing();
   });
 }

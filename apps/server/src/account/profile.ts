@@ -16,7 +16,7 @@ export const grantAnswerSchema = z.object({
   user: profileSchema
 });
 
-export async function profileOf(
+export async function readProfile(
   context: ServerContext,
   user: User
 ): Promise<Profile> {
@@ -29,13 +29,13 @@ export async function profileOf(
   };
 }
 
-export async function grantOf(
+export async function describeGrant(
   context: ServerContext,
   { user, tokens }: SignedIn
 ): Promise<z.infer<typeof grantAnswerSchema>> {
   return {
     ...tokens,
     expiresIn: context.settings.accessTokenSeconds,
-    user: await profileOf(context, user)
+    user: await readProfile(context, user)
   };
 }

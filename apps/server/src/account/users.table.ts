@@ -1,5 +1,13 @@
 import type { Restore } from '@shooting/sync/service/epochs';
-import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+  uuid
+} from 'drizzle-orm/pg-core';
 import { instantColumn, revColumn } from '../database/columns';
 
 export const users = pgTable('users', {
@@ -7,6 +15,11 @@ export const users = pgTable('users', {
   email: text('email').notNull().unique(),
   passwordHash: text('password_hash').notNull(),
   recoveryCodeHash: text('recovery_code_hash'),
+  /** A one-time code from the operator. */
+  resetCodeHash: text('reset_code_hash'),
+  resetCodeEndsAt: timestamp('reset_code_ends_at', { withTimezone: true }),
+  /** The size of the user's records. Triggers on that table keep it, whoever writes. */
+  storedBytes: bigint('stored_bytes', { mode: 'number' }).notNull().default(0),
   /** Random, and the start of each of the user's tokens, so that one hash recognises them all. */
   tokenPrefix: text('token_prefix').notNull(),
   createdAt: instantColumn('created_at'),

@@ -6,12 +6,12 @@ import {
 } from '@shooting/sync/service/account-requests';
 import { refusal } from '@shooting/sync/service/api-error';
 import { z } from 'zod';
-import { grantAnswerSchema, grantOf } from '../account/profile';
+import { grantAnswerSchema, describeGrant } from '../account/profile';
 import type { Routes } from '../context';
 import { createAccount, resetPassword, signIn } from './credentials';
-import { endSignIn, refreshTokens } from './grants';
+import { getDeviceName } from './devices';
+import { refreshTokens, signOut } from './grants';
 import { countSignUp, limitGuesses } from './rate-limits';
-import { hashPassword } from './secrets';
 
 function publicRoute<Body extends z.ZodType>(
   summary: string,
@@ -24,38 +24,50 @@ function publicRoute<Body extends z.ZodType>(
   };
 }
 
+function passwordRoute<Body extends z.ZodType>(
+  ...route: Parameters<typeof publicRoute<Body>>
+) {
+  return {
+    ...publicRoute(...route),
+    config: { isPublic: true, hashesPassword: true }
+  };
+}
+
 export const authRoutes: Routes = async (app, context) => {
   app.post(
     '/auth/signup',
-    publicRoute('Create an account', signUpSchema, { 201: grantAnswerSchema }),
-    async ({ body, ip }, reply) => {
-      await countSignUp(context, ip);
+    passwordRoute('Create an account', signUpSchema, {
+      201: grantAnswerSchema
+    }),
+    async (request, reply) => {
+      await countSignUp(context, request.ip);
 
       const signedIn = await createAccount(
         context,
-        body.email,
-        await hashPassword(body.password)
+        request.body,
+        getDeviceName(request)
       );
 
-      return reply.code(201).send(await grantOf(context, signedIn));
+      return reply.code(201).send(await describeGrant(context, signedIn));
     }
   );
 
   app.post(
     '/auth/login',
-    publicRoute('Sign in', signInSchema),
-    async ({ body: { email, password }, ip }) => {
+    passwordRoute('Sign in', signInSchema),
+    async request => {
+      const { body, ip } = request;
       const signedIn = await limitGuesses(
         context,
-        { account: email, secret: 'password', address: ip },
-        () => signIn(context, email, password)
+        { account: body.email, secret: 'password', address: ip },
+        () => signIn(context, body, getDeviceName(request))
       );
 
       if (!signedIn) {
         throw refusal('invalid_credentials');
       }
 
-      return grantOf(context, signedIn);
+      return describeGrant(context, signedIn);
     }
   );
 
@@ -63,14 +75,14 @@ export const authRoutes: Routes = async (app, context) => {
     '/auth/refresh',
     publicRoute('Get new tokens', refreshSchema),
     async ({ body }) =>
-      grantOf(context, await refreshTokens(context, body.refreshToken))
+      describeGrant(context, await refreshTokens(context, body.refreshToken))
   );
 
   app.post(
     '/auth/logout',
     publicRoute('Sign one device out', refreshSchema, { 204: z.null() }),
     async ({ body }, reply) => {
-      await endSignIn(context.db, body.refreshToken);
+      await signOut(context.db, body.refreshToken);
 
       return reply.code(204).send(null);
     }
@@ -78,19 +90,20 @@ export const authRoutes: Routes = async (app, context) => {
 
   app.post(
     '/auth/reset',
-    publicRoute('Set a new password with a recovery code', resetSchema),
-    async ({ body, ip }) => {
+    passwordRoute('Set a new password with a recovery code', resetSchema),
+    async request => {
+      const { body, ip } = request;
       const signedIn = await limitGuesses(
         context,
         { account: body.email, secret: 'recovery-code', address: ip },
-        () => resetPassword(context, body)
+        () => resetPassword(context, body, getDeviceName(request))
       );
 
       if (!signedIn) {
         throw refusal('invalid_recovery_code');
       }
 
-      return grantOf(context, signedIn);
+      return describeGrant(context, signedIn);
     }
   );
 };

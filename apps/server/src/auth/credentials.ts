@@ -1,29 +1,40 @@
 import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import { refusal } from '@shooting/sync/service/api-error';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { users, type User } from '../account/users.table';
 import type { ServerContext } from '../context';
 import { grants } from './auth.table';
 import { issueTokens, type SignedIn } from './grants';
 import {
+  createRecoveryCode,
   hashPassword,
+  hashRecoveryCode,
   isPassword,
-  newRecoveryCode,
-  randomSecret,
-  recoveryCodeHashOf
+  randomSecret
 } from './secrets';
+
+export const RESET_CODE_HOURS = 24;
+
+type Context = Pick<ServerContext, 'db' | 'now'>;
+
+interface Credentials {
+  email: string;
+  password: string;
+}
 
 /** Matches the user only while the password is still the one that was checked. */
 function withSamePassword(user: User) {
   return and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash));
 }
 
-export function createAccount(
-  { db, now }: Pick<ServerContext, 'db' | 'now'>,
-  email: string,
-  passwordHash: string
+export async function createAccount(
+  { db, now }: Context,
+  { email, password }: Credentials,
+  deviceName: string | null
 ): Promise<SignedIn> {
+  const passwordHash = await hashPassword(password);
+
   return db.transaction(async transaction => {
     const [user] = await transaction
       .insert(users)
@@ -42,14 +53,14 @@ export function createAccount(
       throw refusal('email_taken');
     }
 
-    return issueTokens(transaction, user, now());
+    return issueTokens(transaction, user, now(), deviceName);
   });
 }
 
 export async function signIn(
-  { db, now }: ServerContext,
-  email: string,
-  password: string
+  { db, now }: Context,
+  { email, password }: Credentials,
+  deviceName: string | null
 ): Promise<SignedIn | undefined> {
   const [known] = await db.select().from(users).where(eq(users.email, email));
 
@@ -64,20 +75,28 @@ export async function signIn(
       .where(withSamePassword(known))
       .for('no key update');
 
-    return user && issueTokens(transaction, user, now());
+    return user && issueTokens(transaction, user, now(), deviceName);
   });
 }
 
-/** Signs every device out, and the caller in again. */
-function replaceCredentials(
-  { db, now }: ServerContext,
+/** Ends every other way into the account, tokens and codes alike, and signs the caller in again. */
+async function replacePassword(
+  { db, now }: Context,
   whose: SQL | undefined,
-  credentials: Partial<Pick<User, 'passwordHash' | 'recoveryCodeHash'>>
+  password: string,
+  deviceName: string | null
 ): Promise<SignedIn | undefined> {
+  const passwordHash = await hashPassword(password);
+
   return db.transaction(async transaction => {
     const [user] = await transaction
       .update(users)
-      .set(credentials)
+      .set({
+        passwordHash,
+        recoveryCodeHash: null,
+        resetCodeHash: null,
+        resetCodeEndsAt: null
+      })
       .where(whose)
       .returning();
 
@@ -87,52 +106,85 @@ function replaceCredentials(
 
     await transaction.delete(grants).where(eq(grants.userId, user.id));
 
-    return issueTokens(transaction, user, now());
+    return issueTokens(transaction, user, now(), deviceName);
   });
 }
 
 export async function changePassword(
-  context: ServerContext,
+  context: Context,
   user: User,
-  change: { currentPassword: string; newPassword: string }
+  change: { currentPassword: string; newPassword: string },
+  deviceName: string | null
 ): Promise<SignedIn | undefined> {
   if (!(await isPassword(change.currentPassword, user.passwordHash))) {
     return undefined;
   }
 
-  return replaceCredentials(context, withSamePassword(user), {
-    passwordHash: await hashPassword(change.newPassword)
-  });
-}
-
-/** A recovery code works once. */
-export async function resetPassword(
-  context: ServerContext,
-  reset: { email: string; recoveryCode: string; newPassword: string }
-): Promise<SignedIn | undefined> {
-  return replaceCredentials(
+  return replacePassword(
     context,
-    and(
-      eq(users.email, reset.email),
-      eq(users.recoveryCodeHash, recoveryCodeHashOf(reset.recoveryCode))
-    ),
-    {
-      passwordHash: await hashPassword(reset.newPassword),
-      recoveryCodeHash: null
-    }
+    withSamePassword(user),
+    change.newPassword,
+    deviceName
   );
 }
 
+/** Takes the user's own recovery code or the operator's reset code. Either works once. */
+export function resetPassword(
+  context: Context,
+  reset: { email: string; recoveryCode: string; newPassword: string },
+  deviceName: string | null
+): Promise<SignedIn | undefined> {
+  const codeHash = hashRecoveryCode(reset.recoveryCode);
+  const hasCode = or(
+    eq(users.recoveryCodeHash, codeHash),
+    and(
+      eq(users.resetCodeHash, codeHash),
+      gt(users.resetCodeEndsAt, new Date(context.now()))
+    )
+  );
+
+  return replacePassword(
+    context,
+    and(eq(users.email, reset.email), hasCode),
+    reset.newPassword,
+    deviceName
+  );
+}
+
+/** Undefined for a wrong password. */
 export async function replaceRecoveryCode(
-  { db }: ServerContext,
-  user: User
-): Promise<string> {
-  const code = newRecoveryCode();
+  { db }: Context,
+  user: User,
+  password: string
+): Promise<string | undefined> {
+  if (!(await isPassword(password, user.passwordHash))) {
+    return undefined;
+  }
 
-  await db
+  const code = createRecoveryCode();
+  const [updated] = await db
     .update(users)
-    .set({ recoveryCodeHash: recoveryCodeHashOf(code) })
-    .where(eq(users.id, user.id));
+    .set({ recoveryCodeHash: hashRecoveryCode(code) })
+    .where(withSamePassword(user))
+    .returning({ id: users.id });
 
-  return code;
+  return updated && code;
+}
+
+/** Undefined for an unknown e-mail. Until the code is used, nothing changes for the user. */
+export async function issueResetCode(
+  { db, now }: Context,
+  email: string
+): Promise<string | undefined> {
+  const code = createRecoveryCode();
+  const [updated] = await db
+    .update(users)
+    .set({
+      resetCodeHash: hashRecoveryCode(code),
+      resetCodeEndsAt: new Date(now() + RESET_CODE_HOURS * 3_600_000)
+    })
+    .where(eq(users.email, email))
+    .returning({ id: users.id });
+
+  return updated && code;
 }

@@ -2,8 +2,9 @@ import { ApiError, refusal } from '@shooting/sync/service/api-error';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
+import { createKeyedQueue } from '../queues';
 import { attempts } from './auth.table';
-import { digestOf } from './secrets';
+import { digest } from './secrets';
 
 const ANY = '*';
 const SIGN_UP = 'sign-up';
@@ -33,8 +34,8 @@ export class RateLimitError extends ApiError {
   }
 }
 
-function subjectOf(account: string, secret: Secret): string {
-  return digestOf(`${secret} ${account}`);
+function hashSubject(account: string, secret: Secret): string {
+  return digest(`${secret} ${account}`);
 }
 
 function isTally({ subject, address }: Tally) {
@@ -76,7 +77,7 @@ export function countSignUp(
 ): Promise<void> {
   return count(
     context,
-    { subject: SIGN_UP, address: digestOf(address) },
+    { subject: SIGN_UP, address: digest(address) },
     context.settings.signUpsPerAddress
   );
 }
@@ -84,6 +85,7 @@ export function countSignUp(
 async function countedCheck<T>(
   context: ServerContext,
   own: Tally,
+  secret: Secret,
   check: () => Promise<T | undefined>
 ): Promise<T | undefined> {
   const { db, settings } = context;
@@ -98,45 +100,41 @@ async function countedCheck<T>(
   const result = await check();
 
   if (result !== undefined) {
-    await db.delete(attempts).where(isTally(own));
+    await db.transaction(async transaction => {
+      for (const tally of [own, ofAddress, ofAccount]) {
+        await transaction
+          .update(attempts)
+          .set({ count: sql`greatest(${attempts.count} - 1, 0)` })
+          .where(isTally(tally));
+      }
 
-    for (const tally of [ofAddress, ofAccount]) {
-      await db
-        .update(attempts)
-        .set({ count: sql`greatest(${attempts.count} - 1, 0)` })
-        .where(isTally(tally));
-    }
+      // An outage at a scoreboard, or a sign-in to another account there, excuses no earlier guess.
+      if (secret !== 'scoreboard') {
+        await transaction.delete(attempts).where(isTally(own));
+      }
+    });
   }
 
   return result;
 }
 
 /** Guesses at one secret wait their turn, so many right ones sent together never look like too many. */
-const lastGuess = new Map<string, Promise<unknown>>();
+const enqueueGuess = createKeyedQueue();
 
 /**
  * Runs a check of a secret, which gives undefined for a wrong one. The guess is counted first, so
  * that guesses sent to several processes cannot pass the limit, and a right one is taken back.
  */
-export async function limitGuesses<T>(
+export function limitGuesses<T>(
   context: ServerContext,
   { account, secret, address }: Guess,
   check: () => Promise<T | undefined>
 ): Promise<T | undefined> {
-  const subject = subjectOf(account, secret);
-  const run = () =>
-    countedCheck(context, { subject, address: digestOf(address) }, check);
-  const guess = lastGuess.get(subject)?.then(run, run) ?? run();
+  const subject = hashSubject(account, secret);
 
-  lastGuess.set(subject, guess);
-
-  try {
-    return await guess;
-  } finally {
-    if (lastGuess.get(subject) === guess) {
-      lastGuess.delete(subject);
-    }
-  }
+  return enqueueGuess(subject, () =>
+    countedCheck(context, { subject, address: digest(address) }, secret, check)
+  );
 }
 
 export async function forgetGuesses(
@@ -144,8 +142,8 @@ export async function forgetGuesses(
   { id, email }: { id: string; email: string }
 ): Promise<void> {
   const subjects = SECRETS.flatMap(secret => [
-    subjectOf(id, secret),
-    subjectOf(email, secret)
+    hashSubject(id, secret),
+    hashSubject(email, secret)
   ]);
 
   await db.delete(attempts).where(inArray(attempts.subject, subjects));

@@ -1,12 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import type { User } from '../account/users.table';
 import type { ServerContext } from '../context';
-import { userOfAccessToken } from './grants';
+import { authenticate } from './grants';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that is not public. */
     user: User;
+    device: { id: string; name: string | null };
   }
 
   interface FastifyContextConfig {
@@ -17,12 +18,13 @@ declare module 'fastify' {
 /** Runs before the body is read, so a stranger cannot make the server parse one. */
 export function requireUser(app: FastifyInstance, context: ServerContext) {
   app.decorateRequest('user');
+  app.decorateRequest('device');
   app.addHook('onRequest', async request => {
     if (!request.routeOptions.config.isPublic) {
       const [, token = ''] =
         /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
 
-      request.user = await userOfAccessToken(context, token);
+      Object.assign(request, await authenticate(context, token));
     }
   });
 }

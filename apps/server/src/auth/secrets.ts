@@ -8,7 +8,7 @@ const CODE_GROUPS = 5;
 const CODE_GROUP_LENGTH = 4;
 
 /** Enough for a random secret, which cannot be guessed from its hash. */
-export function digestOf(text: string): string {
+export function digest(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
 }
 
@@ -35,7 +35,7 @@ export async function isPassword(
   return verify(passwordHash, password.normalize('NFKC'));
 }
 
-export function newRecoveryCode(): string {
+export function createRecoveryCode(): string {
   const letter = () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length));
   const group = () =>
     Array.from({ length: CODE_GROUP_LENGTH }, letter).join('');
@@ -43,6 +43,6 @@ export function newRecoveryCode(): string {
   return Array.from({ length: CODE_GROUPS }, group).join('-');
 }
 
-export function recoveryCodeHashOf(code: string): string {
-  return digestOf(plainRecoveryCode(code));
+export function hashRecoveryCode(code: string): string {
+  return digest(plainRecoveryCode(code));
 }

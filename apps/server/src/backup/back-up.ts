@@ -4,38 +4,54 @@ import {
   END_MARK,
   FORMAT,
   migrationsApplied,
+  splitByBytes,
   tablesToBackUp
 } from './backup-format';
 
-const BATCH_ROWS = 500;
+const SIZES_AT_ONCE = 10_000;
 
 type WriteLine = (line: string) => Promise<unknown>;
 
+interface RowSize {
+  ctid: string;
+  bytes: number;
+}
+
+/** Reads the rows' sizes first, so that no batch is larger for holding large rows. */
 async function copyTable(
   transaction: Database,
   table: string,
   write: WriteLine
 ) {
+  const name = sql.identifier(table);
+  let sizes: RowSize[];
+
   await transaction.execute(
-    sql`declare backup_rows cursor for select row_to_json(t)::text as json from ${sql.identifier(table)} t`
+    sql`declare row_sizes no scroll cursor for
+      select ctid::text, octet_length(row_to_json(t)::text) as bytes from ${name} t`
   );
 
-  for (;;) {
-    const rows = await rowsOf<{ json: string }>(
+  do {
+    sizes = await rowsOf(
       transaction,
-      sql.raw(`fetch ${BATCH_ROWS} from backup_rows`)
+      sql.raw(`fetch ${SIZES_AT_ONCE} from row_sizes`)
     );
 
-    if (rows.length === 0) {
-      break;
+    for (const batch of splitByBytes(sizes, ({ bytes }) => bytes)) {
+      const ctids = batch.map(({ ctid }) => ctid).join(' ');
+      const rows = await rowsOf<{ json: string }>(
+        transaction,
+        sql`select row_to_json(t)::text as json from ${name} t
+          where ctid = any(string_to_array(${ctids}::text, ' ')::tid[])`
+      );
+
+      await write(
+        `{"table":${JSON.stringify(table)},"rows":[${rows.map(({ json }) => json).join()}]}`
+      );
     }
+  } while (sizes.length > 0);
 
-    await write(
-      `{"table":${JSON.stringify(table)},"rows":[${rows.map(({ json }) => json).join()}]}`
-    );
-  }
-
-  await transaction.execute(sql`close backup_rows`);
+  await transaction.execute(sql`close row_sizes`);
 }
 
 /** Reads one snapshot, so servers on PostgreSQL can go on writing meanwhile. */

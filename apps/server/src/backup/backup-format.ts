@@ -2,6 +2,7 @@ import { getTableName, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { attempts, grants } from '../auth/auth.table';
 import { rowsOf, type Database } from '../database/database';
+import { secretKeys } from '../secret-key.table';
 
 export const FORMAT = 'shooting-sport-training backup';
 
@@ -18,8 +19,36 @@ export const batchSchema = z.object({
 
 export const END_MARK = '{"end":true}';
 
-/** An old copy of these would sign in again a device that has signed out since. */
-const LEFT_OUT: string[] = [getTableName(grants), getTableName(attempts)];
+const MAX_BATCH_BYTES = 1_000_000;
+
+/** A larger row makes a batch of its own. */
+export function* splitByBytes<Row>(
+  rows: Iterable<Row>,
+  countBytes: (row: Row) => number
+): Generator<Row[]> {
+  let batch: Row[] = [];
+  let total = 0;
+
+  for (const row of rows) {
+    const bytes = countBytes(row);
+
+    if (batch.length > 0 && total + bytes > MAX_BATCH_BYTES) {
+      yield batch;
+      batch = [];
+      total = 0;
+    }
+
+    batch.push(row);
+    total += bytes;
+  }
+
+  if (batch.length > 0) {
+    yield batch;
+  }
+}
+
+/** Old tokens would sign in again a device that has signed out since, and the key stays with its server. */
+const LEFT_OUT: string[] = [grants, attempts, secretKeys].map(getTableName);
 
 /** Asked of the database, so that a new table cannot be forgotten. Each comes after those that it refers to. */
 export async function tablesToBackUp(db: Database): Promise<string[]> {

@@ -3,7 +3,7 @@ import { eq, getTableName, gt, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { deletedAccounts, users } from '../account/users.table';
 import { grants } from '../auth/auth.table';
-import { digestOf } from '../auth/secrets';
+import { digest } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { upgradeAccounts } from '../records/upgrade-accounts';
@@ -13,6 +13,7 @@ import {
   END_MARK,
   headerSchema,
   migrationsApplied,
+  splitByBytes,
   tablesToBackUp
 } from './backup-format';
 
@@ -36,11 +37,14 @@ async function insertBatch(transaction: Database, line: string) {
     Object.keys(rows[0] ?? {}).map(column => sql.identifier(column)),
     sql`, `
   );
+  const texts = rows.map(row => JSON.stringify(row));
 
-  await transaction.execute(sql`
-    insert into ${name} (${columns})
-    select ${columns} from json_populate_recordset(null::${name}, ${JSON.stringify(rows)}::text::json)
-    on conflict do nothing`);
+  for (const batch of splitByBytes(texts, text => text.length)) {
+    await transaction.execute(sql`
+      insert into ${name} (${columns})
+      select ${columns} from json_populate_recordset(null::${name}, ${`[${batch.join()}]`}::text::json)
+      on conflict do nothing`);
+  }
 }
 
 async function insertLines(transaction: Database, lines: Lines) {
@@ -66,6 +70,10 @@ async function insertLines(transaction: Database, lines: Lines) {
   if (!isWhole) {
     throw new SetupError('This backup is cut off.');
   }
+
+  if ((await transaction.$count(users)) === 0) {
+    throw new SetupError('This backup is empty: it has no accounts.');
+  }
 }
 
 /** An account deleted since the backup goes again. Every other one starts an epoch. */
@@ -90,7 +98,7 @@ async function settleUsers(transaction: Database, nowMs: number) {
       const isUser = eq(users.id, user.id);
       const deletions = await transaction.$count(
         deletedAccounts,
-        eq(deletedAccounts.tokenPrefixHash, digestOf(user.tokenPrefix))
+        eq(deletedAccounts.tokenPrefixHash, digest(user.tokenPrefix))
       );
 
       await (deletions > 0
@@ -121,7 +129,8 @@ export function restoreBackup(
     for (const statement of [
       sql`lock table ${users}`,
       sql`create temporary table live_users on commit drop as
-        select id, last_rev, password_hash, recovery_code_hash from ${users}`,
+        select id, last_rev, password_hash, recovery_code_hash, reset_code_hash, reset_code_ends_at
+        from ${users}`,
       sql`create index on live_users (id)`,
       sql`create temporary table live_grants on commit drop as select * from ${grants}`,
       sql`truncate ${sql.join(replaced, sql`, `)} cascade`
@@ -130,10 +139,15 @@ export function restoreBackup(
     }
 
     await insertLines(transaction, lines);
+    // The triggers have added to the figure that came with the backup.
+    await transaction.execute(sql`
+      update ${users} set stored_bytes =
+        (select coalesce(sum(record_bytes(data)), 0) from records where user_id = users.id)`);
     await settleUsers(transaction, now());
     await upgradeAccounts(transaction);
     await transaction.execute(sql`
-      update ${users} set password_hash = live.password_hash, recovery_code_hash = live.recovery_code_hash
+      update ${users} set password_hash = live.password_hash, recovery_code_hash = live.recovery_code_hash,
+        reset_code_hash = live.reset_code_hash, reset_code_ends_at = live.reset_code_ends_at
       from live_users live where live.id = users.id`);
     await transaction.execute(
       sql`insert into ${grants} select * from live_grants where user_id in (select id from ${users})`

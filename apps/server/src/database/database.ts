@@ -11,8 +11,20 @@ interface RowsResult extends PgQueryResultHKT {
  */
 export type Database = PgDatabase<RowsResult>;
 
+/** Where the embedded engine keeps its files. */
+export interface DatabaseFolder {
+  dataDir: string;
+  /** Replaces another data folder with a consistent copy. Queries wait meanwhile. */
+  copyTo(dataDir: string): Promise<void>;
+}
+
 export interface OpenDatabase {
+  /** For requests: on PostgreSQL a query fails when its answer takes too long. */
   db: Database;
+  /** For start-up and the operator's commands, which take as long as they need. */
+  untimedDb: Database;
+  folder?: DatabaseFolder;
+  migrate(): Promise<void>;
   close(): Promise<void>;
 }
 

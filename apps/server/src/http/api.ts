@@ -1,11 +1,9 @@
 import compress from '@fastify/compress';
-import { invalidInput } from '@shooting/sync/service/api-error';
 import { parseInput } from '@shooting/sync/service/parse-input';
-import type { FastifyInstance } from 'fastify';
-import { isUtf8 } from 'node:buffer';
 import type { z } from 'zod';
 import { accountRoutes } from '../account/account.routes';
 import { authRoutes } from '../auth/auth.routes';
+import { queuePasswordRoutes } from '../auth/password-queue';
 import { requireUser } from '../auth/require-user';
 import type { Routes } from '../context';
 import { recordRoutes } from '../records/records.routes';
@@ -13,6 +11,7 @@ import { scoreboardRoutes } from '../scoreboard/scoreboard.routes';
 import { syncRoutes } from '../sync/sync.routes';
 import { healthRoutes } from './health.routes';
 import { describeApi } from './openapi';
+import { acceptJson } from './request-body';
 
 const FEATURES: Routes[] = [
   healthRoutes,
@@ -23,35 +22,16 @@ const FEATURES: Routes[] = [
   syncRoutes
 ];
 
-/** Many clients name JSON on every call, also on those with no body. */
-function acceptJson(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('remove', 'remove');
-
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser<Buffer>(
-    'application/json',
-    { parseAs: 'buffer' },
-    (request, bytes, done) => {
-      if (bytes.length === 0) {
-        done(null);
-      } else if (isUtf8(bytes)) {
-        void parseJson(request, bytes.toString(), done);
-      } else {
-        done(invalidInput('The body is not UTF-8.'));
-      }
-    }
-  );
-}
-
 export const api: Routes = async (app, context) => {
   await app.register(compress, {
     encodings: ['gzip'],
-    requestEncodings: ['gzip'],
+    globalDecompression: false,
     // Half the time of the default, for 3% more bytes in a restore.
     zlibOptions: { level: 1 }
   });
   acceptJson(app);
   requireUser(app, context);
+  queuePasswordRoutes(app);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => input => {
     try {
       return { value: parseInput(schema, input) };

@@ -6,18 +6,23 @@ import {
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { RateLimitError } from '../auth/rate-limits';
+import { isDatabaseOutage } from '../database/outage';
+import { refuseLargeBody } from './request-body';
 
 export const errorSchema = z.object({ code: z.string(), message: z.string() });
 
-function refusalFor(error: FastifyError): ApiError | undefined {
+function toRefusal(
+  error: FastifyError,
+  request: FastifyRequest
+): ApiError | undefined {
   const { statusCode = 500 } = error;
 
   if (error instanceof ApiError) {
     return error;
   }
 
-  if (statusCode === 400 && /^Z_|INVALID_CONTENT$/.test(error.code)) {
-    return invalidInput('The body is not valid gzip.');
+  if (isDatabaseOutage(error) && statusCode >= 500) {
+    return refusal('unavailable');
   }
 
   switch (statusCode) {
@@ -25,13 +30,9 @@ function refusalFor(error: FastifyError): ApiError | undefined {
     case 404:
       return refusal('not_found');
     case 413:
-      return refusal('too_large');
+      return refuseLargeBody(request);
     case 415:
-      return new ApiError(
-        415,
-        'unsupported_type',
-        'Send application/json, plain or with gzip.'
-      );
+      return refusal('unsupported_type');
     default:
       return statusCode < 500 ? invalidInput(error.message) : undefined;
   }
@@ -43,10 +44,10 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply
 ): void {
-  const known = refusalFor(error);
+  const known = toRefusal(error, request);
   const { status, body } = known ?? refusal('server_error');
 
-  if (!known) {
+  if (status >= 500) {
     request.log.error({ err: error, req: request }, 'request failed');
   }
 

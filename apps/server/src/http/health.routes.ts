@@ -1,4 +1,4 @@
-import { ApiError } from '@shooting/sync/service/api-error';
+import { refusal } from '@shooting/sync/service/api-error';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Routes } from '../context';
@@ -16,7 +16,7 @@ export const healthRoutes: Routes = async (app, { db }) => {
     },
     async () => {
       await db.execute(sql`select 1`).catch(() => {
-        throw new ApiError(503, 'unavailable', 'The database does not answer.');
+        throw refusal('unavailable');
       });
 
       return { status: 'ok' as const };

@@ -1,9 +1,12 @@
 import type { Receipt, Row } from '@shooting/sync/protocol/apply-operations';
-import type { RecordAddress } from '@shooting/sync/protocol/messages';
+import {
+  recordKey,
+  type RecordAddress
+} from '@shooting/sync/protocol/messages';
 import type { Counter } from '@shooting/sync/service/epochs';
 import {
+  PAGE_BYTES,
   rowOf,
-  storedRowOf,
   type Page,
   type PageQuery,
   type StoredRow
@@ -12,8 +15,6 @@ import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import { users } from '../account/users.table';
 import type { Database } from '../database/database';
 import { receipts, records } from './records.table';
-
-const PAGE_BYTES = 2_000_000;
 
 /** No stored id has other characters, and PostgreSQL refuses some of them. */
 const STORABLE_ID = /^[\w-]+$/;
@@ -43,11 +44,11 @@ function arrayOf<T>(
  * Probes the key once an address, as `selectReceipts` does. Given a list instead, the planner
  * expects an average user and reads all of this one's rows.
  */
-export async function selectRows(
+function probeRows(
   db: Database,
   userId: string,
   addresses: readonly RecordAddress[]
-): Promise<Row[]> {
+) {
   const wanted = addresses.filter(({ id }) => STORABLE_ID.test(id));
   const found = db
     .select(rowFieldsOf(records))
@@ -61,14 +62,44 @@ export async function selectRows(
     )
     .limit(1)
     .as('found');
+
+  return {
+    wanted: sql`unnest(${arrayOf(wanted, 'text', ({ id }) => id)}, ${arrayOf(wanted, 'text', ({ kind }) => kind)}) as wanted (id, kind)`,
+    found
+  };
+}
+
+export async function selectRows(
+  db: Database,
+  userId: string,
+  addresses: readonly RecordAddress[]
+): Promise<Row[]> {
+  const { wanted, found } = probeRows(db, userId, addresses);
   const rows = await db
     .select(rowFieldsOf(found))
-    .from(
-      sql`unnest(${arrayOf(wanted, 'text', ({ id }) => id)}, ${arrayOf(wanted, 'text', ({ kind }) => kind)}) as wanted (id, kind)`
-    )
+    .from(wanted)
     .crossJoinLateral(found);
 
   return rows.map(rowOf);
+}
+
+/** In bytes, by `recordKey`. */
+export async function selectSizes(
+  db: Database,
+  userId: string,
+  addresses: readonly RecordAddress[]
+): Promise<Map<string, number>> {
+  const { wanted, found } = probeRows(db, userId, addresses);
+  const rows = await db
+    .select({
+      kind: found.kind,
+      id: found.id,
+      bytes: sql<number>`coalesce(octet_length(${found.data}), 0)`
+    })
+    .from(wanted)
+    .crossJoinLateral(found);
+
+  return new Map(rows.map(row => [recordKey(row), row.bytes]));
 }
 
 export async function selectPage(
@@ -138,7 +169,7 @@ export async function selectReceipts(
 
 interface Changes {
   counter: Counter;
-  rows: readonly Row[];
+  rows: readonly StoredRow[];
   receipts: readonly Receipt[];
 }
 
@@ -146,12 +177,9 @@ interface Changes {
 export function saveChanges(
   db: Database,
   userId: string,
-  { counter, ...changes }: Changes,
+  { counter, rows, receipts: added }: Changes,
   nowMs: number
 ): Promise<unknown> {
-  const rows = changes.rows.map(storedRowOf);
-  const added = changes.receipts;
-
   return db
     .execute(
       sql`

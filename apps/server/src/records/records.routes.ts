@@ -86,10 +86,13 @@ function routesOf(kind: PublicKind): Routes {
           tags,
           summary: 'List what changed since a cursor, deletions included',
           querystring: listQuerySchema,
-          response: { 200: page }
+          response: { 200: page as z.ZodType }
         }
       },
-      request => listRecords(collectionOf(request), request.query.since)
+      async (request, reply) =>
+        reply
+          .type('application/json')
+          .send(await listRecords(collectionOf(request), request.query.since))
     );
 
     app.get(

@@ -5,7 +5,7 @@ import {
 } from '@shooting/domain/migrations/upgrade-records';
 import type { Row } from '@shooting/sync/protocol/apply-operations';
 import { recordKey } from '@shooting/sync/protocol/messages';
-import { rowOf } from '@shooting/sync/service/record-table';
+import { rowOf, storedRowOf } from '@shooting/sync/service/record-table';
 import { and, eq, lt } from 'drizzle-orm';
 import { users, type User } from '../account/users.table';
 import type { Database } from '../database/database';
@@ -22,7 +22,11 @@ async function upgradeAccount(db: Database, user: User): Promise<void> {
     saveChanges(
       db,
       user.id,
-      { counter: { ...user, lastRev }, rows, receipts: [] },
+      {
+        counter: { ...user, lastRev },
+        rows: rows.map(storedRowOf),
+        receipts: []
+      },
       0
     );
 

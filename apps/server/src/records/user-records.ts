@@ -1,20 +1,28 @@
 import { refusal } from '@shooting/sync/service/api-error';
 import type { Counter } from '@shooting/sync/service/epochs';
-import type {
-  RecordReader,
-  RecordWriter,
-  UserRecords
+import {
+  storedRowOf,
+  type RecordReader,
+  type RecordWriter,
+  type UserRecords
 } from '@shooting/sync/service/record-table';
 import { eq } from 'drizzle-orm';
 import { users, type User } from '../account/users.table';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
+import { pauseIfBusy } from '../pause';
+import { createKeyedQueue } from '../queues';
 import {
   saveChanges,
   selectPage,
   selectReceipts,
   selectRows
 } from './records.repository';
+import {
+  findLargeRows,
+  refuseGrownAccount,
+  refuseGrownRows
+} from './storage-limits';
 
 type Context = Pick<ServerContext, 'db' | 'now'>;
 
@@ -26,18 +34,21 @@ function readerOf(
   return {
     counter: { epoch, lastRev, restores },
     rows: addresses => selectRows(db, userId, addresses),
-    page: query => selectPage(db, userId, query)
+    page: query => selectPage(db, userId, query),
+    pause: pauseIfBusy
   };
 }
 
 /**
  * Runs `work` in a transaction that holds the lock on the user's counter, which makes rev order
- * equal commit order. Refuses with a 401 when the user is gone.
+ * equal commit order. Refuses with a 401 when the user is gone. The limits on size apply
+ * only with `maxAccountMb`.
  */
 export function withUserLock<T>(
   { db, now }: Context,
   userId: string,
-  work: (writer: RecordWriter, transaction: Database) => Promise<T>
+  work: (writer: RecordWriter, transaction: Database) => Promise<T>,
+  maxAccountMb?: number
 ): Promise<T> {
   return db.transaction(async transaction => {
     const [user] = await transaction
@@ -58,10 +69,17 @@ export function withUserLock<T>(
           counter.lastRev !== writer.counter.lastRev ||
           rows.length + receipts.length > 0
         ) {
+          const stored = rows.map(storedRowOf);
+          const large = findLargeRows(stored, counter.epoch);
+
+          if (maxAccountMb && large.length > 0) {
+            await refuseGrownRows(transaction, userId, large);
+          }
+
           await saveChanges(
             transaction,
             userId,
-            { counter, rows, receipts },
+            { counter, rows: stored, receipts },
             now()
           );
           writer.counter = counter;
@@ -69,14 +87,26 @@ export function withUserLock<T>(
       }
     };
 
-    return work(writer, transaction);
+    const result = await work(writer, transaction);
+
+    if (maxAccountMb) {
+      await refuseGrownAccount(transaction, user, maxAccountMb);
+    }
+
+    return result;
   });
 }
 
+/** One user's writes wait here, not at the lock, where each would hold a connection. */
+const enqueueWrite = createKeyedQueue();
+
 /** Reads take no lock: they stop at the counter that came with the user. */
-export function recordsOf(context: Context, user: User): UserRecords {
+export function recordsOf(context: ServerContext, user: User): UserRecords {
   return {
     ...readerOf(context.db, user.id, user),
-    write: work => withUserLock(context, user.id, work)
+    write: work =>
+      enqueueWrite(user.id, () =>
+        withUserLock(context, user.id, work, context.settings.maxAccountMb)
+      )
   };
 }

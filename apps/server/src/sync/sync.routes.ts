@@ -5,6 +5,7 @@ import {
 import { answerSync } from '@shooting/sync/service/answer-sync';
 import type { z } from 'zod';
 import type { Routes } from '../context';
+import { refuseHeavyBatch } from '../records/storage-limits';
 import { recordsOf } from '../records/user-records';
 
 export const syncRoutes: Routes = async (app, context) => {
@@ -19,9 +20,12 @@ export const syncRoutes: Routes = async (app, context) => {
         response: { 200: syncResponseSchema as z.ZodType }
       }
     },
-    async ({ user, body }, reply) =>
-      reply
+    async ({ user, body }, reply) => {
+      await refuseHeavyBatch(context.db, user.id, body.operations);
+
+      return reply
         .type('application/json')
-        .send(await answerSync(recordsOf(context, user), body, context.now))
+        .send(await answerSync(recordsOf(context, user), body, context.now));
+    }
   );
 };

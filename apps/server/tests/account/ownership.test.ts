@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
-import { digestOf } from '../../src/auth/secrets';
+import { digest } from '../../src/auth/secrets';
 import type { RunningServer } from '../../src/server';
 import { optionsFor } from '../scoreboard/scoreboard-rig';
 import { shooterWithEverything } from '../support/linked-shooter';
@@ -96,7 +96,11 @@ for (const [engine, options] of ENGINES) {
     it('leaves one hash in all the tables when the account is deleted', async () => {
       const { db } = server.context;
       const owner = await shooterWithEverything(server, scoreboard);
-      const { deleted_accounts: _none, ...filled } = await tableContents(db);
+      const {
+        deleted_accounts: _none,
+        secret_keys: _key,
+        ...filled
+      } = await tableContents(db);
 
       for (const [table, rows] of Object.entries(filled)) {
         assert.ok(rows.length > 0, `${table} is not covered by this test`);
@@ -104,12 +108,13 @@ for (const [engine, options] of ENGINES) {
 
       await owner.call('DELETE /account');
 
-      const { deleted_accounts, attempts, ...others } = await tableContents(db);
+      const { deleted_accounts, attempts, secret_keys, ...others } =
+        await tableContents(db);
       const [prefix = ''] = owner.refreshToken.split('.');
 
       assert.deepEqual(Object.values(others).flat(), []);
       assert.deepEqual(deleted_accounts, [
-        JSON.stringify({ token_prefix_hash: digestOf(prefix) })
+        JSON.stringify({ token_prefix_hash: digest(prefix) })
       ]);
       // What remains counts for the caller's address, whoever used it.
       assert.deepEqual(
@@ -120,7 +125,9 @@ for (const [engine, options] of ENGINES) {
 
     it('stores no password, token or recovery code as it was sent', async () => {
       const { call, accessToken, refreshToken } = await signUp(server);
-      const { body } = await call('POST /account/recovery-code');
+      const { body } = await call('POST /account/recovery-code', {
+        password: PASSWORD
+      });
       const stored = JSON.stringify(await tableContents(server.context.db));
 
       for (const secret of [

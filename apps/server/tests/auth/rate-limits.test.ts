@@ -67,7 +67,9 @@ for (const [engine, options] of ENGINES) {
 
     it('stops guesses at one account from many addresses, and leaves the recovery code open', async () => {
       const { email, call } = await signUp(server);
-      const { body } = await call('POST /account/recovery-code');
+      const { body } = await call('POST /account/recovery-code', {
+        password: PASSWORD
+      });
 
       assert.deepEqual(
         await statusesOf(5, at => logIn(email, 'a guess', `192.0.2.${at}`)),

@@ -27,7 +27,8 @@ let email: string;
 let original: object;
 
 async function userData(db: Database) {
-  const { grants, attempts, users, ...others } = await tableContents(db);
+  const { grants, attempts, secret_keys, users, ...others } =
+    await tableContents(db);
 
   return { ...others, users: users?.length };
 }

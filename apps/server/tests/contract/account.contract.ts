@@ -1,4 +1,8 @@
-import type { Grant } from '@shooting/sync/protocol/accounts';
+import {
+  toTokenStub,
+  type Device,
+  type Grant
+} from '@shooting/sync/protocol/accounts';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import {
@@ -94,6 +98,91 @@ export function accountContract({ target, advanceClock }: Subject): void {
     assert.equal((await refresh(tablet)).status, 200);
   });
 
+  it('ends a copied token that has moved on when the owner signs out', async () => {
+    const owner = await signUp(target);
+    const copy = (await refresh((await refresh(owner)).body)).body;
+
+    assert.equal((await call('POST /auth/logout', owner)).status, 204);
+    assert.equal((await account(copy)).status, 401);
+    assert.equal((await refresh(copy)).status, 401);
+  });
+
+  it('lets a token without its secret sign out and learn of a deletion, and no more', async () => {
+    const tablet = await signUp(target);
+    const phone = (await logIn(tablet.email, PASSWORD)).body;
+    const stub = { refreshToken: toTokenStub(tablet.refreshToken) };
+
+    assertRefused(await refresh(stub), 401, 'invalid_token');
+    await call('POST /auth/logout', stub);
+    assert.equal((await account(tablet)).status, 401);
+    await clientOf(target, phone.accessToken)('DELETE /account');
+    assertRefused(await refresh(stub), 410, 'account_deleted');
+  });
+
+  it('lists each signed-in device once, and lets only its owner end it', async () => {
+    const phone = await signUp(target);
+    const stranger = await signUp(target);
+    const list = async () =>
+      (await phone.call<{ devices: Device[] }>('GET /account/devices')).body
+        .devices;
+    const first = await call<Grant>('POST /auth/login', {
+      email: phone.email,
+      password: PASSWORD,
+      deviceName: 'Club tablet'
+    });
+
+    advanceClock(60_000);
+
+    const tablet = (await refresh(first.body)).body;
+    const [own, other, ...rest] = await list();
+
+    assert.ok(own?.isCurrent && other);
+    assert.deepEqual(rest, []);
+    assertHolds(other, { name: 'Club tablet', isCurrent: false });
+    assert.equal(
+      Date.parse(other.lastActiveAt) - Date.parse(other.signedInAt ?? ''),
+      60_000
+    );
+
+    const end = `DELETE /account/devices/${other.id}`;
+
+    assertRefused(await stranger.call(end), 404, 'not_found');
+    assert.equal((await phone.call(end)).status, 204);
+    assert.equal((await account(tablet)).status, 401);
+    assert.equal((await refresh(tablet)).status, 401);
+    assert.deepEqual(await list(), [own]);
+  });
+
+  it('makes a recovery code only with the password, and voids it with the next password', async () => {
+    const { email, call: own } = await signUp(target);
+    const makeCode = (body?: object) =>
+      own('POST /account/recovery-code', body);
+
+    assertRefused(await makeCode(), 400, 'invalid_input', /^password/);
+    assertRefused(
+      await makeCode({ password: 'a guess' }),
+      403,
+      'wrong_password'
+    );
+
+    const { recoveryCode } = (await makeCode({ password: PASSWORD })).body;
+    const changed = await own<Grant>('POST /account/password', {
+      currentPassword: PASSWORD,
+      newPassword: 'a new password'
+    });
+
+    assertRefused(
+      await call('POST /auth/reset', {
+        email,
+        recoveryCode,
+        newPassword: 'taken over'
+      }),
+      401,
+      'invalid_recovery_code'
+    );
+    assert.equal(changed.body.user.hasRecoveryCode, false);
+  });
+
   it('signs other devices out when the password changes', async () => {
     const phone = await signUp(target);
     const tablet = (await logIn(phone.email, PASSWORD)).body;
@@ -115,7 +204,11 @@ export function accountContract({ target, advanceClock }: Subject): void {
     const shooter = await signUp(target);
     const newCode = async () =>
       String(
-        (await shooter.call('POST /account/recovery-code')).body.recoveryCode
+        (
+          await shooter.call('POST /account/recovery-code', {
+            password: PASSWORD
+          })
+        ).body.recoveryCode
       );
     const reset = (recoveryCode: string) =>
       call<Grant>('POST /auth/reset', {

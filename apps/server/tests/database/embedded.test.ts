@@ -26,10 +26,8 @@ describe('the embedded database', () => {
     await (await open()).close();
     assert.deepEqual(fs.readdirSync(dataDir).sort(), [
       'database',
-      'database.lock',
-      'secret.key'
+      'database.lock'
     ]);
-    assert.equal(fs.statSync(join(dataDir, 'secret.key')).mode & 0o777, 0o600);
   });
 
   it('refuses a second process, and loses no acknowledged write to kill -9', async t => {
@@ -43,6 +41,7 @@ describe('the embedded database', () => {
       clientOf({ url: await server.address() }, accessToken);
     const second = await start().ended;
 
+    assert.equal(fs.statSync(join(dataDir, 'secret.key')).mode & 0o777, 0o600);
     assert.equal(second.code, 1);
     assert.match(
       second.errors,

@@ -2,7 +2,7 @@ import { PUBLIC_KINDS } from '@shooting/domain/public-api/public-records';
 import assert from 'node:assert/strict';
 import { sampleOf, shotsOf } from './samples';
 import type { StandInScoreboard } from './stand-in/stand-in-scoreboard';
-import { clientOf, signUp, type Target } from './test-client';
+import { clientOf, PASSWORD, signUp, type Target } from './test-client';
 
 /** A user with something in every table. */
 export async function shooterWithEverything(
@@ -28,7 +28,7 @@ export async function shooterWithEverything(
 
   account.shootDaily(2);
   await call('PATCH /account', { hand: 'left' });
-  await call('POST /account/recovery-code');
+  await call('POST /account/recovery-code', { password: PASSWORD });
   await call('POST /scoreboard/link', {
     email: account.email,
     password: account.password

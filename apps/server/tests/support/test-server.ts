@@ -51,6 +51,8 @@ export async function startTestServer(
     port: 0,
     dataDir: null,
     databaseUrl: database?.url,
+    // A busy test machine is no outage.
+    databaseTimeoutSeconds: 60,
     ...options
   });
 

@@ -3,6 +3,7 @@ import { settingsSchema } from '@shooting/domain/schemas/settings.schema';
 import { z } from 'zod';
 import {
   emailSchema,
+  MAX_DEVICE_NAME_LENGTH,
   newPasswordSchema,
   PASSWORD_LENGTH
 } from '../protocol/accounts';
@@ -12,18 +13,29 @@ const email = emailSchema.refine(
   'Invalid email address'
 );
 const secret = z.string().max(PASSWORD_LENGTH.max);
+const deviceName = z.string().max(MAX_DEVICE_NAME_LENGTH).nullish();
 
-export const signUpSchema = z.object({ email, password: newPasswordSchema });
+export const signUpSchema = z.object({
+  email,
+  password: newPasswordSchema,
+  deviceName
+});
 
-export const signInSchema = z.object({ email, password: secret });
+export const signInSchema = z.object({ email, password: secret, deviceName });
 
 export const refreshSchema = z.object({ refreshToken: secret });
 
 export const resetSchema = z.object({
   email,
   recoveryCode: secret,
-  newPassword: newPasswordSchema
+  newPassword: newPasswordSchema,
+  deviceName
 });
+
+export const recoveryCodeRequestSchema = z.object(
+  { password: secret },
+  'password: A recovery code needs the current password.'
+);
 
 export const passwordChangeSchema = z.object({
   currentPassword: secret,

@@ -25,8 +25,11 @@ const REFUSALS = {
   email_taken: [409, 'An account with this e-mail already exists.'],
   account_deleted: [410, 'This account was deleted.'],
   too_large: [413, 'A request is limited to 5 MB.'],
+  record_too_large: [413, 'A record is limited to 256 KB.'],
+  unsupported_type: [415, 'Send application/json, plain or with gzip.'],
   rate_limited: [429, 'Too many attempts. Try again later.'],
-  server_error: [500, 'The server failed. Try again later.']
+  server_error: [500, 'The server failed. Try again later.'],
+  unavailable: [503, 'The database is not available. Try again later.']
 } as const;
 
 export function refusal(code: keyof typeof REFUSALS): ApiError {

@@ -11,6 +11,25 @@ export interface Counter {
   restores: Restore[];
 }
 
+export const MAX_RESTORES = 20;
+
+/** Folds the oldest restores into one with their lowest floor. A device that missed them only uploads more. */
+function foldOldest(restores: Restore[]): Restore[] {
+  const oldest = restores.slice(0, 1 - MAX_RESTORES);
+  const last = oldest.at(-1);
+
+  if (!last) {
+    return restores;
+  }
+
+  const floor = oldest.reduce(
+    (min, each) => Math.min(min, each.floor),
+    last.floor
+  );
+
+  return [{ ...last, floor }, ...restores.slice(oldest.length)];
+}
+
 /** Where the last rev of the lost history is unknown, the clock puts the new epoch above it. */
 export function counterAfterRestore(
   counter: Counter,
@@ -22,7 +41,10 @@ export function counterAfterRestore(
   return {
     epoch,
     lastRev: epoch,
-    restores: [...counter.restores, { epoch, floor: counter.lastRev }]
+    restores: foldOldest([
+      ...counter.restores,
+      { epoch, floor: counter.lastRev }
+    ])
   };
 }
 

@@ -6,7 +6,7 @@ import {
 import type { Fields } from '@shooting/domain/public-api/public-shape';
 import type { Row } from '../protocol/apply-operations';
 import { refusal } from './api-error';
-import { rowOf, type RecordReader } from './record-table';
+import { PAGE_BYTES, rowOf, type RecordReader } from './record-table';
 import { readFirings, type FiringsCache } from './session-firings';
 
 /** A session with its shots as objects is about 10 KB. */
@@ -31,23 +31,24 @@ async function firingsOf({
   return firings.newestFirst;
 }
 
-async function publicItems(
+async function createItemView(
   collection: Collection,
-  rows: readonly Row[]
-): Promise<Fields[]> {
+  rows: readonly { data: unknown }[]
+): Promise<(row: Row) => Fields> {
   const { userId, kind } = collection;
   const hasFirearm = kind === 'firearms' && rows.some(row => row.data);
   const view = publicViewOf(hasFirearm ? await firingsOf(collection) : []);
 
-  return rows.map(({ id, rev, data, deletedAt }) => ({
+  return ({ id, rev, data, deletedAt }) => ({
     id,
     rev,
     userId,
     deletedAt,
     ...(data && view(kind, id, data))
-  }));
+  });
 }
 
+/** A page as JSON text. It is measured as it is sent, since unpacked shots take ten times the room. */
 export async function listRecords(collection: Collection, since = 0) {
   const { records, kind } = collection;
   const { lastRev } = records.counter;
@@ -57,25 +58,37 @@ export async function listRecords(collection: Collection, since = 0) {
     upTo: lastRev,
     limit: PAGE_ITEMS
   });
-  const more = remaining > 0;
+  const toItem = await createItemView(collection, rows);
+  const encoder = new TextEncoder();
+  const items: string[] = [];
+  let bytes = 0;
 
-  return {
-    items: await publicItems(collection, rows.map(rowOf)),
-    cursor: more ? (rows.at(-1)?.rev ?? since) : lastRev,
-    more
-  };
+  for (const row of rows) {
+    const item = JSON.stringify(toItem(rowOf(row)));
+
+    items.push(item);
+    bytes += encoder.encode(item).length;
+
+    if (bytes >= PAGE_BYTES) {
+      break;
+    }
+
+    await records.pause?.();
+  }
+
+  const more = remaining > 0 || items.length < rows.length;
+  const cursor = more ? (rows[items.length - 1]?.rev ?? since) : lastRev;
+
+  return `{"items":[${items.join()}],"cursor":${cursor},"more":${more}}`;
 }
 
 export async function readRecord(collection: Collection, id: string) {
   const { records, kind } = collection;
-  const [item] = await publicItems(
-    collection,
-    await records.rows([{ kind, id }])
-  );
+  const [row] = await records.rows([{ kind, id }]);
 
-  if (!item) {
+  if (!row) {
     throw refusal('not_found');
   }
 
-  return item;
+  return (await createItemView(collection, [row]))(row);
 }

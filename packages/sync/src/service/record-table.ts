@@ -15,6 +15,9 @@ import type { Counter } from './epochs';
 
 const SLICE = 125;
 
+/** A page ends with the row that takes it past this. */
+export const PAGE_BYTES = 2_000_000;
+
 /** A row with its content still as JSON text, so that a page can be sent without parsing it. */
 export interface StoredRow extends Omit<Row, keyof RecordState> {
   data: string | null;
@@ -39,6 +42,8 @@ export interface RecordReader {
   readonly counter: Counter;
   rows(addresses: readonly RecordAddress[]): Promise<Row[]>;
   page(query: PageQuery): Promise<Page>;
+  /** Called often during long work, to let other users' requests run. */
+  pause?(): Promise<void>;
 }
 
 /** The same while no one else can write. All that is saved through it commits together. */

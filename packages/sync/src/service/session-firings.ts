@@ -47,6 +47,7 @@ export async function readFirings(
 
       if (data && !deletedAt) {
         changed.push(firingOf(id, JSON.parse(data) as Session));
+        await reader.pause?.();
       }
     }
 

@@ -1,5 +1,9 @@
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
-import type { Tokens } from '@shooting/sync/protocol/accounts';
+import {
+  compareDevices,
+  type Device,
+  type Tokens
+} from '@shooting/sync/protocol/accounts';
 import type { Profile } from '@shooting/sync/service/account-requests';
 import { readSettings } from '@shooting/sync/service/account-settings';
 import { refusal } from '@shooting/sync/service/api-error';
@@ -20,6 +24,9 @@ interface FakeGrant extends Tokens {
   user: FakeUser;
   signInId: string;
   generation: number;
+  deviceName: string | null;
+  signedInAt: string;
+  issuedAt: string;
   accessEndsAt: number;
 }
 
@@ -58,7 +65,7 @@ export class FakeAccounts {
     this.endGrants(grant => grant.user === user);
   }
 
-  async profileOf(user: FakeUser): Promise<Profile> {
+  async readProfile(user: FakeUser): Promise<Profile> {
     const { id, email, createdAt, recoveryCode, records } = user;
 
     return {
@@ -70,16 +77,21 @@ export class FakeAccounts {
     };
   }
 
-  async grant(user: FakeUser, previous?: FakeGrant) {
+  async grant(user: FakeUser, previous?: Partial<FakeGrant>) {
+    const signInId = previous?.signInId ?? this.newId();
+    const issuedAt = new Date(this.now()).toISOString();
     const tokens = {
       accessToken: `${user.id}.${this.newId()}`,
-      refreshToken: `${user.id}.${this.newId()}`
+      refreshToken: `${user.id}.${signInId}.${this.newId()}`
     };
 
     this.grants.push({
       ...tokens,
       user,
-      signInId: previous?.signInId ?? this.newId(),
+      signInId,
+      deviceName: previous?.deviceName ?? null,
+      signedInAt: previous?.signedInAt ?? issuedAt,
+      issuedAt,
       generation: (previous?.generation ?? 0) + 1,
       accessEndsAt: this.now() + ACCESS_TOKEN_SECONDS * 1000
     });
@@ -87,25 +99,25 @@ export class FakeAccounts {
     return {
       ...tokens,
       expiresIn: ACCESS_TOKEN_SECONDS,
-      user: await this.profileOf(user)
+      user: await this.readProfile(user)
     };
   }
 
-  userOf(accessToken: string): FakeUser {
+  authenticate(accessToken: string): FakeUser {
     const grant = this.grants.find(each => each.accessToken === accessToken);
 
     if (!grant || grant.accessEndsAt <= this.now()) {
-      throw this.refusalOf(accessToken);
+      throw this.refuseToken(accessToken);
     }
 
     return grant.user;
   }
 
   refresh(refreshToken: string) {
-    const used = this.grantOf(refreshToken);
+    const used = this.findGrant(refreshToken);
 
     if (!used) {
-      throw this.refusalOf(refreshToken);
+      throw this.refuseToken(refreshToken);
     }
 
     this.endGrants(
@@ -119,13 +131,42 @@ export class FakeAccounts {
   }
 
   signOut(refreshToken: string): void {
-    const signInId = this.grantOf(refreshToken)?.signInId;
+    const [, signInId] = refreshToken.split('.');
 
     this.endGrants(grant => grant.signInId === signInId);
   }
 
+  listDevices(accessToken: string): Device[] {
+    const user = this.authenticate(accessToken);
+    const own = this.grants.filter(grant => grant.user === user);
+    const current = own.find(grant => grant.accessToken === accessToken);
+    const newest = new Map(own.map(grant => [grant.signInId, grant]));
+
+    return [...newest.values()]
+      .map(grant => ({
+        id: grant.signInId,
+        name: grant.deviceName,
+        signedInAt: grant.signedInAt,
+        lastActiveAt: grant.issuedAt,
+        isCurrent: grant.signInId === current?.signInId
+      }))
+      .sort(compareDevices);
+  }
+
+  signDeviceOut(user: FakeUser, signInId: string): void {
+    const isEnded = (grant: FakeGrant) =>
+      grant.user === user && grant.signInId === signInId;
+
+    if (!this.grants.some(isEnded)) {
+      throw refusal('not_found');
+    }
+
+    this.endGrants(isEnded);
+  }
+
   setPassword(user: FakeUser, password: string) {
     user.password = password;
+    user.recoveryCode = undefined;
     this.endGrants(grant => grant.user === user);
 
     return this.grant(user);
@@ -139,7 +180,7 @@ export class FakeAccounts {
     this.grants = [];
   }
 
-  private grantOf(refreshToken: string): FakeGrant | undefined {
+  private findGrant(refreshToken: string): FakeGrant | undefined {
     return this.grants.find(grant => grant.refreshToken === refreshToken);
   }
 
@@ -147,7 +188,7 @@ export class FakeAccounts {
     this.grants = this.grants.filter(grant => !isEnded(grant));
   }
 
-  private refusalOf(token: string) {
+  private refuseToken(token: string) {
     const [userId = ''] = token.split('.');
 
     return refusal(

@@ -6,6 +6,7 @@ import { syncRequestSchema } from '@shooting/sync/protocol/messages';
 import {
   passwordChangeSchema,
   plainRecoveryCode,
+  recoveryCodeRequestSchema,
   refreshSchema,
   resetSchema,
   settingsChangeSchema,
@@ -34,6 +35,7 @@ import type { FakeAccounts, FakeUser } from './fake-accounts';
 interface FakeRequest {
   /** Refuses unless the request carries a good access token. */
   user(): FakeUser;
+  accessToken: string;
   id?: string;
   query: Record<string, string>;
   body: unknown;
@@ -46,19 +48,19 @@ type FakeRoutes = Record<string, (request: FakeRequest) => unknown>;
 function authRoutes(accounts: FakeAccounts): FakeRoutes {
   return {
     'POST /auth/signup': ({ body }) => {
-      const { email, password } = parseInput(signUpSchema, body);
+      const { email, password, deviceName } = parseInput(signUpSchema, body);
 
-      return accounts.grant(accounts.create(email, password));
+      return accounts.grant(accounts.create(email, password), { deviceName });
     },
     'POST /auth/login': ({ body }) => {
-      const { email, password } = parseInput(signInSchema, body);
+      const { email, password, deviceName } = parseInput(signInSchema, body);
       const user = accounts.users.get(email);
 
       if (user?.password !== password) {
         throw refusal('invalid_credentials');
       }
 
-      return accounts.grant(user);
+      return accounts.grant(user, { deviceName });
     },
     'POST /auth/refresh': ({ body }) =>
       accounts.refresh(parseInput(refreshSchema, body).refreshToken),
@@ -72,8 +74,6 @@ function authRoutes(accounts: FakeAccounts): FakeRoutes {
         throw refusal('invalid_recovery_code');
       }
 
-      user.recoveryCode = undefined;
-
       return accounts.setPassword(user, reset.newPassword);
     }
   };
@@ -81,7 +81,7 @@ function authRoutes(accounts: FakeAccounts): FakeRoutes {
 
 function accountRoutes(accounts: FakeAccounts): FakeRoutes {
   return {
-    'GET /account': ({ user }) => accounts.profileOf(user()),
+    'GET /account': ({ user }) => accounts.readProfile(user()),
     'PATCH /account': async ({ user, body }) => {
       await changeSettings(
         user().records,
@@ -89,7 +89,7 @@ function accountRoutes(accounts: FakeAccounts): FakeRoutes {
         accounts.newId
       );
 
-      return accounts.profileOf(user());
+      return accounts.readProfile(user());
     },
     'DELETE /account': ({ user }) => accounts.delete(user()),
     'POST /account/password': ({ user, body }) => {
@@ -102,7 +102,21 @@ function accountRoutes(accounts: FakeAccounts): FakeRoutes {
 
       return accounts.setPassword(user(), change.newPassword);
     },
-    'POST /account/recovery-code': ({ user }) => {
+    'GET /account/devices': ({ accessToken }) => ({
+      devices: accounts.listDevices(accessToken)
+    }),
+    'DELETE /account/devices/:id': request =>
+      accounts.signDeviceOut(
+        request.user(),
+        parseInput(recordParamsSchema, request).id
+      ),
+    'POST /account/recovery-code': ({ user, body }) => {
+      if (
+        user().password !== parseInput(recoveryCodeRequestSchema, body).password
+      ) {
+        throw refusal('wrong_password');
+      }
+
       const recoveryCode = accounts.newId().slice(0, 23).toUpperCase();
 
       user().recoveryCode = plainRecoveryCode(recoveryCode);

@@ -62,7 +62,8 @@ export function createFakeServer(now: () => number) {
   let failuresLeft = 0;
 
   async function route(url: URL, { method, headers, body }: Init) {
-    const [, collection, id] = url.pathname.split('/');
+    const [, collection, id] = /^\/(.+)\/([^/]+)$/.exec(url.pathname) ?? [];
+    const accessToken = headers.authorization?.split(' ')[1] ?? '';
     const exact = `${method} ${url.pathname}`;
     const handler = routes[exact] ?? routes[`${method} /${collection}/:id`];
 
@@ -71,7 +72,8 @@ export function createFakeServer(now: () => number) {
     }
 
     const answer = await handler({
-      user: () => accounts.userOf(headers.authorization?.split(' ')[1] ?? ''),
+      user: () => accounts.authenticate(accessToken),
+      accessToken,
       id,
       query: Object.fromEntries(url.searchParams),
       body: bodyOf(body),

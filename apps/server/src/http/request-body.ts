@@ -1,0 +1,118 @@
+import { LIMITS } from '@shooting/domain/limits';
+import {
+  ApiError,
+  invalidInput,
+  refusal
+} from '@shooting/sync/service/api-error';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { isUtf8 } from 'node:buffer';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import { createLargeBodyQueue } from './large-body-queue';
+
+/** Five megabytes of `{},` would take a second and 200 MB to parse and check. */
+const MAX_JSON_VALUES = 100_000;
+
+const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
+
+export function refuseLargeBody({ user }: FastifyRequest): ApiError {
+  return user
+    ? refusal('too_large')
+    : new ApiError(
+        413,
+        'too_large',
+        'A request without a signed-in user is limited to 16 KB.'
+      );
+}
+
+function countJsonValues(bytes: Buffer): number {
+  let count = 0;
+  let isInText = false;
+
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at];
+
+    if (byte === QUOTE) {
+      isInText = !isInText;
+    } else if (isInText) {
+      at += Number(byte === BACKSLASH);
+    } else if (byte === COMMA || byte === BRACKET || byte === BRACE) {
+      count += 1;
+    }
+  }
+
+  return count;
+}
+
+function isGzip({ headers }: FastifyRequest): boolean {
+  const encoding = headers['content-encoding']?.toLowerCase() || 'identity';
+
+  if (!['identity', 'gzip', 'x-gzip'].includes(encoding)) {
+    throw refusal('unsupported_type');
+  }
+
+  return encoding !== 'identity';
+}
+
+/** Stops unpacking at the limit. */
+function unpack(request: FastifyRequest, bytes: Buffer): Promise<Buffer> {
+  return promisify(gunzip)(bytes, {
+    maxOutputLength: request.routeOptions.bodyLimit
+  }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw code === 'ERR_BUFFER_TOO_LARGE'
+      ? refuseLargeBody(request)
+      : invalidInput('The body is not valid gzip.');
+  });
+}
+
+export function acceptJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  const waitForTurn = createLargeBodyQueue(app);
+
+  async function readText(request: FastifyRequest, sent: Buffer) {
+    const isPacked = isGzip(request);
+
+    if (request.user && (isPacked || sent.length > LIMITS.publicRequestBytes)) {
+      await waitForTurn(request);
+    }
+
+    const bytes = isPacked ? await unpack(request, sent) : sent;
+
+    if (!isUtf8(bytes)) {
+      throw invalidInput('The body is not UTF-8.');
+    }
+
+    if (countJsonValues(bytes) > MAX_JSON_VALUES) {
+      throw new ApiError(
+        413,
+        'too_large',
+        'A request is limited to 100,000 JSON values.'
+      );
+    }
+
+    return bytes.toString();
+  }
+
+  // Everything else, unknown addresses too, keeps the server's small limit.
+  app.addHook('onRoute', route => {
+    if (!route.config?.isPublic) {
+      route.bodyLimit = LIMITS.requestBytes;
+    }
+  });
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<Buffer>(
+    'application/json',
+    { parseAs: 'buffer' },
+    (request, sent, done) => {
+      // Many clients name JSON on every call, also on those with no body.
+      if (sent.length === 0) {
+        done(null);
+      } else {
+        readText(request, sent).then(
+          text => parseJson(request, text, done),
+          done
+        );
+      }
+    }
+  );
+}
