@@ -3,6 +3,7 @@ const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@?react-native',
   '@gorhom',
+  '@noble',
   '@react-navigation',
   '@shopify',
   'd3-',

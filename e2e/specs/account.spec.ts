@@ -58,6 +58,7 @@ test('an address is kept through sign-in, and a recovery code resets the passwor
   await expect(page).toHaveURL(/\/app\/settings$/);
 
   await press(page, 'Recovery code');
+  await fill(page, { 'Current password': shooter.password });
   await press(page, 'Make a recovery code');
   const code = await page.getByTestId('recovery-code').innerText();
   await press(page, 'Done');

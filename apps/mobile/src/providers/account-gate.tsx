@@ -10,6 +10,7 @@ import { AppNavigation } from '@/navigation/app-navigation';
 import { notifications } from '@/platform/notifications';
 import { clearSharedFiles } from '@/platform/sharing';
 import { SignedInHosts } from '@/providers/signed-in-hosts';
+import { useLeftStoreTidying } from '@/providers/use-left-stores';
 import { departures, resumeAccount } from '@/store/account-lifecycle';
 import { useAccountStore } from '@/store/account.store';
 import { hasServerAddress } from '@/store/server';
@@ -40,6 +41,7 @@ export function AccountGate() {
   const state = useAccountStore();
   const isOpening = hasServerAddress && state.status === 'opening';
 
+  useLeftStoreTidying();
   useEffect(() => {
     if (hasServerAddress && useAccountStore.getState().status === 'opening') {
       void resumeAccount();

@@ -1,18 +1,25 @@
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
 import { ApiClient } from '@shooting/sync/client/api-client';
+import { endSignIn } from '@shooting/sync/client/sign-out';
 import type { Grant } from '@shooting/sync/protocol/accounts';
 import { Listeners } from '@shooting/sync/store/listeners';
 import { RecordStore } from '@shooting/sync/store/record-store';
 import { secrets } from '@/platform/secrets';
-import { useAccountStore, type AccountState } from '@/store/account.store';
+import {
+  useAccountStore,
+  type AccountState,
+  type LeaveReason
+} from '@/store/account.store';
 import { queryClient } from '@/store/query-client';
 import { server } from '@/store/server';
+import { updateOwner } from '@/store/store-owners';
 import { startSyncRunner } from '@/store/sync-runner';
 import {
-  forgetUser,
+  adoptStore,
   isFromEarlierInstall,
-  noteUser,
-  openUserDevice
+  lockStore,
+  openUserDevice,
+  removeFirstStore
 } from '@/store/user-devices';
 
 /** A user is leaving this device, so whatever shows on their behalf must go. */
@@ -36,10 +43,8 @@ function switchTo(next: AccountState): void {
   }
 }
 
-/** The user's data stays on the device unless their account was deleted. */
-export async function leaveAccount(
-  reason?: 'expired' | 'deleted'
-): Promise<void> {
+/** The user's store goes with `deleted` and `uploaded`, and stays otherwise. */
+export async function leaveAccount(reason?: LeaveReason): Promise<void> {
   const { account } = useAccountStore.getState();
 
   await account?.store.local.set(LEFT_AT, Date.now()).catch(console.warn);
@@ -50,15 +55,26 @@ export async function leaveAccount(
 
   switchTo({ status: 'opening' });
   departures.emit({ userId: account.user.id });
+  // Also when the server refused the token, since a copy of it may have taken its place.
+  void endSignIn(server, account.api.refreshToken);
 
   try {
-    // The tokens go last: after a kill in between, the server says again that the account is gone.
-    if (reason === 'deleted') {
+    if (reason === 'deleted' || reason === 'uploaded') {
+      // The tokens go after it: following a kill in between, the server says again that the account is gone.
       await account.device.destroy();
-      await forgetUser(account.user);
+      await secrets.remove(signInSecret());
+      await updateOwner(account.user.id, () => undefined);
+    } else {
+      await secrets.remove(signInSecret());
+      await updateOwner(
+        account.user.id,
+        owner => owner && { ...owner, hasLeft: true }
+      );
     }
 
-    await secrets.remove(signInSecret());
+    if (reason === 'deleted') {
+      await removeFirstStore(account.user.email);
+    }
   } finally {
     switchTo({
       status: 'signed-out',
@@ -101,6 +117,7 @@ export async function resumeAccount(): Promise<void> {
     const grant = kept && (JSON.parse(kept) as Grant);
 
     if (grant && !isFromEarlierInstall(grant)) {
+      await adoptStore(grant).catch(console.warn);
       await openAccount(grant);
     } else {
       await secrets.remove(signInSecret());
@@ -118,7 +135,7 @@ export async function enterAccount(grant: Grant): Promise<void> {
     user: { ...grant.user, exerciseDisciplines: undefined }
   };
 
-  await noteUser(signIn.user);
+  await lockStore(signIn);
   await keepSignIn(signIn);
   await openAccount(signIn).catch((error: unknown) =>
     switchTo({ status: 'failed', error })

@@ -1,30 +1,44 @@
 import { SignInEndedError } from '@shooting/sync/client/errors';
 import { send } from '@shooting/sync/client/http';
 import { grantSchema } from '@shooting/sync/protocol/accounts';
+import { getDeviceName } from '@/platform/device-name';
 import { enterAccount, leaveAccount } from '@/store/account-lifecycle';
-import type { OpenAccount } from '@/store/account.store';
+import { useAccountStore, type OpenAccount } from '@/store/account.store';
 import { server } from '@/store/server';
+import { confirmWithServer, hasUnsavedWork } from '@/store/unsaved-work';
+import { keepPasswordHash, lockStore } from '@/store/user-devices';
 
 // Each rejects with a RefusedError, whose `code` names the cause, or an UnreachableError.
 
-async function enterThrough(path: string, body: object): Promise<void> {
-  await enterAccount(
-    await send(server, { method: 'POST', path, body, answer: grantSchema })
-  );
+async function enterThrough(
+  path: string,
+  fields: object,
+  password: string
+): Promise<void> {
+  const body = { ...fields, deviceName: getDeviceName() };
+  const grant = await send(server, {
+    method: 'POST',
+    path,
+    body,
+    answer: grantSchema
+  });
+
+  await enterAccount(grant);
+  keepPasswordHash(grant.user.id, password);
 }
 
 export function signUp(credentials: {
   email: string;
   password: string;
 }): Promise<void> {
-  return enterThrough('/auth/signup', credentials);
+  return enterThrough('/auth/signup', credentials, credentials.password);
 }
 
 export function signIn(credentials: {
   email: string;
   password: string;
 }): Promise<void> {
-  return enterThrough('/auth/login', credentials);
+  return enterThrough('/auth/login', credentials, credentials.password);
 }
 
 export function resetPassword(reset: {
@@ -32,29 +46,36 @@ export function resetPassword(reset: {
   recoveryCode: string;
   newPassword: string;
 }): Promise<void> {
-  return enterThrough('/auth/reset', reset);
+  return enterThrough('/auth/reset', reset, reset.newPassword);
 }
 
-export function changePassword(
-  { api }: OpenAccount,
+export async function changePassword(
+  { api, user }: OpenAccount,
   passwords: { currentPassword: string; newPassword: string }
 ): Promise<void> {
-  return api.callForNewTokens({
+  await api.callForNewTokens({
     method: 'POST',
     path: '/account/password',
     body: passwords
   });
+  keepPasswordHash(user.id, passwords.newPassword);
 }
 
-/** Works offline: the server's copy of the token then lapses by itself. */
-export function signOut({ api }: OpenAccount): Promise<void> {
-  send(server, {
-    method: 'POST',
-    path: '/auth/logout',
-    body: { refreshToken: api.refreshToken }
-  }).catch(() => undefined);
+/** Works offline. The store goes only when the server has just confirmed that it holds all of it. */
+export async function signOut(account: OpenAccount): Promise<void> {
+  const { user, api } = account;
 
-  return leaveAccount();
+  await lockStore({ user, refreshToken: api.refreshToken });
+
+  const isUploaded =
+    !hasUnsavedWork(account) &&
+    (await confirmWithServer(account)) &&
+    !hasUnsavedWork(account);
+
+  // The sync may have ended this sign-in already.
+  if (useAccountStore.getState().account === account) {
+    await leaveAccount(isUploaded ? 'uploaded' : 'kept');
+  }
 }
 
 export async function deleteAccount({ api }: OpenAccount): Promise<void> {

@@ -14,13 +14,15 @@ export interface OpenAccount {
   sync: SyncRunner;
 }
 
+/** The server ended the sign-in or deleted the account; or the user signed out, with all uploaded or with their store kept. */
+export type LeaveReason = 'expired' | 'deleted' | 'uploaded' | 'kept';
+
 export type AccountState = { account?: OpenAccount } & (
   | { status: 'opening' }
   | { status: 'signed-in'; account: OpenAccount }
-  /** `ended` says that the server, not the user, signed this device out. */
   | {
       status: 'signed-out';
-      ended?: { reason: 'expired' | 'deleted'; email: string };
+      ended?: { reason: LeaveReason; email: string };
     }
   /** Another browser tab has the store. `resumeAccount` takes it back. */
   | { status: 'displaced' }

@@ -11,6 +11,8 @@ export const auth = {
     forgotten: 'Forgot your password?',
     expired:
       'You were signed out. Your data is still on this device; enter your password to go on.',
+    uploaded: 'You are signed out, and your data is gone from this device.',
+    kept: 'You are signed out. Your data stays on this device until you sign in again.',
     deleted: 'The account was deleted, and its data is gone from this device.'
   },
   signUp: {
@@ -22,7 +24,7 @@ export const auth = {
   reset: {
     title: 'Reset password',
     intro:
-      'Enter the recovery code that you made in Settings. If you have none but are still signed in on another device, export your data there.',
+      'Enter the recovery code that you made in Settings. If you have none, ask whoever runs your server for a one-time code.',
     codeHint: 'A code works once.',
     submit: 'Set new password'
   },
@@ -36,16 +38,16 @@ export const auth = {
     otherAccount: 'Use another account'
   },
   change: {
-    intro: 'Your other devices will ask for the new password.',
+    intro:
+      'Your other devices will ask for the new password, and your recovery code will stop working.',
     done: 'Password changed'
   },
   recovery: {
-    offer:
-      'If you forget your password, only a recovery code gets you back in.',
+    offer: 'If you forget your password, a recovery code gets you back in.',
     used: 'Your recovery code has been used',
     decline: 'No, thanks',
     intro:
-      'We send no e-mail, so a recovery code is the only way to reset a forgotten password.',
+      'We send no e-mail, so a recovery code is how you reset a forgotten password yourself.',
     replaces: 'A new code replaces any earlier one.',
     make: 'Make a recovery code',
     shownOnce:
@@ -53,13 +55,41 @@ export const auth = {
     saveCopy: 'Save a copy',
     file: 'recovery-code'
   },
+  devices: {
+    intro:
+      'Sign out any device that you no longer use. If you do not know one, change your password too.',
+    onlyThis: 'Your account is open on no other device.',
+    current: 'This device',
+    unnamed: 'Unnamed device',
+    since: 'Signed in {{when}}',
+    lastActive: 'Last active {{when}}',
+    signOut: 'Sign out',
+    signOutNamed: 'Sign out {{name}}',
+    confirmTitle: 'Sign out {{name}}?',
+    confirmMessage:
+      'It stops syncing now, and asks for your password when it next connects.',
+    done: '{{name}} is signed out',
+    failed: 'Your devices could not be loaded'
+  },
+  earlier: {
+    title: 'Earlier data on this device',
+    message:
+      'This device holds the records of an earlier account with your e-mail, which the server no longer has.',
+    password: 'Password of that account',
+    wrongPassword: 'That is not the password last used on this device.',
+    add: 'Add to this account',
+    adding: 'Adding…',
+    added: 'The earlier records were added',
+    discardTitle: 'Delete the earlier records?',
+    discardMessage: 'This device may hold the only copy.'
+  },
   problem: {
     wrongPassword: 'That is not your current password.',
     email: 'Enter an address like shooter@example.com.',
     emailTaken: 'This e-mail already has an account. Go back to sign in.',
     wrongCredentials: 'Wrong e-mail or password.',
     wrongRecoveryCode:
-      'This code does not match that e-mail, or was already used.'
+      'This code does not match that e-mail, or is no longer valid.'
   },
   displaced: {
     title: 'Open in another tab',

@@ -34,15 +34,22 @@ export const settings = {
   account: 'Account',
   changePassword: 'Change password',
   recoveryCode: 'Recovery code',
+  devices: 'Signed-in devices',
   signOut: {
     action: 'Sign out',
+    checking: 'Checking what is uploaded…',
     title: 'Sign out?',
     message:
-      'Everything is uploaded. You will need a connection to sign in again.',
-    unsent_one:
-      '{{count}} change is not uploaded yet. It stays on this device, and is sent when you sign in here again.',
-    unsent_other:
-      '{{count}} changes are not uploaded yet. They stay on this device, and are sent when you sign in here again.'
+      'Everything is uploaded, so your data will be removed from this device. You will need a connection to sign in again.',
+    unsent_one: '{{count}} change is not uploaded yet.',
+    unsent_other: '{{count}} changes are not uploaded yet.',
+    conflicts_one: '{{count}} conflict with another device is still open.',
+    conflicts_other: '{{count}} conflicts with another device are still open.',
+    drafts_one: '{{count}} draft is not saved.',
+    drafts_other: '{{count}} drafts are not saved.',
+    unconfirmed: 'The server could not confirm that it has all your records.',
+    stays:
+      'Your data therefore stays on this device, and opens again with your password.'
   },
   erase: {
     action: 'Delete my account and data',

@@ -40,14 +40,6 @@ export const sync = {
     discardTitle: 'Discard this change?',
     discardMessage: 'The server’s copy, if there is one, takes its place.'
   },
-  earlier: {
-    title: 'Earlier data on this device',
-    message:
-      'This device holds the records of an earlier account with your e-mail, which the server no longer has.',
-    bring: 'Add to this account',
-    discardTitle: 'Delete the earlier records?',
-    discardMessage: 'This device may hold the only copy.'
-  },
   kind: {
     settings: 'Setting',
     sessions: 'Session',

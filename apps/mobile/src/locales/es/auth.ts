@@ -13,6 +13,9 @@ export const auth: typeof english = {
     forgotten: '¿Has olvidado la contraseña?',
     expired:
       'Se ha cerrado tu acceso. Tus datos siguen en este dispositivo; introduce la contraseña para continuar.',
+    uploaded:
+      'Has cerrado la sesión y tus datos ya no están en este dispositivo.',
+    kept: 'Has cerrado la sesión. Tus datos se quedan en este dispositivo hasta que vuelvas a entrar.',
     deleted:
       'La cuenta se ha eliminado y sus datos ya no están en este dispositivo.'
   },
@@ -25,7 +28,7 @@ export const auth: typeof english = {
   reset: {
     title: 'Restablecer la contraseña',
     intro:
-      'Introduce el código de recuperación que creaste en Ajustes. Si no tienes ninguno pero tu cuenta sigue abierta en otro dispositivo, exporta allí tus datos.',
+      'Introduce el código de recuperación que creaste en Ajustes. Si no tienes ninguno, pide un código de un solo uso a quien administra tu servidor.',
     codeHint: 'Cada código sirve una sola vez.',
     submit: 'Guardar la contraseña nueva'
   },
@@ -39,16 +42,17 @@ export const auth: typeof english = {
     otherAccount: 'Usar otra cuenta'
   },
   change: {
-    intro: 'Tus otros dispositivos te pedirán la contraseña nueva.',
+    intro:
+      'Tus otros dispositivos te pedirán la contraseña nueva y tu código de recuperación dejará de servir.',
     done: 'Contraseña cambiada'
   },
   recovery: {
     offer:
-      'Si olvidas la contraseña, solo podrás entrar con un código de recuperación.',
+      'Si olvidas la contraseña, podrás entrar con un código de recuperación.',
     used: 'Ya has usado tu código de recuperación',
     decline: 'No, gracias',
     intro:
-      'No enviamos correos, así que el código de recuperación es la única forma de restablecer una contraseña olvidada.',
+      'No enviamos correos, así que necesitas un código de recuperación para restablecer por tu cuenta una contraseña olvidada.',
     replaces: 'Un código nuevo anula el anterior.',
     make: 'Crear un código',
     shownOnce:
@@ -56,13 +60,42 @@ export const auth: typeof english = {
     saveCopy: 'Guardar una copia',
     file: 'codigo-de-recuperacion'
   },
+  devices: {
+    intro:
+      'Cierra la sesión en los dispositivos que ya no uses. Si no reconoces alguno, cambia también la contraseña.',
+    onlyThis: 'Tu cuenta no está abierta en ningún otro dispositivo.',
+    current: 'Este dispositivo',
+    unnamed: 'Dispositivo sin nombre',
+    since: 'Acceso: {{when}}',
+    lastActive: 'Último uso: {{when}}',
+    signOut: 'Cerrar sesión',
+    signOutNamed: 'Cerrar sesión en {{name}}',
+    confirmTitle: '¿Cerrar sesión en {{name}}?',
+    confirmMessage:
+      'Deja de sincronizarse ahora y pedirá tu contraseña cuando vuelva a conectarse.',
+    done: 'Sesión cerrada en {{name}}',
+    failed: 'No se han podido cargar tus dispositivos'
+  },
+  earlier: {
+    title: 'Datos anteriores en este dispositivo',
+    message:
+      'Este dispositivo guarda los registros de una cuenta anterior con tu correo, que el servidor ya no tiene.',
+    password: 'Contraseña de esa cuenta',
+    wrongPassword: 'No es la última contraseña usada en este dispositivo.',
+    add: 'Añadir a esta cuenta',
+    adding: 'Añadiendo…',
+    added: 'Se han añadido los registros anteriores',
+    discardTitle: '¿Eliminar los registros anteriores?',
+    discardMessage: 'Puede que este dispositivo tenga la única copia.'
+  },
   problem: {
     wrongPassword: 'Esa no es tu contraseña actual.',
     email: 'Introduce una dirección como tirador@example.com.',
     emailTaken:
       'Este correo ya tiene una cuenta. Vuelve atrás para iniciar sesión.',
     wrongCredentials: 'El correo o la contraseña no son correctos.',
-    wrongRecoveryCode: 'El código no corresponde a ese correo o ya se ha usado.'
+    wrongRecoveryCode:
+      'El código no corresponde a ese correo o ya no es válido.'
   },
   displaced: {
     title: 'Abierta en otra pestaña',

@@ -40,14 +40,24 @@ export const settings: typeof english = {
   account: 'Cuenta',
   changePassword: 'Cambiar la contraseña',
   recoveryCode: 'Código de recuperación',
+  devices: 'Dispositivos con acceso',
   signOut: {
     action: 'Cerrar sesión',
+    checking: 'Comprobando qué está subido…',
     title: '¿Cerrar sesión?',
-    message: 'Todo está subido. Necesitarás conexión para volver a entrar.',
-    unsent_one:
-      'Hay {{count}} cambio sin subir. Se queda en este dispositivo y se enviará cuando vuelvas a entrar aquí.',
-    unsent_other:
-      'Hay {{count}} cambios sin subir. Se quedan en este dispositivo y se enviarán cuando vuelvas a entrar aquí.'
+    message:
+      'Todo está subido, así que tus datos se borrarán de este dispositivo. Necesitarás conexión para volver a entrar.',
+    unsent_one: 'Hay {{count}} cambio sin subir.',
+    unsent_other: 'Hay {{count}} cambios sin subir.',
+    conflicts_one: 'Hay {{count}} conflicto con otro dispositivo sin resolver.',
+    conflicts_other:
+      'Hay {{count}} conflictos con otro dispositivo sin resolver.',
+    drafts_one: 'Hay {{count}} borrador sin guardar.',
+    drafts_other: 'Hay {{count}} borradores sin guardar.',
+    unconfirmed:
+      'El servidor no ha podido confirmar que tiene todos tus registros.',
+    stays:
+      'Por eso tus datos se quedan en este dispositivo y se abrirán de nuevo con tu contraseña.'
   },
   erase: {
     action: 'Eliminar mi cuenta y mis datos',

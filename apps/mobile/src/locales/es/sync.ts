@@ -43,14 +43,6 @@ export const sync: typeof english = {
     discardTitle: '¿Descartar este cambio?',
     discardMessage: 'Lo sustituirá la copia del servidor, si la hay.'
   },
-  earlier: {
-    title: 'Datos anteriores en este dispositivo',
-    message:
-      'Este dispositivo guarda los registros de una cuenta anterior con tu correo, que el servidor ya no tiene.',
-    bring: 'Añadir a esta cuenta',
-    discardTitle: '¿Eliminar los registros anteriores?',
-    discardMessage: 'Puede que este dispositivo tenga la única copia.'
-  },
   kind: {
     settings: 'Ajuste',
     sessions: 'Sesión',

@@ -15,6 +15,7 @@ export type SettingsParams = {
   Settings: undefined;
   ChangePassword: undefined;
   RecoveryCode: undefined;
+  Devices: undefined;
   Export: undefined;
 };
 
@@ -43,6 +44,14 @@ export const settingsRoutes: RouteTable<SettingsParams> = {
         m => m.RecoveryCodeScreen
       ),
     title: t => t('settings:recoveryCode')
+  },
+  Devices: {
+    path: 'settings/devices',
+    screen: () =>
+      import('@/features/auth/screens/devices-screen').then(
+        m => m.DevicesScreen
+      ),
+    title: t => t('settings:devices')
   },
   Export: {
     path: 'settings/export',

@@ -6,6 +6,7 @@ import {
   requiredProblem,
   unlessProblems
 } from '@/features/auth/credentials.utils';
+import { reopenRecoveryOffer } from '@/features/auth/recovery-offer.repository';
 import { useForm } from '@/lib/forms/use-form';
 import { changePassword } from '@/store/account.actions';
 import { useAccount } from '@/store/use-account';
@@ -26,6 +27,8 @@ export function useChangePasswordForm(onChanged: () => void) {
         () => {
           showSnack({ message: t('change.done') });
           onChanged();
+
+          return reopenRecoveryOffer('code-voided');
         },
         onRefusal('wrong_password', () =>
           refuse({ currentPassword: t('problem.wrongPassword') })

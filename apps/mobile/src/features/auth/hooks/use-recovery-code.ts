@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import {
+  onRefusal,
+  requiredProblem,
+  unlessProblems
+} from '@/features/auth/credentials.utils';
 import { useRecoveryOffer } from '@/features/auth/hooks/use-recovery-offer';
-import { attempt, useAttempt } from '@/lib/actions';
+import { attempt } from '@/lib/actions';
+import { useForm } from '@/lib/forms/use-form';
 import { shareFile } from '@/platform/sharing';
 import { useAccount } from '@/store/use-account';
 
@@ -13,18 +19,25 @@ export function useRecoveryCode() {
   const { api, user } = useAccount();
   const { settle } = useRecoveryOffer();
   const [code, setCode] = useState<string>();
-  const { run, busy } = useAttempt();
+  const form = useForm({
+    guard: false,
+    initial: { password: '' },
+    check: draft =>
+      unlessProblems(draft, { password: requiredProblem(draft.password) }),
+    onSubmit: (body, refuse) =>
+      api
+        .call({ method: 'POST', path: '/account/recovery-code', body, answer })
+        .then(
+          ({ recoveryCode }) => {
+            setCode(recoveryCode);
 
-  const make = () =>
-    run(async () => {
-      const { recoveryCode } = await api.call({
-        method: 'POST',
-        path: '/account/recovery-code',
-        answer
-      });
-      setCode(recoveryCode);
-      await settle();
-    });
+            return settle();
+          },
+          onRefusal('wrong_password', () =>
+            refuse({ password: t('problem.wrongPassword') })
+          )
+        )
+  });
 
   const saveCopy = () =>
     attempt(() =>
@@ -35,5 +48,5 @@ export function useRecoveryCode() {
       })
     );
 
-  return { code, make, busy, saveCopy };
+  return { code, form, saveCopy };
 }

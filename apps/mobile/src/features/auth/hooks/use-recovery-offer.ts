@@ -11,7 +11,9 @@ export function useRecoveryOffer() {
   const [offer, setOffer] = useLocalValue<RecoveryOffer>(RECOVERY_OFFER);
 
   return {
-    isDue: offer !== true && user.hasRecoveryCode !== true,
+    isDue:
+      offer === 'code-voided' ||
+      (offer !== true && user.hasRecoveryCode !== true),
     wasCodeUsed: offer === 'code-used',
     settle: () => attempt(() => setOffer(true))
   };

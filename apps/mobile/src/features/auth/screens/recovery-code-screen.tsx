@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
+import { PasswordField } from '@/components/ui/password-field';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useRecoveryCode } from '@/features/auth/hooks/use-recovery-code';
@@ -11,7 +12,7 @@ import { useAppNavigation } from '@/lib/use-app-navigation';
 export function RecoveryCodeScreen() {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
-  const { code, make, busy, saveCopy } = useRecoveryCode();
+  const { code, form, saveCopy } = useRecoveryCode();
 
   return (
     <Screen className="gap-4">
@@ -19,7 +20,16 @@ export function RecoveryCodeScreen() {
       {code === undefined ? (
         <>
           <Text tone="soft">{t('recovery.replaces')}</Text>
-          <Button label={t('recovery.make')} busy={busy} onPress={make} />
+          <PasswordField
+            label={t('currentPassword')}
+            onSubmitEditing={form.submit}
+            {...form.field('password')}
+          />
+          <Button
+            label={t('recovery.make')}
+            busy={form.busy}
+            onPress={form.submit}
+          />
         </>
       ) : (
         <>

@@ -2,7 +2,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { RecoveryOfferNotice, useRecoveryOffer } from '@/features/auth';
+import {
+  EarlierAccountNotice,
+  RecoveryOfferNotice,
+  useRecoveryOffer
+} from '@/features/auth';
 import { ServiceDueSection } from '@/features/gear';
 import { LastSessionSection } from '@/features/home/components/last-session-section';
 import { QuickActions } from '@/features/home/components/quick-actions';
@@ -35,6 +39,7 @@ export function HomeScreen() {
       <QuickActions />
       <TimerNotice />
       <SyncStatusBanner />
+      <EarlierAccountNotice />
       {wasCodeUsed && <RecoveryOfferNotice />}
       <ScoreboardReviewSection />
       <ExpiringLicencesSection />

@@ -3,26 +3,42 @@ import { askToConfirm } from '@/components/ui/confirm.store';
 import { useAttempt } from '@/lib/actions';
 import { haptic } from '@/platform/haptics';
 import { deleteAccount, signOut } from '@/store/account.actions';
+import { useAccountStore } from '@/store/account.store';
+import { confirmWithServer, countUnsavedWork } from '@/store/unsaved-work';
 import { useAccount } from '@/store/use-account';
-import { useOutbox } from '@/store/use-sync';
 
 export function useAccountExit() {
   const { t } = useTranslation('settings');
   const account = useAccount();
   const { email } = account.user;
-  const count = useOutbox().unsent.length;
+  const leaving = useAttempt();
   const { run, busy } = useAttempt();
 
-  async function leave() {
-    const confirmed = await askToConfirm({
-      title: t('signOut.title'),
-      message:
-        count > 0 ? t('signOut.unsent', { count }) : t('signOut.message'),
-      confirmLabel: t('signOut.action')
-    });
+  function describeWhatStays(isSynced: boolean): string {
+    const counts = countUnsavedWork(account);
+    const reasons = (['unsent', 'conflicts', 'drafts'] as const)
+      .filter(kind => counts[kind] > 0)
+      .map(kind => t(`signOut.${kind}`, { count: counts[kind] }));
 
-    if (confirmed) {
-      await run(() => signOut(account));
+    if (reasons.length === 0 && isSynced) {
+      return t('signOut.message');
+    }
+
+    return `${reasons.join(' ') || t('signOut.unconfirmed')}\n\n${t('signOut.stays')}`;
+  }
+
+  async function leave() {
+    const isSynced = await confirmWithServer(account);
+    const isConfirmed =
+      useAccountStore.getState().account === account &&
+      (await askToConfirm({
+        title: t('signOut.title'),
+        message: describeWhatStays(isSynced),
+        confirmLabel: t('signOut.action')
+      }));
+
+    if (isConfirmed) {
+      await signOut(account);
     }
   }
 
@@ -40,5 +56,11 @@ export function useAccountExit() {
     }
   }
 
-  return { email, leave, erase, busy };
+  return {
+    email,
+    leave: () => leaving.run(leave),
+    isLeaving: leaving.busy,
+    erase,
+    busy
+  };
 }

@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -18,7 +19,7 @@ import { useAppNavigation } from '@/lib/use-app-navigation';
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
-  const { email, leave, erase, busy } = useAccountExit();
+  const { email, leave, isLeaving, erase, busy } = useAccountExit();
 
   return (
     <Screen>
@@ -38,6 +39,11 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('RecoveryCode')}
           />
           <ListRow
+            icon={MonitorSmartphone}
+            title={t('devices')}
+            onPress={() => navigation.navigate('Devices')}
+          />
+          <ListRow
             icon={Download}
             title={t('export.title')}
             onPress={() => navigation.navigate('Export')}
@@ -45,7 +51,7 @@ export function SettingsScreen() {
           <ListRow
             icon={LogOut}
             title={t('signOut.action')}
-            detail={email}
+            detail={isLeaving ? t('signOut.checking') : email}
             chevron={false}
             onPress={leave}
           />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
 import { ConnectionNotice } from '@/features/sync/components/connection-notice';
-import { EarlierAccountNotice } from '@/features/sync/components/earlier-account-notice';
 import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
@@ -16,7 +15,6 @@ export function SyncStatusBanner() {
   return (
     <>
       <ConnectionNotice onDetails={open} />
-      <EarlierAccountNotice />
       {conflicts.length > 0 && (
         <Notice
           tone="warning"

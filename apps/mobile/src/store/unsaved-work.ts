@@ -1,0 +1,40 @@
+import { PREFIX } from '@shooting/sync/store/store-format';
+import type { OpenAccount } from '@/store/account.store';
+
+const MAX_SYNC_WAIT_MS = 8000;
+
+/** What only this device has. A draft is any local value with that word in its name. */
+export function countUnsavedWork({ store, device }: OpenAccount) {
+  const { unsent, conflicts } = store.outbox.state();
+  const drafts = device
+    .keys()
+    .filter(key => key.startsWith(PREFIX.local) && key.includes('draft'));
+
+  return {
+    unsent: unsent.length,
+    conflicts: conflicts.length,
+    drafts: drafts.length
+  };
+}
+
+export function hasUnsavedWork(account: OpenAccount): boolean {
+  return Object.values(countUnsavedWork(account)).some(count => count > 0);
+}
+
+/** True when a sync begun now ends well. An empty queue is not enough: the server may have been restored since. */
+export async function confirmWithServer({
+  sync
+}: OpenAccount): Promise<boolean> {
+  const askedAt = Date.now();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  await Promise.race([
+    sync.syncRecords(),
+    new Promise(resolve => (timer = setTimeout(resolve, MAX_SYNC_WAIT_MS)))
+  ]);
+  clearTimeout(timer);
+
+  const { lastSyncAt, failure, isSyncing } = sync.state.getState();
+
+  return !failure && !isSyncing && (lastSyncAt ?? 0) >= askedAt;
+}

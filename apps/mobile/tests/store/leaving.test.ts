@@ -1,0 +1,202 @@
+import { createFakeServer } from '@shooting/testing/fake/fake-server';
+import { waitFor } from '@testing-library/react-native';
+import { leaveAccount, resumeAccount } from '@/store/account-lifecycle';
+import { signIn, signOut, signUp } from '@/store/account.actions';
+import { useAccountStore } from '@/store/account.store';
+import {
+  claimEarlierStore,
+  findEarlierOwner,
+  tidyLeftStores
+} from '@/store/left-stores';
+import { newId } from '@/store/new-id';
+import { listOwners, updateOwner } from '@/store/store-owners';
+import { countUnsavedWork } from '@/store/unsaved-work';
+import { waitForPasswordHashes } from '@/store/user-devices';
+
+const mockStores = new Map<string, Map<string, string>>();
+
+// Unlike MMKV's double, these stores last from one opening to the next.
+jest.mock('@/platform/storage', () => ({
+  wasRemovedWithApp: () => false,
+  async openDeviceStore(name: string) {
+    const values = mockStores.get(name) ?? new Map();
+
+    mockStores.set(name, values);
+
+    return {
+      ...jest
+        .requireActual('@shooting/sync/store/key-value-store')
+        .createMemoryStore(values),
+      close: () => undefined,
+      destroy: async () => mockStores.delete(name)
+    };
+  }
+}));
+
+const OWNER = { email: 'shooter@example.com', password: 'ten point nine' };
+const STRANGER = { ...OWNER, password: 'another password' };
+const AMMO = { name: 'Pistol Match', calibre: '.22 LR' };
+
+let server: ReturnType<typeof createFakeServer>;
+
+const getAccount = () => useAccountStore.getState().account!;
+const getServerUser = () => server.accounts.users.get(OWNER.email)!;
+const holdsRecords = () =>
+  [...mockStores.values()].some(values =>
+    [...values.values()].join().includes(AMMO.name)
+  );
+
+async function startAsOwner() {
+  const ammoId = newId();
+
+  await signUp(OWNER);
+  await waitForPasswordHashes();
+  await getAccount().store.save('ammo', ammoId, AMMO);
+  await getAccount().sync.syncRecords();
+
+  return { ammoId, userId: getAccount().user.id };
+}
+
+async function signOutOffline() {
+  server.fail('offline');
+  await signOut(getAccount());
+  server.fail(undefined);
+}
+
+/** As after a restore from a backup that is older than the account. */
+async function loseAccount() {
+  server.accounts.users.clear();
+  server.accounts.signEveryoneOut();
+  await useAccountStore.getState().account?.sync.syncRecords();
+  await waitFor(() =>
+    expect(useAccountStore.getState().status).toBe('signed-out')
+  );
+}
+
+/** The device as release 0.2 left it: signed in, and nothing noted of the store's owner. */
+async function upgradeWhileSignedIn(userId: string) {
+  await updateOwner(userId, () => undefined);
+  await resumeAccount();
+}
+
+beforeEach(async () => {
+  server = createFakeServer(Date.now);
+  globalThis.fetch = server.fetch as unknown as typeof fetch;
+  mockStores.clear();
+  await resumeAccount();
+});
+afterEach(() => leaveAccount().then(waitForPasswordHashes));
+
+test('signing out removes what the server holds, and all trace of the user', async () => {
+  await startAsOwner();
+  await signOut(getAccount());
+
+  expect(holdsRecords()).toBe(false);
+  expect(await listOwners()).toEqual([]);
+});
+
+test('signing out first uploads what a restored server has lost', async () => {
+  await signUp(OWNER);
+
+  const restore = server.backUp();
+
+  await getAccount().store.save('ammo', newId(), AMMO);
+  await getAccount().sync.syncRecords();
+  restore();
+  await signOut(getAccount());
+  expect(holdsRecords()).toBe(false);
+  await signIn(OWNER);
+  await getAccount().sync.syncRecords();
+
+  expect(getAccount().store.list('ammo')).toMatchObject([AMMO]);
+});
+
+test('a draft keeps the store on the device', async () => {
+  await startAsOwner();
+  await getAccount().store.local.set('session-draft.new', {});
+  await signOut(getAccount());
+
+  expect(holdsRecords()).toBe(true);
+});
+
+test('a conflict that the last sync finds keeps the store on the device', async () => {
+  const { ammoId } = await startAsOwner();
+  const account = getAccount();
+
+  await account.api.call({
+    method: 'PATCH',
+    path: `/ammo/${ammoId}?baseRev=1`,
+    body: { velocityMs: 320 }
+  });
+  await account.store.save('ammo', ammoId, { ...AMMO, velocityMs: 330 });
+  await account.sync.syncRecords();
+  expect(countUnsavedWork(account)).toEqual({
+    unsent: 0,
+    conflicts: 1,
+    drafts: 0
+  });
+  await signOut(account);
+
+  expect(holdsRecords()).toBe(true);
+});
+
+test('a sign-out made offline reaches the server later', async () => {
+  await startAsOwner();
+
+  const { refreshToken } = getAccount().api;
+
+  await signOutOffline();
+  await tidyLeftStores();
+
+  expect(() => server.accounts.refresh(refreshToken)).toThrow(
+    /no longer valid/
+  );
+  expect(holdsRecords()).toBe(true);
+});
+
+test('a stranger who takes the e-mail of a deleted account gets nothing of it', async () => {
+  await startAsOwner();
+  await signOutOffline();
+  server.accounts.delete(getServerUser());
+  await signUp(STRANGER);
+
+  expect(await findEarlierOwner(getAccount())).toBeNull();
+  expect(holdsRecords()).toBe(false);
+});
+
+test('the store of an account that the server lost opens only with its password', async () => {
+  const { userId } = await startAsOwner();
+
+  await loseAccount();
+  await signUp(STRANGER);
+
+  expect(await findEarlierOwner(getAccount())).toMatchObject({ userId });
+  expect(await claimEarlierStore(getAccount(), userId, STRANGER.password)).toBe(
+    false
+  );
+  expect(getAccount().store.list('ammo')).toEqual([]);
+  expect(await claimEarlierStore(getAccount(), userId, OWNER.password)).toBe(
+    true
+  );
+  expect(getAccount().store.list('ammo')).toMatchObject([AMMO]);
+  expect(await findEarlierOwner(getAccount())).toBeNull();
+});
+
+test.each([
+  ['opens if its user never signed out', false],
+  ['stays shut once its user has signed out', true]
+])('a lost store without a hash %s', async (_, signsOut) => {
+  const { userId } = await startAsOwner();
+
+  await upgradeWhileSignedIn(userId);
+
+  if (signsOut) {
+    await signOutOffline();
+  }
+
+  await loseAccount();
+  await signUp(STRANGER);
+
+  expect((await findEarlierOwner(getAccount())) === null).toBe(signsOut);
+  expect(await claimEarlierStore(getAccount(), userId, '')).toBe(!signsOut);
+});
