@@ -76,6 +76,7 @@ function routesOf(kind: PublicKind): Routes {
     ) => ({
       ...collectionOf(request),
       id,
+      nowMs: context.now(),
       idempotencyKey: request.headers['idempotency-key']
     });
 

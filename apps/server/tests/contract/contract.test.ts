@@ -5,6 +5,7 @@ import { restoreBackup } from '../../src/backup/restore';
 import type { RunningServer } from '../../src/server';
 import { ENGINES, startTestServer } from '../support/test-server';
 import { accountContract } from './account.contract';
+import { gearContract } from './gear.contract';
 import { recordContract } from './records.contract';
 import { sessionContract } from './sessions.contract';
 import type { Subject } from './subject';
@@ -17,6 +18,7 @@ const advanceClock = (ms: number) => (clock += ms);
 
 function contract(subject: Subject): void {
   describe('accounts', () => accountContract(subject));
+  describe('gear', () => gearContract(subject));
   describe('records', () => recordContract(subject));
   describe('sessions', () => sessionContract(subject));
   describe('sync', () => syncContract(subject));

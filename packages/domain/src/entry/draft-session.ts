@@ -26,7 +26,8 @@ const NO_GEAR = {
   firearmId: undefined,
   ammoLotId: undefined,
   ammoProfileId: undefined,
-  pricePerRound: undefined
+  pricePerRound: undefined,
+  otherLots: undefined
 };
 
 /** Through JSON, which is how a draft is kept. */

@@ -210,13 +210,14 @@ function scoresOfSession(session: Session): DraftScores {
 }
 
 export function draftOfSession(id: string, session: Session): SessionDraft {
-  const { firearmId, ammoLotId, ammoProfileId, pricePerRound } = session;
+  const { firearmId, ammoLotId, ammoProfileId, pricePerRound, otherLots } =
+    session;
 
   return {
     id,
     day: session.day,
     scores: scoresOfSession(session),
-    gear: { firearmId, ammoLotId, ammoProfileId, pricePerRound },
+    gear: { firearmId, ammoLotId, ammoProfileId, pricePerRound, otherLots },
     isMatch: session.isMatch ?? false,
     notes: session.notes ?? ''
   };

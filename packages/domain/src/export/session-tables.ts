@@ -106,7 +106,11 @@ function sessionRows(
       meanRadius: hundredths(summary.meanRadiusMm),
       rhythm: hundredths(summary.rhythm?.meanSec),
       firearm: options.gearName(session.firearmId),
-      ammunition: options.gearName(session.ammoLotId ?? session.ammoProfileId),
+      ammunition: [session, ...(session.otherLots ?? [])]
+        .flatMap(
+          ammo => options.gearName(ammo.ammoLotId ?? ammo.ammoProfileId) ?? []
+        )
+        .join(' | '),
       notes: session.notes,
       sessionId: session.id
     }

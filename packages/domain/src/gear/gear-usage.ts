@@ -3,13 +3,12 @@ import type { AmmoChoice } from '../schemas/session-ammo.schema';
 import type { SessionGear } from '../schemas/session.schema';
 import { newestFirst, type SessionSummary } from '../sessions/session-summary';
 import { compareText, leadingCount } from '../sorted';
-import type { LotShare } from './lot-shares';
 
 export type Firing = SessionGear &
   Pick<
     SessionSummary,
-    'id' | 'day' | 'shotAt' | 'shotCount' | 'warmupShots'
-  > & { lotShares?: LotShare[] };
+    'id' | 'day' | 'shotAt' | 'shotCount' | 'warmupShots' | 'lotShares'
+  >;
 
 /** The logged rounds of one firearm, laid end to end. An offset is a number of rounds from the start. */
 export interface FiringHistory {

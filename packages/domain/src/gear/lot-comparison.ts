@@ -4,7 +4,7 @@ import type { SessionSummary } from '../sessions/session-summary';
 import { groupBy, groupByKey } from '../group-by';
 import type { GearIndex } from './gear-index';
 import type { Firing } from './gear-usage';
-import { findMainLotId } from './lots';
+import { listLotGroups, type LotGroup } from './lot-groups';
 
 /** A smaller group sits so close to its own centre that it flatters the lot. */
 const MIN_GROUP_SHOTS = 10;
@@ -35,7 +35,10 @@ export interface LotComparison {
   bestLotId: string | null;
 }
 
-function resultOf(lotId: string, sessions: LotSession[]): LotResult {
+function summariseLot(
+  lotId: string,
+  sessions: LotGroup<LotSession>[]
+): LotResult {
   const shots = sumBy(sessions, each => each.positionedShots);
 
   return {
@@ -71,17 +74,17 @@ export function compareLots(
   sessions: readonly LotSession[]
 ): LotComparison[] {
   const byConditions = groupBy(
-    sessions.filter(
-      each => each.ammoLotId && each.positionedShots >= MIN_GROUP_SHOTS
+    listLotGroups(index, sessions).filter(
+      each => each.positionedShots >= MIN_GROUP_SHOTS
     ),
-    each => `${each.firearmId} ${each.disciplineCode}`
+    ({ session }) => `${session.firearmId} ${session.disciplineCode}`
   );
 
   return byConditions.flatMap(group => {
-    const { firearmId, disciplineCode } = group[0] ?? {};
+    const { firearmId, disciplineCode } = group[0]?.session ?? {};
     const lots = Array.from(
-      groupByKey(group, each => findMainLotId(index, each) ?? ''),
-      ([lotId, own]) => resultOf(lotId, own)
+      groupByKey(group, each => each.lotId),
+      ([lotId, own]) => summariseLot(lotId, own)
     ).sort(
       (a, b) =>
         Number(b.hasEnoughShots) - Number(a.hasEnoughShots) ||

@@ -1,4 +1,3 @@
-import { maxBy } from 'es-toolkit/array/maxBy';
 import type { PlainDate } from '../dates/plain-date';
 import type { AmmoChoice } from '../schemas/session-ammo.schema';
 import type { SessionGear } from '../schemas/session.schema';
@@ -31,19 +30,6 @@ export function listDraws(index: GearIndex, session: Firing): readonly Draw[] {
       }
     ]
   );
-}
-
-/** The lot that gave most of the rounds of one of a session's ammunition uses. */
-export function findMainLotId(
-  index: GearIndex,
-  session: Firing,
-  use = 0
-): string | undefined {
-  const draws = index.drawsBySession
-    .get(session.id)
-    ?.filter(draw => draw.use === use);
-
-  return draws ? maxBy(draws, draw => draw.rounds)?.lot?.id : session.ammoLotId;
 }
 
 /** A round costs what was paid for its lot, or else the price that the session kept. */

@@ -215,3 +215,15 @@ export function findExcesses(index: GearIndex): Map<string, Excess> {
     ])
   );
 }
+
+/** Each of an account's purchases, with how much of the limit was used once it was made. */
+export function listRunningTotals(account: Account) {
+  const purchases: Purchase[] = [];
+  const getRoom = trackRoom({ ...account, purchases });
+
+  return account.purchases.map(purchase => {
+    purchases.push(purchase);
+
+    return { purchase, used: account.limit.quantity - getRoom(purchase.date) };
+  });
+}

@@ -10,13 +10,14 @@ import type {
   OldAccount,
   UpgradedRecord
 } from './account-upgrades';
+import { GEAR_UPGRADES } from './gear-format-1';
 import {
   listDeclinedOffers,
   upgradeSession,
   type SessionFormat1
 } from './session-format-1';
 
-const ACCOUNT_UPGRADES: AccountUpgrade[] = [];
+const ACCOUNT_UPGRADES: AccountUpgrade[] = [...GEAR_UPGRADES];
 
 type Fields = Record<string, unknown>;
 

@@ -9,6 +9,7 @@ import { rhythmOf, type Rhythm } from '../analysis/rhythm';
 import { bestShotTenths, type ScoringMode } from '../disciplines/disciplines';
 import type { PlainDate } from '../dates/plain-date';
 import type { DisciplineReference } from '../disciplines/catalogue';
+import { listLotShares, type LotShare } from '../gear/lot-shares';
 import type { Capture, CardEntry } from '../schemas/capture.schema';
 import type {
   Session,
@@ -33,6 +34,8 @@ export interface SessionSummary
   source: SessionSource;
   via: Capture['via'];
   cards?: CardEntry[];
+  /** Only in a session that is split between lots, in place of `otherLots`. */
+  lotShares?: LotShare[];
   isMatch: boolean;
   /** A scoreboard's shots, changed by the user. */
   isEdited: boolean;
@@ -115,6 +118,7 @@ export function summariseSession(id: string, session: Session): SessionSummary {
     ammoLotId: session.ammoLotId,
     ammoProfileId: session.ammoProfileId,
     pricePerRound: session.pricePerRound,
+    lotShares: listLotShares(session, counted),
     isMatch: session.isMatch ?? false,
     isEdited: isSynced && isEditedSource(session, counted.unscoredRounds),
     shotCount: scoredShots + counted.unscoredRounds,

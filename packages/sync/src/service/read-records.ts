@@ -19,7 +19,7 @@ export interface Collection<Records extends RecordReader = RecordReader> {
   firingsCache: FiringsCache;
 }
 
-async function firingsOf({
+export async function firingsOf({
   records,
   userId,
   firingsCache

@@ -7,16 +7,18 @@ import type { Row } from '../protocol/apply-operations';
 import type { RecordState } from '../protocol/messages';
 import { readSettings } from './account-settings';
 import { ApiError, invalidInput, refusal } from './api-error';
-import { readRecord, type Collection } from './read-records';
+import { firingsOf, readRecord, type Collection } from './read-records';
 import {
   writeOperations,
   type RecordWriter,
   type UserRecords
 } from './record-table';
+import { stampEntry } from './stamp-entry';
 
 export interface Write extends Collection<UserRecords> {
   id: string;
   idempotencyKey?: string;
+  nowMs: number;
 }
 
 interface Intent {
@@ -89,11 +91,12 @@ function perform(write: Write, intent: Intent): Promise<Fields> {
 }
 
 async function storedState(
-  { kind }: Write,
+  write: Write,
   sent: Fields,
   stored: Fields | undefined,
   writer: RecordWriter
 ): Promise<RecordState> {
+  const { kind, nowMs } = write;
   const { timeZone } = await readSettings(writer);
   const shape = PUBLIC_SHAPES[kind];
   const reference = shape.findReference?.(sent);
@@ -106,9 +109,16 @@ async function storedState(
       timeZone,
       referenced?.data ?? undefined
     );
+    const stamped = await stampEntry(data, stored, {
+      kind,
+      nowMs,
+      timeZone,
+      reader: writer,
+      readFirings: () => firingsOf({ ...write, records: writer })
+    });
 
     // As it will be read back, so that a repeat compares equal.
-    return { data: JSON.parse(JSON.stringify(data)) as Fields };
+    return { data: JSON.parse(JSON.stringify(stamped)) as Fields };
   } catch (error) {
     if (error instanceof ShotsLockedError) {
       throw new ApiError(400, 'shots_locked', error.message);

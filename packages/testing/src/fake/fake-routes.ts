@@ -134,6 +134,7 @@ function recordRoutes(kind: PublicKind, now: () => number): FakeRoutes {
     userId: user().id,
     kind,
     firingsCache,
+    nowMs: now(),
     idempotencyKey
   });
   const record = (request: FakeRequest) => ({

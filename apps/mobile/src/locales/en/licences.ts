@@ -240,5 +240,33 @@ export const licences = {
     reloading: 'Rules: reloading',
     'yearly-activity': 'Rules: yearly activity',
     'federation-card': 'Rules: federation card'
+  },
+  dossier: {
+    action: 'Make a dossier (PDF)',
+    hint: 'Licences, firearms, matches, purchases and stock',
+    file: 'shooting-dossier',
+    title: 'Shooter’s dossier',
+    asOf: 'As of {{date}}',
+    footer: 'From the shooter’s own records. Not an official document.',
+    capacity: 'Class and firearms',
+    state: 'State',
+    type: 'Type',
+    serial: 'Serial number',
+    guia: 'Guía',
+    matches: 'Matches',
+    matchCount_one: '{{count}} match',
+    matchCount_other: '{{count}} matches',
+    match: 'Match',
+    score: 'Score',
+    rank: 'Rank',
+    purchases: 'Purchases',
+    ofLimit: '{{amount}} of {{limit}}',
+    used: 'Quota used',
+    uncounted: 'Counting toward no quota',
+    stock: 'Stock by calibre',
+    reloads: 'Reloads',
+    atRange: 'At the range',
+    inStock: 'In stock',
+    nothing: 'None logged.'
   }
 };

@@ -245,5 +245,34 @@ export const licences: typeof english = {
     reloading: 'Normativa: recarga',
     'yearly-activity': 'Normativa: actividad anual',
     'federation-card': 'Normativa: licencia federativa'
+  },
+  dossier: {
+    action: 'Crear un dosier (PDF)',
+    hint: 'Licencias, armas, competiciones, compras y existencias',
+    file: 'dosier-de-tiro',
+    title: 'Dosier del tirador',
+    asOf: 'A {{date}}',
+    footer:
+      'Elaborado con los registros del propio tirador. No es un documento oficial.',
+    capacity: 'Clase y armas',
+    state: 'Estado',
+    type: 'Tipo',
+    serial: 'N.º de serie',
+    guia: 'Guía',
+    matches: 'Competiciones',
+    matchCount_one: '{{count}} competición',
+    matchCount_other: '{{count}} competiciones',
+    match: 'Competición',
+    score: 'Puntos',
+    rank: 'Puesto',
+    purchases: 'Compras',
+    ofLimit: '{{amount}} de {{limit}}',
+    used: 'Cupo usado',
+    uncounted: 'Sin cargo a ningún cupo',
+    stock: 'Existencias por calibre',
+    reloads: 'Recargas',
+    atRange: 'En el campo',
+    inStock: 'Existencias',
+    nothing: 'No consta nada.'
   }
 };

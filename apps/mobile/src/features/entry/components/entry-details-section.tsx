@@ -26,6 +26,7 @@ export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
   const isMatch = useEntry(state => state.draft.isMatch);
   const notes = useEntry(state => state.draft.notes);
   const isScored = useEntry(state => state.draft.scores.method !== 'unscored');
+  const seriesCount = useEntry(state => state.draft.scores.series.length);
   const notesProblem = useFieldProblem(({ field }) => field === 'notes');
   const showsScoring = isScored && !isLocked;
 
@@ -58,6 +59,7 @@ export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
       )}
       <SessionGearFields
         value={gear}
+        seriesCount={isScored ? seriesCount : 0}
         onChange={chosen => change({ gear: chosen }, { isGearChosen: true })}
       />
       <RowGroup>

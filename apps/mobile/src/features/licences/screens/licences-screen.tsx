@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import FileDown from 'lucide-react-native/icons/file-down';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import {
 } from '@/features/gear';
 import { ReminderNotices } from '@/features/licences/components/reminder-notices';
 import { useCalendarExport } from '@/features/licences/hooks/use-calendar-export';
+import { useDossier } from '@/features/licences/hooks/use-dossier';
 import { useInAppReminders } from '@/features/licences/hooks/use-reminders';
 import { useAttempt } from '@/lib/actions';
 import { useIsDownloading } from '@/lib/records/use-is-downloading';
@@ -31,6 +33,7 @@ export function LicencesScreen() {
   const isDownloading = useIsDownloading();
   const { reminders, dismiss, turnOn } = useInAppReminders();
   const shareCalendar = useCalendarExport();
+  const shareDossier = useDossier();
   const { run, busy } = useAttempt();
   const hasLicence = licences.length > 0;
   const add = {
@@ -95,6 +98,15 @@ export function LicencesScreen() {
                 detail={t('calendarFile.hint')}
                 disabled={busy}
                 onPress={() => run(shareCalendar)}
+              />
+            )}
+            {hasLicence && (
+              <ListRow
+                icon={FileDown}
+                title={t('dossier.action')}
+                detail={t('dossier.hint')}
+                disabled={busy}
+                onPress={() => run(shareDossier)}
               />
             )}
           </RowGroup>

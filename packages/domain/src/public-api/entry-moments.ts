@@ -1,0 +1,72 @@
+import { getFiringHistory, type GearUsage } from '../gear/gear-usage';
+import { getRoundCount, pinService } from '../gear/round-count';
+import type { PlainDate } from '../dates/plain-date';
+import type { Data } from '../schemas/kinds';
+
+/*
+ * The app notes when in its day each log entry was made. A program need not, so
+ * these fill that in as its record arrives.
+ */
+
+export interface Clock {
+  now: string;
+  today: PlainDate;
+}
+
+export function stampPurchase(
+  purchase: Data<'purchases'>,
+  stored: Data<'purchases'> | undefined,
+  { now, today }: Clock
+): Data<'purchases'> {
+  return {
+    ...purchase,
+    enteredAt: purchase.enteredAt ?? (stored ? undefined : now),
+    corrections: purchase.corrections?.map(correction => {
+      const { date, rounds, counted } = correction;
+      const known = stored?.corrections?.find(
+        each =>
+          each.date === date &&
+          each.rounds === rounds &&
+          each.counted === counted
+      );
+
+      return { ...(known ?? (date === today && { time: now })), ...correction };
+    })
+  };
+}
+
+/** One with a sequence is ordered by that. */
+export function stampSight(
+  entry: Data<'sights'>,
+  { now }: Clock
+): Data<'sights'> {
+  return entry.sequence === undefined ? { enteredAt: now, ...entry } : entry;
+}
+
+/** True when a service's round count must place it anew. */
+export function needsPinning(
+  service: Data<'maintenance'>,
+  stored: Data<'maintenance'> | undefined
+): boolean {
+  return stored
+    ? service.time === stored.time &&
+        (['firearmId', 'date', 'atRoundCount'] as const).some(
+          name => service[name] !== stored[name]
+        )
+    : service.time === undefined && service.atRoundCount !== undefined;
+}
+
+/** A count beyond the logged rounds awaits its sessions, so it fixes no moment. */
+export function stampService(
+  { time: _time, carriedRounds: _carried, ...service }: Data<'maintenance'>,
+  firearm: Data<'firearms'> | undefined,
+  usage: GearUsage
+): Data<'maintenance'> {
+  const { firearmId, date, atRoundCount = Infinity } = service;
+  const history = getFiringHistory(usage, firearmId);
+
+  return firearm &&
+    atRoundCount <= getRoundCount(firearm, history, { date, time: 'end' })
+    ? { ...service, ...pinService(service, firearm, history) }
+    : service;
+}
