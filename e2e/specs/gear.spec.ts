@@ -1,26 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
-import { addDays } from '@shooting/domain/dates/calendar';
-import { localDayAt } from '@shooting/domain/dates/time-zone';
 import { expect, test } from '../support/fixtures';
+import { button, create, inDays } from '../support/gear';
 import { chooseFromMenu, tapKeys } from '../support/session-form';
 import type { Shooter } from '../support/shooter';
-
-const inDays = (days: number) =>
-  addDays(localDayAt(Date.now(), 'Europe/Madrid'), days);
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-/** Through the public API, with none but its documented fields. */
-async function create(shooter: Shooter, kind: string, fields: object) {
-  const id = randomUUID();
-
-  await shooter.call('POST', `/${kind}`, { id, ...fields });
-
-  return id;
-}
 
 async function licenceWith900Bought(shooter: Shooter, expiresInDays: number) {
   const licenceId = await create(shooter, 'licences', {

@@ -93,6 +93,8 @@ export function revealedStops(history: SampleHistory, texts: Texts): Stop[] {
     ['gear?tab=maintenance'],
     [`gear/firearms/${ids.firearm}`, gear.interval.add],
     [`gear/purchases/${ids.purchase}`, gear.lot.count],
+    [`licences/${ids.licence}`, texts.licences.limit.add],
+    [`licences/${ids.licence}`, texts.licences.permit.add],
     ['licences/new', common.action.save],
     ['sessions/new', common.word.date],
     ['recommendations', recommendations.markDone],
