@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
+import { getSource } from '@shooting/domain/sessions/session-source';
 import type { SampleHistory } from '@shooting/testing/sample/sample-history';
 import type { Texts } from './app-texts';
 
@@ -40,7 +41,7 @@ export function emptyStops(): Stop[] {
 function newestIds(history: SampleHistory) {
   const newest = (records: { id: string }[]) => records.at(-1)?.id ?? '';
   const sessionsFrom = (source: string) =>
-    history.sessions.filter(session => session.source === source);
+    history.sessions.filter(session => getSource(session) === source);
 
   return {
     typed: newest(sessionsFrom('manual')),
@@ -66,6 +67,7 @@ export function routeStops(history: SampleHistory): Stop[] {
     'gear/purchases/:id': [ids.purchase],
     'licences/:id': [ids.licence],
     'licences/:id/renew': [ids.licence],
+    'disciplines/:id/edit': [history.disciplines[0].id],
     'rules/:id': ['pistols']
   };
 
@@ -97,6 +99,7 @@ export function revealedStops(history: SampleHistory, texts: Texts): Stop[] {
     [`licences/${ids.licence}`, texts.licences.permit.add],
     ['licences/new', common.action.save],
     ['sessions/new', common.word.date],
+    ['sessions/new', sessions.form.methods.series],
     ['recommendations', recommendations.markDone],
     ['settings', settings.mainDiscipline],
     ['sessions/new', sessions.form.details],

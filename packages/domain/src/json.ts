@@ -1,4 +1,6 @@
-import { isEqual } from 'es-toolkit/predicate';
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
 
 /** As it would be stored: without undefined fields. */
 export function toJson<T>(value: T): T {
@@ -7,5 +9,21 @@ export function toJson<T>(value: T): T {
 
 /** The order of fields does not matter, and an undefined field equals a missing one. */
 export function isSameJson(a: unknown, b: unknown): boolean {
-  return a === b || isEqual(toJson(a), toJson(b));
+  if (a === b || !isObject(a) || !isObject(b)) {
+    return a === b;
+  }
+
+  if (Array.isArray(a) || Array.isArray(b)) {
+    return (
+      Array.isArray(a) &&
+      Array.isArray(b) &&
+      a.length === b.length &&
+      a.every((item, at) => isSameJson(item, b[at]))
+    );
+  }
+
+  return (
+    Object.keys(a).every(key => isSameJson(a[key], b[key])) &&
+    Object.keys(b).every(key => b[key] === undefined || a[key] !== undefined)
+  );
 }

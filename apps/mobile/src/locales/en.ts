@@ -2,6 +2,7 @@ import { analysis } from '@/locales/en/analysis';
 import { auth } from '@/locales/en/auth';
 import { common } from '@/locales/en/common';
 import { costs } from '@/locales/en/costs';
+import { disciplines } from '@/locales/en/disciplines';
 import { gear } from '@/locales/en/gear';
 import { home } from '@/locales/en/home';
 import { licences } from '@/locales/en/licences';
@@ -20,6 +21,7 @@ export const en = {
   auth,
   common,
   costs,
+  disciplines,
   gear,
   home,
   licences,

@@ -2,6 +2,7 @@ import { analysis } from '@/locales/es/analysis';
 import { auth } from '@/locales/es/auth';
 import { common } from '@/locales/es/common';
 import { costs } from '@/locales/es/costs';
+import { disciplines } from '@/locales/es/disciplines';
 import { gear } from '@/locales/es/gear';
 import { home } from '@/locales/es/home';
 import { licences } from '@/locales/es/licences';
@@ -20,6 +21,7 @@ export const es = {
   auth,
   common,
   costs,
+  disciplines,
   gear,
   home,
   licences,

@@ -5,6 +5,10 @@ import type {
   OnboardingParams
 } from '@/navigation/routes/auth.routes';
 import {
+  disciplinesRoutes,
+  type DisciplinesParams
+} from '@/navigation/routes/disciplines.routes';
+import {
   gearRoutes,
   gearTab,
   type GearParams,
@@ -49,6 +53,7 @@ export type TabParams = HomeTabParams &
 type StackParams = SessionsParams &
   ProgressParams &
   GearParams &
+  DisciplinesParams &
   PracticeParams &
   ScanParams &
   ScoreboardParams &
@@ -77,6 +82,7 @@ export const STACK_ROUTES: RouteTable<StackParams> = {
   ...sessionsRoutes,
   ...progressRoutes,
   ...gearRoutes,
+  ...disciplinesRoutes,
   ...practiceRoutes,
   ...scanRoutes,
   ...scoreboardRoutes,

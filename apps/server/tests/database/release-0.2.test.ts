@@ -3,6 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { it, type TestContext } from 'node:test';
 import { PGlite } from '@electric-sql/pglite';
+import {
+  createDraftSession,
+  listEditVersions
+} from '@shooting/domain/entry/draft-session';
+import type { SessionDraft } from '@shooting/domain/entry/session-draft';
+import { countShots } from '@shooting/domain/sessions/counted-shots';
+import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import { ApiClient } from '@shooting/sync/client/api-client';
 import { SyncEngine } from '@shooting/sync/engine/sync-engine';
 import type { Grant } from '@shooting/sync/protocol/accounts';
@@ -84,6 +91,30 @@ it('opens a phone store of 0.2 whole, wherever its upgrade is killed', async () 
       ['score-sighters']
     );
   }
+});
+
+it('saves the drafts that 0.2 kept', async () => {
+  const store = await RecordStore.open(copyPhone(), Date.now);
+  const clock = { nowMs: Date.now(), timeZone: 'Europe/Madrid' };
+  const read = (name: string) =>
+    store.local.get<Record<'draft' | 'opened', SessionDraft>>(
+      `session-draft.${name}`
+    )!;
+  const [editedId = ''] = Object.keys(shown.phone);
+  const { draft, opened } = read(editedId);
+  const edited = listEditVersions(
+    store.get('sessions', editedId)!,
+    draft,
+    opened,
+    clock
+  );
+
+  assertHolds(
+    summariseSession('', createDraftSession(read('new').draft, clock)),
+    { disciplineCode: '25m-pistol', day: '2026-10-07', total: 9 }
+  );
+  assert.deepEqual(edited.base, edited.theirs);
+  assert.equal(countShots(edited.mine).series[0]?.[0]?.value, 2);
 });
 
 async function assertAccountIsWhole(

@@ -1,40 +1,32 @@
-import { sumBy } from 'es-toolkit/math';
-import { bestShotTenths } from '../disciplines/disciplines';
+import { isSameJson } from '../json';
 import { LIMITS } from '../limits';
-import { parseDecimal, parseWholeNumber } from '../numbers/typed-number';
-import {
-  enteredIn,
-  type DraftScores,
-  type DraftSeries,
-  type EnteredShot
-} from './session-draft';
+import { MAX_DRY_FIRE_MIN } from '../schemas/session.schema';
+import { countScored, countUnscored } from './draft-rounds';
+import type { DraftScores, EnteredShot, SessionDraft } from './session-draft';
 import type { Cell } from './shot-entry';
+import {
+  listTotalRows,
+  parseCount,
+  readTotal,
+  type ScoreRules,
+  type TotalFault
+} from './typed-totals';
 
 type ShotFault = 'above-top-ring' | 'needs-decimal';
-type TotalFault = 'bad-total' | 'needs-whole-total' | 'needs-tenths';
-type Rules = Pick<DraftScores, 'discipline' | 'scoring'>;
+
+const COUNTS = ['warmupShots', 'roundsFired', 'unscoredRounds'] as const;
 
 export type DraftProblem =
   | { field: 'session'; code: 'no-shots' | 'too-many-shots' }
   | { field: 'notes'; code: 'notes-too-long' }
-  | { field: 'warmupShots' | 'unscoredRounds'; code: 'not-a-count' }
+  | { field: (typeof COUNTS)[number]; code: 'not-a-count' }
+  | { field: 'dryFireMin'; code: 'not-minutes' }
   | { field: 'shot'; code: ShotFault; cell: Cell; best: number }
-  | { field: 'total'; code: TotalFault; series: number; best: number };
+  | { field: 'total'; code: TotalFault; row: number; best: number };
 
-/** An empty field is none; NaN is no count. */
-export function typedCount(text: string): number {
-  const { value = NaN, problem } = parseWholeNumber(text);
-
-  if (problem === 'empty') {
-    return 0;
-  }
-
-  return value >= 0 && value <= LIMITS.shotsPerSession ? value : NaN;
-}
-
-export function shotFault(
+export function findShotFault(
   { value, hasDecimal }: EnteredShot,
-  { discipline, scoring }: Rules
+  { discipline, scoring }: ScoreRules
 ): ShotFault | null {
   if (Math.floor(value) > discipline.maxRing) {
     return 'above-top-ring';
@@ -45,90 +37,81 @@ export function shotFault(
     : null;
 }
 
-export function typedTotal(
-  { total, shots }: DraftSeries,
-  { discipline, scoring }: Rules
-): { best: number; value?: number; fault?: TotalFault } {
-  const best = (shots.length * bestShotTenths(discipline, scoring)) / 10;
-  const { value, problem } = parseDecimal(total, best);
+function listValueProblems(scores: DraftScores): DraftProblem[] {
+  if (scores.method !== 'shots') {
+    return listTotalRows(scores).flatMap((typed, row) => {
+      const { fault: code, best } = readTotal(typed, scores);
 
-  if (problem === 'empty') {
-    return { best };
+      return code ? { field: 'total', code, row, best } : [];
+    });
   }
 
-  if (value === undefined || value < 0 || value > best) {
-    return { best, fault: 'bad-total' };
-  }
+  return scores.series.flatMap(({ shots }, series) =>
+    shots.flatMap((entered, shot): DraftProblem[] => {
+      const code = entered && findShotFault(entered, scores);
 
-  if (scoring === 'whole' && !Number.isInteger(value)) {
-    return { best, fault: 'needs-whole-total' };
-  }
-
-  return Math.round(value * 10) / 10 === value
-    ? { best, value }
-    : { best, fault: 'needs-tenths' };
-}
-
-/** The shots that the chosen method would save. */
-function scoredShotsIn({ method, series }: DraftScores): number {
-  const shotsOf = (each: DraftSeries) =>
-    method === 'shots'
-      ? enteredIn(each).length
-      : Number(method === 'totals' && each.total.trim() !== '') *
-        each.shots.length;
-
-  return sumBy(series, shotsOf);
-}
-
-/** True when scores entered by another method would not be saved. */
-export function dropsScores({ method, series }: DraftScores): boolean {
-  return series.some(
-    ({ shots, total }) =>
-      (method !== 'shots' && shots.some(Boolean)) ||
-      (method !== 'totals' && total.trim() !== '')
+      return code
+        ? [
+            {
+              field: 'shot',
+              code,
+              cell: { series, shot },
+              best: scores.discipline.maxRing
+            }
+          ]
+        : [];
+    })
   );
 }
 
-function seriesProblems(scores: DraftScores): DraftProblem[] {
-  const best = scores.discipline.maxRing;
+function listScoreProblems(scores: DraftScores): DraftProblem[] {
+  if (scores.method === 'dry-fire') {
+    return parseCount(scores.dryFireMin, MAX_DRY_FIRE_MIN)
+      ? []
+      : [{ field: 'dryFireMin', code: 'not-minutes' }];
+  }
 
-  return scores.series.flatMap((each, series): DraftProblem[] => {
-    if (scores.method === 'totals') {
-      const { fault: code, ...total } = typedTotal(each, scores);
+  const problems = listValueProblems(scores);
+  const scored = countScored(scores);
+  const unscored = countUnscored(scores);
+  const warmups = parseCount(scores.warmupShots);
 
-      return code ? [{ field: 'total', code, series, best: total.best }] : [];
-    }
-
-    return each.shots.flatMap((entered, shot) => {
-      const code =
-        scores.method === 'shots' && entered && shotFault(entered, scores);
-
-      return code ? { field: 'shot', code, cell: { series, shot }, best } : [];
-    });
-  });
-}
-
-export function scoreProblems(scores: DraftScores): DraftProblem[] {
-  const problems = seriesProblems(scores);
-  const scored = scoredShotsIn(scores);
-  const warmups = typedCount(scores.warmupShots);
-
-  for (const field of ['warmupShots', 'unscoredRounds'] as const) {
-    if (Number.isNaN(typedCount(scores[field]))) {
+  for (const field of COUNTS) {
+    if (Number.isNaN(parseCount(scores[field]))) {
       problems.push({ field, code: 'not-a-count' });
     }
   }
 
-  if (scored + warmups + typedCount(scores.unscoredRounds) === 0) {
+  // The warm-up may be only remembered, so beside a score sheet it is no session by itself.
+  if (
+    scored + unscored === 0 &&
+    !(scores.method === 'unscored' && warmups !== 0)
+  ) {
     problems.push({ field: 'session', code: 'no-shots' });
   }
 
   if (
-    scored + Math.min(warmups, scores.storedWarmups.length) >
-    LIMITS.shotsPerSession
+    Math.max(
+      unscored,
+      scored + Math.min(warmups, scores.storedWarmups.length)
+    ) > LIMITS.shotsPerSession
   ) {
     problems.push({ field: 'session', code: 'too-many-shots' });
   }
 
   return problems;
+}
+
+/** `opened` is the draft as an edit began; scores that it left alone are not judged again. */
+export function listDraftProblems(
+  { scores, notes }: SessionDraft,
+  opened?: SessionDraft
+): DraftProblem[] {
+  const problems = isSameJson(scores, opened?.scores)
+    ? []
+    : listScoreProblems(scores);
+
+  return notes.length > LIMITS.textCharacters
+    ? [...problems, { field: 'notes', code: 'notes-too-long' }]
+    : problems;
 }

@@ -1,147 +1,195 @@
-import { DAY_MS, dayNumber, type PlainDate } from '../dates/plain-date';
+import { DAY_MS, dayNumber } from '../dates/plain-date';
 import {
   instantAtWallClock,
   localDayAt,
   wallClockAt
 } from '../dates/time-zone';
 import { referToDiscipline } from '../disciplines/catalogue';
-import { LIMITS } from '../limits';
-import type { Session } from '../schemas/session.schema';
-import { packShots } from '../sessions/packed-shots';
+import { isSameJson, toJson } from '../json';
+import type { Capture, StatedTotal } from '../schemas/capture.schema';
+import { sessionGearSchema, type Session } from '../schemas/session.schema';
+import { NO_SHOTS, packShots } from '../sessions/packed-shots';
 import type { Shot } from '../sessions/shot';
+import { countUnscored } from './draft-rounds';
+import { openSession } from './open-session';
 import {
-  scoreProblems,
-  typedCount,
-  typedTotal,
-  type DraftProblem
-} from './draft-problems';
-import {
-  enteredIn,
-  faceOfStage,
+  getStageFace,
   type DraftScores,
   type SessionDraft
 } from './session-draft';
+import { listTotalRows, parseCount, readTotal } from './typed-totals';
 
-const NO_GEAR = {
-  firearmId: undefined,
-  ammoLotId: undefined,
-  ammoProfileId: undefined,
-  pricePerRound: undefined,
-  otherLots: undefined
-};
-
-/** Through JSON, which is how a draft is kept. */
-export function isSameInput(a: unknown, b: unknown): boolean {
-  return a === b || JSON.stringify(a) === JSON.stringify(b);
+export interface Clock {
+  nowMs: number;
+  timeZone: string;
 }
 
-/** `opened` is the draft as an edit began; scores that it left alone are not judged again. */
-export function draftProblems(
-  { scores, notes }: SessionDraft,
-  opened?: SessionDraft
-): DraftProblem[] {
-  const problems = isSameInput(scores, opened?.scores)
-    ? []
-    : scoreProblems(scores);
+const NO_GEAR = Object.fromEntries(
+  sessionGearSchema.keyof().options.map(name => [name, undefined])
+);
 
-  return notes.length > LIMITS.textCharacters
-    ? [...problems, { field: 'notes', code: 'notes-too-long' }]
-    : problems;
+function stateStage(
+  { discipline: { stages } }: DraftScores,
+  stage: number | null | undefined
+) {
+  return stage != null && stages.length > 1 && stages[stage]
+    ? stage
+    : undefined;
 }
 
-function scoreFields(scores: DraftScores, via: Session['capture']['via']) {
-  const { discipline, scoring, method, series } = scores;
-  const stated = (stage: number) =>
-    discipline.stages.length > 1 ? stage : undefined;
-  const warmupShots = typedCount(scores.warmupShots);
+function listScoredShots(scores: DraftScores): Shot[] {
+  const { discipline, method } = scores;
+
+  return (method === 'shots' ? scores.series : []).flatMap(
+    ({ stage, shots }, at) =>
+      shots.flatMap((entered, place) => {
+        if (!entered) {
+          return [];
+        }
+
+        const { placedOn, xMm, yMm, ...shot } = entered;
+
+        return {
+          ...shot,
+          ...(placedOn === getStageFace(discipline, stage) && { xMm, yMm }),
+          isX: shot.isX && shot.value >= discipline.maxRing,
+          seriesNo: at + 1,
+          index: place + 1,
+          stage: stateStage(scores, stage),
+          isWarmup: false
+        };
+      })
+  );
+}
+
+function listTotals(scores: DraftScores): StatedTotal[] {
+  const { method, series } = scores;
+
+  return listTotalRows(scores)
+    .map(row => readTotal(row, scores))
+    .flatMap(({ shots, total, innerTens }, at, rows) => {
+      const stage =
+        method === 'series'
+          ? series[at]?.stage
+          : method === 'stage'
+            ? at
+            : scores.stage;
+      const followsGap =
+        method === 'series' && at > 0 && rows[at - 1]?.total === undefined;
+
+      return total === undefined
+        ? []
+        : {
+            shots,
+            total,
+            innerTens,
+            stage: stateStage(scores, stage),
+            seriesNo: followsGap ? at + 1 : undefined
+          };
+    });
+}
+
+function writeScores(scores: DraftScores, capture: Capture): Partial<Session> {
+  const { discipline, scoring, method } = scores;
+  const isDry = method === 'dry-fire';
+  const warmupShots = isDry ? 0 : parseCount(scores.warmupShots);
   const warmups = scores.storedWarmups
     .filter(({ value }) => value < discipline.maxRing + 1)
-    .slice(0, warmupShots);
-  const scored = series
-    .filter(each => method === 'shots' && each.shots.some(Boolean))
-    .flatMap((each, at) =>
-      enteredIn(each).map(({ placedOn, xMm, yMm, ...shot }, place): Shot => ({
-        ...shot,
-        ...(placedOn === faceOfStage(discipline, each.stage) && {
-          xMm,
-          yMm
-        }),
-        isX: shot.isX && shot.value >= discipline.maxRing,
-        seriesNo: at + 1,
-        index: place + 1,
-        stage: stated(each.stage),
-        isWarmup: false
-      }))
-    );
-  const totals = series.flatMap(each => {
-    const total = typedTotal(each, scores).value;
-
-    return method === 'totals' && total !== undefined
-      ? { shots: each.shots.length, total, stage: stated(each.stage) }
-      : [];
-  });
+    .slice(0, warmupShots)
+    .map(shot => ({
+      ...shot,
+      isX: shot.isX && shot.value >= discipline.maxRing
+    }));
+  const totals = listTotals(scores);
 
   return {
     ...referToDiscipline(discipline),
     capture: {
-      via,
+      ...capture,
       scoring: scoring === discipline.scoring ? undefined : scoring,
-      shots: packShots([...warmups, ...scored]),
-      totals: totals.length > 0 ? totals : undefined
+      shots: packShots([...warmups, ...listScoredShots(scores)]),
+      seriesLength: method === 'shots' ? scores.shotsPerSeries : undefined,
+      totals: totals.length > 0 ? totals : undefined,
+      totalsBy:
+        totals.length > 0 && (method === 'stage' || method === 'session')
+          ? method
+          : undefined
     },
     extraWarmupRounds: warmupShots - warmups.length || undefined,
-    unscoredRounds: typedCount(scores.unscoredRounds) || undefined,
+    unscoredRounds: (!isDry && countUnscored(scores)) || undefined,
+    dryFireMin: isDry ? parseCount(scores.dryFireMin, Infinity) : undefined,
     // The draft was made with these applied.
     shotRoles: undefined
   };
 }
 
-/** The same time of day, on the given day. */
-function dateFields(instantMs: number, day: PlainDate, timeZone: string) {
-  const shift = dayNumber(day) - dayNumber(localDayAt(instantMs, timeZone));
+/** The same time of day on the chosen day, but never in the future. */
+function writeDate(
+  { startedAt, day }: SessionDraft,
+  { nowMs, timeZone }: Clock
+) {
+  const shift = dayNumber(day) - dayNumber(localDayAt(startedAt, timeZone));
   const moved = shift
     ? instantAtWallClock(
-        wallClockAt(instantMs, timeZone) + shift * DAY_MS,
+        wallClockAt(startedAt, timeZone) + shift * DAY_MS,
         timeZone
       )
-    : instantMs;
+    : startedAt;
 
-  return { date: new Date(moved).toISOString(), day };
+  return { date: new Date(Math.min(moved, nowMs)).toISOString(), day };
+}
+
+const PARTS = ['day', 'scores', 'gear', 'isMatch', 'notes'] as const;
+
+function writeParts(
+  session: Session,
+  draft: SessionDraft,
+  parts: readonly (typeof PARTS)[number][],
+  clock: Clock
+): Session {
+  return toJson({
+    ...session,
+    ...(parts.includes('day') &&
+      writeDate(draft, {
+        ...clock,
+        timeZone: session.timeZone ?? clock.timeZone
+      })),
+    ...(parts.includes('scores') && writeScores(draft.scores, session.capture)),
+    ...(parts.includes('gear') && { ...NO_GEAR, ...draft.gear }),
+    ...(parts.includes('isMatch') && { isMatch: draft.isMatch || undefined }),
+    ...(parts.includes('notes') && { notes: draft.notes.trim() || undefined })
+  });
 }
 
 /** For a draft with no problems. */
-export function sessionOfDraft(
-  draft: SessionDraft,
-  nowMs: number,
-  timeZone: string
-): Session {
-  return {
-    timeZone,
-    ...dateFields(nowMs, draft.day, timeZone),
-    ...scoreFields(draft.scores, 'manual'),
-    ...draft.gear,
-    isMatch: draft.isMatch || undefined,
-    notes: draft.notes.trim() || undefined
+export function createDraftSession(draft: SessionDraft, clock: Clock): Session {
+  const empty: Session = {
+    ...writeDate(draft, clock),
+    disciplineCode: null,
+    timeZone: clock.timeZone,
+    capture: { via: 'manual', shots: NO_SHOTS }
   };
+
+  return writeParts(empty, draft, PARTS, clock);
 }
 
-/** Applies only what the user changed, so that what another device changed meanwhile stays. */
-export function editedSession(
+/**
+ * The session as the edit began, as the user left it, and as it is now. All three are written as
+ * the form writes, so that they differ only where somebody changed something.
+ */
+export function listEditVersions(
   latest: Session,
   draft: SessionDraft,
   opened: SessionDraft,
-  timeZone: string
-): Session {
-  const changed = (part: keyof SessionDraft) =>
-    !isSameInput(draft[part], opened[part]);
+  clock: Clock
+) {
+  const changed = PARTS.filter(part => !isSameJson(draft[part], opened[part]));
+  const write = (version: SessionDraft) =>
+    writeParts(latest, version, changed, clock);
 
   return {
-    ...latest,
-    ...(changed('day') &&
-      dateFields(Date.parse(latest.date), draft.day, timeZone)),
-    ...(changed('scores') && scoreFields(draft.scores, latest.capture.via)),
-    ...(changed('gear') && { ...NO_GEAR, ...draft.gear }),
-    ...(changed('isMatch') && { isMatch: draft.isMatch || undefined }),
-    ...(changed('notes') && { notes: draft.notes.trim() || undefined })
+    base: write(opened),
+    mine: write(draft),
+    theirs: write(openSession(draft.id, latest))
   };
 }

@@ -1,7 +1,7 @@
 import { getFace } from '../disciplines/faces';
 import { scorePosition, type Position } from '../scoring/score-position';
 import {
-  faceOfStage,
+  getStageFace,
   type DraftScores,
   type DraftSeries,
   type EnteredShot
@@ -65,7 +65,7 @@ export function nextEmptyCell(
 }
 
 function scorerAt({ discipline, series }: DraftScores, cell: Cell) {
-  const code = faceOfStage(discipline, series[cell.series]?.stage ?? 0);
+  const code = getStageFace(discipline, series[cell.series]?.stage ?? 0);
 
   return code && { face: getFace(code), ...discipline };
 }

@@ -8,7 +8,7 @@ import {
 import { FACE_CODES } from '../disciplines/faces';
 import { LIMITS } from '../limits';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 const name = z
   .string()
@@ -86,13 +86,14 @@ export const disciplineSchema = z
   )
   .refine(
     ({ stages, maxRing }) =>
-      stages.every(
-        ({ face }) =>
-          typeof face !== 'object' || face.ringDiametersMm.length <= maxRing
+      stages.every(({ face }) =>
+        typeof face === 'object'
+          ? face.ringDiametersMm.length <= maxRing
+          : !face || maxRing === 10
       ),
     {
       path: ['stages'],
-      error: 'A face has more rings than the top ring is worth.'
+      error: 'A face does not fit what the top ring is worth.'
     }
   );
 

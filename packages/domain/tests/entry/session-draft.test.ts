@@ -1,82 +1,35 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
 import { BUILT_IN } from '../../src/disciplines/built-in';
 import type { DisciplineCode } from '../../src/disciplines/disciplines';
-import { dropsScores } from '../../src/entry/draft-problems';
-import {
-  draftProblems,
-  editedSession,
-  sessionOfDraft
-} from '../../src/entry/draft-session';
-import {
-  courseOf,
-  draftOfSession,
-  emptyScores,
-  enteredIn,
-  onCourse,
-  usualCourse,
-  type DraftScores,
-  type SessionDraft
-} from '../../src/entry/session-draft';
-import {
-  keyedShot,
-  nextEmptyCell,
-  placedShot,
-  withShot,
-  type Key
-} from '../../src/entry/shot-entry';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { simulateSession } from '@shooting/testing/sample/simulated-shooter';
+import {
+  createDraftSession,
+  listEditVersions
+} from '../../src/entry/draft-session';
+import {
+  createScores,
+  getCourse,
+  getUsualCourse,
+  withCourse
+} from '../../src/entry/entry-course';
+import { openSession } from '../../src/entry/open-session';
+import type { DraftScores } from '../../src/entry/session-draft';
+import { keyedShot, placedShot, withShot } from '../../src/entry/shot-entry';
 import { sessionSchema } from '../../src/schemas/session.schema';
 import { countShots } from '../../src/sessions/counted-shots';
-import { summariseSession } from '../../src/sessions/session-summary';
-
-const ZONE = 'Europe/Madrid';
-const NOW = Date.parse('2026-11-01T00:30:00+01:00');
-const FIRST = { series: 0, shot: 0 };
-
-const rings = (count: number, ring: number, isX = false): Key[] =>
-  Array.from({ length: count }, () => ({ ring, isX }));
-
-function tap(scores: DraftScores, keys: Key[]): DraftScores {
-  return keys.reduce((soFar, key) => {
-    const cell = nextEmptyCell(soFar.series);
-
-    assert.ok(cell);
-
-    return withShot(soFar, cell, keyedShot(soFar, cell, key));
-  }, scores);
-}
-
-function draftOf(scores: DraftScores, day = '2026-11-01'): SessionDraft {
-  return { id: 'a', day, scores, gear: {}, isMatch: false, notes: '' };
-}
-
-function saved(scores: DraftScores) {
-  assert.deepEqual(draftProblems(draftOf(scores)), []);
-
-  return summariseSession(
-    'a',
-    sessionSchema.parse(sessionOfDraft(draftOf(scores), NOW, ZONE))
-  );
-}
-
-const codesOf = (scores: DraftScores) =>
-  draftProblems(draftOf(scores)).map(({ code }) => code);
-
-function totals(code: DisciplineCode, texts: string[]): DraftScores {
-  const scores = emptyScores(BUILT_IN[code]);
-
-  return {
-    ...scores,
-    method: 'totals',
-    series: scores.series.map((each, at) => ({
-      ...each,
-      total: texts[at] ?? ''
-    }))
-  };
-}
+import {
+  CLOCK,
+  codesOf,
+  draftOf,
+  FIRST,
+  NOW,
+  rings,
+  saved,
+  tap,
+  totals
+} from './drafts';
 
 const simulated = (disciplineCode: DisciplineCode, shots?: number) =>
   simulateSession(
@@ -93,7 +46,7 @@ test('10 X, 20 tens, 29 nines and a miss are 561, without the warm-up', () => {
     ...rings(1, 0)
   ];
   const summary = saved({
-    ...tap(emptyScores(BUILT_IN['10m-air-pistol']), keys),
+    ...tap(createScores(BUILT_IN['10m-air-pistol']), keys),
     warmupShots: '5'
   });
 
@@ -105,9 +58,9 @@ test('10 X, 20 tens, 29 nines and a miss are 561, without the warm-up', () => {
 });
 
 test('an earlier day keeps the time of day, across a clock change', () => {
-  const scores = tap(emptyScores(BUILT_IN['10m-air-pistol']), rings(1, 9));
+  const scores = tap(createScores(BUILT_IN['10m-air-pistol']), rings(1, 9));
   const dateOn = (day: string) =>
-    sessionOfDraft(draftOf(scores, day), NOW, ZONE).date;
+    createDraftSession(draftOf(scores, day), CLOCK).date;
 
   assert.equal(dateOn('2026-11-01'), '2026-10-31T23:30:00.000Z');
   assert.equal(dateOn('2026-10-01'), '2026-09-30T22:30:00.000Z');
@@ -115,7 +68,7 @@ test('an earlier day keeps the time of day, across a clock change', () => {
 
 test('a tenth decides the inner ten, except on its edge, where the key does', () => {
   const isX = (code: DisciplineCode, tenth: number, keyIsX: boolean) =>
-    keyedShot(emptyScores(BUILT_IN[code]), FIRST, {
+    keyedShot(createScores(BUILT_IN[code]), FIRST, {
       ring: 10,
       tenth,
       isX: keyIsX
@@ -130,9 +83,9 @@ test('a tenth decides the inner ten, except on its edge, where the key does', ()
 });
 
 test('a single stage is scored on its own face', () => {
-  const rapid = onCourse(
-    emptyScores(BUILT_IN['25m-pistol']),
-    usualCourse(BUILT_IN['25m-pistol'], 1)
+  const rapid = withCourse(
+    createScores(BUILT_IN['25m-pistol']),
+    getUsualCourse(BUILT_IN['25m-pistol'], 1)
   );
   const shot = placedShot(rapid, FIRST, { xMm: 60, yMm: 0 });
   const summary = saved(withShot(rapid, FIRST, shot));
@@ -142,18 +95,18 @@ test('a single stage is scored on its own face', () => {
 });
 
 test('a position is left out on another face, and is back on its own', () => {
-  const pistol = emptyScores(BUILT_IN['10m-air-pistol']);
+  const pistol = createScores(BUILT_IN['10m-air-pistol']);
   const placed = withShot(
     pistol,
     FIRST,
     placedShot(pistol, FIRST, { xMm: 3, yMm: 4 })
   );
-  const rifle = onCourse(placed, usualCourse(BUILT_IN['10m-air-rifle']));
+  const rifle = withCourse(placed, getUsualCourse(BUILT_IN['10m-air-rifle']));
 
   assert.equal(saved(rifle).faces[0]!.heatCells.length / 2, 0);
   assert.equal(
-    saved(onCourse(rifle, usualCourse(BUILT_IN['10m-air-pistol']))).faces[0]!
-      .heatCells.length / 2,
+    saved(withCourse(rifle, getUsualCourse(BUILT_IN['10m-air-pistol'])))
+      .faces[0]!.heatCells.length / 2,
     1
   );
 });
@@ -166,18 +119,18 @@ test('series totals take either decimal mark and skip empty series', () => {
 
 test('unscored rounds count without a total', () => {
   const summary = saved({
-    ...emptyScores(BUILT_IN['25m-pistol']),
+    ...createScores(BUILT_IN['25m-pistol']),
     method: 'unscored',
-    unscoredRounds: '1.000'
+    roundsFired: '1.000'
   });
 
   assert.deepEqual([summary.total, summary.shotCount], [null, 1000]);
 });
 
 test('each impossible entry has a problem that names it', () => {
-  const nine = tap(emptyScores(BUILT_IN['10m-air-pistol']), rings(1, 9));
+  const nine = tap(createScores(BUILT_IN['10m-air-pistol']), rings(1, 9));
 
-  assert.deepEqual(codesOf(emptyScores(BUILT_IN['10m-air-pistol'])), [
+  assert.deepEqual(codesOf(createScores(BUILT_IN['10m-air-pistol'])), [
     'no-shots'
   ]);
   assert.deepEqual(
@@ -190,50 +143,15 @@ test('each impossible entry has a problem that names it', () => {
   assert.deepEqual(codesOf({ ...nine, warmupShots: '1,5' }), ['not-a-count']);
   assert.deepEqual(codesOf({ ...nine, scoring: 'decimal' }), ['needs-decimal']);
   assert.deepEqual(
-    codesOf(onCourse(nine, usualCourse(BUILT_IN['f-class-50m']))),
+    codesOf(withCourse(nine, getUsualCourse(BUILT_IN['f-class-50m']))),
     ['above-top-ring']
-  );
-  assert.equal(dropsScores(nine), false);
-  assert.equal(dropsScores({ ...nine, method: 'totals' }), true);
-});
-
-test('no change of course loses or reorders a shot', () => {
-  const course = fc.record({
-    discipline: fc.constantFrom(...Object.values(BUILT_IN)),
-    stage: fc.constantFrom(null, 0),
-    seriesCount: fc.integer({ min: 1, max: 14 }),
-    shotsPerSeries: fc.integer({ min: 1, max: 12 })
-  });
-
-  fc.assert(
-    fc.property(
-      fc.array(fc.nat(5), { minLength: 1, maxLength: 60 }),
-      fc.array(course, { maxLength: 4 }),
-      (values, courses) => {
-        const keys = values.map(ring => ({ ring, isX: false }));
-        const scores = courses.reduce(
-          onCourse,
-          tap(emptyScores(BUILT_IN['10m-air-pistol']), keys)
-        );
-
-        assert.deepEqual(
-          scores.series.flatMap(enteredIn).map(({ value }) => value),
-          values
-        );
-        assert.equal(
-          saved(scores).total,
-          values.reduce((sum, value) => sum + value)
-        );
-      }
-    ),
-    { seed: 60 }
   );
 });
 
 test('an edit keeps the positions and times of every shot that it does not touch', () => {
   for (const code of Object.keys(BUILT_IN)) {
     const session = simulated(code);
-    const opened = draftOfSession('a', session);
+    const opened = openSession('a', session);
     const miss = keyedShot(opened.scores, FIRST, { ring: 0, isX: false });
     // As it comes back from the device after a restart.
     const draft = JSON.parse(
@@ -244,7 +162,7 @@ test('an edit keeps the positions and times of every shot that it does not touch
     ) as SessionDraft;
     const [before, after] = [
       session,
-      sessionSchema.parse(editedSession(session, draft, opened, ZONE))
+      sessionSchema.parse(listEditVersions(session, draft, opened, CLOCK).mine)
     ].map(each => {
       const { series, warmups } = countShots(each);
 
@@ -273,27 +191,27 @@ test('an edit keeps the positions and times of every shot that it does not touch
 });
 
 test('an edit of the notes leaves alone what another device changed', () => {
-  const opened = draftOfSession('a', simulated('10m-air-pistol', 30));
+  const opened = openSession('a', simulated('10m-air-pistol', 30));
   const latest = { ...simulated('10m-air-pistol'), isMatch: true };
 
   assert.deepEqual(
-    editedSession(latest, { ...opened, notes: 'Tired' }, opened, ZONE),
+    listEditVersions(latest, { ...opened, notes: 'Tired' }, opened, CLOCK).mine,
     { ...latest, notes: 'Tired' }
   );
 });
 
 test('a saved stage or sheet of totals opens as it was entered', () => {
-  const rapid = onCourse(
-    emptyScores(BUILT_IN['25m-pistol']),
-    usualCourse(BUILT_IN['25m-pistol'], 1)
+  const rapid = withCourse(
+    createScores(BUILT_IN['25m-pistol']),
+    getUsualCourse(BUILT_IN['25m-pistol'], 1)
   );
   const reopened = (scores: DraftScores) =>
-    draftOfSession('a', sessionOfDraft(draftOf(scores), NOW, ZONE)).scores;
+    openSession('a', createDraftSession(draftOf(scores), CLOCK)).scores;
   const sheet = totals('10m-air-pistol', ['95', '96', '93', '94', '97', '90']);
 
   assert.deepEqual(
-    courseOf(reopened(tap(rapid, rings(30, 9)))),
-    courseOf(rapid)
+    getCourse(reopened(tap(rapid, rings(30, 9)))),
+    getCourse(rapid)
   );
   assert.deepEqual(reopened(sheet), sheet);
 });

@@ -1,5 +1,9 @@
 import { isSameJson } from '@shooting/domain/json';
 import {
+  upgradeKeptEntry,
+  type KeptEntryFormat1
+} from '@shooting/domain/migrations/draft-format-1';
+import {
   AccountUpgrader,
   upgradeContent
 } from '@shooting/domain/migrations/upgrade-records';
@@ -95,6 +99,13 @@ function* upgradeEach(device: KeyValueStore): Generator<Entry> {
   for (const key of device.keys()) {
     const conflict =
       key.startsWith(PREFIX.conflict) && read<Conflict>(device, key);
+    const entry =
+      key.startsWith(`${PREFIX.local}session-draft.`) &&
+      read<KeptEntryFormat1>(device, key);
+
+    if (entry) {
+      yield [key, JSON.stringify(upgradeKeptEntry(entry))];
+    }
 
     if (conflict) {
       yield [

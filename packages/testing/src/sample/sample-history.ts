@@ -7,6 +7,7 @@ import {
 import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
 import { fullMatchShots } from '@shooting/domain/disciplines/disciplines';
 import type { Data, Entity, Kind } from '@shooting/domain/schemas/kinds';
+import { SAMPLE_DISCIPLINE } from './sample-discipline';
 import { SAMPLE_KITS, type SampleKit } from './sample-kit';
 import { seededRandom, type SeededRandom } from './seeded-random';
 import { simulateSession, type Shooter } from './simulated-shooter';
@@ -144,7 +145,7 @@ export function sampleHistory({
     sights: [],
     documents: [],
     sessions: [],
-    disciplines: [],
+    disciplines: [SAMPLE_DISCIPLINE],
     dismissals: [],
     recommendations: []
   };

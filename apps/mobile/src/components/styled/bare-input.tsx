@@ -2,16 +2,23 @@ import {
   BottomSheetTextInput,
   useBottomSheetInternal
 } from '@gorhom/bottom-sheet';
+import type { Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { useColors } from '@/theme/use-theme';
 
 /** A themed input with no frame. In a sheet it keeps clear of the keyboard. */
-export function BareInput({ style, ...rest }: TextInputProps) {
+export function BareInput({
+  style,
+  ref,
+  ...rest
+}: TextInputProps & { ref?: Ref<TextInput> }) {
   const colors = useColors();
   const inSheet = useBottomSheetInternal(true) !== null;
   const Input =
-    inSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+    inSheet && Platform.OS !== 'web'
+      ? (BottomSheetTextInput as unknown as typeof TextInput)
+      : TextInput;
 
   return (
     <Input
@@ -19,6 +26,7 @@ export function BareInput({ style, ...rest }: TextInputProps) {
       selectionColor={colors.primary}
       maxFontSizeMultiplier={2}
       {...rest}
+      ref={ref}
       style={[
         {
           flex: 1,

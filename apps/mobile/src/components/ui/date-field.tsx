@@ -8,6 +8,7 @@ import {
   type PickerFieldProps
 } from '@/components/ui/picker-field';
 import { Sheet } from '@/components/ui/sheet';
+import { TypedDateField } from '@/components/ui/typed-date-field';
 import { useFormat } from '@/lib/format/use-format';
 
 /** Holds a plain date (YYYY-MM-DD), or '' for none, which `optional` allows. */
@@ -36,6 +37,7 @@ export function DateField({
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={field.label}>
+        <TypedDateField {...{ min, max }} onChange={choose} />
         <DayGrid {...{ value, min, max }} onChange={choose} />
         {field.optional && Boolean(value) && (
           <Button

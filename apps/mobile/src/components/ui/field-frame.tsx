@@ -10,6 +10,8 @@ export interface FieldProps {
   hint?: string;
   error?: string;
   optional?: boolean;
+  /** Where room is short and the value says what it is. Screen readers still hear the label. */
+  hidesLabel?: boolean;
   /** Each new number scrolls to the field and reads its error out. */
   attention?: number;
   className?: string;
@@ -29,6 +31,7 @@ export function FieldFrame({
   hint,
   error,
   optional = false,
+  hidesLabel,
   attention,
   className,
   children
@@ -57,9 +60,11 @@ export function FieldFrame({
       collapsable={false}
       className={classes('gap-2', className)}
     >
-      <Text variant="small" weight="medium" tone="soft">
-        {optional ? `${label} (${t('word.optional')})` : label}
-      </Text>
+      {!hidesLabel && (
+        <Text variant="small" weight="medium" tone="soft">
+          {optional ? `${label} (${t('word.optional')})` : label}
+        </Text>
+      )}
       {children}
       {error !== undefined && (
         <Text role="alert" variant="small" tone="danger">

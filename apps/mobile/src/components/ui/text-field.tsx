@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { BareInput } from '@/components/styled/bare-input';
 import {
   fieldBox,
@@ -17,6 +17,7 @@ export interface TextFieldProps
   /** Shown after the text: mm, €. */
   unit?: string;
   trailing?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 /** Set `inputMode` ("decimal", "numeric", "email") for the right keypad. */

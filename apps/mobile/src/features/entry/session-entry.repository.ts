@@ -1,19 +1,20 @@
 import {
-  editedSession,
-  isSameInput,
-  sessionOfDraft
-} from '@shooting/domain/entry/draft-session';
-import { hasContent } from '@shooting/domain/entry/session-draft';
-import type { Session } from '@shooting/domain/schemas/session.schema';
+  hasContent,
+  type DraftScores
+} from '@shooting/domain/entry/session-draft';
+import { isSameJson } from '@shooting/domain/json';
 import type { RecordStore } from '@shooting/sync/store/record-store';
-import type { KeptEntry } from '@/features/entry/session-entry.store';
+import type {
+  EntryHabit,
+  KeptEntry
+} from '@/features/entry/session-entry.store';
 
 /** One draft for a new session, and one for each session being edited. */
 const nameOf = (editedId: string | undefined) =>
   `session-draft.${editedId ?? 'new'}`;
 
 export function isUnsaved({ draft, opened }: KeptEntry): boolean {
-  return opened ? !isSameInput(draft, opened) : hasContent(draft);
+  return opened ? !isSameJson(draft, opened) : hasContent(draft);
 }
 
 export function readKeptEntry(
@@ -50,23 +51,26 @@ export function keepEntry(store: RecordStore, entry: KeptEntry): Promise<void> {
     : dropKeptEntry(store, opened?.id);
 }
 
-/** `original` stands in for a session that another device deleted during the edit, which brings it back. */
-export function saveEntry(
+const USUAL_HABIT: EntryHabit = { method: 'shots', warmupShots: '' };
+
+export function readHabit(
   store: RecordStore,
-  { draft, opened }: KeptEntry,
-  original: Session | undefined,
-  timeZone: string
+  disciplineCode: string
+): EntryHabit {
+  return (
+    store.local.get<EntryHabit>(`entry-habit.${disciplineCode}`) ?? USUAL_HABIT
+  );
+}
+
+/** Dry fire is no way of entering scores, so it leaves the habit alone. */
+export async function keepHabit(
+  store: RecordStore,
+  { discipline, method, warmupShots }: DraftScores
 ): Promise<void> {
-  if (!opened || !original) {
-    const session = sessionOfDraft(draft, Date.now(), timeZone);
-
-    return store.save('sessions', draft.id, session);
+  if (method !== 'dry-fire') {
+    await store.local.set(`entry-habit.${discipline.code}`, {
+      method,
+      warmupShots
+    });
   }
-
-  const edit = (latest: Session) =>
-    editedSession(latest, draft, opened, timeZone);
-
-  return store.get('sessions', draft.id)
-    ? store.update('sessions', draft.id, edit)
-    : store.save('sessions', draft.id, edit(original));
 }

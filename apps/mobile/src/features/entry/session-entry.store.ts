@@ -1,18 +1,26 @@
+import type { Discipline } from '@shooting/domain/disciplines/disciplines';
 import type { DraftProblem } from '@shooting/domain/entry/draft-problems';
+import {
+  type EntryCourse,
+  withCourse,
+  withEntryDiscipline
+} from '@shooting/domain/entry/entry-course';
 import {
   nextEmptyCell,
   shotAt,
   withShot,
-  type Cell
+  type Cell,
+  type Key
 } from '@shooting/domain/entry/shot-entry';
 import {
-  onCourse,
-  seriesInUse,
-  type Course,
+  countSeriesInUse,
+  hasContent,
+  type TypedTotal,
   type DraftScores,
   type EnteredShot,
   type SessionDraft
 } from '@shooting/domain/entry/session-draft';
+import { withTotal } from '@shooting/domain/entry/typed-totals';
 import { createStore } from 'zustand';
 
 const UNDO_DEPTH = 100;
@@ -31,6 +39,10 @@ export interface KeptEntry {
 export interface EntryState extends KeptEntry {
   part: 'scores' | 'details';
   input: 'keys' | 'target';
+  /** A decimal shot's ring, while its tenth is awaited. */
+  ringKey: Key | null;
+  /** Until then, the method and the warm-up follow the discipline. */
+  isHabitChosen: boolean;
   /** The series to scroll to. A tap on a cell does not move the page. */
   followedSeries: number | null;
   /** Errors show once this is above zero, and each attempt scrolls to the first. */
@@ -42,13 +54,18 @@ export interface EntryState extends KeptEntry {
   isKeepingFailed: boolean;
 }
 
-/** Entry goes on after the last shot, not in a gap that was left before it. */
-function resumingCell({ series }: DraftScores): Cell | null {
-  return nextEmptyCell(series, {
-    series: Math.max(0, seriesInUse(series) - 1),
-    shot: 0
-  });
+/** Entry goes on after the last shot. Only a full sheet leads back to its first gap. */
+function resumingCell(scores: DraftScores): Cell | null {
+  const series = Math.max(0, countSeriesInUse(scores) - 1);
+
+  return (
+    nextEmptyCell(scores.series, { series, shot: 0 }) ??
+    nextEmptyCell(scores.series)
+  );
 }
+
+/** How the user last entered a discipline. */
+export type EntryHabit = Pick<DraftScores, 'method' | 'warmupShots'>;
 
 export function freshEntry(draft: SessionDraft, isEdit: boolean): KeptEntry {
   return {
@@ -70,6 +87,8 @@ export function createEntryStore(
     ...entry,
     part,
     input: 'keys',
+    ringKey: null,
+    isHabitChosen: false,
     // The first series is in sight already, under the discipline and the day.
     followedSeries: (isRestored && entry.cursor?.series) || null,
     saveAttempts: 0,
@@ -81,6 +100,7 @@ export function createEntryStore(
   function change(fields: Partial<SessionDraft>, state?: Partial<EntryState>) {
     set({
       ...state,
+      ringKey: null,
       isRestored: false,
       firstProblem: undefined,
       draft: { ...get().draft, ...fields }
@@ -88,7 +108,10 @@ export function createEntryStore(
   }
 
   function changeScores(fields: Partial<DraftScores>) {
-    change({ scores: { ...get().draft.scores, ...fields } });
+    change(
+      { scores: { ...get().draft.scores, ...fields } },
+      { isHabitChosen: true }
+    );
   }
 
   /** Null erases the shot under the cursor. */
@@ -114,10 +137,12 @@ export function createEntryStore(
   }
 
   function undo() {
-    const { draft, history } = get();
+    const { draft, history, ringKey } = get();
     const last = history[history.length - 1];
 
-    if (last) {
+    if (ringKey) {
+      set({ ringKey: null });
+    } else if (last) {
       change(
         { scores: withShot(draft.scores, last.cell, last.before) },
         {
@@ -129,21 +154,33 @@ export function createEntryStore(
     }
   }
 
-  function setCourse(course: Course) {
-    const scores = onCourse(get().draft.scores, course);
-
+  function layOut(scores: DraftScores) {
     change({ scores }, { cursor: resumingCell(scores), history: [] });
   }
 
-  function setTotal(at: number, total: string) {
-    changeScores({
-      series: get().draft.scores.series.map((each, place) =>
-        place === at ? { ...each, total } : each
-      )
+  /** An untouched form also takes the discipline's habit. */
+  function setDiscipline(discipline: Discipline, habit: EntryHabit) {
+    const { draft, opened, isHabitChosen } = get();
+    const isUntouched = !opened && !isHabitChosen && !hasContent(draft);
+
+    layOut({
+      ...withEntryDiscipline(draft.scores, discipline),
+      ...(isUntouched && habit)
     });
   }
 
-  return { store, change, changeScores, put, undo, setCourse, setTotal };
+  return {
+    store,
+    change,
+    changeScores,
+    put,
+    undo,
+    setDiscipline,
+    setCourse: (course: EntryCourse) =>
+      layOut(withCourse(get().draft.scores, course)),
+    setTotal: (at: number, typed: Partial<TypedTotal>) =>
+      changeScores(withTotal(get().draft.scores, at, typed))
+  };
 }
 
 export type EntryStore = ReturnType<typeof createEntryStore>;

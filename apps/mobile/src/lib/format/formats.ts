@@ -1,3 +1,4 @@
+import type { DateOrder } from '@shooting/domain/dates/typed-date';
 import type { DecimalMark } from '@shooting/domain/export/csv';
 import type { Preferences } from '@/lib/preferences.store';
 
@@ -85,6 +86,13 @@ export function createFormats(options: FormatOptions) {
     weekStart,
     currency,
     decimalMark,
+    get dateOrder(): DateOrder {
+      return /12\D+31/.test(
+        plain({ day: 'numeric', month: 'numeric' })('2000-12-31')
+      )
+        ? 'month-first'
+        : 'day-first';
+    },
     lengthUnit,
     speedUnit,
     mmPerLengthUnit,

@@ -7,7 +7,7 @@ export type FormErrors<Draft> = { [Name in keyof Draft]?: string };
 export type FormCheck<Draft, Value> =
   { value: Value } | { errors: FormErrors<Draft> };
 
-function describeIssue(issue: z.core.$ZodIssue): string {
+export function describeIssue(issue: z.core.$ZodIssue): string {
   const limit = (bound: number | bigint) => ({
     limit: currentFormat().editable(Number(bound))
   });

@@ -43,6 +43,7 @@ export const common = {
     measuredFace: 'Measured target'
   },
   route: {
+    disciplines: 'Disciplines',
     home: 'Home',
     sessions: 'Sessions',
     progress: 'Progress',
@@ -108,6 +109,13 @@ export const common = {
     cancel: 'Keep editing'
   },
   calendar: {
+    type: 'Type it, or pick a day below',
+    use: 'Use this day',
+    'day-first': 'DD/MM/YYYY',
+    'month-first': 'MM/DD/YYYY',
+    notADate: 'Enter a real day, as {{example}}.',
+    tooLate: 'Enter {{day}} or earlier.',
+    tooEarly: 'Enter {{day}} or later.',
     previousYear: 'Previous year',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',

@@ -43,6 +43,7 @@ export const sessions = {
     shareFailed: 'The picture could not be shared. Try again.',
     deleted: 'Session deleted'
   },
+  dryFire: 'Dry fire, {{minutes}} min',
   form: {
     editTitle: 'Edit session',
     parts: 'Part of the form',
@@ -51,9 +52,26 @@ export const sessions = {
     method: 'How to enter the score',
     methods: {
       shots: 'Each shot',
-      totals: 'Series totals',
-      unscored: 'No score'
+      series: 'Series totals',
+      card: 'Card totals',
+      session: 'One total',
+      stage: 'Stage totals',
+      unscored: 'No score',
+      'dry-fire': 'Dry fire'
     },
+    card: 'Card {{number}}',
+    addCard: 'Add a card',
+    cardCount: 'Cards',
+    shotsPerCard: 'Shots per card',
+    total: 'Total',
+    shots: 'Shots',
+    innerTensOf: 'X or V count, row {{number}}',
+    shotsOf: 'Shots, row {{number}}',
+    minutes: 'Minutes',
+    dryFireHint: 'Dry fire touches no stock, record or level.',
+    unverifiedFaces:
+      'The targets and gauge of this discipline are unverified: precision first, then rapid fire. If yours differ, duplicate it under More → Disciplines.',
+    unfinished: 'Your session of {{day}} is not saved yet.',
     restored: 'Your unsaved entry for {{day}} is back.',
     draftKept: 'Not saved yet. Your entry is kept as a draft.',
     startOver: 'Start over',
@@ -76,10 +94,35 @@ export const sessions = {
     countsHint: 'These count for cost and wear, not for the score.',
     unscoredRounds: 'Unscored rounds',
     roundsFired: 'Rounds fired',
-    isMatch: 'This was a match',
-    dropScoresTitle: 'Save without the other scores?',
-    dropScoresMessage:
-      'You also entered scores in another way. Only “{{method}}” is saved.'
+    isMatch: 'This was a match'
+  },
+  question: {
+    'other-scores': {
+      title: 'Save without the other scores?',
+      message:
+        'You also entered scores in another way. Only “{{method}}” is saved.'
+    },
+    positions: {
+      title: 'Save without their positions?',
+      message_one:
+        '{{count}} shot was placed on another target. It keeps its score and loses its position.',
+      message_other:
+        '{{count}} shots were placed on another target. They keep their scores and lose their positions.'
+    },
+    'warmup-values': {
+      title: 'Save without their values?',
+      message_one:
+        '{{count}} warm-up shot is above this discipline’s top ring. It will count only as a round fired.',
+      message_other:
+        '{{count}} warm-up shots are above this discipline’s top ring. They will count only as rounds fired.'
+    },
+    gap: {
+      title: 'Save with a gap?',
+      message_one:
+        'Shot {{shot}} of series {{series}} is empty. If it was a miss, enter 0.',
+      message_other:
+        '{{count}} shots are empty, from shot {{shot}} of series {{series}}. For a miss, enter 0.'
+    }
   },
   keypad: {
     cell: 'Series {{series}}, shot {{shot}}: {{value}}',
@@ -94,6 +137,9 @@ export const sessions = {
     target: 'Tap where the shot landed'
   },
   problem: {
+    'not-minutes': 'Enter whole minutes from 1 to 1,440.',
+    'bad-shots': '1 to 1,000.',
+    'bad-inner-tens': '0 to {{best}}.',
     'no-shots': 'Enter at least one shot, series total or round.',
     'not-a-count': 'Enter a whole number from 0 to 1,000.',
     'too-many-shots': 'A session is limited to 1,000 shots.',

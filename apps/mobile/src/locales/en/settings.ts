@@ -1,5 +1,6 @@
 export const settings = {
   more: {
+    disciplines: 'Add one of your own',
     group: { training: 'Training', paperwork: 'Paperwork', account: 'Account' },
     recommendations: 'What to work on next',
     rules: 'ISSF and Spanish firearms rules',

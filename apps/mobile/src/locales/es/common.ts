@@ -40,6 +40,7 @@ export const common: typeof english = {
     unknown: 'Sin datos'
   },
   route: {
+    disciplines: 'Modalidades',
     home: 'Inicio',
     sessions: 'Sesiones',
     progress: 'Progreso',
@@ -107,6 +108,13 @@ export const common: typeof english = {
     cancel: 'Seguir editando'
   },
   calendar: {
+    type: 'Escríbela o elige un día',
+    use: 'Usar este día',
+    'day-first': 'DD/MM/AAAA',
+    'month-first': 'MM/DD/AAAA',
+    notADate: 'Escribe un día que exista, como {{example}}.',
+    tooLate: 'Escribe el {{day}} o un día anterior.',
+    tooEarly: 'Escribe el {{day}} o un día posterior.',
     previousYear: 'Año anterior',
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',

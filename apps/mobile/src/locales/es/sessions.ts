@@ -45,6 +45,7 @@ export const sessions: typeof english = {
     shareFailed: 'No se ha podido compartir la imagen. Inténtalo de nuevo.',
     deleted: 'Sesión eliminada'
   },
+  dryFire: 'Tiro en seco, {{minutes}} min',
   form: {
     editTitle: 'Editar sesión',
     parts: 'Parte del formulario',
@@ -53,9 +54,26 @@ export const sessions: typeof english = {
     method: 'Cómo anotar la puntuación',
     methods: {
       shots: 'Cada disparo',
-      totals: 'Por series',
-      unscored: 'Sin puntuar'
+      series: 'Por series',
+      card: 'Por blancos',
+      session: 'Solo el total',
+      stage: 'Por fases',
+      unscored: 'Sin puntuar',
+      'dry-fire': 'Tiro en seco'
     },
+    card: 'Blanco {{number}}',
+    addCard: 'Añadir un blanco',
+    cardCount: 'Blancos',
+    shotsPerCard: 'Disparos por blanco',
+    total: 'Total',
+    shots: 'Disparos',
+    innerTensOf: 'Número de X o V, fila {{number}}',
+    shotsOf: 'Disparos, fila {{number}}',
+    minutes: 'Minutos',
+    dryFireHint: 'El tiro en seco no afecta a existencias, récords ni nivel.',
+    unverifiedFaces:
+      'Los blancos y el calibre de esta modalidad están sin verificar: primero precisión y después velocidad. Si usas otros, duplícala en Más → Modalidades.',
+    unfinished: 'Tu sesión del {{day}} está sin guardar.',
     restored: 'Sigues con la sesión sin guardar del {{day}}.',
     draftKept: 'Aún sin guardar. Queda como borrador.',
     startOver: 'Empezar de nuevo',
@@ -78,10 +96,35 @@ export const sessions: typeof english = {
     countsHint: 'Cuentan para el coste y el desgaste, no para la puntuación.',
     unscoredRounds: 'Disparos sin puntuar',
     roundsFired: 'Disparos realizados',
-    isMatch: 'Fue una competición',
-    dropScoresTitle: '¿Guardar sin la otra puntuación?',
-    dropScoresMessage:
-      'También has anotado puntos de otra forma. Solo se guarda «{{method}}».'
+    isMatch: 'Fue una competición'
+  },
+  question: {
+    'other-scores': {
+      title: '¿Guardar sin la otra puntuación?',
+      message:
+        'También has anotado puntos de otra forma. Solo se guarda «{{method}}».'
+    },
+    positions: {
+      title: '¿Guardar sin su posición?',
+      message_one:
+        '{{count}} disparo se marcó en otro blanco. Conserva su puntuación y pierde su posición.',
+      message_other:
+        '{{count}} disparos se marcaron en otro blanco. Conservan su puntuación y pierden su posición.'
+    },
+    'warmup-values': {
+      title: '¿Guardar sin su valor?',
+      message_one:
+        '{{count}} disparo de ensayo supera la zona más alta de esta modalidad. Solo contará como disparo realizado.',
+      message_other:
+        '{{count}} disparos de ensayo superan la zona más alta de esta modalidad. Solo contarán como disparos realizados.'
+    },
+    gap: {
+      title: '¿Guardar con un hueco?',
+      message_one:
+        'Falta el disparo {{shot}} de la serie {{series}}. Si fue un cero, anota 0.',
+      message_other:
+        'Faltan {{count}} disparos, desde el {{shot}} de la serie {{series}}. Si fue un cero, anota 0.'
+    }
   },
   keypad: {
     cell: 'Serie {{series}}, disparo {{shot}}: {{value}}',
@@ -96,6 +139,9 @@ export const sessions: typeof english = {
     target: 'Toca donde ha dado el disparo'
   },
   problem: {
+    'not-minutes': 'Escribe minutos enteros, de 1 a 1440.',
+    'bad-shots': 'De 1 a 1000.',
+    'bad-inner-tens': 'De 0 a {{best}}.',
     'no-shots': 'Anota al menos un disparo o el total de una serie.',
     'not-a-count': 'Escribe un número entero de 0 a 1000.',
     'too-many-shots': 'Una sesión admite 1000 disparos como máximo.',

@@ -1,3 +1,4 @@
+import { countUnscored } from '@shooting/domain/entry/draft-rounds';
 import { TextField } from '@/components/ui/text-field';
 import {
   useEntry,
@@ -6,14 +7,19 @@ import {
 } from '@/features/entry/hooks/use-entry';
 
 interface Props {
-  name: 'warmupShots' | 'unscoredRounds';
+  name: 'warmupShots' | 'roundsFired' | 'unscoredRounds' | 'dryFireMin';
+  hint?: string;
   label: string;
   className?: string;
 }
 
 export function EntryCountField({ name, ...field }: Props) {
   const { changeScores } = useEntryActions();
-  const value = useEntry(state => state.draft.scores[name]);
+  const value = useEntry(({ draft: { scores } }) =>
+    name === 'unscoredRounds' && scores.roundsFired
+      ? String(countUnscored(scores) || '')
+      : scores[name]
+  );
   const problem = useFieldProblem(({ field }) => field === name);
 
   return (
@@ -23,7 +29,12 @@ export function EntryCountField({ name, ...field }: Props) {
       value={value}
       inputMode="numeric"
       placeholder="0"
-      onChange={text => changeScores({ [name]: text })}
+      onChange={text =>
+        changeScores({
+          ...(name === 'unscoredRounds' && { roundsFired: '' }),
+          [name]: text
+        })
+      }
     />
   );
 }

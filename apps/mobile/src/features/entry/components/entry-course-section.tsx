@@ -1,4 +1,4 @@
-import { usualCourse } from '@shooting/domain/entry/session-draft';
+import { getUsualCourse } from '@shooting/domain/entry/entry-course';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +66,7 @@ export function EntryCourseSection() {
   const course = useEntryCourse();
   const seriesInUse = useSeriesInUse();
   const scoring = useEntry(state => state.draft.scores.scoring);
-  const { stages, maxRing } = course.discipline;
+  const { stages, maxRing, isByCard } = course.discipline;
 
   return (
     <Section title={t('form.course')}>
@@ -83,24 +83,24 @@ export function EntryCourseSection() {
             ]}
             value={course.stage}
             onChange={stage =>
-              course.change(usualCourse(course.discipline, stage))
+              course.change(getUsualCourse(course.discipline, stage))
             }
           />
         )}
         <StepperRow
-          label={t('form.seriesCount')}
+          label={t(isByCard ? 'form.cardCount' : 'form.seriesCount')}
           value={course.seriesCount}
           min={Math.max(1, seriesInUse)}
           max={course.mostSeries}
           onChange={seriesCount => course.change({ seriesCount })}
         />
         <StepperRow
-          label={t('form.shotsPerSeries')}
+          label={t(isByCard ? 'form.shotsPerCard' : 'form.shotsPerSeries')}
           value={course.shotsPerSeries}
           max={course.mostShotsPerSeries}
           onChange={shotsPerSeries => course.change({ shotsPerSeries })}
         />
-        {maxRing === 10 && (
+        {(maxRing === 10 || scoring === 'decimal') && (
           <SwitchRow
             label={t('form.decimals')}
             value={scoring === 'decimal'}

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DateField } from '@/components/ui/date-field';
 import { RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useEntrySetup } from '@/features/entry/hooks/use-entry-setup';
 import { SessionGearFields } from '@/features/gear';
 import { EntryCountField } from '@/features/entry/components/entry-count-field';
 import { EntryCourseSection } from '@/features/entry/components/entry-course-section';
@@ -15,9 +17,16 @@ import {
   useFieldProblem
 } from '@/features/entry/hooks/use-entry';
 import { useAppNavigation } from '@/lib/use-app-navigation';
+import { useToday } from '@/lib/use-today';
 
 /** `isLocked` is for a scoreboard's session, whose shots this form does not edit. */
-export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
+export function EntryDetailsSection({
+  isLocked,
+  hasFileDate
+}: {
+  isLocked: boolean;
+  hasFileDate: boolean;
+}) {
   const { t } = useTranslation(['sessions', 'scoreboard']);
   const navigation = useAppNavigation();
   const { change } = useEntryActions();
@@ -25,9 +34,13 @@ export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
   const gear = useEntry(state => state.draft.gear);
   const isMatch = useEntry(state => state.draft.isMatch);
   const notes = useEntry(state => state.draft.notes);
-  const isScored = useEntry(state => state.draft.scores.method !== 'unscored');
   const seriesCount = useEntry(state => state.draft.scores.series.length);
+  const isScored = useEntry(
+    state => !['unscored', 'dry-fire'].includes(state.draft.scores.method)
+  );
   const notesProblem = useFieldProblem(({ field }) => field === 'notes');
+  const { day } = useEntrySetup();
+  const today = useToday();
   const showsScoring = isScored && !isLocked;
 
   return (
@@ -43,6 +56,7 @@ export function EntryDetailsSection({ isLocked }: { isLocked: boolean }) {
           ]}
         />
       )}
+      {hasFileDate && <DateField {...day} label={t('word.date')} max={today} />}
       {showsScoring && (
         <View className="gap-2">
           <SideBySide stacks>

@@ -1,6 +1,7 @@
+import { getFace } from '@shooting/domain/disciplines/faces';
 import { keyedShot, type Key } from '@shooting/domain/entry/shot-entry';
 import Delete from 'lucide-react-native/icons/delete';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
@@ -49,7 +50,10 @@ export function EntryKeypad() {
   const scoring = useEntry(state => state.draft.scores.scoring);
   const maxRing = useEntry(state => state.draft.scores.discipline.maxRing);
   const isFull = useEntry(state => state.cursor === null);
-  const [ringKey, setRingKey] = useState<Key | null>(null);
+  const ringKey = useEntry(state => state.ringKey);
+  const setRingKey = (key: Key | null) => store.setState({ ringKey: key });
+  const face = useEntry(state => state.draft.scores.discipline.stages[0].face);
+  const boxValue = (face && getFace(face).boxValue) ?? 0;
   const pending = scoring === 'decimal' && !isFull ? ringKey : null;
   const rings: Key[] = [
     ...Array.from({ length: maxRing + 1 }, (_, ring) => ({ ring, isX: false })),
@@ -91,7 +95,7 @@ export function EntryKeypad() {
           <KeyButton
             key={at}
             isTop={key.ring === maxRing}
-            disabled={isFull}
+            disabled={isFull || (key.ring > 0 && key.ring < boxValue)}
             onPress={() => press(key)}
           >
             {shotText(format, { value: key.ring, isX: key.isX }, 'whole')}

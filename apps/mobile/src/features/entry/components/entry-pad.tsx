@@ -1,4 +1,7 @@
-import { enteredIn, faceOfStage } from '@shooting/domain/entry/session-draft';
+import {
+  listEntered,
+  getStageFace
+} from '@shooting/domain/entry/session-draft';
 import { shotAt } from '@shooting/domain/entry/shot-entry';
 import { totalOf } from '@shooting/domain/scoring/totals';
 import { sumBy } from 'es-toolkit/math';
@@ -21,7 +24,7 @@ function RunningTotal() {
   const format = useFormat();
   const { series, scoring, discipline } = useEntry(state => state.draft.scores);
   const hasCursor = useEntry(state => state.cursor !== null);
-  const entered = series.flatMap(enteredIn);
+  const entered = series.flatMap(listEntered);
   const planned = sumBy(series, ({ shots }) => shots.length);
   const innerTens = entered.filter(shot => shot.isX).length;
 
@@ -49,7 +52,9 @@ function RunningTotal() {
 function Corrections() {
   const { t } = useTranslation('sessions');
   const { put, undo } = useEntryActions();
-  const canUndo = useEntry(state => state.history.length > 0);
+  const canUndo = useEntry(
+    state => state.history.length > 0 || state.ringKey !== null
+  );
   const canErase = useEntry(
     ({ cursor, draft }) =>
       cursor !== null && shotAt(draft.scores.series, cursor) !== null
@@ -83,7 +88,7 @@ export function EntryPad() {
     ({ cursor, draft }) => cursor?.series ?? draft.scores.series.length - 1
   );
   const face = useEntry(({ draft: { scores } }) =>
-    faceOfStage(scores.discipline, scores.series[at]?.stage ?? 0)
+    getStageFace(scores.discipline, scores.series[at]?.stage ?? 0)
   );
   const usesTarget = useEntry(state => state.input === 'target');
 

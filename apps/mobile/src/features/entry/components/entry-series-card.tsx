@@ -1,9 +1,9 @@
-import { shotFault } from '@shooting/domain/entry/draft-problems';
-import { enteredIn } from '@shooting/domain/entry/session-draft';
+import { findShotFault } from '@shooting/domain/entry/draft-problems';
+import { listEntered } from '@shooting/domain/entry/session-draft';
 import { totalOf } from '@shooting/domain/scoring/totals';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { RevealContext } from '@/components/ui/screen.context';
 import { Tappable } from '@/components/ui/tappable';
@@ -11,17 +11,23 @@ import { Text } from '@/components/ui/text';
 import { shotText, totalText } from '@/features/analysis';
 import { useEntry, useEntryActions } from '@/features/entry/hooks/use-entry';
 import { useEntrySeries } from '@/features/entry/hooks/use-entry-series';
+import { useIsShortWindow } from '@/features/entry/hooks/use-is-short-window';
 import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
 
-const TALL_WINDOW = 760;
+const SHOTS_IN_SIGHT = 10;
+const PAGE_HEIGHT = 96;
 
 /** Scrolls to the card. Where there is room, the last shots before it stay in sight. */
 function ScrollAnchor({ at }: { at: number }) {
   const anchor = useRef<View>(null);
-  const isTall = useWindowDimensions().height >= TALL_WINDOW;
+  const isTall = !useIsShortWindow();
   const reveal = use(RevealContext);
   const isFollowed = useEntry(state => state.followedSeries === at);
+  // A long card is followed two rows at a time.
+  const page = useEntry(({ cursor }) =>
+    cursor?.series === at ? Math.floor(cursor.shot / SHOTS_IN_SIGHT) : 0
+  );
   const scroll = useEffectEvent(
     () => anchor.current && reveal?.(anchor.current)
   );
@@ -30,13 +36,14 @@ function ScrollAnchor({ at }: { at: number }) {
     if (isFollowed) {
       scroll();
     }
-  }, [isFollowed]);
+  }, [isFollowed, page]);
 
   return (
     <View
       ref={anchor}
       collapsable={false}
       className={classes('absolute', isTall ? '-top-11' : 'top-5')}
+      style={{ marginTop: page * PAGE_HEIGHT }}
     />
   );
 }
@@ -54,7 +61,7 @@ export function EntrySeriesCard({ at }: { at: number }) {
     return null;
   }
 
-  const entered = enteredIn(series);
+  const entered = listEntered(series);
 
   return (
     <Card testID={`entry-series-${at + 1}`} className="gap-1.5 p-3">
@@ -71,7 +78,8 @@ export function EntrySeriesCard({ at }: { at: number }) {
       </View>
       <View className="-m-0.5 flex-row flex-wrap">
         {series.shots.map((entry, shot) => {
-          const isWrong = entry && shotFault(entry, { discipline, scoring });
+          const isWrong =
+            entry && findShotFault(entry, { discipline, scoring });
           const text =
             entry && shotText(format, entry, isWrong ? 'whole' : scoring);
 

@@ -1,6 +1,6 @@
 import type { FaceCode } from '@shooting/domain/disciplines/faces';
 import {
-  enteredIn,
+  listEntered,
   type EnteredShot
 } from '@shooting/domain/entry/session-draft';
 import { placedShot } from '@shooting/domain/entry/shot-entry';
@@ -51,7 +51,7 @@ export function EntryTargetPad({ face, at }: { face: FaceCode; at: number }) {
   const placed = (from: number, to: number) =>
     series
       .slice(from, to)
-      .flatMap(enteredIn)
+      .flatMap(listEntered)
       .filter(shot => shot.placedOn === face)
       .filter(hasPosition);
   const aim = held && hasPosition(held) ? toPixels(viewport, held) : null;

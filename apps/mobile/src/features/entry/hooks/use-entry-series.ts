@@ -11,7 +11,9 @@ export function useEntrySeries(at: number) {
   const discipline = useEntry(state => state.draft.scores.discipline);
   const { stages } = discipline;
   const stage = stages.length > 1 ? stages[series?.stage ?? 0] : undefined;
-  const number = t('form.series', { number: at + 1 });
+  const number = t(discipline.isByCard ? 'form.card' : 'form.series', {
+    number: at + 1
+  });
   const title = stage ? `${number} · ${names.stage(stage)}` : number;
 
   return { series, scoring, discipline, title };

@@ -1,14 +1,16 @@
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
-import { usualCourse } from '@shooting/domain/entry/session-draft';
+import { readHabit } from '@/features/entry/session-entry.repository';
 import { useSuggestedGear } from '@/features/gear';
 import { useEntry, useEntryActions } from '@/features/entry/hooks/use-entry';
 import { useCatalogue } from '@/store/catalogue';
+import { useUserStore } from '@/store/use-account';
 
 /** The discipline and the day. The gear follows them until the user picks some. */
 export function useEntrySetup() {
+  const records = useUserStore();
   const gearFor = useSuggestedGear();
   const catalogue = useCatalogue();
-  const { store, change, setCourse } = useEntryActions();
+  const { store, change, setDiscipline } = useEntryActions();
   const disciplineCode = useEntry(state => state.draft.scores.discipline.code);
   const day = useEntry(state => state.draft.day);
 
@@ -32,7 +34,7 @@ export function useEntrySetup() {
         const chosen = catalogue.find(code);
 
         if (chosen && code !== disciplineCode) {
-          setCourse(usualCourse(chosen));
+          setDiscipline(chosen, readHabit(records, code));
           suggestGear();
         }
       }

@@ -1,5 +1,5 @@
 import type { DraftProblem } from '@shooting/domain/entry/draft-problems';
-import { draftProblems } from '@shooting/domain/entry/draft-session';
+import { listDraftProblems } from '@shooting/domain/entry/draft-problems';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { problemText } from '@/features/entry/entry-words.utils';
@@ -27,7 +27,7 @@ export function useEntry<T>(select: (state: EntryState) => T): T {
 /** A field's `error` and `attention`, once saving was tried. */
 export function useFieldProblem(isOwn: (problem: DraftProblem) => boolean) {
   const problemsIn = ({ saveAttempts, draft, opened }: EntryState) =>
-    saveAttempts > 0 ? draftProblems(draft, opened) : [];
+    saveAttempts > 0 ? listDraftProblems(draft, opened) : [];
   const attempts = useEntry(state => state.saveAttempts);
   const error = useEntry(state => {
     const problem = problemsIn(state).find(isOwn);

@@ -1,24 +1,24 @@
 import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import {
-  dropsScores,
+  listDraftProblems,
   type DraftProblem
 } from '@shooting/domain/entry/draft-problems';
-import { draftProblems } from '@shooting/domain/entry/draft-session';
-import {
-  draftOfSession,
-  emptyScores
-} from '@shooting/domain/entry/session-draft';
+import { createScores } from '@shooting/domain/entry/entry-course';
+import { openSession } from '@shooting/domain/entry/open-session';
+import { listSaveQuestions } from '@shooting/domain/entry/save-questions';
 import type { Entity } from '@shooting/domain/schemas/kinds';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm, confirmDiscard } from '@/components/ui/confirm.store';
 import { hideSnack } from '@/components/ui/snackbar.store';
+import { wordQuestion } from '@/features/entry/entry-words.utils';
+import { useSaveEntry } from '@/features/entry/hooks/use-save-entry';
 import { useSuggestedGear } from '@/features/gear';
 import { useDraftKeeping } from '@/features/entry/hooks/use-draft-keeping';
 import {
+  readHabit,
   isUnsaved,
-  readKeptEntry,
-  saveEntry
+  readKeptEntry
 } from '@/features/entry/session-entry.repository';
 import {
   createEntryStore,
@@ -60,23 +60,35 @@ export function useSessionForm(
   const { t } = useTranslation('sessions');
   const catalogue = useCatalogue();
   const records = useUserStore();
-  const { mainDiscipline, timeZone } = useUserSettings();
+  const { mainDiscipline } = useUserSettings();
   const navigation = useAppNavigation();
   const gearFor = useSuggestedGear();
+  const saveEntry = useSaveEntry(original);
   const { run, busy } = useAttempt();
 
   function startingEntry() {
     if (original) {
-      return freshEntry(draftOfSession(original.id, original), true);
+      return freshEntry(openSession(original.id, original), true);
     }
 
     const discipline = catalogue.find(mainDiscipline) ?? DEFAULT_DISCIPLINE;
     const day = deviceToday();
     const gear = gearFor({ disciplineCode: discipline.code, day });
-    const scores = emptyScores(discipline);
+    const scores = {
+      ...createScores(discipline),
+      ...readHabit(records, discipline.code)
+    };
 
     return freshEntry(
-      { id: newId(), day, scores, gear, isMatch: false, notes: '' },
+      {
+        id: newId(),
+        startedAt: Date.now(),
+        day,
+        scores,
+        gear,
+        isMatch: false,
+        notes: ''
+      },
       false
     );
   }
@@ -103,27 +115,29 @@ export function useSessionForm(
   async function save() {
     const state = store.getState();
     const { scores, id } = state.draft;
-    const [problem] = draftProblems(state.draft, state.opened);
+    const [problem] = listDraftProblems(state.draft, state.opened);
 
     if (problem) {
       return pointAt(entry, problem);
     }
 
-    if (
-      dropsScores(scores) &&
-      !(await askToConfirm({
-        title: t('form.dropScoresTitle'),
-        message: t('form.dropScoresMessage', {
-          method: t(`form.methods.${scores.method}`)
-        }),
-        confirmLabel: t('action.save')
-      }))
-    ) {
-      return;
+    for (const question of listSaveQuestions(scores, state.opened?.scores)) {
+      if (!(await askToConfirm(wordQuestion(question, scores)))) {
+        return question.code === 'gap'
+          ? store.setState({
+              part: 'scores',
+              cursor: question.cell,
+              followedSeries: question.cell.series
+            })
+          : undefined;
+      }
     }
 
     await run(async () => {
-      await saveEntry(records, state, original, timeZone);
+      if (!(await saveEntry(state))) {
+        return;
+      }
+
       finish();
 
       if (original) {

@@ -10,10 +10,8 @@ import { Segments } from '@/components/ui/segments';
 import { EntryDetailsSection } from '@/features/entry/components/entry-details-section';
 import { EntryPad } from '@/features/entry/components/entry-pad';
 import { EntryProblemNotice } from '@/features/entry/components/entry-problem-notice';
-import {
-  EntryScoresSection,
-  SumOfSeries
-} from '@/features/entry/components/entry-scores-section';
+import { EntryScoresSection } from '@/features/entry/components/entry-scores-section';
+import { SumOfTotals } from '@/features/entry/components/entry-totals-section';
 import { MissingSession } from '@/features/sessions';
 import { useEditedSession } from '@/features/entry/hooks/use-edited-session';
 import { EntryContext } from '@/features/entry/hooks/use-entry';
@@ -79,7 +77,9 @@ function SessionForm({
             <>
               <EntryProblemNotice />
               {showsScores && method === 'shots' && <EntryPad />}
-              {showsScores && method === 'totals' && <SumOfSeries />}
+              {showsScores && (method === 'series' || method === 'stage') && (
+                <SumOfTotals />
+              )}
               <FormFooter onCancel={cancel} onSave={save} busy={busy} />
             </>
           }
@@ -87,7 +87,10 @@ function SessionForm({
           {showsScores ? (
             <EntryScoresSection />
           ) : (
-            <EntryDetailsSection isLocked={isLocked} />
+            <EntryDetailsSection
+              isLocked={isLocked}
+              hasFileDate={original?.capture.via === 'file'}
+            />
           )}
         </Screen>
       </View>

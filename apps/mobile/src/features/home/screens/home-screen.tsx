@@ -7,6 +7,7 @@ import {
   RecoveryOfferNotice,
   useRecoveryOffer
 } from '@/features/auth';
+import { DraftNotice } from '@/features/entry';
 import { ServiceDueSection } from '@/features/gear';
 import { LastSessionSection } from '@/features/home/components/last-session-section';
 import { QuickActions } from '@/features/home/components/quick-actions';
@@ -38,6 +39,7 @@ export function HomeScreen() {
     >
       <QuickActions />
       <TimerNotice />
+      <DraftNotice />
       <SyncStatusBanner />
       <EarlierAccountNotice />
       {wasCodeUsed && <RecoveryOfferNotice />}

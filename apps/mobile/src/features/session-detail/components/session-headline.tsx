@@ -34,7 +34,9 @@ export function SessionHeadline({ summary }: { summary: SessionSummary }) {
         </Text>
       </View>
       {total === null ? (
-        <Text variant="heading">{t('detail.noScore')}</Text>
+        <Text variant="heading">
+          {summary.dryFireMin ? facts.shots : t('detail.noScore')}
+        </Text>
       ) : (
         <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="display" numeric testID="session-total">

@@ -18,8 +18,9 @@ export function useSessionFacts(summary: SessionSummary) {
   return {
     title: names.session(summary),
     source: t(`source.${source}`),
-    shots:
-      shotCount > 0
+    shots: summary.dryFireMin
+      ? t('dryFire', { minutes: summary.dryFireMin })
+      : shotCount > 0
         ? t('shots', { count: shotCount })
         : t('warmups', { count: summary.warmupShots }),
     total: total === null ? null : totalText(format, total, summary.scoring),

@@ -5,6 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
+import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -18,6 +19,7 @@ const GROUPS = [
     name: 'training',
     rows: [
       { route: 'Recommendations', name: 'recommendations', icon: Lightbulb },
+      { route: 'Disciplines', name: 'disciplines', icon: Target },
       { route: 'Rules', name: 'rules', icon: BookOpen }
     ]
   },

@@ -1,0 +1,1 @@
+export { DraftNotice } from '@/features/entry/components/draft-notice';

@@ -1,0 +1,57 @@
+import type { disciplines as en } from '@/locales/en/disciplines';
+
+export const disciplines: typeof en = {
+  new: 'Nueva modalidad',
+  edit: 'Editar modalidad',
+  yours: 'Tus modalidades',
+  duplicate: 'Duplicar una modalidad',
+  duplicateHint:
+    'Elige la más parecida y cambia lo que sea distinto. La tuya tendrá sus propios récords, nivel y cronómetro.',
+  unverified: 'Blancos sin verificar',
+  archived: 'Archivada',
+  keepsScores: 'Las sesiones ya guardadas conservan su puntuación.',
+  name: 'Nombre',
+  nameTaken: 'Ya hay una modalidad con este nombre.',
+  weapon: 'Arma',
+  pistol: 'Arma corta',
+  rifle: 'Arma larga',
+  distance: 'Distancia',
+  calibre: 'Calibre',
+  maxRing: 'Zona más alta',
+  shotsPerSeries: 'Disparos por serie',
+  shotsPerCard: 'Disparos por blanco',
+  scoring: 'Puntuación',
+  whole: 'Enteros',
+  decimal: 'Decimales',
+  matchTime: 'Tiempo de la tirada',
+  cardTime: 'Tiempo por blanco',
+  course: 'Programa',
+  stageNumber: 'Fase {{number}}',
+  stageName: 'Nombre de la fase',
+  addStage: 'Añadir una fase',
+  removeStage: 'Quitar la última fase',
+  series: 'Series',
+  cards: 'Blancos',
+  timing: 'Tiempo',
+  clock: {
+    'match-clock': 'De la tirada',
+    seconds: 'Por serie',
+    duel: 'Duelo, 3/7 s'
+  },
+  seconds: 'Segundos por serie',
+  secondsAShot: 'Segundos por disparo',
+  secondsHint: 'Un tiempo para todas, o uno por serie: 8 8 6 6 4 4.',
+  secondsInvalid: 'Escribe segundos enteros: un tiempo, o uno por serie.',
+  target: 'Blanco',
+  measured: 'Zonas medidas por mí',
+  unknownFace: 'Zonas sin medir',
+  faceCountsToTen:
+    'Este blanco puntúa hasta 10. Pon 10 como zona más alta o anota tus propias zonas.',
+  ringsHint:
+    'Mide el diámetro de cada zona hasta el borde exterior de su línea. Deja vacías las que tu blanco no tenga.',
+  innerRing: 'Mosca (X o V)',
+  ring: 'Zona {{value}}',
+  black: 'Zona negra',
+  widerRing: 'Debe ser mayor que la zona interior.',
+  tooManyShots: 'Una tirada admite como máximo 1000 disparos.'
+};
