@@ -8,7 +8,8 @@ export type DecimalMark = ',' | '.';
 const BYTE_ORDER_MARK = '\uFEFF';
 const MOST_DECIMALS = 6;
 
-const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
+/** A spreadsheet drops a NUL, and reads what is left. */
+const FORMULA = /\0|^[\s\0- \x7f\u200b-\u200f]*[=+\-@＝＋－＠]|^[\t\r\n]/;
 /** ".22", "007", "1/2", "(5)" or "3e4", which a spreadsheet would turn into something else. */
 const NUMBER_LIKE = /^(?=\D*\d)[\d\s.,:/%€$()eE+-]+$/;
 /** "5 mar" and "9 pm" would become a date and a time. */

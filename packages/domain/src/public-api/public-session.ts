@@ -48,11 +48,6 @@ const sentSchema = acceptingNulls({
   totalsBy: captureSchema.shape.totalsBy,
   scoring: captureSchema.shape.scoring,
   seriesLength: captureSchema.shape.seriesLength,
-  // Some programs write the year 1 or 9999 for a date that they lack.
-  date: sharedFields.date.refine(
-    date => date >= '1900' && date < '3000',
-    'Expected a year from 1900 to 2999.'
-  ),
   day: day
     .describe("The local day; by default the date's in the account's zone.")
     .optional(),

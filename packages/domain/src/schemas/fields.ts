@@ -11,7 +11,15 @@ export const freeText = z
 
 export const requiredText = freeText.regex(/\S/, 'This must not be empty.');
 
-export const plainDate = z.iso.date('Expected a date such as 2026-03-01.');
+/** Some programs write the year 1 or 9999 for a date that they lack. */
+export const hasUsualYear = z.refine<string>(
+  date => date >= '1900' && date < '3000',
+  'Expected a year from 1900 to 2999.'
+);
+
+export const plainDate = z.iso
+  .date('Expected a date such as 2026-03-01.')
+  .check(hasUsualYear);
 
 export const instant = z.iso.datetime({
   offset: true,
@@ -24,6 +32,8 @@ export const count = z.int().min(0).max(1_000_000_000);
 export const positiveCount = z.int().min(1).max(1_000_000_000);
 
 export const dayCount = z.int().min(1).max(36_500);
+
+export const pricePerRound = z.number().min(0).max(1000);
 
 export const cents = z.int().min(0).max(100_000_000_000);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { recordId } from './fields';
+import { recordId, pricePerRound } from './fields';
 
 export const MAX_OTHER_LOTS = 20;
 
@@ -11,7 +11,7 @@ export const ammoChoiceSchema = z.object({
   ammoLotId: recordId.optional(),
   /** With no lot: the profile, and its price on that day. */
   ammoProfileId: recordId.optional(),
-  pricePerRound: z.number().min(0).optional()
+  pricePerRound: pricePerRound.optional()
 });
 
 /** A part of a session that was fired with other ammunition: some series, or a number of rounds. */

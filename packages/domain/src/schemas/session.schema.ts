@@ -11,6 +11,7 @@ import { disciplineSchema } from './discipline.schema';
 import {
   disciplineCode,
   freeText,
+  hasUsualYear,
   instant,
   plainDate,
   recordId,
@@ -62,7 +63,7 @@ export const sessionFields = annotationsSchema.extend({
   disciplineCode: disciplineCode.nullable(),
   ownDiscipline: disciplineSchema.optional(),
   /** When it began. */
-  date: instant,
+  date: instant.check(hasUsualYear),
   /** The local day, which reports use. */
   day: plainDate,
   /** Where it was shot. Without one, the account's serves. */

@@ -21,6 +21,9 @@ test('an English spreadsheet gets commas and points', () => {
 test('text that would run as a formula or turn into a number stays text', () => {
   for (const text of [
     '=1+1',
+    '\0=1+1',
+    '\u0001 =1+1',
+    '1\0/2',
     ' =A1',
     '+34 600',
     '-x',
