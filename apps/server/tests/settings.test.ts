@@ -37,3 +37,12 @@ it('names every variable that is wrong, and never its value', () => {
       !message.includes('hidden')
   );
 });
+
+it('refuses to believe every address about who is calling', () => {
+  for (const TRUST_PROXY of ['0.0.0.0/0', 'loopback, ::/0']) {
+    assert.throws(
+      () => settingsFromEnvironment({ TRUST_PROXY }),
+      /TRUST_PROXY: A \/0 range/
+    );
+  }
+});

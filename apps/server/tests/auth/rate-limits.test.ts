@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
+import { issueResetCode, RESET_CODE_HOURS } from '../../src/auth/credentials';
 import type { RunningServer } from '../../src/server';
 import {
   assertRefused,
@@ -112,6 +113,39 @@ for (const [engine, options] of ENGINES) {
         await statusesOf(3, () => call('POST /account/password', guess)),
         [403, 403, 429]
       );
+    });
+
+    it('counts guesses at the password that a recovery code needs', async () => {
+      const { call } = await signUp(server);
+
+      assert.deepEqual(
+        await statusesOf(3, () =>
+          call('POST /account/recovery-code', { password: 'a guess' })
+        ),
+        [403, 403, 429]
+      );
+    });
+
+    it("ends the operator's code with a new password, or after a day", async () => {
+      const { email, call } = await signUp(server);
+      const reset = (recoveryCode?: string) =>
+        call('POST /auth/reset', {
+          email,
+          recoveryCode,
+          newPassword: PASSWORD
+        });
+      const voided = await issueResetCode(server.context, email);
+
+      await call('POST /account/password', {
+        currentPassword: PASSWORD,
+        newPassword: PASSWORD
+      });
+      assertRefused(await reset(voided), 401, 'invalid_recovery_code');
+
+      const late = await issueResetCode(server.context, email);
+
+      clock += RESET_CODE_HOURS * 3_600_000;
+      assertRefused(await reset(late), 401, 'invalid_recovery_code');
     });
 
     it('never counts a right password', async () => {

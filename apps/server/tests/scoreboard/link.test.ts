@@ -49,11 +49,18 @@ for (const [engine, options] of ENGINES) {
       assert.equal((await shooter.state()).status, 'linked');
     });
 
-    test('stops passing on wrong passwords after ten', async () => {
+    test('stops passing on wrong passwords after ten, whatever comes between', async () => {
       const shooter = await rig.shooter();
 
       for (let attempt = 0; attempt < 10; attempt++) {
         await shooter.link('wrong');
+
+        if (attempt === 8) {
+          rig.standIn.fault = () => ({ ...page('Down'), status: 503 });
+          await shooter.link('wrong');
+          rig.standIn.fault = undefined;
+          await shooter.link();
+        }
       }
 
       rig.standIn.requests = [];

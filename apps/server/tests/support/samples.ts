@@ -99,3 +99,14 @@ export function newAmmo(name = 'Club'): Operation {
     data: { name, calibre: '.22 LR' }
   };
 }
+
+/** A licence of about 10 KB for each of its limits. */
+export function makeLongLicence(limits: number) {
+  const limit = {
+    basis: 'calendar-year',
+    quantity: 100,
+    calibre: 'x'.repeat(10_000)
+  };
+
+  return sampleOf('licences', { extraLimits: Array(limits).fill(limit) });
+}

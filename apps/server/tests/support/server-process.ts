@@ -4,9 +4,18 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { PassThrough } from 'node:stream';
+import { text } from 'node:stream/consumers';
 
 const ROOT = join(import.meta.dirname, '../../../..');
 const FROM_SOURCE = ['--import', 'tsx', 'apps/server/src/main.ts'];
+
+/** An entry whose disk fails on demand. */
+export const WITH_FAULTY_DISK = [
+  ...['--import', 'tsx'],
+  ...['--import', './apps/server/tests/support/faulty-disk.ts'],
+  'apps/server/src/main.ts'
+];
 
 type Variables = Record<string, string | undefined>;
 
@@ -60,6 +69,8 @@ export function runCommand(
 
       return ended;
     },
+    /** All that it prints from now until it ends. */
+    output: () => text(child.stdout.pipe(new PassThrough())),
     /** Its origin, once it listens. */
     async address(): Promise<string> {
       const first = await Promise.race([firstLine, ended]);
