@@ -38,7 +38,7 @@ test('a duplicated discipline takes a lone total on a typed day, and the form re
   await save();
   await expect(page.getByTestId('session-total')).toHaveText('141');
   await expect(page.getByText('of 150')).toBeVisible();
-  await expect(page.getByText(/11 May 2019/)).toBeVisible();
+  await expect(page.getByText(/Saturday, 11 May 2019/)).toBeVisible();
 
   await startSession();
   await expect(field('Total')).toBeVisible();

@@ -119,7 +119,7 @@ export const sessions = {
     gap: {
       title: 'Save with a gap?',
       message_one:
-        'Shot {{shot}} of series {{series}} is empty. If it was a miss, enter 0.',
+        'Shot {{shot}} of series {{series}} is empty. For a miss, enter 0.',
       message_other:
         '{{count}} shots are empty, from shot {{shot}} of series {{series}}. For a miss, enter 0.'
     }

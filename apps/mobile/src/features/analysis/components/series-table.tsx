@@ -3,6 +3,7 @@ import {
   stageTotalsOf,
   type SessionSummary
 } from '@shooting/domain/sessions/session-summary';
+import { listSeriesNumbers } from '@shooting/domain/sessions/session-totals';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/list-row';
@@ -42,6 +43,11 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
   const format = useFormat();
   const isCrowded = useCrowded();
   const { series, scoring } = summary;
+  const numbers = listSeriesNumbers(
+    counted.series.length > 0
+      ? counted.series.map(([first]) => first ?? {})
+      : series
+  );
   const stages = stageTotalsOf(series);
   const hasStages = (counted.discipline?.stages.length ?? 1) > 1;
   const longest = Math.max(...series.map(({ shots }) => shots));
@@ -89,7 +95,9 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
       )}
     >
       <Text variant="small" tone="muted" numeric className="min-w-5">
-        {isStacked ? t('target.seriesNumber', { number: at + 1 }) : at + 1}
+        {isStacked
+          ? t('target.seriesNumber', { number: numbers[at] })
+          : numbers[at]}
       </Text>
       {!isStacked && shotsOf(at)}
       <Text
@@ -110,9 +118,10 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
     <RowGroup>
       {stages.map(({ stage, total }) => (
         <View key={stage}>
-          {series.map(
-            (each, at) => each.stage === stage && seriesRow(each.total, at)
-          )}
+          {!summary.totalsBy &&
+            series.map(
+              (each, at) => each.stage === stage && seriesRow(each.total, at)
+            )}
           {hasStages && (
             <SumRow
               label={names.stage(counted.discipline?.stages[stage])}

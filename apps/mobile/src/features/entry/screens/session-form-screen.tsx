@@ -12,10 +12,12 @@ import { EntryPad } from '@/features/entry/components/entry-pad';
 import { EntryProblemNotice } from '@/features/entry/components/entry-problem-notice';
 import { EntryScoresSection } from '@/features/entry/components/entry-scores-section';
 import { SumOfTotals } from '@/features/entry/components/entry-totals-section';
+import { useIsShortWindow } from '@/features/entry/hooks/use-is-short-window';
 import { MissingSession } from '@/features/sessions';
 import { useEditedSession } from '@/features/entry/hooks/use-edited-session';
 import { EntryContext } from '@/features/entry/hooks/use-entry';
 import { useSessionForm } from '@/features/entry/hooks/use-session-form';
+import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
 
 const PARTS = ['scores', 'details'] as const;
@@ -43,6 +45,7 @@ function SessionForm({
     state.isRestored ? state.draft.day : null
   );
   const isKeepingFailed = useStore(store, state => state.isKeepingFailed);
+  const isShort = useIsShortWindow() && method === 'shots';
   const showsScores = part === 'scores';
 
   return (
@@ -72,7 +75,7 @@ function SessionForm({
         </View>
         <Screen
           key={`${draftId} ${part}`}
-          className="gap-3 pt-1 pb-3"
+          className={classes('pt-1 pb-3', isShort ? 'gap-1' : 'gap-3')}
           footer={
             <>
               <EntryProblemNotice />

@@ -85,7 +85,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
       <SyncStatusBanner />
       {discipline && scoreboardSection}
       {selection && <GroupSection selection={selection} />}
-      {summary.series.length > 0 && (
+      {summary.series.length > 0 && summary.totalsBy !== 'session' && (
         <Section title={t('analysis:series.title')}>
           <SeriesTable
             {...{ summary, counted }}
