@@ -101,21 +101,18 @@ async function call(url, { accessToken, body } = {}) {
 
 /** npm leaves some names out of a package, so each file that the app names is asked for. */
 async function loadWebApp(url) {
-  const page = await (await call(url)).text();
-  const scripts = [...page.matchAll(/src="(\/app\/[^"]+)"/g)].map(
+  const worker = await (await call(`${url}/app/sw.js`)).text();
+  const paths = [...worker.matchAll(/\burl:"([^"]+)"/g)].map(
     ([, path]) => path
   );
-  const sources = await Promise.all(
-    scripts.map(async path => (await call(url + path)).text())
+
+  assert.ok(
+    paths.includes('canvaskit.wasm'),
+    'The service worker lists no files.'
   );
-  const assets = [
-    ...sources.join().matchAll(/"(\/app\/assets\/[^"]+\.\w+)"/g)
-  ].map(([, path]) => path);
 
-  assert.ok(assets.length > 0, 'The page names no script with assets.');
-
-  for (const path of ['/app/canvaskit.wasm', ...assets]) {
-    await (await call(url + path)).arrayBuffer();
+  for (const path of paths) {
+    await (await call(`${url}/app/${path}`)).arrayBuffer();
   }
 }
 

@@ -1,11 +1,12 @@
 import './global.css';
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
+import { App } from '@/app';
+import { installation } from '@/platform/installation';
 
-// Nothing that imports Skia may run before CanvasKit has loaded.
-void LoadSkiaWeb({
-  locateFile: file => `${process.env.EXPO_BASE_URL ?? ''}/${file}`
-}).then(() => {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  registerRootComponent(require('@/app').App);
-});
+// Skia keeps whatever this global holds when it is first imported. `loadSkia` fills it later.
+Object.assign(globalThis, { CanvasKit: {} });
+
+void installation
+  .start()
+  .catch(console.warn)
+  .then(() => registerRootComponent(App));

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/fixtures';
 import { button, create, inDays } from '../support/gear';
+import { goOffline } from '../support/offline';
 import { chooseFromMenu, tapKeys } from '../support/session-form';
 import type { Shooter } from '../support/shooter';
 
@@ -70,14 +71,13 @@ test('acceptance check 2: 60 shots and 5 warm-up shots raise the round count by 
 
 test('acceptance check 7: with 900 of 1000 bought, 200 more warns that 100 remain and still saves offline', async ({
   page,
-  context,
   shooter
 }) => {
   await licenceWith900Bought(shooter, 400);
   await shooter.open(page, 'licences');
   await expect(page.getByTestId('licence-card')).toContainText('100 remain');
 
-  await context.setOffline(true);
+  await goOffline(page);
   await page.getByTestId('licence-card').click();
   await button(page, 'Add purchase').click();
   await expect(page.getByTestId('allowance')).toContainText(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { simulateSession } from '@shooting/testing/sample/simulated-shooter';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/offline';
 import { expectAccessible } from '../support/screen-checks';
 
 test('acceptance check 12: a recommendation marked done shows its session, on both sides', async ({
@@ -60,14 +61,13 @@ test('acceptance check 12: a recommendation marked done shows its session, on bo
 
 test('the rules are searched with the network off', async ({
   page,
-  context,
   shooter
 }) => {
   const search = page.getByRole('searchbox', { name: 'Search the rules' });
 
   await shooter.open(page, 'rules');
   await expect(search).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(page);
 
   await search.fill('municion');
   await expect(page.getByTestId('rules-match').first()).toHaveText('Munición');

@@ -6,6 +6,7 @@ import {
   SIGHTERS
 } from '../../packages/domain/tests/support/range-file-text';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/offline';
 import { chooseFromMenu } from '../support/session-form';
 
 const NEIGHBOUR = { startNumber: 2, lane: 1 };
@@ -44,7 +45,7 @@ test('a match is imported offline from its two files, once', async ({
 
   await shooter.open(page, 'sessions');
   await expect(page.getByText('No sessions yet')).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(page);
 
   await openCard('20250310.csv', PRECISION);
   await expect(button('Date: 10 Mar 2025')).toBeVisible();

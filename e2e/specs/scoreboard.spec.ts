@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { deviceTotal } from '@shooting/server/stand-in/exercises';
 import { expect } from '../support/fixtures';
+import { goOffline } from '../support/offline';
 import { test } from '../support/scoreboard-fixtures';
 
 function press(page: Page, name: string) {
@@ -84,7 +85,7 @@ test('a training arrives on opening the app, and an offline edit survives its gr
   await page.getByRole('tab', { name: 'Sessions' }).click();
   await page.getByTestId('session-row').last().click();
 
-  await context.setOffline(true);
+  await goOffline(page);
   await page.getByRole('button', { name: /^Adjust shots/ }).click();
   await page.getByRole('checkbox', { name: /^Shot 6,/ }).click();
   await page.getByLabel('Shot count').fill('62');

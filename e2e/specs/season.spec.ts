@@ -4,6 +4,7 @@ import { DAY_MS } from '@shooting/domain/dates/plain-date';
 import { localDayAt } from '@shooting/domain/dates/time-zone';
 import { deviceTotal } from '@shooting/server/stand-in/exercises';
 import { expect } from '../support/fixtures';
+import { goOffline } from '../support/offline';
 import { test } from '../support/scoreboard-fixtures';
 import { cardPhoto, rangeFile } from '../support/season-files';
 import { tapKeys } from '../support/session-form';
@@ -166,7 +167,7 @@ test('a season in Spanish, from signing up to deleting the account', async ({
     await expect(app.text(/^23,40\s€$/)).toBeVisible();
   });
 
-  await context.setOffline(true);
+  await goOffline(page);
 
   await test.step('offline: import a range file, with the gear last used', async () => {
     await app.tab(route.sessions);

@@ -5,6 +5,7 @@ import {
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/offline';
 import { chooseFromMenu, tapKeys } from '../support/session-form';
 import type { Shooter } from '../support/shooter';
 
@@ -129,12 +130,11 @@ test('acceptance check 4: a five-minute break between series is not in the rhyth
 
 test('shots placed on the target are scored and drawn, with no connection', async ({
   page,
-  context,
   shooter
 }) => {
   await shooter.open(page, 'sessions/new');
   await page.getByRole('button', { name: 'Save' }).click();
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByText('Enter at least one shot')).toBeVisible();
   await page.getByRole('button', { name: 'Place shots on the target' }).click();
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/offline';
 import { expectAccessible } from '../support/screen-checks';
 import { chooseFromMenu, tapKeys } from '../support/session-form';
 import type { Shooter } from '../support/shooter';
@@ -25,7 +26,7 @@ test('acceptance check 11: a session made offline is saved, then synced once bac
 }) => {
   await shooter.open(page, 'home');
   await expect(page.getByTestId('level')).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(page);
 
   await page.getByRole('button', { name: 'New session' }).first().click();
   await tapKeys(page, ['X', 10, 9, 9, 8]);
@@ -55,7 +56,7 @@ test('the server’s copy wins a conflict, and the user can restore their own', 
 
   await shooter.open(page, `sessions/${id}`);
   await expect(page.getByTestId('session-total')).toHaveText(/9/);
-  await context.setOffline(true);
+  await goOffline(page);
   await shooter.call('PATCH', `/sessions/${id}?baseRev=${rev}`, {
     notes: 'From the tablet'
   });

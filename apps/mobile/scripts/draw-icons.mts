@@ -1,4 +1,4 @@
-// Redraws the PNGs in assets/ from the app's mark and palette.
+// Redraws the PNGs in assets/ and public/icons/ from the app's mark and palette.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import loadCanvasKit from 'canvaskit-wasm';
 import { APP_MARK } from '../src/theme/app-mark';
@@ -15,9 +15,11 @@ interface Picture {
 
 const { light, dark } = PALETTES;
 const WHITE = '#FFFFFF';
+const ICON = { zoom: 1, rings: dark.ink, ground: dark.page };
+const WEB_ICON_SIZES = [180, 192, 512];
 
 const PICTURES: Record<string, Picture> = {
-  icon: { size: 1024, zoom: 1, rings: dark.ink, ground: dark.page },
+  icon: { ...ICON, size: 1024 },
   // Android shows only the middle two thirds of an adaptive icon.
   'icon-foreground': { size: 1024, zoom: 2 / 3, rings: dark.ink },
   'notification-icon': { size: 96, zoom: 1.4, rings: WHITE, hit: WHITE },
@@ -67,4 +69,12 @@ mkdirSync(assets, { recursive: true });
 
 for (const [name, picture] of Object.entries(PICTURES)) {
   writeFileSync(new URL(`${name}.png`, assets), draw(picture));
+}
+
+const webIcons = new URL('../public/icons/', import.meta.url);
+
+mkdirSync(webIcons, { recursive: true });
+
+for (const size of WEB_ICON_SIZES) {
+  writeFileSync(new URL(`${size}.png`, webIcons), draw({ ...ICON, size }));
 }

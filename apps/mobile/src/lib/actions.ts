@@ -2,6 +2,7 @@ import { UnreachableError } from '@shooting/sync/client/errors';
 import { StorageError } from '@shooting/sync/store/key-value-store';
 import { useRef, useState } from 'react';
 import { showSnack } from '@/components/ui/snackbar.store';
+import { holdReload } from '@/lib/reload-holds';
 import { i18n } from '@/locales/i18n';
 
 /** An error whose message is already written for the user. */
@@ -28,6 +29,8 @@ export async function attempt(
   task: Task,
   failureMessage?: string
 ): Promise<boolean> {
+  const letGo = holdReload();
+
   try {
     await task();
 
@@ -45,6 +48,8 @@ export async function attempt(
     });
 
     return false;
+  } finally {
+    letGo();
   }
 }
 

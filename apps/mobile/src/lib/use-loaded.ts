@@ -1,14 +1,12 @@
-import { useEffect } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { useLayoutEffect } from 'react';
+import { create, createStore, useStore } from 'zustand';
 
 type Load<Value> = () => Value | Promise<Value>;
 
 type Loading<Value> =
-  | { status: 'loading' }
+  | { status: 'loading'; settled: Promise<void> }
   | { status: 'loaded'; value: Value }
   | { status: 'failed'; retry: () => void };
-
-const stores = new WeakMap<Load<unknown>, StoreApi<Loading<unknown>>>();
 
 function startLoading(load: Load<unknown>) {
   return createStore<Loading<unknown>>(set => {
@@ -19,7 +17,7 @@ function startLoading(load: Load<unknown>) {
         return { status: 'loaded', value: result };
       }
 
-      result.then(
+      const settled = result.then(
         value => set({ status: 'loaded', value }, true),
         error => {
           console.warn(error);
@@ -27,19 +25,34 @@ function startLoading(load: Load<unknown>) {
         }
       );
 
-      return { status: 'loading' };
+      return { status: 'loading', settled };
     }
 
     return attempt();
   });
 }
 
-function getStore<Value>(load: Load<Value>) {
+const stores = new WeakMap<Load<unknown>, ReturnType<typeof startLoading>>();
+const useWaitingCount = create(() => 0);
+
+function getStore(load: Load<unknown>) {
   const store = stores.get(load) ?? startLoading(load);
 
   stores.set(load, store);
 
-  return store as StoreApi<Loading<Value>>;
+  return store;
+}
+
+/** Loads ahead of `useLoaded`, and gives an earlier failure another try. It never rejects. */
+export async function preload(load: Load<unknown>): Promise<void> {
+  const loading = getStore(load).getState();
+
+  if (loading.status === 'failed') {
+    loading.retry();
+    await preload(load);
+  } else if (loading.status === 'loading') {
+    await loading.settled;
+  }
 }
 
 /**
@@ -48,16 +61,23 @@ function getStore<Value>(load: Load<Value>) {
  * where the code is already in the bundle.
  */
 export function useLoaded<Value>(load: Load<Value>): Loading<Value> {
-  const store = getStore(load);
+  const loading = useStore(getStore(load));
+  const isWaiting = loading.status !== 'loaded';
 
-  // Each new use gives an earlier failure another try.
-  useEffect(() => {
-    const loading = store.getState();
+  useLayoutEffect(() => void preload(load), [load]);
 
-    if (loading.status === 'failed') {
-      loading.retry();
+  useLayoutEffect(() => {
+    if (isWaiting) {
+      useWaitingCount.setState(count => count + 1);
+
+      return () => useWaitingCount.setState(count => count - 1);
     }
-  }, [store]);
+  }, [isWaiting]);
 
-  return useStore(store);
+  return loading as Loading<Value>;
+}
+
+/** True while anything on show waits in `useLoaded`, for its download or for a retry. */
+export function useIsLoading(): boolean {
+  return useWaitingCount(count => count > 0);
 }

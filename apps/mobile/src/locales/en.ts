@@ -5,6 +5,7 @@ import { costs } from '@/locales/en/costs';
 import { disciplines } from '@/locales/en/disciplines';
 import { gear } from '@/locales/en/gear';
 import { home } from '@/locales/en/home';
+import { install } from '@/locales/en/install';
 import { licences } from '@/locales/en/licences';
 import { progress } from '@/locales/en/progress';
 import { recommendations } from '@/locales/en/recommendations';
@@ -24,6 +25,7 @@ export const en = {
   disciplines,
   gear,
   home,
+  install,
   licences,
   progress,
   recommendations,

@@ -5,6 +5,7 @@ import { costs } from '@/locales/es/costs';
 import { disciplines } from '@/locales/es/disciplines';
 import { gear } from '@/locales/es/gear';
 import { home } from '@/locales/es/home';
+import { install } from '@/locales/es/install';
 import { licences } from '@/locales/es/licences';
 import { progress } from '@/locales/es/progress';
 import { recommendations } from '@/locales/es/recommendations';
@@ -24,6 +25,7 @@ export const es = {
   disciplines,
   gear,
   home,
+  install,
   licences,
   progress,
   recommendations,

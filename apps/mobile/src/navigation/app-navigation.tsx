@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,16 +6,13 @@ import {
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ConfirmHost } from '@/components/ui/confirm-host';
 import { declineOpenQuestion } from '@/components/ui/confirm.store';
-import { Snackbar } from '@/components/ui/snackbar';
 import {
   awaitedState,
   linkingFor,
   noteAreaShown,
   type Area
 } from '@/navigation/linking';
-import { StackNavigator } from '@/navigation/stack-navigator';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { useColors, useScheme } from '@/theme/use-theme';
 
@@ -45,7 +41,7 @@ function useNavigationTheme(): Theme {
   };
 }
 
-/** Mount it afresh for each area and user. Children lie over the screens. */
+/** Mount it afresh for each area and user. */
 export function AppNavigation({
   area,
   children
@@ -66,12 +62,7 @@ export function AppNavigation({
       documentTitle={{ formatter: options => options?.title ?? t('appName') }}
     >
       <View role="main" className="flex-1 bg-page">
-        <BottomSheetModalProvider>
-          <StackNavigator area={area} />
-          {children}
-          <ConfirmHost />
-        </BottomSheetModalProvider>
-        <Snackbar />
+        {children}
       </View>
     </NavigationContainer>
   );

@@ -1,10 +1,10 @@
-import { createElement, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RenderGuard } from '@/components/ui/render-guard';
 import { Screen } from '@/components/ui/screen';
 import { ScreenBarsContext } from '@/components/ui/screen.context';
-import { ErrorView, LoadingView } from '@/components/ui/states';
-import { useLoaded } from '@/lib/use-loaded';
+import { ErrorView } from '@/components/ui/states';
+import { useReloadHold } from '@/lib/reload-holds';
+import { LazyScreen } from '@/navigation/lazy-screen';
 import type { AnyRoute } from '@/navigation/route.types';
 
 interface Props {
@@ -13,31 +13,11 @@ interface Props {
   inTabs?: boolean;
 }
 
-function LoadedScreen({ route, params }: Props) {
-  const { t } = useTranslation();
-  const screen = useLoaded(route.screen);
-
-  if (screen.status === 'loaded') {
-    return createElement(screen.value as ComponentType<object>, params);
-  }
-
-  return (
-    <Screen>
-      {screen.status === 'loading' ? (
-        <LoadingView />
-      ) : (
-        <ErrorView
-          title={t('failure.screenTitle')}
-          message={t('failure.download')}
-          onRetry={screen.retry}
-        />
-      )}
-    </Screen>
-  );
-}
-
 export function RouteView({ route, params, inTabs = false }: Props) {
   const { t } = useTranslation();
+
+  // Any screen but a tab may hold input that is not saved.
+  useReloadHold(!inTabs);
 
   return (
     <ScreenBarsContext
@@ -54,7 +34,7 @@ export function RouteView({ route, params, inTabs = false }: Props) {
           </Screen>
         )}
       >
-        <LoadedScreen route={route} params={params} />
+        <LazyScreen load={route.screen} params={params} />
       </RenderGuard>
     </ScreenBarsContext>
   );

@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { ROUTES_BY_AREA, type Area } from '@/navigation/linking';
 import { RouteView } from '@/navigation/route-view';
-import { TabNavigator } from '@/navigation/tab-navigator';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { useCalmMotion } from '@/theme/motion';
 import { useColors } from '@/theme/use-theme';
@@ -25,7 +25,13 @@ function useTitleSize(): number {
     : Math.floor(TITLE_SIZE * Math.min(1, MOST_TITLE_GROWTH / fontScale));
 }
 
-export function StackNavigator({ area }: { area: Area }) {
+interface Props {
+  area: Area;
+  /** Lies under the screens of the area. */
+  tabs?: ComponentType;
+}
+
+export function StackNavigator({ area, tabs }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const fontSize = useTitleSize();
@@ -53,10 +59,10 @@ export function StackNavigator({ area }: { area: Area }) {
         })
       })}
     >
-      {area === 'main' && (
+      {tabs && (
         <Stack.Screen
           name="Tabs"
-          component={TabNavigator}
+          component={tabs}
           options={{ headerShown: false }}
         />
       )}

@@ -1,4 +1,3 @@
-import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { declineOpenQuestion } from '@/components/ui/confirm.store';
 import { Screen } from '@/components/ui/screen';
@@ -7,14 +6,20 @@ import { LoadingView } from '@/components/ui/states';
 import { NoServerScreen } from '@/features/auth/screens/no-server-screen';
 import { StoreUnavailableScreen } from '@/features/auth/screens/store-unavailable-screen';
 import { AppNavigation } from '@/navigation/app-navigation';
+import { LazyScreen } from '@/navigation/lazy-screen';
+import { StackNavigator } from '@/navigation/stack-navigator';
 import { notifications } from '@/platform/notifications';
 import { clearSharedFiles } from '@/platform/sharing';
-import { SignedInHosts } from '@/providers/signed-in-hosts';
+import { hideSplash } from '@/platform/splash';
+import { SignedOutOverlays } from '@/providers/signed-out-overlays';
+import {
+  loadSignedInApp,
+  useBackgroundDownload
+} from '@/providers/use-background-download';
 import { useLeftStoreTidying } from '@/providers/use-left-stores';
 import { departures, resumeAccount } from '@/store/account-lifecycle';
 import { useAccountStore } from '@/store/account.store';
 import { hasServerAddress } from '@/store/server';
-import { useUserSettings } from '@/store/settings';
 import { AccountContext } from '@/store/use-account';
 
 /** Nothing of a user's may be left on show for whoever signs in next. */
@@ -24,24 +29,14 @@ async function clearTracesOf(userId: string): Promise<void> {
   await notifications.cancelAll(userId).finally(clearSharedFiles);
 }
 
-function SignedInApp() {
-  const { mainDiscipline } = useUserSettings();
-
-  return mainDiscipline === null ? (
-    <AppNavigation key="onboarding" area="onboarding" />
-  ) : (
-    <AppNavigation key="main" area="main">
-      <SignedInHosts />
-    </AppNavigation>
-  );
-}
-
 /** Shows the part of the app that the account's state allows. */
 export function AccountGate() {
   const state = useAccountStore();
   const isOpening = hasServerAddress && state.status === 'opening';
 
   useLeftStoreTidying();
+  useBackgroundDownload(state.status);
+
   useEffect(() => {
     if (hasServerAddress && useAccountStore.getState().status === 'opening') {
       void resumeAccount();
@@ -70,11 +65,17 @@ export function AccountGate() {
         </Screen>
       );
     case 'signed-out':
-      return <AppNavigation area="auth" />;
+      return (
+        <AppNavigation area="auth">
+          <SignedOutOverlays>
+            <StackNavigator area="auth" />
+          </SignedOutOverlays>
+        </AppNavigation>
+      );
     case 'signed-in':
       return (
         <AccountContext key={state.account.user.id} value={state.account}>
-          <SignedInApp />
+          <LazyScreen load={loadSignedInApp} />
         </AccountContext>
       );
     default:

@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import type { PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider
@@ -18,16 +17,14 @@ export function AppProviders({ children }: PropsWithChildren) {
   useAppliedSettings();
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <QueryClientProvider client={queryClient}>
-            <ThemeProvider>
-              {(fontsLoaded || fontError !== null) && children}
-            </ThemeProvider>
-          </QueryClientProvider>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <I18nextProvider i18n={i18n}>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            {(fontsLoaded || fontError !== null) && children}
+          </ThemeProvider>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </SafeAreaProvider>
   );
 }

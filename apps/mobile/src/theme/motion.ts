@@ -1,10 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
-import { Easing } from 'react-native-reanimated';
 import { create } from 'zustand';
 
 export const MOTION = {
   enterMs: 180,
-  easing: Easing.bezier(0.23, 1, 0.32, 1),
+  /** For `Easing.bezier`. Sign-in imports this file, and must not load Reanimated. */
+  curve: [0.23, 1, 0.32, 1] as const,
   spring: { damping: 22, stiffness: 260, mass: 0.8 }
 };
 

@@ -32,6 +32,12 @@ export function ThemeProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     setBackgroundColorAsync(PALETTES[scheme].page).catch(console.warn);
+
+    if (Platform.OS === 'web') {
+      document
+        .querySelectorAll('meta[name="theme-color"]')
+        .forEach(meta => meta.setAttribute('content', PALETTES[scheme].page));
+    }
   }, [scheme]);
 
   return (

@@ -4,7 +4,6 @@ import { ApiError } from '@shooting/sync/service/api-error';
 import type { FastifyPluginAsync } from 'fastify';
 import { existsSync } from 'node:fs';
 import { extname, join, resolve } from 'node:path';
-import { gzipOnce } from './gzip-once';
 import { SECURITY_HEADERS } from './security-headers';
 
 const PAGE = 'index.html';
@@ -25,10 +24,10 @@ export const webRoutes: FastifyPluginAsync<{ webDir: string }> = async (
     // A missing build is reported to whoever asks for the page.
     suppressWarning: true,
     cacheControl: false,
+    preCompressed: true,
     // Assets of packages are exported under node_modules/.pnpm.
     dotfiles: 'allow'
   });
-  app.addHook('onSend', gzipOnce());
 
   for (const path of ['/', '/app']) {
     app.get(path, (_request, reply) => reply.redirect('/app/'));

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { after, before, describe, it } from 'node:test';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { pruneExpired } from '../../src/housekeeping';
 import type { RunningServer } from '../../src/server';
 import { newAmmo, sampleOf } from '../support/samples';
@@ -32,6 +32,8 @@ function writeWebFile(path: string, content = path): void {
 
   mkdirSync(dirname(file), { recursive: true });
   writeFileSync(file, content);
+  writeFileSync(`${file}.gz`, gzipSync(content));
+  writeFileSync(`${file}.br`, brotliCompressSync(content));
 }
 
 before(async () => {
@@ -48,7 +50,8 @@ before(async () => {
 after(() => server.close());
 
 describe('the web app', () => {
-  const get = (path: string) => fetch(server.url + path);
+  const get = (path: string, encodings = 'gzip') =>
+    fetch(server.url + path, { headers: { 'accept-encoding': encodings } });
 
   it('is the page at every screen address', async () => {
     for (const path of ['/', '/app', '/app/', '/app/gear/ammo/1?tab=a.b']) {
@@ -73,6 +76,21 @@ describe('the web app', () => {
         response.headers.get('cache-control')?.includes('immutable'),
         path === BUNDLE
       );
+    }
+  });
+
+  it('sends the smallest copy that the browser accepts, under its own type', async () => {
+    for (const [accepted, sent] of [
+      ['gzip, deflate, br, zstd', 'br'],
+      ['gzip, deflate', 'gzip'],
+      ['identity', null]
+    ] as const) {
+      const response = await get('/app/canvaskit.wasm', accepted);
+
+      assert.equal(await response.text(), 'canvaskit.wasm');
+      assert.equal(response.headers.get('content-encoding'), sent);
+      assert.equal(response.headers.get('content-type'), 'application/wasm');
+      assert.match(response.headers.get('vary') ?? '', /accept-encoding/i);
     }
   });
 

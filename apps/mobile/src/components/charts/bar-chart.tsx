@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
 import { ScrubArea } from '@/components/charts/scrub-area';
 import {
+  CHART_HEIGHT,
   CHART_PADDING,
   useChartAxes
 } from '@/components/charts/use-chart-axes';
 import { useChartScales } from '@/components/charts/use-chart-scales';
+import { withSkia } from '@/components/styled/with-skia';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/theme/use-theme';
 
@@ -29,7 +31,7 @@ const HEADROOM = 1.1;
 const CORNERS = { topLeft: 4, topRight: 4 };
 
 /** Bars from zero. The last is chosen at first; a tap or a drag reads another. */
-export function BarChart({
+function ScrubbedBars({
   bars,
   formatValue,
   formatTick,
@@ -122,3 +124,5 @@ export function BarChart({
     </View>
   );
 }
+
+export const BarChart = withSkia(ScrubbedBars, { height: CHART_HEIGHT });

@@ -2,7 +2,9 @@ import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { ScrubArea } from '@/components/charts/scrub-area';
 import { TimePlot, type TimePlotProps } from '@/components/charts/time-plot';
+import { CHART_HEIGHT } from '@/components/charts/use-chart-axes';
 import { useChartScales } from '@/components/charts/use-chart-scales';
+import { withSkia } from '@/components/styled/with-skia';
 
 type Props = TimePlotProps &
   Omit<ComponentProps<typeof ScrubArea>, 'stops' | 'children'>;
@@ -11,7 +13,7 @@ const CURSOR_SIZE = 16;
 const AXIS_HEIGHT = 20;
 
 /** Values on a true date axis, with a cursor on the chosen point. */
-export function TimeChart({
+function ScrubbedPlot({
   points,
   bands,
   flags,
@@ -58,3 +60,5 @@ export function TimeChart({
     </ScrubArea>
   );
 }
+
+export const TimeChart = withSkia(ScrubbedPlot, { height: CHART_HEIGHT });

@@ -1,27 +1,19 @@
-import {
-  BottomSheetTextInput,
-  useBottomSheetInternal
-} from '@gorhom/bottom-sheet';
 import type { Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
+import { SheetAwareInput } from '@/components/styled/sheet-aware-input';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { useColors } from '@/theme/use-theme';
 
-/** A themed input with no frame. In a sheet it keeps clear of the keyboard. */
+/** A themed input with no frame. */
 export function BareInput({
   style,
   ref,
   ...rest
 }: TextInputProps & { ref?: Ref<TextInput> }) {
   const colors = useColors();
-  const inSheet = useBottomSheetInternal(true) !== null;
-  const Input =
-    inSheet && Platform.OS !== 'web'
-      ? (BottomSheetTextInput as unknown as typeof TextInput)
-      : TextInput;
 
   return (
-    <Input
+    <SheetAwareInput
       placeholderTextColor={colors.muted}
       selectionColor={colors.primary}
       maxFontSizeMultiplier={2}

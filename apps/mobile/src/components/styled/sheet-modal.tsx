@@ -17,12 +17,14 @@ import {
   View
 } from 'react-native';
 import Animated, {
+  Easing,
   interpolate,
   useAnimatedStyle
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideSnack } from '@/components/ui/snackbar.store';
 import { classes } from '@/lib/classes';
+import { useReloadHold } from '@/lib/reload-holds';
 import { useBackRequest } from '@/platform/back-request';
 import { MOTION, useCalmMotion } from '@/theme/motion';
 import { useColors } from '@/theme/use-theme';
@@ -31,6 +33,7 @@ import { useWide } from '@/theme/use-wide';
 const WIDEST = 560;
 /** On a tablet a sheet floats this far above the edge. */
 const LIFT = 24;
+const EASING = Easing.bezier(...MOTION.curve);
 
 function Backdrop({
   animatedIndex,
@@ -100,6 +103,7 @@ export function SheetModal({
   const preventRemove = use(PreventRemoveContext);
 
   useBackRequest(onCloseRequest);
+  useReloadHold();
 
   useEffect(() => {
     const sheet = modal.current;
@@ -133,7 +137,7 @@ export function SheetModal({
       keyboardBehavior={tall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       enablePanDownToClose={canSwipeAway}
-      animationConfigs={{ duration: calm ? 1 : 240, easing: MOTION.easing }}
+      animationConfigs={{ duration: calm ? 1 : 240, easing: EASING }}
       backgroundComponent={Background}
       handleComponent={Handle}
       backdropComponent={props => (

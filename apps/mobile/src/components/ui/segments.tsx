@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
 import Animated, {
+  Easing,
   useAnimatedStyle,
   withTiming
 } from 'react-native-reanimated';
@@ -12,12 +13,13 @@ import { MOTION, useCalmMotion } from '@/theme/motion';
 import { useColors } from '@/theme/use-theme';
 
 const INSET = 4;
+const EASING = Easing.bezier(...MOTION.curve);
 
 function Thumb({ x, y, width, height }: LayoutRectangle) {
   const colors = useColors();
   const timing = {
     duration: useCalmMotion() ? 0 : MOTION.enterMs,
-    easing: MOTION.easing
+    easing: EASING
   };
   const place = useAnimatedStyle(() => ({
     left: withTiming(x + INSET, timing),

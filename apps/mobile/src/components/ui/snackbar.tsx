@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SwipeAway } from '@/components/styled/swipe-away';
+import type { SwipeAway } from '@/components/styled/swipe-away';
 import { Button, CloseButton } from '@/components/ui/button';
 import { FloatingCard } from '@/components/ui/floating-card';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -14,6 +14,7 @@ import {
   type Snack
 } from '@/components/ui/snackbar.store';
 import { Text } from '@/components/ui/text';
+import { useReloadHold } from '@/lib/reload-holds';
 import { useCrowded } from '@/theme/use-crowded';
 
 const BRIEF_MS = 4000;
@@ -54,10 +55,17 @@ function SnackCard({ message, tone = 'success', action }: Snack) {
   );
 }
 
-export function Snackbar() {
+interface Props {
+  /** Passed in, so that a page without gestures need not download their library. */
+  swipeable?: typeof SwipeAway;
+}
+
+export function Snackbar({ swipeable: Swipeable }: Props) {
   const snack = useSnack();
   const footerHeight = useFooterHeight();
   const { bottom } = useSafeAreaInsets();
+
+  useReloadHold(snack?.action !== undefined);
 
   useEffect(() => {
     if (!snack) {
@@ -82,9 +90,13 @@ export function Snackbar() {
     >
       {snack && (
         <View className="w-full max-w-form">
-          <SwipeAway key={snack.message} onSwiped={hideSnack}>
+          {Swipeable ? (
+            <Swipeable key={snack.message} onSwiped={hideSnack}>
+              <SnackCard {...snack} />
+            </Swipeable>
+          ) : (
             <SnackCard {...snack} />
-          </SwipeAway>
+          )}
         </View>
       )}
     </View>

@@ -8,6 +8,7 @@ import {
   type SliceOptions
 } from '@/lib/run-in-slices';
 import type { Photo } from '@/platform/photos';
+import { loadSkia } from '@/platform/skia';
 
 export type ScanOutcome =
   ScanResult | { refusal: 'too-large' | 'unreadable'; target: null };
@@ -26,6 +27,7 @@ export async function scanPhoto(
     return { refusal: 'too-large', target: null };
   }
 
+  await loadSkia();
   await letScreenDraw();
   const picture = decodePhoto(photo.base64);
 

@@ -53,6 +53,7 @@ export const common = {
     newSession: 'New session',
     licences: 'Licences',
     costs: 'Costs',
+    install: 'Install the app',
     timer: 'Timer',
     scan: 'Scan',
     recommendations: 'Recommendations',

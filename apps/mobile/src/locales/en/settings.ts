@@ -9,6 +9,7 @@ export const settings = {
     scoreboard: 'Bring in sessions from the range',
     sync: 'What is not uploaded yet',
     settings: 'Units, language, export, password',
+    install: 'Home screen and use with no signal',
     waiting_one: '{{count}} waiting',
     waiting_other: '{{count}} waiting'
   },

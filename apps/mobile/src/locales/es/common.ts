@@ -50,6 +50,7 @@ export const common: typeof english = {
     newSession: 'Nueva sesión',
     licences: 'Licencias',
     costs: 'Costes',
+    install: 'Instalar la aplicación',
     timer: 'Cronómetro',
     scan: 'Escanear',
     recommendations: 'Recomendaciones',

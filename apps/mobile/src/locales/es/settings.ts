@@ -15,6 +15,7 @@ export const settings: typeof english = {
     scoreboard: 'Trae tus sesiones de la galería',
     sync: 'Lo que falta por subir',
     settings: 'Unidades, idioma, datos y contraseña',
+    install: 'Pantalla de inicio y uso sin cobertura',
     waiting_one: '{{count}} pendiente',
     waiting_other: '{{count}} pendientes'
   },

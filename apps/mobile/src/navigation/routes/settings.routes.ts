@@ -13,6 +13,7 @@ export const settingsTab: RouteTable<SettingsTabParams> = {
 
 export type SettingsParams = {
   Settings: undefined;
+  Install: undefined;
   ChangePassword: undefined;
   RecoveryCode: undefined;
   Devices: undefined;
@@ -27,6 +28,14 @@ export const settingsRoutes: RouteTable<SettingsParams> = {
         m => m.SettingsScreen
       ),
     title: t => t('route.settings')
+  },
+  Install: {
+    path: 'install',
+    screen: () =>
+      import('@/features/install/screens/install-screen').then(
+        m => m.InstallScreen
+      ),
+    title: t => t('route.install')
   },
   ChangePassword: {
     path: 'settings/password',

@@ -2,11 +2,14 @@ import type { FaceCode } from '@shooting/domain/disciplines/faces';
 import { Canvas, type CanvasRef } from '@shopify/react-native-skia';
 import { useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
+import { withSkia } from '@/components/styled/with-skia';
 import { TargetFace } from '@/features/analysis/components/target-face';
 import type { Viewport } from '@/features/analysis/target-viewport.utils';
 import { useScheme } from '@/theme/use-theme';
 
 const LARGEST_SIZE = 480;
+
+const LoadedCanvas = withSkia(Canvas);
 
 interface Props {
   face: FaceCode | null;
@@ -43,10 +46,10 @@ export function TargetCanvas({
       }
     >
       {size > 0 && (
-        <Canvas ref={canvasRef} style={{ width: size, height: size }}>
+        <LoadedCanvas ref={canvasRef} style={{ width: size, height: size }}>
           <TargetFace {...{ face, viewport, scheme }} />
           {children?.(viewport)}
-        </Canvas>
+        </LoadedCanvas>
       )}
     </View>
   );

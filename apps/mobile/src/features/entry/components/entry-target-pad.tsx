@@ -13,6 +13,7 @@ import {
   View,
   type GestureResponderEvent
 } from 'react-native';
+import { withSkia } from '@/components/styled/with-skia';
 import { Text } from '@/components/ui/text';
 import {
   HitMarks,
@@ -34,7 +35,7 @@ const SIDE_ROOM = 96;
 const CLOSE_RING = 7;
 
 /** Touch shows the shot, dragging moves it, and lifting enters it. Lifting outside the target cancels. */
-export function EntryTargetPad({ face, at }: { face: FaceCode; at: number }) {
+function TargetPad({ face, at }: { face: FaceCode; at: number }) {
   const { t } = useTranslation('sessions');
   const format = useFormat();
   const { width, height } = useWindowDimensions();
@@ -119,3 +120,5 @@ export function EntryTargetPad({ face, at }: { face: FaceCode; at: number }) {
     </View>
   );
 }
+
+export const EntryTargetPad = withSkia(TargetPad, { minHeight: 200 });

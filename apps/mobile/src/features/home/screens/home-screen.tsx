@@ -12,6 +12,11 @@ import { ServiceDueSection } from '@/features/gear';
 import { LastSessionSection } from '@/features/home/components/last-session-section';
 import { QuickActions } from '@/features/home/components/quick-actions';
 import { useSyncButton } from '@/features/home/hooks/use-sync-button';
+import {
+  InstallOfferNotice,
+  StorageNotice,
+  UpdateNotice
+} from '@/features/install';
 import { ExpiringLicencesSection } from '@/features/licences';
 import { HomeLevelCard, RecentRecordsSection } from '@/features/progress';
 import { TopRecommendationSection } from '@/features/recommendations';
@@ -42,6 +47,8 @@ export function HomeScreen() {
       <DraftNotice />
       <SyncStatusBanner />
       <EarlierAccountNotice />
+      <StorageNotice />
+      <UpdateNotice />
       {wasCodeUsed && <RecoveryOfferNotice />}
       <ScoreboardReviewSection />
       <ExpiringLicencesSection />
@@ -51,6 +58,7 @@ export function HomeScreen() {
       <RecentRecordsSection />
       <TopRecommendationSection />
       {!wasCodeUsed && <RecoveryOfferNotice />}
+      <InstallOfferNotice />
     </Screen>
   );
 }

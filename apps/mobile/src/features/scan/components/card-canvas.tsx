@@ -2,6 +2,7 @@ import type { Face } from '@shooting/domain/disciplines/faces';
 import type { ScannedTarget } from '@shooting/scan/scan-picture';
 import { Canvas, Group, Image } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
+import { withSkia } from '@/components/styled/with-skia';
 import { TargetFace } from '@/features/analysis';
 import { toSkiaImage } from '@/features/scan/photo-pixels.service';
 import { useScheme } from '@/theme/use-theme';
@@ -16,13 +17,7 @@ interface Props {
   radiusMm: number;
 }
 
-export function CardCanvas({
-  face,
-  straightened,
-  size,
-  frame,
-  radiusMm
-}: Props) {
+function CardDrawing({ face, straightened, size, frame, radiusMm }: Props) {
   const scheme = useScheme();
   const [image] = useState(
     () => straightened && toSkiaImage(straightened.picture)
@@ -54,3 +49,5 @@ export function CardCanvas({
     </Canvas>
   );
 }
+
+export const CardCanvas = withSkia(CardDrawing);

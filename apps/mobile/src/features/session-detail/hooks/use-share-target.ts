@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useAttempt } from '@/lib/actions';
 import { shareFile } from '@/platform/sharing';
+import { loadSkia } from '@/platform/skia';
 import { pictureOf } from '@/platform/view-picture';
 
 const nextFrame = () => new Promise(requestAnimationFrame);
@@ -17,6 +18,7 @@ export function useShareTarget({ disciplineCode, day }: SessionSummary) {
 
   const share = () =>
     run(async () => {
+      await loadSkia();
       // Lets the view draw once without its buttons.
       await nextFrame();
       await nextFrame();

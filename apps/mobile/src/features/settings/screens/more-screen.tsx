@@ -5,6 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
@@ -35,6 +36,9 @@ const GROUPS = [
     rows: [
       { route: 'Scoreboard', name: 'scoreboard', icon: Link },
       { route: 'SyncStatus', name: 'sync', icon: RefreshCw },
+      ...(process.env.EXPO_OS === 'web'
+        ? [{ route: 'Install', name: 'install', icon: Smartphone } as const]
+        : []),
       { route: 'Settings', name: 'settings', icon: Settings }
     ]
   }

@@ -2,6 +2,8 @@ import { Canvas, Circle, Path } from '@shopify/react-native-skia';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useLoaded } from '@/lib/use-loaded';
+import { loadSkia } from '@/platform/skia';
 import { useCalmMotion } from '@/theme/motion';
 import { useColors } from '@/theme/use-theme';
 
@@ -32,6 +34,8 @@ export function TimerRing({
   children
 }: Props) {
   const colors = useColors();
+  // The digits do not wait for the ring.
+  const skia = useLoaded(loadSkia);
   const calm = useCalmMotion();
   const share = Number.isFinite(durationMs) ? leftMs / durationMs : 1;
   const sweeps = isRunning && !calm && durationMs <= LONGEST_SWEEP_MS;
@@ -48,22 +52,24 @@ export function TimerRing({
   return (
     <View style={{ width: SIZE, height: SIZE }}>
       <View aria-hidden>
-        <Canvas style={{ width: SIZE, height: SIZE }}>
-          <Circle
-            {...STROKE}
-            cx={MIDDLE}
-            cy={MIDDLE}
-            r={RADIUS}
-            color={colors.line}
-          />
-          <Path
-            {...STROKE}
-            path={FROM_TWELVE}
-            end={drawn}
-            strokeCap="round"
-            color={color}
-          />
-        </Canvas>
+        {skia.status === 'loaded' && (
+          <Canvas style={{ width: SIZE, height: SIZE }}>
+            <Circle
+              {...STROKE}
+              cx={MIDDLE}
+              cy={MIDDLE}
+              r={RADIUS}
+              color={colors.line}
+            />
+            <Path
+              {...STROKE}
+              path={FROM_TWELVE}
+              end={drawn}
+              strokeCap="round"
+              color={color}
+            />
+          </Canvas>
+        )}
       </View>
       <View className="absolute inset-0 items-center justify-center px-8">
         {children}

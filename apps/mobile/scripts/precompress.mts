@@ -1,0 +1,61 @@
+import { createHash } from 'node:crypto';
+import {
+  copyFile,
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile
+} from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+const COMPRESSIBLE = /\.(html|ico|m?js|json|svg|ttf|wasm|webmanifest)$/;
+
+/** Browsers accept Brotli only over HTTPS. Its qualities above 9 take many times as long. */
+const ENCODERS = {
+  br: (content: Buffer) =>
+    promisify(brotliCompress)(content, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 9 }
+    }),
+  gz: (content: Buffer) => promisify(gzip)(content, { level: 9 })
+};
+
+/** Writes a .br and a .gz beside each file. The cache keeps the last build's, by content. */
+export async function precompress(
+  files: readonly string[],
+  cacheDir: string
+): Promise<void> {
+  await mkdir(cacheDir, { recursive: true });
+
+  const cached = await readdir(cacheDir);
+  const unused = new Set(cached);
+
+  async function compress(file: string): Promise<void> {
+    const content = await readFile(file);
+    const hash = createHash('sha256').update(content).digest('hex');
+
+    for (const [extension, encode] of Object.entries(ENCODERS)) {
+      const name = `${hash}.${extension}`;
+      const copy = join(cacheDir, name);
+
+      if (!cached.includes(name)) {
+        // An interrupted build must not leave half a file under its final name.
+        const partial = `${copy}.${basename(file)}`;
+
+        await writeFile(partial, await encode(content));
+        await rename(partial, copy);
+      }
+
+      unused.delete(name);
+      await copyFile(copy, `${file}.${extension}`);
+    }
+  }
+
+  await Promise.all(
+    files.filter(file => COMPRESSIBLE.test(file)).map(compress)
+  );
+  await Promise.all([...unused].map(name => rm(join(cacheDir, name))));
+}

@@ -1,0 +1,1 @@
+export { Overlays as SignedOutOverlays } from '@/providers/overlays';

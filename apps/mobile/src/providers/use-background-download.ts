@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { preload, useIsLoading } from '@/lib/use-loaded';
+import { STACK_ROUTES, TAB_ROUTES } from '@/navigation/route-tables';
+import { installation } from '@/platform/installation';
+import { loadSkia } from '@/platform/skia';
+import type { AccountState } from '@/store/account.store';
+
+/** Leaves a slow phone free for the first taps on Sign-in. */
+const SIGN_IN_HEAD_START_MS = 1500;
+
+export const loadSignedInApp = () =>
+  import('@/providers/signed-in-app').then(m => m.SignedInApp);
+
+async function download(isSignedIn: boolean): Promise<void> {
+  installation.keepOffline();
+  await preload(loadSignedInApp);
+
+  // The signal may go before the offline copy is whole, and plain HTTP allows no such copy.
+  if (isSignedIn) {
+    const routes = Object.values({ ...TAB_ROUTES, ...STACK_ROUTES });
+
+    await Promise.all(
+      [...routes.map(route => route.screen), loadSkia].map(preload)
+    );
+    performance.mark('screens-loaded');
+  }
+}
+
+/** In a browser, fetches the rest of the app once the screen in front has what it needs. */
+export function useBackgroundDownload(status: AccountState['status']): void {
+  const isLoading = useIsLoading();
+
+  useEffect(() => {
+    if (process.env.EXPO_OS !== 'web' || status === 'opening' || isLoading) {
+      return;
+    }
+
+    const isSignedIn = status === 'signed-in';
+    const start = () => void download(isSignedIn);
+    const timer = setTimeout(start, isSignedIn ? 0 : SIGN_IN_HEAD_START_MS);
+
+    addEventListener('online', start);
+
+    return () => {
+      clearTimeout(timer);
+      removeEventListener('online', start);
+    };
+  }, [status, isLoading]);
+}
