@@ -1,8 +1,11 @@
 import { UnreachableError } from '@shooting/sync/client/errors';
 import { StorageError } from '@shooting/sync/store/key-value-store';
+import { NOTHING_TO_UNDO } from '@shooting/sync/store/record-editor';
+import { once } from 'es-toolkit/function';
 import { useRef, useState } from 'react';
 import { showSnack } from '@/components/ui/snackbar.store';
 import { holdReload } from '@/lib/reload-holds';
+import { askOnClash, UnansweredError } from '@/lib/records/clash.store';
 import { i18n } from '@/locales/i18n';
 
 /** An error whose message is already written for the user. */
@@ -10,7 +13,7 @@ export class ExplainedError extends Error {}
 
 type Task = () => unknown;
 
-function knownCause(error: unknown): string | undefined {
+function findKnownCause(error: unknown): string | undefined {
   if (error instanceof StorageError) {
     return i18n.t('failure.storage');
   }
@@ -36,7 +39,11 @@ export async function attempt(
 
     return true;
   } catch (error) {
-    const cause = knownCause(error);
+    if (error instanceof UnansweredError) {
+      return false;
+    }
+
+    const cause = findKnownCause(error);
 
     if (cause === undefined) {
       console.warn(error);
@@ -75,10 +82,15 @@ export function useAttempt() {
   return { run, busy };
 }
 
-/** Reports what was just done, with Undo beside it. */
+/** Reports what was just done, with Undo beside it. A repeat that changed nothing leaves the first offer in place. */
 export function offerUndo(message: string, undo: Task): void {
-  showSnack({
-    message,
-    action: { label: i18n.t('action.undo'), onPress: () => void attempt(undo) }
-  });
+  if (undo !== NOTHING_TO_UNDO) {
+    showSnack({
+      message,
+      action: {
+        label: i18n.t('action.undo'),
+        onPress: once(() => void attempt(() => askOnClash(undo())))
+      }
+    });
+  }
 }

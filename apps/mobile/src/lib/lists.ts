@@ -1,6 +1,6 @@
+import { isSameJson } from '@shooting/domain/json';
 import { compareText } from '@shooting/domain/sorted';
 import { nameKey } from '@shooting/domain/gear/names';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 interface Archivable {
   id: string;
@@ -57,7 +57,7 @@ export function replaceItem<T>(
   old: T | undefined,
   item?: T
 ): T[] {
-  const place = items.findIndex(each => isEqual(each, old));
+  const place = items.findIndex(each => isSameJson(each, old));
 
   return withItem(items, place < 0 ? undefined : place, item);
 }

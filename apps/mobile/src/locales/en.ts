@@ -1,5 +1,6 @@
 import { analysis } from '@/locales/en/analysis';
 import { auth } from '@/locales/en/auth';
+import { changes } from '@/locales/en/changes';
 import { common } from '@/locales/en/common';
 import { costs } from '@/locales/en/costs';
 import { disciplines } from '@/locales/en/disciplines';
@@ -20,6 +21,7 @@ import { timer } from '@/locales/en/timer';
 export const en = {
   analysis,
   auth,
+  changes,
   common,
   costs,
   disciplines,

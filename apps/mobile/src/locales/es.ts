@@ -1,5 +1,6 @@
 import { analysis } from '@/locales/es/analysis';
 import { auth } from '@/locales/es/auth';
+import { changes } from '@/locales/es/changes';
 import { common } from '@/locales/es/common';
 import { costs } from '@/locales/es/costs';
 import { disciplines } from '@/locales/es/disciplines';
@@ -20,6 +21,7 @@ import { timer } from '@/locales/es/timer';
 export const es = {
   analysis,
   auth,
+  changes,
   common,
   costs,
   disciplines,

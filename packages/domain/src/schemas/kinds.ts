@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { pick } from 'es-toolkit/object';
+import { z } from 'zod';
 import { ammoSchema } from './ammo.schema';
 import { disciplineSchema } from './discipline.schema';
 import { dismissalSchema } from './dismissal.schema';
@@ -35,46 +36,90 @@ export type Entity<K extends Kind> = Data<K> & { id: string };
 
 export const KINDS = Object.keys(KIND_SCHEMAS) as Kind[];
 
+const UNKNOWN_KIND_SCHEMA = z.looseObject({});
+
 export class InvalidRecordError extends Error {
   override name = 'InvalidRecordError';
 }
 
-function parsed<T>(result: z.ZodSafeParseResult<T>, field: string): T {
-  if (result.success) {
-    return result.data;
+/** The name of a kind or a setting, or an id, as a later release may make them. */
+export const PLAIN_NAME = /^[a-z\d][\w-]{0,63}$/i;
+
+export function isKind(name: string): name is Kind {
+  return Object.hasOwn(KIND_SCHEMAS, name);
+}
+
+export function assertRecordId(kind: string, id: string): void {
+  if (kind === 'settings' || !isKind(kind)) {
+    if (!PLAIN_NAME.test(id)) {
+      throw new InvalidRecordError('id: Expected letters, digits and dashes.');
+    }
+
+    return;
   }
 
-  const [issue] = result.error.issues;
+  const { data, error } = recordId.safeParse(id);
 
-  throw new InvalidRecordError(
-    `${issue?.path.join('.') || field}: ${issue?.message}`
+  // References are stored in lower case, so none could name any other id.
+  if (data !== id) {
+    throw new InvalidRecordError(
+      `id: ${error?.issues[0]?.message ?? 'Expected lower case.'}`
+    );
+  }
+}
+
+function describeIssues(error: z.ZodError | undefined, field: string) {
+  return (error?.issues ?? []).map(
+    ({ path, message }) => `${path.join('.') || field}: ${message}`
   );
 }
 
-export function assertRecordId(kind: Kind, id: string): void {
-  if (kind !== 'settings') {
-    // References are stored in lower case, so none could name any other id.
-    if (parsed(recordId.safeParse(id), 'id') !== id) {
-      throw new InvalidRecordError('id: Expected lower case.');
-    }
-  } else if (!isSettingKey(id)) {
-    throw new InvalidRecordError('id: Unknown setting.');
-  }
+function checkRecord(kind: string, id: string, data: unknown) {
+  const { data: record, error } = (
+    isKind(kind) ? KIND_SCHEMAS[kind] : UNKNOWN_KIND_SCHEMA
+  ).safeParse(data);
+  const settingError =
+    record && kind === 'settings' && isSettingKey(id) && 'value' in record
+      ? settingsSchema.shape[id].safeParse(record.value).error
+      : undefined;
+
+  return {
+    record,
+    problems: describeIssues(error ?? settingError, error ? kind : id)
+  };
 }
 
-/** The record as it may be stored, without unknown fields. Throws an error that names the field. */
+export function countProblems(kind: Kind, id: string, data: object): number {
+  return checkRecord(kind, id, data).problems.length;
+}
+
+/**
+ * The record as it may be stored, without unknown fields. Throws an error that names the field,
+ * unless `stored` has the same fault: that is a value which only a later release knows.
+ */
 export function parseRecord<K extends Kind>(
   kind: K,
   id: string,
-  data: unknown
+  data: unknown,
+  stored?: object | null
 ): Data<K> {
   assertRecordId(kind, id);
 
-  const record = parsed<object>(KIND_SCHEMAS[kind].safeParse(data), kind);
+  const { record, problems } = checkRecord(kind, id, data);
 
-  if (isSettingKey(id) && 'value' in record) {
-    parsed<unknown>(settingsSchema.shape[id].safeParse(record.value), id);
+  if (problems.length === 0) {
+    return record as Data<K>;
   }
 
-  return record as Data<K>;
+  const accepted = stored ? checkRecord(kind, id, stored).problems : [];
+  const problem = problems.find(each => !accepted.includes(each));
+
+  if (problem) {
+    throw new InvalidRecordError(problem);
+  }
+
+  return pick(
+    data as Record<string, unknown>,
+    Object.keys(KIND_SCHEMAS[kind].shape)
+  ) as Data<K>;
 }

@@ -1,4 +1,4 @@
-import { dequal } from 'dequal';
+import { isSameJson } from '@shooting/domain/json';
 import type { Operation, SyncResponse } from '../protocol/messages';
 import type { LocalDatabase } from '../store/local-database';
 import { KEY, type SyncPosition } from '../store/store-format';
@@ -54,7 +54,7 @@ export function storeAnswer(
     takeChanges(batch, changes);
 
     // The cursor goes last, and not at all if the user rewound it during the request.
-    if (position.cursor === asked.cursor && !dequal(position, reached)) {
+    if (position.cursor === asked.cursor && !isSameJson(position, reached)) {
       batch.setValue(KEY.position, reached);
     }
   });

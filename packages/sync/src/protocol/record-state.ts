@@ -1,6 +1,6 @@
+import { isSameJson } from '@shooting/domain/json';
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import { SOURCE_RULES } from '@shooting/domain/source-rules';
-import { dequal } from 'dequal';
 import type { RecordState } from './messages';
 
 export function stateOf({ data, deletedAt }: RecordState): RecordState {
@@ -11,7 +11,7 @@ export function stateOf({ data, deletedAt }: RecordState): RecordState {
 export function isSameState(a: RecordState, b: RecordState): boolean {
   return a.deletedAt || b.deletedAt
     ? Boolean(a.deletedAt && b.deletedAt)
-    : dequal(a.data, b.data);
+    : isSameJson(a.data, b.data);
 }
 
 /** Only an imported record outlives its deletion, so that the user can restore it. */

@@ -1,31 +1,35 @@
+import type { Fields } from '@shooting/domain/changes/field-tree';
+import { withUnknownFields } from '@shooting/domain/changes/unknown-fields';
+import { toJson } from '@shooting/domain/json';
 import {
   parseRecord,
   type Data,
   type Entity,
   type Kind
 } from '@shooting/domain/schemas/kinds';
-import type { RecordAddress, RecordState } from '../protocol/messages';
-import { tombstoneOf } from '../protocol/record-state';
+import { omit } from 'es-toolkit/object';
+import type { RecordState } from '../protocol/messages';
 import type { KeyValueStore } from './key-value-store';
-import {
-  LocalDatabase,
-  type Batch,
-  type ChangeCause,
-  type Commit
-} from './local-database';
-import { editRecord } from './local-edit';
+import { LocalDatabase, type ChangeCause, type Commit } from './local-database';
 import { LocalValues } from './local-values';
 import { Outbox } from './outbox';
+import { RecordEditor, type Edits, type Undo } from './record-editor';
 import { SummaryIndex } from './summary-index';
 
-export type Undo = () => Promise<void>;
+export type { Undo };
 
-/** Null data deletes the record. */
 export type RecordWrite = {
-  [K in Kind]: { kind: K; id: string; data: Data<K> | null };
+  [K in Kind]: {
+    kind: K;
+    id: string;
+    /** Null deletes the record. */
+    data: Data<K> | null;
+    /** The copy that the user changed. With it, only those changes are written. */
+    base?: Data<K>;
+  };
 }[Kind];
 
-function liveData<K extends Kind>(
+function getLiveData<K extends Kind>(
   record: RecordState | undefined
 ): Data<K> | undefined {
   return record?.data && !record.deletedAt
@@ -33,11 +37,30 @@ function liveData<K extends Kind>(
     : undefined;
 }
 
+/** Unknown fields come from the stored copy alone, so a caller can neither add nor drop them. */
+function stageWrite(edits: Edits, write: RecordWrite): void {
+  const { kind, id, data, base } = write;
+  const stored = edits.batch.read(write)?.data;
+  const opened = base && omit(base as Fields, ['id']);
+  const from = opened ?? stored;
+
+  edits.apply(write, {
+    base: opened && { data: opened },
+    mine: {
+      // Through JSON, so that an undefined field equals a missing one.
+      data:
+        data &&
+        toJson(withUnknownFields(kind, parseRecord(kind, id, data, from), from))
+    }
+  });
+}
+
 /** One user's records on this device. Every write lands here first and is uploaded later. */
 export class RecordStore {
   readonly summaries: SummaryIndex;
   readonly outbox: Outbox;
   readonly local: LocalValues;
+  readonly editor: RecordEditor;
   private readonly entities = new Map<
     Kind,
     Map<string, Entity<Kind> | undefined>
@@ -46,7 +69,7 @@ export class RecordStore {
 
   private constructor(
     readonly database: LocalDatabase,
-    private readonly now: () => number
+    now: () => number
   ) {
     database.commits.subscribe(({ changed }) => {
       for (const { kind, id } of changed) {
@@ -55,6 +78,7 @@ export class RecordStore {
       }
     });
     this.local = new LocalValues(database);
+    this.editor = new RecordEditor(database, now);
     this.outbox = new Outbox(database);
     this.summaries = new SummaryIndex(database);
   }
@@ -84,7 +108,7 @@ export class RecordStore {
 
   /** As `get`, but keeps no copy: for a pass over a whole history. */
   peek<K extends Kind>(kind: K, id: string): Entity<K> | undefined {
-    const data = liveData<K>(this.database.read({ kind, id }));
+    const data = getLiveData<K>(this.database.read({ kind, id }));
 
     return data && ({ ...data, id } as Entity<K>);
   }
@@ -133,16 +157,16 @@ export class RecordStore {
   }
 
   /** Changes the latest copy, so that what arrived since a screen opened is kept. A deleted record stays so. */
-  update<K extends Kind>(
+  async update<K extends Kind>(
     kind: K,
     id: string,
     change: (data: Data<K>) => Data<K>
   ): Promise<void> {
-    return this.database.write('save', batch => {
-      const data = liveData<K>(batch.read({ kind, id }));
+    await this.editor.edit('save', edits => {
+      const data = getLiveData<K>(edits.batch.read({ kind, id }));
 
       if (data) {
-        this.stage(batch, { kind, id }, change(data));
+        stageWrite(edits, { kind, id, data: change(data) } as RecordWrite);
       }
     });
   }
@@ -151,59 +175,15 @@ export class RecordStore {
     return this.saveMany([{ kind, id, data: null }]);
   }
 
-  /** One batch, with one undo. If any record is invalid, nothing is written. */
-  async saveMany(
+  /** One batch, with one undo. If any record is invalid or clashes, nothing is written. */
+  saveMany(
     writes: readonly RecordWrite[],
     cause: ChangeCause = writes.every(({ data }) => data === null)
       ? 'remove'
       : 'save'
   ): Promise<Undo> {
-    const earlier = await this.database.write(cause, batch =>
-      writes.map(({ kind, id, data }) => {
-        const before = liveData(batch.read({ kind, id })) ?? null;
-
-        this.stage(batch, { kind, id }, data);
-
-        return { kind, id, before };
-      })
+    return this.editor.edit(cause, edits =>
+      writes.forEach(write => stageWrite(edits, write))
     );
-
-    earlier.reverse();
-
-    return () =>
-      this.database.write('undo', batch =>
-        earlier.forEach(each => this.stage(batch, each, each.before))
-      );
-  }
-
-  private stage(
-    batch: Batch,
-    address: RecordAddress,
-    data: object | null
-  ): void {
-    if (data) {
-      // Through JSON, so that an undefined field equals a missing one.
-      const stored = JSON.parse(
-        JSON.stringify(parseRecord(address.kind, address.id, data))
-      ) as RecordState['data'];
-
-      editRecord(batch, address, { data: stored });
-
-      return;
-    }
-
-    const record = batch.read(address);
-
-    if (record) {
-      editRecord(
-        batch,
-        address,
-        tombstoneOf(
-          address.kind,
-          record.data,
-          new Date(this.now()).toISOString()
-        )
-      );
-    }
   }
 }

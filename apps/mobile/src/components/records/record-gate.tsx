@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/screen';
 import { LoadingView, EmptyView } from '@/components/ui/states';
 import { useIsDownloading } from '@/lib/records/use-is-downloading';
-import { useLastSeenRecord } from '@/lib/records/use-last-seen-record';
+import { useOpenedRecord } from '@/lib/records/use-opened-record';
 
 function MissingRecord() {
   const { t } = useTranslation();
@@ -38,18 +38,18 @@ export function DetailGate<K extends Kind>({
   id,
   children
 }: Props<K, Entity<K>>) {
-  const { record } = useLastSeenRecord(kind, id);
+  const { record } = useOpenedRecord(kind, id);
 
   return record ? children(record) : <MissingRecord />;
 }
 
-/** A form for a new record, or for the one named. It stays open if another device deletes that one. */
+/** A form for a new record, or for the one named as it was at first, whatever another device does to it. */
 export function FormGate<K extends Kind>({
   kind,
   id,
   children
 }: Props<K, Entity<K> | undefined>) {
-  const { lastSeen } = useLastSeenRecord(kind, id);
+  const { opened } = useOpenedRecord(kind, id);
 
-  return id && !lastSeen ? <MissingRecord /> : children(lastSeen);
+  return id && !opened ? <MissingRecord /> : children(opened);
 }

@@ -8,6 +8,7 @@ import {
   createDismissal,
   getDismissalId
 } from '@shooting/domain/schemas/dismissal.schema';
+import type { Entity } from '@shooting/domain/schemas/kinds';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { settingsFrom } from '@shooting/domain/schemas/settings.schema';
 import type { Duplicate } from '@shooting/domain/scoreboard/duplicates';
@@ -137,21 +138,20 @@ export function answerDiscipline(
 /** With `rememberFor`, later sessions of that exercise name get this one's discipline. */
 export function saveEdits(
   store: RecordStore,
-  id: string,
+  opened: Entity<'sessions'>,
   layer: SessionEdits,
   rememberFor?: string
 ): Promise<Undo> {
   const code = layer.disciplineCode;
+  const { id } = opened;
+  const base = { ...(store.get('sessions', id) ?? opened), ...pickEdits(opened) };
+  const edited = { ...base, ...pickEdits(layer) };
+  const data =
+    code && !base.disciplineCode ? withUsualGear(store, edited, code) : edited;
 
   return store.saveMany([
     ...(code ? remember(store, rememberFor, code) : []),
-    ...change(store, id, session => {
-      const edited = { ...session, ...pickEdits(layer) };
-
-      return code && !session.disciplineCode
-        ? withUsualGear(store, edited, code)
-        : edited;
-    })
+    { kind: 'sessions', id, base, data }
   ]);
 }
 

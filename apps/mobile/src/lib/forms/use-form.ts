@@ -1,3 +1,4 @@
+import { isSameJson } from '@shooting/domain/json';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';
@@ -38,7 +39,7 @@ export function useForm<Draft extends object, Value>({
     round: number;
   }>({ round: 0 });
   const { run, busy } = useAttempt();
-  const dirty = JSON.stringify(draft) !== JSON.stringify(untouched);
+  const dirty = !isSameJson(draft, untouched);
   const allowLeaving = useLeaveGuard(guard && dirty);
 
   const checked = submitted ? check(draft) : undefined;

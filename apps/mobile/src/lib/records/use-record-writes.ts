@@ -1,7 +1,8 @@
 import type { Data, Entity, Kind } from '@shooting/domain/schemas/kinds';
 import type { RecordWrite } from '@shooting/sync/store/record-store';
 import { useTranslation } from 'react-i18next';
-import { attempt, offerUndo } from '@/lib/actions';
+import { ExplainedError, attempt, offerUndo } from '@/lib/actions';
+import { askOnClash } from '@/lib/records/clash.store';
 import { haptic } from '@/platform/haptics';
 import { newId } from '@/store/new-id';
 import { useUserStore } from '@/store/use-account';
@@ -11,41 +12,47 @@ export function useRecordWrites<K extends Kind>(kind: K) {
   const { t } = useTranslation();
   const store = useUserStore();
 
-  /** Lays fields over the latest copy. Rejects when the write fails. */
-  async function change(
-    id: string,
+  /** Writes the fields that differ from the copy that the user saw. Rejects when the write fails. */
+  async function edit(
+    opened: Entity<K>,
     fields: Partial<Data<K>>,
     message = t('record.saved')
   ) {
-    const data: object = { ...store.get(kind, id), ...fields };
+    const base: object = opened;
+    const data: object = { ...base, ...fields };
+    const write = { kind, id: opened.id, base, data };
 
     offerUndo(
       message,
-      await store.saveMany([{ kind, id, data } as RecordWrite])
+      await askOnClash(store.saveMany([write as RecordWrite]))
     );
   }
 
   return {
-    change,
+    edit,
 
-    /** A form's save, which gives the record's id. It rejects when the write fails. */
+    /** For an action with no form: lays fields over the latest copy. */
+    async change(id: string, fields: Partial<Data<K>>, message?: string) {
+      const latest = store.get(kind, id);
+
+      if (!latest) {
+        throw new ExplainedError(t('record.missingBody'));
+      }
+
+      await edit(latest, fields, message);
+    },
+
+    /** A form's save, given the record as the form opened it. It gives the record's id. */
     async save(
-      edited: Entity<K> | undefined,
+      opened: Entity<K> | undefined,
       fields: Data<K>,
       message?: string
     ): Promise<string> {
-      const id = edited?.id ?? newId();
+      const id = opened?.id ?? newId();
 
-      if (edited) {
-        // If another device deleted it meanwhile, the save brings all of it back.
-        await change(
-          id,
-          { ...(store.get(kind, id) ?? edited), ...fields },
-          message
-        );
-      } else {
-        await store.save(kind, id, fields);
-      }
+      await (opened
+        ? edit(opened, fields, message)
+        : store.save(kind, id, fields));
 
       return id;
     },

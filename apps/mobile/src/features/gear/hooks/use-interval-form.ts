@@ -3,6 +3,7 @@ import {
   serviceIntervalSchema,
   type ServiceInterval
 } from '@shooting/domain/schemas/firearm.schema';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attempt } from '@/lib/actions';
 import { checkAgainst } from '@/lib/forms/form-check';
@@ -21,12 +22,13 @@ export function useIntervalForm(
   const { t } = useTranslation('gear');
   const today = useToday();
   const writes = useRecordWrites('firearms');
-  const edited = firearm.serviceIntervals?.[place ?? -1];
+  const [opened] = useState(firearm);
+  const edited = opened.serviceIntervals?.[place ?? -1];
 
   async function save(interval?: ServiceInterval) {
-    await writes.change(
-      firearm.id,
-      { serviceIntervals: withItem(firearm.serviceIntervals, place, interval) },
+    await writes.edit(
+      opened,
+      { serviceIntervals: withItem(opened.serviceIntervals, place, interval) },
       t(interval ? 'record.saved' : 'record.deleted')
     );
     onClose();

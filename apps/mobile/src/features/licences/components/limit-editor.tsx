@@ -1,5 +1,6 @@
 import type { Licence } from '@shooting/domain/gear/gear-records';
 import type { Limit } from '@shooting/domain/schemas/licence.schema';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/components/ui/chip';
 import { CountFields } from '@/components/ui/count-fields';
@@ -21,7 +22,8 @@ interface Props {
 
 export function LimitEditor({ licence, limit, onClose }: Props) {
   const { t } = useTranslation('licences');
-  const replace = useLimitWrites(licence);
+  const [opened] = useState(licence);
+  const replace = useLimitWrites(opened);
   const save = (next?: Limit) => replace(limit, next).then(onClose);
   const { form, scopes } = useLimitForm(licence, limit, save);
   const { basis } = form.draft;

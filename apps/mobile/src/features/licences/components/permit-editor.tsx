@@ -2,6 +2,7 @@ import { addDays, addMonths } from '@shooting/domain/dates/calendar';
 import type { Licence } from '@shooting/domain/gear/gear-records';
 import type { Permit } from '@shooting/domain/licences/limits';
 import type { Limit } from '@shooting/domain/schemas/licence.schema';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
@@ -28,7 +29,8 @@ export function PermitEditor({
   onClose
 }: Props) {
   const { t } = useTranslation('licences');
-  const replace = useLimitWrites(licence);
+  const [opened] = useState(licence);
+  const replace = useLimitWrites(opened);
   const edited = isRenewal ? undefined : permit;
   const save = (next?: Limit) => replace(edited, next).then(onClose);
   const form = usePermitForm(permit, isRenewal, save);

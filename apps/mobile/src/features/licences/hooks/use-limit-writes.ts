@@ -25,8 +25,8 @@ export function useLimitWrites(licence: Licence) {
       throw new ExplainedError(t('limit.tooMany', { limit: MAX_EXTRA_LIMITS }));
     }
 
-    await writes.change(
-      licence.id,
+    await writes.edit(
+      licence,
       { extraLimits },
       t(limit ? 'record.saved' : 'record.deleted')
     );

@@ -1,4 +1,5 @@
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
+import { isSameJson } from '@shooting/domain/json';
 import { LIMITS } from '@shooting/domain/limits';
 import { parseWholeNumber } from '@shooting/domain/numbers/typed-number';
 import type { Entity } from '@shooting/domain/schemas/kinds';
@@ -15,6 +16,7 @@ import {
   getSource
 } from '@shooting/domain/sessions/session-source';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   saveEdits,
@@ -23,11 +25,12 @@ import {
 } from '@/features/scoreboard/review.repository';
 import { useForm } from '@/lib/forms/use-form';
 import { useFormat } from '@/lib/format/use-format';
+import { askOnClash } from '@/lib/records/clash.store';
+import { useOpenedRecord } from '@/lib/records/use-opened-record';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { haptic } from '@/platform/haptics';
 import { useCatalogue } from '@/store/catalogue';
 import { useUserStore } from '@/store/use-account';
-import { useRecord } from '@/store/use-records';
 
 interface Draft extends SessionEdits {
   /** What is being typed. Otherwise the count follows the shots. */
@@ -42,7 +45,8 @@ function countIn(text: string): number | undefined {
 }
 
 export function useScoreboardSession(id: string) {
-  const session = useRecord('sessions', id);
+  const { record, opened } = useOpenedRecord('sessions', id);
+  const session = record ?? opened;
 
   return session && getSource(session) === 'scoreboard' ? session : undefined;
 }
@@ -54,6 +58,7 @@ export function useShotEditor(stored: Entity<'sessions'>) {
   const format = useFormat();
   const store = useUserStore();
   const navigation = useAppNavigation();
+  const [opened] = useState(stored);
   const exerciseName = getFirstCard(stored)?.exerciseName;
 
   const form = useForm<Draft, Draft>({
@@ -69,12 +74,10 @@ export function useShotEditor(stored: Entity<'sessions'>) {
           }
         : { value: draft },
     async onSubmit(draft) {
-      await saveEdits(
-        store,
-        stored.id,
+      await askOnClash(saveEdits(store, opened,
         draft,
         draft.remembers ? exerciseName : undefined
-      );
+      ));
       navigation.goBack();
     }
   });
@@ -93,8 +96,7 @@ export function useShotEditor(stored: Entity<'sessions'>) {
         ? undefined
         : exerciseName,
     canReset:
-      JSON.stringify(pickEdits(withoutEdits(session))) !==
-      JSON.stringify(pickEdits(session)),
+!isSameJson(pickEdits(withoutEdits(session)), pickEdits(session)),
     countField: {
       ...form.field('countText'),
       value: form.draft.countText ?? String(summary.shotCount),

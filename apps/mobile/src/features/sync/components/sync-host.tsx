@@ -1,3 +1,4 @@
+import { ClashSheet } from '@/features/sync/components/clash-sheet';
 import { useAccountTimeZone } from '@/features/sync/hooks/use-account-time-zone';
 import { useConflictNotices } from '@/features/sync/hooks/use-conflict-notices';
 
@@ -5,5 +6,5 @@ export function SyncHost() {
   useAccountTimeZone();
   useConflictNotices();
 
-  return null;
+  return <ClashSheet />;
 }
