@@ -71,17 +71,17 @@ function mergePlaces<Place extends string | number, T extends object>(
   field: keyof Capture,
   places: Versions<Map<Place, T>>
 ): [Place, T][] {
-  return [
-    ...new Set([...places.theirs.keys(), ...places.mine.keys()])
-  ].flatMap((place): [Place, T][] => {
-    const merged = merger.merge(
-      VALUE,
-      ['capture', field, place],
-      mapVersions(places, each => each.get(place))
-    );
+  return [...new Set([...places.theirs.keys(), ...places.mine.keys()])].flatMap(
+    (place): [Place, T][] => {
+      const merged = merger.merge(
+        VALUE,
+        ['capture', field, place],
+        mapVersions(places, each => each.get(place))
+      );
 
-    return merged ? [[place, merged as T]] : [];
-  });
+      return merged ? [[place, merged as T]] : [];
+    }
+  );
 }
 
 function compareShots(a: Shot, b: Shot): number {

@@ -67,5 +67,6 @@ export function withUnknownFields<T extends object>(
   from: object | null | undefined
 ): T {
   return isKind(kind)
- ? (copyUnknown(getFieldTree(KIND_SCHEMAS[kind]), from, record) as T) : record;
+    ? (copyUnknown(getFieldTree(KIND_SCHEMAS[kind]), from, record) as T)
+    : record;
 }

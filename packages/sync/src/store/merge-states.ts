@@ -1,7 +1,4 @@
-import {
-  mergeRecord,
-  type Merge
-} from '@shooting/domain/changes/merge-record';
+import { mergeRecord, type Merge } from '@shooting/domain/changes/merge-record';
 import type { Side, Versions } from '@shooting/domain/changes/merger';
 import { isSameJson } from '@shooting/domain/json';
 import type { RecordAddress, RecordState } from '../protocol/messages';

@@ -66,7 +66,11 @@ export class Edits {
 
     this.clashes.push(...clashes.map(clash => ({ ...address, ...clash })));
 
-    if (isDeletion ? !theirs.data || theirs.deletedAt : isSameState(merged, theirs)) {
+    if (
+      isDeletion
+        ? !theirs.data || theirs.deletedAt
+        : isSameState(merged, theirs)
+    ) {
       return;
     }
 

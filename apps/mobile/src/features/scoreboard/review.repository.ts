@@ -144,7 +144,10 @@ export function saveEdits(
 ): Promise<Undo> {
   const code = layer.disciplineCode;
   const { id } = opened;
-  const base = { ...(store.get('sessions', id) ?? opened), ...pickEdits(opened) };
+  const base = {
+    ...(store.get('sessions', id) ?? opened),
+    ...pickEdits(opened)
+  };
   const edited = { ...base, ...pickEdits(layer) };
   const data =
     code && !base.disciplineCode ? withUsualGear(store, edited, code) : edited;

@@ -50,14 +50,16 @@ function describeShot({ t, format }: Context, shot: Shot): string {
     isX && t('innerTen'),
     xMm !== undefined &&
       yMm !== undefined &&
-      `${format.length(xMm)} / ${format.length(yMm)}`);
+      `${format.length(xMm)} / ${format.length(yMm)}`
+  );
 }
 
 function describeTotal({ t, format }: Context, stated: StatedTotal): string {
   return joinFacts(
     format.editable(stated.total),
     stated.innerTens !== undefined && `${stated.innerTens}x`,
-    t('shots', { count: stated.shots }));
+    t('shots', { count: stated.shots })
+  );
 }
 
 /** A line for each series or total. */
@@ -86,7 +88,9 @@ function describeNumber({ format }: Context, name: string, value: number) {
     return format.speed(value);
   }
 
-  return Number.isInteger(value) ? format.number(value) : format.editable(value);
+  return Number.isInteger(value)
+    ? format.number(value)
+    : format.editable(value);
 }
 
 function describeText(context: Context, name: string, text: string): string {
@@ -108,7 +112,9 @@ function describeText(context: Context, name: string, text: string): string {
   }
 
   if (name === 'face' || name === 'code') {
-    return findWord(context, `${name === 'face' ? 'face' : 'stage'}.${text}`) ?? text;
+    return (
+      findWord(context, `${name === 'face' ? 'face' : 'stage'}.${text}`) ?? text
+    );
   }
 
   return (

@@ -5,10 +5,11 @@ import {
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { keepHabit } from '@/features/entry/session-entry.repository';
 import type { KeptEntry } from '@/features/entry/session-entry.store';
+import { askOnClash } from '@/lib/records/clash.store';
 import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
 
-/** `original` stands in for a session that another device deleted during the edit, which brings it back. */
+/** `original` stands in for a session that another device deleted during the edit. */
 export function useSaveEntry(original: Session | undefined) {
   const store = useUserStore();
   const { timeZone } = useUserSettings();
@@ -17,12 +18,21 @@ export function useSaveEntry(original: Session | undefined) {
     const clock = { nowMs: Date.now(), timeZone };
 
     if (opened && original) {
-      const latest = store.get('sessions', draft.id) ?? original;
+      const address = { kind: 'sessions', id: draft.id } as const;
+      const latest = store.get('sessions', draft.id);
+      const { base, mine, theirs } = listEditVersions(
+        latest ?? original,
+        draft,
+        opened,
+        clock
+      );
 
-      await store.save(
-        'sessions',
-        draft.id,
-        listEditVersions(latest, draft, opened, clock).mine
+      await askOnClash(
+        store.saveMany([
+          // First into the form's own layout, so that each place means the same shot.
+          ...(latest ? [{ ...address, base: latest, data: theirs }] : []),
+          { ...address, base, data: mine }
+        ])
       );
 
       return true;

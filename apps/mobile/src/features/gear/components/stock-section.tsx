@@ -52,8 +52,8 @@ export function StockSection({ lot }: { lot: Purchase }) {
   const close = () => setCounting(false);
   const remove = (correction: StockCorrection) =>
     attempt(() =>
-      writes.change(
-        lot.id,
+      writes.edit(
+        lot,
         { corrections: replaceItem(lot.corrections, correction) },
         t('record.deleted')
       )

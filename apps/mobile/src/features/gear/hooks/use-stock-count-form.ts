@@ -56,7 +56,7 @@ export function useStockCountForm(lot: Purchase, onClose: () => void) {
       );
     },
     async onSubmit({ counted, ...moment }) {
-      await writes.change(lot.id, {
+      await writes.edit(lot, {
         corrections: [
           ...(lot.corrections ?? []),
           createStockCount(index, lot, counted, moment)

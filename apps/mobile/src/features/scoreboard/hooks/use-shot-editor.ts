@@ -74,10 +74,14 @@ export function useShotEditor(stored: Entity<'sessions'>) {
           }
         : { value: draft },
     async onSubmit(draft) {
-      await askOnClash(saveEdits(store, opened,
-        draft,
-        draft.remembers ? exerciseName : undefined
-      ));
+      await askOnClash(
+        saveEdits(
+          store,
+          opened,
+          draft,
+          draft.remembers ? exerciseName : undefined
+        )
+      );
       navigation.goBack();
     }
   });
@@ -95,8 +99,7 @@ export function useShotEditor(stored: Entity<'sessions'>) {
       session.disciplineCode === stored.disciplineCode
         ? undefined
         : exerciseName,
-    canReset:
-!isSameJson(pickEdits(withoutEdits(session)), pickEdits(session)),
+    canReset: !isSameJson(pickEdits(withoutEdits(session)), pickEdits(session)),
     countField: {
       ...form.field('countText'),
       value: form.draft.countText ?? String(summary.shotCount),
