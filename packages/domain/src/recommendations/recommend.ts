@@ -64,6 +64,8 @@ function newestRecommendationFirst(a: Recommendation, b: Recommendation) {
   return timeOf(b) - timeOf(a) || (a.id < b.id ? -1 : 1);
 }
 
+const isOpen = ({ status }: Recommendation) => status === 'open';
+
 /** The stored recommendations on each topic, newest first. */
 type Topics = ReadonlyMap<string, readonly Recommendation[]>;
 
@@ -79,7 +81,7 @@ function freshSessions(
 ): readonly SessionSummary[] {
   const [last] = earlier;
 
-  if (!last) {
+  if (!last || earlier.some(isOpen)) {
     return sessions;
   }
 
@@ -87,9 +89,7 @@ function freshSessions(
   const fresh = sessions.filter(({ shotAt }) => shotAt > closedAt);
   const needed = last.status === 'done' ? wait.done : wait.dismissed;
 
-  return fresh.length < needed || earlier.some(each => each.status === 'open')
-    ? []
-    : fresh;
+  return fresh.length < needed ? [] : fresh;
 }
 
 function training(
@@ -101,11 +101,16 @@ function training(
   const last = earlier[0]?.finding;
   const basics = basicDrills(discipline);
   const turn = earlier.length % basics.length;
-  const drill = [
+  const drills = [
     ...faults.map(fault => drillFor(fault, discipline)),
     ...basics.slice(turn),
     ...basics
-  ].find(each => last?.rule !== 'training' || each !== last.drill);
+  ];
+  const reopened = earlier.find(isOpen)?.finding;
+  const drill =
+    drills.find(
+      each => reopened?.rule === 'training' && each === reopened.drill
+    ) ?? drills.find(each => last?.rule !== 'training' || each !== last.drill);
   const fault = faults.find(each => drillFor(each, discipline) === drill);
   const scored = sessions.flatMap(({ countsForScore, total, maxTotal }) =>
     countsForScore && maxTotal > 0 ? { total: total ?? 0, maxTotal } : []
@@ -161,7 +166,7 @@ function recommendationOf(
   } while (taken.has(id));
 
   return {
-    id,
+    id: topics.get(topic)?.find(isOpen)?.id ?? id,
     category: CATEGORY_OF_RULE[finding.rule],
     text: '',
     createdAt: new Date(newest.shotAt).toISOString(),
@@ -207,7 +212,7 @@ function computed(
 
   if (
     dayNumber(today) - dayNumber(newest.day) >= LONG_BREAK_DAYS &&
-    !topics.has(topicOf(longBreak))
+    (topics.get(topicOf(longBreak))?.some(isOpen) ?? true)
   ) {
     findings.unshift(longBreak);
   }
@@ -217,7 +222,8 @@ function computed(
 
 /**
  * Open ones, the most pressing first, and closed ones, newest first. What the rules
- * find is not stored until the shooter acts on it, and has no `text` before then.
+ * find is not stored until the shooter acts on it, and has no `text` before then. One that
+ * was reopened shows what the rules find today, if they still find anything.
  */
 export function recommend(input: RecommendationInput): {
   open: Recommendation[];
@@ -227,7 +233,7 @@ export function recommend(input: RecommendationInput): {
 
   return {
     open: [
-      ...stored.filter(({ status }) => status === 'open'),
+      ...stored.filter(each => isOpen(each) && !each.finding),
       ...computed(input, byTopic(stored))
     ],
     closed: stored.filter(({ status }) => status !== 'open')

@@ -238,3 +238,16 @@ test("a drill's percentage is worked out as the level's is", () => {
     92.5
   );
 });
+
+test('reopened advice gives today’s correction, or none', () => {
+  const shootAt = (x: number) =>
+    historyOf({ shooter: { bias: { x, y: 0 } }, firstDay: 40 });
+  const findOffCentre = (items: Recommendation[]) =>
+    items.find(({ finding }) => finding?.rule === 'off-centre');
+  const reopened = findOffCentre(openFor(shootAt(1.5)))!;
+  const today = findOffCentre(openFor(shootAt(-1.5), [reopened]));
+
+  assert.equal(today?.id, reopened.id);
+  assert.ok(today.finding?.rule === 'off-centre' && today.finding.xMm < 0);
+  assert.equal(findOffCentre(openFor(shootAt(0), [reopened])), undefined);
+});

@@ -1,5 +1,10 @@
 import type { Recommendation } from '@shooting/domain/recommendations/recommend';
-import type { RecordStore, Undo } from '@shooting/sync/store/record-store';
+import type { Session } from '@shooting/domain/schemas/session.schema';
+import type {
+  RecordStore,
+  RecordWrite,
+  Undo
+} from '@shooting/sync/store/record-store';
 import {
   categoryText,
   scopeText,
@@ -18,18 +23,43 @@ function worded(item: Recommendation): Recommendation {
   };
 }
 
-/** One that the rules found is stored here for the first time. */
-export function saveStatus(
+/** One that the rules found is stored with what they find today. */
+function toWrite(
   store: RecordStore,
   item: Recommendation,
   status: Recommendation['status'],
   linkedSessionId?: string
-): Promise<Undo> {
-  const { id, ...data } =
-    store.get('recommendations', item.id) ??
-    (item.finding ? worded(item) : item);
+): RecordWrite {
+  const stored = store.get('recommendations', item.id);
+  const { id, ...data } = item.finding
+    ? { ...stored, ...worded(item) }
+    : (stored ?? item);
 
+  return {
+    kind: 'recommendations',
+    id,
+    data: { ...data, status, linkedSessionId }
+  };
+}
+
+export function saveStatus(
+  store: RecordStore,
+  item: Recommendation,
+  status: Recommendation['status'],
+  sessionId?: string
+): Promise<Undo> {
+  return store.saveMany([toWrite(store, item, status, sessionId)]);
+}
+
+/** One write, so that one Undo takes back both. */
+export function saveDoneInSession(
+  store: RecordStore,
+  item: Recommendation,
+  id: string,
+  session: Session
+): Promise<Undo> {
   return store.saveMany([
-    { kind: 'recommendations', id, data: { ...data, status, linkedSessionId } }
+    { kind: 'sessions', id, data: session },
+    toWrite(store, item, 'done', id)
   ]);
 }

@@ -2,6 +2,7 @@ import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { simulateSession } from '@shooting/testing/sample/simulated-shooter';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../support/render-app';
+import { newId } from '@/store/new-id';
 
 const random = seededRandom(3);
 const lowRight = {
@@ -87,4 +88,29 @@ test('a done one outlives its session', async () => {
 
   expect(await screen.findByText('Rehearse each shot')).toBeOnTheScreen();
   expect(screen.getByText('The linked session was deleted.')).toBeOnTheScreen();
+});
+
+test('Mark done can log dry fire, which has no rounds and no score', async () => {
+  const { store } = await renderApp({
+    path: 'recommendations',
+    records: [
+      {
+        kind: 'recommendations',
+        id: newId(),
+        data: { category: 'Coach', text: 'Hold still', status: 'open' }
+      }
+    ]
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: /Mark done/ }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Dry fire, 20 min' })
+  );
+
+  expect(await screen.findByTestId('session-row')).toHaveTextContent(
+    /Dry fire, 20 min/
+  );
+  expect(store.summaries.all()).toMatchObject([
+    { shotCount: 0, warmupShots: 0, countsForScore: false }
+  ]);
 });

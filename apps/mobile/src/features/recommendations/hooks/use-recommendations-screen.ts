@@ -4,6 +4,7 @@ import type { Recommendation } from '@shooting/domain/recommendations/recommend'
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeStatus } from '@/features/recommendations/hooks/use-change-status';
+import { useLogDryFire } from '@/features/recommendations/hooks/use-log-dry-fire';
 import { useRecommendations } from '@/features/recommendations/hooks/use-recommendations';
 import {
   categoryText,
@@ -30,6 +31,7 @@ export function useRecommendationsScreen() {
   const { t } = useTranslation('recommendations');
   const { open, closed } = useRecommendations();
   const saveStatus = useChangeStatus();
+  const logDryFire = useLogDryFire();
   // One closed on this visit keeps its place, so the shooter sees what became of it.
   const [heldIds, setHeldIds] = useState<readonly string[]>([]);
   const [pickingFor, pickFor] = useState<Recommendation>();
@@ -60,6 +62,11 @@ export function useRecommendationsScreen() {
     hasOpen: current.length > 0,
     pickingFor,
     pickFor,
-    changeStatus
+    changeStatus,
+    markDoneByDryFire(item: Recommendation) {
+      pickFor(undefined);
+      setHeldIds(current.map(({ id }) => id));
+      void logDryFire(item);
+    }
   };
 }

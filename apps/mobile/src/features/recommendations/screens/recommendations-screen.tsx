@@ -3,11 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VirtualList } from '@/components/styled/virtual-list';
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { EmptyView } from '@/components/ui/states';
 import { RecommendationCard } from '@/features/recommendations/components/recommendation-card';
+import { USUAL_DRY_FIRE_MIN } from '@/features/recommendations/hooks/use-log-dry-fire';
 import { useRecommendationsScreen } from '@/features/recommendations/hooks/use-recommendations-screen';
 import { SessionPickerSheet } from '@/features/sessions';
 import { useAppNavigation } from '@/lib/use-app-navigation';
@@ -15,8 +17,14 @@ import { useAppNavigation } from '@/lib/use-app-navigation';
 export function RecommendationsScreen() {
   const { t } = useTranslation('recommendations');
   const navigation = useAppNavigation();
-  const { rows, hasOpen, pickingFor, pickFor, changeStatus } =
-    useRecommendationsScreen();
+  const {
+    rows,
+    hasOpen,
+    pickingFor,
+    pickFor,
+    changeStatus,
+    markDoneByDryFire
+  } = useRecommendationsScreen();
 
   if (rows.length === 0) {
     return (
@@ -60,7 +68,17 @@ export function RecommendationsScreen() {
           title={t('pickSession')}
           onClose={() => pickFor(undefined)}
           onPick={sessionId => changeStatus(pickingFor, 'done', sessionId)}
-        />
+        >
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('dryFire', {
+              ns: 'sessions',
+              minutes: USUAL_DRY_FIRE_MIN
+            })}
+            onPress={() => markDoneByDryFire(pickingFor)}
+          />
+        </SessionPickerSheet>
       )}
     </Screen>
   );

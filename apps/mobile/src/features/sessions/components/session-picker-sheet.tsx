@@ -1,5 +1,7 @@
 import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ChipRow } from '@/components/ui/chip';
 import { ListSheet } from '@/components/ui/sheet';
 import { EmptyView } from '@/components/ui/states';
@@ -13,9 +15,11 @@ interface Props {
   /** Called after `onClose`. */
   onPick: (sessionId: string) => void;
   title?: string;
+  /** Goes above the sessions. */
+  children?: ReactNode;
 }
 
-function OpenPicker({ onClose, onPick, title }: Props) {
+function OpenPicker({ onClose, onPick, title, children }: Props) {
   const { t } = useTranslation('sessions');
   const filter = useSessionFilter();
   const disciplines = useDisciplineChoices(filter.disciplines);
@@ -28,14 +32,17 @@ function OpenPicker({ onClose, onPick, title }: Props) {
       items={filter.sessions}
       keyOf={({ id }) => id}
       header={
-        disciplines.length > 1 && (
-          <ChipRow
-            label={t('word.discipline')}
-            options={[{ value: null, label: t('word.all') }, ...disciplines]}
-            value={filter.discipline}
-            onChange={filter.setDiscipline}
-          />
-        )
+        <View className="gap-2">
+          {children}
+          {disciplines.length > 1 && (
+            <ChipRow
+              label={t('word.discipline')}
+              options={[{ value: null, label: t('word.all') }, ...disciplines]}
+              value={filter.discipline}
+              onChange={filter.setDiscipline}
+            />
+          )}
+        </View>
       }
       empty={
         <EmptyView
