@@ -1,10 +1,12 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { resolveLanguage, usePreferences } from '@/lib/preferences.store';
+import { useDeviceLanguage } from '@/providers/use-device-language';
 import { useUserSettings } from '@/store/settings';
 
 /** Hands the account's settings to the theme, the texts and the formats. */
 export function useAppliedSettings(): void {
-  const { theme, language, units, currency } = useUserSettings();
+  const { theme, language: chosen, units, currency } = useUserSettings();
+  const language = useDeviceLanguage(chosen);
 
   useLayoutEffect(() => {
     usePreferences.setState({ theme, language, units, currency });

@@ -18,7 +18,7 @@ export const progress: typeof english = {
     unknown: 'Datos insuficientes',
     beginner: 'Iniciación',
     development: 'Desarrollo',
-    competition: 'Competición',
+    competition: 'Nivel Competición',
     elite: 'Élite',
     missing_one: 'Con {{count}} sesión puntuada más tendrás nivel.',
     missing_other: 'Con {{count}} sesiones puntuadas más tendrás nivel.',
@@ -35,7 +35,7 @@ export const progress: typeof english = {
     title: 'Récords',
     recent: 'Récords recientes',
     period: 'Periodo de los récords',
-    allTime: 'Absolutos',
+    allTime: 'De siempre',
     season: 'Temporada {{year}}',
     noneThisSeason: 'Sin resultados esta temporada',
     noneThisSeasonHint: 'Tu primera sesión puntuada del año fijará la marca.',
@@ -115,7 +115,7 @@ export const progress: typeof english = {
     average: 'Media',
     lost: 'Pérdida',
     weak: 'Donde más pierdes: {{part}}.',
-    noWeakPart: 'Aún no hay un punto débil seguro.',
+    noWeakPart: 'Aún no hay un punto débil claro.',
     potential: 'Total frente a potencial',
     potentialGap:
       'Centrar la agrupación te daría {{points}} puntos más por sesión.',
@@ -123,8 +123,8 @@ export const progress: typeof english = {
     noPotential:
       'Hacen falta tres sesiones con posiciones en un blanco conocido.',
     form: 'Las diez últimas frente a las diez anteriores',
-    up: 'Mejoras: de {{earlier}} a {{recent}}.',
-    down: 'Bajas: de {{earlier}} a {{recent}}.',
+    up: 'Has subido de {{earlier}} a {{recent}}.',
+    down: 'Has bajado de {{earlier}} a {{recent}}.',
     steady:
       'Estable: de {{earlier}} a {{recent}}, dentro de tu variación habitual.',
     noForm:
