@@ -88,6 +88,8 @@ test('the timer shows the true phase after a reload, and a pause holds it', asyn
 
   await page.clock.setFixedTime(start);
   await shooter.open(page, 'timer');
+  await page.getByRole('button', { name: /^Discipline/ }).click();
+  await page.getByRole('radio', { name: '25m Standard Pistol' }).click();
   await page.getByRole('radio', { name: 'Whole match' }).click();
   await page
     .getByRole('switch', { name: 'Sighting series', checked: true })

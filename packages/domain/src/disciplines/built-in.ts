@@ -23,7 +23,8 @@ const PELLET = {
   gaugeMm: 4.5,
   maxRing: 10,
   shotsPerSeries: 10,
-  matchTimeMin: 75
+  matchTimeMin: 75,
+  otherTimeMin: 90
 } as const;
 
 const PISTOL_25M = {
@@ -51,7 +52,8 @@ const BENCH_REST = {
   shotsPerSeries: 25,
   isByCard: true,
   isRested: true,
-  matchTimeMin: 20
+  matchTimeMin: 20,
+  otherTimeMin: 30
 } as const;
 
 const F_CLASS = {
@@ -61,7 +63,8 @@ const F_CLASS = {
   isRested: true,
   scoring: 'whole',
   shotsPerSeries: 5,
-  matchTimeMin: null,
+  matchTimeMin: 30,
+  otherTimeMin: 35,
   stages: [
     onMatchClock(null, 6, 'first-card'),
     onMatchClock(null, 6, 'second-card')
@@ -81,6 +84,7 @@ function final(face: FaceCode): Omit<Discipline, 'code' | 'weapon'> {
     scoring: 'decimal',
     shotsPerSeries: 5,
     matchTimeMin: null,
+    otherTimeMin: undefined,
     isFinal: true,
     stages: [
       timed('opening-series', face, [250, 250]),
@@ -152,6 +156,7 @@ const TABLE = {
     weapon: 'pistol',
     scoring: 'whole',
     matchTimeMin: 90,
+    otherTimeMin: 105,
     stages: [onMatchClock('25m-precision', 6)]
   },
   '50m-rifle-prone': {
@@ -159,6 +164,7 @@ const TABLE = {
     weapon: 'rifle',
     scoring: 'decimal',
     matchTimeMin: 50,
+    otherTimeMin: 60,
     stages: [onMatchClock('50m-rifle', 6)]
   },
   '50m-rifle-3p': {
@@ -166,6 +172,7 @@ const TABLE = {
     weapon: 'rifle',
     scoring: 'whole',
     matchTimeMin: 90,
+    otherTimeMin: 120,
     stages: threePositions('50m-rifle')
   },
   'bench-rest-50m': {
@@ -194,11 +201,13 @@ const TABLE = {
   '300m-rifle-prone': {
     ...RIFLE_300M,
     matchTimeMin: 60,
+    otherTimeMin: 75,
     stages: [onMatchClock('300m-rifle', 6)]
   },
   '300m-rifle-3p': {
     ...RIFLE_300M,
     matchTimeMin: 105,
+    otherTimeMin: 135,
     stages: threePositions('300m-rifle')
   }
 } satisfies Record<string, Omit<Discipline, 'code'>>;

@@ -55,8 +55,10 @@ export interface Discipline {
   maxRing: number;
   scoring: ScoringMode;
   shotsPerSeries: number;
-  /** For each card, where the discipline goes by card. */
+  /** For each card, in a discipline that is shot from a rest. */
   matchTimeMin: number | null;
+  /** The time on paper targets or, from a rest, at some clubs. */
+  otherTimeMin?: number;
   stages: readonly [Stage, ...Stage[]];
   /** A series is a card with one bull for each shot. */
   isByCard?: boolean;

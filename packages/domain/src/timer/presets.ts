@@ -1,74 +1,69 @@
-import { BUILT_IN, type BuiltInCode } from '../disciplines/built-in';
-import type { DisciplineCode, StageCode } from '../disciplines/disciplines';
+import type { Discipline, Stage } from '../disciplines/disciplines';
 
-export interface TimerPreset {
-  disciplineCode: BuiltInCode;
-  /** Untimed series, the whole course of fire, or one of its stages. */
-  part: 'free' | 'whole' | StageCode;
-  /** Where ranges differ: the times on offer, with the usual one first. */
-  fireChoicesSec?: readonly [number, number];
-}
-
-const AIR_MATCH_SEC = (BUILT_IN['10m-air-pistol'].matchTimeMin ?? 0) * 60;
-const AIR_MATCH_ON_PAPER_SEC = 90 * 60;
-const PRECISION_CHOICES_SEC = [240, 300] as const;
-
-const PRESETS = {
-  'air-free': { disciplineCode: '10m-air-pistol', part: 'free' },
-  'air-match': {
-    disciplineCode: '10m-air-pistol',
-    part: 'whole',
-    fireChoicesSec: [AIR_MATCH_SEC, AIR_MATCH_ON_PAPER_SEC]
-  },
-  'standard-match': { disciplineCode: '25m-standard-pistol', part: 'whole' },
-  'standard-150s': { disciplineCode: '25m-standard-pistol', part: '150s' },
-  'standard-20s': { disciplineCode: '25m-standard-pistol', part: '20s' },
-  'standard-10s': { disciplineCode: '25m-standard-pistol', part: '10s' },
-  'pistol-match': {
-    disciplineCode: '25m-pistol',
-    part: 'whole',
-    fireChoicesSec: PRECISION_CHOICES_SEC
-  },
-  'pistol-precision': {
-    disciplineCode: '25m-pistol',
-    part: 'precision',
-    fireChoicesSec: PRECISION_CHOICES_SEC
-  },
-  'pistol-rapid': { disciplineCode: '25m-pistol', part: 'rapid' }
-} satisfies Record<string, TimerPreset>;
-
-export type TimerPresetId = keyof typeof PRESETS;
-
-export const TIMER_PRESETS: Record<TimerPresetId, TimerPreset> = PRESETS;
-
-export const TIMER_PRESET_IDS = Object.keys(PRESETS) as TimerPresetId[];
+/** Untimed series, the whole course of fire, or one of its stages. */
+export type TimerPart = 'free' | 'whole' | number;
 
 export interface TimerSetup {
-  presetId: TimerPresetId;
-  /** One of the preset's `fireChoicesSec`. */
+  discipline: Discipline;
+  part: TimerPart;
+  /** One of `listFireChoices`. */
   fireSec?: number;
-  /** At 25 m: the preparation time and the sighting series that a match gives. */
+  /** In timed series: the preparation time and the sighters that a match gives. */
   hasSighters?: boolean;
 }
 
+/** The rule book's time for a precision series, then the older one that some clubs keep. */
+export const PRECISION_CHOICES_SEC = [240, 300] as const;
+
+export function isOnMatchClock({ timing }: Stage): boolean {
+  return timing === 'match-clock';
+}
+
+export function hasPrecisionTime({ code, timing }: Stage): boolean {
+  return code === 'precision' && timing[0] === PRECISION_CHOICES_SEC[0];
+}
+
+export function listTimedStages({ discipline, part }: TimerSetup): Stage[] {
+  return discipline.stages.filter((_, at) => part === 'whole' || part === at);
+}
+
+/** Free timing leads where the clock is only a limit, and comes last where it is the exercise. */
+export function listTimerParts({
+  stages,
+  matchTimeMin
+}: Discipline): [TimerPart, ...TimerPart[]] {
+  if (stages.every(isOnMatchClock)) {
+    return matchTimeMin ? ['free', 'whole'] : ['free'];
+  }
+
+  return ['whole', ...(stages.length > 1 ? stages.keys() : []), 'free'];
+}
+
+/** Where ranges differ: the times on offer, with the usual one first. */
+export function listFireChoices(setup: TimerSetup): readonly number[] {
+  const { matchTimeMin, otherTimeMin } = setup.discipline;
+  const stages = listTimedStages(setup);
+
+  if (matchTimeMin && otherTimeMin && stages.length > 0) {
+    return [matchTimeMin * 60, otherTimeMin * 60];
+  }
+
+  return stages.some(hasPrecisionTime) ? PRECISION_CHOICES_SEC : [];
+}
+
 /** A match clock has its own sighting time, and free timing needs none. */
-export function offersSighters(presetId: TimerPresetId): boolean {
-  return BUILT_IN[TIMER_PRESETS[presetId].disciplineCode].matchTimeMin === null;
+export function offersSighters(setup: TimerSetup): boolean {
+  return !listTimedStages(setup).every(isOnMatchClock);
 }
 
 /** A whole match is shot as the rules have it; one stage is a drill. */
-export function setupOf(presetId: TimerPresetId): TimerSetup {
+export function createSetup(
+  discipline: Discipline,
+  part = listTimerParts(discipline)[0]
+): TimerSetup {
   return {
-    presetId,
-    hasSighters:
-      offersSighters(presetId) && TIMER_PRESETS[presetId].part === 'whole'
+    discipline,
+    part,
+    hasSighters: part === 'whole' && offersSighters({ discipline, part })
   };
-}
-
-export function defaultSetup(discipline: DisciplineCode | null): TimerSetup {
-  return setupOf(
-    TIMER_PRESET_IDS.find(
-      id => TIMER_PRESETS[id].disciplineCode === discipline
-    ) ?? 'air-free'
-  );
 }

@@ -1,6 +1,18 @@
-import { BUILT_IN } from '../disciplines/built-in';
-import type { Stage } from '../disciplines/disciplines';
-import { TIMER_PRESETS, type TimerSetup } from './presets';
+import { range, sumBy } from 'es-toolkit/math';
+import {
+  getSeriesLength,
+  type Discipline,
+  type Stage
+} from '../disciplines/disciplines';
+import { splitWhere } from '../group-by';
+import { isSameJson } from '../json';
+import {
+  hasPrecisionTime,
+  isOnMatchClock,
+  listFireChoices,
+  PRECISION_CHOICES_SEC,
+  type TimerSetup
+} from './presets';
 
 export type Phase = 'prepare' | 'fire' | 'rest';
 
@@ -19,8 +31,10 @@ export type Cue = 'load' | 'attention' | 'start' | 'warning' | 'stop';
 export interface Step {
   phase: Phase;
   call: Call;
-  /** From 1. A match clock is a single series. */
+  /** From 1. Under a match clock, the last series that it covers. */
   seriesNo: number;
+  /** Only where one clock covers several series. */
+  firstSeriesNo?: number;
   /** A sighting series takes the number of the series after it. */
   isSighting?: boolean;
   /** Only in the 3/7 stage, where each shot is timed. */
@@ -53,14 +67,29 @@ const UNLOAD = step('rest', 'unload', MINUTE, 'stop');
 
 const fire = (durationMs: number) => step('fire', 'fire', durationMs, 'start');
 
-function matchClock(matchSec: number): SeriesStep[] {
+const HOLD = step('rest', 'hold', 30 * SECOND, 'stop');
+const FINAL_LOAD = step('prepare', 'load', 5 * SECOND, 'load');
+
+function sightingTime(minutes: number): SeriesStep[] {
   return [
     {
-      ...step('prepare', 'sighting', 15 * MINUTE, 'start'),
+      ...step('prepare', 'sighting', minutes * MINUTE, 'start'),
       warningsLeftMs: [30 * SECOND]
     },
-    step('rest', 'hold', 30 * SECOND, 'stop'),
-    { ...fire(matchSec * SECOND), warningsLeftMs: [10 * MINUTE, 5 * MINUTE] }
+    HOLD
+  ];
+}
+
+/** From a rest, sighters are fired on the match's own time. */
+function matchClock({ isRested }: Discipline, seconds: number): SeriesStep[] {
+  const warningsLeftMs = [10 * MINUTE, 5 * MINUTE].filter(
+    left => left < seconds * SECOND
+  );
+
+  return [
+    ...(isRested ? [LOAD] : sightingTime(15)),
+    { ...fire(seconds * SECOND), warningsLeftMs },
+    UNLOAD
   ];
 }
 
@@ -72,79 +101,137 @@ function duel(shots: number): SeriesStep[] {
   ]).flat();
 }
 
-/** A 25 m stage's series. `fireSec` replaces the rules' firing time. */
 function timedSeries(
-  { timing, seriesCount }: Stage,
-  shots: number,
-  fireSec: number | undefined
-): SeriesStep[][] {
-  return typeof timing === 'string'
-    ? Array.from({ length: seriesCount }, () => [LOAD, ...duel(shots), UNLOAD])
-    : timing.map(seconds => [
-        LOAD,
-        ATTENTION,
-        fire((fireSec ?? seconds) * SECOND),
-        UNLOAD
-      ]);
+  { discipline, fireSec }: TimerSetup,
+  stage: Stage,
+  at: number
+): SeriesStep[] {
+  const { timing, isTimedByShot } = stage;
+  const shots = getSeriesLength(discipline, discipline.stages.indexOf(stage));
+
+  if (typeof timing === 'string') {
+    return [LOAD, ...duel(shots), UNLOAD];
+  }
+
+  const isLonger =
+    hasPrecisionTime(stage) && fireSec === PRECISION_CHOICES_SEC[1];
+  const command = [
+    ...(discipline.isFinal ? [FINAL_LOAD] : [LOAD, ATTENTION]),
+    fire((isLonger ? fireSec : (timing[at] ?? 0)) * SECOND)
+  ];
+
+  if (!isTimedByShot) {
+    return [...command, UNLOAD];
+  }
+
+  const singles = range(shots).flatMap(shot => [
+    ...(shot > 0 ? [HOLD] : []),
+    ...command
+  ]);
+
+  return [...singles, UNLOAD];
 }
 
-/** The steps of each scored series, with whatever comes before it. */
-function seriesOf({
-  presetId,
-  fireSec,
-  hasSighters
-}: TimerSetup): SeriesStep[][] {
-  const { disciplineCode, part, fireChoicesSec } = TIMER_PRESETS[presetId];
-  const { stages, shotsPerSeries } = BUILT_IN[disciplineCode];
-  const chosenSec =
-    fireChoicesSec?.find(seconds => seconds === fireSec) ?? fireChoicesSec?.[0];
+/** A new face or a second half starts afresh. Standard Pistol's faster stages do not. */
+function findOpeningStage(stages: Discipline['stages'], at: number): Stage {
+  const [before, stage = stages[0]] = [stages[at - 1], stages[at]];
+  const continues =
+    before?.face === stage.face &&
+    !isOnMatchClock(before) &&
+    !isSameJson(before.timing, stage.timing);
 
-  if (part === 'free') {
-    return Array.from({ length: stages[0].seriesCount }, () => [
-      fire(Infinity)
+  return continues ? findOpeningStage(stages, at - 1) : stage;
+}
+
+function openingSteps(
+  setup: TimerSetup,
+  opening: Stage,
+  isFirst: boolean
+): SeriesStep[] {
+  if (!setup.hasSighters) {
+    return isFirst ? [] : [STAGE_PREPARATION];
+  }
+
+  const steps = setup.discipline.isFinal
+    ? sightingTime(5)
+    : [STAGE_PREPARATION, ...timedSeries(setup, opening, 0)];
+
+  return steps.map(each => ({ ...each, isSighting: true }));
+}
+
+/** Steps that end with one or more series shot. */
+interface Block {
+  steps: SeriesStep[];
+  seriesCount: number;
+}
+
+function listStageBlocks(setup: TimerSetup, stage: Stage, at: number): Block[] {
+  const { discipline, part, fireSec } = setup;
+  const { stages, matchTimeMin } = discipline;
+  const eachSeries = (listSteps: (series: number) => SeriesStep[]) =>
+    range(stage.seriesCount).map(series => ({
+      steps: listSteps(series),
+      seriesCount: 1
+    }));
+
+  if (part !== 'free' && !isOnMatchClock(stage)) {
+    const opening = findOpeningStage(stages, at);
+    const isFirst = at === 0 || part === at;
+    const start =
+      isFirst || opening === stage ? openingSteps(setup, opening, isFirst) : [];
+
+    return eachSeries(series => [
+      ...(series === 0 ? start : []),
+      ...timedSeries(setup, stage, series)
     ]);
   }
 
-  if (stages[0].timing === 'match-clock') {
-    return [matchClock(chosenSec ?? 0)];
+  if (part === 'free' || !matchTimeMin) {
+    return eachSeries(() => [fire(Infinity)]);
   }
 
-  return stages
-    .filter(({ code }) => part === 'whole' || code === part)
-    .flatMap((stage, stageNo) => {
-      const [first = [], ...rest] = timedSeries(
-        stage,
-        shotsPerSeries,
-        chosenSec
-      );
-      // The 3/7 stage has a start of its own; Standard Pistol has only that of 150 s.
-      const isDuel = stage.timing === 'duel';
-      const [sighting = []] = timedSeries(
-        isDuel ? stage : stages[0],
-        shotsPerSeries,
-        chosenSec
-      );
-      const opening = hasSighters
-        ? [STAGE_PREPARATION, ...sighting].map(each => ({
-            ...each,
-            isSighting: true
-          }))
-        : stageNo > 0
-          ? [STAGE_PREPARATION]
-          : [];
+  const isOtherTime =
+    discipline.otherTimeMin && fireSec === listFireChoices(setup)[1];
+  const steps = matchClock(
+    discipline,
+    (isOtherTime && fireSec) || matchTimeMin * 60
+  );
 
-      return [
-        stageNo === 0 || isDuel ? [...opening, ...first] : first,
-        ...rest
-      ];
-    });
+  if (discipline.isByCard) {
+    return eachSeries(() => steps);
+  }
+
+  // Cards shot from a rest have a clock each; three positions share one.
+  const sharing =
+    discipline.isRested || part === at
+      ? [stage]
+      : splitWhere(
+          stages,
+          (each, run) => ![each, ...run].every(isOnMatchClock)
+        ).find(run => run[0] === stage);
+
+  return sharing
+    ? [{ steps, seriesCount: sumBy(sharing, each => each.seriesCount) }]
+    : [];
 }
 
 /** Every step in order. The last series has no rest after it. */
 export function programmeOf(setup: TimerSetup): Step[] {
-  const steps = seriesOf(setup).flatMap((series, at) =>
-    series.map(each => ({ ...each, seriesNo: at + 1 }))
-  );
+  const { discipline, part } = setup;
+  let seriesNo = 0;
+  const steps = discipline.stages
+    .flatMap((stage, at) =>
+      typeof part === 'string' || part === at
+        ? listStageBlocks(setup, stage, at)
+        : []
+    )
+    .flatMap(block => {
+      const covered = block.seriesCount > 1 && { firstSeriesNo: seriesNo + 1 };
+
+      seriesNo += block.seriesCount;
+
+      return block.steps.map(each => ({ ...each, ...covered, seriesNo }));
+    });
 
   return steps[steps.length - 1]?.call === 'unload'
     ? steps.slice(0, -1)

@@ -146,3 +146,16 @@ export function shownSeconds({
     ? Math.ceil(stepLeftMs / 1000)
     : Math.floor(stepElapsedMs / 1000);
 }
+
+export function finishRun(run: TimerRun, now: number): TimerRun {
+  return jumpTo(run, programmeOf(run).length, now);
+}
+
+/** The series whose shots can be entered: those that are over, or being fired. */
+export function countSeriesBegun({ status, step }: TimerReading): number {
+  const hasBegun =
+    status === 'finished' ||
+    (!step.isSighting && (step.call === 'fire' || step.call === 'unload'));
+
+  return hasBegun ? step.seriesNo : (step.firstSeriesNo ?? step.seriesNo) - 1;
+}

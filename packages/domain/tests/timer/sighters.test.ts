@@ -1,21 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { phaseChangesAfter } from '../../src/timer/cues';
-import {
-  setupOf,
-  TIMER_PRESET_IDS,
-  type TimerPresetId
-} from '../../src/timer/presets';
+import { createSetup } from '../../src/timer/presets';
 import { programmeOf } from '../../src/timer/programme';
 import { readRun, repeatSeries, startRun } from '../../src/timer/run';
+import { SETUPS } from './setups';
 
-const withSighters = (presetId: TimerPresetId) => ({
-  presetId,
+const withSighters = (presetId: string) => ({
+  ...SETUPS[presetId],
   hasSighters: true
 });
 
 /** The series that each unscored step comes before, its call and its seconds. */
-function sightingSteps(presetId: TimerPresetId, calls: readonly string[]) {
+function sightingSteps(presetId: string, calls: readonly string[]) {
   return programmeOf(withSighters(presetId))
     .filter(({ isSighting, call }) => isSighting && calls.includes(call))
     .map(({ seriesNo, call, durationMs }) => [
@@ -44,17 +41,21 @@ test('25m Pistol has a preparation and a sighting series before each stage', () 
 });
 
 test('sighters change no scored series', () => {
-  for (const presetId of TIMER_PRESET_IDS) {
+  for (const presetId of Object.keys(SETUPS)) {
     assert.deepEqual(
       programmeOf(withSighters(presetId)).filter(each => !each.isSighting),
-      programmeOf({ presetId }).filter(({ call }) => call !== 'preparation')
+      programmeOf({ ...SETUPS[presetId] }).filter(
+        ({ call }) => call !== 'preparation'
+      )
     );
   }
 });
 
 test('only a whole 25 m match has sighters at first', () => {
   assert.deepEqual(
-    TIMER_PRESET_IDS.filter(id => setupOf(id).hasSighters),
+    Object.keys(SETUPS).filter(
+      id => createSetup(SETUPS[id].discipline, SETUPS[id].part).hasSighters
+    ),
     ['standard-match', 'pistol-match']
   );
 });

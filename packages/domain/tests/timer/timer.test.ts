@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { BUILT_IN } from '../../src/disciplines/built-in';
 import { MAX_SCHEDULED_REMINDERS } from '../../src/licences/reminders';
 import { phaseChangesAfter, playCues, type Clock } from '../../src/timer/cues';
-import {
-  defaultSetup,
-  TIMER_PRESET_IDS,
-  type TimerSetup
-} from '../../src/timer/presets';
+import { createSetup } from '../../src/timer/presets';
 import {
   pauseRun,
   readRun,
@@ -18,11 +15,12 @@ import {
   startRun,
   type TimerRun
 } from '../../src/timer/run';
+import { SETUPS } from './setups';
 
 const START = Date.UTC(2026, 9, 1, 10);
 const second = (count: number) => START + count * 1000;
-const start = (presetId: TimerSetup['presetId'], fireSec?: number) =>
-  startRun({ presetId, fireSec }, START);
+const start = (presetId: string, fireSec?: number) =>
+  startRun({ ...SETUPS[presetId], fireSec }, START);
 
 /** Runs a timer's cues against a clock that only the test moves. */
 function listen(run: TimerRun, from = START) {
@@ -223,8 +221,8 @@ test('notifications mark each change of phase, and leave room for licence remind
     ]
   );
 
-  for (const presetId of TIMER_PRESET_IDS) {
-    const run = startRun({ presetId, hasSighters: true }, START);
+  for (const presetId of Object.keys(SETUPS)) {
+    const run = startRun({ ...SETUPS[presetId], hasSighters: true }, START);
 
     assert.ok(
       phaseChangesAfter(run, START).length + MAX_SCHEDULED_REMINDERS <= 64
@@ -233,8 +231,8 @@ test('notifications mark each change of phase, and leave room for licence remind
 });
 
 test('the main discipline picks the first preset', () => {
-  assert.equal(defaultSetup('25m-standard-pistol').presetId, 'standard-match');
-  assert.equal(defaultSetup('f-class-50m').presetId, 'air-free');
+  assert.equal(createSetup(BUILT_IN['25m-standard-pistol']).part, 'whole');
+  assert.equal(createSetup(BUILT_IN['f-class-50m']).part, 'free');
 });
 
 test('any actions, even with a clock that jumps back, leave a sound reading', () => {
@@ -243,7 +241,7 @@ test('any actions, even with a clock that jumps back, leave a sound reading', ()
 
   fc.assert(
     fc.property(
-      fc.constantFrom(...TIMER_PRESET_IDS),
+      fc.constantFrom(...Object.keys(SETUPS)),
       fc.array(fc.tuple(action, jumpMs), { maxLength: 30 }),
       (presetId, actions) => {
         let run = start(presetId);

@@ -1,8 +1,5 @@
 import { isSameJson } from '@shooting/domain/json';
-import {
-  upgradeKeptEntry,
-  type KeptEntryFormat1
-} from '@shooting/domain/migrations/draft-format-1';
+import { upgradeLocalValue } from '@shooting/domain/migrations/upgrade-local-value';
 import {
   AccountUpgrader,
   upgradeContent
@@ -99,12 +96,14 @@ function* upgradeEach(device: KeyValueStore): Generator<Entry> {
   for (const key of device.keys()) {
     const conflict =
       key.startsWith(PREFIX.conflict) && read<Conflict>(device, key);
-    const entry =
-      key.startsWith(`${PREFIX.local}session-draft.`) &&
-      read<KeptEntryFormat1>(device, key);
 
-    if (entry) {
-      yield [key, JSON.stringify(upgradeKeptEntry(entry))];
+    if (key.startsWith(PREFIX.local)) {
+      yield [
+        key,
+        JSON.stringify(
+          upgradeLocalValue(key.slice(PREFIX.local.length), read(device, key))
+        )
+      ];
     }
 
     if (conflict) {

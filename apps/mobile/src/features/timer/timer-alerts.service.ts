@@ -32,12 +32,7 @@ async function scheduleAlerts(userId: string, run: TimerRun): Promise<void> {
           path: 'timer',
           cue: next?.cue ?? 'stop',
           title: t(next ? `alert.${next.phase}` : 'alert.finished'),
-          body: seriesText(
-            t,
-            run.presetId,
-            next ?? { seriesNo: seriesCount },
-            seriesCount
-          )
+          body: seriesText(t, next ?? { seriesNo: seriesCount }, seriesCount)
         },
         new Date(at)
       )

@@ -1,8 +1,3 @@
-import {
-  offersSighters,
-  TIMER_PRESETS,
-  type TimerPresetId
-} from '@shooting/domain/timer/presets';
 import type { Step } from '@shooting/domain/timer/programme';
 import type { TFunction } from 'i18next';
 
@@ -13,21 +8,20 @@ export function clockText(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${twoDigits(Math.floor(seconds % 60))}`;
 }
 
-export function hasMatchClock(presetId: TimerPresetId): boolean {
-  return TIMER_PRESETS[presetId].part === 'whole' && !offersSighters(presetId);
-}
-
 export function seriesText(
   t: TFunction<'timer'>,
-  presetId: TimerPresetId,
-  { seriesNo, isSighting }: Pick<Step, 'seriesNo' | 'isSighting'>,
+  {
+    seriesNo,
+    firstSeriesNo,
+    isSighting
+  }: Pick<Step, 'firstSeriesNo' | 'seriesNo' | 'isSighting'>,
   total: number
 ): string {
   if (isSighting) {
     return t('sightingSeries');
   }
 
-  return hasMatchClock(presetId)
-    ? t('wholeMatch')
+  return firstSeriesNo
+    ? t('seriesRange', { first: firstSeriesNo, last: seriesNo })
     : t('series', { series: seriesNo, total });
 }

@@ -1,46 +1,27 @@
 export const timer = {
   underWay: {
+    finished: 'The timer’s scores are not saved yet',
     running: 'The timer is running',
     paused: 'The timer is paused'
   },
   preset: {
-    'air-free': {
-      title: 'Free timing',
-      detail: 'Six series, counting up'
-    },
-    'air-match': {
+    free: { title: 'Free timing', detail: 'Each series counts up' },
+    matchClock: {
       title: 'Match clock',
       detail: '15 minutes of sighters, then the match'
     },
-    'standard-match': {
-      title: 'Whole match',
-      detail: '12 series of 150, 20 and 10 seconds'
+    cardClock: {
+      title: 'Match clock',
+      detail: 'A time for each card, sighters included'
     },
-    'standard-150s': {
-      title: '150 seconds',
-      detail: '4 series'
-    },
-    'standard-20s': {
-      title: '20 seconds',
-      detail: '4 series'
-    },
-    'standard-10s': {
-      title: '10 seconds',
-      detail: '4 series'
-    },
-    'pistol-match': {
-      title: 'Both stages',
-      detail: '6 precision series and 6 of 3/7'
-    },
-    'pistol-precision': {
-      title: 'Precision stage',
-      detail: '6 series'
-    },
-    'pistol-rapid': {
-      title: '3/7 stage',
-      detail: '6 series: 3 seconds a shot, 7 between'
-    }
+    whole: 'Whole match',
+    series_one: '{{count}} series',
+    series_other: '{{count}} series'
   },
+  presets: 'What to time',
+  eachCard: '{{minutes}} min a card',
+  enterScores: 'Enter scores',
+  saveSession: 'Save session',
   firingTime: 'Firing time',
   electronic: 'Electronic, {{minutes}} min',
   paper: 'Paper, {{minutes}} min',
@@ -57,7 +38,7 @@ export const timer = {
   stopped: 'Timer stopped',
   series: 'Series {{series}} of {{total}}',
   sightingSeries: 'Sighting series',
-  wholeMatch: 'Series 1 to 6',
+  seriesRange: 'Series {{first}} to {{last}}',
   shot: 'shot {{shot}}',
   outOf: 'of {{time}}',
   inAll: '{{time}} in all',

@@ -2,47 +2,31 @@ import type { timer as english } from '@/locales/en/timer';
 
 export const timer: typeof english = {
   underWay: {
+    finished: 'Los disparos del cronómetro están sin guardar',
     running: 'El cronómetro está en marcha',
     paused: 'El cronómetro está en pausa'
   },
   preset: {
-    'air-free': {
-      title: 'Tiempo libre',
-      detail: 'Seis series, con el tiempo en ascenso'
+    free: {
+      title: 'Sin límite de tiempo',
+      detail: 'Cuenta lo que dura cada serie'
     },
-    'air-match': {
+    matchClock: {
       title: 'Tiempo de competición',
       detail: '15 minutos de ensayo y después la tirada'
     },
-    'standard-match': {
-      title: 'Tirada completa',
-      detail: '12 series de 150, 20 y 10 segundos'
+    cardClock: {
+      title: 'Tiempo de competición',
+      detail: 'Un tiempo por blanco, con los ensayos incluidos'
     },
-    'standard-150s': {
-      title: '150 segundos',
-      detail: '4 series'
-    },
-    'standard-20s': {
-      title: '20 segundos',
-      detail: '4 series'
-    },
-    'standard-10s': {
-      title: '10 segundos',
-      detail: '4 series'
-    },
-    'pistol-match': {
-      title: 'Las dos fases',
-      detail: '6 series de precisión y 6 de duelo'
-    },
-    'pistol-precision': {
-      title: 'Precisión',
-      detail: '6 series'
-    },
-    'pistol-rapid': {
-      title: 'Duelo 3/7',
-      detail: '6 series: 3 segundos por disparo y 7 de espera'
-    }
+    whole: 'Tirada completa',
+    series_one: '{{count}} serie',
+    series_other: '{{count}} series'
   },
+  presets: 'Qué cronometrar',
+  eachCard: '{{minutes}} min por blanco',
+  enterScores: 'Anotar disparos',
+  saveSession: 'Guardar sesión',
   firingTime: 'Tiempo de tiro',
   electronic: 'Electrónico, {{minutes}} min',
   paper: 'Papel, {{minutes}} min',
@@ -53,13 +37,13 @@ export const timer: typeof english = {
   pause: 'Pausar',
   resume: 'Reanudar',
   repeat: 'Repetir serie',
-  skip: 'Adelantar',
+  skip: 'Saltar',
   endSeries: 'Terminar serie',
   stop: 'Detener',
   stopped: 'Cronómetro detenido',
   series: 'Serie {{series}} de {{total}}',
   sightingSeries: 'Serie de ensayo',
-  wholeMatch: 'Series 1 a 6',
+  seriesRange: 'Series {{first}} a {{last}}',
   shot: 'disparo {{shot}}',
   outOf: 'de {{time}}',
   inAll: '{{time}} en total',

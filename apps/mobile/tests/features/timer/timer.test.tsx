@@ -1,5 +1,12 @@
+import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
 import { startRun } from '@shooting/domain/timer/run';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within
+} from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, type AppStateStatus } from 'react-native';
 import { tones } from '@/platform/tones';
@@ -10,6 +17,8 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(async () => undefined)
 }));
+
+const SLOW_STAGE = { discipline: BUILT_IN['25m-standard-pistol'], part: 0 };
 
 const play = jest.spyOn(tones, 'play');
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
@@ -28,18 +37,18 @@ const moveTo = (state: AppStateStatus) =>
 /** As the app finds it after a kill: 23 s into the second series' 150. */
 async function restoreMidSeries() {
   const { store } = await renderApp({ path: 'timer' });
-  const run = startRun({ presetId: 'standard-150s' }, Date.now() - 367_000);
+  const run = startRun(SLOW_STAGE, Date.now() - 367_000);
 
   await act(() => store.local.set('timer-run', run));
 }
 
 test('a started timer keeps the screen awake until it is stopped', async () => {
   await renderApp({ path: 'timer' });
-  fireEvent.press(screen.getByRole('radio', { name: /Whole match/ }));
+  fireEvent.press(screen.getByRole('radio', { name: /Match clock/ }));
   fireEvent.press(screen.getByRole('button', { name: 'Start' }));
 
   expect(
-    await screen.findByRole('heading', { name: 'Sighting series' })
+    await screen.findByRole('heading', { name: 'Series 1 to 6' })
   ).toBeOnTheScreen();
   expect(screen.getByTestId('timer-phase')).toHaveTextContent('Prepare');
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
@@ -80,10 +89,7 @@ test('Home leads back to a timer that is under way, and not to one that has ende
   const { store } = await renderApp();
   const startAgo = (ms: number) =>
     act(() =>
-      store.local.set(
-        'timer-run',
-        startRun({ presetId: 'standard-150s' }, Date.now() - ms)
-      )
+      store.local.set('timer-run', startRun(SLOW_STAGE, Date.now() - ms))
     );
 
   await startAgo(86_400_000);
@@ -94,4 +100,34 @@ test('Home leads back to a timer that is under way, and not to one that has ende
     await screen.findByRole('button', { name: 'The timer is running' })
   );
   expect(await screen.findByText('Series 2 of 4')).toBeOnTheScreen();
+});
+
+test('the rest takes the series just shot and no more, and the run ends in a session', async () => {
+  const { store } = await renderApp({ path: 'timer' });
+  const tap = async (name: string) =>
+    fireEvent.press(await screen.findByRole('button', { name }));
+
+  // The first series is over after 217 s.
+  await act(() =>
+    store.local.set('timer-run', {
+      ...startRun(SLOW_STAGE, Date.now() - 220_000),
+      pausedAt: Date.now()
+    })
+  );
+
+  for (const key of ['10', '9', '9', '8', 'X', '7']) {
+    await act(async () =>
+      fireEvent.press(within(screen.getByTestId('keypad')).getByText(key))
+    );
+  }
+
+  await tap('Timer');
+  await tap('Stop');
+  await tap('Save session');
+
+  expect(await screen.findByTestId('session-total')).toHaveTextContent('46');
+  expect(store.summaries.all()).toMatchObject([
+    { disciplineCode: '25m-standard-pistol', shotCount: 5 }
+  ]);
+  expect(store.local.get('timer-draft')).toBeUndefined();
 });

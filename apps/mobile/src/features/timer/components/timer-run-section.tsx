@@ -1,9 +1,10 @@
-import { TIMER_PRESETS } from '@shooting/domain/timer/presets';
-import type { TimerRun } from '@shooting/domain/timer/run';
+import { countSeriesBegun, type TimerRun } from '@shooting/domain/timer/run';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -11,9 +12,11 @@ import { Screen } from '@/components/ui/screen';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { TimerDial } from '@/features/timer/components/timer-dial';
+import { TimerScoresSection } from '@/features/timer/components/timer-scores-section';
 import { useTimerControls } from '@/features/timer/hooks/use-timer-controls';
 import { useTimerReading } from '@/features/timer/hooks/use-timer-reading';
 import { clockText, seriesText } from '@/features/timer/timer.utils';
+import { useDisciplineNames } from '@/lib/discipline-names';
 import { useCrowded } from '@/theme/use-crowded';
 
 export function TimerRunSection({ run }: { run: TimerRun }) {
@@ -24,11 +27,31 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
   const { status, step, nextStep, seriesCount } = reading;
   const isFinished = status === 'finished';
   const countsUp = !Number.isFinite(step.durationMs);
+  const names = useDisciplineNames();
+  // The shooter's choice between dial and keypad lasts for one step.
+  const moment = isFinished ? 'end' : step.index;
+  const [flippedAt, flipAt] = useState<typeof moment>();
+  const isScoringTime =
+    isFinished || (step.call === 'unload' && !step.isSighting);
+  const flip = () => flipAt(flippedAt === moment ? undefined : moment);
   const main = {
     running: { label: t('pause'), icon: Pause, onPress: controls.pause },
     paused: { label: t('resume'), icon: Play, onPress: controls.resume },
-    finished: { label: t('action.done'), onPress: controls.close }
+    finished: {
+      label: t(controls.sheet.hasScores ? 'saveSession' : 'action.done'),
+      onPress: controls.close
+    }
   }[status];
+
+  if (isScoringTime !== (flippedAt === moment)) {
+    return (
+      <TimerScoresSection
+        key={moment}
+        {...{ reading, controls }}
+        onShowDial={flip}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -63,6 +86,15 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
                 onPress={controls.stop}
               />
             )}
+            {isFinished && controls.sheet.hasScores && (
+              <Button
+                variant="danger"
+                size="large"
+                label={t('discard.confirm')}
+                className="px-2"
+                onPress={controls.discard}
+              />
+            )}
             {/* An icon would push Resume onto a line of its own, and move the other buttons. */}
             <Button
               {...main}
@@ -76,7 +108,7 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
     >
       <View className="items-center gap-1">
         <Text tone="muted" className="text-center">
-          {t(`discipline.${TIMER_PRESETS[run.presetId].disciplineCode}`)}
+          {names.discipline(run.discipline.code)}
         </Text>
         <Text
           variant="heading"
@@ -84,7 +116,7 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
           headingLevel={2}
           className="text-center"
         >
-          {seriesText(t, run.presetId, step, seriesCount)}
+          {seriesText(t, step, seriesCount)}
         </Text>
       </View>
       <TimerDial reading={reading} />
@@ -104,6 +136,14 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
           </Text>
         )}
       </View>
+      {countSeriesBegun(reading) > 0 && (
+        <Button
+          variant="ghost"
+          icon={Grid3x3}
+          label={t('enterScores')}
+          onPress={flip}
+        />
+      )}
     </Screen>
   );
 }

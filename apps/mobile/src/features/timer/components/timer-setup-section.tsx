@@ -1,8 +1,8 @@
 import {
-  offersSighters,
-  setupOf,
-  TIMER_PRESET_IDS,
-  TIMER_PRESETS
+  createSetup,
+  listFireChoices,
+  listTimerParts,
+  offersSighters
 } from '@shooting/domain/timer/presets';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
@@ -10,51 +10,53 @@ import { Button } from '@/components/ui/button';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { RowGroup } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
+import { SelectField } from '@/components/ui/select-field';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import {
   BackgroundLimitsNote,
   BackgroundPermissionNotice
 } from '@/features/timer/components/background-signals';
+import { usePresetText } from '@/features/timer/hooks/use-preset-text';
 import { useTimerSetup } from '@/features/timer/hooks/use-timer-setup';
-import { hasMatchClock } from '@/features/timer/timer.utils';
-
-const DISCIPLINE_CODES = [
-  ...new Set(TIMER_PRESET_IDS.map(id => TIMER_PRESETS[id].disciplineCode))
-];
+import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 
 export function TimerSetupSection() {
   const { t } = useTranslation('timer');
-  const { setup, choose, start } = useTimerSetup();
-  const { disciplineCode, fireChoicesSec } = TIMER_PRESETS[setup.presetId];
+  const { setup, choose, chooseDiscipline, start } = useTimerSetup();
+  const disciplines = useDisciplineChoices();
+  const describe = usePresetText();
+  const { discipline } = setup;
+  const fireChoicesSec = listFireChoices(setup);
 
   return (
     <Screen
       footer={
         <>
-          <Text variant="small" tone="soft" className="text-center">
-            {t(`discipline.${disciplineCode}`)}
-            {' · '}
-            {t(`preset.${setup.presetId}.title`)}
-          </Text>
-          {fireChoicesSec && (
+          {fireChoicesSec.length > 0 && (
             <Segments
               label={t('firingTime')}
               value={setup.fireSec ?? fireChoicesSec[0]}
               options={fireChoicesSec.map((seconds, at) => ({
                 value: seconds,
-                label: hasMatchClock(setup.presetId)
-                  ? t(at === 0 ? 'electronic' : 'paper', {
-                      minutes: seconds / 60
-                    })
+                label: discipline.otherTimeMin
+                  ? t(
+                      discipline.isRested
+                        ? 'eachCard'
+                        : at === 0
+                          ? 'electronic'
+                          : 'paper',
+                      {
+                        minutes: seconds / 60
+                      }
+                    )
                   : t('precisionIn', { seconds })
               }))}
               onChange={fireSec => choose({ ...setup, fireSec })}
             />
           )}
-          {offersSighters(setup.presetId) && (
+          {offersSighters(setup) && (
             <SwitchRow
               label={t('sightingSeries')}
               value={setup.hasSighters ?? false}
@@ -67,23 +69,22 @@ export function TimerSetupSection() {
       }
     >
       <BackgroundPermissionNotice />
-      {DISCIPLINE_CODES.map(code => (
-        <Section key={code} title={t(`discipline.${code}`)}>
-          <RowGroup role="radiogroup" aria-label={t(`discipline.${code}`)}>
-            {TIMER_PRESET_IDS.filter(
-              id => TIMER_PRESETS[id].disciplineCode === code
-            ).map(presetId => (
-              <ChoiceRow
-                key={presetId}
-                title={t(`preset.${presetId}.title`)}
-                detail={t(`preset.${presetId}.detail`)}
-                selected={presetId === setup.presetId}
-                onPress={() => choose(setupOf(presetId))}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      ))}
+      <SelectField
+        label={t('word.discipline')}
+        options={disciplines}
+        value={discipline.code}
+        onChange={chooseDiscipline}
+      />
+      <RowGroup role="radiogroup" aria-label={t('presets')}>
+        {listTimerParts(discipline).map(part => (
+          <ChoiceRow
+            key={part}
+            {...describe({ discipline, part })}
+            selected={part === setup.part}
+            onPress={() => choose(createSetup(discipline, part))}
+          />
+        ))}
+      </RowGroup>
       <Text variant="small" tone="muted">
         {t('practiceOnly')}
       </Text>

@@ -1,4 +1,5 @@
 import {
+  finishRun,
   pauseRun,
   repeatSeries,
   resumeRun,
@@ -6,12 +7,24 @@ import {
   type TimerRun
 } from '@shooting/domain/timer/run';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '@/components/ui/confirm.store';
+import { useTimerSheet } from '@/features/entry';
 import { useTimerRun } from '@/features/timer/hooks/use-timer-run';
-import { attempt, offerUndo } from '@/lib/actions';
+import { attempt, offerUndo, useAttempt } from '@/lib/actions';
+import { useAppNavigation } from '@/lib/use-app-navigation';
+
+export type TimerControls = ReturnType<typeof useTimerControls>;
 
 export function useTimerControls(run: TimerRun) {
   const { t } = useTranslation('timer');
   const [, saveRun] = useTimerRun();
+  const navigation = useAppNavigation();
+  const { run: attemptOnce } = useAttempt();
+  const sheet = useTimerSheet(
+    run.discipline,
+    typeof run.part === 'number' ? run.part : null,
+    run.startedAt
+  );
   const control = (change: typeof pauseRun) => () =>
     attempt(() => saveRun(change(run, Date.now())));
 
@@ -20,11 +33,31 @@ export function useTimerControls(run: TimerRun) {
     resume: control(resumeRun),
     repeat: control(repeatSeries),
     skip: control(skipStep),
-    close: () => attempt(() => saveRun(undefined)),
-    stop: () =>
-      attempt(async () => {
+    sheet,
+    close: () =>
+      attemptOnce(async () => {
+        const id = sheet.hasScores && (await sheet.save());
+
         await saveRun(undefined);
-        offerUndo(t('stopped'), () => saveRun(run));
-      })
+
+        if (id) {
+          navigation.replace('SessionDetail', { id });
+        }
+      }),
+    discard: () =>
+      attemptOnce(async () => {
+        if (await confirmDiscard()) {
+          await sheet.discard();
+          await saveRun(undefined);
+        }
+      }),
+    // With scores entered, the run ends where they can be saved.
+    stop: sheet.hasScores
+      ? control(finishRun)
+      : () =>
+          attempt(async () => {
+            await saveRun(undefined);
+            offerUndo(t('stopped'), () => saveRun(run));
+          })
   };
 }
