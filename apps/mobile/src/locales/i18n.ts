@@ -2,8 +2,11 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { resolveLanguage, usePreferences } from '@/lib/preferences.store';
-import { en } from '@/locales/en';
-import { es } from '@/locales/es';
+import type { en } from '@/locales/en';
+import { auth as enAuth } from '@/locales/en/auth';
+import { common as enCommon } from '@/locales/en/common';
+import { auth as esAuth } from '@/locales/es/auth';
+import { common as esCommon } from '@/locales/es/common';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,7 +20,11 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en, es },
+  // Enough for the signed-out screens. `addAllTexts` brings the rest.
+  resources: {
+    en: { auth: enAuth, common: enCommon },
+    es: { auth: esAuth, common: esCommon }
+  },
   lng: resolveLanguage(usePreferences.getState().language),
   fallbackLng: 'en',
   defaultNS: 'common',

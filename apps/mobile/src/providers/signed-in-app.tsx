@@ -1,9 +1,12 @@
+import { addAllTexts } from '@/locales/add-all-texts';
 import { AppNavigation } from '@/navigation/app-navigation';
 import { StackNavigator } from '@/navigation/stack-navigator';
 import { TabNavigator } from '@/navigation/tab-navigator';
 import { Overlays } from '@/providers/overlays';
 import { SignedInHosts } from '@/providers/signed-in-hosts';
 import { useUserSettings } from '@/store/settings';
+
+addAllTexts();
 
 export function SignedInApp() {
   const { mainDiscipline } = useUserSettings();

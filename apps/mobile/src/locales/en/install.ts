@@ -9,7 +9,7 @@ export const install = {
   steps: {
     'ios-steps': {
       title: 'On an iPhone or iPad',
-      menu: 'In Safari, tap Share. It may be under the ··· button.',
+      menu: 'In Safari, tap Share. It may be under the three dots.',
       add: 'Choose “Add to Home Screen”, then “Add”.',
       open: 'Open the new icon and sign in while you have a connection.'
     },

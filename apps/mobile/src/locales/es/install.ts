@@ -12,7 +12,7 @@ export const install: typeof english = {
   steps: {
     'ios-steps': {
       title: 'En un iPhone o iPad',
-      menu: 'En Safari, toca Compartir. Puede estar dentro del botón ···.',
+      menu: 'En Safari, toca Compartir. Puede estar en el menú de tres puntos.',
       add: 'Elige «Añadir a pantalla de inicio» y luego «Añadir».',
       open: 'Abre el nuevo icono e inicia sesión mientras tengas conexión.'
     },
