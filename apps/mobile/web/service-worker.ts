@@ -9,7 +9,18 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 /** Every file of this release, from scripts/finish-web-export.mts. Nothing else is ever cached. */
 declare const RELEASE_FILES: PrecacheEntry[];
+
+// TypeScript's worker types cannot share a project with the DOM's.
 declare function skipWaiting(): Promise<void>;
+declare const clients: {
+  matchAll(): Promise<{ focus(): Promise<unknown> }[]>;
+  openWindow(url: string): Promise<unknown>;
+};
+
+interface NotificationClick extends Event {
+  notification: Notification;
+  waitUntil(work: Promise<unknown>): void;
+}
 
 const FILE_ADDRESS = /^[^?]*\.\w+(\?|$)/;
 
@@ -35,4 +46,17 @@ addEventListener('message', ({ data }) => {
   if (data?.type === 'SKIP_WAITING') {
     void skipWaiting();
   }
+});
+
+addEventListener('notificationclick', event => {
+  const click = event as NotificationClick;
+
+  click.notification.close();
+  click.waitUntil(
+    clients
+      .matchAll()
+      .then(
+        ([page]) => page?.focus() ?? clients.openWindow(click.notification.data)
+      )
+  );
 });

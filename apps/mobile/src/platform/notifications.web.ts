@@ -28,20 +28,25 @@ export const notifications: Notifications = {
     return currentPermission();
   },
 
-  async show({ userId, id, title, body }) {
+  async show({ userId, id, title, body, path }) {
     if (currentPermission() !== 'granted') {
       return;
     }
 
+    const tag = `${userId}/${id}`;
+
     try {
-      const tag = `${userId}/${id}`;
       shown.push({
         userId,
         notification: new Notification(title, { body, tag })
       });
-    } catch (error) {
-      // Chrome on Android shows notifications only from a service worker.
-      console.warn(error);
+    } catch {
+      // A phone's browser shows notifications only through a service worker.
+      const worker = await navigator.serviceWorker?.getRegistration();
+
+      await worker
+        ?.showNotification(title, { body, tag, data: path })
+        .catch(console.warn);
     }
   },
 
@@ -54,5 +59,12 @@ export const notifications: Notifications = {
       .filter(entry => entry.userId === userId)
       .forEach(entry => entry.notification.close());
     shown = shown.filter(entry => entry.userId !== userId);
+
+    const worker = await navigator.serviceWorker?.getRegistration();
+
+    // Safari lacks this method outside an installed app.
+    (await worker?.getNotifications?.())
+      ?.filter(({ tag }) => tag.startsWith(`${userId}/`))
+      .forEach(notification => notification.close());
   }
 };
