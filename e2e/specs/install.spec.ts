@@ -52,6 +52,12 @@ async function countOrangePixels(picture: Buffer): Promise<number> {
   ).length;
 }
 
+const waitForRelease = (page: Page, release: string) =>
+  page.waitForFunction(
+    name => Reflect.get(window, 'release') === name,
+    release
+  );
+
 /** Headless Chromium never hides a page by itself. */
 function setHidden(page: Page, isHidden: boolean): Promise<void> {
   return page.evaluate(value => {
@@ -209,11 +215,26 @@ test('a new release waits for a form in any tab and for the timer, and loses no 
   });
 
   await setHidden(page, true);
-  await page.waitForFunction(() => Reflect.get(window, 'release') === 'next');
+  await waitForRelease(page, 'next');
   expect(await listTotals(shooter)).toEqual([]);
   await context.unrouteAll();
   await press(page, 'New session');
   await expect(page.getByTestId('running-total')).toHaveText('21');
   await press(page, 'Save');
   await expect.poll(() => listTotals(shooter)).toEqual([19, 21]);
+  await press(page, 'Back');
+
+  for (const [release, takeOver] of [
+    ['on request', () => press(page, 'Update')],
+    ['at a start', () => page.reload({ waitUntil: 'commit' })]
+  ] as const) {
+    await test.step(`it takes over ${release}`, async () => {
+      await expect(page.getByTestId('level')).toBeVisible();
+      club.publish(release);
+      await setHidden(page, false);
+      await expect(page.getByText('A new version of the app')).toBeVisible();
+      await takeOver();
+      await waitForRelease(page, release);
+    });
+  }
 });
