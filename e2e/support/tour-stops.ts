@@ -28,7 +28,8 @@ const hasParams = (path: string) => path.includes(':');
 export const SIGNED_OUT_STOPS: Stop[] = [
   ['sign-in'],
   ['sign-up'],
-  ['reset-password']
+  ['reset-password'],
+  ['server']
 ];
 
 /** Every screen that a new account can open. */

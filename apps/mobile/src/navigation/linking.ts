@@ -77,11 +77,13 @@ export function linkingFor(area: Area): Linking {
     prefixes: [APP_LINK_PREFIX],
     config: CONFIGS[area],
     getStateFromPath(path, config) {
-      if (area !== 'main' && getStateFromPath(path, CONFIGS.main)) {
+      const state = getStateFromPath(path, config);
+
+      if (!state && getStateFromPath(path, CONFIGS.main)) {
         openWhenSignedIn(path);
       }
 
-      return getStateFromPath(path, config);
+      return state;
     }
   };
 }

@@ -3,7 +3,6 @@ import { declineOpenQuestion } from '@/components/ui/confirm.store';
 import { Screen } from '@/components/ui/screen';
 import { hideSnack } from '@/components/ui/snackbar.store';
 import { LoadingView } from '@/components/ui/states';
-import { NoServerScreen } from '@/features/auth/screens/no-server-screen';
 import { StoreUnavailableScreen } from '@/features/auth/screens/store-unavailable-screen';
 import { AppNavigation } from '@/navigation/app-navigation';
 import { LazyScreen } from '@/navigation/lazy-screen';
@@ -19,7 +18,6 @@ import {
 import { useLeftStoreTidying } from '@/providers/use-left-stores';
 import { departures, resumeAccount } from '@/store/account-lifecycle';
 import { useAccountStore } from '@/store/account.store';
-import { hasServerAddress } from '@/store/server';
 import { AccountContext } from '@/store/use-account';
 
 /** Nothing of a user's may be left on show for whoever signs in next. */
@@ -32,13 +30,13 @@ async function clearTracesOf(userId: string): Promise<void> {
 /** Shows the part of the app that the account's state allows. */
 export function AccountGate() {
   const state = useAccountStore();
-  const isOpening = hasServerAddress && state.status === 'opening';
+  const isOpening = state.status === 'opening';
 
   useLeftStoreTidying();
   useBackgroundDownload(state.status);
 
   useEffect(() => {
-    if (hasServerAddress && useAccountStore.getState().status === 'opening') {
+    if (useAccountStore.getState().status === 'opening') {
       void resumeAccount();
     }
 
@@ -52,10 +50,6 @@ export function AccountGate() {
       hideSplash();
     }
   }, [isOpening]);
-
-  if (!hasServerAddress) {
-    return <NoServerScreen />;
-  }
 
   switch (state.status) {
     case 'opening':

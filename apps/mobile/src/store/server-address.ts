@@ -1,23 +1,23 @@
+import { APP_LINK_PREFIX } from '@/lib/app-link';
+
 interface Build {
-  /** Set only in a browser, where the server is the one that served the page. */
-  pageOrigin?: string;
   configured?: string;
   isRelease: boolean;
 }
 
+type ParsedAddress = { address: string } | { problem: 'invalid' | 'insecure' };
+
 const DEVELOPMENT_SERVER = 'http://localhost:3000';
 
-/** Undefined for a release with no HTTPS address, which must send nothing. */
-export function serverAddress({
-  pageOrigin,
+/** ASCII only, so that the host to confirm cannot imitate another. */
+const PLAIN_HOST = /^(?:[a-z\d.-]{1,253}|\[[a-f\d:]+\])(?::\d+)?$/;
+
+/** Undefined for a release that was built with no HTTPS address. */
+export function getDefaultAddress({
   configured,
   isRelease
 }: Build): string | undefined {
   const address = configured?.trim().replace(/\/+$/, '') ?? '';
-
-  if (pageOrigin !== undefined) {
-    return pageOrigin;
-  }
 
   if (isRelease) {
     return /^https:\/\/./i.test(address) ? address : undefined;
@@ -25,3 +25,50 @@ export function serverAddress({
 
   return address || DEVELOPMENT_SERVER;
 }
+
+function parseUrl(text: string): URL | undefined {
+  try {
+    return new URL(text.includes('://') ? text : `https://${text}`);
+  } catch {
+    return undefined;
+  }
+}
+
+// The phone's URL class keeps a host's capitals.
+const getOrigin = (url: URL | undefined) => url?.origin.toLowerCase();
+
+/** Takes a bare host, the address of any page of the web app, or its link to the phone app. */
+export function parseServerAddress(typed: string, build: Build): ParsedAddress {
+  const text = typed.trim();
+  const url = parseUrl(
+    text.startsWith(APP_LINK_PREFIX)
+      ? (parseUrl(text)?.searchParams.get('address') ?? '')
+      : text
+  );
+  const origin = getOrigin(url);
+
+  if (
+    !url ||
+    !origin ||
+    !/^https?:$/.test(url.protocol) ||
+    url.username + url.password !== '' ||
+    !PLAIN_HOST.test(url.host.toLowerCase())
+  ) {
+    return { problem: 'invalid' };
+  }
+
+  if (build.isRelease && url.protocol !== 'https:') {
+    return { problem: 'insecure' };
+  }
+
+  const builtIn = getDefaultAddress(build) ?? '';
+
+  // Stores are named after the address's exact text, so the build's own spelling wins.
+  return {
+    address: getOrigin(parseUrl(builtIn)) === origin ? builtIn : origin
+  };
+}
+
+/** The address as the user reads and types it. */
+export const formatHost = (address: string) =>
+  address.replace(/^https:\/\//i, '');

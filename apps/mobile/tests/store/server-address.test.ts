@@ -1,4 +1,4 @@
-import { serverAddress } from '@/store/server-address';
+import { getDefaultAddress, parseServerAddress } from '@/store/server-address';
 
 test.each([
   undefined,
@@ -7,12 +7,12 @@ test.each([
   'range.example.com',
   'https://'
 ])('a release refuses the address %p', configured => {
-  expect(serverAddress({ configured, isRelease: true })).toBeUndefined();
+  expect(getDefaultAddress({ configured, isRelease: true })).toBeUndefined();
 });
 
 test('a release takes an HTTPS address, without its last slash', () => {
   expect(
-    serverAddress({
+    getDefaultAddress({
       configured: ' https://range.example.com/ ',
       isRelease: true
     })
@@ -21,16 +21,40 @@ test('a release takes an HTTPS address, without its last slash', () => {
 
 test('a development build may use plain HTTP', () => {
   expect(
-    serverAddress({ configured: 'http://localhost:4000', isRelease: false })
+    getDefaultAddress({ configured: 'http://localhost:4000', isRelease: false })
   ).toBe('http://localhost:4000');
 });
 
-test('a browser talks only to the server of its page', () => {
+test.each([
+  'club.example.com',
+  ' Club.Example.COM/ ',
+  'HTTPS://club.example.com:443',
+  'https://club.example.com/app/sessions?tab=all#top',
+  'shootingsport://app/server?address=https%3A%2F%2Fclub.example.com'
+])('%p is the same server however it is typed', typed => {
+  expect(parseServerAddress(typed, { isRelease: true })).toEqual({
+    address: 'https://club.example.com'
+  });
+});
+
+test.each([
+  ['', 'invalid'],
+  ['my club', 'invalid'],
+  ['shooter@example.com', 'invalid'],
+  ['https://club.example.com@other.example.com', 'invalid'],
+  ['https://\u0441lub.example.com', 'invalid'],
+  ['ftp://club.example.com', 'invalid'],
+  ['club.example.com:99999', 'invalid'],
+  ['shootingsport://app/server', 'invalid'],
+  ['http://club.example.com', 'insecure']
+])('%p is refused as %s', (typed, problem) => {
+  expect(parseServerAddress(typed, { isRelease: true })).toEqual({ problem });
+});
+
+test('typing the built-in server finds the data kept under its spelling', () => {
+  const configured = 'https://Range.example.com';
+
   expect(
-    serverAddress({
-      pageOrigin: 'http://localhost:3000',
-      configured: 'https://range.example.com',
-      isRelease: true
-    })
-  ).toBe('http://localhost:3000');
+    parseServerAddress('range.example.com', { configured, isRelease: true })
+  ).toEqual({ address: configured });
 });

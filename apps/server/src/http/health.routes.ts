@@ -1,6 +1,6 @@
 import { refusal } from '@shooting/sync/service/api-error';
+import { healthSchema, HEALTHY } from '@shooting/sync/protocol/health';
 import { sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Routes } from '../context';
 
 export const healthRoutes: Routes = async (app, { db }) => {
@@ -11,7 +11,7 @@ export const healthRoutes: Routes = async (app, { db }) => {
       schema: {
         tags: ['server'],
         summary: 'Whether the database answers',
-        response: { 200: z.object({ status: z.literal('ok') }) }
+        response: { 200: healthSchema }
       }
     },
     async () => {
@@ -19,7 +19,7 @@ export const healthRoutes: Routes = async (app, { db }) => {
         throw refusal('unavailable');
       });
 
-      return { status: 'ok' as const };
+      return HEALTHY;
     }
   );
 };

@@ -96,10 +96,39 @@ export const auth = {
     message: 'To keep your data safe, the app works in one tab at a time.',
     useHere: 'Use it here'
   },
-  noServer: {
-    title: 'This build has no secure server',
-    message:
-      'A release never sends your data over plain HTTP. Build it again with an https:// address in EXPO_PUBLIC_SERVER_URL.'
+  server: {
+    title: 'Your server',
+    intro: 'Your account lives on the server of your club, or on your own.',
+    address: 'Server address',
+    hint: 'Ask your club, or scan its QR code with this phone’s camera.',
+    submit: 'Continue',
+    change: 'Change server',
+    confirm: {
+      title: 'Use {{host}}?',
+      message:
+        'Your password, results and licence details will go to this server. Go on only if you know who runs it.',
+      action: 'Use this server'
+    },
+    problem: {
+      invalid:
+        'Enter an address like club.example.com, with no spaces or accents.',
+      insecure:
+        'The address must use https://. The app never sends your password unencrypted.',
+      noAnswer:
+        'No Shooting Sport Training server answers there. Check the address and your connection.'
+    }
+  },
+  connect: {
+    title: 'Connect a phone',
+    intro:
+      'Scan the code with the phone’s camera, or type the address in the phone app.',
+    code: 'QR code for {{host}}',
+    openApp: 'Open in the phone app',
+    stay: 'Continue in the browser',
+    insecure:
+      'Phones connect only over HTTPS, and this page does not use it. Open it at the server’s https:// address, or ask whoever runs the server for one.',
+    otherServer:
+      'That link is for {{otherHost}}, and you are signed in at {{host}}. To change, sign out and open the link again.'
   },
   failed: {
     title: 'Your data could not be opened',

@@ -103,10 +103,39 @@ export const auth: typeof english = {
       'Para proteger tus datos, la aplicación funciona en una sola pestaña.',
     useHere: 'Usarla aquí'
   },
-  noServer: {
-    title: 'Esta versión no tiene un servidor seguro',
-    message:
-      'Tus datos nunca se envían por HTTP sin cifrar. Vuelve a compilarla con una dirección https:// en EXPO_PUBLIC_SERVER_URL.'
+  server: {
+    title: 'Tu servidor',
+    intro: 'Tu cuenta está en el servidor de tu club o en el tuyo propio.',
+    address: 'Dirección del servidor',
+    hint: 'Pídela en tu club o escanea su código QR con la cámara de este teléfono.',
+    submit: 'Continuar',
+    change: 'Cambiar de servidor',
+    confirm: {
+      title: '¿Usar {{host}}?',
+      message:
+        'Tu contraseña, tus resultados y los datos de tus licencias irán a este servidor. Sigue solo si sabes quién lo gestiona.',
+      action: 'Usar este servidor'
+    },
+    problem: {
+      invalid:
+        'Escribe una dirección como club.example.com, sin espacios ni tildes.',
+      insecure:
+        'La dirección debe usar https://. La app nunca envía tu contraseña sin cifrar.',
+      noAnswer:
+        'Ahí no responde ningún servidor de Shooting Sport Training. Revisa la dirección y tu conexión.'
+    }
+  },
+  connect: {
+    title: 'Conectar un teléfono',
+    intro:
+      'Escanea el código con la cámara del teléfono o escribe la dirección en la app.',
+    code: 'Código QR de {{host}}',
+    openApp: 'Abrir en la app del teléfono',
+    stay: 'Seguir en el navegador',
+    insecure:
+      'Los teléfonos solo se conectan por HTTPS y esta página no lo usa. Ábrela en la dirección https:// del servidor o pide una a quien lo gestiona.',
+    otherServer:
+      'Ese enlace es de {{otherHost}} y tu sesión está abierta en {{host}}. Para cambiar, cierra la sesión y vuelve a abrir el enlace.'
   },
   failed: {
     title: 'No se han podido abrir tus datos',

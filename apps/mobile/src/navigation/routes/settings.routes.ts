@@ -17,6 +17,7 @@ export type SettingsParams = {
   ChangePassword: undefined;
   RecoveryCode: undefined;
   Devices: undefined;
+  ConnectPhone: { address?: string } | undefined;
   Export: undefined;
 };
 
@@ -61,6 +62,14 @@ export const settingsRoutes: RouteTable<SettingsParams> = {
         m => m.DevicesScreen
       ),
     title: t => t('settings:devices')
+  },
+  ConnectPhone: {
+    path: 'server',
+    screen: () =>
+      import('@/features/auth/screens/connect-phone-screen').then(
+        m => m.ConnectPhoneScreen
+      ),
+    title: t => t('auth:connect.title')
   },
   Export: {
     path: 'settings/export',

@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -47,6 +48,11 @@ export function SettingsScreen() {
             icon={Download}
             title={t('export.title')}
             onPress={() => navigation.navigate('Export')}
+          />
+          <ListRow
+            icon={QrCode}
+            title={t('connect.title', { ns: 'auth' })}
+            onPress={() => navigation.navigate('ConnectPhone')}
           />
           <ListRow
             icon={LogOut}
