@@ -1,5 +1,10 @@
 // Usage: npm test [-- STEP...]
 import { findChromium } from './chromium.mjs';
+import {
+  compilePhoneBundles,
+  exportPhoneBundles,
+  hasHermesCompiler
+} from './phone-bundles.mjs';
 import { buildWebIfStale } from './web-build.mjs';
 import { install, PNPM, run } from './workspace.mjs';
 
@@ -38,6 +43,21 @@ async function unit() {
   }
 }
 
+async function exportBundles() {
+  await exportPhoneBundles();
+
+  if (hasHermesCompiler) {
+    await compilePhoneBundles();
+  } else {
+    skip('compiling to Hermes bytecode, whose compiler does not run here');
+  }
+}
+
+async function phone() {
+  await exportPhoneBundles();
+  await run('playwright test --config phone', { cwd: 'e2e' });
+}
+
 const STEPS = {
   types: () => run(`${PNPM} -r --no-bail run typecheck`),
   lint: () => run('eslint --max-warnings 0 .'),
@@ -48,7 +68,8 @@ const STEPS = {
   browser,
   prebuild: () =>
     run('npm run --silent check:prebuild', { cwd: 'apps/mobile' }),
-  export: () => run('npm run --silent export:native', { cwd: 'apps/mobile' })
+  export: exportBundles,
+  phone
 };
 
 const chosen =

@@ -5,6 +5,7 @@ import {
   cpSync,
   existsSync,
   mkdirSync,
+  readdirSync,
   readFileSync,
   rmSync,
   symlinkSync
@@ -92,6 +93,19 @@ function checkIos() {
   );
 }
 
+/** A notification whose sound is missing falls back to the system's chime. */
+function checkSounds() {
+  const project = read('ios', `${IOS_NAME}.xcodeproj`, 'project.pbxproj');
+
+  for (const name of readdirSync(join(app, 'assets/tones'))) {
+    assert.ok(project.includes(`${name} in Resources`), `iOS lacks ${name}`);
+    assert.ok(
+      existsSync(join(scratch, 'android/app/src/main/res/raw', name)),
+      `Android lacks ${name}`
+    );
+  }
+}
+
 const clean = () => rmSync(scratch, { recursive: true, force: true });
 
 try {
@@ -99,6 +113,7 @@ try {
   prebuild();
   checkAndroid();
   checkIos();
+  checkSounds();
   console.log('Both projects ask only for the permissions in use.');
 } finally {
   clean();
