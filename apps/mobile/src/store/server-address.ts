@@ -9,7 +9,7 @@ type ParsedAddress = { address: string } | { problem: 'invalid' | 'insecure' };
 
 const DEVELOPMENT_SERVER = 'http://localhost:3000';
 
-/** ASCII only, so that the host to confirm cannot imitate another. */
+/** The phone's URL class keeps foreign letters, with which one host could imitate another. */
 const PLAIN_HOST = /^(?:[a-z\d.-]{1,253}|\[[a-f\d:]+\])(?::\d+)?$/;
 
 /** Undefined for a release that was built with no HTTPS address. */
@@ -34,9 +34,6 @@ function parseUrl(text: string): URL | undefined {
   }
 }
 
-// The phone's URL class keeps a host's capitals.
-const getOrigin = (url: URL | undefined) => url?.origin.toLowerCase();
-
 /** Takes a bare host, the address of any page of the web app, or its link to the phone app. */
 export function parseServerAddress(typed: string, build: Build): ParsedAddress {
   const text = typed.trim();
@@ -45,14 +42,12 @@ export function parseServerAddress(typed: string, build: Build): ParsedAddress {
       ? (parseUrl(text)?.searchParams.get('address') ?? '')
       : text
   );
-  const origin = getOrigin(url);
 
   if (
     !url ||
-    !origin ||
     !/^https?:$/.test(url.protocol) ||
     url.username + url.password !== '' ||
-    !PLAIN_HOST.test(url.host.toLowerCase())
+    !PLAIN_HOST.test(url.host)
   ) {
     return { problem: 'invalid' };
   }
@@ -65,7 +60,7 @@ export function parseServerAddress(typed: string, build: Build): ParsedAddress {
 
   // Stores are named after the address's exact text, so the build's own spelling wins.
   return {
-    address: getOrigin(parseUrl(builtIn)) === origin ? builtIn : origin
+    address: parseUrl(builtIn)?.origin === url.origin ? builtIn : url.origin
   };
 }
 
