@@ -20,7 +20,7 @@ const addLicence = (shooter: Shooter) =>
 
 async function startTimer(phone: Phone): Promise<void> {
   await phone.open('timer');
-  await phone.press(en.timer.preset['standard-10s'].title);
+  await phone.press(en.timer.preset.matchClock.title);
   await phone.press(en.timer.start);
   await phone.see(en.timer.phase.prepare);
 }
@@ -81,16 +81,16 @@ test('the timer is felt and spoken, and leaves the background a sound for each c
 
   await phone.moveTo('background');
 
-  const cues = (await waitForScheduled(phone)).slice(0, 3);
-  const sounds = ['start.wav', 'stop.wav', 'load.wav'];
+  const cues = await waitForScheduled(phone);
+  const sounds = ['stop.wav', 'start.wav', 'stop.wav'];
   const stored = [...phone.storeFiles.values()].flatMap(file => [
     ...file.values.values()
   ]);
   const startedAt = Number(/"startedAt":(\d+)/.exec(stored.join())?.[1]);
 
   expect(cues.map(cue => cue.content.sound)).toEqual(sounds);
-  // A minute to load and seven seconds of attention.
-  expect(cues[0]?.firesAt).toBeGreaterThanOrEqual(startedAt + 67_000);
+  // The sighters end after 15 minutes, and not a moment sooner.
+  expect(cues[0]?.firesAt).toBeGreaterThanOrEqual(startedAt + 900_000);
 
   await phone.moveTo('active');
   await phone.press(en.timer.pause);
