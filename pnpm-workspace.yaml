@@ -12,3 +12,7 @@ onlyBuiltDependencies:
 ignoredBuiltDependencies:
   - esbuild
   - unrs-resolver
+patchedDependencies:
+  # A photo is upright as the viewfinder showed it, not as the accelerometer guesses.
+  # apps/mobile/package.json builds the module from source, or the patch would do nothing.
+  expo-camera: patches/expo-camera.patch
