@@ -1,15 +1,23 @@
+import { groupBy, uniq, uniqBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+import { sumBy } from 'es-toolkit/math';
+import MiniSearch, { type SearchResult } from 'minisearch';
+import { RULES_DOCUMENTS } from './documents';
 import {
   RULES_LANGUAGES,
   type RulesDocument,
   type RulesEntry,
   type RulesLanguage
 } from './rules-document';
+import { findSynonyms, fold, getStemmer, WORD } from './terms';
 
 export interface RulesHit {
   document: RulesDocument;
   entry: RulesEntry;
-  /** The reader's language, unless only the other one matches. */
+  /** The reader's language, unless the other one matches more of the question. */
   language: RulesLanguage;
+  /** The terms that matched, to highlight. */
+  terms: string[];
 }
 
 export interface TextRun {
@@ -17,112 +25,150 @@ export interface TextRun {
   isMatch: boolean;
 }
 
-const MOST_TERMS = 12;
+const MAX_WORDS = 16;
+const TITLE_BOOST = 2;
+/** The entries are all short, so the shortest gets no advantage (`b`). */
+const SCORING = { k: 1.2, b: 0, d: 0.5 };
+const SYNONYM_WEIGHT = 0.8;
+/** Of the best hit's score. */
+const MIN_SCORE_SHARE = 0.2;
 
-/** Lower case without accents, and as long as before, so that places carry over to the original. */
-function fold(text: string): string {
-  return text
-    .replace(/[^ -~]/g, letter => letter.normalize('NFD').charAt(0))
-    .toLowerCase();
-}
+const ENTRIES = RULES_DOCUMENTS.flatMap(document =>
+  document.chapters.flatMap(chapter =>
+    chapter.entries.map(entry => ({ document, chapter, entry }))
+  )
+);
 
-const isWordCharacter = (character: string) => /[a-z0-9]/.test(character);
+const getIndex = memoize((language: RulesLanguage) => {
+  const index = new MiniSearch({
+    fields: ['title', 'text'],
+    tokenize: text => fold(text).match(WORD) ?? [],
+    processTerm: getStemmer(language),
+    // It is asked for one term at a time, already stemmed.
+    searchOptions: {
+      bm25: SCORING,
+      boost: { title: TITLE_BOOST },
+      tokenize: term => [term],
+      processTerm: term => term
+    }
+  });
+
+  index.addAll(
+    ENTRIES.map(({ chapter, entry }, id) => ({
+      id,
+      title: entry[language][0],
+      text: `${entry[language][1]} ${entry.reference} ${chapter.title[language]}`
+    }))
+  );
+
+  return index;
+});
 
 /** "1.000" and "1,000" are both looked up as the documents write them: 1000. */
-export function termsOf(query: string): string[] {
+function splitQuery(query: string): string[] {
   const words = fold(query.normalize('NFC'))
     .replace(/\b([1-9]\d?)[.,](\d{3})(?!\d)/g, '$1$2')
-    .match(/[a-z]+|\d+([.,]\d+)*/g);
+    // "Card A" ends a question; any other "a" is an article or a preposition.
+    .replace(/\ba (?=\w)/g, '')
+    .match(WORD);
 
-  return [...new Set(words)].slice(0, MOST_TERMS);
+  return uniq(words ?? []).slice(0, MAX_WORDS);
 }
 
-/** A term matches the start of a word; a number or a single letter, such as a licence's class, a whole word. */
-function placesOf(term: string, folded: string): number[] {
-  const isPrefix = /^[a-z]{2}/.test(term);
-  const places: number[] = [];
+/** Each entry's best match for a term. One that is nowhere may be half typed or misspelt. */
+function findTerm(term: string, language: RulesLanguage) {
+  const index = getIndex(language);
+  const known: SearchResult[] = [
+    ...index.search(term),
+    ...findSynonyms(term, language).flatMap(synonym =>
+      index.search(synonym, { boostTerm: () => SYNONYM_WEIGHT })
+    )
+  ];
+  const results =
+    known.length > 0
+      ? known
+      : index.search(term, {
+          prefix: /^[a-z]{2}|\./.test(term),
+          fuzzy: /^[a-z]{5}/.test(term) && 1
+        });
 
-  for (
-    let at = folded.indexOf(term);
-    at >= 0;
-    at = folded.indexOf(term, at + 1)
-  ) {
-    if (
-      !isWordCharacter(folded.charAt(at - 1)) &&
-      (isPrefix || !isWordCharacter(folded.charAt(at + term.length)))
-    ) {
-      places.push(at);
+  return {
+    isKnown: known.length > 0,
+    terms: results.flatMap(result => result.terms),
+    results: uniqBy(
+      results.sort((a, b) => b.score - a.score),
+      result => Number(result.id)
+    )
+  };
+}
+
+function searchIn(words: string[], language: RulesLanguage) {
+  const stems = words.map(word => getStemmer(language)(word));
+  const found = uniq(stems).flatMap(term =>
+    term ? [findTerm(term, language)] : []
+  );
+  const results = found.flatMap(term => term.results);
+  const terms = uniq(found.flatMap(term => term.terms));
+  const hits = Object.values(groupBy(results, result => Number(result.id)))
+    .map(matches => ({
+      ...ENTRIES[Number(matches[0]!.id)]!,
+      language,
+      terms,
+      score: sumBy(matches, match => match.score) * matches.length
+    }))
+    .sort((a, b) => b.score - a.score);
+
+  return {
+    hits: hits.filter(hit => hit.score >= hits[0]!.score * MIN_SCORE_SHARE),
+    /** A guessed word counts as half. */
+    unknownWords: sumBy(found, term =>
+      term.isKnown ? 0 : term.results.length > 0 ? 0.5 : 1
+    )
+  };
+}
+
+/** The entries that answer a question in either language, best first. */
+export function searchRules(
+  query: string,
+  preferred: RulesLanguage
+): RulesHit[] {
+  const words = splitQuery(query);
+  let best = searchIn(words, preferred);
+
+  for (const language of RULES_LANGUAGES) {
+    if (language !== preferred && best.unknownWords > 0) {
+      const other = searchIn(words, language);
+
+      best =
+        other.hits.length > 0 && other.unknownWords < best.unknownWords
+          ? other
+          : best;
     }
   }
 
-  return places;
+  return best.hits;
 }
 
-const foldedEntries = new WeakMap<object, { title: string; all: string }>();
-
-function foldedOf(entry: RulesEntry, language: RulesLanguage) {
-  const wording = entry[language];
-  const folded = foldedEntries.get(wording) ?? {
-    title: fold(wording[0]),
-    all: fold(`${wording.join(' ')} ${entry.reference}`)
-  };
-
-  foldedEntries.set(wording, folded);
-
-  return folded;
-}
-
-/** The entries that hold every term: those in the reader's language first, then by matches in the title. */
-export function searchRules(
-  documents: readonly RulesDocument[],
+/** Marks the words of a text that are indexed under one of the terms. */
+export function highlight(
+  text: string,
   terms: readonly string[],
-  preferred: RulesLanguage
-): RulesHit[] {
-  const languages = [...new Set([preferred, ...RULES_LANGUAGES])];
-  const foundIn = (folded: string) =>
-    terms.filter(term => placesOf(term, folded).length > 0).length;
-  const entries = documents.flatMap(document =>
-    document.chapters.flatMap(chapter =>
-      chapter.entries.map(entry => ({ document, entry }))
-    )
-  );
-
-  return (terms.length > 0 ? entries : [])
-    .flatMap(({ document, entry }, place) => {
-      const language = languages.find(
-        each => foundIn(foldedOf(entry, each).all) === terms.length
-      );
-
-      if (!language) {
-        return [];
-      }
-
-      const rank =
-        foundIn(foldedOf(entry, language).title) +
-        (language === preferred ? MOST_TERMS + 1 : 0);
-
-      return [{ hit: { document, entry, language }, rank, place }];
-    })
-    .sort((a, b) => b.rank - a.rank || a.place - b.place)
-    .map(({ hit }) => hit);
-}
-
-export function highlight(text: string, terms: readonly string[]): TextRun[] {
-  const folded = fold(text);
-  const matches = terms
-    .flatMap(term =>
-      placesOf(term, folded).map(from => ({ from, to: from + term.length }))
-    )
-    .sort((a, b) => a.from - b.from);
+  language: RulesLanguage
+): TextRun[] {
+  const stem = getStemmer(language);
   const runs: TextRun[] = [];
   let done = 0;
 
-  for (const { from, to } of matches) {
-    runs.push(
-      { text: text.slice(done, from), isMatch: false },
-      { text: text.slice(Math.max(done, from), to), isMatch: true }
-    );
-    done = Math.max(done, to);
+  for (const { 0: word, index } of terms.length > 0
+    ? fold(text).matchAll(WORD)
+    : []) {
+    if (terms.includes(stem(word) ?? '')) {
+      runs.push(
+        { text: text.slice(done, index), isMatch: false },
+        { text: text.slice(index, index + word.length), isMatch: true }
+      );
+      done = index + word.length;
+    }
   }
 
   return [...runs, { text: text.slice(done), isMatch: false }].filter(

@@ -45,11 +45,11 @@ export const ISSF_RESULTS_CHAPTERS: readonly RulesChapter[] = [
         reference: '6.16.5.2',
         en: [
           "Challenging a shot's value",
-          'Speak up before you fire again (at 25 m, before the next series), or within 3 minutes if it was your last shot. If the electronic value stands you lose 2 points, unless it was a zero or no shot was recorded. At 50 m, values from 9.5 up cannot be challenged.'
+          'Speak up before you fire again (at 25 m, before the next series), or within 3 minutes if it was your last shot. If the electronic value stands you lose 2 points and pay the protest fee, unless it was a zero or no shot was recorded. No value can be challenged in a final, nor one from 9.5 up at 50 m.'
         ],
         es: [
           'Reclamar el valor de un disparo',
-          'Dilo antes de volver a disparar (en 25 m, antes de la serie siguiente), o en 3 minutos si era el último. Si se confirma el valor electrónico pierdes 2 puntos, salvo que fuera un cero o no se registrara el disparo. En 50 m no se pueden reclamar valores de 9,5 o más.'
+          'Dilo antes de volver a disparar (en 25 m, antes de la serie siguiente), o en 3 minutos si era el último. Si se confirma el valor electrónico pierdes 2 puntos y pagas la tasa de reclamación, salvo que fuera un cero o no se registrara el disparo. No se puede reclamar ningún valor en una final, ni los de 9,5 o más en 50 m.'
         ]
       },
       {

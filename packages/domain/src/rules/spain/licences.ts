@@ -108,11 +108,11 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
         reference: 'RA 97.1, 103, 104, 134',
         en: [
           'Renewal and endorsement',
-          'To renew, you apply anew and bring your guns to be inspected. Applying before the expiry date can get you a temporary permit for 3 months. Holders over 67 need an endorsement, with a fresh fitness report, when the licence is 3 years old; other dates may be set for health reasons.'
+          'To renew, you apply anew and bring your guns to be inspected. Applying before the expiry date can get you a temporary permit for 3 months. A licence issued to someone over 67 needs an endorsement, with a fresh fitness report, 3 years after issue; other dates may be set for health reasons.'
         ],
         es: [
           'Renovación y visado',
-          'Para renovar se presenta una nueva solicitud y se llevan las armas a revista. Si la pides antes de que caduque, pueden darte una autorización temporal de 3 meses. Los mayores de 67 años deben visarla, con un nuevo informe de aptitud, a los 3 años de su expedición; por motivos de salud pueden fijarse otros plazos.'
+          'Para renovar se presenta una nueva solicitud y se llevan las armas a revista. Si la pides antes de que caduque, pueden darte una autorización temporal de 3 meses. La licencia expedida a un mayor de 67 años debe visarse, con un nuevo informe de aptitud, a los 3 años de su expedición; por motivos de salud pueden fijarse otros plazos.'
         ]
       },
       {
@@ -152,11 +152,11 @@ export const SPAIN_LICENCE_CHAPTERS: readonly RulesChapter[] = [
         reference: 'RA 109',
         en: [
           'Minors',
-          'A special permit lets young people shoot until they turn 18, supervised by an adult with licence D, E or F. The lowest age is 14 for categories 3.2 and 3.3, and 16 for .22 and big-game rifles.'
+          'A special permit lets young people shoot until they turn 18, supervised by an adult with licence D, E or F, and only for hunting or in events with a junior category. The lowest age is 14 for categories 3.2 and 3.3, and 16 for .22 and big-game rifles.'
         ],
         es: [
           'Menores',
-          'Una autorización especial les permite tirar hasta cumplir los 18, bajo la supervisión de un adulto con licencia D, E o F. La edad mínima es de 14 años para las categorías 3.ª 2 y 3.ª 3, y de 16 para carabinas del .22 y rifles de caza mayor.'
+          'Una autorización especial les permite tirar hasta cumplir los 18, bajo la supervisión de un adulto con licencia D, E o F, y solo para cazar o en pruebas con categoría júnior. La edad mínima es de 14 años para las categorías 3.ª 2 y 3.ª 3, y de 16 para carabinas del .22 y rifles de caza mayor.'
         ]
       }
     ]

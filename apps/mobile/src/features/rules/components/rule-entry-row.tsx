@@ -28,14 +28,15 @@ export function RuleEntryRow({ entry, language, source, terms = [] }: Props) {
     fontFamily: FONT_FAMILY.semibold
   };
   const marked = (words: string) =>
-    highlight(words.replace(BEFORE_UNIT, '$1\u00A0'), terms).map((run, at) =>
-      run.isMatch ? (
-        <Span key={at} testID="rules-match" style={mark}>
-          {run.text}
-        </Span>
-      ) : (
-        run.text
-      )
+    highlight(words.replace(BEFORE_UNIT, '$1\u00A0'), terms, language).map(
+      (run, at) =>
+        run.isMatch ? (
+          <Span key={at} testID="rules-match" style={mark}>
+            {run.text}
+          </Span>
+        ) : (
+          run.text
+        )
     );
 
   return (

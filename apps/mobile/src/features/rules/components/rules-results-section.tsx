@@ -1,5 +1,4 @@
-import { RULES_DOCUMENTS } from '@shooting/domain/rules/documents';
-import { searchRules, termsOf } from '@shooting/domain/rules/search';
+import { searchRules } from '@shooting/domain/rules/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { VirtualList } from '@/components/styled/virtual-list';
@@ -11,8 +10,7 @@ import { useRulesLanguage } from '@/features/rules/hooks/use-rules-language';
 export function RulesResultsSection({ query }: { query: string }) {
   const { t } = useTranslation('rules');
   const language = useRulesLanguage();
-  const terms = termsOf(query);
-  const hits = searchRules(RULES_DOCUMENTS, terms, language);
+  const hits = searchRules(query, language);
 
   return hits.length === 0 ? (
     <EmptyView
@@ -23,7 +21,7 @@ export function RulesResultsSection({ query }: { query: string }) {
   ) : (
     <VirtualList
       // A new search starts at its best match.
-      key={terms.join(' ')}
+      key={query}
       data={hits}
       // The rows hold no control, so a keyboard could not scroll them.
       tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
@@ -39,7 +37,7 @@ export function RulesResultsSection({ query }: { query: string }) {
           entry={item.entry}
           language={item.language}
           source={item.document.title[language]}
-          terms={terms}
+          terms={item.terms}
         />
       )}
     />
