@@ -1,7 +1,7 @@
 import { dayNumber } from '@shooting/domain/dates/plain-date';
 import { FACES } from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
-import { drawCard } from '@shooting/scan/generated/draw-card';
+import { drawCard } from '@shooting/testing/target-photo/draw-card';
 import sharp from 'sharp';
 import {
   shotRows,

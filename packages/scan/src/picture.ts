@@ -14,7 +14,7 @@ export interface Point {
 const WORKING_SIDE_PX = 2000;
 
 /** The size to decode a photo at. Small photos keep theirs. */
-export function workingSize(width: number, height: number) {
+export function getWorkingSize(width: number, height: number) {
   const scale = Math.min(1, WORKING_SIDE_PX / Math.max(width, height));
 
   return {

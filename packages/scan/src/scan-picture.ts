@@ -1,7 +1,7 @@
 import type { Face } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import { finish, type Steps } from '@shooting/domain/steps';
-import { faceLayout } from './geometry/face-layout';
+import { getFaceLayout } from './geometry/face-layout';
 import { locateTarget, type FramingFault } from './geometry/locate-target';
 import type { TargetMap } from './geometry/target-map';
 import { findHoles } from './holes/find-holes';
@@ -18,7 +18,11 @@ export interface ScannedTarget {
   straightened: { picture: Picture; radiusMm: number };
   /** On the scale of the face, so larger than the calibre on a reduced card. */
   holeDiameterMm: number;
+  /** What the card's round holes measure on that scale, if it has any. */
+  roundHoleMm: number | null;
   hits: ScanHit[];
+  /** Hits were guessed or dropped to match the number of shots. */
+  isUnsure: boolean;
 }
 
 export type ScanRefusal = FramingFault | 'no-hits';
@@ -34,13 +38,14 @@ function hundredths(millimetres: number): number {
 export function* scanInSteps(
   picture: Picture,
   face: Face,
-  gaugeMm: number
+  gaugeMm: number,
+  shotCount?: number
 ): Steps<ScanResult> {
   if (picture.data.length !== picture.width * picture.height * 4) {
     throw new RangeError('A picture must hold four bytes for each pixel.');
   }
 
-  const layout = faceLayout(face);
+  const layout = getFaceLayout(face);
   const map = yield* locateTarget(picture, layout, gaugeMm);
 
   if (typeof map === 'string') {
@@ -51,7 +56,8 @@ export function* scanInSteps(
     picture,
     map,
     layout,
-    gaugeMm
+    gaugeMm,
+    shotCount
   );
   const hits = holes
     .map(hole => ({
@@ -70,7 +76,8 @@ export function* scanInSteps(
 export function scanPicture(
   picture: Picture,
   face: Face,
-  gaugeMm: number
+  gaugeMm: number,
+  shotCount?: number
 ): ScanResult {
-  return finish(scanInSteps(picture, face, gaugeMm));
+  return finish(scanInSteps(picture, face, gaugeMm, shotCount));
 }

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
-import { shotsOfCards, type Card } from '../src/cards';
+import { BUILT_IN_CATALOGUE } from '@shooting/domain/disciplines/catalogue';
+import {
+  getUsualShotCount,
+  scoreCards,
+  turnCard,
+  type Card
+} from '../src/cards';
 
 function card(count: number, stage = 0, xMm = 0): Card {
   return {
@@ -19,7 +25,7 @@ function card(count: number, stage = 0, xMm = 0): Card {
 function seriesLengths(code: DisciplineCode, cards: Card[]): number[] {
   const lengths: number[] = [];
 
-  for (const { seriesNo, index } of shotsOfCards(BUILT_IN[code], cards)) {
+  for (const { seriesNo, index } of scoreCards(BUILT_IN[code], cards)) {
     assert.equal(index, (lengths[seriesNo - 1] ?? 0) + 1);
     lengths[seriesNo - 1] = index;
   }
@@ -42,7 +48,7 @@ test('a card is never split between series', () => {
 });
 
 test('each card is scored on the face of its stage, in a series of that stage', () => {
-  const shots = shotsOfCards(BUILT_IN['25m-pistol'], [
+  const shots = scoreCards(BUILT_IN['25m-pistol'], [
     card(1, 0, 45),
     card(1, 1, 45)
   ]);
@@ -58,7 +64,23 @@ test('each card is scored on the face of its stage, in a series of that stage', 
 
 test('F-Class has no face to score on', () => {
   assert.throws(
-    () => shotsOfCards(BUILT_IN['f-class-50m'], [card(1)]),
+    () => scoreCards(BUILT_IN['f-class-50m'], [card(1)]),
     /no known face/
   );
+});
+
+test('a card usually holds a series, and a small bull one shot', () => {
+  assert.deepEqual(
+    ['10m-air-pistol', '25m-pistol', '10m-air-rifle', 'bench-rest-50m'].map(
+      code => getUsualShotCount(BUILT_IN_CATALOGUE.find(code)!, 0)
+    ),
+    [10, 5, 1, 1]
+  );
+});
+
+test('a turn takes a hit on the right to the bottom, and four bring it back', () => {
+  const turned = turnCard(card(1, 0, 7));
+
+  assert.deepEqual(turned.hits, [{ xMm: 0, yMm: -7, doubtful: false }]);
+  assert.deepEqual(turnCard(turnCard(turnCard(turned))), card(1, 0, 7));
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
-import { scatteredHoles } from '../src/generated/scattered-holes';
+import { scatteredHoles } from '@shooting/testing/target-photo/scattered-holes';
 import { median } from '../src/maths/order';
 import { drawAndScan, pairedGaps } from './scan-support';
 

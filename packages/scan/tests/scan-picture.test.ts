@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FACES } from '@shooting/domain/disciplines/faces';
+import {
+  FACES,
+  getFace,
+  toMeasuredCode
+} from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { pixelToPosition, positionToPixel } from '../src/geometry/target-map';
-import { workingSize } from '../src/picture';
+import { getWorkingSize } from '../src/picture';
 import { scanInSteps, scanPicture } from '../src/scan-picture';
 import { drawAndScan, pairedGaps } from './scan-support';
 
@@ -190,6 +194,56 @@ test('progress only grows, and stays below one', () => {
 });
 
 test('large photos are decoded smaller, and small ones as they are', () => {
-  assert.deepEqual(workingSize(3000, 4000), { width: 1500, height: 2000 });
-  assert.deepEqual(workingSize(640, 480), { width: 640, height: 480 });
+  assert.deepEqual(getWorkingSize(3000, 4000), { width: 1500, height: 2000 });
+  assert.deepEqual(getWorkingSize(640, 480), { width: 640, height: 480 });
+});
+
+test('glare on the black is no hit, on a shot card or an unshot one', () => {
+  for (const holes of [QUADRANTS, []]) {
+    const { picture } = pistolCard({ holes, backing: 'light' });
+
+    for (const widthPx of [14, 25, 70]) {
+      const data = picture.data.map((value, index) => {
+        const x = ((index >> 2) % picture.width) - 450;
+        const y = (index >> 2) / picture.width - 500;
+
+        return (
+          value +
+          (255 - value) * 0.55 * Math.exp(-(x * x + y * y) / (2 * widthPx ** 2))
+        );
+      });
+      const scan = scanPicture({ ...picture, data }, PISTOL, 4.5);
+
+      assert.ok(scan.target);
+      assertFinds({ ...scan, picture }, holes, 0.6);
+    }
+  }
+});
+
+test('rings and numerals that the frame cuts are no hits', () => {
+  assertFinds(
+    pistolCard({ fill: 1.3, shadow: 0.5, shift: -0.04 }),
+    QUADRANTS,
+    0.5
+  );
+});
+
+test('a measured face of five rings and no black is read', () => {
+  const code = toMeasuredCode(
+    { ringDiametersMm: [25, 50, 75, 100, 125], innerDiameterMm: 12 },
+    5
+  );
+  const holes = [at(5, 7), at(-21, 18), at(30, -33)];
+
+  assertFinds(
+    drawAndScan(code, { holes, holeDiameterMm: 5.6, tiltDegrees: 10 }),
+    holes,
+    0.5
+  );
+});
+
+test('a measured face of one ring is too little to locate a card by', () => {
+  const face = getFace(toMeasuredCode({ ringDiametersMm: [60] }, 5));
+
+  assert.equal(scanPicture(tilted.picture, face, 5.6).refusal, 'no-target');
 });

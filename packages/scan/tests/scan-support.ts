@@ -1,22 +1,26 @@
-import { FACES, type FaceCode } from '@shooting/domain/disciplines/faces';
+import { getFace, type FaceCode } from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import type { Position } from '@shooting/domain/scoring/score-position';
-import { drawCard, type CardScene } from '../src/generated/draw-card';
-import { pairNearest } from '../src/generated/pair-nearest';
+import {
+  drawCard,
+  type CardScene
+} from '@shooting/testing/target-photo/draw-card';
+import { pairNearest } from '@shooting/testing/target-photo/pair-nearest';
 import { scanPicture } from '../src/scan-picture';
 
 export function drawAndScan(
   code: FaceCode,
   scene: Omit<CardScene, 'face'>,
-  gaugeMm = scene.holeDiameterMm
+  gaugeMm = scene.holeDiameterMm,
+  shotCount?: number
 ) {
-  const face = FACES[code];
+  const face = getFace(code);
   const picture = drawCard(
     { face, width: 800, height: 900, ...scene },
     seededRandom(7).next
   );
 
-  return { picture, ...scanPicture(picture, face, gaugeMm) };
+  return { picture, ...scanPicture(picture, face, gaugeMm, shotCount) };
 }
 
 /** How far each hole that was found lies from its hit. */

@@ -8,7 +8,7 @@ import {
 import { LIMITS } from '@shooting/domain/limits';
 import { scorePosition } from '@shooting/domain/scoring/score-position';
 import { positionToPixel } from '@shooting/scan/geometry/target-map';
-import { workingSize } from '@shooting/scan/picture';
+import { getWorkingSize } from '@shooting/scan/picture';
 import { scanPicture, type ScanRefusal } from '@shooting/scan/scan-picture';
 import sharp from 'sharp';
 import type { InspectOptions } from './inspector';
@@ -20,7 +20,7 @@ const REASONS: Record<ScanRefusal, string> = {
   'no-hits': 'No hits found, retake'
 };
 
-function faceCodeOf(option = ''): FaceCode {
+function parseFaceCode(option = ''): FaceCode {
   const code = FACE_CODES.find(known => known === option.trim().toLowerCase());
 
   if (!code) {
@@ -31,7 +31,7 @@ function faceCodeOf(option = ''): FaceCode {
 }
 
 /** The smallest gauge among the disciplines that are shot on a face. */
-function gaugeFor(code: FaceCode): number {
+function findGauge(code: FaceCode): number {
   return Math.min(
     ...Object.values(BUILT_IN)
       .filter(({ stages }) => stages.some(stage => stage.face === code))
@@ -63,7 +63,7 @@ async function decode(path: string) {
     );
   }
 
-  const size = workingSize(full.width, full.height);
+  const size = getWorkingSize(full.width, full.height);
   const data = await photo
     .resize({ ...size, fit: 'fill' })
     .flatten({ background: 'white' })
@@ -77,8 +77,8 @@ async function decode(path: string) {
 }
 
 export async function inspectPhoto(path: string, options: InspectOptions) {
-  const code = faceCodeOf(options.face);
-  const gaugeMm = gaugeFor(code);
+  const code = parseFaceCode(options.face);
+  const gaugeMm = findGauge(code);
   const { picture, scale } = await decode(path);
   const { refusal, target } = scanPicture(picture, getFace(code), gaugeMm);
 

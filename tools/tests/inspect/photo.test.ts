@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { FACES } from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
-import { drawCard } from '@shooting/scan/generated/draw-card';
+import { drawCard } from '@shooting/testing/target-photo/draw-card';
 import sharp, { type Sharp } from 'sharp';
 import { inspectPhoto } from '../../src/inspect/photo';
 

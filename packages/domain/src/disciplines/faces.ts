@@ -25,6 +25,10 @@ export interface Face {
   innerTen: { diameterMm: number; rule: 'touch' | 'cover' };
   /** Bench rest bulls have no black. */
   blackDiameterMm: number | null;
+  /** How many of the outer rings are filled with ink, on a face with no black. */
+  filledOuterRings?: number;
+  /** White bars that run inward from the rim, square to the numerals. */
+  aimingBarMm?: { length: number; width: number };
   numberedRings: readonly number[];
   numberLayout: 'cross' | 'vertical';
   /** What a shot inside the bull's box but outside the rings scores. */
@@ -73,6 +77,7 @@ export const FACES: Record<PrintedFaceCode, Face> = {
   },
   '25m-rapid': {
     code: '25m-rapid',
+    aimingBarMm: { length: 125, width: 5 },
     ringDiametersMm: [100, 180, 260, 340, 420, 500],
     lowestRing: 5,
     innerTen: { diameterMm: 50, rule: 'touch' },
@@ -102,6 +107,7 @@ export const FACES: Record<PrintedFaceCode, Face> = {
   },
   'bench-rest-50m': {
     code: 'bench-rest-50m',
+    filledOuterRings: 2,
     ringDiametersMm: [6.35, 12.7, 19.05, 25.4, 31.75, 38.1],
     lowestRing: 5,
     innerTen: { diameterMm: 0.792, rule: 'touch' },

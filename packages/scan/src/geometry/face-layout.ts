@@ -1,4 +1,4 @@
-import type { Face } from '@shooting/domain/disciplines/faces';
+import { getTopRing, type Face } from '@shooting/domain/disciplines/faces';
 
 /** A face in the terms that the scanner measures. All lengths are millimetres. */
 export interface FaceLayout {
@@ -14,31 +14,31 @@ export interface FaceLayout {
   innerTenRadius: number;
   numeralRadii: number[];
   spokeCount: 2 | 4;
-  /** White bars that run inward from the rim, square to the numerals. */
   aimingBar: { length: number; width: number } | null;
 }
 
-export function faceLayout(face: Face): FaceLayout {
+export function getFaceLayout(face: Face): FaceLayout {
   const ringRadii = face.ringDiametersMm.map(diameter => diameter / 2);
   const outerRadius = ringRadii[ringRadii.length - 1]!;
-  const ringWidth = outerRadius - ringRadii[ringRadii.length - 2]!;
-  // The 50 m bench rest bull has its two outer rings filled in blue.
-  const isBanded = face.code === 'bench-rest-50m';
-  const blackRadius = isBanded ? outerRadius : (face.blackDiameterMm ?? 0) / 2;
+  const ringWidth = outerRadius - (ringRadii.at(-2) ?? 0);
+  const { filledOuterRings } = face;
+  const blackRadius = filledOuterRings
+    ? outerRadius
+    : (face.blackDiameterMm ?? 0) / 2;
 
   return {
     ringRadii,
     ringWidth,
     outerRadius,
-    inkInnerRadius: isBanded ? ringRadii[ringRadii.length - 3]! : 0,
+    inkInnerRadius: filledOuterRings ? ringRadii.at(-1 - filledOuterRings)! : 0,
     blackRadius,
     rimRadius: blackRadius || outerRadius,
     innerTenRadius: face.innerTen.diameterMm / 2,
     numeralRadii: face.numberedRings.map(
-      ring => ringRadii[10 - ring]! - ringWidth / 2
+      ring => ringRadii[getTopRing(face) - ring]! - ringWidth / 2
     ),
     spokeCount: face.numberLayout === 'cross' ? 4 : 2,
-    aimingBar: face.code === '25m-rapid' ? { length: 125, width: 5 } : null
+    aimingBar: face.aimingBarMm ?? null
   };
 }
 

@@ -9,11 +9,11 @@ import { positionToPixel, type TargetMap } from './target-map';
 export type FramingFault = 'no-target' | 'too-far' | 'cut-off';
 
 /** Shares of the face's ring lines seen in their places. */
-const LEAST_SUPPORT = 0.6;
+const MIN_SUPPORT = 0.6;
 const CONVINCING_SUPPORT = 0.85;
 /** The rings' diameter as a share of the picture's short side. */
-const LEAST_FILL = 0.35;
-const SMALLEST_HOLE_PX = 4;
+const MIN_FILL = 0.35;
+const MIN_HOLE_PX = 4;
 const PROBES = 24;
 
 function circleOn(map: TargetMap, radius: number): Point[] {
@@ -56,10 +56,7 @@ function framingFault(
   );
   const holePx = (diameterPx * gaugeMm) / (2 * layout.outerRadius);
 
-  if (
-    diameterPx < LEAST_FILL * Math.min(width, height) ||
-    holePx < SMALLEST_HOLE_PX
-  ) {
+  if (diameterPx < MIN_FILL * Math.min(width, height) || holePx < MIN_HOLE_PX) {
     return 'too-far';
   }
 
@@ -85,7 +82,7 @@ export function* locateTarget(
     yield 0.1 + index * 0.04;
     const tracking = rim && trackRings(picture, layout, rim);
 
-    if (tracking && tracking.support > (best?.support ?? LEAST_SUPPORT)) {
+    if (tracking && tracking.support > (best?.support ?? MIN_SUPPORT)) {
       best = tracking;
     }
 

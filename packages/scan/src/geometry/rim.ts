@@ -17,7 +17,7 @@ import type { Seed } from './seeds';
 const RAYS = 48;
 const ON_RIM = 0.035;
 /** An ellipse flatter than this is a view too oblique to score. */
-const LONGEST_AXIS = 1.45;
+const MAX_AXIS = 1.45;
 /** Perspective crowds the rings on the far side and spreads them on the near one. */
 const CROWDINGS = [-0.16, -0.08, 0, 0.08, 0.16];
 
@@ -79,7 +79,7 @@ function isPlausible(view: Perspective | null): view is Perspective {
 
   const [xx, xy, yy] = view.terms;
 
-  return (xx + yy) / 2 + Math.hypot((xx - yy) / 2, xy) < LONGEST_AXIS;
+  return (xx + yy) / 2 + Math.hypot((xx - yy) / 2, xy) < MAX_AXIS;
 }
 
 /** The ellipse that most rim points agree on; holes and shadows mislead the others. */

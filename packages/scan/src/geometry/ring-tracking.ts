@@ -24,7 +24,7 @@ import { RAY_COUNT, type TargetMap } from './target-map';
 /** In ring widths: how far from its predicted place a line is sought, and how far it may stray from its neighbours. */
 const SEARCH = 0.42;
 const STRAY = 0.06;
-const FAINTEST_LINE = 0.012;
+const MIN_LINE = 0.012;
 const FLAT = new Array<number>(RAY_COUNT).fill(0);
 
 interface Circle {
@@ -46,7 +46,7 @@ export interface Tracking {
   support: number;
 }
 
-function kindOf(layout: FaceLayout, radius: number): Circle['kind'] {
+function getKind(layout: FaceLayout, radius: number): Circle['kind'] {
   if (isInkEdge(layout, radius)) {
     return radius === layout.blackRadius ? 'out-of-ink' : 'into-ink';
   }
@@ -72,7 +72,7 @@ function circlesToTrack(layout: FaceLayout): Circle[] {
 
   return [rimRadius, ...lines].map(radius => ({
     radius: radius / rimRadius,
-    kind: kindOf(layout, radius)
+    kind: getKind(layout, radius)
   }));
 }
 
@@ -93,7 +93,7 @@ function findOnRay(picture: Picture, circle: Circle, from: Point, to: Point) {
   return {
     inPicture: !Number.isNaN(profile[samples >> 1]),
     point:
-      strength > FAINTEST_LINE
+      strength > MIN_LINE
         ? {
             ...pointBetween(from, to, at / (samples - 1)),
             radius: circle.radius
@@ -102,7 +102,7 @@ function findOnRay(picture: Picture, circle: Circle, from: Point, to: Point) {
   };
 }
 
-function offsetsOf(view: Perspective, points: TrackedCircle['points']) {
+function getOffsets(view: Perspective, points: TrackedCircle['points']) {
   return points.map(point =>
     point ? planeRadius(view, point) - point.radius : NaN
   );
@@ -125,7 +125,7 @@ function trackCircle(
     return findOnRay(picture, circle, at(radius - reach), at(radius + reach));
   });
   const points = found.map(({ point }) => point);
-  const surprises = offsetsOf(view, points).map(
+  const surprises = getOffsets(view, points).map(
     (offset, ray) => offset - expected[ray]!
   );
 
@@ -145,12 +145,12 @@ function trackCircle(
 }
 
 /** How far each circle lies from where a flat card would have it. Gaps follow the circle beside it. */
-function bendsOf(view: Perspective, tracked: TrackedCircle[]) {
+function measureBends(view: Perspective, tracked: TrackedCircle[]) {
   const bends: TargetMap['bends'] = [];
 
   for (const { radius, points } of tracked) {
     const base = nearestBend(bends, radius);
-    const change = offsetsOf(view, points).map(
+    const change = getOffsets(view, points).map(
       (offset, ray) => offset - base[ray]!
     );
     const offsets = base.map((offset, ray) => {
@@ -210,11 +210,13 @@ export function trackRings(
     const beside = tracked
       .filter(other => (other.radius - 1) * (circle.radius - 1) >= 0)
       .slice(-2);
-    const expected = continuedBend(bendsOf(view, beside));
+    const expected = continuedBend(measureBends(view, beside));
     const next = trackCircle(picture, view, circle, expected, ringWidth);
     const share = seen(next).length / Math.max(1, next.raysInPicture);
     const drift = median(
-      offsetsOf(view, next.points).map((offset, ray) => offset - expected[ray]!)
+      getOffsets(view, next.points).map(
+        (offset, ray) => offset - expected[ray]!
+      )
     );
     visible += next.raysInPicture;
 
@@ -229,7 +231,7 @@ export function trackRings(
 
   view = refinePerspective(view, tracked.flatMap(seen), ringWidth * 0.1);
 
-  const bends = bendsOf(view, tracked).sort((a, b) => a.radius - b.radius);
+  const bends = measureBends(view, tracked).sort((a, b) => a.radius - b.radius);
   // Paper is flat across its smallest rings. A large bend there means that rings were confused.
   const centreBend = Math.min(
     ...bends

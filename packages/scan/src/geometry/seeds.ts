@@ -10,8 +10,8 @@ export interface Seed extends Point {
 
 const SEED_COUNT = 4;
 /** The rings' diameter as a share of the picture's short side. */
-const SMALLEST_TARGET = 0.16;
-const LARGEST_TARGET = 1.7;
+const MIN_TARGET = 0.16;
+const MAX_TARGET = 1.7;
 const COMPASS = Array.from({ length: 8 }, (_, i) => ({
   x: Math.cos((i * Math.PI) / 4),
   y: Math.sin((i * Math.PI) / 4)
@@ -63,8 +63,8 @@ function darkDiscSeeds(picture: Picture, layout: FaceLayout): Seed[] {
   const area = summedArea(values, width, height);
   const halfSide = Math.min(width, height) / 2;
   const rimShare = layout.rimRadius / layout.outerRadius;
-  const largest = halfSide * Math.min(1.1, LARGEST_TARGET * rimShare);
-  const smallest = Math.max(4, halfSide * SMALLEST_TARGET * rimShare);
+  const largest = halfSide * Math.min(1.1, MAX_TARGET * rimShare);
+  const smallest = Math.max(4, halfSide * MIN_TARGET * rimShare);
   const seeds: Seed[] = [];
 
   for (let radius = smallest; radius < largest; radius *= 1.22) {

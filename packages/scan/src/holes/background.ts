@@ -92,11 +92,22 @@ function fillTornInk(ink: Background, paper: Background): void {
   const colour = planes.map(plane => usual(plane, 0.5));
   const halfway = (usual(ink.luma, 0.5) + usual(paper.luma, 0.95)) / 2;
 
-  ink.luma.forEach((value, index) => {
-    if (value > halfway) {
+  const pale: number[] = [];
+
+  ink.luma.forEach((value, index) => value > halfway && pale.push(index));
+
+  const beside = pale
+    .flatMap(index =>
+      [-2, 2, -2 * ink.side, 2 * ink.side].map(step => ink.luma[index + step]!)
+    )
+    .filter(value => value <= halfway);
+
+  // A tear has plain ink beside it. A sheen fades out, and is background.
+  if (quantile(beside, 0.5) < colour[0]! + (halfway - colour[0]!) * 0.25) {
+    for (const index of pale) {
       planes.forEach((plane, i) => (plane[index] = colour[i]!));
     }
-  });
+  }
 }
 
 /** The mean colour of each cell, for the paper and for the ink. */
@@ -115,7 +126,7 @@ export function estimateBackground(means: Background): Background {
   const window = new Int32Array((2 * WINDOW_REACH + 1) ** 2);
   const values = new Float32Array(window.length);
 
-  function medianOf(plane: Float32Array, count: number): number {
+  function findMedian(plane: Float32Array, count: number): number {
     for (let i = 0; i < count; i++) {
       values[i] = plane[window[i]!]!;
     }
@@ -149,10 +160,10 @@ export function estimateBackground(means: Background): Background {
       }
     }
 
-    background.luma[index] = medianOf(means.luma, count);
-    background.red[index] = medianOf(means.red, count);
-    background.blue[index] = medianOf(means.blue, count);
-    background.grain[index] = medianOf(means.grain, count);
+    background.luma[index] = findMedian(means.luma, count);
+    background.red[index] = findMedian(means.red, count);
+    background.blue[index] = findMedian(means.blue, count);
+    background.grain[index] = findMedian(means.grain, count);
   }
 
   return background;

@@ -2,6 +2,7 @@ import { quantile } from '../maths/order';
 import type { Point } from '../picture';
 import { distinctShare } from './distinct-share';
 import { CLEAR, type MarkedView } from './evidence';
+import { measureIntactLines, measureSharpness, type Crossing } from './glare';
 import { INK, PAPER } from './zones';
 
 /** A thick mark with a sharp outline: one hole, several that touch, or a blot. */
@@ -18,12 +19,15 @@ export interface Blob extends Point {
   halo: number;
   /** The share of it whose colour is found nowhere just outside. */
   distinct: number;
+  /** The share of its contrast that is reached right at its outline. */
+  sharpness: number;
   /** Long axis over short axis. */
   elongation: number;
 }
 
 interface Search extends MarkedView {
   size: number;
+  holeArea: number;
   /** Strokes thinner than this many pixels drop out, and gaps as thin close. */
   reach: number;
   /** The last pass that looked at each pixel, negated where it was left out. */
@@ -35,9 +39,11 @@ const FIRST_THRESHOLD = CLEAR * 0.85;
 /** A mark is outlined at this share of its strength, so that blur does not fatten a strong one. */
 const OUTLINE_SHARE = 0.36;
 /** Any higher would cut off the shaded half of a bright hole. */
-const HIGHEST_OUTLINE = CLEAR * 3.5;
-const SOFTEST_HALO = 0.36;
-const LEAST_DISTINCT = 0.45;
+const MAX_OUTLINE = CLEAR * 3.5;
+const MAX_HALO = 0.36;
+const MIN_DISTINCT = 0.45;
+/** Below these a mark is taken for glare. */
+const SHARPNESS = { any: 0.35, wide: 0.47, overLines: 0.8 };
 
 function isDense(
   { evidence, size, reach }: Search,
@@ -102,6 +108,8 @@ function describe(search: Search, pixels: number[], threshold: number): Blob {
   let sumXY = 0;
   let sumYY = 0;
   const outside: number[] = [];
+  const crossings: Crossing[] = [];
+  const depth = Math.max(1, Math.round(reach * 0.4));
 
   for (let i = 0; i < pixels.length; i++) {
     const at = pixels[i]!;
@@ -116,6 +124,10 @@ function describe(search: Search, pixels: number[], threshold: number): Blob {
     for (let side = 0; side < 4; side++) {
       if (stamps[at + directions[side]!] !== pass) {
         outside.push(at + directions[side]! * (reach + 2));
+        crossings.push([
+          at - directions[side]! * depth,
+          at + directions[side]! * (depth + 1)
+        ]);
       }
     }
   }
@@ -143,6 +155,7 @@ function describe(search: Search, pixels: number[], threshold: number): Blob {
         0.6
       ) / strength,
     distinct: distinctShare(search, pixels, outside),
+    sharpness: measureSharpness(search, pixels, crossings),
     elongation: Math.sqrt((mean + skew + 0.1) / (mean - skew + 0.1))
   };
 }
@@ -167,6 +180,38 @@ function weakerSide(
   );
 }
 
+/**
+ * Glare fades in, and the ring lines run on under it. A single torn hole has
+ * a soft outline too, but its fibres leave gaps.
+ */
+function isGlare(blob: Blob, search: Search): boolean {
+  const isSmooth = blob.solidity > 0.9;
+  const isWide = blob.pixels.length > search.holeArea * 1.8;
+
+  if (
+    blob.sharpness <
+    (isSmooth && isWide && blob.halo > 0.15 ? SHARPNESS.wide : SHARPNESS.any)
+  ) {
+    return isSmooth || blob.pixels.length > search.holeArea * 2.2;
+  }
+
+  return (
+    isSmooth &&
+    blob.sharpness < SHARPNESS.overLines &&
+    measureIntactLines(search, blob.pixels) > 0.65
+  );
+}
+
+/** Round and sharp, so a halo is only the glare that it lies in. */
+function isPunchedOut(blob: Blob, { holeArea }: Search): boolean {
+  return (
+    blob.sharpness > 0.7 &&
+    blob.distinct > 0.9 &&
+    blob.elongation < 1.4 &&
+    blob.pixels.length > holeArea * 0.6
+  );
+}
+
 /** Outlines marks, then looks again at a higher level inside each that is strong or soft-edged. */
 function outline(
   search: Search,
@@ -183,10 +228,13 @@ function outline(
     .map(pixels => describe(search, pixels, threshold));
 
   return blobs.flatMap(blob => {
-    const isVague = blob.halo > SOFTEST_HALO || blob.distinct < LEAST_DISTINCT;
+    const isVague =
+      (blob.halo > MAX_HALO && !isPunchedOut(blob, search)) ||
+      blob.distinct < MIN_DISTINCT ||
+      isGlare(blob, search);
     const higher = isVague
       ? threshold * 1.5
-      : Math.min(HIGHEST_OUTLINE, weakerSide(search, blob) * OUTLINE_SHARE);
+      : Math.min(MAX_OUTLINE, weakerSide(search, blob) * OUTLINE_SHARE);
 
     return higher > threshold * 1.2
       ? outline(
@@ -199,16 +247,17 @@ function outline(
   });
 }
 
-export function findBlobs(view: MarkedView, holeRadiusPx: number): Blob[] {
+export function findBlobs(view: MarkedView, holeRadiusPx: number) {
   const {
     evidence,
     front: { size }
   } = view;
   const reach = Math.max(1, Math.round(holeRadiusPx * 0.4));
-  const search = {
+  const search: Search = {
     ...view,
     size,
     reach,
+    holeArea: Math.PI * holeRadiusPx ** 2,
     stamps: new Int32Array(size * size),
     pass: 0
   };

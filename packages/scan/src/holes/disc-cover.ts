@@ -1,4 +1,5 @@
-import type { Point } from '../picture';
+import { bestBy } from '../maths/order';
+import { distance, type Point } from '../picture';
 
 /**
  * A further disc must explain this much of a hole that the others leave uncovered.
@@ -7,10 +8,17 @@ import type { Point } from '../picture';
 const NEW_AREA = { second: 0.38, later: 0.27 };
 /** Torn paper reaches a little past the hole itself. */
 const FRINGE = 1.08;
-const MOST_DISCS = 30;
+const MAX_DISCS = 30;
 
 export interface Spot extends Point {
   weight: number;
+}
+
+export interface Cover {
+  centres: Point[];
+  /** In hole areas: what the discs explain, and what the last one added. */
+  covered: number;
+  gain: number;
 }
 
 function weightWithin(spots: Spot[], centres: Point[], radius: number): number {
@@ -92,37 +100,62 @@ function densestPlace(spots: Spot[], radius: number): Point | null {
   return best;
 }
 
-/** Covers a mark with as few discs as explain it. `filled` is the share of a disc that the first one holds. */
-export function coverWithDiscs(spots: Spot[], radius: number) {
-  const holeArea = Math.PI * radius * radius;
+/** Where a shot that left no outline most likely went: the covered place that is farthest from the others. */
+function findHiddenPlace(
+  spots: Spot[],
+  centres: Point[],
+  radius: number
+): Point {
+  const stride = Math.ceil(spots.length / 60);
+
+  return bestBy(
+    spots.filter((_, i) => i % stride === 0),
+    spot =>
+      weightWithin(spots, [spot], radius) / (Math.PI * radius * radius) +
+      (0.3 * Math.min(...centres.map(centre => distance(centre, spot)))) /
+        radius
+  )!;
+}
+
+/** The cover that has one more disc. */
+export function addDisc(
+  spots: Spot[],
+  cover: Cover | undefined,
+  radius: number
+): Cover {
+  const before = cover?.centres ?? [];
   const reach = radius * FRINGE;
-  let centres: Point[] = [];
-  let covered = 0;
-  let filled = 0;
+  const open = spots.filter(spot => nearestWithin(before, spot, reach) < 0);
+  const place =
+    densestPlace(open, radius) ?? findHiddenPlace(spots, before, radius);
+  const centres = settle(spots, [...before, place], radius);
+  const covered =
+    weightWithin(spots, centres, reach) / (Math.PI * radius * radius);
 
-  while (centres.length < MOST_DISCS) {
-    const open = spots.filter(spot => nearestWithin(centres, spot, reach) < 0);
-    const place = densestPlace(open, radius);
+  return { centres, covered, gain: covered - (cover?.covered ?? 0) };
+}
 
-    if (!place) {
+/**
+ * Covers a mark with one disc, then two, until a further one explains too
+ * little. `filled` is the share of a disc that the first one holds.
+ */
+export function coverWithDiscs(spots: Spot[], radius: number) {
+  const first = addDisc(spots, undefined, radius);
+  const covers = [first];
+
+  while (covers.length < MAX_DISCS) {
+    const next = addDisc(spots, covers.at(-1), radius);
+
+    if (next.gain < NEW_AREA[covers.length === 1 ? 'second' : 'later']) {
       break;
     }
 
-    const trial = settle(spots, [...centres, place], radius);
-    const trialCovered = weightWithin(spots, trial, reach);
-
-    if (centres.length === 0) {
-      filled = weightWithin(spots, trial, radius) / holeArea;
-    } else if (
-      trialCovered - covered <
-      NEW_AREA[centres.length === 1 ? 'second' : 'later'] * holeArea
-    ) {
-      break;
-    }
-
-    centres = trial;
-    covered = trialCovered;
+    covers.push(next);
   }
 
-  return { centres, filled };
+  return {
+    covers,
+    filled:
+      weightWithin(spots, first.centres, radius) / (Math.PI * radius * radius)
+  };
 }

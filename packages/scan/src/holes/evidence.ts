@@ -10,7 +10,7 @@ export const CLEAR = 64;
 const CLEAR_SHARE = 0.1;
 const GRAIN_ALLOWANCE = 2;
 const SLOPE_ALLOWANCE = 0.5;
-const HUE_WEIGHT = 0.6;
+export const HUE_WEIGHT = 0.6;
 
 export interface MarkedView {
   front: FrontView;

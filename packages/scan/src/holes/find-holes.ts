@@ -4,6 +4,7 @@ import { distance, type Picture } from '../picture';
 import { estimateBackground, sampleZones } from './background';
 import { findBlobs } from './blobs';
 import { markDepartures } from './evidence';
+import { fitCount } from './fit-count';
 import {
   emptyFrontView,
   fillTileRow,
@@ -12,8 +13,8 @@ import {
   packedPixels,
   TILE
 } from './front-view';
-import { learnHoleRadius } from './hole-size';
-import { pickHoles } from './pick-holes';
+import { learnHoleRadius, measureRoundHoles } from './hole-size';
+import { pickMarks } from './pick-marks';
 import { erasePrint } from './print';
 import { eraseRingLines } from './ring-lines';
 import { mapZones } from './zones';
@@ -25,7 +26,8 @@ export function* findHoles(
   picture: Picture,
   map: TargetMap,
   layout: FaceLayout,
-  gaugeMm: number
+  gaugeMm: number,
+  shotCount?: number
 ) {
   const front = emptyFrontView(layout, gaugeMm);
   const { size, pxPerMm } = front;
@@ -55,20 +57,28 @@ export function* findHoles(
   eraseRingLines(view);
   yield 0.88;
 
-  const marks = findBlobs(view, gaugeRadius);
+  const found = findBlobs(view, gaugeRadius);
   // A hole that was cut out of a numeral has the gauge's size whatever its own was.
-  const uncut = marks.filter(mark =>
+  const uncut = found.filter(blob =>
     numerals.every(
       numeral =>
-        numeral.usualArea > 0 || distance(mark, numeral) > numeral.reach * 1.6
+        numeral.usualArea > 0 || distance(blob, numeral) > numeral.reach * 1.6
     )
   );
   const holeRadius = learnHoleRadius(uncut, view, gaugeRadius);
   yield 0.94;
 
   const blobs =
-    holeRadius > gaugeRadius * 1.3 ? findBlobs(view, holeRadius) : marks;
-  const holes = pickHoles(blobs, { ...view, layout, numerals, holeRadius });
+    holeRadius > gaugeRadius * 1.3 ? findBlobs(view, holeRadius) : found;
+  const marks = pickMarks(blobs, { ...view, layout, numerals, holeRadius });
+  yield 0.96;
+
+  const { holes, isUnsure } = fitCount(marks, holeRadius, shotCount);
+  // The holes in a larger face's card are too small to have been outlined so far.
+  const roundRadius = measureRoundHoles(
+    holes.length > 0 ? uncut : findBlobs(view, gaugeRadius * 0.45),
+    view
+  );
 
   yield 0.97;
 
@@ -78,6 +88,8 @@ export function* findHoles(
       radiusMm: front.reach / pxPerMm
     },
     holeDiameterMm: (2 * holeRadius) / pxPerMm,
+    roundHoleMm: (2 * roundRadius) / pxPerMm || null,
+    isUnsure,
     holes: holes.map(({ x, y, doubtful }) => ({
       ...frontToPosition(front, x, y),
       doubtful

@@ -4,13 +4,13 @@ import { CLEAR, type MarkedView } from './evidence';
 import { PAPER } from './zones';
 
 /** As multiples of the gauge. Reduced cards and larger calibres both enlarge a hole against the rings. */
-const SMALLEST = 0.85;
-const LARGEST = 3.4;
+const MIN_SIZE = 0.85;
+const MAX_SIZE = 3.4;
 const SAME_SIZE = 1.25;
 /** A hole keeps nearly all of itself within a circle of its own area; a cloverleaf does not. */
-const MOST_SPILL = { clean: 0.05, wiped: 0.14 };
+const MAX_SPILL = { clean: 0.05, wiped: 0.14 };
 
-function radiusOf(blob: Blob): number {
+function getRadius(blob: Blob): number {
   return Math.sqrt(blob.pixels.length / Math.PI);
 }
 
@@ -28,8 +28,21 @@ function isTorn(blob: Blob): boolean {
   );
 }
 
-function shareOf(blob: Blob, isCounted: (at: number) => boolean): number {
+function measureShare(blob: Blob, isCounted: (at: number) => boolean): number {
   return blob.pixels.filter(isCounted).length / blob.pixels.length;
+}
+
+function measureSpill(blob: Blob, size: number): number {
+  const radius = getRadius(blob);
+
+  return measureShare(
+    blob,
+    at =>
+      Math.hypot(
+        (at % size) + 0.5 - blob.x,
+        Math.floor(at / size) + 0.5 - blob.y
+      ) > radius
+  );
 }
 
 /** The radius that half of all the marked area has at most, so that crumbs count for little. */
@@ -53,45 +66,58 @@ export function learnHoleRadius(
   const { size } = front;
   const sized = blobs.filter(
     blob =>
-      radiusOf(blob) > gaugeRadius * SMALLEST &&
-      radiusOf(blob) < gaugeRadius * LARGEST
+      getRadius(blob) > gaugeRadius * MIN_SIZE &&
+      getRadius(blob) < gaugeRadius * MAX_SIZE
   );
   const isOnPaper = (blob: Blob) =>
-    shareOf(blob, at => zones.kinds[at] === PAPER) > 0.4;
-  const spillOf = (blob: Blob) =>
-    shareOf(
-      blob,
-      at =>
-        Math.hypot(
-          (at % size) + 0.5 - blob.x,
-          Math.floor(at / size) + 0.5 - blob.y
-        ) > radiusOf(blob)
-    );
+    measureShare(blob, at => zones.kinds[at] === PAPER) > 0.4;
   const clean = sized.filter(
-    blob => blob.strength > CLEAR * 1.5 && spillOf(blob) < MOST_SPILL.clean
+    blob =>
+      blob.strength > CLEAR * 1.5 && measureSpill(blob, size) < MAX_SPILL.clean
   );
   const ofGaugeSize = clean.filter(
-    blob => isPunched(blob) && radiusOf(blob) < gaugeRadius * SAME_SIZE
+    blob => isPunched(blob) && getRadius(blob) < gaugeRadius * SAME_SIZE
   );
   const wiped = sized.filter(
     blob =>
       isOnPaper(blob) &&
       blob.strength > CLEAR * 1.5 &&
       blob.solidity > 0.75 &&
-      spillOf(blob) < MOST_SPILL.wiped
+      measureSpill(blob, size) < MAX_SPILL.wiped
   );
   const largeOnPaper = wiped.filter(
-    blob => radiusOf(blob) >= gaugeRadius * SAME_SIZE
+    blob => getRadius(blob) >= gaugeRadius * SAME_SIZE
   );
   const round = [...new Set([...clean, ...wiped])];
   const tears = sized.filter(blob => isTorn(blob) && blob.elongation < 2);
   const radius =
     (ofGaugeSize.length > largeOnPaper.length &&
-      median(ofGaugeSize.map(radiusOf))) ||
-    median(round.map(radiusOf)) ||
+      median(ofGaugeSize.map(getRadius))) ||
+    median(round.map(getRadius)) ||
     typicalRadius(
-      tears.map(blob => radiusOf(blob) / Math.sqrt(blob.elongation))
+      tears.map(blob => getRadius(blob) / Math.sqrt(blob.elongation))
     );
 
   return Math.max(gaugeRadius, radius);
+}
+
+/** The radius of the round, clear holes, whatever the gauge. NaN if few of the marks are such holes. */
+export function measureRoundHoles(
+  blobs: Blob[],
+  { front }: MarkedView
+): number {
+  const clear = blobs.filter(
+    blob => blob.strength > CLEAR * 1.5 && blob.elongation < 2
+  );
+  const radii = clear
+    .filter(blob => measureSpill(blob, front.size) < MAX_SPILL.wiped)
+    .map(getRadius);
+  const radius = typicalRadius(radii);
+  const sumAreas = (all: number[]) =>
+    all.reduce((sum, each) => sum + each ** 2, 0);
+  const alike = radii.filter(
+    each => each < radius * SAME_SIZE && each > radius / SAME_SIZE
+  );
+
+  return sumAreas(alike) > sumAreas(clear.map(getRadius)) * 0.3 ? radius : NaN;
 }

@@ -7,16 +7,17 @@ export interface SizedView extends MarkedView {
   holeRadius: number;
 }
 
-const FAINTEST_PEAK = CLEAR * 1.6;
+/** A faint smooth mark is a crease or a gleam. A faint hole shows as fibres. */
+const MIN_PEAK = { smooth: CLEAR * 2, fibrous: CLEAR * 1.6 };
 const STRONG_PEAK = CLEAR * 2.9;
 /** As elongations: one hole, two in a row, and the longest run that shots make. */
 const ROUND = 1.55;
 const PAIR = 2.2;
-const LONGEST_CHAIN = 4;
-const MOST_CLUTTER = 0.07;
+const MAX_CHAIN = 4;
+const MAX_CLUTTER = 0.07;
 const CLUTTER_PROBES = 96;
 
-export function holeAreasOf(blob: Blob, { holeRadius }: SizedView): number {
+export function countHoleAreas(blob: Blob, { holeRadius }: SizedView): number {
   return blob.pixels.length / (Math.PI * holeRadius ** 2);
 }
 
@@ -39,7 +40,7 @@ function runsOutOfView({ pixels }: Blob, { front }: SizedView): boolean {
 
 /** A paster or a patch of glare is wide, and differs only a little from the card. */
 function isPatch(blob: Blob, view: SizedView): boolean {
-  return holeAreasOf(blob, view) > 1.5 && blob.strength < CLEAR * 1.55;
+  return countHoleAreas(blob, view) > 1.5 && blob.strength < CLEAR * 1.55;
 }
 
 /** Sharpening, compression and creases leave weak marks, most of them along the lines. */
@@ -55,17 +56,17 @@ function isArtefact(blob: Blob, view: SizedView): boolean {
     blob.elongation < 1.45 && blob.peak > CLEAR * 2 ? 0.15 : 0.45;
 
   return (
-    blob.peak < FAINTEST_PEAK ||
+    blob.peak < MIN_PEAK[blob.solidity > 0.85 ? 'smooth' : 'fibrous'] ||
     blob.elongation > PAIR ||
     blob.distinct < 0.6 ||
     offLines < 0.5 ||
-    offLines * holeAreasOf(blob, view) < leastArea
+    offLines * countHoleAreas(blob, view) < leastArea
   );
 }
 
 export function isLookAlike(blob: Blob, view: SizedView): boolean {
   return (
-    blob.elongation > LONGEST_CHAIN ||
+    blob.elongation > MAX_CHAIN ||
     isPatch(blob, view) ||
     isArtefact(blob, view) ||
     runsOutOfView(blob, view)
@@ -78,7 +79,7 @@ export function isWrittenOn(blobs: Blob[], view: SizedView): boolean {
     blob =>
       blob.elongation > PAIR &&
       blob.strength > CLEAR * 1.5 &&
-      holeAreasOf(blob, view) < 1 &&
+      countHoleAreas(blob, view) < 1 &&
       view.zones.kinds[blob.pixels[0]!] === PAPER
   );
 
@@ -100,5 +101,5 @@ export function standsAlone(
     marked += evidence[y * front.size + x]! > blob.strength * 0.55 ? 1 : 0;
   }
 
-  return blob.elongation < ROUND && marked / CLUTTER_PROBES < MOST_CLUTTER;
+  return blob.elongation < ROUND && marked / CLUTTER_PROBES < MAX_CLUTTER;
 }

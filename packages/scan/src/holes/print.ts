@@ -158,11 +158,15 @@ function inkMass({ luma }: FrontView, patch: number[]): number {
   );
 }
 
-/** What the other spokes show. One of three may be hit as well; of fewer, trust the smallest. */
+/** What the other spokes show. Where the frame leaves fewer than three, the largest: one in shadow must not make the rest look hit. */
 function usualOfTwins(values: number[], spoke: number): number {
   const twins = values.filter((value, other) => other !== spoke && value >= 0);
 
-  return twins.length > 2 ? median(twins) : Math.min(...twins);
+  return twins.length > 2
+    ? median(twins)
+    : twins.length > 0
+      ? Math.max(...twins)
+      : Infinity;
 }
 
 function erase(evidence: Uint16Array, patch: number[]): void {

@@ -1,4 +1,4 @@
-import { workingSize, type Picture } from '@shooting/scan/picture';
+import { getWorkingSize, type Picture } from '@shooting/scan/picture';
 import {
   AlphaType,
   ColorType,
@@ -11,7 +11,7 @@ import {
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 function scaledPixels(image: SkImage): Picture | null {
-  const { width, height } = workingSize(image.width(), image.height());
+  const { width, height } = getWorkingSize(image.width(), image.height());
   const surface = Skia.Surface.Make(width, height);
 
   if (!surface) {

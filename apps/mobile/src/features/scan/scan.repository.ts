@@ -1,16 +1,20 @@
-import { referToDiscipline } from '@shooting/domain/disciplines/catalogue';
+import {
+  referToDiscipline,
+  type DisciplineReference
+} from '@shooting/domain/disciplines/catalogue';
 import type {
   Discipline,
   DisciplineCode
 } from '@shooting/domain/disciplines/disciplines';
+import type { FaceCode } from '@shooting/domain/disciplines/faces';
 import type { PlainDate } from '@shooting/domain/dates/plain-date';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
-import { shotsOfCards, type Card } from '@shooting/scan/cards';
+import { scoreCards, type Card } from '@shooting/scan/cards';
 import type { RecordStore } from '@shooting/sync/store/record-store';
 
 /** A session being scanned. It holds hits only, never a picture, and survives a restart. */
-export interface ScanDraft {
+export interface ScanDraft extends DisciplineReference {
   /** Chosen at the start, so that saving twice cannot make two sessions. */
   sessionId: string;
   disciplineCode: DisciplineCode;
@@ -20,19 +24,23 @@ export interface ScanDraft {
   cards: readonly Card[];
   /** The cards before this place were shot before the sights last moved. */
   sightedFrom: number;
+  /** The places of those that were retaken or turned since, and so count again. */
+  redone?: readonly number[];
+  /** A face that the cards look like, and that the user said they are not. */
+  ruledOutFace?: FaceCode;
 }
 
-const DRAFT = 'scan-draft';
+export const SCAN_DRAFT = 'scan-draft';
 
 export function readDraft(store: RecordStore): ScanDraft | undefined {
-  return store.local.get<ScanDraft>(DRAFT);
+  return store.local.get<ScanDraft>(SCAN_DRAFT);
 }
 
 export function writeDraft(
   store: RecordStore,
   draft: ScanDraft | undefined
 ): Promise<void> {
-  return store.local.set(DRAFT, draft);
+  return store.local.set(SCAN_DRAFT, draft);
 }
 
 export async function saveScannedSession(
@@ -49,7 +57,7 @@ export async function saveScannedSession(
     date,
     day,
     timeZone,
-    capture: { via: 'scan', shots: packShots(shotsOfCards(discipline, cards)) }
+    capture: { via: 'scan', shots: packShots(scoreCards(discipline, cards)) }
   });
   await writeDraft(store, undefined);
 }

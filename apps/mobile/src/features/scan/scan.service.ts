@@ -16,12 +16,13 @@ export type ScanOutcome =
 interface Options extends SliceOptions<number> {
   face: Face;
   gaugeMm: number;
+  shotCount: number;
 }
 
 /** Null when it was cancelled. */
 export async function scanPhoto(
   photo: Photo,
-  { face, gaugeMm, ...slicing }: Options
+  { face, gaugeMm, shotCount, ...slicing }: Options
 ): Promise<ScanOutcome | null> {
   if (photo.width * photo.height > LIMITS.photoPixels) {
     return { refusal: 'too-large', target: null };
@@ -35,5 +36,5 @@ export async function scanPhoto(
     return { refusal: 'unreadable', target: null };
   }
 
-  return runInSlices(scanInSteps(picture, face, gaugeMm), slicing);
+  return runInSlices(scanInSteps(picture, face, gaugeMm, shotCount), slicing);
 }

@@ -11,9 +11,9 @@ export const scan = {
   },
   capture: {
     stage: 'Stage',
-    hint: 'Hold the card upright and fill the circle with its rings. A light sheet behind it shows the holes in the black.',
+    hint: 'Keep the card’s top up and fill the circle with its rings. A light sheet behind it shows the holes in the black.',
     hintBull:
-      'Hold the card upright and fill the circle with one bull. Each bull is a photo of its own.',
+      'Keep the card’s top up and fill the circle with one bull. Each bull is a photo of its own.',
     take: 'Take photo',
     pick: 'Library',
     working: 'Finding the hits…',
@@ -24,10 +24,37 @@ export const scan = {
     byHand: 'Mark the hits myself',
     back: 'Back to the hits'
   },
+  top: 'Top',
+  unsaved_one: 'A scan of {{count}} card is not saved yet.',
+  unsaved_other: 'A scan of {{count}} cards is not saved yet.',
+  count: {
+    label: 'Shots on this card',
+    fewer: 'One shot fewer',
+    more: 'One shot more',
+    differs_one: '{{count}} hit for {{shots}}',
+    differs_other: '{{count}} hits for {{shots}}',
+    addMissing: 'Some may overlap or be too faint. Add the missing ones.',
+    removeExtra: 'Remove the marks that are not your shots.',
+    accept_one: 'It has {{count}} hit',
+    accept_other: 'It has {{count}} hits',
+    unsure: 'This score is unsure',
+    unsureAdvice:
+      'Hits were guessed or left out to match your number of shots. Compare them with the card.',
+    checked: 'They are right'
+  },
+  otherFace: {
+    title: 'Is this a {{face}}?',
+    reason:
+      'Against its rings, the holes are the wrong size for {{discipline}}.',
+    reasonMidSession:
+      'Against its rings, the holes are the wrong size for {{discipline}}. Save this session before you scan another discipline.',
+    switch: 'Score as {{discipline}}',
+    keep: 'Keep {{discipline}}'
+  },
   unknownFace: {
     title: 'This target’s rings are unknown',
     advice:
-      'F-Class targets cannot be scanned. Enter the scores as a new session.'
+      'Enter their sizes in a discipline of your own, or type the scores as a new session.'
   },
   refusal: {
     'no-hits': {
@@ -72,6 +99,7 @@ export const scan = {
       up: 'Move up',
       down: 'Move down'
     },
+    turn: 'Turn the card',
     closeUp: 'Zoom in',
     whole: 'Show the whole target'
   },
@@ -97,6 +125,8 @@ export const scan = {
     needsClickValue: 'Enter this firearm’s click value to see this in clicks.',
     setClickValue: 'Enter the click value',
     log: 'Write to the sight log',
+    loggedBefore:
+      'An earlier correction from this card is already in the sight log.',
     logged:
       'Written to the sight log. The next correction starts from the next card.'
   },

@@ -26,10 +26,37 @@ export const scan: typeof english = {
     byHand: 'Marcarlos a mano',
     back: 'Volver a los impactos'
   },
+  top: 'Arriba',
+  unsaved_one: 'Tienes {{count}} blanco escaneado sin guardar.',
+  unsaved_other: 'Tienes {{count}} blancos escaneados sin guardar.',
+  count: {
+    label: 'Disparos en este blanco',
+    fewer: 'Un disparo menos',
+    more: 'Un disparo más',
+    differs_one: '{{count}} impacto para {{shots}}',
+    differs_other: '{{count}} impactos para {{shots}}',
+    addMissing: 'Puede que se solapen o se vean poco. Añade los que falten.',
+    removeExtra: 'Quita las marcas que no sean disparos tuyos.',
+    accept_one: 'Tiene {{count}} impacto',
+    accept_other: 'Tiene {{count}} impactos',
+    unsure: 'Esta puntuación es dudosa',
+    unsureAdvice:
+      'Se han supuesto o descartado impactos para cuadrar con tus disparos. Compáralos con el blanco.',
+    checked: 'Están bien'
+  },
+  otherFace: {
+    title: '¿{{face}}?',
+    reason:
+      'Para estos anillos, los agujeros no tienen el tamaño de {{discipline}}.',
+    reasonMidSession:
+      'Para estos anillos, los agujeros no tienen el tamaño de {{discipline}}. Guarda esta sesión antes de escanear otra modalidad.',
+    switch: 'Puntuar como {{discipline}}',
+    keep: 'Mantener {{discipline}}'
+  },
   unknownFace: {
     title: 'Se desconocen las medidas de este blanco',
     advice:
-      'Los blancos de F-Class no se pueden escanear. Anota los puntos en una sesión nueva.'
+      'Indícalas en una modalidad propia o anota los puntos en una sesión nueva.'
   },
   refusal: {
     'no-hits': {
@@ -74,6 +101,7 @@ export const scan: typeof english = {
       up: 'Mover arriba',
       down: 'Mover abajo'
     },
+    turn: 'Girar el blanco',
     closeUp: 'Ampliar',
     whole: 'Ver todo el blanco'
   },
@@ -101,6 +129,8 @@ export const scan: typeof english = {
       'Indica el valor del clic de esta arma para verlo en clics.',
     setClickValue: 'Indicar el valor del clic',
     log: 'Anotar en el registro de miras',
+    loggedBefore:
+      'El registro de miras ya tiene una corrección anterior de este blanco.',
     logged:
       'Anotado en el registro de miras. La próxima corrección parte del siguiente blanco.'
   },

@@ -1,18 +1,22 @@
 import { camera, resetCamera, writeCachedPhoto } from './fake-camera';
 import { FACES } from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
-import { drawCard, type CardScene } from '@shooting/scan/generated/draw-card';
+import {
+  drawCard,
+  type CardScene
+} from '@shooting/testing/target-photo/draw-card';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { toSkiaImage } from '@/features/scan/photo-pixels.service';
-import { readDraft } from '@/features/scan/scan.repository';
+import { readDraft, writeDraft } from '@/features/scan/scan.repository';
 import { deletePhotoFiles } from '@/platform/photo-files';
+import { newId } from '@/store/new-id';
 import { press } from '../../support/press';
 import { renderApp, startApp } from '../../support/render-app';
 
 /** Small, because drawing is slow inside Jest's sandbox. */
-function photoOf(scene: Partial<CardScene>, side = 320) {
+function drawPhoto(scene: Partial<CardScene>, side = 320) {
   const size = { width: side, height: side };
   const picture = drawCard(
     {
@@ -29,12 +33,16 @@ function photoOf(scene: Partial<CardScene>, side = 320) {
 }
 
 /** A nine and an eight. */
-const SHOT_CARD = photoOf({
-  holes: [
-    { xMm: 10, yMm: 7 },
-    { xMm: 12, yMm: -17 }
-  ]
-});
+const SHOT_CARD = drawPhoto(
+  {
+    holes: [
+      { xMm: 10, yMm: 7 },
+      { xMm: 12, yMm: -17 }
+    ],
+    fill: 0.95
+  },
+  390
+);
 
 function expectFilesDeleted(count: number) {
   expect(camera.written.map(file => file.exists)).toEqual(
@@ -72,10 +80,81 @@ test('two cards, from the camera and the library, are saved as one session and l
   expectFilesDeleted(2);
 });
 
+test('a count that differs is told, and the right one is remembered', async () => {
+  await renderApp({ path: 'scan' });
+
+  await press('One shot fewer');
+  await press('Take photo');
+  expect(await screen.findByText('2 hits for 9 shots')).toBeOnTheScreen();
+  await press('It has 2 hits');
+  expect(screen.queryByText(/hits for/)).toBeNull();
+  await press('Next card');
+
+  expect(screen.getByTestId('scan-shot-count')).toHaveTextContent('2');
+});
+
+test('an unsaved scan is on Home, and its correction returns after a retake and follows a turn', async () => {
+  const { store } = await renderApp();
+  const hits = [{ xMm: 1, yMm: 1, doubtful: true }];
+
+  await act(() =>
+    writeDraft(store, {
+      sessionId: newId(),
+      disciplineCode: '10m-air-pistol',
+      date: '2026-05-04T10:00:00.000Z',
+      day: '2026-05-04',
+      gear: {},
+      cards: [{ stage: 0, holeDiameterMm: 4.5, hits, isUnsure: true }],
+      sightedFrom: 1
+    })
+  );
+  await press('A scan of 1 card is not saved yet.');
+  expect(await screen.findByText('This score is unsure')).toBeOnTheScreen();
+  expect(screen.queryByTestId('sight-correction')).toBeNull();
+
+  await press('Retake this card');
+  await press('Take photo');
+  expect(await screen.findByTestId('sight-correction')).toHaveTextContent(
+    /left, .* up$/
+  );
+  expect(screen.getByText(/already in the sight log/)).toBeOnTheScreen();
+
+  await press('Turn the card');
+  expect(screen.getByTestId('sight-correction')).toHaveTextContent(
+    /^[45]\.\d\smm right, 1[01]\.\d\smm up$/
+  );
+  expect(screen.getByTestId('scan-total')).toHaveTextContent('17');
+});
+
 test.each([
-  ['No hits found, retake', () => photoOf({})],
-  ['The target must fill the guide', () => photoOf({}, 150)],
-  ['No target found', () => photoOf({ shift: 3 }, 60)],
+  ['Score as 10m Air Pistol', '10m-air-pistol'],
+  ['Keep 25m Standard Pistol', '25m-standard-pistol']
+])(
+  'a card of another face is questioned: "%s"',
+  async (answer, disciplineCode) => {
+    const { store } = await renderApp({
+      path: 'scan',
+      settings: { mainDiscipline: '25m-standard-pistol' }
+    });
+
+    await press('Take photo');
+    expect(
+      await screen.findByText('Is this a 10m air pistol target?')
+    ).toBeOnTheScreen();
+    expect(readDraft(store)).toBeUndefined();
+    await press(answer);
+    await press('Next card');
+    await press('Take photo');
+    await screen.findByTestId('scan-total');
+
+    expect(readDraft(store)).toMatchObject({ disciplineCode, cards: [{}, {}] });
+  }
+);
+
+test.each([
+  ['No hits found, retake', () => drawPhoto({})],
+  ['The target must fill the guide', () => drawPhoto({}, 150)],
+  ['No target found', () => drawPhoto({ shift: 3 }, 60)],
   ['The photo could not be read', () => ({ ...SHOT_CARD, base64: 'AAAA' })],
   [
     'The photo is too large',

@@ -20,6 +20,7 @@ import {
 import { ExpiringLicencesSection } from '@/features/licences';
 import { HomeLevelCard, RecentRecordsSection } from '@/features/progress';
 import { TopRecommendationSection } from '@/features/recommendations';
+import { UnsavedScanNotice } from '@/features/scan';
 import { ScoreboardReviewSection } from '@/features/scoreboard';
 import { SyncStatusBanner } from '@/features/sync';
 import { TimerNotice } from '@/features/timer';
@@ -45,6 +46,7 @@ export function HomeScreen() {
       <QuickActions />
       <TimerNotice />
       <DraftNotice />
+      <UnsavedScanNotice />
       <SyncStatusBanner />
       <EarlierAccountNotice />
       <StorageNotice />

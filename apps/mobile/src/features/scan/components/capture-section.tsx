@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/text';
 import { WorkProgress } from '@/components/ui/work-progress';
 import { CameraAccessCard } from '@/features/scan/components/camera-access-card';
 import { FaceFields } from '@/features/scan/components/face-fields';
+import { OtherFaceNotice } from '@/features/scan/components/other-face-notice';
 import { Viewfinder } from '@/features/scan/components/viewfinder';
 import { useCameraAccess } from '@/features/scan/hooks/use-camera-access';
 import { useCapture } from '@/features/scan/hooks/use-capture';
@@ -24,19 +25,15 @@ import { pickPhoto, takePhoto } from '@/platform/photos';
 
 export function CaptureSection({ session }: { session: ScanSession }) {
   const { t } = useTranslation('scan');
-  const { face, discipline, accept } = session;
+  const { face } = session;
   const access = useCameraAccess();
-  const { busy, progress, refused, scan, cancel } = useCapture(
-    face,
-    discipline.gaugeMm,
-    accept
-  );
+  const { busy, progress, refusal, markByHand, question, scan, cancel } =
+    useCapture(session);
   const camera = useRef<CameraView>(null);
   const [cameraState, setCameraState] = useState<
     'starting' | 'ready' | 'failed'
   >('starting');
   const isLive = access.isGranted && cameraState !== 'failed';
-  const emptyCard = refused?.target;
 
   const buttons = (
     <SideBySide>
@@ -62,22 +59,18 @@ export function CaptureSection({ session }: { session: ScanSession }) {
 
   const footer = (
     <>
-      {refused?.refusal && (
+      {question && <OtherFaceNotice session={session} {...question} />}
+      {refusal && (
         <Notice
           role="alert"
           tone="warning"
-          title={t(`refusal.${refused.refusal}.title`)}
-          message={t(`refusal.${refused.refusal}.advice`, {
+          title={t(`refusal.${refusal}.title`)}
+          message={t(`refusal.${refusal}.advice`, {
             limit: LIMITS.photoPixels / 1e6
           })}
           actions={
-            emptyCard
-              ? [
-                  {
-                    label: t('capture.byHand'),
-                    onPress: () => accept(emptyCard)
-                  }
-                ]
+            markByHand
+              ? [{ label: t('capture.byHand'), onPress: markByHand }]
               : []
           }
         />
@@ -121,7 +114,7 @@ export function CaptureSection({ session }: { session: ScanSession }) {
           onError={() => setCameraState('failed')}
         />
         <Text variant="small" tone="muted" className="text-center">
-          {t(face.blackDiameterMm ? 'capture.hint' : 'capture.hintBull')}
+          {t(session.discipline.isByCard ? 'capture.hintBull' : 'capture.hint')}
         </Text>
       </View>
     ) : (

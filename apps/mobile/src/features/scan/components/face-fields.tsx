@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Segments } from '@/components/ui/segments';
 import { SelectField } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
+import { ShotCountField } from '@/features/scan/components/shot-count-field';
 import type { ScanSession } from '@/features/scan/hooks/use-scan-session';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
@@ -55,6 +56,12 @@ export function FaceFields({ session, locked }: Props) {
           }))}
           value={session.stage}
           onChange={session.chooseStage}
+        />
+      )}
+      {face && (
+        <ShotCountField
+          value={session.shotCount}
+          onChange={session.setShotCount}
         />
       )}
     </View>

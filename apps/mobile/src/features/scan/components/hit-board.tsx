@@ -1,7 +1,6 @@
 import type { Face } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
-import { faceLayout } from '@shooting/scan/geometry/face-layout';
-import type { ScannedTarget } from '@shooting/scan/scan-picture';
+import { getFaceLayout } from '@shooting/scan/geometry/face-layout';
 import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,38 +9,39 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G } from 'react-native-svg';
 import { TARGET_COLORS } from '@/features/analysis';
 import { CardCanvas } from '@/features/scan/components/card-canvas';
+import { TopMark } from '@/features/scan/components/top-mark';
 import type { HitEditor } from '@/features/scan/hooks/use-hit-editor';
+import type { ShownPhoto } from '@/features/scan/hooks/use-scan-session';
 
 interface Props {
   face: Face;
   editor: HitEditor;
-  straightened?: ScannedTarget['straightened'];
+  photo?: ShownPhoto;
 }
 
-const LARGEST_SIZE = 480;
+const MAX_SIZE = 480;
 const GUTTERS = 32;
 const CLOSE_UP = 3;
 const FINGER = 14;
 const HANDLE = 48;
-const SMALLEST_MARK = 5;
+const MIN_MARK = 5;
 
 /** The card with its hits. A tap selects or adds one, and the selected one can be dragged. */
-export function HitBoard({ face, editor, straightened }: Props) {
+export function HitBoard({ face, editor, photo }: Props) {
   const { t } = useTranslation('scan');
-  const size = Math.min(LARGEST_SIZE, useWindowDimensions().width - GUTTERS);
+  const size = Math.min(MAX_SIZE, useWindowDimensions().width - GUTTERS);
   const [dragged, setDragged] = useState<Position | null>(null);
   const { card, hit, closeUp } = editor;
   const radiusMm =
-    straightened?.radiusMm ??
-    faceLayout(face).outerRadius + card.holeDiameterMm;
+    photo?.radiusMm ?? getFaceLayout(face).outerRadius + card.holeDiameterMm;
   const scale = ((closeUp ? CLOSE_UP : 1) * size) / (2 * radiusMm);
   const originX = size / 2 - (closeUp?.xMm ?? 0) * scale;
   const originY = size / 2 + (closeUp?.yMm ?? 0) * scale;
   const markRadius = Math.max(
-    SMALLEST_MARK,
+    MIN_MARK,
     (card.holeDiameterMm / 2) * scale + 1.5
   );
-  const pointOf = ({ xMm, yMm }: Position) => ({
+  const toPoint = ({ xMm, yMm }: Position) => ({
     cx: originX + xMm * scale,
     cy: originY - yMm * scale
   });
@@ -49,7 +49,7 @@ export function HitBoard({ face, editor, straightened }: Props) {
     xMm: (clamp(x, 0, size) - originX) / scale,
     yMm: (originY - clamp(y, 0, size)) / scale
   });
-  const handle = hit && pointOf(hit);
+  const handle = hit && toPoint(hit);
   const draggedTo = (by: { translationX: number; translationY: number }) =>
     positionAt(
       (handle?.cx ?? 0) + by.translationX,
@@ -71,7 +71,7 @@ export function HitBoard({ face, editor, straightened }: Props) {
     <View className="self-center overflow-hidden rounded-lg bg-fill">
       <CardCanvas
         face={face}
-        straightened={straightened}
+        photo={photo}
         size={size}
         radiusMm={radiusMm}
         frame={{
@@ -87,7 +87,7 @@ export function HitBoard({ face, editor, straightened }: Props) {
         style={StyleSheet.absoluteFill}
       >
         {card.hits.map((each, place) => {
-          const point = pointOf((each === hit && dragged) || each);
+          const point = toPoint((each === hit && dragged) || each);
           const color = each === hit ? TARGET_COLORS.group : TARGET_COLORS.hit;
 
           return (
@@ -118,6 +118,7 @@ export function HitBoard({ face, editor, straightened }: Props) {
           );
         })}
       </Svg>
+      <TopMark />
       <GestureDetector gesture={tap} touchAction="pan-y">
         <View
           testID="hit-board"

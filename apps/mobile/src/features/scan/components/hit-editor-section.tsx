@@ -7,6 +7,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -42,11 +43,7 @@ export function HitEditorSection({ session, card, face }: CardProps) {
 
   return (
     <View className="gap-2">
-      <HitBoard
-        face={face}
-        editor={editor}
-        straightened={session.straightened}
-      />
+      <HitBoard face={face} editor={editor} photo={session.photo} />
       <View className="flex-row items-center gap-1.5">
         {editor.hit ? (
           <>
@@ -76,6 +73,14 @@ export function HitEditorSection({ session, card, face }: CardProps) {
                 : 'hits.hint'
             )}
           </Text>
+        )}
+        {!editor.hit && !editor.closeUp && (
+          <IconButton
+            variant="secondary"
+            icon={RotateCw}
+            label={t('hits.turn')}
+            onPress={() => session.turn(card)}
+          />
         )}
         <IconButton
           variant="secondary"

@@ -1,6 +1,6 @@
 import { LIMITS } from '@shooting/domain/limits';
 import { totalOf } from '@shooting/domain/scoring/totals';
-import { shotsOfCards } from '@shooting/scan/cards';
+import { scoreCards } from '@shooting/scan/cards';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { totalText } from '@/features/analysis';
 import { SessionGearFields } from '@/features/gear';
+import { CountNotice } from '@/features/scan/components/count-notice';
 import {
   HitEditorSection,
   type CardProps
@@ -26,7 +27,7 @@ export function ReviewSection({ session, card, face }: CardProps) {
   const format = useFormat();
   const { draft, discipline, cards, shots, place } = session;
   const isTooLong = shots.length > LIMITS.shotsPerSession;
-  const scoreOf = (scored: typeof shots) =>
+  const formatScore = (scored: typeof shots) =>
     totalText(format, totalOf(scored, discipline.scoring), discipline.scoring);
 
   const facts = [
@@ -37,6 +38,7 @@ export function ReviewSection({ session, card, face }: CardProps) {
 
   const footer = (
     <>
+      <CountNotice card={card} onConfirm={() => session.confirmCard(card)} />
       {isTooLong && (
         <Notice
           tone="danger"
@@ -70,7 +72,7 @@ export function ReviewSection({ session, card, face }: CardProps) {
         className="flex-row items-center gap-3"
       >
         <Text variant="title" numeric testID="scan-total">
-          {scoreOf(shots)}
+          {formatScore(shots)}
         </Text>
         <View className="flex-1">
           <Text weight="medium">{t('score.estimate')}</Text>
@@ -86,7 +88,7 @@ export function ReviewSection({ session, card, face }: CardProps) {
             value,
             label: t('card.scored', {
               number: value + 1,
-              score: scoreOf(shotsOfCards(discipline, [each]))
+              score: formatScore(scoreCards(discipline, [each]))
             })
           }))}
           value={place}

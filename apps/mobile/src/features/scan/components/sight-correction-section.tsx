@@ -35,6 +35,9 @@ export function SightCorrectionSection({ session }: { session: ScanSession }) {
             {shots < TRUSTED_GROUP && t('sights.fewShots')}
           </Text>
         </View>
+        {Boolean(session.draft?.redone?.length) && (
+          <Notice message={t('sights.loggedBefore')} />
+        )}
         {log && (
           <Button
             variant="secondary"

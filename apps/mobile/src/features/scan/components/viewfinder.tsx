@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Face } from '@shooting/domain/disciplines/faces';
-import { faceLayout } from '@shooting/scan/geometry/face-layout';
+import { getFaceLayout } from '@shooting/scan/geometry/face-layout';
 import { CameraView } from 'expo-camera';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { TARGET_COLORS } from '@/features/analysis';
+import { TopMark } from '@/features/scan/components/top-mark';
 
 interface Props {
   ref: Ref<CameraView>;
@@ -19,7 +20,7 @@ const GUIDE = { cx: 50, cy: 50, r: 44, fill: 'none' };
 const SHADE_WIDTH = 30;
 
 export function Viewfinder({ ref, face, onReady, onError }: Props) {
-  const { blackRadius, outerRadius } = faceLayout(face);
+  const { blackRadius, outerRadius } = getFaceLayout(face);
   const isFocused = useIsFocused();
 
   return (
@@ -54,6 +55,7 @@ export function Viewfinder({ ref, face, onReady, onError }: Props) {
           strokeDasharray="2 2"
         />
       </Svg>
+      <TopMark />
     </View>
   );
 }

@@ -1,11 +1,24 @@
 import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import {
+  getSessionDiscipline,
+  referToDiscipline
+} from '@shooting/domain/disciplines/catalogue';
+import {
   stageAtShot,
+  type Discipline,
   type DisciplineCode
 } from '@shooting/domain/disciplines/disciplines';
+import type { Face } from '@shooting/domain/disciplines/faces';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
-import { faceOfStage, shotsOfCards, type Card } from '@shooting/scan/cards';
+import {
+  getStageFace,
+  getUsualShotCount,
+  scoreCards,
+  turnCard,
+  type Card
+} from '@shooting/scan/cards';
 import type { ScannedTarget } from '@shooting/scan/scan-picture';
+import { union } from 'es-toolkit/array';
 import { useState } from 'react';
 import { confirmDiscard } from '@/components/ui/confirm.store';
 import { useSuggestedGear } from '@/features/gear';
@@ -22,12 +35,22 @@ import { useCatalogue } from '@/store/catalogue';
 import { newId } from '@/store/new-id';
 import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
+import { useLocalValue } from '@/store/use-records';
 
 export type ScanSession = ReturnType<typeof useScanSession>;
 
-interface ShownPhoto {
+export type ShownPhoto = ScannedTarget['straightened'] & {
   place: number;
-  straightened: ScannedTarget['straightened'];
+  /** Clockwise. */
+  quarterTurns: number;
+};
+
+/** What a photo is read as. */
+export interface CardSetup {
+  discipline: Discipline;
+  stage: number;
+  face: Face;
+  shotCount: number;
 }
 
 /** The cards of one session. `place` is the card on show, or the one about to be photographed. */
@@ -47,10 +70,16 @@ export function useScanSession() {
   const [place, setPlace] = useState(draft ? draft.cards.length - 1 : 0);
   const [isCapturing, setIsCapturing] = useState(!draft);
   const [photo, setPhoto] = useState<ShownPhoto>();
+  const [chosenCount, setChosenCount] = useState<number>();
+  const [counts, setCounts] =
+    useLocalValue<Record<string, number>>('scan-shot-counts');
 
-  const discipline = catalogue.find(chosenCode) ?? DEFAULT_DISCIPLINE;
+  const discipline =
+    (draft && getSessionDiscipline(draft)) ??
+    catalogue.find(chosenCode) ??
+    DEFAULT_DISCIPLINE;
   const cards = draft?.cards ?? [];
-  const shots = shotsOfCards(discipline, cards);
+  const shots = scoreCards(discipline, cards);
   const stageInCourse = stageAtShot(discipline, shots.length);
   const stage = isCapturing
     ? (chosenStage ?? cards[place]?.stage ?? stageInCourse)
@@ -69,8 +98,32 @@ export function useScanSession() {
     return [...cards.slice(0, place), card, ...cards.slice(place + 1)];
   }
 
+  function redo(card: Card) {
+    const wasLogged = place < (draft?.sightedFrom ?? 0);
+
+    return {
+      cards: withCard(card),
+      redone: union(draft?.redone ?? [], wasLogged ? [place] : [])
+    };
+  }
+
+  function getShotCount(card: Pick<CardSetup, 'discipline' | 'stage'>) {
+    return (
+      chosenCount ??
+      counts?.[`${card.discipline.code}:${card.stage}`] ??
+      getUsualShotCount(card.discipline, card.stage)
+    );
+  }
+
+  function rememberCount(count: number) {
+    void attempt(() =>
+      setCounts({ ...counts, [`${discipline.code}:${stage}`]: count })
+    );
+  }
+
   function capture(at: number) {
     setPhoto(undefined);
+    setChosenCount(cards[at]?.shotCount);
     setPlace(at);
     setIsCapturing(true);
   }
@@ -84,12 +137,14 @@ export function useScanSession() {
     draft,
     discipline,
     stage,
-    face: faceOfStage(discipline, stage),
+    face: getStageFace(discipline, stage),
     cards,
     shots,
     place,
     isCapturing,
-    straightened: photo?.place === place ? photo.straightened : undefined,
+    isFirstCard: place === 0 && cards.length <= 1,
+    shotCount: getShotCount({ discipline, stage }),
+    photo: photo?.place === place ? photo : undefined,
     isSaving: saving.busy,
     show,
     chooseStage: setChosenStage,
@@ -97,29 +152,72 @@ export function useScanSession() {
     nextCard: () => capture(cards.length),
     backToCards: () => show(Math.min(place, cards.length - 1)),
     setGear: (gear: SessionGear) => change({ gear }),
-    markSightsMoved: () => change({ sightedFrom: cards.length }),
+    markSightsMoved: () => change({ sightedFrom: cards.length, redone: [] }),
     setCard: (card: Card) => change({ cards: withCard(card) }),
 
     chooseDiscipline(code: DisciplineCode) {
       setChosenCode(code);
       setChosenStage(undefined);
+      setChosenCount(undefined);
     },
 
-    accept({ hits, holeDiameterMm, straightened }: ScannedTarget) {
-      keep({
-        ...(draft ?? {
-          sessionId: newId(),
-          disciplineCode: discipline.code,
-          date: new Date().toISOString(),
-          day: today,
-          gear: suggestGear({ disciplineCode: discipline.code, day: today }),
-          sightedFrom: 0
-        }),
-        cards: withCard({ stage, hits, holeDiameterMm })
+    getShotCount,
+
+    setShotCount(count: number) {
+      setChosenCount(count);
+      rememberCount(count);
+    },
+
+    /** The user vouches for the hits as they are. */
+    confirmCard(card: Card) {
+      rememberCount(card.hits.length);
+      change({
+        cards: withCard({
+          ...card,
+          shotCount: card.hits.length,
+          isUnsure: false
+        })
       });
-      setPhoto({ place, straightened });
+    },
+
+    turn(card: Card) {
+      change(redo(turnCard(card)));
+
+      if (photo?.place === place) {
+        setPhoto({ ...photo, quarterTurns: photo.quarterTurns + 1 });
+      }
+    },
+
+    accept(
+      { hits, holeDiameterMm, isUnsure, straightened }: ScannedTarget,
+      { discipline, stage, shotCount }: CardSetup,
+      ruledOutFace = draft?.ruledOutFace
+    ) {
+      const begun = draft ?? {
+        sessionId: newId(),
+        date: new Date().toISOString(),
+        day: today,
+        sightedFrom: 0
+      };
+
+      keep({
+        ...begun,
+        ownDiscipline: undefined,
+        ...referToDiscipline(discipline),
+        gear:
+          draft?.disciplineCode === discipline.code
+            ? draft.gear
+            : suggestGear({ disciplineCode: discipline.code, day: today }),
+        ruledOutFace,
+        ...redo({ stage, hits, holeDiameterMm, shotCount, isUnsure })
+      });
+      setPhoto({ ...straightened, place, quarterTurns: 0 });
+      setChosenCode(discipline.code);
+      setChosenCount(undefined);
       // A stage that was picked against the course's order holds for the next card too.
-      setChosenStage(stage === stageInCourse ? undefined : chosenStage);
+      setChosenStage(
+        stage === stageInCourse || stage !== chosenStage ? undefined : stage
+      );
       setIsCapturing(false);
     },
 

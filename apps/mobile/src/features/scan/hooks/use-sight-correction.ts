@@ -27,7 +27,10 @@ export function useSightCorrection({
   const firearm = useRecord('firearms', firearmId);
   const group = groupOf(
     cards
-      .slice(draft?.sightedFrom)
+      .filter(
+        (_, place) =>
+          draft && (place >= draft.sightedFrom || draft.redone?.includes(place))
+      )
       .filter(card => card.stage === stage)
       .flatMap(card => card.hits)
   );

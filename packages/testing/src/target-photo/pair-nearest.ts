@@ -3,12 +3,14 @@ export function pairNearest<Hit, Hole>(
   hits: readonly Hit[],
   holes: readonly Hole[],
   reach: number,
-  gapOf: (hit: Hit, hole: Hole) => number
+  measureGap: (hit: Hit, hole: Hole) => number
 ) {
   const taken = new Set<Hit | Hole>();
 
   return hits
-    .flatMap(hit => holes.map(hole => ({ hit, hole, gap: gapOf(hit, hole) })))
+    .flatMap(hit =>
+      holes.map(hole => ({ hit, hole, gap: measureGap(hit, hole) }))
+    )
     .sort((a, b) => a.gap - b.gap)
     .filter(({ hit, hole, gap }) => {
       const isPair = gap <= reach && !taken.has(hit) && !taken.has(hole);

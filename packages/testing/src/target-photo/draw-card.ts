@@ -1,7 +1,7 @@
 import type { Face } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
-import { faceLayout } from '../geometry/face-layout';
-import type { Picture } from '../picture';
+import { getFaceLayout } from '@shooting/scan/geometry/face-layout';
+import type { Picture } from '@shooting/scan/picture';
 import { facePrint } from './face-print';
 
 type Colour = readonly [red: number, green: number, blue: number];
@@ -51,7 +51,7 @@ function cardColours(scene: CardScene): (x: number, y: number) => Colour {
   const isInked = facePrint(face);
   const halfCard = bullPitchMm
     ? bullPitchMm * 2.5
-    : faceLayout(face).outerRadius * 1.15;
+    : getFaceLayout(face).outerRadius * 1.15;
   const radius = holeDiameterMm / 2;
   const onBull = (value: number) =>
     bullPitchMm ? value - Math.round(value / bullPitchMm) * bullPitchMm : value;
@@ -110,7 +110,7 @@ export function drawCard(scene: CardScene, random: () => number): Picture {
   const towards = ((scene.tiltTowardsDegrees ?? 90) * Math.PI) / 180;
   const [towardsX, towardsY] = [Math.cos(towards), Math.sin(towards)];
   const [slope, stretch] = [Math.tan(tilt), 1 / Math.cos(tilt) - 1];
-  const mmPerPx = (2 * faceLayout(scene.face).outerRadius) / (fill * width);
+  const mmPerPx = (2 * getFaceLayout(scene.face).outerRadius) / (fill * width);
   const colourAt = cardColours(scene);
   const picture = { width, height, data: new Uint8Array(width * height * 4) };
 

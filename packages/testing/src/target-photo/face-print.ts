@@ -1,5 +1,9 @@
 import type { Face } from '@shooting/domain/disciplines/faces';
-import { faceLayout, isInk, isInkEdge } from '../geometry/face-layout';
+import {
+  getFaceLayout,
+  isInk,
+  isInkEdge
+} from '@shooting/scan/geometry/face-layout';
 
 /** Seven-segment numerals: the ends of each stroke, in a box one wide and two high. */
 const SEGMENTS = {
@@ -46,7 +50,7 @@ function onNumeral(
 
 /** Whether a face is inked at a point, in millimetres with y down. */
 export function facePrint(face: Face): (x: number, y: number) => boolean {
-  const layout = faceLayout(face);
+  const layout = getFaceLayout(face);
   const { ringWidth, outerRadius, aimingBar } = layout;
   const halfLine = Math.max(0.075, outerRadius / 900);
   const numeralHeight = Math.max(1.1, ringWidth * 0.3);

@@ -1,0 +1,1 @@
+export { UnsavedScanNotice } from '@/features/scan/components/unsaved-scan-notice';
