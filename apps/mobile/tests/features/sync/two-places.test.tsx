@@ -12,6 +12,12 @@ const PISTOL = { name: 'Steyr', calibre: '4.5 mm', type: 'Air pistol' };
 const type = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
+/** `press` would wait for the save, which waits for its question. */
+const startSave = () =>
+  act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  });
+
 function typeShots(values: number[]): Session {
   const shot = { seriesNo: 1, hasDecimal: false, isX: false, isWarmup: false };
 
@@ -56,7 +62,7 @@ test('one field changed in both places shows both values and waits for the answe
 
   await changeElsewhere({ name: 'Morini' });
   await type('Name', 'Evo 10');
-  await press('Save');
+  await startSave();
   expect(await screen.findByText('Morini')).toBeOnTheScreen();
   expect(screen.getByText('Evo 10')).toBeOnTheScreen();
 
@@ -64,7 +70,7 @@ test('one field changed in both places shows both values and waits for the answe
   expect(read()?.name).toBe('Morini');
   expect(screen.queryByTestId('snackbar')).toBeNull();
 
-  await press('Save');
+  await startSave();
   await press('Keep mine');
   expect(read()?.name).toBe('Evo 10');
 });
