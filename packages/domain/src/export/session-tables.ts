@@ -37,7 +37,14 @@ const SESSION_COLUMNS = [
   'firearm',
   'ammunition',
   'notes',
-  'sessionId'
+  'sessionId',
+  'isMatch',
+  'matchName',
+  'venue',
+  'matchLevel',
+  'rank',
+  'fieldSize',
+  'dryFireMin'
 ] as const;
 
 const SHOT_COLUMNS = [
@@ -112,7 +119,14 @@ function sessionRows(
         )
         .join(' | '),
       notes: session.notes,
-      sessionId: session.id
+      sessionId: session.id,
+      isMatch: Number(summary.isMatch),
+      matchName: session.matchName,
+      venue: session.venue,
+      matchLevel: session.matchLevel,
+      rank: session.rank,
+      fieldSize: session.fieldSize,
+      dryFireMin: session.dryFireMin
     }
   ];
 }
