@@ -1,4 +1,5 @@
 import { groupBy } from '../group-by';
+import { getFirstCard } from '../sessions/session-source';
 import type { SessionSummary } from '../sessions/session-summary';
 
 export interface Duplicate {
@@ -7,9 +8,22 @@ export interface Duplicate {
   extra: SessionSummary;
 }
 
+/** Among sources of one kind, the one with more detail. A typed session outranks a sheet's row. */
 function rankOf(session: SessionSummary): number {
+  return [
+    session.via === 'provider',
+    session.source === 'scoreboard',
+    session.positionedShots > 0,
+    session.lastShotAt !== null,
+    getFirstCard(session) === undefined
+  ].reduce((rank, holds) => 2 * rank + Number(holds), 0);
+}
+
+/** One source never gives an exercise twice, so two alike from it are two exercises. */
+function haveOneSource(a: SessionSummary, b: SessionSummary): boolean {
   return (
-    Number(session.source === 'scoreboard') + Number(session.via === 'provider')
+    getFirstCard(a)?.source === getFirstCard(b)?.source &&
+    (a.source === 'scoreboard') === (b.source === 'scoreboard')
   );
 }
 
@@ -22,12 +36,12 @@ export function pairOf(
     a.scoredShots !== b.scoredShots ||
     a.disciplineCode !== b.disciplineCode ||
     a.disciplineCode === null ||
-    rankOf(a) === rankOf(b)
+    haveOneSource(a, b)
   ) {
     return undefined;
   }
 
-  const kept = rankOf(a) > rankOf(b) ? a : b;
+  const kept = (rankOf(a) - rankOf(b) || (a.id < b.id ? 1 : -1)) > 0 ? a : b;
   const extra = kept === a ? b : a;
   // A card typed in whole rings still matches the scoreboard's decimal total.
   const total = kept.scoring === extra.scoring ? kept.total : kept.otherTotal;
