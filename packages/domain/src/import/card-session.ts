@@ -7,7 +7,7 @@ import { NO_SHOTS, packShots, unpackShots } from '../sessions/packed-shots';
 import { followsSource, listOwnCards } from '../sessions/session-source';
 import type { Shot } from '../sessions/shot';
 import { findKeptKeys } from '../sessions/shot-keys';
-import { toCardKey, type Card } from './card';
+import { toCardKey, type Card, type CardAddress } from './card';
 
 /** What the source does not say. */
 export interface ImportChoices {
@@ -28,7 +28,8 @@ function listHeldCards(session: Session): HeldCard[] {
 }
 
 function toHeldCard(card: Card, shiftMs: number): HeldCard {
-  const { via, totals, totalsBy, scoring, annotations, ...held } = card;
+  const { via, totals, totalsBy, innerTens, scoring, annotations, ...held } =
+    card;
 
   return shiftMs === 0
     ? held
@@ -143,11 +144,25 @@ export function withCards(
   };
 }
 
+/** The session without its other cards and their shots. */
+export function withOnlyCards(
+  session: Session,
+  isKept: (card: CardAddress) => boolean
+): Session {
+  const kept = listHeldCards(session).filter(isKept);
+
+  return {
+    ...session,
+    cards: session.cards?.filter(card => card.mergedFrom || isKept(card)),
+    capture: { ...session.capture, shots: packShots(joinShots(kept)) }
+  };
+}
+
 export function createSession(
   cards: readonly [Card, ...Card[]],
   { timeZone, discipline }: ImportChoices
 ): Session {
-  const [{ via, scoring, annotations }] = cards;
+  const [{ via, scoring, innerTens, annotations }] = cards;
   const start = Math.min(...cards.map(({ startedAt }) => startedAt));
 
   return withCards(
@@ -159,7 +174,7 @@ export function createSession(
       date: new Date(start).toISOString(),
       day: localDayAt(start, timeZone),
       timeZone,
-      capture: { via, shots: NO_SHOTS, scoring }
+      capture: { via, shots: NO_SHOTS, scoring, innerTens }
     },
     cards,
     timeZone

@@ -9,7 +9,7 @@ import type { Shot } from '../sessions/shot';
 export interface Card
   extends
     Omit<CardEntry, 'shots' | 'mergedFrom'>,
-    Pick<Capture, 'totals' | 'totalsBy' | 'scoring'> {
+    Pick<Capture, 'totals' | 'totalsBy' | 'innerTens' | 'scoring'> {
   /** `manual` is a row of the shooter's own sheet, which has no lock. */
   via: Extract<Capture['via'], 'file' | 'provider' | 'manual'>;
   startedAt: number;

@@ -41,6 +41,8 @@ export const captureSchema = z.object({
   totals: z.array(totalSchema).max(LIMITS.shotsPerSession).optional(),
   /** What each total covers, where that is more than a series. */
   totalsBy: z.enum(['stage', 'session']).optional(),
+  /** Of all the totals together, where they do not state their own. */
+  innerTens: rounds.optional(),
   /** Only when it differs from the discipline's. */
   scoring: z.enum(SCORING_MODES).optional(),
   /** The first key of each shot whose time or position the source has corrected. */
@@ -64,6 +66,10 @@ export const cardEntrySchema = z.object({
   startNumber: z.int().min(0).optional(),
   /** History, which is never celebrated. */
   isBackfill: z.boolean().optional(),
+  /** When a file brought it, in milliseconds since 1970. The cards of one import share it. */
+  importedAt: z.int().optional(),
+  /** Its shots are not in firing order within a series, so their order shows no trend. */
+  isUnordered: z.boolean().optional(),
   /** The session that had the card until it was merged into this one. */
   mergedFrom: recordId.optional()
 });

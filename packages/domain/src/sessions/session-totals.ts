@@ -63,7 +63,7 @@ export function listSeriesNumbers(
 
 /** A session's totals, from whatever level of detail it has. */
 export function tallyScores(
-  { totals, totalsBy }: Capture,
+  { totals, totalsBy, innerTens: allInnerTens }: Capture,
   counted: CountedShots
 ) {
   const { discipline } = counted;
@@ -88,7 +88,7 @@ export function tallyScores(
     total: scoredShots > 0 ? sumOfTotals(parts) : null,
     innerTens: knowsInnerTens
       ? sumBy(parts, ({ innerTens = 0 }) => innerTens)
-      : null,
+      : ((totals?.[0] && allInnerTens) ?? null),
     series: spansStages
       ? []
       : parts.map(({ innerTens, ...part }): SeriesTotal => part),
