@@ -11,7 +11,17 @@ import { tapKeys } from '../support/session-form';
 import { es } from '../support/app-texts';
 import { SpanishApp, worded } from '../support/spanish-app';
 
-const { auth, common, costs, gear, licences, scan, scoreboard, sessions } = es;
+const {
+  auth,
+  common,
+  costs,
+  gear,
+  imports,
+  licences,
+  scan,
+  scoreboard,
+  sessions
+} = es;
 const { action, route } = common;
 
 const SIGN_IN = {
@@ -172,9 +182,11 @@ test('a season in Spanish, from signing up to deleting the account', async ({
   await test.step('offline: import a range file, with the gear last used', async () => {
     await app.tab(route.sessions);
     await app.row(sessions.import.short).click();
-    await app.chooseFile(sessions.import.choose, rangeFile(inDays(-5)));
-    await app.text(worded(sessions.import.startNumber, { number: 7 })).click();
-    await app.press(sessions.import.confirm);
+    await app.chooseFile(imports.start.choose, rangeFile(inDays(-5)));
+    await app.text(worded(imports.card.startNumber, { number: 7 })).click();
+    await app.press(action.continue);
+    await app.press(imports.review.confirm);
+    await app.byId('session-row').click();
     await expect(app.byId('session-total')).toHaveText('270');
     await expect(app.byId('session-cost')).toContainText(/6,30\s€/);
   });

@@ -3,10 +3,7 @@ import { FACES } from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { drawCard } from '@shooting/testing/target-photo/draw-card';
 import sharp from 'sharp';
-import {
-  shotRows,
-  SIGHTERS
-} from '../../packages/domain/tests/support/range-file-text';
+import { shotRows, SIGHTERS } from '@shooting/testing/files/siusdata-text';
 
 /** Five sighters and thirty nines, beside a neighbour's card. */
 export function rangeFile(date: string) {

@@ -6,10 +6,11 @@ import type { Inspector } from './inspector';
 const INSPECTORS = new Map<string, () => Promise<Inspector>>([
   ['groups', async () => (await import('./groups')).inspectGroups],
   ['range-file', async () => (await import('./range-file')).inspectRangeFile],
+  ['results', async () => (await import('./results')).inspectResults],
   ['photo', async () => (await import('./photo')).inspectPhoto]
 ]);
 
-const USAGE = `Usage: inspect ${[...INSPECTORS.keys()].join('|')} FILE... [--year YEAR] [--zone ZONE] [--face FACE]`;
+const USAGE = `Usage: inspect ${[...INSPECTORS.keys()].join('|')} FILE... [--year YEAR] [--zone ZONE] [--shots] [--locale LOCALE] [--discipline CODE] [--face FACE]`;
 
 function complain(error: unknown, subject?: string): void {
   const message = error instanceof Error ? error.message : String(error);
@@ -24,6 +25,9 @@ async function inspect(): Promise<void> {
     options: {
       year: { type: 'string' },
       zone: { type: 'string' },
+      shots: { type: 'boolean' },
+      locale: { type: 'string' },
+      discipline: { type: 'string' },
       face: { type: 'string' }
     }
   });
@@ -36,7 +40,11 @@ async function inspect(): Promise<void> {
 
   for (const file of files) {
     // npm runs scripts from the repository's root and names the caller's folder in INIT_CWD.
-    await inspector(resolve(process.env.INIT_CWD ?? '.', file), values).then(
+    await inspector(
+      resolve(process.env.INIT_CWD ?? '.', file),
+      values,
+      message => complain(message, file)
+    ).then(
       result => console.log(JSON.stringify(result)),
       error => complain(error, file)
     );

@@ -1,15 +1,42 @@
-import { readFile, stat } from 'node:fs/promises';
-import { basename } from 'node:path';
-import { isTimeZone, localDayAt } from '@shooting/domain/dates/time-zone';
-import { dayInYear, likelyDay } from '@shooting/domain/range-file/card-day';
-import { startOf } from '@shooting/domain/range-file/to-cards';
-import { cardTotals } from '@shooting/domain/range-file/card-totals';
-import { readRangeFile } from '@shooting/domain/range-file/range-cards';
-import { assertReadable } from '@shooting/domain/range-file/read-rows';
+import {
+  instantAtWallClock,
+  isTimeZone,
+  localDayAt
+} from '@shooting/domain/dates/time-zone';
+import { BUILT_IN_CATALOGUE } from '@shooting/domain/disciplines/catalogue';
+import { totalOf } from '@shooting/domain/scoring/totals';
+import { countCard } from '@shooting/files/cards/card-totals';
+import { listScored, type FileCard } from '@shooting/files/cards/file-card';
+import { describeProblem } from '@shooting/files/file-error';
 import type { Inspector } from './inspector';
+import { readGivenFile } from './read-given-file';
 
-export const inspectRangeFile: Inspector = async (path, { year, zone }) => {
-  const name = basename(path);
+/** A given year serves only where the file has none. */
+function findStart(
+  { clockMs, dateDoubt }: FileCard,
+  year: string | undefined,
+  timeZone: string
+) {
+  if (clockMs === undefined) {
+    return null;
+  }
+
+  const movedMs =
+    year && dateDoubt === 'year'
+      ? Date.UTC(Number(year), 0) -
+        Date.UTC(new Date(clockMs).getUTCFullYear(), 0)
+      : 0;
+
+  return new Date(
+    instantAtWallClock(clockMs + movedMs, timeZone)
+  ).toISOString();
+}
+
+export const inspectRangeFile: Inspector = async (
+  path,
+  { year, zone, shots },
+  complain
+) => {
   const timeZone = zone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
 
   if (year !== undefined && !/^(19|20)\d\d$/.test(year)) {
@@ -22,24 +49,48 @@ export const inspectRangeFile: Inspector = async (path, { year, zone }) => {
     );
   }
 
-  assertReadable(name, (await stat(path)).size);
+  const file = await readGivenFile(path, localDayAt(Date.now(), timeZone));
 
-  const today = localDayAt(Date.now(), timeZone);
-  const cards = readRangeFile(name, await readFile(path, 'utf8'));
+  if (file.kind !== 'cards') {
+    throw new Error(
+      file.kind === 'sheets'
+        ? 'This is a shooter’s own sheet, not a range file. Use "inspect results".'
+        : 'This is an export of an account, not a range file.'
+    );
+  }
+
+  for (const { lane, problem } of file.refused) {
+    complain?.(
+      `A card${lane === undefined ? '' : ` on lane ${lane}`} is refused. ${describeProblem(problem)}`
+    );
+  }
 
   return {
-    cards: cards.map(card => {
-      const { scoring, ...totals } = cardTotals(card);
-      const day = year
-        ? dayInYear(card.msIntoYear, Number(year))
-        : likelyDay(card.msIntoYear, name, today);
+    format: file.format,
+    cards: file.cards.map(card => {
+      const { shotCount, warmupShots, total, innerTens } = countCard(
+        card,
+        BUILT_IN_CATALOGUE.find(card.disciplineCode)
+      );
+      const scored = listScored(card.shots);
 
       return {
-        startNumber: card.startNumber,
-        lane: card.lane,
+        startNumber: card.startNumber ?? null,
+        lane: card.lane ?? null,
         disciplineCode: card.disciplineCode,
-        ...totals,
-        date: new Date(startOf(card, card, { day, timeZone })).toISOString()
+        shotCount,
+        warmupShots,
+        total,
+        totalRings: totalOf(scored, 'whole'),
+        innerTens,
+        date: findStart(card, year, timeZone),
+        ...(shots && {
+          shots: scored.map(({ value, xMm = null, yMm = null }) => ({
+            value,
+            xMm,
+            yMm
+          }))
+        })
       };
     })
   };

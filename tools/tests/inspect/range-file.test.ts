@@ -3,10 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import {
-  shotRows,
-  SIGHTERS
-} from '../../../packages/domain/tests/support/range-file-text';
+import { shotRows, SIGHTERS } from '@shooting/testing/files/siusdata-text';
 import { inspectRangeFile } from '../../src/inspect/range-file';
 
 test('a range file prints its cards, dated by the year and zone', async context => {
@@ -19,6 +16,7 @@ test('a range file prints its cards, dated by the year and zone', async context 
   assert.deepEqual(
     await inspectRangeFile(path, { year: '2025', zone: 'Europe/Madrid' }),
     {
+      format: 'siusdata',
       cards: [
         {
           startNumber: 7,
@@ -27,6 +25,7 @@ test('a range file prints its cards, dated by the year and zone', async context 
           shotCount: 30,
           warmupShots: 5,
           total: 270,
+          totalRings: 270,
           innerTens: 0,
           date: '2025-03-10T08:43:20.000Z'
         }

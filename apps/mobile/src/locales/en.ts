@@ -7,6 +7,7 @@ import { disciplines } from '@/locales/en/disciplines';
 import { gear } from '@/locales/en/gear';
 import { home } from '@/locales/en/home';
 import { install } from '@/locales/en/install';
+import { imports } from '@/locales/en/imports';
 import { licences } from '@/locales/en/licences';
 import { progress } from '@/locales/en/progress';
 import { recommendations } from '@/locales/en/recommendations';
@@ -28,6 +29,7 @@ export const en = {
   gear,
   home,
   install,
+  imports,
   licences,
   progress,
   recommendations,

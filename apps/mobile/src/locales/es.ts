@@ -7,6 +7,7 @@ import { disciplines } from '@/locales/es/disciplines';
 import { gear } from '@/locales/es/gear';
 import { home } from '@/locales/es/home';
 import { install } from '@/locales/es/install';
+import { imports } from '@/locales/es/imports';
 import { licences } from '@/locales/es/licences';
 import { progress } from '@/locales/es/progress';
 import { recommendations } from '@/locales/es/recommendations';
@@ -28,6 +29,7 @@ export const es = {
   gear,
   home,
   install,
+  imports,
   licences,
   progress,
   recommendations,

@@ -1,29 +1,31 @@
+import type { GivenFile } from '@shooting/files/open/open-file.types';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import type { PickedFile } from '@/platform/file-picker.types';
 
-/** Hands the chosen file to `read`, then deletes the picker's copy. Undefined if none was chosen. */
-export async function withPickedFile<T>(
-  read: (file: PickedFile) => Promise<T>
+/** Hands the chosen files to `read`, then deletes the picker's copies. Undefined if none was chosen. */
+export async function withPickedFiles<T>(
+  read: (files: GivenFile[]) => Promise<T>
 ): Promise<T | undefined> {
   // Any type: mail and chat apps give a CSV file many different ones.
-  const asset = (await getDocumentAsync()).assets?.[0];
-
-  if (!asset) {
-    return undefined;
-  }
-
-  const copy = new File(asset.uri);
+  const { assets } = await getDocumentAsync({ multiple: true });
+  const copies = (assets ?? []).map(({ name, uri }) => ({
+    name,
+    copy: new File(uri)
+  }));
 
   try {
-    return await read({
-      name: asset.name,
-      bytes: copy.size,
-      readBytes: () => copy.bytes()
-    });
+    return copies.length > 0
+      ? await read(
+          copies.map(({ name, copy }) => ({
+            name,
+            size: copy.size,
+            readBytes: () => copy.bytes()
+          }))
+        )
+      : undefined;
   } finally {
-    if (copy.exists) {
-      copy.delete();
-    }
+    copies
+      .filter(({ copy }) => copy.exists)
+      .forEach(({ copy }) => copy.delete());
   }
 }

@@ -1,22 +1,22 @@
+import type { GivenFile } from '@shooting/files/open/open-file.types';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from '@/platform/file-picker.types';
 
-/** Hands the chosen file to `read`. Undefined if none was chosen. */
-export async function withPickedFile<T>(
-  read: (file: PickedFile) => Promise<T>
+/** Hands the chosen files to `read`. Undefined if none was chosen. */
+export async function withPickedFiles<T>(
+  read: (files: GivenFile[]) => Promise<T>
 ): Promise<T | undefined> {
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-  const file = asset?.file;
+  const { assets } = await getDocumentAsync({ base64: false, multiple: true });
+  const files = (assets ?? []).flatMap(({ file }) => file ?? []);
 
-  if (!file) {
-    return undefined;
-  }
+  assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
 
-  URL.revokeObjectURL(asset.uri);
-
-  return read({
-    name: file.name,
-    bytes: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer())
-  });
+  return files.length > 0
+    ? read(
+        files.map(file => ({
+          name: file.name,
+          size: file.size,
+          readBytes: async () => new Uint8Array(await file.arrayBuffer())
+        }))
+      )
+    : undefined;
 }

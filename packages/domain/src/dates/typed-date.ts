@@ -115,3 +115,11 @@ export function parseClock(
 
   return midnight === undefined ? undefined : midnight + (parseTime(text) ?? 0);
 }
+
+export function getLocaleOrder(locale: string | undefined): DateOrder {
+  const sample = new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }).format(
+    Date.UTC(2000, 10, 22)
+  );
+
+  return /^\D*11\D+22/.test(sample) ? 'month-first' : 'day-first';
+}

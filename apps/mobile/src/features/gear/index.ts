@@ -18,3 +18,4 @@ export { useGearText } from '@/features/gear/hooks/use-gear-text';
 export { useLicenceText } from '@/features/gear/hooks/use-licence-text';
 export { useDocuments, useLicences } from '@/features/gear/hooks/use-licences';
 export { useSuggestedGear } from '@/features/gear/hooks/use-suggested-gear';
+export { suggestLicenceId } from '@/features/gear/purchase-form.domain';

@@ -1,4 +1,7 @@
-import type { DateOrder } from '@shooting/domain/dates/typed-date';
+import {
+  getLocaleOrder,
+  type DateOrder
+} from '@shooting/domain/dates/typed-date';
 import type { DecimalMark } from '@shooting/domain/export/csv';
 import type { Preferences } from '@/lib/preferences.store';
 
@@ -87,11 +90,7 @@ export function createFormats(options: FormatOptions) {
     currency,
     decimalMark,
     get dateOrder(): DateOrder {
-      return /12\D+31/.test(
-        plain({ day: 'numeric', month: 'numeric' })('2000-12-31')
-      )
-        ? 'month-first'
-        : 'day-first';
+      return getLocaleOrder(dateLocale);
     },
     lengthUnit,
     speedUnit,

@@ -15,7 +15,7 @@ export const sessionsTab: RouteTable<SessionsTabParams> = {
 
 export type SessionsParams = {
   SessionForm: undefined;
-  RangeFileImport: undefined;
+  Import: undefined;
   SessionDetail: { id: string };
   SessionEdit: { id: string; part?: 'details' };
 };
@@ -30,11 +30,11 @@ export const sessionsRoutes: RouteTable<SessionsParams> = {
     title: t => t('route.newSession'),
     kind: 'form'
   },
-  RangeFileImport: {
+  Import: {
     path: 'sessions/import',
     screen: () =>
-      import('@/features/import/screens/range-file-screen').then(
-        m => m.RangeFileScreen
+      import('@/features/import/screens/import-screen').then(
+        m => m.ImportScreen
       ),
     title: t => t('sessions:import.title')
   },

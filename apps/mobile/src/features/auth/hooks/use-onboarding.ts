@@ -25,6 +25,11 @@ export function useOnboarding() {
 
       return finish();
     },
+    finishAndImport() {
+      openWhenSignedIn('/app/sessions/import');
+
+      return finish();
+    },
     leave: () => run(() => signOut(account))
   };
 }

@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
@@ -15,8 +16,15 @@ export function OnboardingScreen() {
   const { t } = useTranslation('auth');
   const catalogue = useCatalogue();
   const names = useDisciplineNames();
-  const { discipline, setDiscipline, busy, finish, finishAndLink, leave } =
-    useOnboarding();
+  const {
+    discipline,
+    setDiscipline,
+    busy,
+    finish,
+    finishAndLink,
+    finishAndImport,
+    leave
+  } = useOnboarding();
 
   return (
     <Screen
@@ -30,6 +38,12 @@ export function OnboardingScreen() {
             icon={Link}
             label={t('onboarding.link')}
             onPress={finishAndLink}
+          />
+          <Button
+            variant="ghost"
+            icon={FileUp}
+            label={t('offer', { ns: 'imports' })}
+            onPress={finishAndImport}
           />
         </>
       }

@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Link from 'lucide-react-native/icons/link';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,12 @@ export function LastSessionSection() {
         icon={Link}
         label={t('empty.link')}
         onPress={() => navigation.navigate('Scoreboard')}
+      />
+      <Button
+        variant="secondary"
+        icon={FileUp}
+        label={t('offer', { ns: 'imports' })}
+        onPress={() => navigation.navigate('Import')}
       />
     </EmptyView>
   );

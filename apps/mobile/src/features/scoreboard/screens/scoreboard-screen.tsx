@@ -113,7 +113,7 @@ export function ScoreboardScreen() {
           icon={FileUp}
           title={t('file.title')}
           detail={t('file.detail')}
-          onPress={() => navigation.navigate('RangeFileImport')}
+          onPress={() => navigation.navigate('Import')}
         />
         <ListRow
           icon={ArchiveRestore}

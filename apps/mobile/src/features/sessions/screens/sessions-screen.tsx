@@ -35,7 +35,7 @@ export function SessionsScreen() {
   };
   const importFile = {
     icon: FileUp,
-    onPress: () => navigation.navigate('RangeFileImport')
+    onPress: () => navigation.navigate('Import')
   };
 
   return (

@@ -1,0 +1,139 @@
+import { mapInSteps, type Steps } from '@shooting/domain/steps';
+import { FileError } from '@shooting/files/file-error';
+import { addAccount } from '@shooting/files/import/add-account';
+import { addCards } from '@shooting/files/import/add-cards';
+import {
+  addSheetPurchases,
+  addSheetSessions
+} from '@shooting/files/import/add-sheet';
+import { ImportDraft } from '@shooting/files/import/import-draft';
+import {
+  saveImport,
+  type ImportResult
+} from '@shooting/files/import/save-import';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCardPicks } from '@/features/import/hooks/use-card-picks';
+import { useStepBack } from '@/features/import/hooks/use-import-screen';
+import { usePurchaseLicences } from '@/features/import/hooks/use-purchase-licences';
+import { useSheetPreviews } from '@/features/import/hooks/use-sheet-previews';
+import { describeRefusal } from '@/features/import/import-words.utils';
+import {
+  rememberDisciplines,
+  rememberOwner
+} from '@/features/import/import.repository';
+import type { ImportBatch } from '@/features/import/import.types';
+import {
+  createStage,
+  ignoreCancel,
+  type Slicing
+} from '@/features/import/sliced-work.utils';
+import { ExplainedError, useAttempt } from '@/lib/actions';
+import { useSlicedWork } from '@/lib/use-sliced-work';
+import { readSettings } from '@/store/settings';
+import { useAccount } from '@/store/use-account';
+
+const SHARE_WHEN_PLANNED = 0.3;
+
+function explain(error: unknown): undefined {
+  return ignoreCancel(
+    error instanceof FileError
+      ? new ExplainedError(describeRefusal(error.problem))
+      : error
+  );
+}
+
+export function useImportReview(
+  batch: ImportBatch,
+  onSaved: (result: ImportResult) => void
+) {
+  const { t } = useTranslation('imports');
+  const account = useAccount();
+  const { run, busy } = useAttempt();
+  const { progress, track, cancel } = useSlicedWork();
+  const cards = useCardPicks(batch.cards);
+  const sheets = useSheetPreviews(batch.sheets);
+  const sessionRows = sheets.previews.flatMap(({ sessions }, at) =>
+    sessions.filter(row => sheets.isTicked(at, row))
+  );
+  const purchaseRows = sheets.previews.flatMap(({ purchases }, at) =>
+    purchases.filter(row => sheets.isTicked(at, row))
+  );
+  const licences = usePurchaseLicences(
+    purchaseRows.filter(row => row.presence !== 'known').map(({ item }) => item)
+  );
+  const [isPicking, setIsPicking] = useState(cards.needsPicking);
+  const [restoresDeleted, setRestoresDeleted] = useState(false);
+  const [attention, setAttention] = useState(0);
+  const isComplete =
+    cards.picked.every(({ discipline, day }) => discipline && day) &&
+    sheets.questions.every(({ code }) => code !== undefined) &&
+    licences.questions.every(({ licenceId }) => licenceId !== undefined);
+
+  useStepBack(
+    cards.needsPicking && !isPicking && !busy
+      ? () => setIsPicking(true)
+      : undefined
+  );
+
+  /** An export comes first, because the other files may add to what it restores. */
+  function* plan(draft: ImportDraft): Steps<void> {
+    for (const { records } of batch.exports) {
+      yield* addAccount(draft, records, restoresDeleted);
+    }
+
+    yield* addCards(
+      draft,
+      (yield* mapInSteps(cards.picked, [0, 0], cards.toPick)).flat()
+    );
+    yield* addSheetPurchases(draft, purchaseRows, licences.findLicenceId);
+    yield* addSheetSessions(draft, sessionRows);
+  }
+
+  async function save(slicing: Slicing) {
+    const { store, user } = account;
+    const draft = new ImportDraft({
+      store,
+      userId: user.id,
+      timeZone: readSettings(account).timeZone,
+      now: Date.now()
+    });
+
+    await createStage(slicing, 0, SHARE_WHEN_PLANNED).run(plan(draft));
+    onSaved(await saveImport(draft, createStage(slicing, SHARE_WHEN_PLANNED)));
+    await rememberOwner(
+      account,
+      cards.picked.map(({ card }) => card)
+    );
+    await rememberDisciplines(account, [
+      ...cards.picked.flatMap(
+        ({ card: { exerciseName, disciplineCode }, discipline }) =>
+          exerciseName && discipline && !disciplineCode
+            ? [[exerciseName, discipline.code] as const]
+            : []
+      ),
+      ...sheets.questions
+        .filter(sheets.isAnswered)
+        .flatMap(({ name, code }) =>
+          name && code ? [[name, code] as const] : []
+        )
+    ]);
+  }
+
+  return {
+    cards,
+    sheets,
+    licences,
+    isPicking,
+    setIsPicking,
+    restoresDeleted: { value: restoresDeleted, onChange: setRestoresDeleted },
+    attention,
+    busy: busy || sheets.isReading,
+    progress,
+    cancel,
+    confirm: () =>
+      isComplete
+        ? run(() => track(save).catch(explain), t('failure.save'))
+        : setAttention(attention + 1)
+  };
+}

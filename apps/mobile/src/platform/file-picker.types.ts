@@ -1,5 +1,0 @@
-export interface PickedFile {
-  name: string;
-  bytes: number;
-  readBytes: () => Promise<Uint8Array>;
-}

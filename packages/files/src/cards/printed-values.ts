@@ -1,0 +1,140 @@
+import {
+  parseDecimal,
+  parseWholeNumber
+} from '@shooting/domain/numbers/typed-number';
+import type { Position } from '@shooting/domain/scoring/score-position';
+import { totalOf } from '@shooting/domain/scoring/totals';
+import { range } from 'es-toolkit/math';
+import { FileError, refuseValue } from '../file-error';
+import { listScored, type FileShot } from './file-card';
+
+export const MAX_POSITION_MM = 10_000;
+
+/** Most cells are among these, and a phone looks one up far faster than it parses it. */
+const SMALL_NUMBERS: Partial<Record<string, number>> = Object.assign(
+  Object.create(null),
+  range(256)
+);
+const NOT_WHOLE = /\D/;
+const NOT_DECIMAL = /[^\d.-]/;
+const EXPONENT = /^[-+]?\d+([.,]\d+)?e[-+]?\d+$/i;
+const SHOT_VALUE = /^(\*?)(10|0?\d)(?:[.,](\d)0*)?\s*([*x]?)$/i;
+const TOTAL =
+  /^(\d[\d.,]*(?: \d{3}\b[\d.,]*)?)(?:\s*[-–+/( ]\s*\*?(\d+)\s*[xv*×]?\s*\)?)?$/i;
+
+export function hasExponent(cell: string): boolean {
+  return NOT_WHOLE.test(cell) && EXPONENT.test(cell.trim());
+}
+
+/** NaN for anything that is no number in a spreadsheet's spelling. */
+export function parseNumber(cell = '', isWhole = false): number {
+  const plain =
+    SMALL_NUMBERS[cell] ??
+    (cell && !(isWhole ? NOT_WHOLE : NOT_DECIMAL).test(cell) ? +cell : NaN);
+
+  // Not NaN.
+  if (plain < Infinity) {
+    return plain;
+  }
+
+  const text = cell.trim();
+
+  if (EXPONENT.test(text)) {
+    return Number(text.replace(',', '.'));
+  }
+
+  // No decimal column reaches a thousand in earnest, so "1,250" is a fraction.
+  return (
+    (isWhole ? parseWholeNumber(text) : parseDecimal(text, 0)).value ?? NaN
+  );
+}
+
+/** A lane or a start number, where the text is one. */
+export function parseLabelNumber(text: string | undefined): number | undefined {
+  return /^\s*\d{1,9}\s*$/.test(text ?? '') ? Number(text) : undefined;
+}
+
+/** `9`, `10*`, `10.3x` or `9,8`. */
+export function parseShotValue(text = ''): FileShot | undefined {
+  const [, starBefore, ring, tenth, markAfter] =
+    SHOT_VALUE.exec(text.trim()) ?? [];
+
+  return ring === undefined
+    ? undefined
+    : {
+        value: Number(`${ring}.${tenth ?? 0}`),
+        hasDecimal: tenth !== undefined,
+        isX: ring === '10' && Boolean(starBefore || markAfter),
+        isWarmup: false
+      };
+}
+
+/** A spreadsheet saves 10.0 as 10, so one decimal shows that the whole card has them. */
+export function shareDecimals<Each extends FileShot>(shots: Each[]): Each[] {
+  const hasDecimal = shots.some(({ value }) => !Number.isInteger(value));
+
+  return shots.map(shot => ({ ...shot, hasDecimal }));
+}
+
+export interface PrintedTotal {
+  total: number;
+  innerTens?: number;
+}
+
+/** `528`, `528-4x`, `81.5-5*` or `1.148 (40x)`. */
+export function parseTotal(text = ''): PrintedTotal | undefined {
+  const [, sum = '', innerTens] = TOTAL.exec(text.trim()) ?? [];
+  // No total has three decimals, so "1.148" is over a thousand.
+  const grouped = /^\d[.,]\d{3}$/.test(sum) ? parseWholeNumber(sum) : undefined;
+  const total = (grouped ?? parseDecimal(sum, 0)).value;
+
+  return total === undefined
+    ? undefined
+    : { total, innerTens: innerTens ? Number(innerTens) : undefined };
+}
+
+/** Neither coordinate is no position; only one, or text, is a fault. */
+export function parsePosition(
+  x: string | undefined,
+  y: string | undefined,
+  { unitsPerMm = 1, line }: { unitsPerMm?: number; line?: number }
+): Position | undefined {
+  function toMm(text: string | undefined): number {
+    const mm = parseNumber(text) / unitsPerMm;
+
+    return Math.abs(mm) <= MAX_POSITION_MM
+      ? mm + 0
+      : refuseValue('position', text, line);
+  }
+
+  return x || y ? { xMm: toMm(x), yMm: toMm(y) } : undefined;
+}
+
+/** Cards print either kind of total, and seldom say which. */
+export function addsUpTo(shots: readonly FileShot[], printed: number): boolean {
+  const scored = listScored(shots);
+
+  return (
+    totalOf(scored, 'whole') === printed ||
+    totalOf(scored, 'decimal') === printed
+  );
+}
+
+export function assertTotal(
+  shots: readonly FileShot[],
+  printed: number | undefined,
+  scoring?: 'whole' | 'decimal'
+): void {
+  if (printed === undefined || Number.isNaN(printed)) {
+    throw new FileError({ code: 'no-total' });
+  }
+
+  const counted = totalOf(
+    listScored(shots),
+    scoring ?? (Number.isInteger(printed) ? 'whole' : 'decimal')
+  );
+
+  if (scoring ? counted !== printed : !addsUpTo(shots, printed)) {
+    throw new FileError({ code: 'wrong-total', printed, counted });
+  }
+}

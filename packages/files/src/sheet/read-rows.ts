@@ -1,0 +1,93 @@
+import {
+  dateOfDayNumber,
+  DAY_MS,
+  type PlainDate
+} from '@shooting/domain/dates/plain-date';
+import { groupByKey } from '@shooting/domain/group-by';
+import { LIMITS } from '@shooting/domain/limits';
+import type { Steps } from '@shooting/domain/steps';
+import { range } from 'es-toolkit/math';
+import { parseDate } from '@shooting/domain/dates/typed-date';
+import type { Row } from '../open/open-file.types';
+import { refuseRow, RowError } from './row-error';
+import type { ColumnRole, SheetLayout, SheetReading } from './sheet.types';
+
+/** One row, by what its columns hold. */
+export interface RowCells {
+  row: number;
+  day: PlainDate;
+  get(role: ColumnRole): string;
+  list(role: ColumnRole): string[];
+  /** For text that is stored. Several columns are joined. */
+  getText(role: ColumnRole, separator?: string): string | undefined;
+}
+
+const PLACEHOLDER = /^(?:[-–—]+|n\/a)$/i;
+
+function checkText(text: string): string | undefined {
+  if (text.length > LIMITS.textCharacters) {
+    refuseRow('long-text');
+  }
+
+  return text.includes('\uFFFD')
+    ? refuseRow('lost-accents', text)
+    : text || undefined;
+}
+
+/** A step for each row. One that cannot be read is listed with its reason, and the rest go on. */
+export function* readEachRow<Item>(
+  rows: readonly Row[],
+  { roles, headings, firstRow, dateOrder }: SheetLayout,
+  today: PlainDate,
+  readRow: (cells: RowCells) => Item[]
+): Steps<SheetReading<Item>> {
+  const reading: SheetReading<Item> = { items: [], problems: [] };
+  const columns = groupByKey(range(roles.length), at => roles[at]);
+  // The app's own tables put an apostrophe before text that a spreadsheet would misread.
+  const isOwnTable = columns.has('sessionId');
+
+  for (let at = firstRow; at < rows.length; at++) {
+    const cells = rows[at] ?? [];
+    const getCell = (column = -1) => {
+      const cell = cells[column] ?? '';
+
+      return cell.length < 4 && PLACEHOLDER.test(cell) ? '' : cell;
+    };
+    const get = (role: ColumnRole) => getCell(columns.get(role)?.[0]);
+    const list = (role: ColumnRole) => columns.get(role)?.map(getCell) ?? [];
+    const getText = (role: ColumnRole, separator = ' ') =>
+      checkText(
+        list(role)
+          .filter(Boolean)
+          .map(text => (isOwnTable ? text.replace(/^'/, '') : text))
+          .join(separator)
+      );
+
+    if (cells.every((cell, column) => !cell || cell === headings[column])) {
+      continue;
+    }
+
+    try {
+      const date = get('date') || refuseRow('no-date');
+      const midnight =
+        parseDate(date, dateOrder) ?? refuseRow('bad-date', date);
+      const day = dateOfDayNumber(midnight / DAY_MS);
+
+      if (day > today && !isOwnTable) {
+        refuseRow('future-date', date);
+      }
+
+      reading.items.push(...readRow({ row: at + 1, day, get, list, getText }));
+    } catch (error) {
+      if (!(error instanceof RowError)) {
+        throw error;
+      }
+
+      reading.problems.push({ row: at + 1, ...error.problem });
+    }
+
+    yield at / rows.length;
+  }
+
+  return reading;
+}
