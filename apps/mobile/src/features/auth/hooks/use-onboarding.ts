@@ -1,4 +1,4 @@
-import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
+import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import { useState } from 'react';
 import { useAttempt } from '@/lib/actions';
 import { openWhenSignedIn } from '@/lib/awaited-address';
@@ -8,8 +8,7 @@ import { useAccount } from '@/store/use-account';
 
 export function useOnboarding() {
   const account = useAccount();
-  const [discipline, setDiscipline] =
-    useState<DisciplineCode>('10m-air-pistol');
+  const [discipline, setDiscipline] = useState(DEFAULT_DISCIPLINE.code);
   const { run, busy } = useAttempt();
 
   const finish = () =>
