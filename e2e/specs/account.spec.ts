@@ -166,3 +166,32 @@ test('a sheet that is closed the moment it appears goes away', async ({
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('another device is signed out from the list, and signing out here leaves no store', async ({
+  page,
+  shooter
+}) => {
+  const { email, password } = shooter;
+
+  await shooter.call('POST', '/auth/login', {
+    email,
+    password,
+    deviceName: 'Club tablet'
+  });
+  await shooter.open(page, 'settings');
+  await press(page, 'Signed-in devices');
+  await expect(page.getByText('This device', { exact: true })).toBeVisible();
+  await press(page, 'Sign out Club tablet');
+  await press(page, 'Sign out');
+  await expect(page.getByText('Club tablet is signed out')).toBeVisible();
+  await expect(page.getByText('Club tablet', { exact: true })).toBeHidden();
+
+  await page.goBack();
+  await press(page, /^Sign out/);
+  await expect(
+    page.getByText(/will be removed from this device/)
+  ).toBeVisible();
+  await press(page, 'Sign out');
+  await expect(page.getByText(/gone from this device/)).toBeVisible();
+  expect(await page.evaluate('indexedDB.databases()')).toEqual([]);
+});

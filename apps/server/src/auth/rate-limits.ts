@@ -2,6 +2,7 @@ import { ApiError, refusal } from '@shooting/sync/service/api-error';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
+import { pauseIfBusy } from '../pause';
 import { createKeyedQueue } from '../queues';
 import { attempts } from './auth.table';
 import { digest } from './secrets';
@@ -47,6 +48,9 @@ async function count(
   tally: Tally,
   limit: number
 ): Promise<void> {
+  // The embedded engine answers on this thread, so a run of queries would hold everyone else up.
+  await pauseIfBusy();
+
   const isRunning = gt(attempts.endsAt, new Date(now()));
   const [counted] = await db
     .insert(attempts)
@@ -82,6 +86,14 @@ export function countSignUp(
   );
 }
 
+async function takeBack(db: Database, tally: Tally): Promise<void> {
+  await pauseIfBusy();
+  await db
+    .update(attempts)
+    .set({ count: sql`greatest(${attempts.count} - 1, 0)` })
+    .where(isTally(tally));
+}
+
 async function countedCheck<T>(
   context: ServerContext,
   own: Tally,
@@ -100,19 +112,13 @@ async function countedCheck<T>(
   const result = await check();
 
   if (result !== undefined) {
-    await db.transaction(async transaction => {
-      for (const tally of [own, ofAddress, ofAccount]) {
-        await transaction
-          .update(attempts)
-          .set({ count: sql`greatest(${attempts.count} - 1, 0)` })
-          .where(isTally(tally));
-      }
-
-      // An outage at a scoreboard, or a sign-in to another account there, excuses no earlier guess.
-      if (secret !== 'scoreboard') {
-        await transaction.delete(attempts).where(isTally(own));
-      }
-    });
+    await takeBack(db, ofAccount);
+    await takeBack(db, ofAddress);
+    // An outage at a scoreboard, or a sign-in to another account there, excuses no earlier guess.
+    await (secret === 'scoreboard'
+      ? takeBack(db, own)
+      : db.delete(attempts).where(isTally(own)));
+    await pauseIfBusy();
   }
 
   return result;
