@@ -186,6 +186,7 @@ test('another device is signed out from the list, and signing out here leaves no
   await expect(page.getByText('Club tablet is signed out')).toBeVisible();
   await expect(page.getByText('Club tablet', { exact: true })).toBeHidden();
 
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.goBack();
   await press(page, /^Sign out/);
   await expect(

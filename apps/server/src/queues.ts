@@ -4,7 +4,7 @@ import { isDatabaseOutage } from './database/outage';
 type Queue = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs a few tasks at a time. When one finds the database away, those waiting fail with it instead of each timing out in turn. */
-export function createQueue(concurrency: number): Queue {
+function createQueue(concurrency: number): Queue {
   const limit = pLimit(concurrency);
   let lastOutage: unknown;
 
@@ -47,4 +47,13 @@ export function createKeyedQueue() {
       }
     }
   };
+}
+
+/** A few tasks at a time and one for each key, so that no caller can fill the queue ahead of the others. */
+export function createFairQueue(concurrency: number) {
+  const enqueue = createQueue(concurrency);
+  const enqueueForKey = createKeyedQueue();
+
+  return <T>(key: string, task: () => Promise<T>): Promise<T> =>
+    enqueueForKey(key, () => enqueue(task));
 }

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { availableParallelism } from 'node:os';
-import { createQueue } from '../queues';
+import { createFairQueue } from '../queues';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -13,14 +13,14 @@ const MAX_HASHES_AT_ONCE = availableParallelism() > 2 ? 2 : 1;
 
 /** Makes the routes that hash a password take turns. */
 export function queuePasswordRoutes(app: FastifyInstance): void {
-  const enqueue = createQueue(MAX_HASHES_AT_ONCE);
+  const enqueue = createFairQueue(MAX_HASHES_AT_ONCE);
 
   app.addHook('onRoute', route => {
     const { handler, config } = route;
 
     if (config?.hashesPassword) {
       route.handler = (request, reply) =>
-        enqueue(async () => handler.call(app, request, reply));
+        enqueue(request.ip, async () => handler.call(app, request, reply));
     }
   });
 }

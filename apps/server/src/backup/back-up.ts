@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { rowsOf, type Database } from '../database/database';
+import { queryRows, type Database } from '../database/database';
 import {
   END_MARK,
   FORMAT,
@@ -32,14 +32,14 @@ async function copyTable(
   );
 
   do {
-    sizes = await rowsOf(
+    sizes = await queryRows(
       transaction,
       sql.raw(`fetch ${SIZES_AT_ONCE} from row_sizes`)
     );
 
     for (const batch of splitByBytes(sizes, ({ bytes }) => bytes)) {
       const ctids = batch.map(({ ctid }) => ctid).join(' ');
-      const rows = await rowsOf<{ json: string }>(
+      const rows = await queryRows<{ json: string }>(
         transaction,
         sql`select row_to_json(t)::text as json from ${name} t
           where ctid = any(string_to_array(${ctids}::text, ' ')::tid[])`

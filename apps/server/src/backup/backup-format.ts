@@ -1,7 +1,7 @@
 import { getTableName, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { attempts, grants } from '../auth/auth.table';
-import { rowsOf, type Database } from '../database/database';
+import { queryRows, type Database } from '../database/database';
 import { secretKeys } from '../secret-key.table';
 
 export const FORMAT = 'shooting-sport-training backup';
@@ -52,7 +52,7 @@ const LEFT_OUT: string[] = [grants, attempts, secretKeys].map(getTableName);
 
 /** Asked of the database, so that a new table cannot be forgotten. Each comes after those that it refers to. */
 export async function tablesToBackUp(db: Database): Promise<string[]> {
-  const tables = await rowsOf<{ name: string }>(
+  const tables = await queryRows<{ name: string }>(
     db,
     sql`with recursive tables (id, depth) as (
         select oid, 0 from pg_class

@@ -31,6 +31,6 @@ export interface OpenDatabase {
 export type ReportError = (error: unknown) => void;
 
 /** For what the query builder cannot say. The engines differ on bigint, so select none. */
-export async function rowsOf<Row>(db: Database, query: SQL): Promise<Row[]> {
+export async function queryRows<Row>(db: Database, query: SQL): Promise<Row[]> {
   return (await db.execute(query)).rows as Row[];
 }

@@ -1,6 +1,6 @@
 import { invalidInput } from '@shooting/sync/service/api-error';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { createKeyedQueue, createQueue } from '../queues';
+import { createFairQueue } from '../queues';
 
 const MAX_LARGE_BODIES_AT_ONCE = 4;
 
@@ -14,8 +14,7 @@ interface Turn {
  * one for each user. The returned function waits for a turn, which lasts until the answer is ready.
  */
 export function createLargeBodyQueue(app: FastifyInstance) {
-  const enqueue = createQueue(MAX_LARGE_BODIES_AT_ONCE);
-  const enqueueForUser = createKeyedQueue();
+  const enqueue = createFairQueue(MAX_LARGE_BODIES_AT_ONCE);
   const turns = new WeakMap<FastifyRequest, Turn>();
 
   app.addHook('onError', async (request, _reply, error) => {
@@ -42,8 +41,6 @@ export function createLargeBodyQueue(app: FastifyInstance) {
 
   return (request: FastifyRequest) =>
     new Promise<void>((start, refuse) => {
-      enqueueForUser(request.user.id, () =>
-        enqueue(() => holdTurn(request, start))
-      ).catch(refuse);
+      enqueue(request.user.id, () => holdTurn(request, start)).catch(refuse);
     });
 }

@@ -23,6 +23,7 @@ import { z } from 'zod';
 import type { User } from '../account/users.table';
 import type { Routes } from '../context';
 import { errorSchema } from '../http/errors';
+import { enqueuePage } from './page-queue';
 import { recordsOf } from './user-records';
 
 /** Some 30 MB, for the round counts of the users who asked for firearms last. */
@@ -93,7 +94,11 @@ function routesOf(kind: PublicKind): Routes {
       async (request, reply) =>
         reply
           .type('application/json')
-          .send(await listRecords(collectionOf(request), request.query.since))
+          .send(
+            await enqueuePage(request.user.id, () =>
+              listRecords(collectionOf(request), request.query.since)
+            )
+          )
     );
 
     app.get(

@@ -5,6 +5,7 @@ import {
 import { answerSync } from '@shooting/sync/service/answer-sync';
 import type { z } from 'zod';
 import type { Routes } from '../context';
+import { enqueuePage } from '../records/page-queue';
 import { refuseHeavyBatch } from '../records/storage-limits';
 import { recordsOf } from '../records/user-records';
 
@@ -23,9 +24,13 @@ export const syncRoutes: Routes = async (app, context) => {
     async ({ user, body }, reply) => {
       await refuseHeavyBatch(context.db, user.id, body.operations);
 
+      const answer = () =>
+        answerSync(recordsOf(context, user), body, context.now);
+      const hasPage = body.cursor < user.lastRev;
+
       return reply
         .type('application/json')
-        .send(await answerSync(recordsOf(context, user), body, context.now));
+        .send(await (hasPage ? enqueuePage(user.id, answer) : answer()));
     }
   );
 };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
+import { grants } from '../../src/auth/auth.table';
 import { digest } from '../../src/auth/secrets';
 import type { RunningServer } from '../../src/server';
 import { optionsFor } from '../scoreboard/scoreboard-rig';
@@ -140,6 +141,30 @@ for (const [engine, options] of ENGINES) {
       }
 
       assert.match(stored, /\$argon2id\$/);
+    });
+
+    it('ends a copy of a token from before tokens named their sign-in', async () => {
+      const { user, call } = await signUp(server);
+      const original = { refreshToken: 'prefix.secret' };
+      const refresh = (tokens: object) => call('POST /auth/refresh', tokens);
+
+      await server.context.db.insert(grants).values({
+        userId: user.id,
+        signInId: randomUUID(),
+        accessHash: '',
+        refreshHash: digest(original.refreshToken),
+        family: digest(original.refreshToken),
+        generation: 1,
+        issuedAt: new Date()
+      });
+
+      const copy = await refresh((await refresh(original)).body);
+
+      await call('POST /auth/logout', original);
+      assert.deepEqual(
+        [copy.status, (await refresh(copy.body)).status],
+        [200, 401]
+      );
     });
 
     it('needs a token on every route but the public ones', async () => {

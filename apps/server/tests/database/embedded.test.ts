@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
-import { rowsOf } from '../../src/database/database';
+import { queryRows } from '../../src/database/database';
 import { openEmbedded, VACUUM_EVERY_MS } from '../../src/database/embedded';
 import { until } from '../scoreboard/scoreboard-rig';
 import { newAmmo } from '../support/samples';
@@ -107,7 +107,7 @@ describe('the embedded database', () => {
     const { db, close } = await open();
     const bytes = async () =>
       (
-        await rowsOf<{ size: number }>(
+        await queryRows<{ size: number }>(
           db,
           sql`select pg_relation_size('churned')::int as size`
         )

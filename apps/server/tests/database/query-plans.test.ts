@@ -2,7 +2,7 @@ import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
 import { sql } from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { rowsOf } from '../../src/database/database';
+import { queryRows } from '../../src/database/database';
 import { withUserLock } from '../../src/records/user-records';
 import { newAmmo, SAMPLES } from '../support/samples';
 import { signUp } from '../support/test-client';
@@ -38,8 +38,8 @@ it(
     await sync({ operations });
     await withUserLock(server.context, user.id, async (writer, transaction) => {
       const rowsRead = async () =>
-        (await rowsOf<{ count: number }>(transaction, ROWS_READ))[0]?.count ??
-        NaN;
+        (await queryRows<{ count: number }>(transaction, ROWS_READ))[0]
+          ?.count ?? NaN;
       const licences = {
         kind: 'licences',
         after: 0,

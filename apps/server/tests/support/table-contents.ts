@@ -1,18 +1,18 @@
 import { sql } from 'drizzle-orm';
-import { rowsOf, type Database } from '../../src/database/database';
+import { queryRows, type Database } from '../../src/database/database';
 
 /** Every row of every table, as sorted JSON. */
 export async function tableContents(
   db: Database
 ): Promise<Record<string, string[]>> {
   const contents: Record<string, string[]> = {};
-  const tables = await rowsOf<{ name: string }>(
+  const tables = await queryRows<{ name: string }>(
     db,
     sql`select tablename as name from pg_tables where schemaname = 'public'`
   );
 
   for (const { name } of tables) {
-    const rows = await rowsOf<{ json: string }>(
+    const rows = await queryRows<{ json: string }>(
       db,
       sql`select row_to_json(t)::text as json from ${sql.identifier(name)} t`
     );

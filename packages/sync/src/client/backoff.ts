@@ -1,8 +1,8 @@
 import { UnreachableError } from './errors';
 
 const FIRST_DELAY_MS = 1000;
-const LONGEST_DELAY_MS = 60_000;
-const LONGEST_RETRY_AFTER_MS = 3_600_000;
+const MAX_DELAY_MS = 60_000;
+const MAX_RETRY_AFTER_MS = 3_600_000;
 
 /** Doubles up to a minute, with jitter so that a club's phones do not all return at once. */
 export function retryDelayMs(
@@ -10,10 +10,10 @@ export function retryDelayMs(
   error: unknown,
   random: () => number
 ): number {
-  const delay = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** failures);
+  const delay = Math.min(MAX_DELAY_MS, FIRST_DELAY_MS * 2 ** failures);
   const asked =
     error instanceof UnreachableError
-      ? Math.min(error.retryAfterMs, LONGEST_RETRY_AFTER_MS)
+      ? Math.min(error.retryAfterMs, MAX_RETRY_AFTER_MS)
       : 0;
 
   return Math.max(asked, (delay * (1 + random())) / 2);
