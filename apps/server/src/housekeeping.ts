@@ -3,6 +3,7 @@ import { attempts, grants } from './auth/auth.table';
 import { oldestLiveGrant } from './auth/grants';
 import type { ServerContext } from './context';
 import { receipts } from './records/records.table';
+import { pruneCards } from './scoreboard/ranges/cards.repository';
 
 export const PRUNE_EVERY_MS = 3_600_000;
 
@@ -14,6 +15,7 @@ export async function pruneExpired(context: ServerContext): Promise<void> {
   const { db, now } = context;
   const oldest = oldestLiveGrant(context);
 
+  await pruneCards(db, now());
   await db.delete(attempts).where(lte(attempts.endsAt, new Date(now())));
   await db.delete(grants).where(lte(grants.issuedAt, oldest));
   await db.delete(receipts).where(lte(receipts.createdAt, oldest));

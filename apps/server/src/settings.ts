@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { WEB_EXPORT_DIR } from './paths';
+import { PROVIDER_SETTINGS } from './scoreboard/providers/provider-list';
 
 /** A fault that the operator can mend, so it is printed without a stack. */
 export class SetupError extends Error {
@@ -7,7 +8,6 @@ export class SetupError extends Error {
 }
 
 const positive = z.coerce.number().int().min(1);
-const origin = z.url({ protocol: /^https?$/ });
 const proxy = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
   z.ipv4(),
@@ -60,10 +60,7 @@ const settingsSchema = z.object({
   failuresPerAccount: positive.default(50),
   failuresPerAddress: positive.default(300),
   signUpsPerAddress: positive.default(1000),
-  siusClientId: z.string().optional(),
-  siusRedirectUri: z.url().optional(),
-  siusAuthUrl: origin.optional(),
-  siusApiUrl: origin.optional(),
+  ...PROVIDER_SETTINGS,
   scoreboardPollMinutes: positive.default(10),
   /** For each server process. */
   scoreboardRequestsPerSecond: positive.default(40),

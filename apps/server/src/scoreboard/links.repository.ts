@@ -5,25 +5,36 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { withUserLock } from '../records/user-records';
 import { SCHEDULE } from './schedule';
-import { scoreboardLinks as links, type Link } from './scoreboard.table';
+import {
+  scoreboardLinks as links,
+  type Link,
+  type LinkKey
+} from './scoreboard.table';
 
 /** The user unlinked or signed in again while a sync was under way. */
 export class LinkReplacedError extends Error {
   override name = 'LinkReplacedError';
 }
 
-type SignIn = Pick<
-  Link,
-  'userId' | 'provider' | 'externalUserId' | 'accountName' | 'sealedTokens'
->;
+type SignIn = LinkKey &
+  Pick<Link, 'externalUserId' | 'accountName'> &
+  Partial<Pick<Link, 'sealedTokens' | 'follow'>>;
+
+function isLink({ userId, provider }: LinkKey) {
+  return and(eq(links.userId, userId), eq(links.provider, provider));
+}
 
 export async function selectLink(
   db: Database,
-  userId: string
+  key: LinkKey
 ): Promise<Link | undefined> {
-  const [link] = await db.select().from(links).where(eq(links.userId, userId));
+  const [link] = await db.select().from(links).where(isLink(key));
 
   return link;
+}
+
+export function selectLinks(db: Database, userId: string): Promise<Link[]> {
+  return db.select().from(links).where(eq(links.userId, userId));
 }
 
 /** The same account again keeps its history and what is known of its exercises. */
@@ -41,40 +52,40 @@ export function saveSignIn(
   };
 
   return withUserLock(context, signIn.userId, async (_, db) => {
-    const earlier = await selectLink(db, signIn.userId);
+    const earlier = await selectLink(db, signIn);
 
-    if (
-      earlier?.provider !== signIn.provider ||
-      earlier.externalUserId !== signIn.externalUserId
-    ) {
-      await db.delete(links).where(eq(links.userId, signIn.userId));
+    if (earlier?.externalUserId !== signIn.externalUserId) {
+      await db.delete(links).where(isLink(signIn));
     }
 
     await db
       .insert(links)
       .values(fresh)
-      .onConflictDoUpdate({ target: links.userId, set: fresh });
+      .onConflictDoUpdate({
+        target: [links.userId, links.provider],
+        set: fresh
+      });
   });
 }
 
 export async function deleteLink(
   context: ServerContext,
-  userId: string
+  key: LinkKey
 ): Promise<void> {
-  await withUserLock(context, userId, (_, db) =>
-    db.delete(links).where(eq(links.userId, userId))
+  await withUserLock(context, key.userId, (_, db) =>
+    db.delete(links).where(isLink(key))
   );
 }
 
 export async function updateLink(
   db: Database,
-  { userId, signInId }: Link,
+  link: Link,
   changes: Partial<Link>
 ): Promise<void> {
   const updated = await db
     .update(links)
     .set(changes)
-    .where(and(eq(links.userId, userId), eq(links.signInId, signInId)))
+    .where(and(isLink(link), eq(links.signInId, link.signInId)))
     .returning({ userId: links.userId });
 
   if (updated.length === 0) {
@@ -89,7 +100,7 @@ export function withLinkLock<T>(
   work: (db: Database, current: Link, writer: RecordWriter) => Promise<T>
 ): Promise<T> {
   return withUserLock(context, link.userId, async (writer, db) => {
-    const current = await selectLink(db, link.userId);
+    const current = await selectLink(db, link);
 
     if (current?.signInId !== link.signInId) {
       throw new LinkReplacedError();
@@ -102,19 +113,12 @@ export function withLinkLock<T>(
 /** Takes the lease whoever holds it. Two syncs at once repeat work but never a session. */
 export async function leaseLink(
   { db, now }: ServerContext,
-  provider: string,
-  userId: string
+  key: LinkKey
 ): Promise<Link | undefined> {
   const [link] = await db
     .update(links)
     .set({ nextPollAt: new Date(now() + SCHEDULE.leaseMs) })
-    .where(
-      and(
-        eq(links.userId, userId),
-        eq(links.provider, provider),
-        isNotNull(links.sealedTokens)
-      )
-    )
+    .where(and(isLink(key), isNotNull(links.sealedTokens)))
     .returning();
 
   return link;
@@ -137,7 +141,7 @@ export async function leaseDueLink(
   const [link] = await db
     .update(links)
     .set({ nextPollAt: new Date(now() + SCHEDULE.leaseMs) })
-    .where(sql`${links.userId} = ${due}`)
+    .where(and(sql`${links.userId} = ${due}`, eq(links.provider, provider)))
     .returning();
 
   return link;
@@ -145,7 +149,7 @@ export async function leaseDueLink(
 
 export async function requestFullList(
   db: Database,
-  userId: string
+  key: LinkKey
 ): Promise<void> {
-  await db.update(links).set({ listOffset: 0 }).where(eq(links.userId, userId));
+  await db.update(links).set({ listOffset: 0 }).where(isLink(key));
 }

@@ -1,9 +1,10 @@
 import pThrottle from 'p-throttle';
 import { ProviderError } from './provider';
 
-const LARGEST_REPLY_BYTES = 2 * 1024 * 1024;
+const MB = 1024 * 1024;
+const MAX_REPLY_MB = 2;
 const DEFAULT_RETRY_AFTER_MS = 60_000;
-const LONGEST_RETRY_AFTER_MS = 6 * 3_600_000;
+const MAX_RETRY_AFTER_MS = 6 * 3_600_000;
 
 export interface HttpLimits {
   requestsPerSecond: number;
@@ -14,7 +15,8 @@ interface ProviderRequest {
   url: URL;
   headers?: Record<string, string>;
   /** Makes it a POST, which is never repeated. */
-  form?: Record<string, string>;
+  form?: Record<string, string> | FormData;
+  maxReplyMb?: number;
 }
 
 export interface ProviderReply {
@@ -28,28 +30,34 @@ export type ProviderHttp = (request: ProviderRequest) => Promise<ProviderReply>;
 
 class WorthRepeatingError extends ProviderError {}
 
-function retryAfterMs(response: Response): number {
+export function readRetryAfterMs(response: Response): number {
   const header = response.headers.get('retry-after') ?? '';
   const asked = /^\d+$/.test(header)
     ? Number(header) * 1000
     : Date.parse(header) - Date.now();
 
   if (asked >= 0) {
-    return Math.min(Math.max(asked, 1000), LONGEST_RETRY_AFTER_MS);
+    return Math.min(Math.max(asked, 1000), MAX_RETRY_AFTER_MS);
   }
 
   return response.status === 429 ? DEFAULT_RETRY_AFTER_MS : 0;
 }
 
-async function readCapped(response: Response): Promise<string> {
+export async function readCapped(
+  response: Response,
+  maxMb = MAX_REPLY_MB
+): Promise<string> {
   const chunks: Uint8Array[] = [];
   let bytes = 0;
 
   for await (const chunk of response.body ?? []) {
     bytes += chunk.length;
 
-    if (bytes > LARGEST_REPLY_BYTES) {
-      throw new ProviderError('unreadable', 'The reply is larger than 2 MB.');
+    if (bytes > maxMb * MB) {
+      throw new ProviderError(
+        'unreadable',
+        `The reply is larger than ${maxMb} MB.`
+      );
     }
 
     chunks.push(chunk);
@@ -59,7 +67,7 @@ async function readCapped(response: Response): Promise<string> {
 }
 
 async function exchange(
-  { url, headers, form }: ProviderRequest,
+  { url, headers, form, maxReplyMb }: ProviderRequest,
   timeoutMs: number
 ): Promise<ProviderReply> {
   const signal = AbortSignal.timeout(timeoutMs);
@@ -68,14 +76,14 @@ async function exchange(
     const response = await fetch(url, {
       method: form ? 'POST' : 'GET',
       headers,
-      body: form && new URLSearchParams(form),
+      body: form instanceof FormData ? form : form && new URLSearchParams(form),
       redirect: 'manual',
       signal
     });
     const { status } = response;
 
     if (status >= 500 || status === 429 || status === 408) {
-      const pauseMs = retryAfterMs(response);
+      const pauseMs = readRetryAfterMs(response);
       const Failure = pauseMs ? ProviderError : WorthRepeatingError;
 
       await response.body?.cancel();
@@ -85,7 +93,7 @@ async function exchange(
     return {
       status,
       headers: response.headers,
-      text: await readCapped(response)
+      text: await readCapped(response, maxReplyMb)
     };
   } catch (error) {
     if (error instanceof ProviderError) {
@@ -117,7 +125,7 @@ export function createProviderHttp(limits: HttpLimits): ProviderHttp {
   };
 }
 
-export function jsonOf(reply: ProviderReply): unknown {
+export function parseJson(reply: Pick<ProviderReply, 'text'>): unknown {
   try {
     return JSON.parse(reply.text);
   } catch {

@@ -2,8 +2,11 @@ import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import type { Shot } from '@shooting/domain/sessions/shot';
 import type {
   Credentials,
-  LinkProblem
+  LinkProblem,
+  RangeAddress,
+  SendingRange
 } from '@shooting/sync/protocol/scoreboard';
+import type { LaneCard } from './ranges/lane-card';
 
 /** The message never holds a provider's reply or a credential, so it is safe to log. */
 export class ProviderError extends Error {
@@ -35,6 +38,8 @@ export interface Exercise {
   startedAt: number | null;
   scoredShots: number | null;
   comment: string;
+  /** Where the provider knows that no more shots will come. */
+  isEnded?: boolean;
   /** Differs whenever the list shows that the exercise has changed. */
   version: string;
 }
@@ -44,24 +49,55 @@ export interface ExercisePage {
   exercises: Exercise[];
   /** Null on the last page. */
   nextOffset: number | null;
+  /** The list goes on, but the rest cannot be read. */
+  isCutOff?: boolean;
 }
 
+/** The same object serves a whole turn of a sync, unless its token is renewed. */
 export interface Reader {
   accessToken: string;
   /** For times that the provider gives without a zone. */
   timeZone: string;
 }
 
-/** A scoreboard's cloud service. Every failure is a ProviderError. */
-export interface ScoreboardProvider {
-  /** Part of every imported session's id, so it can never change. */
-  readonly id: string;
-  readonly name: string;
+/** A service that keeps each shooter's results behind a password. */
+export interface AccountProvider {
+  readonly kind: 'account';
   signIn(
     credentials: Credentials
   ): Promise<{ externalUserId: string; tokens: ProviderTokens }>;
+  /** Fails with `refused` only on proof that the token has ended. */
   refresh(refreshToken: string): Promise<ProviderTokens>;
-  listExercises(reader: Reader, offset: number): Promise<ExercisePage>;
+  /** With `since`, exercises before that time are not needed. */
+  listExercises(
+    reader: Reader,
+    offset: number,
+    since?: number
+  ): Promise<ExercisePage>;
   /** In firing order, so that a growing exercise only gains shots at the end. */
   fetchShots(reader: Reader, exercise: Exercise): Promise<Shot[]>;
+}
+
+/** A public display of the card that each lane is shooting now. */
+export interface RangeProvider {
+  readonly kind: 'range';
+  listRanges(): Promise<SendingRange[]>;
+  readLanes(address: RangeAddress): Promise<LaneCard[]>;
+  /** Gives every lane at once, then again with each change or sign of life. It ends only by failing. */
+  watchLanes(
+    address: RangeAddress,
+    signal: AbortSignal
+  ): AsyncIterable<LaneCard[]>;
+}
+
+/** Every failure is a ProviderError. */
+export type ScoreboardProvider = AccountProvider | RangeProvider;
+
+/** For `catch`: gives a provider's failure as a value, and throws any other on. */
+export function keepProviderError(error: unknown): ProviderError {
+  if (error instanceof ProviderError) {
+    return error;
+  }
+
+  throw error;
 }

@@ -10,8 +10,8 @@ export const SCHEDULE = {
   activePollMs: 2 * MINUTE_MS,
   lookBackMs: 30 * DAY_MS,
   fullListEveryMs: 7 * DAY_MS,
-  /** An exercise that keeps failing is then left to the next full reading. */
-  mostAttempts: 12
+  /** An exercise that keeps failing while others come in is then left to the next full reading. */
+  maxAttempts: 12
 } as const;
 
 /** A fifth either way, so that links made or failed together drift apart. */

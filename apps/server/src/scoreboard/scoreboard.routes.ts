@@ -1,48 +1,53 @@
 import {
-  credentialsSchema,
+  linkListSchema,
+  linkRequestSchema,
   linkSchema,
+  providerChoiceSchema,
+  revisionSchema,
   scoreboardSyncRequestSchema,
   scoreboardSyncSchema
 } from '@shooting/sync/protocol/scoreboard';
-import { ApiError } from '@shooting/sync/service/api-error';
+import { z } from 'zod';
 import type { Routes } from '../context';
-import { configuredProvider } from './configured-provider';
-import { describeLink } from './describe-link';
-import { linkAccount } from './link-account';
 import { deleteLink } from './links.repository';
-import { startPoller, unchanged } from './poller';
+import { addRangeRoutes } from './ranges/range.routes';
+import { requireService, startScoreboards } from './scoreboards';
 
 const LINK = '/scoreboard/link';
 const tags = ['scoreboard'];
+const querystring = providerChoiceSchema;
 const response = { 200: linkSchema };
 
 export const scoreboardRoutes: Routes = async (app, context) => {
-  const provider = configuredProvider(context.settings);
-  const poller = provider && startPoller({ ...context, provider }, app.log);
-  const describe = (userId: string) =>
-    describeLink(context.db, userId, provider?.name ?? null);
+  const scoreboards = startScoreboards(context, app.log);
 
-  if (
-    !provider &&
-    (context.settings.siusClientId ?? context.settings.siusRedirectUri)
-  ) {
-    app.log.warn(
-      'Scoreboard sync is off: it needs both SIUS_CLIENT_ID and SIUS_REDIRECT_URI.'
-    );
-  }
+  app.addHook('preClose', () => scoreboards.stop());
+  addRangeRoutes(app, scoreboards);
 
-  app.addHook('preClose', async () => poller?.stop());
+  app.get(
+    '/scoreboard/links',
+    {
+      schema: {
+        tags,
+        summary: 'Read the state of every provider',
+        response: { 200: linkListSchema }
+      }
+    },
+    async ({ user }) => ({ links: await scoreboards.describeAll(user.id) })
+  );
 
   app.get(
     LINK,
     {
       schema: {
         tags,
-        summary: 'Read the state of the scoreboard link',
+        summary: 'Read the state of one link',
+        querystring,
         response
       }
     },
-    ({ user }) => describe(user.id)
+    ({ user, query }) =>
+      scoreboards.describe(scoreboards.find(query.provider), user.id)
   );
 
   app.post(
@@ -50,28 +55,21 @@ export const scoreboardRoutes: Routes = async (app, context) => {
     {
       schema: {
         tags,
-        summary: 'Link a scoreboard account',
+        summary: 'Link a scoreboard account, or follow a range',
         description:
-          'A refused password gives the status `expired`, and any other failure `error`. Neither changes an earlier link.',
-        body: credentialsSchema,
-        response
+          'An account takes `email` and `password`; a range takes `club`, `range` and either `name` or `lane`. A refused password gives the status `expired`, and any other failure `error`. Neither changes an earlier link.',
+        querystring,
+        body: linkRequestSchema,
+        response: { 200: linkSchema.extend({ message: z.string().optional() }) }
       }
     },
-    async ({ user, body, ip }) => {
-      if (!provider) {
-        throw new ApiError(
-          409,
-          'scoreboard_off',
-          'Scoreboard sync is off on this server. Its operator has to set SIUS_CLIENT_ID and SIUS_REDIRECT_URI.'
-        );
-      }
-
-      const failure = await linkAccount(
-        { ...context, provider },
+    async ({ user, body, query, ip }) => {
+      const scoreboard = scoreboards.find(body.provider ?? query.provider);
+      const failure = await requireService(scoreboard).link(
         { userId: user.id, address: ip },
         body
       );
-      const link = await describe(user.id);
+      const link = await scoreboards.describe(scoreboard, user.id);
 
       if (!failure) {
         return link;
@@ -80,7 +78,7 @@ export const scoreboardRoutes: Routes = async (app, context) => {
       const { problem, message } = failure;
 
       app.log[problem === 'refused' ? 'info' : 'warn'](
-        { provider: provider.id, problem },
+        { provider: scoreboard.id, problem },
         `scoreboard: ${message}`
       );
 
@@ -88,7 +86,8 @@ export const scoreboardRoutes: Routes = async (app, context) => {
         ...link,
         status:
           problem === 'refused' ? ('expired' as const) : ('error' as const),
-        problem
+        problem,
+        message
       };
     }
   );
@@ -99,13 +98,17 @@ export const scoreboardRoutes: Routes = async (app, context) => {
       schema: {
         tags,
         summary: 'Unlink, keeping the imported sessions',
+        querystring,
         response
       }
     },
-    async ({ user }) => {
-      await deleteLink(context, user.id);
+    async ({ user, query }) => {
+      const scoreboard = scoreboards.find(query.provider);
 
-      return describe(user.id);
+      await scoreboard.service?.forget?.(user.id);
+      await deleteLink(context, { userId: user.id, provider: scoreboard.id });
+
+      return scoreboards.describe(scoreboard, user.id);
     }
   );
 
@@ -114,12 +117,26 @@ export const scoreboardRoutes: Routes = async (app, context) => {
     {
       schema: {
         tags,
-        summary: 'Ask the scoreboard for new and changed sessions now',
+        summary:
+          'Ask every linked provider, or the named one, for new and changed sessions now',
         body: scoreboardSyncRequestSchema.nullish(),
         response: { 200: scoreboardSyncSchema }
       }
     },
-    async ({ user, body }) =>
-      poller?.syncNow(user.id, body?.full) ?? unchanged()
+    ({ user, body }) => scoreboards.syncNow(user.id, body?.provider, body?.full)
+  );
+
+  app.get(
+    '/scoreboard/revision',
+    {
+      schema: {
+        tags,
+        summary: 'Read a number that rises with every change to the records',
+        description:
+          'Cheap enough to ask every second while a session is live.',
+        response: { 200: revisionSchema }
+      }
+    },
+    ({ user }) => ({ rev: user.lastRev })
   );
 };

@@ -3,7 +3,8 @@ import type { GearUse } from '@shooting/domain/gear/last-used-gear';
 import type { Card } from '@shooting/domain/import/card';
 import { createImportHistory } from '@shooting/domain/import/import-history';
 import { planImport } from '@shooting/domain/import/plan-import';
-import { isSameJson } from '@shooting/domain/json';
+import { isSameJson, toJson } from '@shooting/domain/json';
+import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
 import type { OwnDiscipline } from '@shooting/domain/schemas/discipline.schema';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import type { Settings } from '@shooting/domain/schemas/settings.schema';
@@ -20,6 +21,7 @@ import type {
   RecordWriter
 } from '@shooting/sync/service/record-table';
 import { defaultGear } from './default-gear';
+import type { LinkKey } from './scoreboard.table';
 
 function needsReview(session: Session): boolean {
   return (
@@ -55,7 +57,7 @@ export async function writeSessions(
   writer: RecordWriter,
   userId: string,
   cards: readonly Card[],
-  gearUses: readonly GearUse[] = []
+  readGearUses: () => Promise<readonly GearUse[]> = async () => []
 ) {
   const kind = 'sessions';
   const stored = new Map<string, Row>();
@@ -99,7 +101,7 @@ export async function writeSessions(
 
       if (!row) {
         const data = {
-          ...(await defaultGear(writer, gearUses, session)),
+          ...(await defaultGear(writer, await readGearUses(), session)),
           ...session
         };
 
@@ -117,4 +119,34 @@ export async function writeSessions(
   await writer.save({ ...writer.counter, lastRev }, rows, []);
 
   return counts;
+}
+
+/** The sessions stay, and the app asks the user about them. Gives how many live ones were marked. */
+export async function markSessionsRemoved(
+  writer: RecordWriter,
+  { userId, provider }: LinkKey,
+  cardIds: readonly string[]
+): Promise<number> {
+  const stored = await writer.rows(
+    cardIds.map(id => ({
+      kind: 'sessions',
+      id: importedSessionId(userId, provider, id)
+    }))
+  );
+  let { lastRev } = writer.counter;
+  const rows = stored.flatMap(row => {
+    const cards = (row.data as Session | null)?.cards?.map(card =>
+      card.mergedFrom
+        ? card
+        : { ...card, status: { ...card.status, isRemoved: true } }
+    );
+
+    return cards
+      ? { ...row, rev: ++lastRev, data: toJson({ ...row.data, cards }) }
+      : [];
+  });
+
+  await writer.save({ ...writer.counter, lastRev }, rows, []);
+
+  return rows.filter(({ deletedAt }) => !deletedAt).length;
 }

@@ -15,6 +15,9 @@ import { tableContents } from '../support/table-contents';
 import { clientOf, PASSWORD, signUp } from '../support/test-client';
 import { ENGINES, startTestServer } from '../support/test-server';
 
+/** These need a followed range, so the Megalink tests cover them. */
+const RANGE_ROUTES = /scoreboard\/(ranges|lanes|cards|stop)/;
+
 const PUBLIC_ROUTES = [
   'GET /health',
   'GET /openapi.json',
@@ -97,8 +100,11 @@ for (const [engine, options] of ENGINES) {
     it('leaves one hash in all the tables when the account is deleted', async () => {
       const { db } = server.context;
       const owner = await shooterWithEverything(server, scoreboard);
+      // The tables of followed ranges are covered in the Megalink tests.
       const {
         deleted_accounts: _none,
+        scoreboard_cards: _cards,
+        scoreboard_ranges: _ranges,
         secret_keys: _key,
         ...filled
       } = await tableContents(db);
@@ -189,7 +195,7 @@ for (const [engine, options] of ENGINES) {
       const untouched = await rowsNaming(owner.user.id);
 
       for (const route of routes.filter(
-        each => !PUBLIC_ROUTES.includes(each)
+        each => !PUBLIC_ROUTES.includes(each) && !RANGE_ROUTES.test(each)
       )) {
         const other = await signUp(server);
         const { status, body } = await other.call(

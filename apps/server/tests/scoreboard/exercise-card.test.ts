@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import { createSession } from '@shooting/domain/import/card-session';
 import { DEFAULT_SETTINGS } from '@shooting/domain/schemas/settings.schema';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
-import { toCard } from '../../src/scoreboard/exercise-card';
-import { parseExerciseList } from '../../src/scoreboard/sius/sius-list';
-import { parseShotReply } from '../../src/scoreboard/sius/sius-shots';
+import { toCard } from '../../src/scoreboard/accounts/exercise-card';
+import { parseExerciseList } from '../../src/scoreboard/providers/sius/sius-list';
+import { parseShotReply } from '../../src/scoreboard/providers/sius/sius-shots';
 
 function imported(line: object, shot: object) {
   const { timeZone } = DEFAULT_SETTINGS;

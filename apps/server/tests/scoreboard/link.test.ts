@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { sql } from 'drizzle-orm';
-import { openTokens, sealTokens } from '../../src/scoreboard/sealed-tokens';
+import {
+  openTokens,
+  sealTokens
+} from '../../src/scoreboard/accounts/sealed-tokens';
 import { page } from '../support/stand-in/http';
 import { ENGINES } from '../support/test-server';
 import { MINUTE_MS, until, useRig } from './scoreboard-rig';

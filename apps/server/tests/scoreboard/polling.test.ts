@@ -76,6 +76,7 @@ for (const [engine, options] of ENGINES) {
         status: 'linked',
         added: 8,
         updated: 0,
+        waiting: 22,
         more: false,
         problem: 'unreachable'
       });
@@ -83,6 +84,23 @@ for (const [engine, options] of ENGINES) {
       rig.standIn.fault = undefined;
       assert.equal((await shooter.sync()).added, 22);
       assert.equal((await shooter.state()).skippedCount, 0);
+    });
+
+    test('missing shots stay waiting however often they are asked for, until later ones come in', async () => {
+      const shooter = await rig.linkedShooter();
+
+      shooter.account.shoot({ brokenReply: { status: 503, body: '' } });
+
+      for (let attempt = 0; attempt < 14; attempt++) {
+        assert.equal((await shooter.sync()).waiting, 1);
+      }
+
+      await rig.advanceClock(DAY_MS);
+      shooter.account.shoot();
+      await shooter.sync();
+
+      assert.equal((await shooter.sync()).problem, null);
+      assert.equal((await shooter.state()).skippedCount, 1);
     });
 
     // Last, because the pause outlives the test.
@@ -118,6 +136,7 @@ for (const [engine, options] of ENGINES) {
         status: 'linked',
         added: 8,
         updated: 0,
+        waiting: 0,
         more: true,
         problem: null
       });

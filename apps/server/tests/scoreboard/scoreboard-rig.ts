@@ -13,7 +13,10 @@ import type {
   ScoreboardLink,
   ScoreboardSync
 } from '@shooting/sync/protocol/scoreboard';
-import { scoreboardLinks } from '../../src/scoreboard/scoreboard.table';
+import {
+  scoreboardLinks,
+  scoreboardRanges
+} from '../../src/scoreboard/scoreboard.table';
 import type { RunningServer, ServerOptions } from '../../src/server';
 import { settingsFromEnvironment } from '../../src/settings';
 import type { StandInAccount } from '../support/stand-in/accounts';
@@ -21,6 +24,14 @@ import {
   startStandInScoreboard,
   type StandInScoreboard
 } from '../support/stand-in/stand-in-scoreboard';
+import {
+  startStandInDisag,
+  type StandInDisag
+} from '../support/stand-in/stand-in-disag';
+import {
+  startStandInMegalink,
+  type StandInMegalink
+} from '../support/stand-in/stand-in-megalink';
 import { signUp, type Target } from '../support/test-client';
 import { startTestServer, type Engine } from '../support/test-server';
 
@@ -31,6 +42,7 @@ export const NOTHING = {
   status: 'linked',
   added: 0,
   updated: 0,
+  waiting: 0,
   more: false,
   problem: null
 };
@@ -102,6 +114,7 @@ export async function shooterWith(server: Target, account: StandInAccount) {
   return {
     ...shooter,
     account,
+    ask,
     sessions,
     link: (password = account.password) =>
       ask<ScoreboardLink>('POST /scoreboard/link', {
@@ -138,6 +151,8 @@ export function useRig(engine: Engine, options: ServerOptions = {}) {
     now: 0,
     server: undefined as unknown as RunningServer,
     standIn: undefined as unknown as StandInScoreboard,
+    disag: undefined as unknown as StandInDisag,
+    megalink: undefined as unknown as StandInMegalink,
     shooter: () => shooterWith(rig.server, rig.standIn.addAccount()),
     /** A shooter whose link has had its first, empty sync. */
     async linkedShooter() {
@@ -167,8 +182,13 @@ export function useRig(engine: Engine, options: ServerOptions = {}) {
 
   before(async () => {
     rig.standIn = await startStandInScoreboard();
+    rig.disag = await startStandInDisag();
+    rig.megalink = await startStandInMegalink();
     rig.server = await startTestServer(engine, {
       ...optionsFor(rig.standIn),
+      scoreboardProviders: 'disag,megalink',
+      disagUrl: rig.disag.url,
+      megalinkUrl: rig.megalink.url,
       now: () => rig.now,
       logLevel: 'error',
       ...options
@@ -176,16 +196,22 @@ export function useRig(engine: Engine, options: ServerOptions = {}) {
   });
   beforeEach(async () => {
     await rig.server.context.db.delete(scoreboardLinks);
+    await rig.server.context.db.delete(scoreboardRanges);
     rig.now = Date.now();
-    Object.assign(rig.standIn, {
-      fault: undefined,
-      hold: undefined,
-      requests: []
-    });
+
+    for (const standIn of [rig.standIn, rig.disag, rig.megalink]) {
+      Object.assign(standIn, {
+        fault: undefined,
+        hold: undefined,
+        requests: []
+      });
+    }
   });
   after(async () => {
     await rig.server.close();
-    await rig.standIn.close();
+    await Promise.all(
+      [rig.standIn, rig.disag, rig.megalink].map(each => each.close())
+    );
   });
 
   return rig;

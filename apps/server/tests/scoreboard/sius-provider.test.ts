@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { totalOf } from '@shooting/domain/scoring/totals';
-import type { ScoreboardProvider } from '../../src/scoreboard/provider';
+import type { AccountProvider } from '../../src/scoreboard/provider';
 import { createProviderHttp } from '../../src/scoreboard/provider-http';
-import { createSiusProvider } from '../../src/scoreboard/sius/sius-provider';
+import { createSiusProvider } from '../../src/scoreboard/providers/sius/sius-provider';
 import { deviceTotal } from '../support/stand-in/exercises';
 import { json, page, redirect, type Reply } from '../support/stand-in/http';
 import {
@@ -12,14 +12,18 @@ import {
 } from '../support/stand-in/stand-in-scoreboard';
 
 let standIn: StandInScoreboard;
-let sius: ScoreboardProvider;
+let sius: AccountProvider;
 
-function providerWith(timeoutMs: number): ScoreboardProvider {
+function providerWith(
+  timeoutMs: number,
+  clientSecret?: string
+): AccountProvider {
   const { env } = standIn;
 
   return createSiusProvider(
     {
       clientId: env.SIUS_CLIENT_ID,
+      clientSecret,
       redirectUri: env.SIUS_REDIRECT_URI,
       authUrl: env.SIUS_AUTH_URL,
       apiUrl: `${env.SIUS_API_URL}/`
@@ -71,13 +75,19 @@ test('a wrong password is refused and never sent twice', async () => {
   assert.deepEqual(standIn.requests, ['sign-in', 'sign-in']);
 });
 
-test('a CAPTCHA or a second factor is a stop', async () => {
+test('each page that stops the sign-in is named', async () => {
   const account = standIn.addAccount();
 
   account.challenge = 'captcha';
   await assert.rejects(sius.signIn(account), { problem: 'captcha' });
   account.challenge = 'second-factor';
   await assert.rejects(sius.signIn(account), { problem: 'second_factor' });
+  account.challenge = 'consent';
+  await assert.rejects(sius.signIn(account), { problem: 'consent' });
+  account.challenge = 'locked';
+  await assert.rejects(sius.signIn(account), { problem: 'locked' });
+  account.challenge = 'expired-password';
+  await assert.rejects(sius.signIn(account), { problem: 'password_expired' });
 });
 
 test('the password is not sent to a page that is not the plain form', async () => {
@@ -114,7 +124,19 @@ test('gives up on endless redirects', async () => {
 test("a refused client id is the operator's fault, not the user's", async () => {
   await assert.rejects(sius.refresh('unknown'), { problem: 'refused' });
   standIn.fault = () => json(401, { error: 'invalid_client' });
-  await assert.rejects(sius.refresh('unknown'), { problem: 'unreadable' });
+  await assert.rejects(sius.refresh('unknown'), { problem: 'client_refused' });
+});
+
+test('a client secret is asked for by its setting, and then sent', async t => {
+  standIn.clientSecret = 'issued-secret';
+  t.after(() => delete standIn.clientSecret);
+
+  await assert.rejects(sius.signIn(standIn.account), /set SIUS_CLIENT_SECRET/);
+  assert.equal(
+    (await providerWith(30_000, 'issued-secret').signIn(standIn.account))
+      .externalUserId,
+    standIn.account.userId
+  );
 });
 
 test('pages until a page is short', async () => {

@@ -11,13 +11,13 @@ import { hasPosition } from '@shooting/domain/sessions/shot';
 import { makeSession } from '@shooting/testing/sample/session-fields';
 import fc from 'fast-check';
 import { ProviderError } from '../../src/scoreboard/provider';
-import { parseExerciseList } from '../../src/scoreboard/sius/sius-list';
+import { parseExerciseList } from '../../src/scoreboard/providers/sius/sius-list';
 import {
-  disciplineNamed,
-  stagesOf
-} from '../../src/scoreboard/sius/sius-names';
-import { parseShotReply } from '../../src/scoreboard/sius/sius-shots';
-import { exerciseStart } from '../../src/scoreboard/sius/sius-times';
+  findNamedDiscipline,
+  numberStages
+} from '../../src/scoreboard/providers/exercise-names';
+import { parseShotReply } from '../../src/scoreboard/providers/sius/sius-shots';
+import { parseExerciseStart } from '../../src/scoreboard/providers/provider-times';
 import { StandInAccount } from '../support/stand-in/accounts';
 import { listLine, shotReply } from '../support/stand-in/exercises';
 
@@ -155,7 +155,7 @@ test('knows a discipline only by a name that leaves no doubt', () => {
       '50m Rifle Prone',
       '50m Rifle',
       'Tuesday'
-    ].map(disciplineNamed),
+    ].map(findNamedDiscipline),
     [
       '10m-air-pistol',
       '10m-air-rifle',
@@ -168,15 +168,18 @@ test('knows a discipline only by a name that leaves no doubt', () => {
 });
 
 test('stages go by their names, or else by their places', () => {
-  assert.deepEqual(stagesOf(['Prone', 'Standing', 'Kneeling'], ''), [1, 2, 0]);
-  assert.deepEqual(stagesOf(['Rapid', 'Precision'], '25m Pistol'), [1, 0]);
-  assert.deepEqual(stagesOf(['A', 'B'], ''), [0, 1]);
   assert.deepEqual(
-    stagesOf(['Rapid 1', 'Rapid 2'], '25m Rapid Fire Pistol'),
+    numberStages(['Prone', 'Standing', 'Kneeling'], ''),
+    [1, 2, 0]
+  );
+  assert.deepEqual(numberStages(['Rapid', 'Precision'], '25m Pistol'), [1, 0]);
+  assert.deepEqual(numberStages(['A', 'B'], ''), [0, 1]);
+  assert.deepEqual(
+    numberStages(['Rapid 1', 'Rapid 2'], '25m Rapid Fire Pistol'),
     [0, 1]
   );
-  assert.deepEqual(stagesOf([''], '25m Pistol Rapid'), [1]);
-  assert.deepEqual(stagesOf([''], '25m Pistol'), [undefined]);
+  assert.deepEqual(numberStages([''], '25m Pistol Rapid'), [1]);
+  assert.deepEqual(numberStages([''], '25m Pistol'), [undefined]);
 });
 
 test("reads a start in the account's time zone", () => {
@@ -189,13 +192,13 @@ test("reads a start in the account's time zone", () => {
     ['0001-01-01T00:00:00', '2026-11-01 00:30']
   ] as const) {
     assert.equal(
-      exerciseStart(date, time, ZONE),
+      parseExerciseStart(date, time, ZONE),
       Date.UTC(2026, 9, 31, 23, 30),
       `${date} ${time}`
     );
   }
 
-  assert.equal(exerciseStart('soon', '10:00', ZONE), undefined);
+  assert.equal(parseExerciseStart('soon', '10:00', ZONE), undefined);
 });
 
 test('one odd line spoils no other', () => {

@@ -97,12 +97,13 @@ export function withCards(
       version,
       disciplineHint,
       exerciseName,
+      status,
       ...lasting
     } = toHeldCard(card, shiftMs);
 
     held.set(toCardKey(card), {
       ...(known ?? lasting),
-      ...{ shots, startedAt, version, exerciseName },
+      ...{ shots, startedAt, version, exerciseName, status },
       disciplineHint: disciplineHint ?? known?.disciplineHint
     });
   }

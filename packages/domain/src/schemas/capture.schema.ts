@@ -49,6 +49,20 @@ export const captureSchema = z.object({
   keptKeys: z.record(shotKey, shotKey).optional()
 });
 
+/** What a provider says of a card, besides its shots. */
+const cardStatusSchema = z.object({
+  /** No more shots will come. */
+  isEnded: z.boolean().optional(),
+  /** The provider no longer lists it as this shooter's. */
+  isRemoved: z.boolean().optional(),
+  /** It left the display during an outage, so its last shots may be missing. */
+  mayBeCutOff: z.boolean().optional(),
+  /** The pauses between its series are not known. */
+  isTimedBySeries: z.boolean().optional(),
+  /** Only when the shots do not add up to it. */
+  publishedTotal: z.number().optional()
+});
+
 /** One of the cards that a session came from. */
 export const cardEntrySchema = z.object({
   /** A file format or a provider. */
@@ -70,6 +84,7 @@ export const cardEntrySchema = z.object({
   importedAt: z.int().optional(),
   /** Its shots are not in firing order within a series, so their order shows no trend. */
   isUnordered: z.boolean().optional(),
+  status: cardStatusSchema.optional(),
   /** The session that had the card until it was merged into this one. */
   mergedFrom: recordId.optional()
 });

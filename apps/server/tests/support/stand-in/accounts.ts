@@ -4,6 +4,8 @@ import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
 import { fullMatchShots } from '@shooting/domain/disciplines/disciplines';
 import { EXERCISE_NAMES, type StandInExercise } from './exercises';
 
+export const PASSWORD = 'stand-in-password';
+
 const HOUR_MS = 3_600_000;
 
 export class StandInAccount {
@@ -13,7 +15,13 @@ export class StandInAccount {
   accessToken = `access-${randomUUID()}`;
   exercises: StandInExercise[] = [];
   /** What the sign-in asks for after the right password. */
-  challenge: 'captcha' | 'second-factor' | undefined;
+  challenge:
+    | 'captcha'
+    | 'second-factor'
+    | 'consent'
+    | 'locked'
+    | 'expired-password'
+    | undefined;
   private shotSoFar = 0;
 
   constructor(

@@ -22,6 +22,8 @@ export interface StandInExercise {
   /** In ring widths. In Air Pistol 0.7 makes about 575 and 1 about 555. */
   spread: number;
   seed: number;
+  /** A jury's correction of the first scored shot. */
+  firstValue?: number;
   comment?: string;
   /** Answered in place of the shots. */
   brokenReply?: { status: number; body: string };
@@ -36,19 +38,24 @@ export const EXERCISE_NAMES: Partial<Record<BuiltInCode, string>> = {
   '50m-rifle-3p': '50m Rifle 3x20'
 };
 
-function shotsOf(exercise: StandInExercise): Shot[] {
-  const { disciplineCode, startAt, shots, sighters, spread, seed } = exercise;
+export function listExerciseShots(exercise: StandInExercise): Shot[] {
+  const { disciplineCode, startAt, shots, sighters, spread, seed, firstValue } =
+    exercise;
 
   return simulateShots(
     seededRandom(seed),
     { spread },
     { disciplineCode, startAt, shots, warmupShots: sighters }
+  ).map((shot, at) =>
+    at === sighters && firstValue !== undefined
+      ? { ...shot, value: firstValue, isX: false }
+      : shot
   );
 }
 
 export function deviceTotal(exercise: StandInExercise): number {
   return totalOf(
-    shotsOf(exercise).filter(shot => !shot.isWarmup),
+    listExerciseShots(exercise).filter(shot => !shot.isWarmup),
     BUILT_IN[exercise.disciplineCode].scoring
   );
 }
@@ -57,7 +64,12 @@ const totals = new WeakMap<StandInExercise, { key: string; total: number }>();
 
 /** Kept until the exercise changes, so that a long list costs the stand-in little. */
 function totalString(exercise: StandInExercise): string {
-  const key = [exercise.shots, exercise.sighters, exercise.spread].join();
+  const key = [
+    exercise.shots,
+    exercise.sighters,
+    exercise.spread,
+    exercise.firstValue
+  ].join();
   const known = totals.get(exercise);
   const total = known?.key === key ? known.total : deviceTotal(exercise);
 
@@ -109,7 +121,7 @@ function shotLine(shot: Shot, shotNumber: number, isDecimalEvent: boolean) {
 
 export function shotReply(exercise: StandInExercise) {
   const { stages, shotsPerSeries, scoring } = BUILT_IN[exercise.disciplineCode];
-  const lines = shotsOf(exercise).map((shot, at) =>
+  const lines = listExerciseShots(exercise).map((shot, at) =>
     shotLine(
       shot,
       1 + (shot.isWarmup ? at : at - exercise.sighters),

@@ -1,5 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders } from 'node:http';
+import {
+  createServer,
+  type IncomingHttpHeaders,
+  type ServerResponse
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
@@ -7,6 +11,7 @@ export interface Request {
   method: string;
   url: URL;
   headers: IncomingHttpHeaders;
+  body: string;
   form: URLSearchParams;
 }
 
@@ -14,7 +19,11 @@ export interface Reply {
   status: number;
   headers?: Record<string, string>;
   body?: string;
+  /** Keeps the connection open and writes to it. */
+  stream?: (response: ServerResponse) => void;
 }
+
+export type Answer = Reply | 'hang' | 'drop';
 
 export function json(status: number, body: unknown): Reply {
   return {
@@ -37,7 +46,7 @@ export function redirect(location: string, headers?: Reply['headers']): Reply {
 }
 
 export async function listenOnLoopback(
-  answer: (request: Request) => Promise<Reply | 'hang' | 'drop'>
+  answer: (request: Request) => Promise<Answer>
 ): Promise<{ url: string; close: () => Promise<void> }> {
   const server = createServer(async (request, response) => {
     const body = await text(request).catch(() => '');
@@ -45,13 +54,20 @@ export async function listenOnLoopback(
       method: request.method ?? 'GET',
       url: new URL(request.url ?? '/', 'http://127.0.0.1'),
       headers: request.headers,
+      body,
       form: new URLSearchParams(body)
     });
 
     if (reply === 'drop') {
       response.destroy();
     } else if (reply !== 'hang') {
-      response.writeHead(reply.status, reply.headers).end(reply.body);
+      response.writeHead(reply.status, reply.headers);
+
+      if (reply.stream) {
+        reply.stream(response);
+      } else {
+        response.end(reply.body);
+      }
     }
   });
 

@@ -33,7 +33,8 @@ function tokens(account: StandInAccount): Reply {
 
 /** The authorization code flow with PKCE, behind an HTML form. */
 export function createSignInService(
-  accounts: ReadonlyMap<string, StandInAccount>
+  accounts: ReadonlyMap<string, StandInAccount>,
+  getClientSecret: () => string | undefined
 ) {
   const attempts = new Map<string, Attempt>();
   const codes = new Map<string, Attempt>();
@@ -72,9 +73,17 @@ export function createSignInService(
     }
 
     if (account.challenge) {
-      return account.challenge === 'captcha'
-        ? page(`<div class="g-recaptcha"></div>${loginForm(attempt)}`)
-        : redirect('/oauth2/two-factor');
+      return {
+        captcha: page(`<div class="g-recaptcha"></div>${loginForm(attempt)}`),
+        'second-factor': redirect('/oauth2/two-factor'),
+        consent: page(
+          '<form action="/oauth2/consent"><button>Allow</button></form>'
+        ),
+        locked: page(
+          `<p>Your account has been locked.</p>${loginForm(attempt)}`
+        ),
+        'expired-password': page('<p>Your password has expired.</p>')
+      }[account.challenge];
     }
 
     attempt.account = account;
@@ -117,7 +126,10 @@ export function createSignInService(
   }
 
   function grant(form: URLSearchParams): Reply {
-    if (form.get('client_id') !== CLIENT_ID) {
+    if (
+      form.get('client_id') !== CLIENT_ID ||
+      (form.get('client_secret') ?? undefined) !== getClientSecret()
+    ) {
       return json(401, { error: 'invalid_client' });
     }
 

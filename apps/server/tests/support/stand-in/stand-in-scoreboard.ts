@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { StandInAccount } from './accounts';
+import { PASSWORD, StandInAccount } from './accounts';
 import {
   listenOnLoopback,
   page,
   redirect,
+  type Answer,
   type Reply,
   type Request
 } from './http';
@@ -17,7 +18,7 @@ import { answerTrainingRequest } from './training-service';
 type RequestKind = 'sign-in' | 'token' | 'list' | 'shots';
 
 /** Sees every request before it is answered. What it returns takes the answer's place. */
-type Fault = (kind: RequestKind) => Reply | 'hang' | 'drop' | undefined;
+type Fault = (kind: RequestKind) => Answer | undefined;
 
 export interface StandInScoreboard {
   /** The server settings that point the SIUS adapter here. */
@@ -31,6 +32,8 @@ export interface StandInScoreboard {
   account: StandInAccount;
   /** An account with no exercises. */
   addAccount(email?: string): StandInAccount;
+  /** Asked of the client once it is set. */
+  clientSecret?: string;
   latencyMs: number;
   /** No answer leaves until this settles. */
   hold?: Promise<unknown>;
@@ -39,8 +42,6 @@ export interface StandInScoreboard {
   requests: RequestKind[];
   close(): Promise<void>;
 }
-
-const PASSWORD = 'stand-in-password';
 
 function kindOf({ url: { pathname } }: Request): RequestKind {
   if (pathname.startsWith('/api/')) {
@@ -91,7 +92,12 @@ export async function startStandInScoreboard(): Promise<StandInScoreboard> {
 
       return reply;
     });
-  const auth = await serve(createSignInService(accounts));
+  const auth = await serve(
+    createSignInService(
+      accounts,
+      (): string | undefined => standIn.clientSecret
+    )
+  );
   const api = await serve(request => answerTrainingRequest(accounts, request));
   const standIn: StandInScoreboard = {
     env: {

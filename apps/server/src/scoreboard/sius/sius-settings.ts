@@ -1,7 +1,0 @@
-export interface SiusSettings {
-  clientId: string;
-  redirectUri: string;
-  /** Origins of the sign-in and training services. */
-  authUrl: string;
-  apiUrl: string;
-}
