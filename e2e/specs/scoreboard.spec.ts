@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { deviceTotal } from '@shooting/server/stand-in/exercises';
+import { getPublishedTotal } from '@shooting/server/stand-in/megalink-range';
 import { expect } from '../support/fixtures';
 import { goOffline } from '../support/offline';
 import { test } from '../support/scoreboard-fixtures';
@@ -22,6 +23,7 @@ test('acceptance check 10: two new sessions, synced twice, are added once', asyn
   await shooter.open(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: /^Scoreboard link/ }).click();
+  await page.getByRole('button', { name: /^SIUS/ }).click();
   await page.getByLabel('SIUS e-mail').fill(account.email);
   await page.getByLabel('SIUS password').fill('mistyped');
   await press(page, 'Link account');
@@ -30,8 +32,11 @@ test('acceptance check 10: two new sessions, synced twice, are added once', asyn
   ).toBeVisible();
   await page.getByLabel('SIUS password').fill(account.password);
   await press(page, 'Link account');
-  await expect(page.getByTestId('scoreboard-status')).toHaveText('Linked');
-  await expect(page.getByText('Not yet')).toBeHidden();
+  await expect(page.getByTestId('scoreboard-status').last()).toHaveText(
+    'Linked'
+  );
+  await expect(page.getByText('Not yet')).toHaveCount(0);
+  await page.goBack();
   await page.goBack();
   await page.getByRole('tab', { name: 'Home' }).click();
 
@@ -44,7 +49,7 @@ test('acceptance check 10: two new sessions, synced twice, are added once', asyn
 
   standIn.fault = () => ({ status: 503 });
   await press(page, 'Sync');
-  await expect(page.getByText('Scoreboard unreachable').first()).toBeVisible();
+  await expect(page.getByText('SIUS unreachable').first()).toBeVisible();
   await expect(page.getByText(/^Offline/)).toBeHidden();
 
   await page.getByRole('tab', { name: 'Sessions' }).click();
@@ -105,4 +110,58 @@ test('a training arrives on opening the app, and an offline edit survives its gr
     });
   await page.getByRole('button', { name: /^Adjust shots/ }).click();
   await expect(page.getByLabel('Shot count')).toHaveValue('62');
+});
+
+test('a Megalink lane is followed live, shot by shot, and its record is celebrated at the end', async ({
+  page,
+  shooter,
+  megalink
+}) => {
+  const hall = megalink.addRange();
+  const chosen = page.getByTestId('chosen-shot');
+  const celebration = page.getByTestId('celebration');
+
+  hall.start({ lane: 4, name: 'Shooter A', fired: 65, spread: 1.5 });
+  await shooter.open(page);
+  await page.getByRole('tab', { name: 'More' }).click();
+
+  for (const name of [
+    /^Scoreboard link/,
+    /^Megalink/,
+    /^Riverside/,
+    /^Lane 4/,
+    /^I am Shooter A/
+  ]) {
+    await page.getByRole('button', { name }).click();
+  }
+
+  await expect(page.getByText('1 session added')).toBeVisible();
+  await page.goto('/app/home');
+
+  const card = hall.start({
+    lane: 4,
+    name: 'Shooter A',
+    fired: 35,
+    spread: 0.6
+  });
+
+  await page.getByTestId('live-session').click();
+  await expect(chosen).toContainText('Shot 30 of 30');
+  hall.fire(card);
+  await expect(chosen).toContainText('Shot 31 of 31');
+  await page.getByRole('button', { name: /^Shot 12:/ }).click();
+  await press(page, 'Next shot');
+  await expect(chosen).toContainText('Shot 13 of 31');
+  await expect(chosen).toContainText(`${card.shots[17]?.value.toFixed(1)}`);
+  await press(page, 'Close');
+  await page.getByRole('img', { name: /with 31 hits/ }).click();
+  await expect(chosen).toBeVisible();
+  await press(page, 'More actions');
+  await press(page, 'Mark as a match');
+  await expect(page.getByText('Marked as a match')).toBeVisible();
+  await expect(celebration).toBeHidden();
+
+  hall.fire(card, 29);
+  await expect(celebration).toContainText(`${getPublishedTotal(card)}`);
+  await expect(page.getByText('Live', { exact: true })).toBeHidden();
 });

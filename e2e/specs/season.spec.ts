@@ -112,6 +112,7 @@ test('a season in Spanish, from signing up to deleting the account', async ({
       .getByRole('radio', { name: common.discipline['25m-pistol'] })
       .click();
     await app.press(auth.onboarding.link);
+    await page.getByRole('button', { name: /^SIUS/ }).click();
     await app.fill({
       [worded(scoreboard.form.email, { provider: 'SIUS' })]: account.email,
       [worded(scoreboard.form.password, { provider: 'SIUS' })]: account.password

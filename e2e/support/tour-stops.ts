@@ -62,6 +62,7 @@ export function routeStops(history: SampleHistory): Stop[] {
     'sessions/:id': [ids.synced],
     'sessions/:id/edit': [ids.typed],
     'sessions/:id/shots': [ids.synced],
+    'scoreboard/makers/:maker': ['megalink'],
     'progress/records/:discipline/:record': [code, `seriesBest-${scoring}`],
     'gear/firearms/:id': [ids.firearm],
     'gear/ammo/:id': [ids.ammo],

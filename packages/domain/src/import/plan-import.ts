@@ -1,7 +1,7 @@
 import { groupByKey } from '../group-by';
 import { isSameJson, toJson } from '../json';
 import type { Session } from '../schemas/session.schema';
-import { pairOf } from '../scoreboard/duplicates';
+import { findPair } from '../scoreboard/duplicates';
 import { summariseSession } from '../sessions/session-summary';
 import { toCardKey, type Card, type CardAddress } from './card';
 import { createSession, withCards, type ImportChoices } from './card-session';
@@ -51,7 +51,7 @@ function planAddition(
   const session = toJson(createSession(cards, choices));
   const sameDay = history.listDay(session.day);
   const summary = sameDay.length > 0 && summariseSession(id, session);
-  const duplicate = summary && sameDay.find(other => pairOf(summary, other));
+  const duplicate = summary && sameDay.find(other => findPair(summary, other));
 
   return {
     outcome: 'added',

@@ -1,5 +1,4 @@
-import { getSessionDiscipline } from '../disciplines/catalogue';
-import { fullMatchShots } from '../disciplines/disciplines';
+import { mayGrow } from '../scoreboard/live';
 import { QUIET_MS } from '../scoreboard/review';
 import { getFirstCard } from '../sessions/session-source';
 import type { SessionSummary } from '../sessions/session-summary';
@@ -65,13 +64,9 @@ function heldMarks(progress: Progress, session: SessionSummary | undefined) {
 
 /** A scoreboard's session may grow until it has its full course or has been quiet for 30 minutes. */
 function finishedAt(session: SessionSummary, now: number): number {
-  const discipline = getSessionDiscipline(session);
-  const isComplete =
-    discipline !== null && session.scoredShots >= fullMatchShots(discipline);
-
-  return isComplete || session.via !== 'provider'
-    ? now
-    : Math.min(session.lastShotAt ?? now, now) + QUIET_MS;
+  return mayGrow(session)
+    ? Math.min(session.lastShotAt ?? now, now) + QUIET_MS
+    : now;
 }
 
 function beatenBy(

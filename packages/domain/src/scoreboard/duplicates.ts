@@ -9,7 +9,7 @@ export interface Duplicate {
 }
 
 /** Among sources of one kind, the one with more detail. A typed session outranks a sheet's row. */
-function rankOf(session: SessionSummary): number {
+function getSourceRank(session: SessionSummary): number {
   return [
     session.via === 'provider',
     session.source === 'scoreboard',
@@ -28,7 +28,7 @@ function haveOneSource(a: SessionSummary, b: SessionSummary): boolean {
 }
 
 /** Two sessions of one day as a pair, if they have the same discipline, length and total. */
-export function pairOf(
+export function findPair(
   a: SessionSummary,
   b: SessionSummary
 ): Duplicate | undefined {
@@ -41,7 +41,8 @@ export function pairOf(
     return undefined;
   }
 
-  const kept = (rankOf(a) - rankOf(b) || (a.id < b.id ? 1 : -1)) > 0 ? a : b;
+  const kept =
+    (getSourceRank(a) - getSourceRank(b) || (a.id < b.id ? 1 : -1)) > 0 ? a : b;
   const extra = kept === a ? b : a;
   // A card typed in whole rings still matches the scoreboard's decimal total.
   const total = kept.scoring === extra.scoring ? kept.total : kept.otherTotal;
@@ -59,7 +60,7 @@ export function findDuplicates(
   return groupBy(sessions, ({ day }) => day).flatMap(sameDay =>
     sameDay.flatMap((session, at) => {
       for (const other of sameDay.slice(0, at)) {
-        const pair = !paired.has(other) && pairOf(session, other);
+        const pair = !paired.has(other) && findPair(session, other);
 
         if (pair && !isDeclined(pair)) {
           paired.add(session).add(other);

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { DAY_MS } from '../dates/plain-date';
 import { getSessionDiscipline } from '../disciplines/catalogue';
 import { groupBy } from '../group-by';
@@ -19,6 +20,7 @@ export type ReviewItem =
       sessions: SessionSummary[];
     }
   | { kind: 'sighters'; session: SessionSummary }
+  | { kind: 'removed'; session: SessionSummary }
   | ({ kind: 'duplicate' } & Duplicate);
 
 /** At least a series of sighters and nothing scored. Fewer is an abandoned start. */
@@ -31,8 +33,19 @@ export function isSightersOnly(session: SessionSummary): boolean {
   );
 }
 
+export function isRemovedAtProvider({ cards }: SessionSummary): boolean {
+  return cards?.[0]?.status?.isRemoved === true;
+}
+
+/** In sessions, as a link's history counts them. */
+export function countToReview(items: readonly ReviewItem[]): number {
+  return sumBy(items, item =>
+    item.kind === 'discipline' ? item.sessions.length : 1
+  );
+}
+
 /** One question for each unknown exercise name, however many sessions carry it. */
-export function disciplineQuestions(sessions: readonly SessionSummary[]) {
+export function listDisciplineQuestions(sessions: readonly SessionSummary[]) {
   return groupBy(
     sessions.filter(({ disciplineCode }) => disciplineCode === null),
     session => getFirstCard(session)?.exerciseName || session.id
@@ -43,7 +56,7 @@ export function disciplineQuestions(sessions: readonly SessionSummary[]) {
   }));
 }
 
-function mergeQuestions(
+function listMergeQuestions(
   sessions: readonly SessionSummary[],
   isDismissed: IsDismissed
 ) {
@@ -52,7 +65,7 @@ function mergeQuestions(
   ).map(pair => ({ kind: 'duplicate' as const, ...pair }));
 }
 
-function sighterQuestions(
+function listSighterQuestions(
   sessions: readonly SessionSummary[],
   isDismissed: IsDismissed
 ) {
@@ -64,8 +77,21 @@ function sighterQuestions(
     .map(session => ({ kind: 'sighters' as const, session }));
 }
 
+function listRemovalQuestions(
+  sessions: readonly SessionSummary[],
+  isDismissed: IsDismissed
+) {
+  return sessions
+    .filter(
+      session =>
+        isRemovedAtProvider(session) &&
+        !isDismissed('delete-removed', session.id)
+    )
+    .map(session => ({ kind: 'removed' as const, session }));
+}
+
 /** Every open question. Sighters are asked about only for a recent training that is over. */
-export function reviewItems(
+export function listReviewItems(
   sessions: readonly SessionSummary[],
   isDismissed: IsDismissed,
   now: number
@@ -76,13 +102,14 @@ export function reviewItems(
   );
 
   return [
-    ...disciplineQuestions(sessions),
-    ...mergeQuestions(sessions, isDismissed),
-    ...sighterQuestions(recent, isDismissed)
+    ...listDisciplineQuestions(sessions),
+    ...listMergeQuestions(sessions, isDismissed),
+    ...listRemovalQuestions(sessions, isDismissed),
+    ...listSighterQuestions(recent, isDismissed)
   ];
 }
 
-export function reviewItemsOf(
+export function listSessionQuestions(
   session: SessionSummary,
   sessions: readonly SessionSummary[],
   isDismissed: IsDismissed
@@ -91,10 +118,13 @@ export function reviewItemsOf(
   const sameDay = sessions.filter(({ day }) => day === session.day);
 
   return [
-    ...disciplineQuestions(sessions).filter(item => item.sessions.some(isThis)),
-    ...mergeQuestions(sameDay, isDismissed).filter(
+    ...listDisciplineQuestions(sessions).filter(item =>
+      item.sessions.some(isThis)
+    ),
+    ...listMergeQuestions(sameDay, isDismissed).filter(
       ({ kept, extra }) => isThis(kept) || isThis(extra)
     ),
-    ...sighterQuestions([session], isDismissed)
+    ...listRemovalQuestions([session], isDismissed),
+    ...listSighterQuestions([session], isDismissed)
   ];
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import type { Session } from '../../src/schemas/session.schema';
-import { reviewItems } from '../../src/scoreboard/review';
+import { listReviewItems } from '../../src/scoreboard/review';
 import { ReviewDays } from '../../src/scoreboard/review-days';
 import {
   newestFirst,
@@ -16,12 +16,15 @@ const KINDS: (Session | undefined)[] = [
   scoreboardSession(5, 10),
   scoreboardSession(5, 20, { source: 'manual', origin: undefined }),
   scoreboardSession(10, 0),
+  scoreboardSession(5, 20, {
+    card: { id: 'gone', status: { isRemoved: true } }
+  }),
   scoreboardSession(5, 20, { disciplineCode: null }),
   undefined
 ];
 
 const itemsOf = (sessions: readonly SessionSummary[]) =>
-  reviewItems(sessions, () => undefined, START + 86_400_000);
+  listReviewItems(sessions, () => undefined, START + 86_400_000);
 
 test('after any saves and deletions, its days hold the questions of the whole history', () => {
   const save = fc.record({
@@ -33,20 +36,20 @@ test('after any saves and deletions, its days hold the questions of the whole hi
   fc.assert(
     fc.property(fc.array(save, { size: 'medium' }), saves => {
       const live = new Map<string, SessionSummary | undefined>();
-      const days = new ReviewDays([]);
+      const listAll = () =>
+        [...live.values()].flatMap(each => each ?? []).sort(newestFirst);
+      const days = new ReviewDays(listAll);
 
       for (const { id, day, session } of saves) {
         const after = session && summariseSession(id, { ...session, day });
 
-        days.follow([{ before: live.get(id), after }]);
+        const before = live.get(id);
+
         live.set(id, after);
+        days.follow([{ before, after }]);
 
-        const all = [...live.values()]
-          .flatMap(each => each ?? [])
-          .sort(newestFirst);
-
-        assert.deepEqual(itemsOf(days.sessions()), itemsOf(all));
-        assert.deepEqual(new ReviewDays(all).sessions(), days.sessions());
+        assert.deepEqual(itemsOf(days.sessions()), itemsOf(listAll()));
+        assert.deepEqual(new ReviewDays(listAll).sessions(), days.sessions());
       }
     }),
     { seed: 1, numRuns: 40 }

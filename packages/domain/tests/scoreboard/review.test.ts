@@ -11,7 +11,7 @@ import {
 import type { Session } from '../../src/schemas/session.schema';
 import { mergeSessions, unmergeSessions } from '../../src/scoreboard/merge';
 import { findRememberedDiscipline } from '../../src/scoreboard/exercise-names';
-import { reviewItems } from '../../src/scoreboard/review';
+import { listReviewItems } from '../../src/scoreboard/review';
 import { NO_SHOTS } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
 import { scoreboardSession, START } from './scoreboard-session';
@@ -38,15 +38,17 @@ function questions(
     summariseSession(id, session)
   );
 
-  return reviewItems(summaries, indexDismissals(dismissals), now).map(item => {
-    if (item.kind === 'duplicate') {
-      return `${item.extra.id} into ${item.kept.id}`;
-    }
+  return listReviewItems(summaries, indexDismissals(dismissals), now).map(
+    item => {
+      if (item.kind === 'duplicate') {
+        return `${item.extra.id} into ${item.kept.id}`;
+      }
 
-    return item.kind === 'sighters'
-      ? `score ${item.session.id}`
-      : `name ${item.sessions.map(({ id }) => id).join()}`;
-  });
+      return item.kind === 'sighters'
+        ? `score ${item.session.id}`
+        : `name ${item.sessions.map(({ id }) => id).join()}`;
+    }
+  );
 }
 
 test('offers to merge into the better source', () => {

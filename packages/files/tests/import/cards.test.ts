@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
 import { upgradeSession } from '@shooting/domain/migrations/session-format-1';
 import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
-import { pairOf } from '@shooting/domain/scoreboard/duplicates';
+import { findPair } from '@shooting/domain/scoreboard/duplicates';
 import { mergeSessions } from '@shooting/domain/scoreboard/merge';
 import {
   toggleWarmup,
@@ -350,7 +350,7 @@ test('a PDF and a data file of one card are duplicates, and undoing either impor
       await importFile(writeMeytonXml(hits))
     ];
     const [a, b] = listSummaries();
-    const { kept, extra } = pairOf(a!, b!)!;
+    const { kept, extra } = findPair(a!, b!)!;
     const merged = mergeSessions(
       store.get('sessions', kept.id)!,
       store.get('sessions', extra.id)!

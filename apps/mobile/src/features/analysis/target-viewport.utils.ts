@@ -10,7 +10,7 @@ export interface Viewport {
 }
 
 const MARGIN = 1.12;
-const SMALLEST_GRID_RADIUS_MM = 10;
+const MIN_GRID_RADIUS_MM = 10;
 
 export function pixelsPerMm({ size, radiusMm }: Viewport): number {
   return size / 2 / radiusMm;
@@ -75,7 +75,7 @@ export function radiusAround(
 
   return face
     ? clamp(radiusMm, radiusToRing(face, 9), radiusToRing(face))
-    : Math.max(radiusMm, SMALLEST_GRID_RADIUS_MM);
+    : Math.max(radiusMm, MIN_GRID_RADIUS_MM);
 }
 
 /** 1, 2 or 5 times a power of ten, giving at most six squares from the centre to an edge. */

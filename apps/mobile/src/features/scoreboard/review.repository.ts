@@ -12,7 +12,10 @@ import type { Entity } from '@shooting/domain/schemas/kinds';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { settingsFrom } from '@shooting/domain/schemas/settings.schema';
 import type { Duplicate } from '@shooting/domain/scoreboard/duplicates';
-import { mergeSessions } from '@shooting/domain/scoreboard/merge';
+import {
+  mergeSessions,
+  unmergeSessions
+} from '@shooting/domain/scoreboard/merge';
 import { ReviewDays } from '@shooting/domain/scoreboard/review-days';
 import {
   withDiscipline,
@@ -31,7 +34,8 @@ const EDITS = [
   'ownDiscipline',
   'shotRoles',
   'unscoredRounds',
-  'unscoredAfter'
+  'unscoredAfter',
+  'extraWarmupRounds'
 ] as const;
 
 /** What the user can overrule of a scoreboard's session. */
@@ -46,7 +50,7 @@ export function readReviewDays(store: RecordStore): ReviewDays {
     return kept;
   }
 
-  const days = new ReviewDays(store.summaries.all());
+  const days = new ReviewDays(store.summaries.all);
 
   store.summaries.subscribe(({ changes }) => days.follow(changes));
   keptDays.set(store, days);
@@ -211,4 +215,45 @@ export function keepBoth(
   { kept, extra }: Duplicate
 ): Promise<Undo> {
   return dismiss(store, 'merge', kept.id, extra.id);
+}
+
+export function undoMerge(
+  store: RecordStore,
+  keptId: string,
+  extraId: string
+): Promise<Undo> {
+  const kept = store.get('sessions', keptId);
+  const extra = store.restorableSessions().find(({ id }) => id === extraId);
+
+  if (!kept || !extra) {
+    return Promise.reject(new Error('One of the two sessions is gone.'));
+  }
+
+  const parted = unmergeSessions(kept, extra);
+
+  return store.saveMany(
+    [
+      { kind: 'sessions', id: keptId, data: parted.kept },
+      { kind: 'sessions', id: extraId, data: parted.extra }
+    ],
+    'undo'
+  );
+}
+
+export function keepRemoved(store: RecordStore, id: string): Promise<Undo> {
+  return dismiss(store, 'delete-removed', id);
+}
+
+export function markMatches(
+  store: RecordStore,
+  marks: Record<string, boolean>
+): Promise<Undo> {
+  return store.saveMany(
+    Object.entries(marks).flatMap(([id, isMatch]) =>
+      change(store, id, session => ({
+        ...session,
+        isMatch: isMatch || undefined
+      }))
+    )
+  );
 }

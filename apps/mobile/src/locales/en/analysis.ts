@@ -6,7 +6,7 @@ export const analysis = {
     picture_other: '{{face}} with {{count}} hits',
     wholeFace: 'Show the whole target',
     zoomToGroup: 'Zoom to the group',
-    faces: 'Target',
+    stage: 'Stage',
     series: 'Series',
     allSeries: 'All',
     seriesNumber: 'Series {{number}}',
@@ -33,6 +33,36 @@ export const analysis = {
     needsTimes: 'Needs shot times',
     seconds: '{{seconds}} s',
     deviation: '± {{seconds}} s'
+  },
+  shot: {
+    start: 'Shot by shot',
+    numberOf: 'Shot {{number}} of {{total}}',
+    label: 'Shot {{number}}: {{value}}',
+    sighter: 'Sighter',
+    sinceLast: '{{seconds}} s after the last',
+    previous: 'Previous shot',
+    next: 'Next shot'
+  },
+  sights: {
+    title: 'Sight correction',
+    titleInClicks: 'Sight correction in clicks',
+    left: '{{amount}} left',
+    right: '{{amount}} right',
+    up: '{{amount}} up',
+    down: '{{amount}} down',
+    centred: 'No correction needed',
+    basis_one: 'The way to move the group, from {{count}} shot.',
+    basis_other: 'The way to move the group, from {{count}} shots.',
+    fewShots: 'Fire at least five before you trust it.',
+    movedSince:
+      'The sight log has a change on or after this day, so this may be out of date.',
+    needsFirearm:
+      'Edit the session and choose its firearm to see this in clicks.',
+    needsClickValue: 'Enter this firearm’s click value to see this in clicks.',
+    setClickValue: 'Enter the click value',
+    log: 'Write to the sight log',
+    logged: 'This correction is in the sight log.',
+    openEntry: 'See the entry'
   },
   offset: {
     none: 'Centred',

@@ -111,20 +111,7 @@ export const scan = {
     tooMany: 'A session is limited to {{limit}} shots. Remove some hits.'
   },
   sights: {
-    title: 'Sight correction',
-    titleInClicks: 'Sight correction in clicks',
-    left: '{{amount}} left',
-    right: '{{amount}} right',
-    up: '{{amount}} up',
-    down: '{{amount}} down',
-    centred: 'No correction needed',
-    basis_one: 'The way to move the group, from {{count}} shot.',
-    basis_other: 'The way to move the group, from {{count}} shots.',
-    fewShots: 'Fire at least five before you trust it.',
     needsFirearm: 'Choose a firearm below to see this in clicks.',
-    needsClickValue: 'Enter this firearm’s click value to see this in clicks.',
-    setClickValue: 'Enter the click value',
-    log: 'Write to the sight log',
     loggedBefore:
       'An earlier correction from this card is already in the sight log.',
     logged:

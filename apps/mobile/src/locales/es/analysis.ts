@@ -9,7 +9,7 @@ export const analysis: typeof english = {
     picture_other: '{{face}} con {{count}} impactos',
     wholeFace: 'Ver el blanco entero',
     zoomToGroup: 'Ampliar la agrupación',
-    faces: 'Blanco',
+    stage: 'Fase',
     series: 'Serie',
     allSeries: 'Todas',
     seriesNumber: 'Serie {{number}}',
@@ -36,6 +36,36 @@ export const analysis: typeof english = {
     needsTimes: 'Faltan tiempos',
     seconds: '{{seconds}} s',
     deviation: '± {{seconds}} s'
+  },
+  shot: {
+    start: 'Disparo a disparo',
+    numberOf: 'Disparo {{number}} de {{total}}',
+    label: 'Disparo {{number}}: {{value}}',
+    sighter: 'Ensayo',
+    sinceLast: '{{seconds}} s tras el anterior',
+    previous: 'Disparo anterior',
+    next: 'Disparo siguiente'
+  },
+  sights: {
+    title: 'Corrección de miras',
+    titleInClicks: 'Corrección de miras en clics',
+    left: '{{amount}} a la izquierda',
+    right: '{{amount}} a la derecha',
+    up: '{{amount}} arriba',
+    down: '{{amount}} abajo',
+    centred: 'No hace falta corregir',
+    basis_one: 'Hacia dónde llevar la agrupación, según {{count}} disparo.',
+    basis_other: 'Hacia dónde llevar la agrupación, según {{count}} disparos.',
+    fewShots: 'Haz al menos cinco antes de fiarte.',
+    movedSince:
+      'El registro de miras tiene un cambio de ese día o posterior, así que puede estar desfasada.',
+    needsFirearm: 'Edita la sesión y elige su arma para verlo en clics.',
+    needsClickValue:
+      'Indica el valor del clic de esta arma para verlo en clics.',
+    setClickValue: 'Indicar el valor del clic',
+    log: 'Anotar en el registro de miras',
+    logged: 'Esta corrección está en el registro de miras.',
+    openEntry: 'Ver la anotación'
   },
   offset: {
     none: 'Centrado',

@@ -114,21 +114,7 @@ export const scan: typeof english = {
       'Una sesión admite como máximo {{limit}} disparos. Quita algún impacto.'
   },
   sights: {
-    title: 'Corrección de miras',
-    titleInClicks: 'Corrección de miras en clics',
-    left: '{{amount}} a la izquierda',
-    right: '{{amount}} a la derecha',
-    up: '{{amount}} arriba',
-    down: '{{amount}} abajo',
-    centred: 'No hace falta corregir',
-    basis_one: 'Hacia dónde llevar la agrupación, según {{count}} disparo.',
-    basis_other: 'Hacia dónde llevar la agrupación, según {{count}} disparos.',
-    fewShots: 'Haz al menos cinco antes de fiarte.',
     needsFirearm: 'Elige un arma abajo para verlo en clics.',
-    needsClickValue:
-      'Indica el valor del clic de esta arma para verlo en clics.',
-    setClickValue: 'Indicar el valor del clic',
-    log: 'Anotar en el registro de miras',
     loggedBefore:
       'El registro de miras ya tiene una corrección anterior de este blanco.',
     logged:

@@ -2,6 +2,8 @@ import type { RouteTable } from '@/navigation/route.types';
 
 export type ScoreboardParams = {
   Scoreboard: undefined;
+  ScoreboardMaker: { maker: string };
+  MarkMatches: undefined;
   DeletedSessions: undefined;
   ScoreboardShots: { id: string };
 };
@@ -14,6 +16,23 @@ export const scoreboardRoutes: RouteTable<ScoreboardParams> = {
         m => m.ScoreboardScreen
       ),
     title: t => t('route.scoreboard')
+  },
+  ScoreboardMaker: {
+    path: 'scoreboard/makers/:maker',
+    screen: () =>
+      import('@/features/scoreboard/screens/maker-screen').then(
+        m => m.MakerScreen
+      ),
+    title: t => t('scoreboard:yourTargets')
+  },
+  MarkMatches: {
+    path: 'scoreboard/matches',
+    screen: () =>
+      import('@/features/scoreboard/screens/mark-matches-screen').then(
+        m => m.MarkMatchesScreen
+      ),
+    title: t => t('scoreboard:matches.title'),
+    kind: 'form'
   },
   DeletedSessions: {
     path: 'scoreboard/deleted',

@@ -1,6 +1,9 @@
 import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 
 export const UNLINKED: ScoreboardLink = {
+  provider: 'sius',
+  kind: 'account',
+  setup: 'SIUS_CLIENT_ID',
   status: 'unlinked',
   lastSyncAt: null,
   providerName: 'SIUS',
@@ -9,7 +12,10 @@ export const UNLINKED: ScoreboardLink = {
   progress: null,
   history: [],
   skipped: [],
-  skippedCount: 0
+  skippedCount: 0,
+  waiting: 0,
+  importedCount: 0,
+  follow: null
 };
 
 export const LINKED: ScoreboardLink = {
@@ -30,13 +36,13 @@ export function fakeScoreboardServer(link: ScoreboardLink) {
 
   function answer(route: string, body: string): unknown {
     switch (route) {
-      case 'GET /scoreboard/link':
-        return server.link;
+      case 'GET /scoreboard/links':
+        return { links: [server.link] };
       case 'POST /scoreboard/link':
         return body.includes(PASSWORD)
           ? (server.link = LINKED)
           : { ...server.link, status: 'expired', problem: 'refused' };
-      case 'DELETE /scoreboard/link':
+      case 'DELETE /scoreboard/link?provider=sius':
         return (server.link = UNLINKED);
       case 'POST /scoreboard/sync':
         return {

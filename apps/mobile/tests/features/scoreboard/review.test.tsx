@@ -186,3 +186,71 @@ test('a deleted session can be restored', async () => {
 
   expect(store.get('sessions', session.id)?.notes).toBe('Keep me');
 });
+
+test('the warm-up rounds that a merge brought can be edited, and the merge undone later', async () => {
+  const kept = synced(20);
+  const typed = synced(20, {
+    via: 'manual',
+    card: undefined,
+    extraWarmupRounds: 15,
+    notes: 'Cold hands'
+  });
+  const { store } = await renderApp({
+    path: `sessions/${kept.id}`,
+    records: [kept, typed]
+  });
+
+  await press('Merge');
+  await press(/^Adjust shots/);
+  expect(
+    await screen.findByLabelText('Extra warm-up rounds')
+  ).toHaveDisplayValue('15');
+  fireEvent.changeText(screen.getByLabelText('Extra warm-up rounds'), '3');
+  await press('Save');
+  await waitFor(() =>
+    expect(store.summaries.get(kept.id)?.warmupShots).toBe(13)
+  );
+
+  await press(/^Undo the merge/);
+  await screen.findByText('They are two sessions again');
+  expect(store.get('sessions', kept.id)?.notes).toBeUndefined();
+  expect(store.get('sessions', typed.id)).toEqual({
+    ...typed.data,
+    id: typed.id
+  });
+});
+
+test('a session that the provider has removed stays until the user decides', async () => {
+  const removed = synced(20, {
+    card: { id: 'one', status: { isRemoved: true } }
+  });
+  const { store } = await openReview([
+    removed,
+    synced(30, { disciplineCode: null }),
+    synced(40, { disciplineCode: null })
+  ]);
+
+  expect(screen.getByText('To review (3)')).toBeVisible();
+  await press('Keep it');
+  await screen.findByText('To review (2)');
+  expect(store.summaries.get(removed.id)).toBeDefined();
+});
+
+test('several sessions are marked as matches at once', async () => {
+  const { store } = await openReview([synced(20), synced(30), synced(40)]);
+
+  await press(/^Mark matches/);
+
+  for (const shots of [/20 shots/, /40 shots/]) {
+    fireEvent.press(await screen.findByRole('checkbox', { name: shots }));
+  }
+
+  await press('Save');
+  await screen.findByText('2 sessions updated');
+  expect(
+    store.summaries
+      .all()
+      .flatMap(each => (each.isMatch ? each.shotCount : []))
+      .sort()
+  ).toEqual([20, 40]);
+});

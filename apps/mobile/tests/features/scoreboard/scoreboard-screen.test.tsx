@@ -13,7 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 test('links after a refused password, and then asks the scoreboard by itself', async () => {
   const server = fakeScoreboardServer(UNLINKED);
 
-  await renderApp({ path: 'scoreboard' });
+  await renderApp({ path: 'scoreboard/makers/sius' });
   fireEvent.changeText(
     await screen.findByLabelText('SIUS e-mail'),
     'shooter@example.com'
@@ -46,7 +46,7 @@ test('shows progress, history and what was not imported', async () => {
     ],
     skippedCount: 1
   });
-  await renderApp({ path: 'scoreboard' });
+  await renderApp({ path: 'scoreboard/makers/sius' });
 
   expect(
     await screen.findByText('2 sessions added, 1 session updated, 1 to review')
@@ -57,18 +57,18 @@ test('shows progress, history and what was not imported', async () => {
 
 test('an unreachable scoreboard is not called offline, and the link stays', async () => {
   fakeScoreboardServer({ ...LINKED, problem: 'unreachable' });
-  await renderApp({ path: 'scoreboard' });
+  await renderApp({ path: 'scoreboard/makers/sius' });
 
-  expect(await screen.findByText('Scoreboard unreachable')).toBeVisible();
+  expect(await screen.findByText('SIUS unreachable')).toBeVisible();
   expect(screen.getByText('Linked')).toBeVisible();
   expect(screen.queryByText(/Offline/)).toBeNull();
 });
 
 test('an offline phone says so', async () => {
-  await renderApp({ path: 'scoreboard' });
+  await renderApp({ path: 'scoreboard/makers/sius' });
 
   expect(await screen.findByText(/The link cannot be checked/)).toBeVisible();
-  expect(screen.queryByText('Scoreboard unreachable')).toBeNull();
+  expect(screen.queryByText('SIUS unreachable')).toBeNull();
 });
 
 test('an expired link asks again, and can be unlinked', async () => {
@@ -78,7 +78,7 @@ test('an expired link asks again, and can be unlinked', async () => {
     problem: 'refused'
   });
 
-  await renderApp({ path: 'scoreboard' });
+  await renderApp({ path: 'scoreboard/makers/sius' });
   expect(await screen.findByLabelText('SIUS e-mail')).toHaveDisplayValue(
     'shooter@example.com'
   );
@@ -92,9 +92,23 @@ test('an expired link asks again, and can be unlinked', async () => {
 
 test('a server with no scoreboard says so and offers the file import', async () => {
   fakeScoreboardServer({ ...UNLINKED, providerName: null });
-  await renderApp({ path: 'scoreboard' });
+  await renderApp({ path: 'scoreboard/makers/sius' });
 
-  expect(await screen.findByText('Scoreboard sync is off')).toBeVisible();
+  expect(await screen.findByText('The SIUS link is off')).toBeVisible();
   expect(screen.getByText('Import a range file')).toBeVisible();
   expect(screen.queryByLabelText(/password/)).toBeNull();
+});
+
+test('shots that have not come are counted on Home, and a sync is not called "nothing new"', async () => {
+  fakeScoreboardServer({ ...LINKED, problem: 'unreachable', waiting: 2 });
+  await renderApp({ path: 'home' });
+  await screen.findByText('2 waiting at SIUS');
+  await press('Details');
+  await screen.findByText('Last complete sync');
+  await press('Sync now');
+
+  await waitFor(() =>
+    expect(screen.getAllByText('2 waiting at SIUS')).toHaveLength(2)
+  );
+  expect(screen.queryByText(/Nothing new/)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { ellipseOf } from '@shooting/domain/analysis/group';
+import type { Discipline } from '@shooting/domain/disciplines/disciplines';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -10,23 +11,30 @@ import { useFormat } from '@/lib/format/use-format';
 const ROW = 'min-h-12';
 
 /** The figures of the hits that the target shows. */
-export function GroupSection({ selection }: { selection: TargetSelection }) {
+export function GroupSection({
+  selection,
+  discipline
+}: {
+  selection: TargetSelection;
+  discipline: Discipline | null;
+}) {
   const { t } = useTranslation('analysis');
   const names = useDisciplineNames();
   const format = useFormat();
-  const { group, extremeSpreadMm, seriesAt, unplacedShots, face } = selection;
+  const { group, extremeSpreadMm, seriesAt, unplacedShots, stage, rhythm } =
+    selection;
+  const isPart = seriesAt !== null || stage !== null;
 
-  if (!group) {
+  if (!group && !(isPart && rhythm)) {
     return null;
   }
 
-  const { xMm, yMm } = group.centre;
-  const ellipse = ellipseOf(group);
-  const isPart = seriesAt !== null || selection.faces.length > 1;
+  const { xMm = 0, yMm = 0 } = group?.centre ?? {};
+  const ellipse = group && ellipseOf(group);
   const part =
     seriesAt === null
-      ? face && names.face(face)
-      : t('target.seriesNumber', { number: seriesAt + 1 });
+      ? names.stage(discipline?.stages[stage ?? 0])
+      : t('target.seriesNumber', { number: selection.seriesNumbers[seriesAt] });
   const offset = (side: 'left' | 'right' | 'up' | 'down', mm: number) => {
     const length = format.length(Math.abs(mm));
 
@@ -43,12 +51,14 @@ export function GroupSection({ selection }: { selection: TargetSelection }) {
       title={[t('figure.group'), ...(isPart ? [part] : [])].join(' · ')}
     >
       <RowGroup>
-        <ListRow
-          className={ROW}
-          title={t('figure.centre')}
-          value={offsets.join('\n') || t('offset.none')}
-        />
-        {isPart && (
+        {group && (
+          <ListRow
+            className={ROW}
+            title={t('figure.centre')}
+            value={offsets.join('\n') || t('offset.none')}
+          />
+        )}
+        {isPart && group && (
           <ListRow
             className={ROW}
             title={t('figure.meanRadius')}
@@ -69,17 +79,17 @@ export function GroupSection({ selection }: { selection: TargetSelection }) {
             value={`${format.length(2 * ellipse.semiMajorMm)} × ${format.length(2 * ellipse.semiMinorMm)}`}
           />
         )}
-        {isPart && selection.rhythm && (
+        {isPart && rhythm && (
           <ListRow
             className={ROW}
             title={t('figure.rhythm')}
             value={t('figure.seconds', {
-              seconds: format.number(selection.rhythm.meanSec, 1)
+              seconds: format.number(rhythm.meanSec, 1)
             })}
           />
         )}
       </RowGroup>
-      {unplacedShots > 0 && (
+      {group && unplacedShots > 0 && (
         <Text variant="small" tone="muted">
           {t('target.unplaced', { count: unplacedShots })}
         </Text>

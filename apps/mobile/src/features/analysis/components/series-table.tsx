@@ -1,26 +1,34 @@
-import type { CountedShots } from '@shooting/domain/sessions/counted-shots';
+import type { ScoringMode } from '@shooting/domain/disciplines/disciplines';
+import type {
+  CountedShot,
+  CountedShots
+} from '@shooting/domain/sessions/counted-shots';
 import {
   stageTotalsOf,
   type SessionSummary
 } from '@shooting/domain/sessions/session-summary';
 import { listSeriesNumbers } from '@shooting/domain/sessions/session-totals';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
 import { shotText, totalText } from '@/features/analysis/score-text.utils';
 import { classes } from '@/lib/classes';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
+import { haptic } from '@/platform/haptics';
 import { useCrowded } from '@/theme/use-crowded';
+
+/** As many as leave each a thumb's width. */
+const SHOTS_ACROSS = 5;
 
 const ROW = 'flex-row items-center gap-2 border-b border-line px-4 py-2.5';
 
 interface Props {
   summary: SessionSummary;
   counted: CountedShots;
-  /** The series that the target shows. */
-  highlighted?: number | null;
+  selection: TargetSelection | null;
 }
 
 function SumRow({ label, total }: { label: string; total: string }) {
@@ -36,8 +44,46 @@ function SumRow({ label, total }: { label: string; total: string }) {
   );
 }
 
+function ShotCell({
+  shot,
+  scoring,
+  selection
+}: Pick<Props, 'selection'> & { shot: CountedShot; scoring: ScoringMode }) {
+  const { t } = useTranslation('analysis');
+  const format = useFormat();
+  const value = shotText(format, shot, scoring);
+  const isChosen = selection?.step?.shot === shot;
+  const number = selection?.steps.find(step => step.shot === shot)?.number;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('shot.label', { number, value })}
+      className={classes(
+        'min-h-11 justify-center rounded-sm active:bg-fill',
+        isChosen && 'bg-primary active:bg-primary'
+      )}
+      style={{ width: `${99.9 / SHOTS_ACROSS}%` }}
+      onPress={() => {
+        haptic('selection');
+        selection?.chooseShot(isChosen ? null : shot.place);
+      }}
+    >
+      <Text
+        numeric
+        maxFontSizeMultiplier={1.3}
+        weight={shot.isX || isChosen ? 'semibold' : 'regular'}
+        tone={isChosen ? 'onPrimary' : shot.isX ? 'accent' : 'soft'}
+        className="text-center"
+      >
+        {value}
+      </Text>
+    </Pressable>
+  );
+}
+
 /** A score sheet: each series with its shots, and a subtotal for each stage. */
-export function SeriesTable({ summary, counted, highlighted }: Props) {
+export function SeriesTable({ summary, counted, selection }: Props) {
   const { t } = useTranslation('analysis');
   const names = useDisciplineNames();
   const format = useFormat();
@@ -51,30 +97,17 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
   const stages = stageTotalsOf(series);
   const hasStages = (counted.discipline?.stages.length ?? 1) > 1;
   const longest = Math.max(...series.map(({ shots }) => shots));
-  const across = scoring === 'whole' && longest > 5 ? 10 : 5;
+
   // Under large text, a long series takes the whole width, below its number and total.
   const isStacked = isCrowded && (longest > 5 || scoring === 'decimal');
   const text = (total: number) => totalText(format, total, scoring);
 
-  const shotsOf = (at: number) => (
+  const renderShots = (at: number) => (
     <View
-      className={classes(
-        'flex-row flex-wrap gap-y-1',
-        isStacked ? 'w-full' : 'flex-1'
-      )}
+      className={classes('flex-row flex-wrap', isStacked ? 'w-full' : 'flex-1')}
     >
       {counted.series[at]?.map(shot => (
-        <Text
-          key={shot.place}
-          numeric
-          maxFontSizeMultiplier={1.3}
-          weight={shot.isX ? 'semibold' : 'regular'}
-          tone={shot.isX ? 'accent' : 'soft'}
-          className="text-center"
-          style={{ width: `${99.9 / across}%` }}
-        >
-          {shotText(format, shot, scoring)}
-        </Text>
+        <ShotCell key={shot.place} {...{ shot, scoring, selection }} />
       )) ?? (
         <Text variant="small" tone="muted">
           {t('series.shots', { count: series[at]?.shots ?? 0 })}
@@ -86,12 +119,13 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
   const seriesRow = (total: number, at: number) => (
     <View
       key={at}
-      accessible
+      accessible={!counted.series[at]}
       testID={`series-${at + 1}`}
       className={classes(
         ROW,
+        counted.series[at] && 'gap-x-1 py-0.5',
         isStacked && 'flex-wrap justify-between',
-        at === highlighted && 'bg-selected'
+        at === selection?.seriesAt && 'bg-selected'
       )}
     >
       <Text variant="small" tone="muted" numeric className="min-w-5">
@@ -99,7 +133,7 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
           ? t('target.seriesNumber', { number: numbers[at] })
           : numbers[at]}
       </Text>
-      {!isStacked && shotsOf(at)}
+      {!isStacked && renderShots(at)}
       <Text
         weight="semibold"
         numeric
@@ -110,7 +144,7 @@ export function SeriesTable({ summary, counted, highlighted }: Props) {
       >
         {text(total)}
       </Text>
-      {isStacked && shotsOf(at)}
+      {isStacked && renderShots(at)}
     </View>
   );
 

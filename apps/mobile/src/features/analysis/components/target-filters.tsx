@@ -13,29 +13,34 @@ interface Props {
 export function TargetFilters({ selection, discipline }: Props) {
   const { t } = useTranslation('analysis');
   const names = useDisciplineNames();
-  const { faces, seriesOnFace } = selection;
+  const { stages, hasOneFace, seriesInStage, seriesNumbers } = selection;
+  const all = { value: null, label: t('target.allSeries') };
 
   return (
     <>
-      {faces.length > 1 && (
+      {stages.length > 1 && (
         <Segments
-          label={t('target.faces')}
-          options={faces.map((face, value) => ({
-            value,
-            label: names.stage(
-              discipline?.stages.find(stage => stage.face === face)
-            )
-          }))}
-          value={selection.faceAt}
-          onChange={selection.chooseFace}
+          label={t('target.stage')}
+          options={[
+            ...(hasOneFace ? [all] : []),
+            ...stages.map(value => ({
+              value,
+              label: names.stage(discipline?.stages[value])
+            }))
+          ]}
+          value={selection.stage}
+          onChange={selection.chooseStage}
         />
       )}
-      {seriesOnFace.length > 1 && (
+      {seriesInStage.length > 1 && (
         <ChipRow
           label={t('target.series')}
           options={[
-            { value: null, label: t('target.allSeries') },
-            ...seriesOnFace.map(value => ({ value, label: String(value + 1) }))
+            all,
+            ...seriesInStage.map(value => ({
+              value,
+              label: String(seriesNumbers[value])
+            }))
           ]}
           value={selection.seriesAt}
           onChange={selection.chooseSeries}

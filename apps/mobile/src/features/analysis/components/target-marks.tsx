@@ -12,7 +12,7 @@ import {
   type Viewport
 } from '@/features/analysis/target-viewport.utils';
 
-const SMALLEST_HIT_RADIUS = 2;
+const MIN_HIT_RADIUS = 2;
 const NUMBER_SIZE = 11;
 const CROSS_REACH = 7;
 /** Hits this wide, or covering this much of the picture, overlap heavily: their centres are marked instead of their edges. */
@@ -23,7 +23,8 @@ interface HitsProps {
   viewport: Viewport;
   hits: readonly (Position & { index?: number })[];
   gaugeMm: number;
-  look?: 'plain' | 'numbered' | 'faded';
+  /** `faded` hits are outside the selection. `dimmed` ones stand behind the `chosen` one. */
+  look?: 'plain' | 'numbered' | 'faded' | 'dimmed' | 'chosen';
 }
 
 function circles(centres: readonly { x: number; y: number }[], r: number) {
@@ -36,15 +37,14 @@ function circles(centres: readonly { x: number; y: number }[], r: number) {
 
 /** Holes at their true size, as one shape that the rings show through. One beyond the picture is a ring at its edge. */
 export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
-  const r = Math.max(
-    SMALLEST_HIT_RADIUS,
-    (gaugeMm / 2) * pixelsPerMm(viewport)
-  );
+  const r = Math.max(MIN_HIT_RADIUS, (gaugeMm / 2) * pixelsPerMm(viewport));
   const isFaded = look === 'faded';
+  const isChosen = look === 'chosen';
   const isHeaped =
-    r > WIDE_HIT_RADIUS ||
-    (r > NUMBER_SIZE &&
-      hits.length * Math.PI * r ** 2 > CROWDED_COVER * viewport.size ** 2);
+    !isChosen &&
+    (r > WIDE_HIT_RADIUS ||
+      (r > NUMBER_SIZE &&
+        hits.length * Math.PI * r ** 2 > CROWDED_COVER * viewport.size ** 2));
   const holdsNumber = r > NUMBER_SIZE * 0.7;
   const color = isFaded ? TARGET_COLORS.otherHit : TARGET_COLORS.hit;
   const marks = hits.map(({ xMm, yMm, index }) => {
@@ -64,19 +64,27 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
   const holes = circles(inside, r);
 
   return (
-    <Group>
+    <Group opacity={look === 'dimmed' ? 0.4 : 1}>
       {inside.length > 0 && (
         <Path
           path={holes}
           color={color}
-          opacity={isFaded ? 0.3 : isHeaped ? 0.55 : holdsNumber ? 0.75 : 1}
+          opacity={
+            isFaded
+              ? 0.3
+              : isHeaped
+                ? 0.55
+                : holdsNumber && !isChosen
+                  ? 0.75
+                  : 1
+          }
         />
       )}
       {inside.length > 0 && !isFaded && (
         <Path
           path={holes}
           style="stroke"
-          strokeWidth={0.75}
+          strokeWidth={isChosen ? 2.5 : 0.75}
           color={isHeaped ? color : TARGET_COLORS.hitEdge}
           opacity={0.8}
         />
@@ -95,13 +103,18 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
           color={color}
         />
       )}
-      {look === 'numbered' &&
+      {(look === 'numbered' || isChosen) &&
         marks.map(({ x, y, index }, at) => {
           const labelY = holdsNumber ? y : y - r - NUMBER_SIZE * 0.7;
 
           return (
             <Group key={at}>
-              <Circle cx={x} cy={labelY} r={7} color={TARGET_COLORS.hitEdge} />
+              <Circle
+                cx={x}
+                cy={labelY}
+                r={isChosen ? 9 : 7}
+                color={TARGET_COLORS.hitEdge}
+              />
               <CentredLabel
                 text={String(index ?? at + 1)}
                 x={x}

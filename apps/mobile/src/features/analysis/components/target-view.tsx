@@ -1,7 +1,11 @@
+import { findNearestHit } from '@shooting/domain/analysis/shot-steps';
+import { hasPosition } from '@shooting/domain/sessions/shot';
 import type { CanvasRef } from '@shopify/react-native-skia';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
 import { GridNote } from '@/features/analysis/components/grid-note';
 import { TargetCanvas } from '@/features/analysis/components/target-canvas';
 import { TargetLegend } from '@/features/analysis/components/target-legend';
@@ -12,11 +16,15 @@ import {
 import { ZoomButton } from '@/features/analysis/components/zoom-button';
 import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
 import {
+  pixelsPerMm,
   radiusAround,
   radiusToRing
 } from '@/features/analysis/target-viewport.utils';
-import { classes } from '@/lib/classes';
 import { useDisciplineNames } from '@/lib/discipline-names';
+import { haptic } from '@/platform/haptics';
+
+/** Pixels beyond a hit's edge that a finger still means it by. */
+const TAP_REACH = 22;
 
 interface Props {
   selection: TargetSelection;
@@ -36,7 +44,11 @@ export function TargetView({
   const { t } = useTranslation('analysis');
   const names = useDisciplineNames();
   const [isWhole, setIsWhole] = useState(false);
-  const { face, faceHits, hits, group, seriesAt } = selection;
+  const { face, faceHits, hits, group, seriesAt, step } = selection;
+  const chosen =
+    step && hasPosition(step.shot)
+      ? { ...step.shot, index: step.number }
+      : null;
   const radiusMm =
     face && isWhole
       ? radiusToRing(face)
@@ -46,6 +58,16 @@ export function TargetView({
     <View className="gap-2">
       <TargetCanvas
         {...{ face, radiusMm, canvasRef }}
+        onTap={(position, viewport) => {
+          haptic('selection');
+          selection.chooseShot(
+            findNearestHit(
+              hits,
+              position,
+              gaugeMm / 2 + TAP_REACH / pixelsPerMm(viewport)
+            )?.place ?? null
+          );
+        }}
         label={t('target.picture', {
           face: face ? names.face(face) : t('target.grid'),
           count: hits.length
@@ -53,7 +75,7 @@ export function TargetView({
       >
         {viewport => (
           <>
-            {seriesAt !== null && (
+            {hits.length < faceHits.length && (
               <HitMarks
                 {...{ viewport, gaugeMm }}
                 hits={faceHits}
@@ -62,18 +84,35 @@ export function TargetView({
             )}
             <HitMarks
               {...{ viewport, gaugeMm, hits }}
-              look={seriesAt === null ? 'plain' : 'numbered'}
+              look={
+                chosen ? 'dimmed' : seriesAt === null ? 'plain' : 'numbered'
+              }
             />
             {group && group.shots > 1 && (
               <GroupMarks {...{ viewport, group }} />
             )}
+            {chosen && (
+              <HitMarks
+                {...{ viewport, gaugeMm }}
+                hits={[chosen]}
+                look="chosen"
+              />
+            )}
           </>
         )}
       </TargetCanvas>
-      <View
-        className={classes('flex-row items-center gap-2', face && 'min-h-12')}
-      >
+      <View className="min-h-12 flex-row items-center gap-2">
         <TargetLegend shots={hits.length} />
+        {showsControls && (
+          <IconButton
+            icon={ListOrdered}
+            variant="secondary"
+            label={t('shot.start')}
+            onPress={() =>
+              selection.chooseShot(step ? null : (hits[0]?.place ?? null))
+            }
+          />
+        )}
         {face && showsControls && (
           <ZoomButton isWhole={isWhole} onChange={setIsWhole} />
         )}

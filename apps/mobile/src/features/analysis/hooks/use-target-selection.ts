@@ -1,7 +1,8 @@
-import { shotsByFace } from '@shooting/domain/analysis/face-figures';
 import { extremeSpreadOf, groupOf } from '@shooting/domain/analysis/group';
 import { rhythmOf } from '@shooting/domain/analysis/rhythm';
+import { listShotSteps } from '@shooting/domain/analysis/shot-steps';
 import type { CountedShots } from '@shooting/domain/sessions/counted-shots';
+import { listSeriesNumbers } from '@shooting/domain/sessions/session-totals';
 import { hasPosition } from '@shooting/domain/sessions/shot';
 import { useState } from 'react';
 
@@ -9,45 +10,97 @@ export type TargetSelection = NonNullable<
   ReturnType<typeof useTargetSelection>
 >;
 
-/** The face and the series that the user is looking at; null when no shot has a position. */
-export function useTargetSelection(counted: CountedShots) {
-  const [chosenFace, chooseFace] = useState(0);
-  const [chosenSeries, chooseSeries] = useState<number | null>(null);
-  const faces = shotsByFace(counted).filter(({ shots }) =>
-    shots.some(hasPosition)
-  );
-  const faceAt = faces[chosenFace] ? chosenFace : 0;
-  const onFace = faces[faceAt];
+interface Choice {
+  stage?: number | null;
+  seriesAt?: number | null;
+  /** The shot's place. Left open, it is the latest shot of a live session. */
+  place?: number | null;
+}
 
-  if (!onFace) {
+/** The stage, series and shot that the user is looking at; null when there are no shots to show. */
+export function useTargetSelection(
+  counted: CountedShots,
+  { isLive, isTimedBySeries }: { isLive: boolean; isTimedBySeries?: boolean }
+) {
+  const [choice, setChoice] = useState<Choice>({});
+  const { discipline, warmups } = counted;
+  // Until its first scored shot, a live session shows the sighters.
+  const isSighting = isLive && counted.series.length === 0;
+  const series = isSighting ? [warmups] : counted.series;
+  const steps = listShotSteps(series, isTimedBySeries);
+  const [first] = steps;
+
+  if (!first) {
     return null;
   }
 
-  const faceShots = new Set(onFace.shots);
-  const seriesOnFace = counted.series.flatMap((shots, at) =>
-    shots.some(shot => faceShots.has(shot)) ? at : []
+  const getFaceAt = (stage = 0) => discipline?.stages[stage]?.face ?? null;
+  const stages = [...new Set(steps.map(({ shot }) => shot.stage))];
+  const hasOneFace = new Set(stages.map(getFaceAt)).size === 1;
+  const step =
+    isLive && choice.place === undefined
+      ? steps.at(-1)
+      : steps.find(({ shot }) => shot.place === choice.place);
+  const placed = steps.find(({ shot }) => hasPosition(shot));
+  // Two faces cannot be drawn as one.
+  const stage =
+    stages.find(each => each === choice.stage) ??
+    (hasOneFace ? null : (step ?? placed ?? first).shot.stage);
+  const face = getFaceAt(stage ?? first.shot.stage);
+  const seriesInStage = series.flatMap((shots, at) =>
+    stage === null || shots[0]?.stage === stage ? at : []
   );
-  const seriesAt = seriesOnFace.find(at => at === chosenSeries) ?? null;
-  const shots = counted.series[seriesAt ?? -1] ?? onFace.shots;
-  const hits = shots.filter(hasPosition);
+  const seriesAt = seriesInStage.find(at => at === choice.seriesAt) ?? null;
+  const shown = (seriesAt === null ? seriesInStage : [seriesAt]).map(
+    at => series[at] ?? []
+  );
+  const hits = shown.flat().filter(hasPosition);
 
   return {
-    faces: faces.map(({ face }) => face),
-    faceAt,
-    face: onFace.face,
-    seriesOnFace,
+    isSighting,
+    stages,
+    hasOneFace,
+    stage,
+    face,
+    seriesInStage,
     seriesAt,
-    faceHits: onFace.shots.filter(hasPosition),
+    seriesNumbers: listSeriesNumbers(series.map(([shot]) => shot ?? {})),
+    steps,
+    step,
+    hasPositions: placed !== undefined,
+    faceHits: series
+      .flat()
+      .filter(hasPosition)
+      .filter(hit => getFaceAt(hit.stage) === face),
     hits,
-    unplacedShots: shots.length - hits.length,
+    unplacedShots: shown.flat().length - hits.length,
     group: groupOf(hits),
     extremeSpreadMm: extremeSpreadOf(hits),
-    rhythm: rhythmOf(
-      (seriesAt === null ? seriesOnFace : [seriesAt]).map(
-        at => counted.series[at] ?? []
-      )
-    ),
-    chooseFace,
-    chooseSeries
+    rhythm: rhythmOf(shown),
+    chooseStage: (chosen: number | null) =>
+      setChoice(chosen === null ? {} : { stage: chosen, place: null }),
+    chooseSeries: (chosen: number | null) =>
+      setChoice(
+        chosen === null && stage === null
+          ? {}
+          : { stage, seriesAt: chosen, place: null }
+      ),
+
+    /** A chosen stage or series goes along with the shot. */
+    chooseShot(place: number | null) {
+      const chosen = steps.find(({ shot }) => shot.place === place);
+
+      if (!chosen) {
+        setChoice({ stage, seriesAt, place: null });
+      } else if (isLive && chosen === steps.at(-1)) {
+        setChoice({});
+      } else {
+        setChoice({
+          place,
+          stage: stage === null ? null : chosen.shot.stage,
+          seriesAt: seriesAt === null ? null : chosen.seriesAt
+        });
+      }
+    }
   };
 }

@@ -9,6 +9,7 @@ import { useAccount } from '@/store/use-account';
 export function useOnboarding() {
   const account = useAccount();
   const [discipline, setDiscipline] = useState(DEFAULT_DISCIPLINE.code);
+  const [isAskingTargets, setIsAskingTargets] = useState(false);
   const { run, busy } = useAttempt();
 
   const finish = () =>
@@ -19,8 +20,10 @@ export function useOnboarding() {
     setDiscipline,
     busy,
     finish,
-    finishAndLink() {
-      openWhenSignedIn('/app/scoreboard');
+    isAskingTargets,
+    setIsAskingTargets,
+    finishWithMaker(maker: string) {
+      openWhenSignedIn(`/app/scoreboard/makers/${maker}`);
 
       return finish();
     },

@@ -6,14 +6,16 @@ import { ChoiceRow } from '@/components/ui/choice-row';
 import { RowGroup } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { useOnboarding } from '@/features/auth/hooks/use-onboarding';
+import { MakerList } from '@/features/scoreboard';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useCatalogue } from '@/store/catalogue';
 
 const WEAPONS = ['pistol', 'rifle'] as const;
 
 export function OnboardingScreen() {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'scoreboard']);
   const catalogue = useCatalogue();
   const names = useDisciplineNames();
   const {
@@ -21,10 +23,39 @@ export function OnboardingScreen() {
     setDiscipline,
     busy,
     finish,
-    finishAndLink,
     finishAndImport,
+    isAskingTargets,
+    setIsAskingTargets,
+    finishWithMaker,
     leave
   } = useOnboarding();
+
+  if (isAskingTargets) {
+    return (
+      <Screen
+        key="targets"
+        title={t('scoreboard:whichTargets')}
+        subtitle={t('scoreboard:whichTargetsHint')}
+        footer={
+          <SideBySide>
+            <Button
+              variant="secondary"
+              label={t('action.back')}
+              onPress={() => setIsAskingTargets(false)}
+            />
+            <Button
+              variant="secondary"
+              label={t('scoreboard:later')}
+              busy={busy}
+              onPress={finish}
+            />
+          </SideBySide>
+        }
+      >
+        <MakerList onChoose={maker => void finishWithMaker(maker)} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen
@@ -37,7 +68,7 @@ export function OnboardingScreen() {
             variant="secondary"
             icon={Link}
             label={t('onboarding.link')}
-            onPress={finishAndLink}
+            onPress={() => setIsAskingTargets(true)}
           />
           <Button
             variant="ghost"

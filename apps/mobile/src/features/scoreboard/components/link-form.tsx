@@ -1,3 +1,4 @@
+import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +9,10 @@ import { PasswordField } from '@/components/ui/password-field';
 import { TextField } from '@/components/ui/text-field';
 import { useLinkForm } from '@/features/scoreboard/hooks/use-link-form';
 
-export function LinkForm({
-  providerName,
-  isRenewal
-}: {
-  providerName: string;
-  isRenewal: boolean;
-}) {
+export function LinkForm({ link }: { link: ScoreboardLink }) {
   const { t } = useTranslation('scoreboard');
-  const { form, failure } = useLinkForm();
-  const names = { provider: providerName };
+  const { form, failure } = useLinkForm(link);
+  const names = { provider: link.providerName };
 
   // Autofill is off: it would offer this app's own password for another service.
   return (
@@ -41,7 +36,7 @@ export function LinkForm({
       <Button
         size="large"
         icon={Link}
-        label={t(isRenewal ? 'linkAgain' : 'form.submit')}
+        label={t(link.status === 'expired' ? 'linkAgain' : 'form.submit')}
         busy={form.busy}
         onPress={() => void form.submit()}
       />

@@ -8,71 +8,142 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { ImportProgress } from '@/features/scoreboard/components/import-progress';
-import { isActive } from '@/features/scoreboard/scoreboard.utils';
+import { useLinkActions } from '@/features/scoreboard/hooks/use-link-actions';
+import { useLinkText } from '@/features/scoreboard/hooks/use-link-text';
+import { useIsAsking } from '@/features/scoreboard/hooks/use-scoreboard-links';
+import { useScoreboardSync } from '@/features/scoreboard/hooks/use-scoreboard-sync';
+import {
+  describeProblem,
+  isActive
+} from '@/features/scoreboard/scoreboard.utils';
 import { useFormat } from '@/lib/format/use-format';
 
 const TONES = {
   unlinked: 'neutral',
+  ended: 'neutral',
+  off: 'neutral',
   linked: 'success',
   expired: 'danger',
   error: 'warning'
 } as const;
 
-interface Props {
-  link: ScoreboardLink;
-  isSyncing: boolean;
-  onSync: () => void;
+function Fact({ label, value }: { label: string; value: string }) {
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3">
+      <Text tone="muted">{label}</Text>
+      <Text weight="medium" numeric>
+        {value}
+      </Text>
+    </View>
+  );
 }
 
-export function LinkStatusCard({ link, isSyncing, onSync }: Props) {
+interface Props {
+  link: ScoreboardLink;
+  /** Leads to the link's own screen, from anywhere else. */
+  onOpen?: () => void;
+}
+
+export function LinkStatusCard({ link, onOpen }: Props) {
   const { t } = useTranslation('scoreboard');
   const format = useFormat();
-  const { status, problem, progress, lastSyncAt } = link;
+  const text = useLinkText();
+  const actions = useLinkActions(link);
+  const isSyncing = useIsAsking(link.provider);
+  const { syncAndReport } = useScoreboardSync();
+  const { follow, progress, lastSyncAt } = link;
+  const status = !link.providerName
+    ? 'off'
+    : follow?.endedBy
+      ? 'ended'
+      : link.status;
+  const problem = describeProblem(link);
+  const isRunning = isActive(link);
+  const resume = status === 'ended' ? 'follow.again' : 'linkAgain';
 
   return (
-    <Card className="gap-4">
+    <Card className="gap-4" testID={`link-${link.provider}`}>
       <View className="flex-row items-center gap-3">
         <IconTile icon={Monitor} tone="accent" size={44} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text variant="subhead">{link.providerName}</Text>
+            <Text variant="subhead">{text.name(link)}</Text>
             <Badge
               label={t(`status.${status}`)}
-              tone={TONES[status]}
+              tone={status === 'linked' && problem ? 'warning' : TONES[status]}
               testID="scoreboard-status"
             />
           </View>
           <Text variant="small" tone="muted">
-            {link.accountName}
+            {text.subject(link)}
           </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-line pt-4">
-        <Text tone="muted">{t('lastSync')}</Text>
-        <Text weight="medium" numeric>
-          {lastSyncAt ? format.dateTime(lastSyncAt) : t('notYet')}
-        </Text>
+      <View className="gap-2 border-t border-line pt-4">
+        <Fact
+          label={t(problem ? 'lastGoodSync' : 'lastSync')}
+          value={lastSyncAt ? format.dateTime(lastSyncAt) : t('notYet')}
+        />
+        {follow && isRunning && !problem && (
+          <Fact
+            label={t('follow.range')}
+            value={t(follow.isSending ? 'follow.sending' : 'follow.idle')}
+          />
+        )}
+        {follow?.until && isRunning ? (
+          <Fact label={t('follow.until')} value={format.time(follow.until)} />
+        ) : null}
+        {follow?.endedBy && (
+          <Text variant="small" tone="muted">
+            {t(`follow.endedBy.${follow.endedBy}`)}
+          </Text>
+        )}
       </View>
       {problem && (
         <Notice
+          {...problem}
           tone={status === 'expired' ? 'danger' : 'warning'}
-          title={t(`problem.${problem}.title`)}
-          message={t(`problem.${problem}.message`)}
         />
       )}
-      {isActive(link) && (
-        <>
-          {progress && <ImportProgress {...progress} />}
+      {isRunning && progress && <ImportProgress {...progress} />}
+      <View className="gap-3">
+        {isRunning && (
           <Button
             icon={RefreshCw}
             label={t('syncNow')}
             busy={isSyncing}
-            onPress={onSync}
+            onPress={() => void syncAndReport(link.provider)}
           />
-        </>
-      )}
+        )}
+        {isRunning && follow?.lane ? (
+          <Button
+            variant="secondary"
+            label={t('follow.stop')}
+            onPress={() => void actions.stop()}
+          />
+        ) : null}
+        <SideBySide>
+          {onOpen &&
+            (isRunning || status === 'off' ? (
+              <Button
+                variant="secondary"
+                label={t('details')}
+                onPress={onOpen}
+              />
+            ) : (
+              <Button label={t(resume)} onPress={onOpen} />
+            ))}
+          <Button
+            variant="secondary"
+            tone="danger"
+            label={t('unlink.action')}
+            onPress={() => void actions.unlink()}
+          />
+        </SideBySide>
+      </View>
     </Card>
   );
 }

@@ -1,19 +1,14 @@
 import { suitsScoreboard } from '@shooting/domain/scoreboard/exercise-names';
 import type { ReviewItem } from '@shooting/domain/scoreboard/review';
-import type { LucideIcon } from 'lucide-react-native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Merge from 'lucide-react-native/icons/merge';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SelectSheet } from '@/components/ui/select-field';
-import { SideBySide } from '@/components/ui/side-by-side';
-import { Text } from '@/components/ui/text';
+import { Question } from '@/features/scoreboard/components/question';
 import { useReviewAnswers } from '@/features/scoreboard/hooks/use-review';
 import { useSessionFacts } from '@/features/scoreboard/hooks/use-session-facts';
 import { useAppNavigation } from '@/lib/use-app-navigation';
@@ -21,53 +16,10 @@ import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 
 type ItemOf<Kind> = Extract<ReviewItem, { kind: Kind }>;
 
-interface QuestionProps {
-  icon: LucideIcon;
-  title: string;
-  facts: string;
-  message: string;
-  accept: { label: string; onPress: () => void };
-  decline?: { label: string; onPress: () => void };
-  /** What to look at before answering. */
-  children?: ReactNode;
-}
-
-function Question({
-  icon,
-  title,
-  facts,
-  message,
-  accept,
-  decline,
-  children
-}: QuestionProps) {
-  return (
-    <Card>
-      <View className="flex-row items-center gap-3">
-        <IconTile icon={icon} tone="info" />
-        <View className="flex-1 gap-1">
-          <Text weight="semibold">{title}</Text>
-          <Text variant="small" tone="muted">
-            {facts}
-          </Text>
-        </View>
-      </View>
-      <Text variant="small" tone="soft">
-        {message}
-      </Text>
-      {children}
-      <SideBySide>
-        {decline && <Button {...decline} variant="secondary" />}
-        <Button {...accept} variant="secondary" tone="accent" />
-      </SideBySide>
-    </Card>
-  );
-}
-
 function DisciplineQuestion({ item }: { item: ItemOf<'discipline'> }) {
   const { t } = useTranslation('scoreboard');
   const answers = useReviewAnswers();
-  const factsOf = useSessionFacts();
+  const describeSession = useSessionFacts();
   const options = useDisciplineChoices(suitsScoreboard);
   const [open, setOpen] = useState(false);
   const { exerciseName: name, sessions } = item;
@@ -80,7 +32,7 @@ function DisciplineQuestion({ item }: { item: ItemOf<'discipline'> }) {
         title={name ? t('review.whichNamed', { name }) : t('review.which')}
         facts={
           only
-            ? factsOf(only)
+            ? describeSession(only)
             : t('review.sessions', { count: sessions.length })
         }
         message={t(name ? 'review.askedOnce' : 'review.needsDiscipline')}
@@ -109,7 +61,7 @@ interface Props {
 export function ReviewCard({ item, shownId, onMerged }: Props) {
   const { t } = useTranslation('scoreboard');
   const answers = useReviewAnswers();
-  const factsOf = useSessionFacts();
+  const describeSession = useSessionFacts();
   const navigation = useAppNavigation();
 
   if (item.kind === 'discipline') {
@@ -123,7 +75,7 @@ export function ReviewCard({ item, shownId, onMerged }: Props) {
       <Question
         icon={Crosshair}
         title={t('review.sightersTitle')}
-        facts={factsOf(item.session)}
+        facts={describeSession(item.session)}
         message={t('review.sightersMessage', { shots: warmupShots })}
         accept={{
           label: t('review.score'),
@@ -132,6 +84,32 @@ export function ReviewCard({ item, shownId, onMerged }: Props) {
         decline={{
           label: t('review.leave'),
           onPress: () => void answers.keepSighters(id)
+        }}
+      />
+    );
+  }
+
+  if (item.kind === 'removed') {
+    const { id } = item.session;
+
+    return (
+      <Question
+        icon={CloudOff}
+        title={t('review.removedTitle')}
+        facts={describeSession(item.session)}
+        message={t('review.removedMessage')}
+        accept={{
+          label: t('review.keep'),
+          onPress: () => void answers.keepRemoved(id)
+        }}
+        decline={{
+          label: t('action.delete'),
+          onPress: () =>
+            void answers
+              .deleteRemoved(id)
+              .then(
+                isDeleted => isDeleted && id === shownId && navigation.goBack()
+              )
         }}
       />
     );
@@ -147,7 +125,7 @@ export function ReviewCard({ item, shownId, onMerged }: Props) {
     <Question
       icon={Merge}
       title={t('review.duplicateTitle')}
-      facts={factsOf(item.kept)}
+      facts={describeSession(item.kept)}
       message={t(isFile ? 'review.duplicateOfFile' : 'review.duplicateOfEntry')}
       accept={{
         label: t('review.merge'),
@@ -177,12 +155,13 @@ export function ReviewCard({ item, shownId, onMerged }: Props) {
   );
 }
 
-export function keyOfItem(item: ReviewItem): string {
+export function getItemKey(item: ReviewItem): string {
   switch (item.kind) {
     case 'discipline':
       return `discipline ${item.exerciseName ?? item.sessions[0]?.id}`;
     case 'sighters':
-      return `sighters ${item.session.id}`;
+    case 'removed':
+      return `${item.kind} ${item.session.id}`;
     case 'duplicate':
       return `duplicate ${item.extra.id}`;
   }

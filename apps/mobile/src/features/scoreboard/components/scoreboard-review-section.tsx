@@ -1,39 +1,80 @@
+import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { ImportProgress } from '@/features/scoreboard/components/import-progress';
+import { LiveSessionCard } from '@/features/scoreboard/components/live-session-card';
 import { ReviewListSection } from '@/features/scoreboard/components/review-list-section';
-import { useScoreboardLink } from '@/features/scoreboard/hooks/use-scoreboard-link';
+import { useLinkText } from '@/features/scoreboard/hooks/use-link-text';
+import {
+  useScoreboardLinks,
+  useUnseenGap
+} from '@/features/scoreboard/hooks/use-scoreboard-links';
+import { describeProblem } from '@/features/scoreboard/scoreboard.utils';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
-/** For Home: whatever about the scoreboard needs the user's attention. */
-export function ScoreboardReviewSection() {
+function LinkNotices({ link }: { link: ScoreboardLink }) {
   const { t } = useTranslation('scoreboard');
   const navigation = useAppNavigation();
-  const { link } = useScoreboardLink();
-  const openLink = () => navigation.navigate('Scoreboard');
+  const text = useLinkText();
+  const { gap, markSeen } = useUnseenGap(link);
+  const isExpired = link.status === 'expired';
+  const problem = (isExpired || link.waiting > 0) && describeProblem(link);
 
   return (
     <>
-      {link?.status === 'expired' && (
+      {problem && (
         <Notice
+          {...problem}
           tone="warning"
-          title={t('problem.refused.title')}
-          message={t('problem.refused.message')}
           actions={[
             {
-              label: t('linkAgain'),
-              onPress: openLink
+              label: t(isExpired ? 'linkAgain' : 'details'),
+              onPress: () =>
+                navigation.navigate('ScoreboardMaker', { maker: link.provider })
             }
           ]}
         />
       )}
-      {link?.progress && !link.problem && (
+      {gap && (
+        <Notice
+          tone="warning"
+          title={t('follow.gapTitle')}
+          message={`${text.gap(gap)} ${t('follow.gapAdvice')}`}
+          actions={[
+            {
+              label: t('follow.gapSeen'),
+              onPress: markSeen
+            }
+          ]}
+        />
+      )}
+      {link.progress && !link.problem && (
         <Card>
           <ImportProgress {...link.progress} />
         </Card>
       )}
-      <ReviewListSection most={1} onSeeAll={openLink} />
+    </>
+  );
+}
+
+/** For Home: the live session, and whatever about the scoreboards needs the user's attention. */
+export function ScoreboardReviewSection() {
+  const navigation = useAppNavigation();
+  const { links } = useScoreboardLinks();
+
+  return (
+    <>
+      <LiveSessionCard />
+      {links?.map(link =>
+        link.providerName ? (
+          <LinkNotices key={link.provider} link={link} />
+        ) : null
+      )}
+      <ReviewListSection
+        most={1}
+        onSeeAll={() => navigation.navigate('Scoreboard')}
+      />
     </>
   );
 }

@@ -1,34 +1,50 @@
 import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import {
-  keyOfItem,
+  getItemKey,
   ReviewCard
 } from '@/features/scoreboard/components/review-card';
-import { useSessionReview } from '@/features/scoreboard/hooks/use-review';
+import {
+  useReviewAnswers,
+  useSessionReview
+} from '@/features/scoreboard/hooks/use-review';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 /** For a session's detail: its open questions and, for a scoreboard's shots, the way to correct them. */
-export function ScoreboardSessionSection({ sessionId }: { sessionId: string }) {
+export function ScoreboardSessionSection({
+  sessionId,
+  isLive
+}: {
+  sessionId: string;
+  isLive: boolean;
+}) {
   const { t } = useTranslation('scoreboard');
   const navigation = useAppNavigation();
   const { summary, items } = useSessionReview(sessionId);
+  const mergedId = summary?.cards
+    ?.filter(card => card.mergedFrom)
+    .at(-1)?.mergedFrom;
+  const answers = useReviewAnswers();
 
   return (
     <>
-      {items.map(item => (
-        <ReviewCard
-          key={keyOfItem(item)}
-          item={item}
-          shownId={sessionId}
-          onMerged={id => navigation.setParams({ id })}
-        />
-      ))}
+      {items
+        .filter(({ kind }) => !isLive || kind !== 'sighters')
+        .map(item => (
+          <ReviewCard
+            key={getItemKey(item)}
+            item={item}
+            shownId={sessionId}
+            onMerged={id => navigation.setParams({ id })}
+          />
+        ))}
       {summary?.source === 'scoreboard' && (
         <>
-          {!summary.countsForScore && items.length === 0 && (
+          {!summary.countsForScore && items.length === 0 && !isLive && (
             <Notice tone="neutral" message={t('session.tooShort')} />
           )}
           <RowGroup>
@@ -48,6 +64,15 @@ export function ScoreboardSessionSection({ sessionId }: { sessionId: string }) {
                 navigation.navigate('ScoreboardShots', { id: sessionId })
               }
             />
+            {mergedId ? (
+              <ListRow
+                icon={Split}
+                title={t('session.unmerge')}
+                detail={t('session.unmergeDetail')}
+                chevron={false}
+                onPress={() => void answers.undoMerge(sessionId, mergedId)}
+              />
+            ) : null}
           </RowGroup>
         </>
       )}

@@ -1,10 +1,11 @@
 import {
   credentialsSchema,
-  type Credentials
+  type Credentials,
+  type ScoreboardLink
 } from '@shooting/sync/protocol/scoreboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScoreboardLink } from '@/features/scoreboard/hooks/use-scoreboard-link';
+import { useScoreboardLinks } from '@/features/scoreboard/hooks/use-scoreboard-links';
 import { createLink } from '@/features/scoreboard/link.repository';
 import { describeFailure } from '@/features/scoreboard/scoreboard.utils';
 import { checkAgainst } from '@/lib/forms/form-check';
@@ -12,20 +13,24 @@ import { useForm } from '@/lib/forms/use-form';
 import { haptic } from '@/platform/haptics';
 import { useApi } from '@/store/use-account';
 
-export function useLinkForm() {
+export function useLinkForm({
+  provider,
+  providerName,
+  accountName
+}: ScoreboardLink) {
   const { t } = useTranslation('scoreboard');
   const api = useApi();
-  const { link, replace } = useScoreboardLink();
+  const { replace } = useScoreboardLinks();
   const [failure, setFailure] = useState<{ title?: string; message: string }>();
 
   const form = useForm<Credentials, Credentials>({
-    initial: { email: link?.accountName ?? '', password: '' },
+    initial: { email: accountName ?? '', password: '' },
     guard: false,
     check: draft => checkAgainst(credentialsSchema, draft),
     async onSubmit(credentials, refuse) {
       setFailure(undefined);
 
-      const answer = await createLink(api, credentials).catch(
+      const answer = await createLink(api, { provider, ...credentials }).catch(
         (error: unknown) => setFailure({ message: describeFailure(error) })
       );
 
@@ -33,8 +38,15 @@ export function useLinkForm() {
         refuse({ password: t('form.refused') });
       } else if (answer?.problem) {
         setFailure({
-          title: t(`problem.${answer.problem}.title`),
-          message: t(`form.${answer.problem}`)
+          title: t(`problem.${answer.problem}.title`, {
+            provider: providerName
+          }),
+          message: t(
+            answer.problem === 'unreachable' || answer.problem === 'unreadable'
+              ? `form.${answer.problem}`
+              : `problem.${answer.problem}.message`,
+            { provider: providerName }
+          )
         });
       } else if (answer) {
         haptic('success');

@@ -3,20 +3,23 @@ import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
 import { indexDismissals } from '@shooting/domain/schemas/dismissal.schema';
 import type { Duplicate } from '@shooting/domain/scoreboard/duplicates';
 import {
-  reviewItems,
-  reviewItemsOf,
+  listReviewItems,
+  listSessionQuestions,
   type ReviewItem
 } from '@shooting/domain/scoreboard/review';
 import type { Undo } from '@shooting/sync/store/record-store';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '@/features/scoreboard/hooks/use-now';
 import {
   answerDiscipline,
   keepBoth,
+  keepRemoved,
   keepSighters,
   mergeDuplicate,
   readReviewDays,
-  scoreSighters
+  scoreSighters,
+  undoMerge
 } from '@/features/scoreboard/review.repository';
 import { offerUndo, useAttempt } from '@/lib/actions';
 import { useDisciplineNames } from '@/lib/discipline-names';
@@ -39,15 +42,9 @@ export function useSessionsToReview() {
 export function useReviewItems(): ReviewItem[] {
   const isDismissed = indexDismissals(useRecords('dismissals'));
   const sessions = useSessionsToReview();
-  const [now, setNow] = useState(Date.now);
+  const now = useNow(CLOCK_TICK_MS);
 
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
-
-    return () => clearInterval(timer);
-  }, []);
-
-  return reviewItems(sessions, isDismissed, now);
+  return listReviewItems(sessions, isDismissed, now);
 }
 
 export function useSessionReview(sessionId: string) {
@@ -57,7 +54,7 @@ export function useSessionReview(sessionId: string) {
 
   return {
     summary,
-    items: summary ? reviewItemsOf(summary, sessions, isDismissed) : []
+    items: summary ? listSessionQuestions(summary, sessions, isDismissed) : []
   };
 }
 
@@ -91,6 +88,12 @@ export function useReviewAnswers() {
       answer(t('review.keptSighters'), () => keepSighters(store, id)),
     merge: (pair: Duplicate) =>
       answer(t('review.merged'), () => mergeDuplicate(store, pair)),
+    undoMerge: (keptId: string, extraId: string) =>
+      answer(t('session.unmerged'), () => undoMerge(store, keptId, extraId)),
+    keepRemoved: (id: string) =>
+      answer(t('review.keptRemoved'), () => keepRemoved(store, id)),
+    deleteRemoved: (id: string) =>
+      answer(t('review.deletedRemoved'), () => store.remove('sessions', id)),
     keepBoth: (pair: Duplicate) =>
       answer(t('review.keptBoth'), () => keepBoth(store, pair))
   };

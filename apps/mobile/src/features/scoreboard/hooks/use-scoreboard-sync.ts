@@ -1,55 +1,49 @@
-import type { ScoreboardSync } from '@shooting/sync/protocol/scoreboard';
-import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';
-import { useScoreboardLink } from '@/features/scoreboard/hooks/use-scoreboard-link';
+import { useScoreboardLinks } from '@/features/scoreboard/hooks/use-scoreboard-links';
 import {
-  describeChanges,
-  describeFailure
+  describeFailure,
+  describeOutcomes,
+  isActive
 } from '@/features/scoreboard/scoreboard.utils';
 import { useSync } from '@/store/use-sync';
 
 export function useScoreboardSync() {
-  const { t } = useTranslation('scoreboard');
-  const { ask } = useScoreboardLink();
+  const { links, ask } = useScoreboardLinks();
   const { syncRecords } = useSync();
 
-  function report(result: ScoreboardSync): void {
-    const changes = describeChanges(result);
+  /** Each provider is asked by itself, so that a slow one holds back no other's sessions. */
+  const askEach = (only?: string, full = false) =>
+    Promise.all(
+      (links ?? [])
+        .filter(link => (only ? link.provider === only : isActive(link)))
+        .map(async ({ provider, providerName }) => {
+          const outcome = await ask({ provider, full });
 
-    if (result.problem) {
-      showSnack({
-        tone: 'warning',
-        message: t(`problem.${result.problem}.title`)
-      });
-    } else if (result.more) {
-      showSnack({ message: t('result.more') });
-    } else if (result.status === 'linked') {
-      showSnack({
-        tone: 'success',
-        message: changes
-          ? t('result.changes', { changes })
-          : t('result.nothing')
-      });
+          await syncRecords();
+
+          return { ...outcome, providerName };
+        })
+    );
+
+  function report(outcomes: Awaited<ReturnType<typeof askEach>>): void {
+    const snack = describeOutcomes(outcomes);
+
+    if (snack) {
+      showSnack(snack);
     }
   }
 
   /** Uploads first, since an import takes its gear and time zone from the account. */
-  async function exchange(full: boolean): Promise<ScoreboardSync> {
-    await syncRecords();
-
-    const result = await ask({ full });
-
-    await syncRecords();
-
-    return result;
-  }
+  const exchange = (only: string, full?: boolean) =>
+    syncRecords().then(() => askEach(only, full));
 
   return {
-    /** For a sync that already has an upload before it and a download after. */
-    askAndReport: () => ask({ full: false }).then(report),
-    syncQuietly: () => void exchange(false).catch(() => undefined),
-    syncAndReport: (full = false) =>
-      exchange(full).then(report, (error: unknown) =>
+    /** For a sync that already has an upload before it. */
+    askAndReport: () => askEach().then(report),
+    syncQuietly: (provider: string) =>
+      void exchange(provider).catch(() => undefined),
+    syncAndReport: (provider: string, full?: boolean) =>
+      exchange(provider, full).then(report, (error: unknown) =>
         showSnack({ tone: 'warning', message: describeFailure(error) })
       )
   };

@@ -35,6 +35,7 @@ import { useUserStore } from '@/store/use-account';
 interface Draft extends SessionEdits {
   /** What is being typed. Otherwise the count follows the shots. */
   countText?: string;
+  warmupText: string;
   remembers: boolean;
 }
 
@@ -62,17 +63,30 @@ export function useShotEditor(stored: Entity<'sessions'>) {
   const exerciseName = getFirstCard(stored)?.exerciseName;
 
   const form = useForm<Draft, Draft>({
-    initial: { ...pickEdits(stored), countText: undefined, remembers: false },
-    check: draft =>
-      draft.countText !== undefined && countIn(draft.countText) === undefined
+    initial: {
+      ...pickEdits(stored),
+      countText: undefined,
+      warmupText: String(stored.extraWarmupRounds ?? ''),
+      remembers: false
+    },
+    check(draft) {
+      const message = t('edit.countInvalid', {
+        limit: format.number(LIMITS.shotsPerSession)
+      });
+      const typed = {
+        countText: draft.countText ?? '0',
+        warmupText: draft.warmupText.trim() || '0'
+      };
+      const invalid = Object.entries(typed).filter(
+        ([, text]) => countIn(text) === undefined
+      );
+
+      return invalid.length > 0
         ? {
-            errors: {
-              countText: t('edit.countInvalid', {
-                limit: format.number(LIMITS.shotsPerSession)
-              })
-            }
+            errors: Object.fromEntries(invalid.map(([name]) => [name, message]))
           }
-        : { value: draft },
+        : { value: draft };
+    },
     async onSubmit(draft) {
       await askOnClash(
         saveEdits(
@@ -87,6 +101,7 @@ export function useShotEditor(stored: Entity<'sessions'>) {
   });
   const session = { ...stored, ...pickEdits(form.draft) };
   const summary = summariseSession(stored.id, session);
+  const typedCount = form.draft.countText;
   const apply = (edited: Session, countText?: string) =>
     form.update({ ...pickEdits(edited), countText });
 
@@ -100,9 +115,14 @@ export function useShotEditor(stored: Entity<'sessions'>) {
         ? undefined
         : exerciseName,
     canReset: !isSameJson(pickEdits(withoutEdits(session)), pickEdits(session)),
+    /** What was typed gives way once shots that arrive have changed the count. */
     countField: {
       ...form.field('countText'),
-      value: form.draft.countText ?? String(summary.shotCount),
+      value:
+        typedCount !== undefined &&
+        (countIn(typedCount) ?? summary.shotCount) === summary.shotCount
+          ? typedCount
+          : String(summary.shotCount),
       onChange(text: string) {
         const count = countIn(text);
 
@@ -111,6 +131,14 @@ export function useShotEditor(stored: Entity<'sessions'>) {
           text
         );
       }
+    },
+    warmupField: {
+      ...form.field('warmupText'),
+      onChange: (warmupText: string) =>
+        form.update({
+          warmupText,
+          extraWarmupRounds: countIn(warmupText) || undefined
+        })
     },
     toggle(place: number) {
       haptic('selection');

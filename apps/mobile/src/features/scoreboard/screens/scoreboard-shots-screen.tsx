@@ -24,7 +24,7 @@ function ShotEditor({ stored }: { stored: Entity<'sessions'> }) {
   const { t } = useTranslation('scoreboard');
   const editor = useShotEditor(stored);
   const disciplines = useDisciplineChoices(suitsScoreboard);
-  const factsOf = useSessionFacts();
+  const describeSession = useSessionFacts();
   const { form, summary, nameToRemember } = editor;
 
   return (
@@ -38,7 +38,7 @@ function ShotEditor({ stored }: { stored: Entity<'sessions'> }) {
             className="text-center"
           >
             {[
-              factsOf(summary, ['total']) || t('edit.nothingScored'),
+              describeSession(summary, ['total']) || t('edit.nothingScored'),
               t('edit.warmups', { count: summary.warmupShots })
             ].join(' · ')}
           </Text>
@@ -68,6 +68,13 @@ function ShotEditor({ stored }: { stored: Entity<'sessions'> }) {
         {...editor.countField}
         label={t('edit.count')}
         hint={t('edit.countHint')}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <TextField
+        {...editor.warmupField}
+        label={t('edit.extraWarmups')}
+        hint={t('edit.extraWarmupsHint')}
         inputMode="numeric"
         selectTextOnFocus
       />

@@ -1,13 +1,21 @@
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
+import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { totalText } from '@/features/analysis';
 import { SessionBadges, useSessionFacts } from '@/features/sessions';
 import { useFormat } from '@/lib/format/use-format';
 
-export function SessionHeadline({ summary }: { summary: SessionSummary }) {
-  const { t } = useTranslation('sessions');
+export function SessionHeadline({
+  summary,
+  isLive
+}: {
+  summary: SessionSummary;
+  isLive: boolean;
+}) {
+  const { t } = useTranslation(['sessions', 'scoreboard']);
   const format = useFormat();
   const facts = useSessionFacts(summary);
   const { total, maxTotal, otherTotal, scoring, scoredShots } = summary;
@@ -26,9 +34,18 @@ export function SessionHeadline({ summary }: { summary: SessionSummary }) {
   return (
     <View className="gap-2">
       <View className="gap-0.5">
-        <Text weight="semibold" headingLevel={2}>
-          {facts.title}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text weight="semibold" headingLevel={2} className="flex-1">
+            {facts.title}
+          </Text>
+          {isLive && (
+            <Badge
+              label={t('scoreboard:live.badge')}
+              tone="accent"
+              icon={Radio}
+            />
+          )}
+        </View>
         <Text variant="small" tone="muted">
           {`${format.longDay(summary.day)} · ${facts.source}`}
         </Text>

@@ -1,8 +1,10 @@
 import { getFace } from '@shooting/domain/disciplines/faces';
 import { countRings, zonesOf } from '@shooting/domain/scoring/totals';
+import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeaderMenu } from '@/components/ui/action-sheet';
@@ -14,6 +16,7 @@ import {
   GroupSection,
   SeriesTable,
   SessionFigures,
+  ShotStepper,
   TargetFilters,
   TargetView,
   useTargetSelection,
@@ -22,9 +25,15 @@ import {
 import { SessionCostSection } from '@/features/costs';
 import { SessionHonours } from '@/features/progress';
 import { SessionRecommendationsSection } from '@/features/recommendations';
-import { ScoreboardSessionSection } from '@/features/scoreboard';
+import {
+  CardWarnings,
+  ScoreboardSessionSection,
+  useMarkMatch,
+  useWatchedSession
+} from '@/features/scoreboard';
 import { MissingSession } from '@/features/sessions';
 import { SessionHeadline } from '@/features/session-detail/components/session-headline';
+import { SessionSightsSection } from '@/features/session-detail/components/session-sights-section';
 import {
   useSessionDetail,
   type SessionDetail
@@ -36,22 +45,47 @@ import { SyncStatusBanner } from '@/features/sync';
 const USUAL_GAUGE_MM = 4.5;
 
 function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
-  const { t } = useTranslation(['sessions', 'analysis']);
-  const selection = useTargetSelection(counted);
+  const { t } = useTranslation(['sessions', 'analysis', 'scoreboard']);
+  const isLive = useWatchedSession(summary);
+  const markMatch = useMarkMatch();
+  const selection = useTargetSelection(counted, {
+    isLive,
+    isTimedBySeries: getFirstCard(summary)?.status?.isTimedBySeries
+  });
+  const hasTarget = selection?.hasPositions ?? false;
   const { viewRef, canvasRef, share, isSharing } = useShareTarget(summary);
   const { discipline } = counted;
+  const gaugeMm = discipline?.gaugeMm ?? USUAL_GAUGE_MM;
   const shots = counted.series.flat();
   const firstFace = discipline?.stages[0].face;
   // It asks for a missing discipline, and then comes first.
-  const scoreboardSection = <ScoreboardSessionSection sessionId={summary.id} />;
+  const scoreboardSection = (
+    <ScoreboardSessionSection sessionId={summary.id} isLive={isLive} />
+  );
 
   return (
-    <Screen className="pt-4">
+    <Screen
+      className="pt-4"
+      footer={
+        selection?.step && (
+          <ShotStepper {...{ selection, gaugeMm }} step={selection.step} />
+        )
+      }
+    >
       <HeaderMenu
         title={t('route.session')}
         actions={[
           { label: t('action.edit'), icon: Pencil, onPress: edit },
-          selection !== null && {
+          summary.total !== null && {
+            label: t(
+              summary.isMatch
+                ? 'scoreboard:matches.unmark'
+                : 'scoreboard:matches.mark'
+            ),
+            icon: Trophy,
+            onPress: () => markMatch(summary.id, !summary.isMatch)
+          },
+          hasTarget && {
             label: t('detail.share'),
             icon: Share2,
             onPress: share
@@ -65,32 +99,43 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
         ]}
       />
       {!discipline && scoreboardSection}
+      {!isLive && <CardWarnings summary={summary} />}
       <View className="gap-3">
         <View ref={viewRef} collapsable={false}>
           <Card>
-            <SessionHeadline summary={summary} />
-            {selection && (
+            <SessionHeadline summary={summary} isLive={isLive} />
+            {selection && hasTarget && (
               <TargetView
-                {...{ selection, canvasRef }}
-                gaugeMm={discipline?.gaugeMm ?? USUAL_GAUGE_MM}
+                {...{ selection, canvasRef, gaugeMm }}
                 showsControls={!isSharing}
               />
             )}
           </Card>
         </View>
-        {selection && <TargetFilters {...{ selection, discipline }} />}
-        {(selection ?? summary.rhythm) && <SessionFigures summary={summary} />}
+        {selection &&
+          !selection.isSighting &&
+          (hasTarget || summary.rhythm) && (
+            <>
+              <TargetFilters {...{ selection, discipline }} />
+              <SessionFigures summary={summary} />
+            </>
+          )}
         <SessionHonours sessionId={summary.id} />
       </View>
+      {/* Below the target while it is live, where a passing warning moves nothing. */}
+      {isLive && <CardWarnings summary={summary} />}
       <SyncStatusBanner />
       {discipline && scoreboardSection}
-      {selection && <GroupSection selection={selection} />}
+      {selection && <GroupSection {...{ selection, discipline }} />}
+      {selection && discipline && (
+        <SessionSightsSection
+          {...{ summary, selection }}
+          distanceM={discipline.distanceM}
+        />
+      )}
       {summary.series.length > 0 && summary.totalsBy !== 'session' && (
         <Section title={t('analysis:series.title')}>
-          <SeriesTable
-            {...{ summary, counted }}
-            highlighted={selection?.seriesAt}
-          />
+          <SeriesTable {...{ summary, counted, selection }} />
         </Section>
       )}
       {shots.length > 0 && (
@@ -101,7 +146,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
               firstFace ? getFace(firstFace).lowestRing : undefined
             )}
           />
-          {!selection && (
+          {!hasTarget && (
             <Text variant="small" tone="muted">
               {t(
                 firstFace === null
