@@ -14,10 +14,11 @@ Sign in as a sample shooter with two years of history:
   E-mail    ${signIn.email}
   Password  ${signIn.password}
 
-Link the stand-in scoreboard under More > Scoreboard link:
+Stand-ins for SIUS, DISAG and Megalink are linked, and Home shows a Megalink
+card being shot. To link SIUS or DISAG again under More > Scoreboard link:
   E-mail    ${standIn.account.email}
   Password  ${standIn.account.password}
-Shoot a new session on it at ${standIn.controlUrl}`);
+Shoot a new SIUS session at ${standIn.controlUrl}`);
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

@@ -6,14 +6,15 @@ import {
 } from '@shooting/testing/sample/sample-history';
 import { startServer } from '@shooting/server/server';
 import { settingsFromEnvironment } from '@shooting/server/settings';
-import { startStandInScoreboard } from '@shooting/server/stand-in/stand-in-scoreboard';
 import { send } from '@shooting/sync/client/http';
 import { grantSchema } from '@shooting/sync/protocol/accounts';
 import { syncResponseSchema } from '@shooting/sync/protocol/messages';
+import type { LinkRequest } from '@shooting/sync/protocol/scoreboard';
+import { startDemoScoreboards } from './demo-scoreboards';
 
 const TWO_YEARS = { sessions: 240, days: 730 };
 
-async function addSampleShooter(url: string) {
+async function addSampleShooter(url: string, links: LinkRequest[]) {
   // Made afresh, since HOST may open the demo to a network.
   const signIn = {
     email: 'shooter@example.com',
@@ -46,6 +47,20 @@ async function addSampleShooter(url: string) {
     throw new Error(`A sample record was refused: ${JSON.stringify(refused)}`);
   }
 
+  for (const body of links) {
+    await send(
+      server,
+      { method: 'POST', path: '/scoreboard/link', body },
+      accessToken
+    );
+  }
+
+  await send(
+    server,
+    { method: 'POST', path: '/scoreboard/sync', body: {} },
+    accessToken
+  );
+
   return signIn;
 }
 
@@ -55,8 +70,13 @@ export async function startDemo({
   PORT
 }: Record<string, string | undefined>) {
   const settings = settingsFromEnvironment({ HOST, PORT });
-  const standIn = await startStandInScoreboard();
-  const closers = [() => standIn.close()];
+  const {
+    env,
+    links,
+    standIn,
+    close: closeScoreboards
+  } = await startDemoScoreboards();
+  const closers = [closeScoreboards];
 
   async function close() {
     for (const closeOne of closers.splice(0)) {
@@ -66,7 +86,7 @@ export async function startDemo({
 
   try {
     const { url, close: closeServer } = await startServer({
-      ...settingsFromEnvironment(standIn.env),
+      ...settingsFromEnvironment(env),
       host: settings.host,
       port: settings.port,
       dataDir: null
@@ -74,7 +94,7 @@ export async function startDemo({
 
     closers.unshift(closeServer);
 
-    return { url, signIn: await addSampleShooter(url), standIn, close };
+    return { url, signIn: await addSampleShooter(url, links), standIn, close };
   } catch (error) {
     await close();
     throw error;

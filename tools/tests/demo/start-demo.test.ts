@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import type { Session } from '@shooting/domain/schemas/session.schema';
+import { isLive } from '@shooting/domain/scoreboard/live';
+import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import { send } from '@shooting/sync/client/http';
 import { grantSchema } from '@shooting/sync/protocol/accounts';
 import { syncResponseSchema } from '@shooting/sync/protocol/messages';
 import { startDemo } from '../../src/demo/start-demo';
 
-test('the demo ignores the database settings, and its shooter signs in to two years of sessions', async context => {
+test('the demo ignores the database settings, and its shooter signs in to two years of sessions and three scoreboards, one of them live', async context => {
   const demo = await startDemo({ PORT: '0', DATABASE_URL: 'not an address' });
   const server = { url: demo.url, fetch };
 
@@ -29,5 +32,18 @@ test('the demo ignores the database settings, and its shooter signs in to two ye
   );
 
   assert.equal(user.mainDiscipline, '10m-air-pistol');
-  assert.equal(changes.filter(({ kind }) => kind === 'sessions').length, 240);
+
+  const sessions = changes
+    .filter(({ kind }) => kind === 'sessions')
+    .map(({ id, data }) => summariseSession(id, data as Session));
+  const synced = sessions.slice(240);
+
+  assert.deepEqual(synced.map(({ cards }) => cards?.[0]?.source).sort(), [
+    'disag',
+    'disag',
+    'megalink',
+    'sius',
+    'sius'
+  ]);
+  assert.equal(synced.filter(session => isLive(session, Date.now())).length, 1);
 });
