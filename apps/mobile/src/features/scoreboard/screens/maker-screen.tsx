@@ -55,7 +55,7 @@ export function MakerScreen({ maker: id }: { maker: string }) {
               icon={FileUp}
               variant={isOn ? 'secondary' : 'primary'}
               label={t('file.title')}
-              onPress={() => navigation.navigate('RangeFileImport')}
+              onPress={() => navigation.navigate('Import')}
             />
           </Card>
         </Section>
