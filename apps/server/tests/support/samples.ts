@@ -46,6 +46,10 @@ export const SAMPLES: Record<PublicKind, [record: Json, change: Json]> = {
     { firearmId: OTHER_ID, date: '2026-06-01', kind: 'cleaning', cost: 60 },
     { note: 'New spring' }
   ],
+  goals: [
+    { disciplineCode: '10m-air-pistol', total: 565, byDate: '2027-06-30' },
+    { isMatchOnly: true }
+  ],
   documents: [
     { name: 'Federation card', number: '0042', expiryDate: '2027-12-31' },
     { firearmId: OTHER_ID }

@@ -1,4 +1,5 @@
 import { getFace, type FaceCode } from '../disciplines/faces';
+import { groupByKey } from '../group-by';
 import { packHeatCells } from '../progress/heat-cells';
 import { countRings } from '../scoring/totals';
 import type { CountedShot, CountedShots } from '../sessions/counted-shots';
@@ -15,13 +16,18 @@ export interface FaceShots {
   shots: CountedShot[];
 }
 
-export interface FaceFigures {
-  face: FaceCode | null;
+export interface ShotFigures {
   ringCounts: number[];
   group: Group | null;
-  potential: number | null;
   /** The positions, coarsely, for the heat map. */
   heatCells: string;
+}
+
+export interface FaceFigures extends ShotFigures {
+  face: FaceCode | null;
+  potential: number | null;
+  /** Only where several stages were shot on this face. */
+  stages?: (ShotFigures & { stage: number })[];
 }
 
 /** The scored shots on each face, in the order that the faces were shot. */
@@ -40,19 +46,35 @@ export function shotsByFace({
   return Array.from(byFace, ([face, shots]) => ({ face, shots }));
 }
 
+function measureShots({ face, shots }: FaceShots, maxRing = 10): ShotFigures {
+  const positioned = shots.filter(hasPosition);
+
+  return {
+    ringCounts: countRings(shots, maxRing),
+    group: positioned.length < MIN_GROUP_SHOTS ? null : groupOf(positioned),
+    heatCells: packHeatCells(face, positioned)
+  };
+}
+
 export function faceFigures(
   { face, shots }: FaceShots,
   { discipline, scoring }: Pick<CountedShots, 'discipline' | 'scoring'>
 ): FaceFigures {
-  const positioned = shots.filter(hasPosition);
-  const group =
-    positioned.length < MIN_GROUP_SHOTS ? null : groupOf(positioned);
+  const figures = measureShots({ face, shots }, discipline?.maxRing);
+  const { group } = figures;
 
   return {
     face,
-    ringCounts: countRings(shots, discipline?.maxRing ?? 10),
-    group,
-    heatCells: packHeatCells(face, positioned),
+    ...figures,
+    ...(shots.some(({ stage }) => stage !== shots[0]?.stage) && {
+      stages: Array.from(
+        groupByKey(shots, ({ stage }) => stage),
+        ([stage, own]) => ({
+          stage,
+          ...measureShots({ face, shots: own }, discipline?.maxRing)
+        })
+      )
+    }),
     potential:
       group && face && discipline
         ? potentialOf(shots, group.centre, {

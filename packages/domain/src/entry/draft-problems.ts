@@ -2,6 +2,7 @@ import { isSameJson } from '../json';
 import { LIMITS } from '../limits';
 import { MAX_DRY_FIRE_MIN } from '../schemas/session.schema';
 import { countScored, countUnscored } from './draft-rounds';
+import { listMatchProblems, type MatchProblem } from './match-draft';
 import type { DraftScores, EnteredShot, SessionDraft } from './session-draft';
 import type { Cell } from './shot-entry';
 import {
@@ -17,6 +18,7 @@ type ShotFault = 'above-top-ring' | 'needs-decimal';
 const COUNTS = ['warmupShots', 'roundsFired', 'unscoredRounds'] as const;
 
 export type DraftProblem =
+  | MatchProblem
   | { field: 'session'; code: 'no-shots' | 'too-many-shots' }
   | { field: 'notes'; code: 'notes-too-long' }
   | { field: (typeof COUNTS)[number]; code: 'not-a-count' }
@@ -104,12 +106,16 @@ function listScoreProblems(scores: DraftScores): DraftProblem[] {
 
 /** `opened` is the draft as an edit began; scores that it left alone are not judged again. */
 export function listDraftProblems(
-  { scores, notes }: SessionDraft,
+  { scores, isMatch, match, notes }: SessionDraft,
   opened?: SessionDraft
 ): DraftProblem[] {
   const problems = isSameJson(scores, opened?.scores)
     ? []
     : listScoreProblems(scores);
+
+  if (isMatch && !isSameJson(match, opened?.match)) {
+    problems.push(...listMatchProblems(match));
+  }
 
   return notes.length > LIMITS.textCharacters
     ? [...problems, { field: 'notes', code: 'notes-too-long' }]

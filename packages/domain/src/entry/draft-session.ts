@@ -11,6 +11,7 @@ import { sessionGearSchema, type Session } from '../schemas/session.schema';
 import { NO_SHOTS, packShots } from '../sessions/packed-shots';
 import type { Shot } from '../sessions/shot';
 import { countUnscored } from './draft-rounds';
+import { readMatch } from './match-draft';
 import { openSession } from './open-session';
 import {
   getStageFace,
@@ -139,7 +140,7 @@ function writeDate(
   return { date: new Date(Math.min(moved, nowMs)).toISOString(), day };
 }
 
-const PARTS = ['day', 'scores', 'gear', 'isMatch', 'notes'] as const;
+const PARTS = ['day', 'scores', 'gear', 'isMatch', 'match', 'notes'] as const;
 
 function writeParts(
   session: Session,
@@ -156,7 +157,10 @@ function writeParts(
       })),
     ...(parts.includes('scores') && writeScores(draft.scores, session.capture)),
     ...(parts.includes('gear') && { ...NO_GEAR, ...draft.gear }),
-    ...(parts.includes('isMatch') && { isMatch: draft.isMatch || undefined }),
+    ...((parts.includes('isMatch') || parts.includes('match')) && {
+      isMatch: draft.isMatch || undefined,
+      ...readMatch(draft.isMatch ? draft.match : undefined)
+    }),
     ...(parts.includes('notes') && { notes: draft.notes.trim() || undefined })
   });
 }

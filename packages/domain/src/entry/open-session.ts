@@ -17,6 +17,7 @@ import {
   getUsualCourse,
   withCourse
 } from './entry-course';
+import { openMatch } from './match-draft';
 import {
   getStageFace,
   type DraftScores,
@@ -210,6 +211,7 @@ export function openSession(id: string, session: Session): SessionDraft {
     scores: openScores(session),
     gear: pick(session, sessionGearSchema.keyof().options),
     isMatch: session.isMatch ?? false,
+    match: openMatch(session),
     notes: session.notes ?? ''
   });
 }

@@ -3,6 +3,7 @@ import type { Discipline, ScoringMode } from '../disciplines/disciplines';
 import type { FaceCode } from '../disciplines/faces';
 import type { SessionGear } from '../schemas/session.schema';
 import type { Shot } from '../sessions/shot';
+import type { MatchDraft } from './match-draft';
 
 export type TotalsMethod = 'series' | 'stage' | 'session';
 export type EntryMethod = 'shots' | TotalsMethod | 'unscored' | 'dry-fire';
@@ -57,6 +58,8 @@ export interface SessionDraft {
   scores: DraftScores;
   gear: SessionGear;
   isMatch: boolean;
+  /** Saved only with a match. */
+  match?: MatchDraft;
   notes: string;
 }
 
@@ -119,8 +122,9 @@ export function countSeriesInUse({
 }
 
 /** False while a new draft holds only choices, which are not worth keeping or asking about. */
-export function hasContent({ scores, notes }: SessionDraft): boolean {
+export function hasContent({ scores, match, notes }: SessionDraft): boolean {
   return (
+    Object.values(match ?? {}).some(Boolean) ||
     countSeriesInUse(scores) > 0 ||
     Object.values(scores.totals).flat().some(isTyped) ||
     `${notes}${scores.roundsFired}${scores.unscoredRounds}${scores.dryFireMin}`.trim() !==

@@ -27,6 +27,7 @@ export const PUBLIC_SHAPES: Record<PublicKind, PublicShape<Fields>> = {
   documents: plainShape(KIND_SCHEMAS.documents),
   licences: plainShape(KIND_SCHEMAS.licences),
   disciplines: plainShape(KIND_SCHEMAS.disciplines),
+  goals: plainShape(KIND_SCHEMAS.goals),
   recommendations: plainShape(KIND_SCHEMAS.recommendations)
 };
 

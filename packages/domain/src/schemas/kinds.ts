@@ -6,6 +6,7 @@ import { dismissalSchema } from './dismissal.schema';
 import { recordId } from './fields';
 import { documentSchema } from './document.schema';
 import { firearmSchema } from './firearm.schema';
+import { goalSchema } from './goal.schema';
 import { licenceSchema } from './licence.schema';
 import { maintenanceSchema } from './maintenance.schema';
 import { purchaseSchema } from './purchase.schema';
@@ -26,6 +27,7 @@ export const KIND_SCHEMAS = {
   documents: documentSchema,
   licences: licenceSchema,
   disciplines: disciplineSchema,
+  goals: goalSchema,
   dismissals: dismissalSchema,
   recommendations: recommendationSchema
 };

@@ -34,7 +34,9 @@ export const MATCH_LEVELS = [
 
 export const MAX_DRY_FIRE_MIN = 1440;
 
-const place = z.int().min(1).max(100_000);
+export const MAX_FIELD_SIZE = 100_000;
+
+const place = z.int().min(1).max(MAX_FIELD_SIZE);
 
 export const sessionGearSchema = z.object({
   firearmId: recordId.optional(),
@@ -95,6 +97,10 @@ export const sessionFields = annotationsSchema.extend({
 export type Session = z.infer<typeof sessionFields>;
 export type SessionGear = z.infer<typeof sessionGearSchema>;
 export type SessionSource = (typeof SESSION_SOURCES)[number];
+export type MatchDetails = Pick<
+  Session,
+  'matchName' | 'venue' | 'matchLevel' | 'rank' | 'fieldSize'
+>;
 export type Annotations = z.infer<typeof annotationsSchema>;
 
 export const sessionSchema = sessionFields.superRefine((session, context) => {

@@ -10,6 +10,8 @@ export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   hand: z.enum(['right', 'left']),
   reminderLeadDays: z.array(z.int().min(0).max(730)).max(6),
+  /** From 1, January. */
+  seasonStartMonth: z.int().min(1).max(12),
   timeZone,
   /** The discipline that the user chose for each unknown scoreboard exercise name. */
   exerciseDisciplines: z.record(freeText, disciplineCode),
@@ -27,6 +29,7 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   hand: 'right',
   reminderLeadDays: [60, 30, 7],
+  seasonStartMonth: 1,
   timeZone: 'Europe/Madrid',
   exerciseDisciplines: {},
   startNumber: null

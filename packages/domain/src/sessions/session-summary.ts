@@ -12,6 +12,7 @@ import type { DisciplineReference } from '../disciplines/catalogue';
 import { listLotShares, type LotShare } from '../gear/lot-shares';
 import type { Capture, CardEntry } from '../schemas/capture.schema';
 import type {
+  MatchDetails,
   Session,
   SessionGear,
   SessionSource
@@ -26,7 +27,11 @@ export const SUMMARY_VERSION = 2;
 
 /** All that lists, records, charts and costs need of a session. Null means unknown. */
 export interface SessionSummary
-  extends SessionGear, DisciplineReference, Pick<Session, 'dryFireMin'> {
+  extends
+    SessionGear,
+    DisciplineReference,
+    MatchDetails,
+    Pick<Session, 'dryFireMin' | 'notes'> {
   id: string;
   /** Milliseconds since 1970. */
   shotAt: number;
@@ -56,8 +61,12 @@ export interface SessionSummary
   /** Each is a whole stage where `totalsBy` says so. A lone total of several stages has none. */
   series: SeriesTotal[];
   totalsBy?: Capture['totalsBy'];
-  /** The shots in each stage of a lone total, which its series cannot tell. */
+  /** Only in a discipline of several stages. */
   stageShots?: number[];
+  /** Missing too where a lone total spans them. */
+  stageTotals?: number[];
+  /** Of those that have the discipline's full length. */
+  bestSeries: number | null;
   faces: FaceFigures[];
   positionedShots: number;
   meanRadiusMm: number | null;
@@ -120,6 +129,12 @@ export function summariseSession(id: string, session: Session): SessionSummary {
     pricePerRound: session.pricePerRound,
     lotShares: listLotShares(session, counted),
     isMatch: session.isMatch ?? false,
+    matchName: session.matchName,
+    venue: session.venue,
+    matchLevel: session.matchLevel,
+    rank: session.rank,
+    fieldSize: session.fieldSize,
+    notes: session.notes,
     isEdited: isSynced && isEditedSource(session, counted.unscoredRounds),
     shotCount: scoredShots + counted.unscoredRounds,
     warmupShots: warmups.length + (session.extraWarmupRounds ?? 0),

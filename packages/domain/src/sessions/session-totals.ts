@@ -14,13 +14,33 @@ export interface SeriesTotal {
 
 type Part = SeriesTotal & { innerTens?: number };
 
-function tallyShots({ series, scoring }: CountedShots): Part[] {
-  return series.map(shots => ({
-    stage: shots[0]?.stage ?? 0,
-    shots: shots.length,
-    total: totalOf(shots, scoring),
-    innerTens: shots.filter(shot => shot.isX).length
-  }));
+function tallyShots(
+  { series, scoring }: CountedShots,
+  keepsGaps: boolean
+): Part[] {
+  return series.map((shots, at) => {
+    const seriesNo = shots[0]?.seriesNo ?? 0;
+
+    return {
+      stage: shots[0]?.stage ?? 0,
+      shots: shots.length,
+      total: totalOf(shots, scoring),
+      innerTens: shots.filter(shot => shot.isX).length,
+      ...(keepsGaps &&
+        seriesNo > (series[at - 1]?.[0]?.seriesNo ?? 0) + 1 && { seriesNo })
+    };
+  });
+}
+
+export function findBestSeries(
+  series: readonly SeriesTotal[],
+  length: number | undefined
+): number | null {
+  const totals = series.flatMap(({ shots, total }) =>
+    shots === length ? total : []
+  );
+
+  return totals.length > 0 ? Math.max(...totals) : null;
 }
 
 function placeTotals(
@@ -61,15 +81,41 @@ export function listSeriesNumbers(
   );
 }
 
+export type NumberedSeries = Required<SeriesTotal>;
+
+/** The series that were scored one by one. A stage's or a session's total is none. */
+export function listNumberedSeries({
+  series,
+  totalsBy
+}: {
+  series: readonly SeriesTotal[];
+  totalsBy?: Capture['totalsBy'];
+}): NumberedSeries[] {
+  const numbers = listSeriesNumbers(series);
+
+  return totalsBy === 'stage' || totalsBy === 'session'
+    ? []
+    : series.map(({ stage, shots, total }, at) => ({
+        stage,
+        shots,
+        total,
+        seriesNo: numbers[at] ?? 0
+      }));
+}
+
 /** A session's totals, from whatever level of detail it has. */
 export function tallyScores(
-  { totals, totalsBy, innerTens: allInnerTens }: Capture,
+  { via, seriesLength, totals, totalsBy, innerTens: allInnerTens }: Capture,
   counted: CountedShots
 ) {
   const { discipline } = counted;
+  // A scoreboard or a program may give its sighters a series number too.
+  const keepsGaps =
+    via === 'manual' &&
+    (seriesLength !== undefined || counted.warmups.length === 0);
   const parts = totals?.length
     ? placeTotals(totals, discipline)
-    : tallyShots(counted);
+    : tallyShots(counted, keepsGaps);
   const scoredShots = sumBy(parts, ({ shots }) => shots);
   const knowsInnerTens =
     parts.length > 0 && parts.every(({ innerTens }) => innerTens !== undefined);
@@ -82,9 +128,18 @@ export function tallyScores(
       ? spreadOverCourse(discipline, scoredShots)
       : undefined;
   const spansStages = stageShots !== undefined && stageShots[0] !== scoredShots;
+  const byStage =
+    hasStages && !spansStages
+      ? discipline.stages.map((_, stage) =>
+          parts.filter(part => part.stage === stage)
+        )
+      : undefined;
 
   return {
     scoredShots,
+    bestSeries: spansStages
+      ? null
+      : findBestSeries(parts, discipline?.shotsPerSeries),
     total: scoredShots > 0 ? sumOfTotals(parts) : null,
     innerTens: knowsInnerTens
       ? sumBy(parts, ({ innerTens = 0 }) => innerTens)
@@ -94,11 +149,14 @@ export function tallyScores(
       : parts.map(({ innerTens, ...part }): SeriesTotal => part),
     ...(totals?.[0] && totalsBy && { totalsBy }),
     ...(spansStages && { stageShots }),
-    ...(hasStages &&
-      knowsInnerTens &&
-      !spansStages && {
-        stageInnerTens: discipline.stages.map((_, stage) =>
-          sumBy(parts, part => (part.stage === stage && part.innerTens) || 0)
+    ...(byStage && {
+      stageShots: byStage.map(own => sumBy(own, ({ shots }) => shots)),
+      stageTotals: byStage.map(sumOfTotals)
+    }),
+    ...(byStage &&
+      knowsInnerTens && {
+        stageInnerTens: byStage.map(own =>
+          sumBy(own, ({ innerTens = 0 }) => innerTens)
         )
       })
   };

@@ -34,6 +34,7 @@ interface Sampler {
   licenceId: string;
 }
 
+const SAMPLE_GOAL_ID = '90a10000-0000-4000-8000-000000000001';
 const HOUR_MS = 3_600_000;
 const ROUNDS_BETWEEN_CLEANINGS = 1500;
 const CLEANINGS_PER_SERVICE = 4;
@@ -113,6 +114,21 @@ function shooterAt(random: SeededRandom, career: number): Shooter {
   };
 }
 
+function describeMatch(at: number) {
+  const events = [
+    { matchName: 'Liga del club', venue: 'Logroño', matchLevel: 'club' },
+    { matchName: 'Trofeo de Otoño', venue: 'Zaragoza', matchLevel: 'regional' },
+    { matchName: 'Copa Federación', venue: 'Granada', matchLevel: 'national' }
+  ] as const;
+
+  return {
+    isMatch: true,
+    ...events[at % events.length],
+    rank: 1 + (at % 11),
+    fieldSize: 12 * (1 + (at % events.length))
+  };
+}
+
 function sampleLicence(id: string, firstDay: number, today: number) {
   return {
     id,
@@ -144,6 +160,15 @@ export function sampleHistory({
     maintenance: [],
     sights: [],
     documents: [],
+    goals: [
+      {
+        id: SAMPLE_GOAL_ID,
+        disciplineCode: '10m-air-pistol',
+        total: 570,
+        byDate: dateOfDayNumber(dayNumber(today) + 120),
+        isMatchOnly: true
+      }
+    ],
     sessions: [],
     disciplines: [SAMPLE_DISCIPLINE],
     dismissals: [],
@@ -192,7 +217,7 @@ export function sampleHistory({
       id,
       ...session,
       ...event.fire(shots + warmupShots, session.day),
-      ...(isMatch && { isMatch }),
+      ...(isMatch && describeMatch(at)),
       ...(!isTyped && {
         capture: { ...session.capture, via: 'file' },
         cards: [{ source: 'range-file', id, shots: shots + warmupShots }]

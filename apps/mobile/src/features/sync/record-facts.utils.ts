@@ -41,6 +41,10 @@ const FACTS: { [K in Kind]: (data: Data<K>, format: Formats) => Facts } = {
     format.day(licence.expiryDate)
   ],
   disciplines: ({ name }) => [name],
+  goals: ({ disciplineCode, total }, format) => [
+    currentDisciplineNames().discipline(disciplineCode),
+    format.editable(total)
+  ],
   dismissals: () => [],
   recommendations: ({ text }) => [text]
 };

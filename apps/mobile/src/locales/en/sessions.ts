@@ -15,7 +15,35 @@ export const sessions = {
     needsDiscipline: 'Needs a discipline',
     unsent: 'Not synced yet'
   },
+  match: {
+    matchName: 'Match name',
+    venue: 'Venue',
+    matchLevel: 'Level',
+    rank: 'Rank',
+    fieldSize: 'Field size',
+    levels: {
+      club: 'Club',
+      regional: 'Regional',
+      national: 'National',
+      international: 'International'
+    },
+    ranked: 'Rank {{rank}}',
+    rankedOf: 'Rank {{rank}} of {{fieldSize}}',
+    field_one: '{{count}} competitor',
+    field_other: '{{count}} competitors'
+  },
   list: {
+    search: 'Search matches, venues and notes',
+    type: 'Type',
+    types: {
+      training: 'Training',
+      match: 'Matches',
+      podium: 'Top three',
+      club: 'Club matches',
+      regional: 'Regional matches',
+      national: 'National matches',
+      international: 'International matches'
+    },
     count_one: '{{number}} session',
     count_other: '{{number}} sessions',
     source: 'Source',
@@ -137,6 +165,9 @@ export const sessions = {
     target: 'Tap where the shot landed'
   },
   problem: {
+    'text-too-long': 'Text is limited to 10,000 characters.',
+    'not-a-rank': 'Enter a whole number from 1 to 100,000.',
+    'rank-beyond-field': 'The rank cannot be above the field size.',
     'not-minutes': 'Enter whole minutes from 1 to 1,440.',
     'bad-shots': '1 to 1,000.',
     'bad-inner-tens': '0 to {{best}}.',

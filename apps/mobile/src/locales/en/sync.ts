@@ -49,6 +49,7 @@ export const sync = {
     ammo: 'Ammunition',
     purchases: 'Purchase',
     maintenance: 'Maintenance',
+    goals: 'Goal',
     documents: 'Document',
     sights: 'Sight change',
     licences: 'Licence',

@@ -17,7 +17,35 @@ export const sessions: typeof english = {
     needsDiscipline: 'Falta la modalidad',
     unsent: 'Sin sincronizar'
   },
+  match: {
+    matchName: 'Nombre de la competición',
+    venue: 'Lugar',
+    matchLevel: 'Nivel',
+    rank: 'Puesto',
+    fieldSize: 'Participantes',
+    levels: {
+      club: 'De club',
+      regional: 'Autonómica',
+      national: 'Nacional',
+      international: 'Internacional'
+    },
+    ranked: 'Puesto {{rank}}',
+    rankedOf: 'Puesto {{rank}} de {{fieldSize}}',
+    field_one: '{{count}} participante',
+    field_other: '{{count}} participantes'
+  },
   list: {
+    search: 'Busca competiciones, lugares y notas',
+    type: 'Tipo',
+    types: {
+      training: 'Entrenamientos',
+      match: 'Competiciones',
+      podium: 'Podios',
+      club: 'De club',
+      regional: 'Autonómicas',
+      national: 'Nacionales',
+      international: 'Internacionales'
+    },
     count_one: '{{number}} sesión',
     count_other: '{{number}} sesiones',
     source: 'Origen',
@@ -139,6 +167,10 @@ export const sessions: typeof english = {
     target: 'Toca donde ha dado el disparo'
   },
   problem: {
+    'text-too-long': 'El texto admite hasta 10.000 caracteres.',
+    'not-a-rank': 'Escribe un número entero de 1 a 100.000.',
+    'rank-beyond-field':
+      'El puesto no puede superar el número de participantes.',
     'not-minutes': 'Escribe minutos enteros, de 1 a 1440.',
     'bad-shots': 'De 1 a 1000.',
     'bad-inner-tens': 'De 0 a {{best}}.',

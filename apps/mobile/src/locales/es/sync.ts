@@ -52,6 +52,7 @@ export const sync: typeof english = {
     ammo: 'Munición',
     purchases: 'Compra',
     maintenance: 'Mantenimiento',
+    goals: 'Objetivo',
     documents: 'Documento',
     sights: 'Ajuste de miras',
     licences: 'Licencia',

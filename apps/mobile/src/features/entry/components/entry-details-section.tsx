@@ -11,6 +11,7 @@ import { useEntrySetup } from '@/features/entry/hooks/use-entry-setup';
 import { SessionGearFields } from '@/features/gear';
 import { EntryCountField } from '@/features/entry/components/entry-count-field';
 import { EntryCourseSection } from '@/features/entry/components/entry-course-section';
+import { EntryMatchSection } from '@/features/entry/components/entry-match-section';
 import {
   useEntry,
   useEntryActions,
@@ -83,6 +84,7 @@ export function EntryDetailsSection({
           onChange={value => change({ isMatch: value })}
         />
       </RowGroup>
+      {isMatch && <EntryMatchSection />}
       {showsScoring && <EntryCourseSection />}
       <TextField
         {...notesProblem}

@@ -38,6 +38,7 @@ function pointAt({ store }: EntryStore, problem: DraftProblem) {
   const { saveAttempts, draft } = store.getState();
   const isDetail =
     problem.field === 'notes' ||
+    problem.field === 'match' ||
     (problem.code === 'not-a-count' && draft.scores.method !== 'unscored');
 
   store.setState({

@@ -49,6 +49,11 @@ export function SessionHeadline({
         <Text variant="small" tone="muted">
           {`${format.longDay(summary.day)} · ${facts.source}`}
         </Text>
+        {facts.match !== '' && (
+          <Text variant="small" tone="soft">
+            {facts.match}
+          </Text>
+        )}
       </View>
       {total === null ? (
         <Text variant="heading">

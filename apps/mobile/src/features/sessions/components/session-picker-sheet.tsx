@@ -38,8 +38,8 @@ function OpenPicker({ onClose, onPick, title, children }: Props) {
             <ChipRow
               label={t('word.discipline')}
               options={[{ value: null, label: t('word.all') }, ...disciplines]}
-              value={filter.discipline}
-              onChange={filter.setDiscipline}
+              value={filter.query.discipline}
+              onChange={discipline => filter.change({ discipline })}
             />
           )}
         </View>

@@ -1,5 +1,6 @@
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
 import { RowScore } from '@/features/sessions/components/row-score';
 import { SessionBadges } from '@/features/sessions/components/session-badges';
 import { useSessionFacts } from '@/features/sessions/hooks/use-session-facts';
@@ -12,7 +13,7 @@ interface Props extends Omit<ListRowProps, 'title'> {
 /** It may sit in a sheet, outside the navigator, so the caller says what a press does. */
 export function SessionRow({ summary, ...row }: Props) {
   const format = useFormat();
-  const { title, source, shots, total, innerTens, isUnsent } =
+  const { title, match, source, shots, total, innerTens, isUnsent } =
     useSessionFacts(summary);
 
   return (
@@ -23,6 +24,11 @@ export function SessionRow({ summary, ...row }: Props) {
       trailing={<RowScore {...{ total, innerTens }} />}
       {...row}
     >
+      {match !== '' && (
+        <Text variant="small" tone="soft">
+          {match}
+        </Text>
+      )}
       <SessionBadges summary={summary} isUnsent={isUnsent} />
     </ListRow>
   );

@@ -2,6 +2,7 @@ import { getSessionDiscipline } from '@shooting/domain/disciplines/catalogue';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
 import { innerTensText, totalText } from '@/features/analysis';
+import { useMatchText } from '@/features/sessions/hooks/use-match-text';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 import { useIsUnsent } from '@/store/use-sync';
@@ -10,6 +11,7 @@ import { useIsUnsent } from '@/store/use-sync';
 export function useSessionFacts(summary: SessionSummary) {
   const { t } = useTranslation('sessions');
   const names = useDisciplineNames();
+  const matchText = useMatchText();
   const format = useFormat();
   const { total, innerTens, shotCount } = summary;
   const discipline = getSessionDiscipline(summary);
@@ -17,6 +19,7 @@ export function useSessionFacts(summary: SessionSummary) {
 
   return {
     title: names.session(summary),
+    match: matchText.describe(summary),
     source: t(`source.${source}`),
     shots: summary.dryFireMin
       ? t('dryFire', { minutes: summary.dryFireMin })

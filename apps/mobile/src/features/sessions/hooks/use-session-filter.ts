@@ -1,5 +1,8 @@
-import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
-import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
+import {
+  EMPTY_QUERY,
+  findSessions,
+  type SessionQuery
+} from '@shooting/domain/sessions/find-sessions';
 import { useState } from 'react';
 import { useSessionSummaries } from '@/store/use-records';
 
@@ -7,27 +10,20 @@ export type SessionFilter = ReturnType<typeof useSessionFilter>;
 
 export function useSessionFilter() {
   const all = useSessionSummaries();
-  const [discipline, setDiscipline] = useState<DisciplineCode | null>(null);
-  const [source, setSource] = useState<SessionSummary['source'] | null>(null);
+  const [query, setQuery] = useState(EMPTY_QUERY);
   const used = new Set(all.map(summary => summary.disciplineCode));
 
   return {
     hasSessions: all.length > 0,
-    sessions: all.filter(
-      summary =>
-        (!discipline || summary.disciplineCode === discipline) &&
-        (!source || summary.source === source)
-    ),
-    disciplines: [...new Set([...used, discipline])].filter(
+    hasMatches: all.some(({ isMatch }) => isMatch),
+    hasText: all.some(each => each.notes ?? each.matchName ?? each.venue),
+    sessions: findSessions(all, query),
+    disciplines: [...new Set([...used, query.discipline])].filter(
       code => code !== null
     ),
-    discipline,
-    setDiscipline,
-    source,
-    setSource,
-    clear: () => {
-      setDiscipline(null);
-      setSource(null);
-    }
+    query,
+    change: (fields: Partial<SessionQuery>) =>
+      setQuery({ ...query, ...fields }),
+    clear: () => setQuery(EMPTY_QUERY)
   };
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { VirtualList } from '@/components/styled/virtual-list';
 import { Button, IconButton } from '@/components/ui/button';
 import { Screen, ScreenTitle } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
 import { EmptyView, LoadingView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { SessionFilterChips } from '@/features/sessions/components/session-filter-chips';
@@ -18,7 +19,7 @@ import { SyncStatusBanner } from '@/features/sync';
 import { useFormat } from '@/lib/format/use-format';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
-const monthOf = (day: string | undefined) => day?.slice(0, 7);
+const getMonth = (day: string | undefined) => day?.slice(0, 7);
 
 export function SessionsScreen() {
   const { t } = useTranslation('sessions');
@@ -62,6 +63,13 @@ export function SessionsScreen() {
               }
             />
             <SyncStatusBanner />
+            {(filter.hasText || filter.query.text !== '') && (
+              <SearchField
+                label={t('list.search')}
+                value={filter.query.text}
+                onChange={text => filter.change({ text })}
+              />
+            )}
             {hasSessions && (
               <View className="flex-row flex-wrap items-center gap-x-2">
                 <SessionFilterChips filter={filter} />
@@ -101,7 +109,7 @@ export function SessionsScreen() {
         }
         renderItem={({ item, index }) => (
           <View>
-            {monthOf(item.day) !== monthOf(sessions[index - 1]?.day) && (
+            {getMonth(item.day) !== getMonth(sessions[index - 1]?.day) && (
               <Text
                 variant="label"
                 tone="muted"
