@@ -113,9 +113,7 @@ export function settleOperation(
   if (result.outcome === 'rejected') {
     batch.mark(
       operation,
-      isEditedSince
-        ? unsent
-        : { ...unsent, problem: result.message || result.code }
+      isEditedSince ? unsent : { ...unsent, problem: result.code }
     );
   } else if (result.outcome === 'conflict') {
     if (!isSameState(record, result.current)) {

@@ -36,7 +36,7 @@ export interface LocalRecord extends RecordState, Revision {
   /** Dirty only because the server lost this version. */
   needsRecovery?: boolean;
   sent?: Sent;
-  /** Why the server refused it. It waits for the user. */
+  /** The code with which the server refused it. It waits for the user. */
   problem?: string;
 }
 

@@ -54,7 +54,7 @@ test('a record that the server refuses is parked, the rest go on, and a retry se
 
   assert.deepEqual(
     unsent.map(({ id, problem }) => [id, problem]),
-    [[ids[3], 'Too large.']]
+    [[ids[3], 'too_large']]
   );
   isPicky = false;
   await store.outbox.retryRefused(unsent[0]!);

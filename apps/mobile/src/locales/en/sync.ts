@@ -34,8 +34,16 @@ export const sync = {
       'The server refused {{count}} change. It is still on this device.',
     notice_other:
       'The server refused {{count}} changes. They are still on this device.',
-    reason:
-      'The server refused this change. Correct the record or discard it. Its reason: {{reason}}',
+    reason: {
+      invalid_record:
+        'The server does not accept a value in this record. Correct it, or discard the change.',
+      record_too_large:
+        'This record is over 256 KB. Shorten its text, or discard the change.',
+      account_full:
+        'Your account is full. Delete something for good, or ask whoever runs your server for more room, and try again.',
+      other:
+        'The server refused this change. Try again, correct the record or discard it.'
+    },
     discard: 'Discard',
     discardTitle: 'Discard this change?',
     discardMessage: 'The server’s copy, if there is one, takes its place.'

@@ -37,8 +37,16 @@ export const sync: typeof english = {
       'El servidor ha rechazado {{count}} cambio. Sigue en este dispositivo.',
     notice_other:
       'El servidor ha rechazado {{count}} cambios. Siguen en este dispositivo.',
-    reason:
-      'El servidor ha rechazado este cambio. Corrige el registro o descártalo. Motivo, en inglés: {{reason}}',
+    reason: {
+      invalid_record:
+        'El servidor no admite un valor de este registro. Corrígelo o descarta el cambio.',
+      record_too_large:
+        'Este registro supera los 256 KB. Acorta su texto o descarta el cambio.',
+      account_full:
+        'Tu cuenta está llena. Elimina algo definitivamente o pide más espacio a quien administra tu servidor, y vuelve a intentarlo.',
+      other:
+        'El servidor ha rechazado este cambio. Vuelve a intentarlo, corrige el registro o descártalo.'
+    },
     discard: 'Descartar',
     discardTitle: '¿Descartar este cambio?',
     discardMessage: 'Lo sustituirá la copia del servidor, si la hay.'
