@@ -19,6 +19,8 @@ test('Sign-in takes under 800 KB, Home waits for no other screen, and each faile
 
   blocked = /\/web\/(?!index-|__expo)|\.wasm/;
   await retry.click();
+  // A click waits for the splash to go, and so for the fonts.
+  await page.getByLabel('E-mail').click();
   await page.getByLabel('E-mail').fill(shooter.email);
   await page.getByLabel('Password', { exact: true }).fill(shooter.password);
 

@@ -55,7 +55,7 @@
         font-size: 19px;
         font-weight: 600;
       }
-      #splash .hit {
+      #splash svg {
         animation: splash-pulse 0.8s infinite alternate;
       }
       /* Timed in CSS, so that it shows even when no script arrives. */
@@ -66,7 +66,7 @@
       #splash.failed .trouble {
         visibility: visible;
       }
-      #splash.failed .hit {
+      #splash.failed svg {
         animation: none;
       }
       #splash.failed .slow,
@@ -90,7 +90,7 @@
       }
       @keyframes splash-pulse {
         to {
-          opacity: 0.3;
+          opacity: 0.6;
         }
       }
       @keyframes splash-reveal {
@@ -105,7 +105,7 @@
         }
       }
       @media (prefers-reduced-motion) {
-        #splash .hit {
+        #splash svg {
           animation: none;
         }
       }
@@ -120,7 +120,7 @@
           <circle cx="50" cy="50" r="30" />
           <circle cx="50" cy="50" r="17" />
         </g>
-        <circle class="hit" cx="52.5" cy="47.5" r="7" fill="#FF4D00" />
+        <circle cx="52.5" cy="47.5" r="7" fill="#FF4D00" />
       </svg>
       <strong>Shooting Sport Training</strong>
       <noscript

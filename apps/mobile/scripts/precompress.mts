@@ -14,11 +14,16 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const COMPRESSIBLE = /\.(html|ico|m?js|json|svg|ttf|wasm|webmanifest)$/;
 
-/** Browsers accept Brotli only over HTTPS. Its qualities above 9 take many times as long. */
+/** What Sign-in waits for. Only these are worth Brotli's top quality, which takes many times as long. */
+const FIRST_LOAD = /^index-|\.ttf$/;
+
+/** Browsers accept Brotli only over HTTPS. */
 const ENCODERS = {
-  br: (content: Buffer) =>
+  br: (content: Buffer, name: string) =>
     promisify(brotliCompress)(content, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: 9 }
+      params: {
+        [constants.BROTLI_PARAM_QUALITY]: FIRST_LOAD.test(name) ? 11 : 9
+      }
     }),
   gz: (content: Buffer) => promisify(gzip)(content, { level: 9 })
 };
@@ -45,7 +50,7 @@ export async function precompress(
         // An interrupted build must not leave half a file under its final name.
         const partial = `${copy}.${basename(file)}`;
 
-        await writeFile(partial, await encode(content));
+        await writeFile(partial, await encode(content, basename(file)));
         await rename(partial, copy);
       }
 

@@ -14,15 +14,17 @@ import { ThemeProvider } from '@/theme/theme-provider';
 
 export function AppProviders({ children }: PropsWithChildren) {
   const [fontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  // A browser renders under its splash while the fonts download.
+  const canRender =
+    process.env.EXPO_OS === 'web' || fontsLoaded || fontError !== null;
+
   useAppliedSettings();
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
-          <ThemeProvider>
-            {(fontsLoaded || fontError !== null) && children}
-          </ThemeProvider>
+          <ThemeProvider>{canRender && children}</ThemeProvider>
         </QueryClientProvider>
       </I18nextProvider>
     </SafeAreaProvider>
