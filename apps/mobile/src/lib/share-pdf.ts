@@ -6,7 +6,7 @@ export async function sharePdf(
   name: string,
   content: PdfContent
 ): Promise<void> {
-  const { renderPdf } = await import('@shooting/domain/pdf/render-pdf');
+  const { renderPdf } = await import('@shooting/files/pdf/pdf-library');
 
   await shareFile({
     name: `${name}.pdf`,

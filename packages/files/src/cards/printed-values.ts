@@ -20,7 +20,7 @@ const NOT_DECIMAL = /[^\d.-]/;
 const EXPONENT = /^[-+]?\d+([.,]\d+)?e[-+]?\d+$/i;
 const SHOT_VALUE = /^(\*?)(10|0?\d)(?:[.,](\d)0*)?\s*([*x]?)$/i;
 const TOTAL =
-  /^(\d[\d.,]*(?: \d{3}\b[\d.,]*)?)(?:\s*[-–+/( ]\s*\*?(\d+)\s*[xv*×]?\s*\)?)?$/i;
+  /^(\d[\d.,]*(?:[\s'’]\d{3}\b[\d.,]*)?)(?:\s*[-–+/( ]\s*\*?(\d+)\s*[xv*×]?\s*\)?)?$/i;
 
 export function hasExponent(cell: string): boolean {
   return NOT_WHOLE.test(cell) && EXPONENT.test(cell.trim());
@@ -54,10 +54,14 @@ export function parseLabelNumber(text: string | undefined): number | undefined {
   return /^\s*\d{1,9}\s*$/.test(text ?? '') ? Number(text) : undefined;
 }
 
+function toPlainText(cell: string): string {
+  return hasExponent(cell) ? String(parseNumber(cell)) : cell.trim();
+}
+
 /** `9`, `10*`, `10.3x` or `9,8`. */
 export function parseShotValue(text = ''): FileShot | undefined {
   const [, starBefore, ring, tenth, markAfter] =
-    SHOT_VALUE.exec(text.trim()) ?? [];
+    SHOT_VALUE.exec(toPlainText(text)) ?? [];
 
   return ring === undefined
     ? undefined
@@ -83,7 +87,7 @@ export interface PrintedTotal {
 
 /** `528`, `528-4x`, `81.5-5*` or `1.148 (40x)`. */
 export function parseTotal(text = ''): PrintedTotal | undefined {
-  const [, sum = '', innerTens] = TOTAL.exec(text.trim()) ?? [];
+  const [, sum = '', innerTens] = TOTAL.exec(toPlainText(text)) ?? [];
   // No total has three decimals, so "1.148" is over a thousand.
   const grouped = /^\d[.,]\d{3}$/.test(sum) ? parseWholeNumber(sum) : undefined;
   const total = (grouped ?? parseDecimal(sum, 0)).value;

@@ -75,7 +75,7 @@ export async function openFile(
   assertSize(size, /^\s*\{/.test(head));
 
   if (/^\s*%PDF-/.test(head)) {
-    const { openPdf } = await import('../pdf/open-pdf');
+    const { openPdf } = await import('../pdf/pdf-library');
 
     return { ...blank, pages: await openPdf(bytes, run) };
   }

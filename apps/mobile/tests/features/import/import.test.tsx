@@ -41,7 +41,7 @@ test('a card is imported, and the copy that holds other people’s shots is dele
   await press('Import');
 
   expect(await screen.findByTestId('import-outcome')).toHaveTextContent(
-    /1 session/
+    /1\ssession/
   );
   expect(store.summaries.all()).toMatchObject([{ day: '2025-03-10' }]);
   expect(store.get('settings', 'startNumber')?.value).toBe(7);

@@ -121,7 +121,9 @@ function readCard(turn: Turn, { lane }: CardLabel): FileCard {
   const dated =
     parseClock(header[0], 'month-first') ?? refuseValue('date', header[0]);
   const midnight = dated - (dated % DAY_MS);
-  const startMs = parseTime(rows[0]?.time) ?? 0;
+  const startMs =
+    parseTime(rows[0]?.time) ??
+    refuseValue('time', rows[0]?.time, rows[0]?.line);
   const shots = rows.map((row): FileShot => {
     const { line } = row;
     const timeMs = parseTime(row.time);
@@ -173,11 +175,21 @@ export const shotMarker: Format = {
       if (named) {
         columns = named;
         strings.push({ header: previous, rows: [] });
-      } else if (!cells[0] && row.time && row.id && !hasTag(row, 'hidden')) {
+      } else if (
+        !cells[0] &&
+        row.time &&
+        (row.id || row.tags) &&
+        !hasTag(row, 'hidden')
+      ) {
         strings.at(-1)?.rows.push(row);
       }
 
-      previous = cells.some(Boolean) ? cells : previous;
+      previous =
+        cells[0] && cells[3] && parseClock(cells[0])
+          ? cells
+          : named
+            ? []
+            : previous;
     });
 
     const turns = yield* mapInSteps(strings, [1, 1], splitByShooter);

@@ -45,6 +45,9 @@ export function CardDetails({ picked, picks, attention }: Props) {
       {listScored(card.shots).length === 0 && (
         <Notice message={t('card.sightersOnly')} />
       )}
+      {/auflage/i.test(card.exerciseName ?? '') && !discipline?.name && (
+        <Notice tone="warning" message={t('card.rested')} />
+      )}
       <DateField
         label={t('word.date')}
         value={day ?? ''}
@@ -55,7 +58,7 @@ export function CardDetails({ picked, picks, attention }: Props) {
             : card.dateDoubt && t(`card.dateDoubt.${card.dateDoubt}`)
         }
         error={!day && attention > 0 ? t('card.needsDate') : undefined}
-        attention={attention}
+        attention={day ? 0 : attention}
         onChange={chosen => picks.edit(picked, { day: chosen })}
       />
       <DisciplineSelect

@@ -24,6 +24,7 @@ export function DisciplineSelect({ options, onChange, ...field }: Props) {
           ? t('card.needsDiscipline')
           : undefined
       }
+      attention={field.value === undefined ? field.attention : 0}
       onChange={code => (code === NEW ? create() : onChange(code))}
     />
   );

@@ -100,7 +100,7 @@ export function LicenceQuestions({
                 ? t('licence.needed')
                 : undefined
             }
-            attention={attention}
+            attention={licenceId === undefined ? attention : 0}
             onChange={chosen => licences.answer(name, chosen)}
           />
         ))}

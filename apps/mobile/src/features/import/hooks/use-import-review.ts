@@ -108,7 +108,7 @@ export function useImportReview(
     await rememberDisciplines(account, [
       ...cards.picked.flatMap(
         ({ card: { exerciseName, disciplineCode }, discipline }) =>
-          exerciseName && discipline && !disciplineCode
+          exerciseName && discipline && (!disciplineCode || discipline.name)
             ? [[exerciseName, discipline.code] as const]
             : []
       ),
