@@ -21,11 +21,18 @@ export interface GearRecords {
 
 type LogEntry = Pick<Sight, 'id' | 'date' | 'enteredAt' | 'sequence'>;
 
+/** An entry with no time comes first. */
+export function compareEntryTimes(a: LogEntry, b: LogEntry): number {
+  return (
+    (Date.parse(a.enteredAt ?? '') || 0) - (Date.parse(b.enteredAt ?? '') || 0)
+  );
+}
+
 /** A day's entries run in the order of entry. The id breaks ties, so every device has the same order. */
 export function oldestFirst(a: LogEntry, b: LogEntry): number {
   return (
     compareText(a.date, b.date) ||
-    compareText(a.enteredAt ?? '', b.enteredAt ?? '') ||
+    compareEntryTimes(a, b) ||
     (a.sequence ?? 0) - (b.sequence ?? 0) ||
     compareText(a.id, b.id)
   );

@@ -93,15 +93,18 @@ function isOfKind(firearm: Firearm | undefined, { firearmKind }: LimitScope) {
   );
 }
 
-/** A limit for each firearm becomes one rule a firearm. */
+/** A limit for each firearm becomes one rule a firearm. Until there is one, it stands for the first. */
 export function splitByFirearm(
   rule: Rule,
   firearms: readonly Firearm[]
 ): Rule[] {
-  return rule.isPerFirearm && !rule.firearmId && rule.basis !== 'permit'
-    ? firearms
-        .filter(firearm => isOfKind(firearm, rule))
-        .map(({ id }) => ({ ...rule, firearmId: id }))
+  const own =
+    rule.isPerFirearm && !rule.firearmId && rule.basis !== 'permit'
+      ? firearms.filter(firearm => isOfKind(firearm, rule))
+      : [];
+
+  return own.length > 0
+    ? own.map(({ id }) => ({ ...rule, firearmId: id }))
     : [rule];
 }
 

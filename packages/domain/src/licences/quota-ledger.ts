@@ -1,6 +1,11 @@
 import { dayNumber, type PlainDate } from '../dates/plain-date';
 import type { GearIndex } from '../gear/gear-index';
-import type { Firearm, Licence, Purchase } from '../gear/gear-records';
+import {
+  compareEntryTimes,
+  type Firearm,
+  type Licence,
+  type Purchase
+} from '../gear/gear-records';
 import { compareText } from '../sorted';
 import {
   createCoverage,
@@ -48,7 +53,7 @@ export interface QuotaLedger {
 function chargeOrder(a: Purchase, b: Purchase): number {
   return (
     compareText(a.date, b.date) ||
-    compareText(a.enteredAt ?? '', b.enteredAt ?? '') ||
+    compareEntryTimes(a, b) ||
     b.quantity - a.quantity ||
     compareText(a.id, b.id)
   );

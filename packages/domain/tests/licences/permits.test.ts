@@ -205,3 +205,27 @@ test("a firearm's kind is read from its type in either language", () => {
     ['handgun', 'handgun', 'air', 'rifle', 'shotgun', undefined]
   );
 });
+
+test('a limit for each firearm of a kind that is not held yet still shows', () => {
+  assert.deepEqual(
+    setUp(
+      [{ ...EACH_HANDGUN, firearmKind: 'shotgun' }],
+      [purchase(TODAY, 50)]
+    ).left(),
+    [100]
+  );
+});
+
+test("a new calibre's rate counts from its first purchase", () => {
+  const lot = purchase('2026-05-23', 300);
+  const sessions = [
+    firing('2020-01-01', 60),
+    firing('2026-05-30', 100, { ammoLotId: lot.id })
+  ];
+
+  assert.deepEqual(setUp([], [lot], sessions).counter()[0], [
+    'no-limit',
+    200,
+    20
+  ]);
+});

@@ -15,14 +15,25 @@ export function findLastLot(index: GearIndex, ammoId: string | undefined) {
   return index.purchasesByAmmo.get(ammoId ?? '')?.at(-1);
 }
 
-/** The profile that was bought last, or the only one. Under a licence, never pellets. */
+/** Pellets take none, unless their last purchase names one. */
+export function takesLicence(
+  index: GearIndex,
+  ammoId: string | undefined
+): boolean {
+  return (
+    !isPellet(index.ammo.get(ammoId ?? '')?.calibre) ||
+    Boolean(findLastLot(index, ammoId)?.licenceId)
+  );
+}
+
+/** The profile that was bought last, or the only one. Under a licence, one that takes it. */
 export function suggestAmmoId(
   index: GearIndex,
   among: readonly Ammo[],
   licenceId?: string
 ): string | undefined {
   const profiles = filterPickable(among).filter(
-    ({ calibre }) => !licenceId || !isPellet(calibre)
+    ({ id }) => !licenceId || takesLicence(index, id)
   );
   const lots = reversed([...index.purchases.values()]).filter(
     ({ ammoProfileId }) => profiles.some(({ id }) => id === ammoProfileId)

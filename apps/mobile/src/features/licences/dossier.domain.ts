@@ -74,7 +74,7 @@ function describeStanding(
 }
 
 function listPapers(
-  { t, format, className, capacity, expiry }: Words,
+  { t, index, format, className, capacity, expiry }: Words,
   { licences, documents }: Papers
 ) {
   const describeExpiry = ({ expiryDate, isArchived }: Licence | Paper) =>
@@ -84,14 +84,17 @@ function listPapers(
           isArchived ? t('record.archived') : expiry({ expiryDate }).badge.label
         ]
       : [];
-  const expiryColumns = [column(t('expiryDate')), column(t('dossier.state'))];
+  const expiryColumns = [
+    column(t('expiryDate'), 1.2),
+    column(t('dossier.state'))
+  ];
 
   return [
     ...buildTable(
       [
         column(t('one'), 0.7),
         column(t('dossier.capacity'), 1.4),
-        column(t('issueDate'), 1.1),
+        column(t('issueDate'), 1.2),
         column(t('number')),
         ...expiryColumns
       ],
@@ -104,8 +107,12 @@ function listPapers(
       ])
     ),
     ...buildTable(
-      [column(t('document.title'), 3.2), column(t('number')), ...expiryColumns],
-      documents.map(each => [each.name, each.number, ...describeExpiry(each)])
+      [column(t('document.title'), 3.3), column(t('number')), ...expiryColumns],
+      documents.map(each => [
+        joinFacts(each.name, index.firearms.get(each.firearmId ?? '')?.name),
+        each.number,
+        ...describeExpiry(each)
+      ])
     )
   ];
 }
@@ -268,18 +275,12 @@ function listStock(words: Words, licences: Licence[]) {
       ],
       listSupplies(index, today)
         .filter(({ stock }) => stock !== null)
-        .map(({ calibre, profiles }) => {
-          const lots = profiles.flatMap(
-            ({ id }) => index.purchasesByAmmo.get(id) ?? []
-          );
-
-          return [
-            calibre || profiles[0]?.name,
-            count(lots),
-            count(lots.filter(lot => lot.isReload)),
-            count(lots.filter(lot => lot.isUsedAtRange))
-          ];
-        })
+        .map(({ calibre, profiles, lots }) => [
+          calibre || profiles[0]?.name,
+          count(lots),
+          count(lots.filter(lot => lot.isReload)),
+          count(lots.filter(lot => lot.isUsedAtRange))
+        ])
     ),
     ...buildTable(
       [column(t('permit.holdingCap'), 1.5), figures(t('dossier.state'))],

@@ -271,7 +271,7 @@ export const gear: typeof english = {
     add: 'Añadir otro lote',
     one: 'Otro lote',
     title: 'Otros lotes',
-    hint: 'Los demás disparos, con los de prueba, son de la munición de arriba.',
+    hint: 'Los demás disparos, con los de ensayo, son de la munición de arriba.',
     by: 'Repartir por',
     bySeries: 'Por series',
     byRounds: 'Por disparos',

@@ -166,3 +166,36 @@ test('a purchase needs no typing: what remains and the last price are offered', 
     totalPriceCents: 3000
   });
 });
+
+test('a renewal refuses an expiry that is no later than the old one', async () => {
+  const held = licence();
+
+  await renderApp({ path: `licences/${held.id}/renew`, records: [held] });
+  await pickDay(/^Expiry date/, inDays(0));
+  await press('Save');
+  expect(screen.getByText(/^A renewal must end after/)).toBeTruthy();
+});
+
+test('a renewed permit starts the day after the old one, which stays', async () => {
+  const permit = {
+    basis: 'permit',
+    quantity: 5000,
+    calibre: '.22',
+    from: inDays(-355),
+    to: inDays(10)
+  } as const;
+  const held = licence({ extraLimits: [permit] });
+  const { store } = await renderApp({
+    path: `licences/${held.id}`,
+    records: [held]
+  });
+
+  await press('Renew permit');
+  await press('For one year');
+  await press('Save');
+  expect(store.get('licences', held.id)?.extraLimits).toMatchObject([
+    permit,
+    { quantity: 5000, calibre: '.22', from: inDays(11) }
+  ]);
+  expect(screen.queryByText('Expires in 10 days')).toBeNull();
+});

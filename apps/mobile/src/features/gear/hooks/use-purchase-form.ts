@@ -17,7 +17,8 @@ import {
   needsFirearm,
   suggestAmmoId,
   suggestFirearmId,
-  suggestLicenceId
+  suggestLicenceId,
+  takesLicence
 } from '@/features/gear/purchase-form.domain';
 import { checkAgainst } from '@/lib/forms/form-check';
 import { readFields, fieldText } from '@/lib/forms/read-fields';
@@ -85,9 +86,10 @@ export function usePurchaseForm(
       licenceId: chosenId = start.licenceId ??
         suggestLicenceId(index, ammoProfileId, draft)
     } = draft;
-    // Pellets name no licence, but one that was saved stays until the user removes it.
-    const licenceId =
-      isPellets && purchase?.ammoProfileId !== ammoProfileId ? null : chosenId;
+    const keepsLicence =
+      takesLicence(index, ammoProfileId) ||
+      purchase?.ammoProfileId === ammoProfileId;
+    const licenceId = keepsLicence ? chosenId : null;
     const charge = isReload ? undefined : draft.chargedTo;
     const candidate = {
       ammoProfileId,

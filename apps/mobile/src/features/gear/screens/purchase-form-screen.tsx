@@ -24,7 +24,8 @@ import {
   hasFirearmLimits,
   suggestQuantities,
   suggestShops,
-  suggestTotalCents
+  suggestTotalCents,
+  takesLicence
 } from '@/features/gear/purchase-form.domain';
 import { filterPickable, listByName } from '@/lib/lists';
 
@@ -88,7 +89,7 @@ function PurchaseForm({
           value={isReload}
         />
       )}
-      {(!isPellets || licence) && (
+      {(takesLicence(index, ammoProfileId) || licence) && (
         <LicenceSelect
           {...form.field('licenceId')}
           value={licenceId}

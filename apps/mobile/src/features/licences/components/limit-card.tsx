@@ -32,28 +32,29 @@ export function LimitCard({
   return (
     <View className="gap-3">
       <Card>
-        <LimitMeter standing={standing} />
-        {children}
-        <View className="-mx-2 -my-3 flex-row items-center justify-between">
-          <View className="shrink">
-            {hasDetail && (
-              <Button
-                variant="ghost"
-                aria-expanded={isOpen}
-                icon={isOpen ? ChevronUp : ChevronDown}
-                label={t(isOpen ? 'allowance.hide' : 'allowance.show')}
-                className="px-2"
-                onPress={() => setIsOpen(!isOpen)}
-              />
-            )}
+        <View className="flex-row items-start gap-1">
+          <View className="flex-1">
+            <LimitMeter standing={standing} />
           </View>
           <IconButton
             icon={Pencil}
             tone="muted"
+            className="-mt-3 -mr-3"
             label={t('limit.edit', { limit: limitName(standing.limit) })}
             onPress={onEdit}
           />
         </View>
+        {children}
+        {hasDetail && (
+          <Button
+            variant="ghost"
+            aria-expanded={isOpen}
+            icon={isOpen ? ChevronUp : ChevronDown}
+            label={t(isOpen ? 'allowance.hide' : 'allowance.show')}
+            className="-my-2 -ml-2 self-start px-2"
+            onPress={() => setIsOpen(!isOpen)}
+          />
+        )}
       </Card>
       {hasDetail && isOpen && (
         <View className="mt-1 mb-3 gap-5">
