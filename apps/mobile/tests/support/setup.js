@@ -38,8 +38,8 @@ require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000
 });
 // React Query tells its screens from a timer, which can fire between two of a test's steps.
-require('@tanstack/react-query').notifyManager.setNotifyFunction(notify =>
-  require('@testing-library/react-native').act(notify)
+require('@tanstack/react-query').notifyManager.setNotifyFunction(
+  require('@testing-library/react-native').act
 );
 require('react-native-css/native').StyleCollection.inject(
   JSON.parse(process.env.NATIVE_STYLES)
