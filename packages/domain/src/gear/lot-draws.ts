@@ -142,7 +142,19 @@ export function drawOnLots(
     }
   }
 
-  sessions.forEach(session => {
+  function drawForSession(session: Firing): void {
+    const draws: Draw[] = [];
+
+    listAmmoUses(session).forEach((use, at) =>
+      draw(use, at, session.day, draws)
+    );
+    drawsBySession.set(session.id, draws);
+  }
+
+  // Most sessions take every round from one lot, which is worth a path of its own on Hermes.
+  for (let place = 0; place < sessions.length; place++) {
+    const session = sessions[place] as Firing;
+
     for (
       let next = pending[applied];
       next && !isShotBefore(session, next);
@@ -154,16 +166,22 @@ export function drawOnLots(
     const { day, ammoLotId = '', ammoProfileId, lotShares } = session;
     const named = ledgers.get(ammoLotId);
     const rounds = roundsFired(session);
+    const queue = ammoLotId ? named?.queue : queues.get(ammoProfileId);
+    const stocked =
+      named && named.stock > 0 ? named : queue && findOldestInStock(queue, day);
+    const source = stocked ?? named;
 
-    if (named && !lotShares && named.stock >= rounds) {
-      changeStock(named, day, -rounds);
-    } else if (named || lotShares || queues.has(ammoProfileId)) {
-      const draws: Draw[] = [];
+    if (lotShares || (stocked && stocked.stock < rounds)) {
+      drawForSession(session);
+    } else if (source) {
+      changeStock(source, day, -rounds);
 
-      listAmmoUses(session).forEach((use, at) => draw(use, at, day, draws));
-      drawsBySession.set(session.id, draws);
+      if (source !== named) {
+        drawsBySession.set(session.id, [{ lot: source.lot, rounds, use: 0 }]);
+      }
     }
-  });
+  }
+
   pending.slice(applied).forEach(applyCorrection);
 
   return { ledgers, drawsBySession };
