@@ -243,3 +243,22 @@ test('a workbook that would unpack beyond the limit is refused', async () => {
     });
   }
 });
+
+test('a workbook that is parsed in many pieces keeps its accents', async () => {
+  const notes = Array.from({ length: 1500 }, (_, at) =>
+    'ñ'.repeat(1 + (at % 90))
+  );
+  const { items } = await readSheet(
+    writeWorkbook({
+      LP: [
+        ['Fecha', 'Total', 'Notas'],
+        ...notes.map(note => ['1/2/2020', 550, note])
+      ]
+    })
+  );
+
+  assert.deepEqual(
+    items.map(({ annotations }) => annotations.notes),
+    notes
+  );
+});

@@ -82,7 +82,7 @@ export async function openFile(
 
   if (head.startsWith('PK\x03\x04')) {
     const { openWorkbook } = await import('./workbook');
-    const tabs = await openWorkbook(bytes);
+    const tabs = await openWorkbook(bytes, run);
     const rows = tabs[0]?.rows ?? [];
 
     return {

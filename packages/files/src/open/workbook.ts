@@ -1,32 +1,80 @@
 import { LIMITS } from '@shooting/domain/limits';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { mapInSteps, type Steps } from '@shooting/domain/steps';
+import { sumBy } from 'es-toolkit/math';
+import {
+  strFromU8,
+  strToU8,
+  Unzip,
+  UnzipInflate,
+  unzipSync,
+  Zip,
+  ZipPassThrough
+} from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { FileError } from '../file-error';
-import type { Table } from './open-file.types';
+import type { RunSteps, Table } from './open-file.types';
 
+const PACKED_PIECE_BYTES = 4096;
+const UNPACKED_PIECE_BYTES = 65_536;
 const MAX_CELLS = 5_000_000;
 /** A time without a date is stored as a moment of this year, or of 1904. */
 const TIME_ONLY = /^(?:1899|1904-01-01)/;
 
-function unpackParts(bytes: Uint8Array) {
+type Bytes = Uint8Array<ArrayBuffer>;
+
+function joinBytes(pieces: readonly Uint8Array[]): Bytes {
+  const joined = new Uint8Array(sumBy(pieces, piece => piece.length));
+  let at = 0;
+
+  for (const piece of pieces) {
+    joined.set(piece, at);
+    at += piece.length;
+  }
+
+  return joined;
+}
+
+function* pushInSteps(
+  bytes: Uint8Array,
+  size: number,
+  stream: { push(piece: Uint8Array, isLast: boolean): void }
+): Steps<void> {
+  for (let at = 0; at === 0 || at < bytes.length; at += size) {
+    stream.push(bytes.subarray(at, at + size), at + size >= bytes.length);
+    yield 0;
+  }
+}
+
+function* unpackParts(bytes: Uint8Array): Steps<Map<string, Uint8Array[]>> {
+  const parts = new Map<string, Uint8Array[]>();
   let unpacked = 0;
+  const unzip = new Unzip(entry => {
+    const pieces: Uint8Array[] = [];
 
-  return unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      const isNeeded = /\.(?:xml|rels)$/.test(name);
-
-      // An entry is unpacked into a buffer of its stated size, so it cannot outgrow it.
-      if (isNeeded && (unpacked += originalSize) > LIMITS.rangeFileBytes) {
-        throw new FileError({ code: 'too-large' });
+    entry.ondata = (error, piece) => {
+      if (error || (unpacked += piece.length) > LIMITS.rangeFileBytes) {
+        throw error ?? new FileError({ code: 'too-large' });
       }
 
-      return isNeeded;
+      pieces.push(piece);
+    };
+
+    if (/\.(?:xml|rels)$/.test(entry.name)) {
+      parts.set(entry.name, pieces);
+      entry.start();
     }
   });
+
+  // Reads only the list at the end, which a cut-off file lacks.
+  unzipSync(bytes, { filter: () => false });
+  unzip.register(UnzipInflate);
+  yield* pushInSteps(bytes, PACKED_PIECE_BYTES, unzip);
+
+  return parts;
 }
 
 /** The library fills the whole rectangle up to the farthest cell. */
-function countCells(sheetXml: string): number {
+function* countCells(sheetXml: string): Steps<number> {
   const address = /<(?:\w+:)?(?:c|row) [^<>]*?\br=["']([A-Z]*)(\d+)/g;
   let lastColumn = 'A';
   let lastRow = 1;
@@ -42,6 +90,10 @@ function countCells(sheetXml: string): number {
     }
 
     lastRow = Math.max(lastRow, Number(row));
+
+    if (!column) {
+      yield 0;
+    }
   }
 
   return (
@@ -51,10 +103,10 @@ function countCells(sheetXml: string): number {
 }
 
 /** Formatting a whole column leaves empty cells down to the last row of the sheet. */
-function trimSheet(part: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer> {
+function* trimSheet(part: Bytes): Steps<Bytes> {
   const xml = strFromU8(part, true);
 
-  if (countCells(xml) <= part.length) {
+  if ((yield* countCells(xml)) <= part.length) {
     return part;
   }
 
@@ -62,7 +114,7 @@ function trimSheet(part: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer> {
     .replace(/<c [^<>]*\/>/g, '')
     .replace(/<row [^<>]*(?:\/>|><\/row>)/g, '');
 
-  if (countCells(trimmed) > MAX_CELLS) {
+  if ((yield* countCells(trimmed)) > MAX_CELLS) {
     throw new FileError({ code: 'too-large' });
   }
 
@@ -85,28 +137,56 @@ function toText(cell: unknown): string {
     : String(cell ?? '').trim();
 }
 
-export async function openWorkbook(bytes: Uint8Array): Promise<Table[]> {
-  try {
-    const parts = unpackParts(bytes);
+function explain(error: unknown): never {
+  throw error instanceof FileError ? error : new FileError({ code: 'damaged' });
+}
 
-    if (!parts['xl/workbook.xml']) {
+/** The library gets the parts unpacked: it has no limit, and would inflate a large one in a Worker, which a phone lacks. */
+function* repack(bytes: Uint8Array): Steps<Bytes> {
+  const pieces: Uint8Array[] = [];
+  const zip = new Zip((error, piece) =>
+    error ? explain(error) : pieces.push(piece)
+  );
+
+  try {
+    const parts = yield* unpackParts(bytes);
+
+    if (!parts.has('xl/workbook.xml')) {
       throw new FileError({ code: 'unknown-format' });
     }
 
-    for (const [path, part] of Object.entries(parts)) {
-      parts[path] = trimSheet(part);
+    for (const [path, part] of parts) {
+      const entry = new ZipPassThrough(path);
+
+      zip.add(entry);
+      yield* pushInSteps(
+        yield* trimSheet(joinBytes(part)),
+        UNPACKED_PIECE_BYTES,
+        entry
+      );
     }
 
-    // Handed over unpacked: the library would inflate a large part in a Worker, which a phone lacks.
-    const tabs = await readXlsxFile(zipSync(parts, { level: 0 }));
-
-    return tabs.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map(cells => cells.map(toText))
-    }));
+    zip.end();
   } catch (error) {
-    throw error instanceof FileError
-      ? error
-      : new FileError({ code: 'damaged' });
+    explain(error);
   }
+
+  return joinBytes(pieces);
+}
+
+export async function openWorkbook(
+  bytes: Uint8Array,
+  run: RunSteps
+): Promise<Table[]> {
+  const tabs = await readXlsxFile(await run(repack(bytes))).catch(explain);
+  const tables: Table[] = [];
+
+  for (const { sheet, data } of tabs) {
+    tables.push({
+      name: sheet,
+      rows: await run(mapInSteps(data, [0.9, 1], cells => cells.map(toText)))
+    });
+  }
+
+  return tables;
 }
