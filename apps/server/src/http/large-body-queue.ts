@@ -20,6 +20,14 @@ export function createLargeBodyQueue(app: FastifyInstance) {
   app.addHook('onError', async (request, _reply, error) => {
     turns.get(request)?.fail(error);
   });
+  // These keep only a few fields of the body, and then wait for a scoreboard or another queue.
+  app.addHook('preHandler', async request => {
+    const { url, config } = request.routeOptions;
+
+    if (config.hashesPassword ?? url?.startsWith('/scoreboard/')) {
+      turns.get(request)?.end();
+    }
+  });
   app.addHook('onSend', async request => {
     turns.get(request)?.end();
   });

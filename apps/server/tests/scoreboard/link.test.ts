@@ -6,6 +6,7 @@ import {
   openTokens,
   sealTokens
 } from '../../src/scoreboard/accounts/sealed-tokens';
+import { makeLongLicence } from '../support/samples';
 import { page } from '../support/stand-in/http';
 import { ENGINES } from '../support/test-server';
 import { MINUTE_MS, until, useRig } from './scoreboard-rig';
@@ -143,6 +144,28 @@ for (const [engine, options] of ENGINES) {
 
       assert.equal((await shooter.sync()).status, 'unlinked');
       assert.deepEqual(await shooter.sessions(), []);
+    });
+
+    test('a large request that waits for the provider holds no upload up', async () => {
+      const shooter = await rig.linkedShooter();
+      let release = () => {};
+
+      rig.standIn.hold = new Promise<void>(resolve => (release = resolve));
+
+      const synced = shooter.call('POST /scoreboard/sync', {
+        padding: 'x'.repeat(20_000)
+      });
+
+      await until(() => rig.standIn.requests.length > 0);
+
+      const first = await Promise.race([
+        synced,
+        shooter.call('POST /licences', makeLongLicence(2))
+      ]);
+
+      release();
+      await synced;
+      assert.equal(first.status, 201);
     });
 
     test("one user's link is not another's", async () => {
