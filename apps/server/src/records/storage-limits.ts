@@ -52,6 +52,10 @@ export async function refuseGrownAccount(
   }
 }
 
+export function isAccountFull(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.code === 'account_full';
+}
+
 /** Each operation loads its record and may be answered with it. The app halves a batch that is refused. */
 export async function refuseHeavyBatch(
   db: Database,

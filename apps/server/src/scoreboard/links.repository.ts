@@ -93,21 +93,26 @@ export async function updateLink(
   }
 }
 
-/** Runs `work` under the user's lock, with the link as it is now, unless it has been replaced. */
+/** Runs `work` under the user's lock and limits, with the link as it is now, unless it has been replaced. */
 export function withLinkLock<T>(
   context: ServerContext,
   link: Link,
   work: (db: Database, current: Link, writer: RecordWriter) => Promise<T>
 ): Promise<T> {
-  return withUserLock(context, link.userId, async (writer, db) => {
-    const current = await selectLink(db, link);
+  return withUserLock(
+    context,
+    link.userId,
+    async (writer, db) => {
+      const current = await selectLink(db, link);
 
-    if (current?.signInId !== link.signInId) {
-      throw new LinkReplacedError();
-    }
+      if (current?.signInId !== link.signInId) {
+        throw new LinkReplacedError();
+      }
 
-    return work(db, current, writer);
-  });
+      return work(db, current, writer);
+    },
+    context.settings.maxAccountMb
+  );
 }
 
 /** Takes the lease whoever holds it. Two syncs at once repeat work but never a session. */

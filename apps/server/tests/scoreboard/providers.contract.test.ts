@@ -7,6 +7,8 @@ import {
   type ScoreboardLink,
   type ScoreboardSync
 } from '@shooting/sync/protocol/scoreboard';
+import { eq } from 'drizzle-orm';
+import { users } from '../../src/account/users.table';
 import { json, page, redirect, type Answer } from '../support/stand-in/http';
 import { ENGINES } from '../support/test-server';
 import { DRIVERS } from './provider-drivers';
@@ -61,6 +63,34 @@ for (const [engine, options] of ENGINES) {
             await totals(),
             shot.map(each => each.getTotal()).sort()
           );
+        });
+
+        test('a full account takes nothing and says so, until there is room', async () => {
+          const { shooter, driver, link, state, totals } =
+            await setUp(provider);
+          const { db, settings } = rig.server.context;
+          const training = driver.shoot(40);
+          const fill = (storedBytes: number) =>
+            db
+              .update(users)
+              .set({ storedBytes })
+              .where(eq(users.id, shooter.user.id));
+
+          await fill(settings.maxAccountMb * 1024 * 1024);
+          await link();
+
+          assert.equal((await shooter.sync()).added, 0);
+          assert.equal((await state()).problem, 'account_full');
+          assert.deepEqual(await totals(), []);
+
+          await fill(0);
+
+          if ((await state()).kind === 'range') {
+            await link();
+          }
+
+          assert.deepEqual(await shooter.sync(), { ...NOTHING, added: 1 });
+          assert.deepEqual(await totals(), [training.getTotal()]);
         });
 
         test('a late session comes once, then grows and is corrected in place under a note', async () => {

@@ -68,6 +68,7 @@ const problemSchema = z.enum([
   'locked',
   'password_expired',
   'client_refused',
+  'account_full',
   'unreachable',
   'unreadable'
 ]);
@@ -111,7 +112,7 @@ const followSchema = rangeSchema.omit({ eventName: true }).extend({
   lane: z.int().nullable(),
   /** When following a lane ends at the latest. */
   until: instant.nullable(),
-  endedBy: z.enum(['time', 'name', 'user']).nullable(),
+  endedBy: z.enum(['time', 'name', 'user', 'account_full']).nullable(),
   isSending: z.boolean(),
   /** When the range could not be seen, so that a card may have been missed. Newest first. */
   gaps: z.array(gapSchema),

@@ -56,7 +56,8 @@ export function describeProblem({
     provider: providerName,
     count: waiting
   } as const;
-  const kind = waiting > 0 && problem !== 'refused' ? 'waiting' : problem;
+  const needsUser = problem === 'refused' || problem === 'account_full';
+  const kind = waiting > 0 && !needsUser ? 'waiting' : problem;
 
   return (
     kind && {

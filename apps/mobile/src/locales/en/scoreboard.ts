@@ -107,6 +107,7 @@ export const scoreboard = {
     endedBy: {
       time: 'Following ended after three hours.',
       name: 'Following ended when the name on the lane changed.',
+      account_full: 'Following ended because there was no room for the shots.',
       user: 'You stopped following.'
     },
     gapTitle: 'A card may be missing',
@@ -179,6 +180,11 @@ export const scoreboard = {
       title: 'Your {{provider}} password has expired',
       message:
         'Choose a new one on the {{provider}} website, then link with that.'
+    },
+    account_full: {
+      title: 'Your account is full',
+      message:
+        'Nothing more can come in from {{provider}}. Delete something for good, or ask whoever runs your server for more room.'
     },
     client_refused: {
       title: '{{provider}} refuses this server',

@@ -114,6 +114,8 @@ export const scoreboard: typeof english = {
     endedBy: {
       time: 'El seguimiento terminó a las tres horas.',
       name: 'El seguimiento terminó al cambiar el nombre del puesto.',
+      account_full:
+        'El seguimiento terminó por falta de espacio para los disparos.',
       user: 'Dejaste de seguirlo.'
     },
     gapTitle: 'Puede faltar una tarjeta',
@@ -187,6 +189,11 @@ export const scoreboard: typeof english = {
       title: 'Tu contraseña de {{provider}} ha caducado',
       message:
         'Elige una nueva en la web de {{provider}} y vincula la cuenta con ella.'
+    },
+    account_full: {
+      title: 'Tu cuenta está llena',
+      message:
+        'No puede llegar nada más de {{provider}}. Elimina algo definitivamente o pide más espacio a quien administra tu servidor.'
     },
     client_refused: {
       title: '{{provider}} rechaza este servidor',

@@ -6,6 +6,7 @@ import type {
 import { readSettings } from '@shooting/sync/service/account-settings';
 import { eq } from 'drizzle-orm';
 import { users } from '../../account/users.table';
+import { isAccountFull } from '../../records/storage-limits';
 import { recordsOf } from '../../records/user-records';
 import { countExercises } from './exercises.repository';
 import { importQueue } from './import-queue';
@@ -110,7 +111,12 @@ export async function syncLink(
 ): Promise<ScoreboardSync> {
   const turn = { ...start, counts: { added: 0, updated: 0 } };
   const { context, link } = turn;
-  const outcome = await exchange(turn).catch(keepProviderError);
+  const outcome = await exchange(turn).catch((error: unknown) =>
+    // The exercises stay queued until there is room.
+    isAccountFull(error)
+      ? new ProviderError('account_full', error.message)
+      : keepProviderError(error)
+  );
   const hasFailed = outcome instanceof ProviderError;
   const { queued, failing, unreachable } = await countExercises(
     context.db,

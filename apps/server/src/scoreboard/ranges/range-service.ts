@@ -127,7 +127,7 @@ async function describe({ db, now }: Context, link: Link) {
 
   return {
     status: endedBy ? 'expired' : following,
-    problem: range?.problem ?? null,
+    problem: endedBy === 'account_full' ? endedBy : (range?.problem ?? null),
     lastSyncAt: goodAt ? new Date(goodAt).toISOString() : null,
     follow: stored && {
       ...parseRangeKey(link.externalUserId),

@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array';
+import { isAccountFull } from '../../records/storage-limits';
 import { LinkReplacedError, selectLink } from '../links.repository';
 import type { Link, RangeRow } from '../scoreboard.table';
 import { isFollowed, type Look } from './follow-lanes';
@@ -8,7 +9,7 @@ import {
   selectFollowers,
   updateRange
 } from './ranges.repository';
-import { saveLooks } from './save-follower';
+import { saveLooks, stopFollowing } from './save-follower';
 
 const REPORT_EVERY_MS = 10_000;
 const FOLLOWERS_AT_ONCE = 4;
@@ -170,6 +171,10 @@ export class RangeWatch {
     } catch (error) {
       if (error instanceof LinkReplacedError || !(await selectLink(db, link))) {
         this.followers.delete(link.signInId);
+      } else if (isAccountFull(error)) {
+        // A range keeps no history to wait in, and the looks would pile up here.
+        this.followers.delete(link.signInId);
+        await stopFollowing(this.context, link, 'account_full');
       } else {
         log.error({ err: error }, 'saving a followed card failed');
       }

@@ -156,13 +156,14 @@ export function answerCard(
 /** The link stays, with its history and its open questions. */
 export function stopFollowing(
   context: ServerContext,
-  link: Link
+  link: Link,
+  endedBy: StoredFollow['endedBy'] = 'user'
 ): Promise<void> {
   return withLinkLock(context, link, async (db, { follow }) => {
     if (follow && !follow.endedBy) {
       await updateLink(db, link, {
         status: 'expired',
-        follow: { ...follow, endedBy: 'user' }
+        follow: { ...follow, endedBy }
       });
     }
   });
