@@ -194,6 +194,8 @@ for (const [engine, options] of ENGINES) {
       for (const [kind, field, value] of [
         ['sessions', 'pricePerRound', 1e308],
         ['sessions', 'day', '0000-01-01'],
+        ['sessions', 'date', '9999-01-01T10:00:00Z'],
+        ['ammo', 'pricePerRound', 1001],
         ['sessions', 'day', '9999-12-31'],
         ['purchases', 'date', '0000-01-01'],
         ['maintenance', 'date', '9999-12-31']

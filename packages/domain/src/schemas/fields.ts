@@ -11,10 +11,16 @@ export const freeText = z
 
 export const requiredText = freeText.regex(/\S/, 'This must not be empty.');
 
+const UNUSUAL_YEAR = 'Expected a year from 1900 to 2999.';
+const UNUSUAL_PRICE = 'A price per round is limited to 1,000.';
+
+/** Problems that refuse only a new entry, since records stored earlier may have them. */
+export const ENTRY_PROBLEMS = [UNUSUAL_YEAR, UNUSUAL_PRICE];
+
 /** Some programs write the year 1 or 9999 for a date that they lack. */
 export const hasUsualYear = z.refine<string>(
   date => date >= '1900' && date < '3000',
-  'Expected a year from 1900 to 2999.'
+  UNUSUAL_YEAR
 );
 
 export const plainDate = z.iso
@@ -33,7 +39,7 @@ export const positiveCount = z.int().min(1).max(1_000_000_000);
 
 export const dayCount = z.int().min(1).max(36_500);
 
-export const pricePerRound = z.number().min(0).max(1000);
+export const pricePerRound = z.number().min(0).max(1000, UNUSUAL_PRICE);
 
 export const cents = z.int().min(0).max(100_000_000_000);
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ammoSchema } from './ammo.schema';
 import { disciplineSchema } from './discipline.schema';
 import { dismissalSchema } from './dismissal.schema';
-import { recordId } from './fields';
+import { ENTRY_PROBLEMS, recordId } from './fields';
 import { documentSchema } from './document.schema';
 import { firearmSchema } from './firearm.schema';
 import { goalSchema } from './goal.schema';
@@ -95,15 +95,12 @@ export function countProblems(kind: Kind, id: string, data: object): number {
   return checkRecord(kind, id, data).problems.length;
 }
 
-/**
- * The record as it may be stored, without unknown fields. Throws an error that names the field,
- * unless `stored` has the same fault: that is a value which only a later release knows.
- */
-export function parseRecord<K extends Kind>(
+function parseUnlessRefused<K extends Kind>(
   kind: K,
   id: string,
   data: unknown,
-  stored?: object | null
+  stored: object | null | undefined,
+  excused: readonly string[]
 ): Data<K> {
   assertRecordId(kind, id);
 
@@ -114,7 +111,9 @@ export function parseRecord<K extends Kind>(
   }
 
   const accepted = stored ? checkRecord(kind, id, stored).problems : [];
-  const problem = problems.find(each => !accepted.includes(each));
+  const problem = problems.find(
+    each => !accepted.includes(each) && !excused.some(end => each.endsWith(end))
+  );
 
   if (problem) {
     throw new InvalidRecordError(problem);
@@ -124,4 +123,27 @@ export function parseRecord<K extends Kind>(
     data as Record<string, unknown>,
     Object.keys(KIND_SCHEMAS[kind].shape)
   ) as Data<K>;
+}
+
+/**
+ * The record as it may be stored, without unknown fields. Throws an error that names the field,
+ * unless `stored` has the same fault: that is a value which only a later release knows.
+ */
+export function parseRecord<K extends Kind>(
+  kind: K,
+  id: string,
+  data: unknown,
+  stored?: object | null
+): Data<K> {
+  return parseUnlessRefused(kind, id, data, stored, []);
+}
+
+/** As `parseRecord`, for a copy of what a device or an export already holds. */
+export function parseRecordCopy<K extends Kind>(
+  kind: K,
+  id: string,
+  data: unknown,
+  stored?: object | null
+): Data<K> {
+  return parseUnlessRefused(kind, id, data, stored, ENTRY_PROBLEMS);
 }

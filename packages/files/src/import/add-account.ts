@@ -116,7 +116,9 @@ export function* addAccount(
         !draft.has(kind, localId) &&
         !draft.target.store.peek(kind, localId)
       ) {
-        draft.put(kind, localId, replaceIds(data, newIds) as Data<Kind>);
+        draft.put(kind, localId, replaceIds(data, newIds) as Data<Kind>, {
+          isCopy: true
+        });
       } else {
         const stored =
           kind === 'sessions'

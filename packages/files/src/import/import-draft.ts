@@ -20,6 +20,7 @@ export interface ImportWrite {
   kind: Kind;
   id: string;
   data: object;
+  isCopy?: boolean;
 }
 
 const MAX_NEWS_AGE_MS = 7 * DAY_MS;
@@ -92,8 +93,21 @@ export class ImportDraft {
     return this.staged.has(`${kind}/${id}`);
   }
 
-  put<K extends Kind>(kind: K, id: string, data: Data<K>): void {
-    this.staged.set(`${kind}/${id}`, { kind, id, data });
+  put<K extends Kind>(
+    kind: K,
+    id: string,
+    data: Data<K>,
+    options?: Pick<ImportWrite, 'isCopy'>
+  ): void {
+    const key = `${kind}/${id}`;
+
+    this.staged.set(key, {
+      ...this.staged.get(key),
+      ...options,
+      kind,
+      id,
+      data
+    });
 
     if (kind === 'sessions') {
       (data as Session).cards?.forEach(card =>

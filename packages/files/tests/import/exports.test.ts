@@ -251,6 +251,19 @@ test('the JSON export of 0.2 restores what its phone shows, also when reformatte
   }
 });
 
+test('an export restores a year that a new entry may not have', async () => {
+  const { store, importFile } = await openDevice();
+
+  await importFile(
+    loadExport('account-0.2.json').replace(
+      /("expiryDate":\s*")\d{4}/g,
+      (_, start) => `${start}9999`
+    )
+  );
+
+  assert.match(store.list('licences')[0]?.expiryDate ?? '', /^9999-/);
+});
+
 test('an export that is cut off is refused, and a damaged record is counted', async () => {
   const text = loadExport('account-0.2.json');
   const file = await read(text.replace('"quantity":', '"quantity":-'));

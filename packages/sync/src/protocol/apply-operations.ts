@@ -1,7 +1,7 @@
 import {
   assertRecordId,
   InvalidRecordError,
-  parseRecord
+  parseRecordCopy
 } from '@shooting/domain/schemas/kinds';
 import {
   recordKey,
@@ -72,7 +72,7 @@ function wantedState(operation: Operation, row: Row | undefined): RecordState {
     return { data: null, deletedAt };
   }
 
-  return stateOf({ data: parseRecord(kind, id, merged), deletedAt });
+  return stateOf({ data: parseRecordCopy(kind, id, merged), deletedAt });
 }
 
 /** Why an operation may not replace the row, if it may not. */

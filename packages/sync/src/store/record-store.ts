@@ -3,6 +3,7 @@ import { withUnknownFields } from '@shooting/domain/changes/unknown-fields';
 import { toJson } from '@shooting/domain/json';
 import {
   parseRecord,
+  parseRecordCopy,
   type Data,
   type Entity,
   type Kind
@@ -26,6 +27,8 @@ export type RecordWrite = {
     data: Data<K> | null;
     /** The copy that the user changed. With it, only those changes are written. */
     base?: Data<K>;
+    /** It was stored elsewhere first, so the limits on new entries do not apply. */
+    isCopy?: boolean;
   };
 }[Kind];
 
@@ -43,6 +46,7 @@ function stageWrite(edits: Edits, write: RecordWrite): void {
   const stored = edits.batch.read(write)?.data;
   const opened = base && omit(base as Fields, ['id']);
   const from = opened ?? stored;
+  const parse = write.isCopy ? parseRecordCopy : parseRecord;
 
   edits.apply(write, {
     base: opened && { data: opened },
@@ -50,7 +54,7 @@ function stageWrite(edits: Edits, write: RecordWrite): void {
       // Through JSON, so that an undefined field equals a missing one.
       data:
         data &&
-        toJson(withUnknownFields(kind, parseRecord(kind, id, data, from), from))
+        toJson(withUnknownFields(kind, parse(kind, id, data, from), from))
     }
   });
 }

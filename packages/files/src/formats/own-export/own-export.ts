@@ -7,7 +7,7 @@ import {
   AccountUpgrader,
   upgradeContent
 } from '@shooting/domain/migrations/upgrade-records';
-import { KINDS, parseRecord } from '@shooting/domain/schemas/kinds';
+import { KINDS, parseRecordCopy } from '@shooting/domain/schemas/kinds';
 import { isSettingKey } from '@shooting/domain/schemas/settings.schema';
 import { isPlainObject } from 'es-toolkit/predicate';
 import { z } from 'zod';
@@ -53,7 +53,7 @@ export const ownExport: Format = {
 
         const data = (upgrader && upgradeContent(kind, stored)) ?? stored;
 
-        parseRecord(kind, id, data);
+        parseRecordCopy(kind, id, data);
         upgrader?.add({ kind, id, data: stored });
         records.set(`${kind}/${id}`, { kind, id, data });
       } catch {
