@@ -4,7 +4,7 @@ import {
   type NavigatorScreenParams,
   type ParamListBase
 } from '@react-navigation/native';
-import { APP_LINK_PREFIX } from '@/lib/app-link';
+import { APP_LINK_PREFIX, keepOneValueEach } from '@/lib/app-link';
 import { awaitedAddress, openWhenSignedIn } from '@/lib/awaited-address';
 import { STACK_ROUTES, TAB_ROUTES } from '@/navigation/route-tables';
 import type { AnyRoute } from '@/navigation/route.types';
@@ -76,7 +76,8 @@ export function linkingFor(area: Area): Linking {
     ...incomingLinks,
     prefixes: [APP_LINK_PREFIX],
     config: CONFIGS[area],
-    getStateFromPath(path, config) {
+    getStateFromPath(linked, config) {
+      const path = keepOneValueEach(linked);
       const state = getStateFromPath(path, config);
 
       if (!state && getStateFromPath(path, CONFIGS.main)) {

@@ -1,3 +1,5 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { keepOneValueEach } from '@/lib/app-link';
 import { getDefaultAddress, parseServerAddress } from '@/store/server-address';
 
 test.each([
@@ -57,4 +59,17 @@ test('typing the built-in server finds the data kept under its spelling', () => 
   expect(
     parseServerAddress('range.example.com', { configured, isRelease: true })
   ).toEqual({ address: configured });
+});
+
+test.each([
+  ['?address', ''],
+  ['?address=a.example&address=b.example', 'b.example'],
+  [
+    '?address=https%3A%2F%2Fclub.example%2Fa%20b%2Bc',
+    'https://club.example/a b+c'
+  ]
+])('the link %s gives its screen one text', (query, address) => {
+  const state = getStateFromPath(keepOneValueEach(`/server${query}`));
+
+  expect(state?.routes[0]?.params).toEqual({ address });
 });
