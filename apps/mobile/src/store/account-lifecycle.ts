@@ -58,13 +58,18 @@ export async function leaveAccount(reason?: LeaveReason): Promise<void> {
   // Also when the server refused the token, since a copy of it may have taken its place.
   void endSignIn(server, account.api.refreshToken);
 
+  let outcome: LeaveReason | undefined =
+    reason === 'uploaded' ? 'kept' : reason;
+
   try {
-    if (reason === 'deleted' || reason === 'uploaded') {
+    if (reason === 'deleted') {
       // The tokens go after it: following a kill in between, the server says again that the account is gone.
       await account.device.destroy();
       await secrets.remove(signInSecret());
       await updateOwner(account.user.id, () => undefined);
+      await removeFirstStore(account.user.email);
     } else {
+      // The tokens go first, so that a store which cannot be removed does not open at the next start.
       await secrets.remove(signInSecret());
       await updateOwner(
         account.user.id,
@@ -72,13 +77,15 @@ export async function leaveAccount(reason?: LeaveReason): Promise<void> {
       );
     }
 
-    if (reason === 'deleted') {
-      await removeFirstStore(account.user.email);
+    if (reason === 'uploaded') {
+      await account.device.destroy();
+      outcome = reason;
+      await updateOwner(account.user.id, () => undefined);
     }
   } finally {
     switchTo({
       status: 'signed-out',
-      ended: reason && { reason, email: account.user.email }
+      ended: outcome && { reason: outcome, email: account.user.email }
     });
   }
 }

@@ -1,14 +1,40 @@
+import type { RecordStore } from '@shooting/sync/store/record-store';
 import { PREFIX } from '@shooting/sync/store/store-format';
 import type { OpenAccount } from '@/store/account.store';
 
 const MAX_SYNC_WAIT_MS = 8000;
 
-/** What only this device has. A draft is any local value with that word in its name. */
+/**
+ * A draft is any local value with that word in its name. The session form neither shows nor drops
+ * an edit of a deleted session, or a new session that was saved after all, so those do not count.
+ */
+function isOpenDraft(store: RecordStore, name: string): boolean {
+  if (!name.startsWith('session-draft.')) {
+    return name.includes('draft');
+  }
+
+  const { draft, opened } =
+    store.local.get<Partial<Record<'draft' | 'opened', { id: string }>>>(
+      name
+    ) ?? {};
+  const id = draft?.id ?? '';
+
+  return (
+    !store.isDeleted('sessions', id) &&
+    (opened !== undefined || !store.get('sessions', id))
+  );
+}
+
+/** What only this device has. */
 export function countUnsavedWork({ store, device }: OpenAccount) {
   const { unsent, conflicts } = store.outbox.state();
   const drafts = device
     .keys()
-    .filter(key => key.startsWith(PREFIX.local) && key.includes('draft'));
+    .filter(
+      key =>
+        key.startsWith(PREFIX.local) &&
+        isOpenDraft(store, key.slice(PREFIX.local.length))
+    );
 
   return {
     unsent: unsent.length,

@@ -1,4 +1,5 @@
 import { createFakeServer } from '@shooting/testing/fake/fake-server';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import { waitFor } from '@testing-library/react-native';
 import { leaveAccount, resumeAccount } from '@/store/account-lifecycle';
 import { signIn, signOut, signUp } from '@/store/account.actions';
@@ -113,10 +114,47 @@ test('signing out first uploads what a restored server has lost', async () => {
 
 test('a draft keeps the store on the device', async () => {
   await startAsOwner();
-  await getAccount().store.local.set('session-draft.new', {});
+  await getAccount().store.local.set('session-draft.new', {
+    draft: { id: newId() }
+  });
   await signOut(getAccount());
 
   expect(holdsRecords()).toBe(true);
+});
+
+test('a draft that was dropped or saved, or whose session is deleted, does not', async () => {
+  await startAsOwner();
+
+  const account = getAccount();
+  const { store } = account;
+  const id = newId();
+
+  await store.local.set('scan-draft', {});
+  await store.local.set('session-draft.new', { draft: { id } });
+  await store.save('sessions', id, makeSession({}));
+  await store.local.set(`session-draft.${id}`, {
+    draft: { id },
+    opened: { id }
+  });
+  expect(countUnsavedWork(account).drafts).toBe(2);
+  await store.local.set('scan-draft', undefined);
+  await store.remove('sessions', id);
+  await account.sync.syncRecords();
+  await signOut(account);
+
+  expect(holdsRecords()).toBe(false);
+});
+
+test('a store that cannot be removed stays shut, and is not called removed', async () => {
+  await startAsOwner();
+  getAccount().device.destroy = () => Promise.reject(new Error('Disk error'));
+  await expect(signOut(getAccount())).rejects.toThrow('Disk error');
+  expect(useAccountStore.getState()).toMatchObject({
+    ended: { reason: 'kept' }
+  });
+  await resumeAccount();
+
+  expect(useAccountStore.getState().status).toBe('signed-out');
 });
 
 test('a conflict that the last sync finds keeps the store on the device', async () => {
