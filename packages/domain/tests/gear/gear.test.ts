@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isInUse } from '../../src/gear/gear-index';
+import { getNextEntryTime } from '../../src/gear/gear-records';
 import { lastUsedGear } from '../../src/gear/last-used-gear';
 import { compareLots } from '../../src/gear/lot-comparison';
 import { currentGear } from '../../src/gear/lots';
@@ -39,6 +40,26 @@ test("net clicks restart at a new zero, in the order of the day's entries", () =
       [0, 0],
       [-1, 4]
     ]
+  );
+});
+
+test("a correction follows that day's zero, even from a device whose clock is behind", () => {
+  const entry = { firearmId: PISTOL.id, date: '2026-01-01', clicksV: 0 };
+  const zero = {
+    ...entry,
+    id: 'b',
+    clicksH: 1,
+    isZero: true,
+    enteredAt: '2026-01-01T10:00:00Z'
+  };
+  const enteredAt = getNextEntryTime([zero], Date.parse('2026-01-01T09:00Z'));
+  const { sightsByFirearm } = buildIndex({
+    sights: [zero, { ...entry, id: 'a', clicksH: 3, enteredAt }]
+  });
+
+  assert.equal(
+    listSightSteps(sightsByFirearm.get(PISTOL.id) ?? []).at(-1)?.net.clicksH,
+    3
   );
 });
 
