@@ -17,7 +17,7 @@ interface Page {
   more: boolean;
 }
 
-export function recordContract({ target }: Subject): void {
+export function recordContract({ target, advanceClock }: Subject): void {
   for (const kind of PUBLIC_KINDS) {
     it(`adds, changes, lists and deletes ${kind}`, async () => {
       const { call } = await signUp(target);
@@ -83,6 +83,24 @@ export function recordContract({ target }: Subject): void {
 
     assertRefused(other, 409, 'conflict');
     assertHolds(other.body.current, record);
+  });
+
+  it('knows a repeated POST without its receipt, in another zone and at another time', async () => {
+    const { call } = await signUp(target);
+
+    for (const kind of ['sessions', 'purchases'] as const) {
+      const record = sampleOf(kind);
+      const first = await call(`POST /${kind}`, record, {
+        'idempotency-key': kind
+      });
+
+      await call('PATCH /account', { timeZone: 'Pacific/Auckland' });
+      advanceClock(1000);
+
+      const again = await call(`POST /${kind}`, record);
+
+      assert.deepEqual([again.status, again.body], [201, first.body]);
+    }
   });
 
   it('applies a write with an Idempotency-Key once', async () => {

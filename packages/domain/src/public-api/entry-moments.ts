@@ -1,7 +1,10 @@
+import { omit } from 'es-toolkit/object';
 import { getFiringHistory, type GearUsage } from '../gear/gear-usage';
 import { getRoundCount, pinService } from '../gear/round-count';
 import type { PlainDate } from '../dates/plain-date';
+import { isSameJson } from '../json';
 import type { Data } from '../schemas/kinds';
+import type { Fields } from './public-shape';
 
 /*
  * The app notes when in its day each log entry was made. A program need not, so
@@ -69,4 +72,18 @@ export function stampService(
     atRoundCount <= getRoundCount(firearm, history, { date, time: 'end' })
     ? { ...service, ...pinService(service, firearm, history) }
     : service;
+}
+
+/** What the server fills in from its clock, the account's zone or its other records. */
+const STAMPS = ['day', 'timeZone', 'enteredAt', 'time', 'carriedRounds'];
+
+/** True when a record that is sent again differs from the stored one only in its stamps. */
+export function isSentAgain(
+  sent: Fields,
+  made: Fields,
+  stored: Fields
+): boolean {
+  const stamps = STAMPS.filter(name => !(name in sent));
+
+  return isSameJson(omit(made, stamps), omit(stored, stamps));
 }

@@ -29,6 +29,7 @@ import {
   shotsSchema,
   storedShots
 } from './public-shots';
+import { withSentTotals } from './public-totals';
 
 const {
   capture,
@@ -69,6 +70,13 @@ function isSameInstant(a: string, b: string | undefined): boolean {
   return b !== undefined && Date.parse(a) === Date.parse(b);
 }
 
+/** Only where it was stated, or differs from the discipline's. */
+function showScoring(session: Session, scoring = countShots(session).scoring) {
+  return scoring === (getSessionDiscipline(session)?.scoring ?? 'whole')
+    ? session.capture.scoring
+    : scoring;
+}
+
 function toPublic(id: string, session: Session) {
   const summary = summariseSession(id, session);
   const {
@@ -90,10 +98,7 @@ function toPublic(id: string, session: Session) {
     seriesTotals: capture.totals,
     totalsBy: capture.totalsBy,
     seriesLength: capture.seriesLength,
-    scoring:
-      summary.scoring === (getSessionDiscipline(session)?.scoring ?? 'whole')
-        ? capture.scoring
-        : summary.scoring,
+    scoring: showScoring(session, summary.scoring),
     unscoredRounds:
       session.unscoredRounds && summary.shotCount - summary.scoredShots,
     shotCount: summary.shotCount,
@@ -140,7 +145,7 @@ function chooseDiscipline(
   return { disciplineCode, ownDiscipline };
 }
 
-/** A scoreboard's capture stays as it came. Only a file's date, which may be a guess, can change. */
+/** A scoreboard's shots stay as they came. Only a file's date, which may be a guess, can change. */
 function changeLocked(sent: Sent, stored: Session, timeZone: string): Session {
   const isMoved = sent.date && !isSameInstant(sent.date, stored.date);
 
@@ -152,11 +157,19 @@ function changeLocked(sent: Sent, stored: Session, timeZone: string): Session {
     throw new ShotsLockedError('source');
   }
 
+  // A scoring mode that is only sent back as it was read is no choice.
+  const isRescored =
+    sent.scoring !== undefined && sent.scoring !== showScoring(stored);
+
   return {
     ...(sent.shots
       ? withShotRoles(stored, { roles: readLockedRoles(sent.shots, stored) })
       : stored),
-    ...(isMoved && chooseDate(sent, stored, timeZone))
+    ...(isMoved && chooseDate(sent, stored, timeZone)),
+    capture: withoutNulls({
+      ...withSentTotals(stored.capture, sent, getSessionDiscipline(stored)),
+      ...(isRescored && { scoring: sent.scoring })
+    })
   };
 }
 
@@ -192,22 +205,16 @@ function changeFree(
 ): Session {
   const { source, shots } = sent;
   const before = stored?.capture ?? { via: 'manual', shots: NO_SHOTS };
-  const {
-    seriesTotals: totals = before.totals,
-    totalsBy = before.totalsBy,
-    scoring = before.scoring,
-    seriesLength = before.seriesLength
-  } = sent;
+  const { scoring = before.scoring, seriesLength = before.seriesLength } = sent;
   const via = source === 'scoreboard' ? 'program' : (source ?? before.via);
+  const discipline = getSessionDiscipline(reference);
   const session: Session = {
     ...stored,
     ...reference,
     ...chooseDate(sent, stored, timeZone),
     capture: withoutNulls({
-      ...before,
+      ...withSentTotals(before, sent, discipline),
       via,
-      totals,
-      totalsBy,
       scoring,
       seriesLength
     })
@@ -217,7 +224,6 @@ function changeFree(
     return session;
   }
 
-  const discipline = getSessionDiscipline(session);
   const { packed, roles } = storedShots(
     shots ?? [],
     discipline,

@@ -26,6 +26,19 @@ export function countPossibleInnerTens(
   return Math.min(shots, Math.floor(total / maxRing));
 }
 
+/** True unless the count for all the totals together is more than they can hold. */
+export function holdsInnerTens(
+  { totals = [], innerTens = 0 }: Capture,
+  maxRing: number = ANY_DISCIPLINE.maxRing
+): boolean {
+  const all = {
+    shots: sumBy(totals, ({ shots }) => shots),
+    total: sumBy(totals, ({ total }) => Math.round(total * 10)) / 10
+  };
+
+  return innerTens <= countPossibleInnerTens(all, maxRing);
+}
+
 /** Kept out of the loop: building this text for valid shots is slow. */
 const worth = (shot: Shot) => `is worth ${shot.value}`;
 
@@ -94,10 +107,12 @@ export function findCaptureProblem(
     return `Series ${impossible + 1} has a total that its shots cannot make.`;
   }
 
-  return totals.every(
-    each =>
-      (each.innerTens ?? 0) <= countPossibleInnerTens(each, discipline.maxRing)
-  )
+  return holdsInnerTens(capture, discipline.maxRing) &&
+    totals.every(
+      each =>
+        (each.innerTens ?? 0) <=
+        countPossibleInnerTens(each, discipline.maxRing)
+    )
     ? undefined
     : 'A total has more inner tens than it can hold.';
 }

@@ -1,3 +1,4 @@
+import { isSentAgain } from '@shooting/domain/public-api/entry-moments';
 import { PUBLIC_SHAPES } from '@shooting/domain/public-api/public-records';
 import type { Fields } from '@shooting/domain/public-api/public-shape';
 import { ShotsLockedError } from '@shooting/domain/public-api/public-shots';
@@ -135,7 +136,13 @@ export function createRecord(write: Write, sent: Fields): Promise<Fields> {
     action: 'create',
     baseRev: 0,
     sent,
-    wanted: (_row, writer) => storedState(write, sent, undefined, writer)
+    async wanted(row, writer) {
+      const made = await storedState(write, sent, undefined, writer);
+
+      return row?.data && made.data && isSentAgain(sent, made.data, row.data)
+        ? { data: row.data }
+        : made;
+    }
   });
 }
 
