@@ -192,7 +192,9 @@ function computed(
   const recent = past.filter(
     ({ shotAt }) => newest.shotAt - shotAt <= RECENT_DAYS * DAY_MS
   );
-  const shot = [...new Set(recent.flatMap(each => each.disciplineCode ?? []))];
+  const shot = [
+    ...new Set(recent.flatMap(each => each.disciplineCode ?? []))
+  ].filter(code => catalogue.all.some(each => each.code === code));
   const main = shot.filter(code => code === mainDiscipline);
   const codes = [...new Set([...main, ...shot])].slice(0, MOST_DISCIPLINES);
   const findings = codes.flatMap(code =>
@@ -206,7 +208,11 @@ function computed(
 
   if (codes.length === 0 && mainDiscipline) {
     findings.push(
-      ...findingsIn(recent, catalogue.find(mainDiscipline), topics)
+      ...findingsIn(
+        recent.filter(({ countsForScore }) => !countsForScore),
+        catalogue.find(mainDiscipline),
+        topics
+      )
     );
   }
 

@@ -53,6 +53,21 @@ test('a session of an unknown exercise brings a drill for the main discipline', 
   });
 });
 
+test('an archived discipline gets no advice, and lends no fault to the main one', () => {
+  const { open } = recommend({
+    catalogue: {
+      ...BUILT_IN_CATALOGUE,
+      all: [BUILT_IN['10m-air-pistol-final']]
+    },
+    sessions: history,
+    stored: [],
+    mainDiscipline: '10m-air-pistol-final',
+    today: history[0]!.day
+  });
+
+  assert.deepEqual(open, []);
+});
+
 test('every recommendation can be stored as it is', () => {
   const open = openFor(history, [], '2026-06-01');
 
