@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { classes } from '@/lib/classes';
 import { STATUS_COLORS, type StatusTone } from '@/theme/palette';
 import { useColors } from '@/theme/use-theme';
@@ -36,6 +37,7 @@ export function Notice({
   title,
   tone = 'info',
   icon = STATUS_ICONS[tone],
+  role = tone === 'danger' ? 'alert' : undefined,
   actions = [],
   className,
   children,
@@ -44,9 +46,13 @@ export function Notice({
   const colors = useColors();
   const status = STATUS_COLORS[tone];
 
+  useAnnouncement([title, message], {
+    isAlert: role === 'alert' || tone === 'warning'
+  });
+
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={role}
       aria-live="polite"
       {...rest}
       className={classes('flex-row gap-3 rounded-md p-3', className)}
@@ -87,6 +93,8 @@ export function NoticeLink({
   icon: LucideIcon;
   onPress: () => void;
 }) {
+  useAnnouncement([message]);
+
   return (
     <Tappable
       aria-live="polite"

@@ -5,6 +5,7 @@ import { ActivityIndicator, View, type ViewProps } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { classes } from '@/lib/classes';
 import type { StatusTone } from '@/theme/palette';
 import { useColors } from '@/theme/use-theme';
@@ -86,6 +87,8 @@ interface ErrorProps {
 
 export function ErrorView({ onRetry, ...texts }: ErrorProps) {
   const { t } = useTranslation();
+
+  useAnnouncement([texts.title, texts.message], { isAlert: true });
 
   return (
     <EmptyView
