@@ -26,3 +26,14 @@ export function useDisciplineChoices(
 
   return codes.map(value => ({ value, label: names.discipline(value) }));
 }
+
+/** Every discipline, and the chosen one even if it has been archived or deleted. */
+export function useDisciplineChoicesWith(
+  chosen: Discipline | undefined
+): Choice<DisciplineCode>[] {
+  const choices = useDisciplineChoices();
+
+  return chosen?.name && !choices.some(({ value }) => value === chosen.code)
+    ? [{ value: chosen.code, label: chosen.name }, ...choices]
+    : choices;
+}

@@ -8,6 +8,7 @@ import type { Cell } from './shot-entry';
 import {
   listTotalRows,
   parseCount,
+  readSharedInnerTens,
   readTotal,
   type ScoreRules,
   type TotalFault
@@ -23,6 +24,7 @@ export type DraftProblem =
   | { field: 'notes'; code: 'notes-too-long' }
   | { field: (typeof COUNTS)[number]; code: 'not-a-count' }
   | { field: 'dryFireMin'; code: 'not-minutes' }
+  | { field: 'innerTens'; code: 'bad-inner-tens'; best: number }
   | { field: 'shot'; code: ShotFault; cell: Cell; best: number }
   | { field: 'total'; code: TotalFault; row: number; best: number };
 
@@ -77,6 +79,11 @@ function listScoreProblems(scores: DraftScores): DraftProblem[] {
   const scored = countScored(scores);
   const unscored = countUnscored(scores);
   const warmups = parseCount(scores.warmupShots);
+  const { count, best = 0 } = readSharedInnerTens(scores) ?? {};
+
+  if (Number.isNaN(count)) {
+    problems.push({ field: 'innerTens', code: 'bad-inner-tens', best });
+  }
 
   for (const field of COUNTS) {
     if (Number.isNaN(parseCount(scores[field]))) {

@@ -6,19 +6,27 @@ import {
 } from '../dates/time-zone';
 import { referToDiscipline } from '../disciplines/catalogue';
 import { isSameJson, toJson } from '../json';
-import type { Capture, StatedTotal } from '../schemas/capture.schema';
+import type { StatedTotal } from '../schemas/capture.schema';
 import { sessionGearSchema, type Session } from '../schemas/session.schema';
+import { countShots } from '../sessions/counted-shots';
 import { NO_SHOTS, packShots } from '../sessions/packed-shots';
+import { tallyScores } from '../sessions/session-totals';
 import type { Shot } from '../sessions/shot';
 import { countUnscored } from './draft-rounds';
 import { readMatch } from './match-draft';
 import { openSession } from './open-session';
 import {
   getStageFace,
+  keepsPosition,
   type DraftScores,
   type SessionDraft
 } from './session-draft';
-import { listTotalRows, parseCount, readTotal } from './typed-totals';
+import {
+  listTotalRows,
+  parseCount,
+  readSharedInnerTens,
+  readTotal
+} from './typed-totals';
 
 export interface Clock {
   nowMs: number;
@@ -52,7 +60,10 @@ function listScoredShots(scores: DraftScores): Shot[] {
 
         return {
           ...shot,
-          ...(placedOn === getStageFace(discipline, stage) && { xMm, yMm }),
+          ...(keepsPosition(entered, getStageFace(discipline, stage)) && {
+            xMm,
+            yMm
+          }),
           isX: shot.isX && shot.value >= discipline.maxRing,
           seriesNo: at + 1,
           index: place + 1,
@@ -90,7 +101,14 @@ function listTotals(scores: DraftScores): StatedTotal[] {
     });
 }
 
-function writeScores(scores: DraftScores, capture: Capture): Partial<Session> {
+/** The form does not show the dry fire of a session that also has scores, so that stays. */
+function getDryFireBesideScores(session: Session): number | undefined {
+  const { scoredShots } = tallyScores(session.capture, countShots(session));
+
+  return scoredShots > 0 ? session.dryFireMin : undefined;
+}
+
+function writeScores(scores: DraftScores, session: Session): Partial<Session> {
   const { discipline, scoring, method } = scores;
   const isDry = method === 'dry-fire';
   const warmupShots = isDry ? 0 : parseCount(scores.warmupShots);
@@ -106,11 +124,12 @@ function writeScores(scores: DraftScores, capture: Capture): Partial<Session> {
   return {
     ...referToDiscipline(discipline),
     capture: {
-      ...capture,
+      ...session.capture,
       scoring: scoring === discipline.scoring ? undefined : scoring,
       shots: packShots([...warmups, ...listScoredShots(scores)]),
       seriesLength: method === 'shots' ? scores.shotsPerSeries : undefined,
       totals: totals.length > 0 ? totals : undefined,
+      innerTens: readSharedInnerTens(scores)?.count,
       totalsBy:
         totals.length > 0 && (method === 'stage' || method === 'session')
           ? method
@@ -118,7 +137,9 @@ function writeScores(scores: DraftScores, capture: Capture): Partial<Session> {
     },
     extraWarmupRounds: warmupShots - warmups.length || undefined,
     unscoredRounds: (!isDry && countUnscored(scores)) || undefined,
-    dryFireMin: isDry ? parseCount(scores.dryFireMin, Infinity) : undefined,
+    dryFireMin: isDry
+      ? parseCount(scores.dryFireMin, Infinity)
+      : getDryFireBesideScores(session),
     // The draft was made with these applied.
     shotRoles: undefined
   };
@@ -155,7 +176,7 @@ function writeParts(
         ...clock,
         timeZone: session.timeZone ?? clock.timeZone
       })),
-    ...(parts.includes('scores') && writeScores(draft.scores, session.capture)),
+    ...(parts.includes('scores') && writeScores(draft.scores, session)),
     ...(parts.includes('gear') && { ...NO_GEAR, ...draft.gear }),
     ...((parts.includes('isMatch') || parts.includes('match')) && {
       isMatch: draft.isMatch || undefined,
@@ -188,8 +209,10 @@ export function listEditVersions(
   clock: Clock
 ) {
   const changed = PARTS.filter(part => !isSameJson(draft[part], opened[part]));
+  // The form changes the day only, so the time of day is the stored one.
+  const startedAt = Date.parse(latest.date);
   const write = (version: SessionDraft) =>
-    writeParts(latest, version, changed, clock);
+    writeParts(latest, { ...version, startedAt }, changed, clock);
 
   return {
     base: write(opened),

@@ -187,6 +187,10 @@ export function withEntryDiscipline(
   );
 }
 
+export function createSheet(course: EntryCourse): DraftSeries[] {
+  return extendSheet([], course, [], course.seriesCount);
+}
+
 export function createScores(discipline: Discipline): DraftScores {
   const { seriesCount, ...layout } = getUsualCourse(discipline);
 
@@ -194,7 +198,7 @@ export function createScores(discipline: Discipline): DraftScores {
     ...layout,
     scoring: discipline.scoring,
     method: 'shots',
-    series: extendSheet([], getUsualCourse(discipline), [], seriesCount),
+    series: createSheet({ ...layout, seriesCount }),
     totals: { series: [], stage: [], session: [] },
     storedWarmups: [],
     warmupShots: '',

@@ -1,6 +1,5 @@
 import { pick } from 'es-toolkit/object';
 import { DEFAULT_DISCIPLINE } from '../disciplines/built-in';
-import { stageAtShot } from '../disciplines/disciplines';
 import { toJson } from '../json';
 import { LIMITS } from '../limits';
 import type { Capture, StatedTotal } from '../schemas/capture.schema';
@@ -14,6 +13,7 @@ import { listSeriesNumbers, tallyScores } from '../sessions/session-totals';
 import {
   createScores,
   createSeries,
+  createSheet,
   getUsualCourse,
   withCourse
 } from './entry-course';
@@ -45,8 +45,13 @@ function withRows(
   rows: readonly (DraftSeries | null)[]
 ): DraftScores {
   const { discipline, shotsPerSeries } = scores;
-  const getCourseStage = (at: number) =>
-    stageAtShot(discipline, at * shotsPerSeries);
+  const course = createSheet({
+    discipline,
+    shotsPerSeries,
+    stage: null,
+    seriesCount: rows.length
+  });
+  const getCourseStage = (at: number) => course[at]?.stage ?? 0;
   const followsCourse = rows.every(
     (row, at) => !row || row.stage === getCourseStage(at)
   );
@@ -141,6 +146,7 @@ function openTotals(
   const scores: DraftScores = {
     ...empty,
     method,
+    innerTens: capture.innerTens?.toString(),
     totals: {
       ...empty.totals,
       [method]: placeByNumber(stated.map(toTyped), numbers)

@@ -6,6 +6,7 @@ import {
   countInUse,
   getStageFace,
   isTyped,
+  keepsPosition,
   listEntered,
   type DraftScores
 } from './session-draft';
@@ -76,7 +77,7 @@ export function listSaveQuestions(
       listEntered(series).filter(
         shot =>
           hasPosition(shot) &&
-          shot.placedOn !== getStageFace(discipline, series.stage)
+          !keepsPosition(shot, getStageFace(discipline, series.stage))
       ).length
   );
 

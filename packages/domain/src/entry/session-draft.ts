@@ -1,6 +1,6 @@
 import type { PlainDate } from '../dates/plain-date';
 import type { Discipline, ScoringMode } from '../disciplines/disciplines';
-import type { FaceCode } from '../disciplines/faces';
+import { isPrintedFace, type FaceCode } from '../disciplines/faces';
 import type { SessionGear } from '../schemas/session.schema';
 import type { Shot } from '../sessions/shot';
 import type { MatchDraft } from './match-draft';
@@ -39,6 +39,8 @@ export interface DraftScores {
   shotsPerSeries: number;
   series: DraftSeries[];
   totals: Record<TotalsMethod, (TypedTotal | null)[]>;
+  /** Of all the totals together. Only a session that came with such a count has it. */
+  innerTens?: string;
   /** Warm-up shots that the session already held one by one. */
   storedWarmups: Shot[];
   warmupShots: string;
@@ -100,6 +102,17 @@ export function getStageFace(
   stage: number
 ): FaceCode | null {
   return discipline.stages[stage]?.face ?? null;
+}
+
+/** A position on a face that was unknown also holds once its rings are measured. */
+export function keepsPosition(
+  { placedOn }: EnteredShot,
+  face: FaceCode | null
+): boolean {
+  return (
+    placedOn === face ||
+    (placedOn === null && face !== null && !isPrintedFace(face))
+  );
 }
 
 /** The length of a list without what is unused at its end. */

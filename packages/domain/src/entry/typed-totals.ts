@@ -4,6 +4,7 @@ import { isSameJson } from '../json';
 import { LIMITS } from '../limits';
 import { parseDecimal, parseWholeNumber } from '../numbers/typed-number';
 import { countPossibleInnerTens } from '../schemas/capture-problems';
+import { sumOfTotals } from '../scoring/totals';
 import {
   countInUse,
   isTotalsMethod,
@@ -49,7 +50,8 @@ export function listTotalRows({
   method,
   series,
   totals,
-  discipline
+  discipline,
+  roundsFired
 }: DraftScores): TypedTotal[] {
   if (!isTotalsMethod(method)) {
     return [];
@@ -60,18 +62,21 @@ export function listTotalRows({
     stage: discipline.stages.length,
     session: 1
   }[method];
+  // One total for rounds that were counted before covers no more than those.
+  const counted = (method === 'session' && parseCount(roundsFired)) || Infinity;
 
   return range(Math.max(count, countInUse(totals[method], isTyped))).map(at => {
     const covered = series.filter(
       ({ stage }, place) =>
         method === 'session' || at === (method === 'stage' ? stage : place)
     );
+    const places = sumBy(covered, ({ shots }) => shots.length);
 
     return (
       totals[method][at] ?? {
         total: '',
         innerTens: '',
-        shots: String(sumBy(covered, ({ shots }) => shots.length))
+        shots: String(Math.min(places, counted))
       }
     );
   });
@@ -136,6 +141,35 @@ export function readTotal(
   return Number.isNaN(innerTens)
     ? { ...refuse('bad-inner-tens'), best: most }
     : { shots, best, total, innerTens };
+}
+
+/** The count for all the totals together. It serves until each total states its own. */
+export function readSharedInnerTens(scores: DraftScores) {
+  const rows = listTotalRows(scores)
+    .filter(isTyped)
+    .map(row => readTotal(row, scores));
+
+  if (
+    scores.innerTens === undefined ||
+    rows.every(({ innerTens }) => innerTens !== undefined)
+  ) {
+    return undefined;
+  }
+
+  const best = countPossibleInnerTens(
+    {
+      shots: sumBy(rows, ({ shots }) => shots),
+      total: sumOfTotals(rows.map(({ total = 0 }) => ({ total })))
+    },
+    scores.discipline.maxRing
+  );
+
+  return {
+    best,
+    count: scores.innerTens.trim()
+      ? parseCount(scores.innerTens, best)
+      : undefined
+  };
 }
 
 /** True when no further digit could belong to the total, so the form can move on. */

@@ -159,3 +159,10 @@ export function countSeriesBegun({ status, step }: TimerReading): number {
 
   return hasBegun ? step.seriesNo : (step.firstSeriesNo ?? step.seriesNo) - 1;
 }
+
+/** Where entry begins, from 0: at the series last fired, or the first of those that shared its clock. */
+export function findSeriesToEnter(reading: TimerReading): number {
+  const { seriesNo, firstSeriesNo = seriesNo } = reading.step;
+
+  return Math.min(firstSeriesNo, countSeriesBegun(reading)) - 1;
+}

@@ -17,6 +17,7 @@ export {
   useTargetSelection
 } from '@/features/analysis/hooks/use-target-selection';
 export {
+  innerTenSign,
   innerTensText,
   shotText,
   totalText
@@ -24,8 +25,8 @@ export {
 export { TARGET_COLORS } from '@/features/analysis/target-colors.constants';
 export {
   type Viewport,
+  getRingsRadius,
   pixelsPerMm,
-  radiusToRing,
   toPixels,
   toPosition
 } from '@/features/analysis/target-viewport.utils';

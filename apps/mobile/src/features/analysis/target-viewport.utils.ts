@@ -34,11 +34,11 @@ export function toPosition(viewport: Viewport, x: number, y: number): Position {
   };
 }
 
-/** Shows the face out to a ring; by default, all of it. */
-export function radiusToRing(face: FaceCode, ring = 0): number {
-  const { ringDiametersMm, lowestRing } = getFace(face);
-
-  return (MARGIN * (ringDiametersMm[10 - Math.max(ring, lowestRing)] ?? 0)) / 2;
+/** Shows so many rings from the centre; by default, all of them. */
+export function getRingsRadius(face: FaceCode, count?: number): number {
+  return (
+    (MARGIN * Math.max(...getFace(face).ringDiametersMm.slice(0, count))) / 2
+  );
 }
 
 /** How far from the target's centre the ellipse reaches, along either axis. */
@@ -60,7 +60,7 @@ function ellipseReach(hits: readonly Position[]): number {
   );
 }
 
-/** Zoomed to the hits and their ellipse, but never closer than the nine ring or wider than the face. */
+/** Zoomed to the hits and their ellipse, but never closer than the second ring or wider than the face. */
 export function radiusAround(
   face: FaceCode | null,
   hits: readonly Position[],
@@ -74,7 +74,7 @@ export function radiusAround(
     MARGIN * Math.max(farthest + gaugeMm / 2, ellipseReach(hits));
 
   return face
-    ? clamp(radiusMm, radiusToRing(face, 9), radiusToRing(face))
+    ? clamp(radiusMm, getRingsRadius(face, 2), getRingsRadius(face))
     : Math.max(radiusMm, MIN_GRID_RADIUS_MM);
 }
 

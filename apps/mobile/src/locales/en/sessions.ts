@@ -94,6 +94,7 @@ export const sessions = {
     total: 'Total',
     shots: 'Shots',
     innerTensOf: 'X or V count, row {{number}}',
+    allInnerTens: 'X or V count of the whole session',
     shotsOf: 'Shots, row {{number}}',
     minutes: 'Minutes',
     dryFireHint: 'Dry fire touches no stock, record or level.',
@@ -105,6 +106,8 @@ export const sessions = {
     startOver: 'Start over',
     draftFailed:
       'This device could not store the draft. Keep this screen open until you have saved.',
+    needsUpdate:
+      'This discipline is from a newer version. Update the app to change the scores.',
     locked:
       'These scores come from a scoreboard and cannot be retyped. You can change which shots count.',
     series: 'Series {{number}}',

@@ -36,7 +36,7 @@ export const changes: typeof english = {
     carriedRounds: 'Disparos desde entonces',
     category: 'Categoría',
     chargedTo: 'Se carga a',
-    class: 'Clase',
+    class: 'Tipo',
     clickValue: 'Valor del clic',
     clicksH: 'Clics en horizontal',
     clicksV: 'Clics en vertical',
@@ -102,7 +102,7 @@ export const changes: typeof english = {
     ownDiscipline: 'Datos de la modalidad',
     pricePerRound: 'Precio por disparo',
     purchaseDate: 'Fecha de compra',
-    purchaseLimit: 'Límite de compra',
+    purchaseLimit: 'Cupo',
     quantity: 'Cantidad',
     rank: 'Puesto',
     recipe: 'Receta',
@@ -158,7 +158,7 @@ export const changes: typeof english = {
     scored: 'Puntuable',
     'scored-onward': 'Puntuable',
     stock: 'Existencias',
-    trailing: 'Últimos días',
+    trailing: 'Periodo móvil',
     warmup: 'De ensayo',
     whole: 'Puntos enteros'
   }

@@ -96,6 +96,7 @@ export const sessions: typeof english = {
     total: 'Total',
     shots: 'Disparos',
     innerTensOf: 'Número de X o V, fila {{number}}',
+    allInnerTens: 'Número de X o V de toda la sesión',
     shotsOf: 'Disparos, fila {{number}}',
     minutes: 'Minutos',
     dryFireHint: 'El tiro en seco no afecta a existencias, récords ni nivel.',
@@ -107,6 +108,8 @@ export const sessions: typeof english = {
     startOver: 'Empezar de nuevo',
     draftFailed:
       'Este dispositivo no ha podido conservar el borrador. No cierres esta pantalla hasta guardar.',
+    needsUpdate:
+      'Esta modalidad es de una versión más reciente. Actualiza la aplicación para cambiar la puntuación.',
     locked:
       'Esta puntuación viene de un marcador y no se puede reescribir. Sí puedes cambiar qué disparos cuentan.',
     series: 'Serie {{number}}',

@@ -1,7 +1,8 @@
+import { toMeasuredCode } from '@shooting/domain/disciplines/faces';
 import {
   gridStepMm,
   radiusAround,
-  radiusToRing,
+  getRingsRadius,
   toPixels,
   toPosition
 } from '@/features/analysis/target-viewport.utils';
@@ -17,9 +18,9 @@ test('the zoom holds every hit, between the nine ring and the whole face', () =>
   const face = '10m-air-pistol';
   const around = (xMm: number) => radiusAround(face, [{ xMm, yMm: 0 }], 4.5);
 
-  expect(around(0)).toBe(radiusToRing(face, 9));
+  expect(around(0)).toBe(getRingsRadius(face, 2));
   expect(around(-30)).toBeGreaterThan(32.25);
-  expect(around(900)).toBe(radiusToRing(face));
+  expect(around(900)).toBe(getRingsRadius(face));
 });
 
 test('the zoom holds the ellipse of a few shots, which reaches past them', () => {
@@ -27,6 +28,13 @@ test('the zoom holds the ellipse of a few shots, which reaches past them', () =>
   const hits = [0, -10, -20].map(yMm => ({ xMm: 0, yMm }));
 
   expect(radiusAround('10m-air-pistol', hits, 4.5)).toBeGreaterThan(30);
+});
+
+test('a measured face that counts to five is shown whole', () => {
+  const face = toMeasuredCode({ ringDiametersMm: [10, 20, 50] }, 5);
+
+  expect(getRingsRadius(face)).toBeCloseTo(28);
+  expect(radiusAround(face, [], 5.6)).toBeCloseTo(11.2);
 });
 
 test('the grid has round steps', () => {

@@ -246,3 +246,26 @@ test('F-Class says that its face is unknown', async () => {
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
 });
+
+test('a draft that release 0.2 kept opens and is saved', async () => {
+  const { store } = await renderApp();
+  const hits = [{ xMm: 1, yMm: 1, doubtful: false }];
+
+  await act(() =>
+    store.local.set('scan-draft', {
+      sessionId: newId(),
+      disciplineCode: '25m-pistol',
+      date: '2026-05-04T10:00:00.000Z',
+      day: '2026-05-04',
+      gear: {},
+      cards: [{ stage: 1, holeDiameterMm: 5.6, hits }],
+      sightedFrom: 0
+    })
+  );
+  await press('A scan of 1 card is not saved yet.');
+  await press('Save session');
+
+  expect(store.summaries.all()).toMatchObject([
+    { day: '2026-05-04', total: 10 }
+  ]);
+});

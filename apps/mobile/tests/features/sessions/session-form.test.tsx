@@ -1,7 +1,10 @@
 import { toJson } from '@shooting/domain/json';
 import { withShotCount } from '@shooting/domain/scoreboard/shot-edits';
 import { countShots } from '@shooting/domain/sessions/counted-shots';
+import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
+import { SAMPLE_DISCIPLINE } from '@shooting/testing/sample/sample-discipline';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 import { choose, sessionRecord } from './session-fixtures';
@@ -216,4 +219,53 @@ test('a refused save says why above the keys, until the next tap', async () => {
   await tap(9);
 
   expect(screen.queryByText(/Enter at least one shot/)).toBeNull();
+});
+
+test('the running total and a refusal are spoken on iOS', async () => {
+  const announce = jest.spyOn(
+    AccessibilityInfo,
+    'announceForAccessibilityWithOptions'
+  );
+
+  await renderApp({ path: 'sessions/new' });
+  announce.mockClear();
+  await press('Save');
+  await tap(9);
+
+  expect(announce.mock.calls.map(([words]) => words)).toEqual(
+    process.env.EXPO_OS === 'ios'
+      ? ['Enter at least one shot, series total or round.', '9. 1 of 60 shots']
+      : []
+  );
+});
+
+test('a discipline of a later release keeps its scores out of the form', async () => {
+  const record = sessionRecord('25m-pistol', { disciplineCode: 'later' });
+  const { store } = await renderApp({
+    path: `sessions/${record.id}/edit`,
+    records: [record]
+  });
+
+  expect(screen.queryByTestId('keypad')).toBeNull();
+  expect(screen.getByText(/Update the app/)).toBeOnTheScreen();
+  await type('Notes', 'Windy');
+  await press('Save');
+
+  expect(store.get('sessions', record.id)).toEqual({
+    ...record.data,
+    id: record.id,
+    notes: 'Windy'
+  });
+});
+
+test('the form names a discipline that has left the catalogue', async () => {
+  const record = sessionRecord('25m-pistol', {
+    disciplineCode: 'gone',
+    ownDiscipline: SAMPLE_DISCIPLINE,
+    shots: NO_SHOTS
+  });
+
+  await renderApp({ path: `sessions/${record.id}/edit`, records: [record] });
+
+  expect(screen.getByText(SAMPLE_DISCIPLINE.name)).toBeOnTheScreen();
 });

@@ -104,7 +104,7 @@ test('Home leads back to a timer that is under way, and not to one that has ende
 
 test('the rest takes the series just shot and no more, and the run ends in a session', async () => {
   const { store } = await renderApp({ path: 'timer' });
-  const tap = async (name: string) =>
+  const tap = async (name: string | RegExp) =>
     fireEvent.press(await screen.findByRole('button', { name }));
 
   // The first series is over after 217 s.
@@ -123,6 +123,18 @@ test('the rest takes the series just shot and no more, and the run ends in a ses
 
   await tap('Timer');
   await tap('Stop');
+  await tap(/^Series 1, shot 2:/);
+  await tap(/^Erase/);
+  // Not awaited: Save settles only once its question is answered.
+  fireEvent.press(screen.getByRole('button', { name: 'Save session' }));
+  expect(await screen.findByText('Save with a gap?')).toBeOnTheScreen();
+  await tap('Keep editing');
+  await waitFor(() =>
+    expect(screen.queryByText('Save with a gap?')).toBeNull()
+  );
+  await act(async () =>
+    fireEvent.press(within(screen.getByTestId('keypad')).getByText('9'))
+  );
   await tap('Save session');
 
   expect(await screen.findByTestId('session-total')).toHaveTextContent('46');

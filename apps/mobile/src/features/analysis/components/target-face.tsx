@@ -1,5 +1,6 @@
 import {
   getFace,
+  getTopRing,
   type Face,
   type FaceCode
 } from '@shooting/domain/disciplines/faces';
@@ -13,7 +14,6 @@ import {
 } from '@/features/analysis/target-viewport.utils';
 import type { ColorScheme } from '@/theme/palette';
 
-const AIMING_BAR_MM = { length: 125, height: 5 };
 const NUMBER_SIZE = { smallest: 7, largest: 14, shareOfRing: 0.62 };
 const DIRECTIONS = {
   vertical: [
@@ -48,7 +48,9 @@ function RingNumbers({ face, viewport }: FaceProps) {
   const middle = viewport.size / 2;
 
   return face.numberedRings.flatMap(ring => {
-    const [inner = 0, outer = 0] = face.ringDiametersMm.slice(9 - ring);
+    const [inner = 0, outer = 0] = face.ringDiametersMm.slice(
+      getTopRing(face) - ring - 1
+    );
     const distance = ((inner + outer) / 4) * scale;
     const size = Math.min(
       NUMBER_SIZE.largest,
@@ -73,9 +75,10 @@ function RingNumbers({ face, viewport }: FaceProps) {
 function Rings({ face, viewport }: FaceProps) {
   const scale = pixelsPerMm(viewport);
   const middle = viewport.size / 2;
-  const { code, ringDiametersMm, blackDiameterMm, innerTen } = face;
-  const [six = 0, five = 0] = ringDiametersMm.slice(4);
-  const seven = ringDiametersMm[3] ?? 0;
+  const { ringDiametersMm, blackDiameterMm, innerTen } = face;
+  const { aimingBarMm: bar, filledOuterRings = 0 } = face;
+  const rimMm = ringDiametersMm.at(-1) ?? 0;
+  const unfilledMm = ringDiametersMm.at(-1 - filledOuterRings) ?? 0;
   const circle = (diameterMm: number) => ({
     cx: middle,
     cy: middle,
@@ -87,11 +90,11 @@ function Rings({ face, viewport }: FaceProps) {
       {blackDiameterMm !== null && (
         <Circle {...circle(blackDiameterMm)} color={TARGET_COLORS.black} />
       )}
-      {code === 'bench-rest-50m' && (
+      {filledOuterRings > 0 && (
         <Circle
-          {...circle((seven + five) / 2)}
+          {...circle((unfilledMm + rimMm) / 2)}
           style="stroke"
-          strokeWidth={(five - six) * scale}
+          strokeWidth={((rimMm - unfilledMm) / 2) * scale}
           color={TARGET_COLORS.benchRestBand}
         />
       )}
@@ -104,14 +107,14 @@ function Rings({ face, viewport }: FaceProps) {
           color={inkAt(face, diameter)}
         />
       ))}
-      {code === '25m-rapid' &&
-        [-five / 2, five / 2 - AIMING_BAR_MM.length].map(leftMm => (
+      {bar &&
+        [-rimMm / 2, rimMm / 2 - bar.length].map(leftMm => (
           <Rect
             key={leftMm}
             x={middle + leftMm * scale}
-            y={middle - (AIMING_BAR_MM.height / 2) * scale}
-            width={AIMING_BAR_MM.length * scale}
-            height={AIMING_BAR_MM.height * scale}
+            y={middle - (bar.width / 2) * scale}
+            width={bar.length * scale}
+            height={bar.width * scale}
             color={TARGET_COLORS.onBlack}
           />
         ))}

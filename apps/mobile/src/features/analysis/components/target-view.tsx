@@ -18,7 +18,7 @@ import type { TargetSelection } from '@/features/analysis/hooks/use-target-selec
 import {
   pixelsPerMm,
   radiusAround,
-  radiusToRing
+  getRingsRadius
 } from '@/features/analysis/target-viewport.utils';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { haptic } from '@/platform/haptics';
@@ -51,7 +51,7 @@ export function TargetView({
       : null;
   const radiusMm =
     face && isWhole
-      ? radiusToRing(face)
+      ? getRingsRadius(face)
       : radiusAround(face, faceHits, gaugeMm);
 
   return (

@@ -7,7 +7,12 @@ import {
 } from '@/features/entry/hooks/use-entry';
 
 interface Props {
-  name: 'warmupShots' | 'roundsFired' | 'unscoredRounds' | 'dryFireMin';
+  name:
+    | 'warmupShots'
+    | 'roundsFired'
+    | 'unscoredRounds'
+    | 'dryFireMin'
+    | 'innerTens';
   hint?: string;
   label: string;
   className?: string;
@@ -18,7 +23,7 @@ export function EntryCountField({ name, ...field }: Props) {
   const value = useEntry(({ draft: { scores } }) =>
     name === 'unscoredRounds' && scores.roundsFired
       ? String(countUnscored(scores) || '')
-      : scores[name]
+      : (scores[name] ?? '')
   );
   const problem = useFieldProblem(({ field }) => field === name);
 

@@ -23,9 +23,11 @@ import { useToday } from '@/lib/use-today';
 /** `isLocked` is for a scoreboard's session, whose shots this form does not edit. */
 export function EntryDetailsSection({
   isLocked,
+  needsUpdate,
   hasFileDate
 }: {
   isLocked: boolean;
+  needsUpdate: boolean;
   hasFileDate: boolean;
 }) {
   const { t } = useTranslation(['sessions', 'scoreboard']);
@@ -42,7 +44,7 @@ export function EntryDetailsSection({
   const notesProblem = useFieldProblem(({ field }) => field === 'notes');
   const { day } = useEntrySetup();
   const today = useToday();
-  const showsScoring = isScored && !isLocked;
+  const showsScoring = isScored && !isLocked && !needsUpdate;
 
   return (
     <View className="gap-5">
@@ -57,7 +59,10 @@ export function EntryDetailsSection({
           ]}
         />
       )}
-      {hasFileDate && <DateField {...day} label={t('word.date')} max={today} />}
+      {needsUpdate && <Notice message={t('form.needsUpdate')} />}
+      {(hasFileDate || needsUpdate) && (
+        <DateField {...day} label={t('word.date')} max={today} />
+      )}
       {showsScoring && (
         <View className="gap-2">
           <SideBySide stacks>

@@ -1,4 +1,4 @@
-import { getFace } from '@shooting/domain/disciplines/faces';
+import { getFace, type FaceCode } from '@shooting/domain/disciplines/faces';
 import { keyedShot, type Key } from '@shooting/domain/entry/shot-entry';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
@@ -43,7 +43,7 @@ function KeyButton({ isTop, children, ...rest }: KeyProps) {
 }
 
 /** The rings rise towards the bottom row, so the usual ones lie nearest the thumb. */
-export function EntryKeypad() {
+export function EntryKeypad({ face }: { face: FaceCode | null }) {
   const { t } = useTranslation('sessions');
   const format = useFormat();
   const { store, put } = useEntryActions();
@@ -52,7 +52,6 @@ export function EntryKeypad() {
   const isFull = useEntry(state => state.cursor === null);
   const ringKey = useEntry(state => state.ringKey);
   const setRingKey = (key: Key | null) => store.setState({ ringKey: key });
-  const face = useEntry(state => state.draft.scores.discipline.stages[0].face);
   const boxValue = (face && getFace(face).boxValue) ?? 0;
   const pending = scoring === 'decimal' && !isFull ? ringKey : null;
   const rings: Key[] = [

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { innerTensText, totalText } from '@/features/analysis';
 import { EntryKeypad } from '@/features/entry/components/entry-keypad';
 import { EntryTargetPad } from '@/features/entry/components/entry-target-pad';
@@ -27,12 +28,18 @@ function RunningTotal() {
   const entered = series.flatMap(listEntered);
   const planned = sumBy(series, ({ shots }) => shots.length);
   const innerTens = entered.filter(shot => shot.isX).length;
+  const total = totalText(format, totalOf(entered, scoring), scoring);
+  const progress = hasCursor
+    ? t('keypad.progress', { entered: entered.length, planned })
+    : t('keypad.complete');
+
+  useAnnouncement([total, progress]);
 
   return (
     <View accessible aria-live="polite" className="flex-1">
       <View className="flex-row items-baseline gap-2">
         <Text variant="heading" numeric testID="running-total">
-          {totalText(format, totalOf(entered, scoring), scoring)}
+          {total}
         </Text>
         {innerTens > 0 && (
           <Text weight="semibold" tone="accent" numeric>
@@ -41,9 +48,7 @@ function RunningTotal() {
         )}
       </View>
       <Text variant="caption" tone="muted" numeric>
-        {hasCursor
-          ? t('keypad.progress', { entered: entered.length, planned })
-          : t('keypad.complete')}
+        {progress}
       </Text>
     </View>
   );
@@ -111,7 +116,7 @@ export function EntryPad() {
       {face && usesTarget ? (
         <EntryTargetPad face={face} at={at} />
       ) : (
-        <EntryKeypad />
+        <EntryKeypad face={face} />
       )}
     </View>
   );

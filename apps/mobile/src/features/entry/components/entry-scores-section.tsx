@@ -3,6 +3,7 @@ import {
   isTotalsMethod,
   listMethods
 } from '@shooting/domain/entry/session-draft';
+import { readSharedInnerTens } from '@shooting/domain/entry/typed-totals';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,13 +21,12 @@ import { useEntry, useEntryActions } from '@/features/entry/hooks/use-entry';
 import { useEntryCourse } from '@/features/entry/hooks/use-entry-course';
 import { useEntrySetup } from '@/features/entry/hooks/use-entry-setup';
 import { useIsShortWindow } from '@/features/entry/hooks/use-is-short-window';
-import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+import { useDisciplineChoicesWith } from '@/lib/use-discipline-choices';
 import { useToday } from '@/lib/use-today';
 
 export function EntryScoresSection() {
   const { t } = useTranslation('sessions');
   const today = useToday();
-  const disciplines = useDisciplineChoices();
   const { discipline, day } = useEntrySetup();
   const { store, changeScores } = useEntryActions();
   const { seriesCount, mostSeries, change } = useEntryCourse();
@@ -34,8 +34,11 @@ export function EntryScoresSection() {
   const methods = useEntry(
     useShallow(state => listMethods(state.draft.scores))
   );
-  const { isByCard, hasUnverifiedFaces } = useEntry(
-    state => state.draft.scores.discipline
+  const current = useEntry(state => state.draft.scores.discipline);
+  const { isByCard, hasUnverifiedFaces } = current;
+  const disciplines = useDisciplineChoicesWith(current);
+  const hasSharedInnerTens = useEntry(
+    state => readSharedInnerTens(state.draft.scores) !== undefined
   );
   const hidesLabel = useIsShortWindow();
   const places = Array.from({ length: seriesCount }, (_, at) => at);
@@ -74,6 +77,9 @@ export function EntryScoresSection() {
       {method === 'shots' &&
         places.map(at => <EntrySeriesCard key={at} at={at} />)}
       {isTotalsMethod(method) && <EntryTotalsSection />}
+      {hasSharedInnerTens && (
+        <EntryCountField name="innerTens" label={t('form.allInnerTens')} />
+      )}
       {method === 'dry-fire' && (
         <EntryCountField
           name="dryFireMin"

@@ -1,5 +1,6 @@
 import type { FaceCode } from '@shooting/domain/disciplines/faces';
 import {
+  keepsPosition,
   listEntered,
   type EnteredShot
 } from '@shooting/domain/entry/session-draft';
@@ -17,7 +18,7 @@ import { withSkia } from '@/components/styled/with-skia';
 import { Text } from '@/components/ui/text';
 import {
   HitMarks,
-  radiusToRing,
+  getRingsRadius,
   shotText,
   TARGET_COLORS,
   TargetCanvas,
@@ -32,7 +33,7 @@ import { haptic } from '@/platform/haptics';
 const SHARE_OF_HEIGHT = 0.34;
 /** The gutters, and the column beside the target. */
 const SIDE_ROOM = 96;
-const CLOSE_RING = 7;
+const CLOSE_RINGS = 4;
 
 /** Touch shows the shot, dragging moves it, and lifting enters it. Lifting outside the target cancels. */
 function TargetPad({ face, at }: { face: FaceCode; at: number }) {
@@ -46,14 +47,14 @@ function TargetPad({ face, at }: { face: FaceCode; at: number }) {
   const size = Math.floor(
     Math.min(width - SIDE_ROOM, height * SHARE_OF_HEIGHT, 400)
   );
-  const radiusMm = radiusToRing(face, isWhole ? 0 : CLOSE_RING);
+  const radiusMm = getRingsRadius(face, isWhole ? undefined : CLOSE_RINGS);
   const viewport = { size, radiusMm };
   const { gaugeMm } = discipline;
   const placed = (from: number, to: number) =>
     series
       .slice(from, to)
       .flatMap(listEntered)
-      .filter(shot => shot.placedOn === face)
+      .filter(shot => keepsPosition(shot, face))
       .filter(hasPosition);
   const aim = held && hasPosition(held) ? toPixels(viewport, held) : null;
 

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { totalText } from '@/features/analysis';
+import { innerTenSign, totalText } from '@/features/analysis';
 import {
   useEntry,
   useEntryActions,
@@ -82,9 +82,7 @@ function TotalRow({ row, at, inputRef, onComplete }: RowProps) {
           label={
             name === 'shots'
               ? t('form.shots')
-              : rules.discipline.maxRing === 5
-                ? 'V'
-                : 'X'
+              : innerTenSign(rules.discipline.maxRing)
           }
           aria-label={t(`form.${name}Of`, { number: at + 1 })}
           inputMode="numeric"

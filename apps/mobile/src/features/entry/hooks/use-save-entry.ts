@@ -14,7 +14,7 @@ export function useSaveEntry(original: Session | undefined) {
   const store = useUserStore();
   const { timeZone } = useUserSettings();
 
-  return async ({ draft, opened }: KeptEntry): Promise<boolean> => {
+  return async ({ draft, opened }: KeptEntry): Promise<void> => {
     const clock = { nowMs: Date.now(), timeZone };
 
     if (opened && original) {
@@ -35,12 +35,10 @@ export function useSaveEntry(original: Session | undefined) {
         ])
       );
 
-      return true;
+      return;
     }
 
     await store.save('sessions', draft.id, createDraftSession(draft, clock));
     keepHabit(store, draft.scores).catch(console.warn);
-
-    return true;
   };
 }

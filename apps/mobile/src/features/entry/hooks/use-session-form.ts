@@ -5,13 +5,12 @@ import {
 } from '@shooting/domain/entry/draft-problems';
 import { createScores } from '@shooting/domain/entry/entry-course';
 import { openSession } from '@shooting/domain/entry/open-session';
-import { listSaveQuestions } from '@shooting/domain/entry/save-questions';
 import type { Entity } from '@shooting/domain/schemas/kinds';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm, confirmDiscard } from '@/components/ui/confirm.store';
+import { confirmDiscard } from '@/components/ui/confirm.store';
 import { hideSnack } from '@/components/ui/snackbar.store';
-import { wordQuestion } from '@/features/entry/entry-words.utils';
+import { confirmSave } from '@/features/entry/confirm-save';
 import { useSaveEntry } from '@/features/entry/hooks/use-save-entry';
 import { useSuggestedGear } from '@/features/gear';
 import { useDraftKeeping } from '@/features/entry/hooks/use-draft-keeping';
@@ -115,30 +114,19 @@ export function useSessionForm(
 
   async function save() {
     const state = store.getState();
-    const { scores, id } = state.draft;
+    const { id } = state.draft;
     const [problem] = listDraftProblems(state.draft, state.opened);
 
     if (problem) {
       return pointAt(entry, problem);
     }
 
-    for (const question of listSaveQuestions(scores, state.opened?.scores)) {
-      if (!(await askToConfirm(wordQuestion(question, scores)))) {
-        return question.code === 'gap'
-          ? store.setState({
-              part: 'scores',
-              cursor: question.cell,
-              followedSeries: question.cell.series
-            })
-          : undefined;
-      }
+    if (!(await confirmSave(entry))) {
+      return;
     }
 
     await run(async () => {
-      if (!(await saveEntry(state))) {
-        return;
-      }
-
+      await saveEntry(state);
       finish();
 
       if (original) {

@@ -11,6 +11,7 @@ import {
 import { localDayAt } from '@shooting/domain/dates/time-zone';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { confirmSave } from '@/features/entry/confirm-save';
 import { useSaveEntry } from '@/features/entry/hooks/use-save-entry';
 import { readHabit } from '@/features/entry/session-entry.repository';
 import {
@@ -79,6 +80,7 @@ export function useTimerSheet(
     entry,
     hasScores: useStore(store, state => hasContent(state.draft)),
     discard,
+    confirmSave: () => confirmSave(entry),
     /** Gives the session's id. */
     async save() {
       await saveEntry(store.getState());

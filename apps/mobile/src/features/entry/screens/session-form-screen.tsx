@@ -1,3 +1,4 @@
+import { getSessionDiscipline } from '@shooting/domain/disciplines/catalogue';
 import type { Entity } from '@shooting/domain/schemas/kinds';
 import { getSource } from '@shooting/domain/sessions/session-source';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,12 @@ function SessionForm({
   const { store } = entry;
   const isLocked =
     original !== undefined && getSource(original) === 'scoreboard';
-  const part = useStore(store, state => (isLocked ? 'details' : state.part));
+  // A later release's discipline: its stages and faces would not survive an edit of the scores.
+  const needsUpdate =
+    original !== undefined && !isLocked && !getSessionDiscipline(original);
+  const part = useStore(store, state =>
+    isLocked || needsUpdate ? 'details' : state.part
+  );
   const method = useStore(store, state => state.draft.scores.method);
   const draftId = useStore(store, state => state.draft.id);
   const restoredDay = useStore(store, state =>
@@ -52,7 +58,7 @@ function SessionForm({
     <EntryContext value={entry}>
       <View className="flex-1 bg-page">
         <View className="w-full max-w-page gap-2 self-center px-4 py-2">
-          {!isLocked && (
+          {!isLocked && !needsUpdate && (
             <Segments
               label={t('form.parts')}
               options={PARTS.map(value => ({
@@ -92,6 +98,7 @@ function SessionForm({
           ) : (
             <EntryDetailsSection
               isLocked={isLocked}
+              needsUpdate={needsUpdate}
               hasFileDate={original?.capture.via === 'file'}
             />
           )}

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { ShotCountField } from '@/features/scan/components/shot-count-field';
 import type { ScanSession } from '@/features/scan/hooks/use-scan-session';
 import { useDisciplineNames } from '@/lib/discipline-names';
-import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+import { useDisciplineChoicesWith } from '@/lib/use-discipline-choices';
 
 interface Props {
   session: ScanSession;
@@ -18,7 +18,7 @@ interface Props {
 export function FaceFields({ session, locked }: Props) {
   const { t } = useTranslation('scan');
   const names = useDisciplineNames();
-  const disciplines = useDisciplineChoices();
+  const disciplines = useDisciplineChoicesWith(session.discipline);
   const { discipline, face, cards, place } = session;
 
   return (

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { totalText } from '@/features/analysis';
 import { SessionGearFields } from '@/features/gear';
 import { CountNotice } from '@/features/scan/components/count-notice';
@@ -35,6 +36,8 @@ export function ReviewSection({ session, card, face }: CardProps) {
     names.discipline(discipline.code),
     draft && format.shortDay(draft.day)
   ];
+
+  useAnnouncement([formatScore(shots), ...facts]);
 
   const footer = (
     <>

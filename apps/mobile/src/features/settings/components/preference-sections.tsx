@@ -3,7 +3,8 @@ import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SelectRow } from '@/components/ui/select-field';
 import { useSetting } from '@/features/settings/hooks/use-setting';
-import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+import { useDisciplineChoicesWith } from '@/lib/use-discipline-choices';
+import { useCatalogue } from '@/store/catalogue';
 
 const CURRENCIES = [
   'EUR',
@@ -28,8 +29,10 @@ const CURRENCIES = [
 
 export function ShootingSection() {
   const { t } = useTranslation('settings');
-  const disciplines = useDisciplineChoices();
   const mainDiscipline = useSetting('mainDiscipline');
+  const disciplines = useDisciplineChoicesWith(
+    useCatalogue().find(mainDiscipline.value)
+  );
   const hand = useSetting('hand');
 
   return (

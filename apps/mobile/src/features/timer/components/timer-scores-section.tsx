@@ -1,6 +1,7 @@
 import { countSeriesInUse } from '@shooting/domain/entry/session-draft';
 import {
   countSeriesBegun,
+  findSeriesToEnter,
   shownSeconds,
   type TimerReading
 } from '@shooting/domain/timer/run';
@@ -31,12 +32,9 @@ export function TimerScoresSection({ reading, controls, onShowDial }: Props) {
   const [entered] = useState(() =>
     countSeriesInUse(sheet.entry.store.getState().draft.scores)
   );
-  const from =
-    (isFinished
-      ? Math.max(1, entered)
-      : step.call === 'fire' || step.call === 'unload'
-        ? (step.firstSeriesNo ?? fired)
-        : fired) - 1;
+  const from = isFinished
+    ? Math.max(0, entered - 1)
+    : findSeriesToEnter(reading);
 
   return (
     <TimerSheetView {...{ sheet, from, fired }}>

@@ -20,12 +20,12 @@ import {
 } from '@/features/timer/components/background-signals';
 import { usePresetText } from '@/features/timer/hooks/use-preset-text';
 import { useTimerSetup } from '@/features/timer/hooks/use-timer-setup';
-import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+import { useDisciplineChoicesWith } from '@/lib/use-discipline-choices';
 
 export function TimerSetupSection() {
   const { t } = useTranslation('timer');
   const { setup, choose, chooseDiscipline, start } = useTimerSetup();
-  const disciplines = useDisciplineChoices();
+  const disciplines = useDisciplineChoicesWith(setup.discipline);
   const describe = usePresetText();
   const { discipline } = setup;
   const fireChoicesSec = listFireChoices(setup);

@@ -36,6 +36,10 @@ export function useTimerControls(run: TimerRun) {
     sheet,
     close: () =>
       attemptOnce(async () => {
+        if (!(await sheet.confirmSave())) {
+          return;
+        }
+
         const id = sheet.hasScores && (await sheet.save());
 
         await saveRun(undefined);
@@ -52,12 +56,10 @@ export function useTimerControls(run: TimerRun) {
         }
       }),
     // With scores entered, the run ends where they can be saved.
-    stop: sheet.hasScores
-      ? control(finishRun)
-      : () =>
-          attempt(async () => {
-            await saveRun(undefined);
-            offerUndo(t('stopped'), () => saveRun(run));
-          })
+    stop: () =>
+      attempt(async () => {
+        await saveRun(sheet.hasScores ? finishRun(run, Date.now()) : undefined);
+        offerUndo(t('stopped'), () => saveRun(run));
+      })
   };
 }
