@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
 
 const MAX_SIGN_IN_BYTES = 800_000;
+/** Exceeded when two lazy modules import the same large library; see docs/install.md. */
+const MAX_SHARED_CHUNK_BYTES = 850_000;
 
 test('Sign-in takes under 800 KB, Home waits for no other screen, and each failed download can be retried', async ({
   page,
@@ -40,6 +42,15 @@ test('Sign-in takes under 800 KB, Home waits for no other screen, and each faile
   blocked = /(?<!home)-screen-|\.wasm/;
   await retry.click();
   await expect(page.getByTestId('level')).toBeVisible();
+
+  const sharedChunk = await page.request.head(
+    (await page.locator('meta[name="shared-chunk"]').getAttribute('content')) ??
+      ''
+  );
+
+  expect(Number(sharedChunk.headers()['content-length'])).toBeLessThan(
+    MAX_SHARED_CHUNK_BYTES
+  );
   await page.getByRole('button', { name: 'New session' }).first().click();
   await expect(retry).toBeVisible();
 
