@@ -141,6 +141,18 @@ test('reads each spelling of a shot and a total', () => {
   );
 });
 
+test('a lane with more shots than a session holds gives its latest, and says so', () => {
+  const shots = Array.from({ length: 20_000 }, (_, t) => ({ v: '1.0', t }));
+
+  assert.deepEqual(
+    readLane({ total: '20000', shots }).map(card => [
+      card.shotCount,
+      card.status.publishedTotal
+    ]),
+    [[1000, 20_000]]
+  );
+});
+
 test('times in seconds and in milliseconds give the same rhythm', () => {
   for (const unit of [1, 1000]) {
     const shots = toShots('9.0', '9.0', '9.0').map(shot => ({

@@ -13,6 +13,8 @@ import { saveLooks, stopFollowing } from './save-follower';
 
 const REPORT_EVERY_MS = 10_000;
 const FOLLOWERS_AT_ONCE = 4;
+const RETRY_SAVE_MS = 5000;
+const MAX_UNSAVED_LOOKS = 500;
 
 interface Watched {
   link: Link;
@@ -21,6 +23,7 @@ interface Watched {
   /** Kept until they are saved, so that a failing database loses none. */
   looks: Look[];
   hasSeenRange: boolean;
+  failedAt?: number;
 }
 
 /** Hands what one range shows to each of its followers. */
@@ -148,7 +151,8 @@ export class RangeWatch {
     }
 
     const due = [...this.followers.values()].filter(
-      each => each.looks.length > 0
+      ({ looks: unsaved, failedAt = -Infinity }) =>
+        unsaved.length > 0 && performance.now() - failedAt >= RETRY_SAVE_MS
     );
 
     for (const some of chunk(due, FOLLOWERS_AT_ONCE)) {
@@ -176,6 +180,8 @@ export class RangeWatch {
         this.followers.delete(link.signInId);
         await stopFollowing(this.context, link, 'account_full');
       } else {
+        follower.failedAt = performance.now();
+        follower.looks = looks.slice(-MAX_UNSAVED_LOOKS);
         log.error({ err: error }, 'saving a followed card failed');
       }
     }

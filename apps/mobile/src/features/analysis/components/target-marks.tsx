@@ -64,7 +64,7 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
   const holes = circles(inside, r);
 
   return (
-    <Group opacity={look === 'dimmed' ? 0.4 : 1}>
+    <Group opacity={look === 'dimmed' ? 0.6 : 1}>
       {inside.length > 0 && (
         <Path
           path={holes}

@@ -109,7 +109,7 @@ export function TargetView({
             variant="secondary"
             label={t('shot.start')}
             onPress={() =>
-              selection.chooseShot(step ? null : (hits[0]?.place ?? null))
+              selection.chooseShot(step ? null : selection.startPlace)
             }
           />
         )}

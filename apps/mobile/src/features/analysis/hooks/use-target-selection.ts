@@ -67,6 +67,8 @@ export function useTargetSelection(
     seriesNumbers: listSeriesNumbers(series.map(([shot]) => shot ?? {})),
     steps,
     step,
+    /** Where stepping begins. */
+    startPlace: (isLive ? steps.at(-1)?.shot : shown[0]?.[0])?.place ?? null,
     hasPositions: placed !== undefined,
     faceHits: series
       .flat()

@@ -1,6 +1,7 @@
 import { findLiveSession, isLive } from '@shooting/domain/scoreboard/live';
 import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
+import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
@@ -20,13 +21,25 @@ const AWAIT_CARD_MS = 4000;
 /** An account's provider has to be asked; a range's pushes its shots to the server. */
 const ASK_ACCOUNT_MS = 10_000;
 
+/** Without its link, no more of a session can come. */
+function findActiveLink(
+  links: ScoreboardLink[] | undefined,
+  session: SessionSummary
+) {
+  return links?.find(
+    link => isActive(link) && link.provider === getFirstCard(session)?.source
+  );
+}
+
 export function useLiveSession(): SessionSummary | undefined {
   const { summaries } = useUserStore();
   const now = useNow(CLOCK_TICK_MS);
-
-  return useSyncExternalStore(summaries.subscribe, () =>
+  const { links } = useScoreboardLinks();
+  const live = useSyncExternalStore(summaries.subscribe, () =>
     findLiveSession(summaries.all(), now)
   );
+
+  return live && findActiveLink(links, live) ? live : undefined;
 }
 
 /** While shots may come and the app is in front, brings each one down as the server gets it. */
@@ -59,18 +72,13 @@ export function useWatchedSession(summary: SessionSummary): boolean {
   const { links } = useScoreboardLinks();
   const isGrowing = isLive(summary, useNow(CLOCK_TICK_MS));
   const isFocused = useIsFocused();
-  const provider = getFirstCard(summary)?.source ?? '';
-  const link = links?.find(each => each.provider === provider);
+  const link = findActiveLink(links, summary);
 
   useQuery({
     queryKey: ['watch-session', summary.id],
-    queryFn: () => askScoreboard(api, { provider }),
+    queryFn: () => askScoreboard(api, { provider: link?.provider ?? '' }),
     enabled:
-      isGrowing &&
-      isFocused &&
-      link?.kind === 'account' &&
-      isActive(link) &&
-      !link.problem,
+      isGrowing && isFocused && link?.kind === 'account' && !link.problem,
     retry: false,
     gcTime: 0,
     // A failing provider is left to the server's backoff.
@@ -78,5 +86,5 @@ export function useWatchedSession(summary: SessionSummary): boolean {
     notifyOnChangeProps: []
   });
 
-  return isGrowing;
+  return isGrowing && link !== undefined;
 }

@@ -25,7 +25,11 @@ export function MarkMatchesScreen() {
       <RecordList
         items={sessions}
         header={
-          sessions.length > 0 && <Text tone="muted">{t('matches.hint')}</Text>
+          sessions.length > 0 && (
+            <Text tone="muted" className="pb-3">
+              {t('matches.hint')}
+            </Text>
+          )
         }
         empty={{
           icon: Trophy,

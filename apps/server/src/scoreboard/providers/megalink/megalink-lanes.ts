@@ -1,10 +1,12 @@
 import type { FaceCode } from '@shooting/domain/disciplines/faces';
+import { LIMITS } from '@shooting/domain/limits';
 import { z } from 'zod';
 import { ProviderError } from '../../provider';
-import type {
-  LaneCard,
-  LaneShot,
-  PublishedTotal
+import {
+  listShots,
+  type LaneCard,
+  type LaneShot,
+  type PublishedTotal
 } from '../../ranges/lane-card';
 import { looseNumber, looseText, toPosition } from '../loose-fields';
 
@@ -15,6 +17,7 @@ const TOTAL =
 /** A turned target, a frame hit, a double, out of sequence, invalid, and no shot. */
 const MARKS = /[\ue005-\ue00a]/g;
 const MAX_LANES = 500;
+const MAX_SERIES = 200;
 
 const FACES: [RegExp, FaceCode][] = [
   [/^ISSF10R/, '10m-air-rifle'],
@@ -111,10 +114,16 @@ function readTotal(total: string, isDecimal: boolean): PublishedTotal | null {
 }
 
 function readLane(lane: z.infer<typeof laneSchema> & { no: number }): LaneCard {
-  const series = lane.series.map(each => ({
+  const shown = lane.series.slice(-MAX_SERIES);
+  // An overfull display is read as a window on its latest shots.
+  const room =
+    listShots(shown).length > LIMITS.shotsPerSession
+      ? Math.floor(LIMITS.shotsPerSession / shown.length)
+      : Infinity;
+  const series = shown.map(each => ({
     ...each,
     isScored: !/^(sight|shootoff)/i.test(each.type),
-    shots: each.shots.flatMap(readShot)
+    shots: each.shots.slice(-room).flatMap(readShot)
   }));
 
   return {
