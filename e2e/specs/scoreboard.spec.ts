@@ -86,7 +86,9 @@ test('a training arrives on opening the app, and an offline edit survives its gr
   await shooter.call('POST', '/scoreboard/link', { email, password });
   await shooter.open(page);
   await press(page, 'Choose discipline');
-  await page.getByRole('radio', { name: '10m Air Pistol' }).click();
+  await page
+    .getByRole('radio', { name: '10m Air Pistol', exact: true })
+    .click();
   await page.getByRole('tab', { name: 'Sessions' }).click();
   await page.getByTestId('session-row').last().click();
 

@@ -84,7 +84,7 @@ test('an expired link asks again, and can be unlinked', async () => {
   );
 
   await press('Unlink');
-  await screen.findByText('Unlink the scoreboard?');
+  await screen.findByText('Unlink SIUS?');
   fireEvent.press(screen.getAllByText('Unlink').at(-1)!);
   await screen.findByText('Link your SIUS account');
   expect(server.calls).toContain('DELETE /scoreboard/link');

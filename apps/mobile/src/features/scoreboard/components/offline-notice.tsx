@@ -13,7 +13,7 @@ export function OfflineNotice() {
       icon={WifiOff}
       title={t('offline.title')}
       message={t('offline.message')}
-      actions={[{ label: t('action.retry'), onPress: refresh }]}
+      actions={[{ label: t('action.retry'), onPress: () => void refresh() }]}
     />
   ) : null;
 }

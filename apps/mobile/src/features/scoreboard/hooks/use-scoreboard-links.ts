@@ -80,9 +80,10 @@ export function useScoreboardLinks() {
 
   return {
     links,
-    isOffline: query.isError,
+    // Unlike `isError`, this holds while the next attempt runs.
+    isOffline: query.errorUpdatedAt > query.dataUpdatedAt,
     ask,
-    refresh: () => void query.refetch(),
+    refresh: async () => (await query.refetch()).data,
     async replace(link: ScoreboardLink) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData<ScoreboardLink[]>(queryKey, known =>

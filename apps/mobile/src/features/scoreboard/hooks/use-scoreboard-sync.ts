@@ -8,13 +8,14 @@ import {
 import { useSync } from '@/store/use-sync';
 
 export function useScoreboardSync() {
-  const { links, ask } = useScoreboardLinks();
+  const { links, ask, refresh } = useScoreboardLinks();
   const { syncRecords } = useSync();
 
   /** Each provider is asked by itself, so that a slow one holds back no other's sessions. */
-  const askEach = (only?: string, full = false) =>
+  const askEach = async (only?: string, full = false) =>
     Promise.all(
-      (links ?? [])
+      // A link may have been made on another device since.
+      ((only ? links : await refresh()) ?? [])
         .filter(link => (only ? link.provider === only : isActive(link)))
         .map(async ({ provider, providerName }) => {
           const outcome = await ask({ provider, full });

@@ -28,14 +28,6 @@ export function MakerScreen({ maker: id }: { maker: string }) {
   const link = links?.find(({ provider }) => provider === id);
   const isOn = Boolean(link?.providerName);
 
-  if (!links && !isOffline) {
-    return (
-      <Screen>
-        <LoadingView />
-      </Screen>
-    );
-  }
-
   return (
     <Screen>
       {maker !== 'paper' && <OfflineNotice />}
@@ -46,6 +38,7 @@ export function MakerScreen({ maker: id }: { maker: string }) {
           {name}
         </Text>
       )}
+      {!links && !isOffline && <LoadingView />}
       {isOn && maker === 'disag' && <Notice message={t('maker.disag.link')} />}
       {maker !== 'paper' && (
         <Section title={t(isOn ? 'file.orHeading' : 'file.heading')}>
