@@ -32,12 +32,13 @@ const upgradeServices: AccountUpgrade = ({ summaries, list }) => {
     });
 };
 
-/** Gives each permit an id. One that ended before the account was last used asks for no renewal. */
+/** Gives each permit an id. One that ended before both the last session and the last purchase asks for no renewal. */
 const upgradePermits: AccountUpgrade = ({ summaries, list }) => {
-  const lastUsed =
-    summaries[0]?.day ??
-    list<Purchase>('purchases').sort(oldestFirst).at(-1)?.date ??
-    '';
+  // The earlier of the two, so that one mistyped year silences no permit in force.
+  const [lastUsed = ''] = [
+    summaries[0]?.day,
+    list<Purchase>('purchases').sort(oldestFirst).at(-1)?.date ?? ''
+  ].sort();
 
   return list<Licence>('licences')
     .filter(licence => listPermits(licence).length > 0)

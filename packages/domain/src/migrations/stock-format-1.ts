@@ -114,7 +114,10 @@ function upgradeProfile(
     date => date && reconcile(date)
   );
 
-  return pairs.map(({ lot }) => lot).filter(lot => lot.corrections.length > 0);
+  // An unchanged lot is rewritten too: a device that knew other records may have adjusted it, and must pull the server's.
+  return pairs.map(({ old, lot }) =>
+    lot.corrections.length > 0 ? lot : old.lot
+  );
 }
 
 /** Gives each stock count its moment, and keeps every lot's stock as release 0.2 showed it. */

@@ -72,17 +72,32 @@ export class AccountUpgrader {
   }
 
   finish(): UpgradedRecord[] {
+    return toJson([...this.dismissals.values(), ...this.run(this.others)]);
+  }
+
+  /** Another version of a record, such as a conflict copy, as if the account held it. Undefined when it needs no change. */
+  upgradeCopy(copy: OldRecord): Fields | undefined {
+    const isIt = ({ kind, id }: OldRecord) =>
+      kind === copy.kind && id === copy.id;
+
+    if (!copy.data || copy.kind === 'sessions') {
+      return undefined;
+    }
+
+    return toJson(
+      this.run([...this.others.filter(each => !isIt(each)), copy]).filter(isIt)
+    )[0]?.data;
+  }
+
+  private run(others: readonly OldRecord[]): UpgradedRecord[] {
     const account: OldAccount = {
       summaries: this.summaries.sort(newestFirst),
       list: <Old>(kind: string) =>
-        this.others
+        others
           .filter(record => record.kind === kind)
           .map(({ id, data }) => ({ ...(data as Old), id }))
     };
 
-    return toJson([
-      ...this.dismissals.values(),
-      ...ACCOUNT_UPGRADES.flatMap(upgrade => upgrade(account))
-    ]);
+    return ACCOUNT_UPGRADES.flatMap(upgrade => upgrade(account));
   }
 }

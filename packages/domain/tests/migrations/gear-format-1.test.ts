@@ -170,3 +170,35 @@ test("a count goes between its day's sessions, and an adjustment keeps what 0.2 
     ['start', -40]
   ]);
 });
+
+test('a session with a mistyped year does not end the reminders of a permit in force', () => {
+  const { gear } = upgrade({
+    licences: [
+      licence({
+        extraLimits: [
+          { basis: 'permit', quantity: 1, from: '2026-01-01', to: '2026-12-31' }
+        ]
+      })
+    ],
+    purchases: [purchase('2026-06-01', 1000)],
+    sessions: ['2062-06-01'].map(day => ({
+      ...ACCOUNTS[0]?.records.sessions?.[0],
+      id: day,
+      date: `${day}T10:00:00Z`,
+      day
+    }))
+  });
+
+  assert.equal(
+    listDeadlines(gear.licences ?? [], [], undefined)[0]?.kind,
+    'permit'
+  );
+});
+
+test("every lot is rewritten, so that a device's own adjustment gives way to the server's copy", () => {
+  const { id, ...data } = purchase('2026-06-01', 1000);
+  const upgrader = new AccountUpgrader();
+
+  upgrader.add({ kind: 'purchases', id, data });
+  assert.deepEqual(upgrader.finish(), [{ kind: 'purchases', id, data }]);
+});

@@ -35,6 +35,27 @@ function* listRecords(device: KeyValueStore) {
   }
 }
 
+function planConflictUpgrades(
+  device: KeyValueStore,
+  upgrader: AccountUpgrader
+) {
+  return device.keys().flatMap((key): Entry[] => {
+    const conflict =
+      key.startsWith(PREFIX.conflict) && read<Conflict>(device, key);
+    const data =
+      conflict && upgrader.upgradeCopy({ ...conflict, ...conflict.mine });
+
+    return data
+      ? [
+          [
+            key,
+            JSON.stringify({ ...conflict, mine: { ...conflict.mine, data } })
+          ]
+        ]
+      : [];
+  });
+}
+
 /** The server rewrites its own copies, so only an added record is queued. */
 function planAccountUpgrade(device: KeyValueStore): Entry[] {
   const upgrader = new AccountUpgrader();
@@ -43,7 +64,7 @@ function planAccountUpgrade(device: KeyValueStore): Entry[] {
     upgrader.add({ kind, id, ...record });
   }
 
-  return upgrader.finish().flatMap(({ data, ...address }): Entry[] => {
+  const plan = upgrader.finish().flatMap(({ data, ...address }): Entry[] => {
     const key = recordKey(address);
     const old = read<LocalRecord>(device, PREFIX.record + key);
     const record: LocalRecord = { ...(old ?? { rev: 0, dirty: true }), data };
@@ -61,6 +82,8 @@ function planAccountUpgrade(device: KeyValueStore): Entry[] {
       [PREFIX.record + key, JSON.stringify(record)]
     ];
   });
+
+  return [...plan, ...planConflictUpgrades(device, upgrader)];
 }
 
 function pickChanges(
