@@ -11,6 +11,9 @@ export interface CalendarEvent {
 
 const MINUTE_MS = 60_000;
 
+// A line holds 75 bytes, and the library does not count the space that starts a folded one.
+ICAL.foldLength = 74;
+
 function createComponent(
   name: string,
   properties: Record<string, string | number | object>

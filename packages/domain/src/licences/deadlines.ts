@@ -101,7 +101,8 @@ export function listDeadlines(
 /** A document's name for a lock screen, without a number that was typed into it. */
 export function getDiscreetName({ name, number }: Paper): string {
   return (number ? name.split(number).join('…') : name).replace(
-    /\S*\d{5}\S*/g,
-    '…'
+    // Five digits or more, however they are grouped.
+    /(?:\d \d|\S)+/g,
+    word => (word.replace(/\D/g, '').length >= 5 ? '…' : word)
   );
 }

@@ -69,10 +69,14 @@ test("a number typed into a document's name stays off the lock screen", () => {
     }),
     'Card 2027 … …'
   );
+
+  for (const typed of ['12.345.678-Z', '1234-5678', '12 345 678']) {
+    assert.equal(getDiscreetName({ id: 'a', name: `DNI ${typed}` }), 'DNI …');
+  }
 });
 
 test('a calendar file has an alarm at 10:00 on each lead day, and text stays text', () => {
-  const title = `Card; A, B\r\nEND:VEVENT ${'ñ'.repeat(90)}`;
+  const title = `Card; A, B\r\nEND:VEVENT ${'ñ'.repeat(90)}${'x'.repeat(200)}`;
   const lines = writeCalendarFile(
     [{ id: 'a', date: '2027-03-31', title }],
     [30, 0],
