@@ -59,6 +59,55 @@ export function gearContract({ target }: Subject): void {
     );
   });
 
+  it("gives today's service with no count the time of its arrival", async () => {
+    const { call } = await signUp(target);
+    const { body } = await call('POST /purchases', sampleOf('purchases'));
+    const nowMs = Date.parse(String(body.enteredAt));
+    const post = async (date: string) =>
+      (await call('POST /maintenance', sampleOf('maintenance', { date }))).body
+        .time;
+
+    assert.ok(
+      Date.parse(String(await post(localDayAt(nowMs, 'Europe/Madrid')))) >=
+        nowMs
+    );
+    assert.equal(await post('2020-01-01'), undefined);
+  });
+
+  it("gives a session with no priced lot its ammunition's price of that day", async () => {
+    const { call } = await signUp(target);
+    const club = sampleOf('ammo', { pricePerRound: 0.12 });
+    const match = sampleOf('ammo', { pricePerRound: 0.2 });
+    const lot = sampleOf('purchases', {
+      ammoProfileId: club.id,
+      totalPrice: null
+    });
+    const other = { ammoProfileId: match.id, rounds: 40 };
+    const { rev } = (await call('POST /ammo', club)).body;
+
+    await call('POST /ammo', match);
+    await call('POST /purchases', lot);
+
+    let { body } = await call(
+      'POST /sessions',
+      sampleOf('sessions', { ammoLotId: lot.id, otherLots: [other] })
+    );
+    const change = async (fields: object) =>
+      ({ body } = await call(
+        `PATCH /sessions/${body.id}?baseRev=${body.rev}`,
+        fields
+      ));
+
+    await call(`PATCH /ammo/${club.id}?baseRev=${rev}`, { pricePerRound: 1 });
+    await change({ notes: 'Windy' });
+    assertHolds(body, {
+      pricePerRound: 0.12,
+      otherLots: [{ ...other, pricePerRound: 0.2 }]
+    });
+    await change({ ammoLotId: null, ammoProfileId: match.id });
+    assert.equal(body.pricePerRound, 0.2);
+  });
+
   it('keeps the other lots of a session, each by rounds or by series', async () => {
     const { call } = await signUp(target);
     const post = (otherLots: object[]) =>

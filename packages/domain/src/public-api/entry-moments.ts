@@ -1,5 +1,10 @@
 import { omit } from 'es-toolkit/object';
-import { getFiringHistory, type GearUsage } from '../gear/gear-usage';
+import {
+  getFiringHistory,
+  listSessionsBetween,
+  type GearUsage
+} from '../gear/gear-usage';
+import { resolveTime } from '../gear/moments';
 import { getRoundCount, pinService } from '../gear/round-count';
 import type { PlainDate } from '../dates/plain-date';
 import { isSameJson } from '../json';
@@ -46,7 +51,7 @@ export function stampSight(
   return entry.sequence === undefined ? { enteredAt: now, ...entry } : entry;
 }
 
-/** True when a service's round count must place it anew. */
+/** True when a service must be placed anew. */
 export function needsPinning(
   service: Data<'maintenance'>,
   stored: Data<'maintenance'> | undefined
@@ -56,17 +61,28 @@ export function needsPinning(
         (['firearmId', 'date', 'atRoundCount'] as const).some(
           name => service[name] !== stored[name]
         )
-    : service.time === undefined && service.atRoundCount !== undefined;
+    : service.time === undefined;
 }
 
-/** A count beyond the logged rounds awaits its sessions, so it fixes no moment. */
+/** Today's with no count takes the clock's time. A count beyond the logged rounds awaits its sessions, so it fixes no moment. */
 export function stampService(
   { time: _time, carriedRounds: _carried, ...service }: Data<'maintenance'>,
   firearm: Data<'firearms'> | undefined,
-  usage: GearUsage
+  usage: GearUsage,
+  { now, today }: Clock
 ): Data<'maintenance'> {
   const { firearmId, date, atRoundCount = Infinity } = service;
   const history = getFiringHistory(usage, firearmId);
+
+  if (service.atRoundCount === undefined && date === today) {
+    const time = resolveTime(
+      { date, time: undefined },
+      listSessionsBetween(history.sessions, date, date),
+      { today, now: Date.parse(now) }
+    );
+
+    return { ...service, time };
+  }
 
   return firearm &&
     atRoundCount <= getRoundCount(firearm, history, { date, time: 'end' })
@@ -83,7 +99,10 @@ export function isSentAgain(
   made: Fields,
   stored: Fields
 ): boolean {
-  const stamps = STAMPS.filter(name => !(name in sent));
+  const isSession = 'capture' in made;
+  const stamps = STAMPS.concat(isSession ? 'pricePerRound' : []).filter(
+    name => !(name in sent)
+  );
 
   return isSameJson(omit(made, stamps), omit(stored, stamps));
 }

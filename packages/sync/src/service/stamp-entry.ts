@@ -9,6 +9,7 @@ import {
 import type { Fields } from '@shooting/domain/public-api/public-shape';
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import type { RecordReader } from './record-table';
+import { stampPrices } from './stamp-prices';
 
 interface Arrival {
   kind: Kind;
@@ -18,7 +19,7 @@ interface Arrival {
   readFirings: () => Promise<readonly Firing[]>;
 }
 
-/** Gives a gear log's entry its place within its day. Other records pass unchanged. */
+/** Gives a gear log's entry its place within its day, and a session its prices. Other records pass unchanged. */
 export async function stampEntry(
   data: Fields,
   stored: Fields | undefined,
@@ -29,6 +30,10 @@ export async function stampEntry(
     today: localDayAt(nowMs, timeZone)
   });
   const service = data as Data<'maintenance'>;
+
+  if (kind === 'sessions') {
+    return stampPrices(data, stored, reader);
+  }
 
   if (kind === 'purchases') {
     return stampPurchase(
@@ -53,7 +58,8 @@ export async function stampEntry(
     return stampService(
       service,
       (firearm?.data ?? undefined) as Data<'firearms'> | undefined,
-      buildGearUsage(await readFirings())
+      buildGearUsage(await readFirings()),
+      readClock()
     );
   }
 
