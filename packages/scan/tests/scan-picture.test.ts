@@ -6,7 +6,6 @@ import {
   toMeasuredCode
 } from '@shooting/domain/disciplines/faces';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
-import { pixelToPosition, positionToPixel } from '../src/geometry/target-map';
 import { getWorkingSize } from '../src/picture';
 import { scanInSteps, scanPicture } from '../src/scan-picture';
 import { drawAndScan, pairedGaps } from './scan-support';
@@ -35,21 +34,6 @@ function assertFinds(
 
 test('hits are in millimetres with y up, corrected for perspective', () => {
   assertFinds(tilted, QUADRANTS, 0.3);
-});
-
-test('pixels and positions convert both ways', () => {
-  assert.ok(tilted.target);
-
-  for (const position of [at(0, 0), ...QUADRANTS, at(0, -90)]) {
-    const back = pixelToPosition(
-      tilted.target.map,
-      positionToPixel(tilted.target.map, position)
-    );
-
-    assert.ok(
-      Math.hypot(back.xMm - position.xMm, back.yMm - position.yMm) < 0.01
-    );
-  }
 });
 
 test('overlapping holes are split and marked doubtful', () => {

@@ -1,6 +1,6 @@
 import type { Position } from '@shooting/domain/scoring/score-position';
 import type { Point } from '../picture';
-import { toPixel, toPlane, type Perspective } from './perspective';
+import { toPixel, type Perspective } from './perspective';
 
 export const RAY_COUNT = 64;
 
@@ -49,21 +49,4 @@ export function positionToPixel(map: TargetMap, position: Position): Point {
   const stretch = 1 + (bendAt(map, radius, Math.atan2(y, x)) / radius || 0);
 
   return toPixel(map.view, x * stretch, y * stretch);
-}
-
-export function pixelToPosition(map: TargetMap, pixel: Point): Position {
-  const { x, y } = toPlane(map.view, pixel);
-  const bent = Math.hypot(x, y);
-  const angle = Math.atan2(y, x);
-  let radius = bent;
-
-  // Bends are small and smooth, so this settles at once.
-  for (let round = 0; round < 4; round++) {
-    radius = bent - bendAt(map, radius, angle);
-  }
-
-  return {
-    xMm: radius * Math.cos(angle) * map.rimRadiusMm,
-    yMm: -radius * Math.sin(angle) * map.rimRadiusMm
-  };
 }
