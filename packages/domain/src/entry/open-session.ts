@@ -191,6 +191,7 @@ function openScores(session: Session): DraftScores {
       }
     ),
     scoring: counted.scoring,
+    setAsideShots: counted.setAside.length || undefined,
     storedWarmups: warmups.map(({ place, ...shot }) => shot),
     warmupShots: String(warmups.length + extraWarmupRounds || ''),
     roundsFired: unscoredRounds

@@ -15,7 +15,7 @@ import type { Cell } from './shot-entry';
 /** What the user must agree to before a draft is saved. */
 export type SaveQuestion =
   | { code: 'other-scores' }
-  | { code: 'positions' | 'warmup-values'; count: number }
+  | { code: 'positions' | 'set-aside' | 'warmup-values'; count: number }
   | { code: 'gap'; count: number; cell: Cell };
 
 /** A sheet that lacks no more than this share was meant to be full. */
@@ -61,6 +61,10 @@ export function listSaveQuestions(
   const warmups = storedWarmups.filter(
     ({ value }) => value >= discipline.maxRing + 1
   ).length;
+
+  if (scores.setAsideShots) {
+    questions.push({ code: 'set-aside', count: scores.setAsideShots });
+  }
 
   if (warmups > 0) {
     questions.push({ code: 'warmup-values', count: warmups });

@@ -43,6 +43,8 @@ export interface DraftScores {
   innerTens?: string;
   /** Warm-up shots that the session already held one by one. */
   storedWarmups: Shot[];
+  /** Shots that a program set aside. The form has no place for them. */
+  setAsideShots?: number;
   warmupShots: string;
   /** All rounds but the warm-up. Scores that are added later are among them. */
   roundsFired: string;

@@ -20,6 +20,7 @@ import {
   withShot
 } from '../../src/entry/shot-entry';
 import { isTotalComplete, withTotal } from '../../src/entry/typed-totals';
+import { withShotCount } from '../../src/scoreboard/shot-edits';
 import { countShots } from '../../src/sessions/counted-shots';
 import { hasPosition } from '../../src/sessions/shot';
 import {
@@ -250,4 +251,15 @@ test('no change of layout alters the rounds fired, or loses a value unasked', ()
     }),
     { seed: 60, numRuns: 300 }
   );
+});
+
+test('new scores drop shots that were set aside only after a question', () => {
+  const { scores } = openSession(
+    'a',
+    withShotCount(store(tap(AIR, rings(5, 9))), 3)
+  );
+
+  assert.deepEqual(listSaveQuestions(tap(scores, rings(1, 8)), scores), [
+    { code: 'set-aside', count: 2 }
+  ]);
 });

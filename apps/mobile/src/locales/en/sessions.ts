@@ -140,6 +140,13 @@ export const sessions = {
       message_other:
         '{{count}} shots were placed on another target. They keep their scores and lose their positions.'
     },
+    'set-aside': {
+      title: 'Save without the shots set aside?',
+      message_one:
+        '{{count}} shot is set aside. Saving these scores removes it.',
+      message_other:
+        '{{count}} shots are set aside. Saving these scores removes them.'
+    },
     'warmup-values': {
       title: 'Save without their values?',
       message_one:

@@ -142,6 +142,13 @@ export const sessions: typeof english = {
       message_other:
         '{{count}} disparos se marcaron en otro blanco. Conservan su puntuación y pierden su posición.'
     },
+    'set-aside': {
+      title: '¿Guardar sin los disparos apartados?',
+      message_one:
+        'Hay {{count}} disparo apartado. Al guardar esta puntuación se elimina.',
+      message_other:
+        'Hay {{count}} disparos apartados. Al guardar esta puntuación se eliminan.'
+    },
     'warmup-values': {
       title: '¿Guardar sin su valor?',
       message_one:
