@@ -8,8 +8,16 @@ import { expect, test } from '../support/fixtures';
 import { chooseFromMenu, tapKeys } from '../support/session-form';
 
 /** Sixty shots of nine or ten that make the total. */
-function ringsOf(total: number): number[] {
+function listRings(total: number): number[] {
   return Array.from({ length: 60 }, (_, at) => (at < total - 540 ? 10 : 9));
+}
+
+function listShots(total: number) {
+  return listRings(total).map((value, at) => ({
+    seriesNo: Math.floor(at / 10) + 1,
+    index: (at % 10) + 1,
+    value
+  }));
 }
 
 function openTab(page: Page, name: string): Promise<void> {
@@ -55,11 +63,7 @@ test('acceptance check 5: 565 beats 560 with confetti, a medal and a notificatio
     disciplineCode: '10m-air-pistol',
     date: '2026-01-10T10:00:00Z',
     source: 'manual',
-    shots: ringsOf(560).map((value, at) => ({
-      seriesNo: Math.floor(at / 10) + 1,
-      index: (at % 10) + 1,
-      value
-    }))
+    shots: listShots(560)
   });
   await shooter.open(page, 'progress');
   await expect(page.getByTestId('record-total')).toHaveText('560');
@@ -67,7 +71,7 @@ test('acceptance check 5: 565 beats 560 with confetti, a medal and a notificatio
 
   await openTab(page, 'Home');
   await page.getByRole('button', { name: 'New session' }).click();
-  await tapKeys(page, ringsOf(565));
+  await tapKeys(page, listRings(565));
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await Promise.all([
     expect(page.getByTestId('confetti')).toBeVisible(),
@@ -116,6 +120,7 @@ test('a restored history is quiet, and its chart scrubs, filters and opens a ses
   await expect(page.getByTestId('celebration')).toBeHidden();
 
   await chart.hover();
+  await expect(page.getByTestId('chart-cursor').first()).toBeAttached();
 
   const canvasDraws = await countCanvasDraws(page);
 
@@ -130,7 +135,7 @@ test('a restored history is quiet, and its chart scrubs, filters and opens a ses
 
   const first = await readout.innerText();
 
-  await chart.click({ position: { x: 4, y: 96 } });
+  await readout.click();
   await expect(page.getByTestId('session-total')).toHaveText(first);
   await page.goBack();
 
@@ -138,9 +143,17 @@ test('a restored history is quiet, and its chart scrubs, filters and opens a ses
   await expect(page.getByTestId('readout-perTen')).toHaveText(/^\d\d\.\d$/);
   await expect.poll(canvasDraws).toBeGreaterThan(0);
   await expect(
-    page.getByRole('button', { name: 'Length: All lengths' })
+    page.getByRole('button', { name: 'Length or stage: All lengths' })
   ).toBeVisible();
   await expect(page.getByRole('img', { name: /^Heat map of/ })).toBeVisible();
+
+  await page
+    .getByRole('button', { name: /Compare before and after/ })
+    .first()
+    .click();
+  await expect(
+    page.getByRole('group', { name: /^Sessions, Before \d+, After \d+/ })
+  ).toBeVisible();
 });
 
 test('nothing below a chart moves while it is scrubbed past services', async ({
@@ -156,6 +169,7 @@ test('nothing below a chart moves while it is scrubbed past services', async ({
   );
   await shooter.open(page, 'progress');
   await chart.hover();
+  await expect(page.getByTestId('chart-cursor').first()).toBeAttached();
 
   const { x = 0, y = 0, width = 0 } = (await chart.boundingBox()) ?? {};
 
@@ -179,4 +193,98 @@ test('nothing below a chart moves while it is scrubbed past services', async ({
 
   expect(placeByService.get(true)).toBeGreaterThan(y);
   expect(placeByService.get(false)).toBe(placeByService.get(true));
+});
+
+test('a competitor reads a goal, taps a best, compares matches and shares the season', async ({
+  page,
+  shooter
+}) => {
+  const year = new Date().getFullYear() - 1;
+  const press = (name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true }).click();
+  const post = (day: string, total: number, fields = {}) =>
+    shooter.call('POST', '/sessions', {
+      id: randomUUID(),
+      disciplineCode: '10m-air-pistol',
+      date: `${year}-${day}T10:00:00Z`,
+      source: 'manual',
+      shots: listShots(total),
+      ...fields
+    });
+  const match = {
+    isMatch: true,
+    matchName: 'Spring Cup',
+    venue: 'Logroño',
+    rank: 3,
+    fieldSize: 24
+  };
+
+  await post('01-01', 550, match);
+  await post('07-01', 581);
+  await post('07-02', 540);
+  await post('12-31', 556, { isMatch: true });
+  await shooter.call('POST', '/goals', {
+    id: randomUUID(),
+    disciplineCode: '10m-air-pistol',
+    total: 555,
+    isMatchOnly: true
+  });
+  await shooter.open(page);
+  await expect(page.getByTestId('goal')).toContainText(
+    'Match average 553.0 · best 556 · reached in 1 of 2'
+  );
+
+  await openTab(page, 'Sessions');
+  await page.getByRole('searchbox').fill('logrono');
+  await page
+    .getByTestId('session-list')
+    .getByText('Spring Cup · Logroño · Rank 3 of 24')
+    .click();
+  await expect(page.getByTestId('session-total')).toHaveText('550');
+  await page.goBack();
+  await expect(page.getByText('1 session', { exact: true })).toBeVisible();
+
+  await openTab(page, 'Progress');
+  await expect(page.getByTestId('record-match')).toHaveText('556');
+  await press('Period: All time');
+  await page.getByRole('radio', { name: `Season ${year}` }).click();
+
+  const chart = page.getByTestId('chart-total');
+
+  await chart.hover();
+  await expect(page.getByTestId('chart-cursor').first()).toBeAttached();
+  // Right of both July sessions, so the 540 is the nearer in time.
+  await chart.click({ position: { x: 190, y: 30 } });
+  await expect(page.getByTestId('session-total')).toHaveText('581');
+  await page.goBack();
+  await expect(
+    page.getByRole('button', { name: `Period: Season ${year}` })
+  ).toBeVisible();
+
+  await press('Matches');
+  await expect(
+    page.getByRole('group', {
+      name: 'Series 1, Training 95.0, Matches 100.0, Gap +5.0'
+    })
+  ).toBeVisible();
+  await page.goBack();
+
+  await press('Seasons');
+
+  const [report] = await Promise.all([
+    page.waitForEvent('download'),
+    press('Share as PDF')
+  ]);
+
+  expect(report.suggestedFilename()).toBe(`season-${year}.pdf`);
+  await page.goBack();
+
+  await press('Goals');
+  await page.getByTestId('goal').click();
+  await page.getByLabel('Total to reach').fill('601');
+  await press('Save');
+  await expect(page.getByText('Enter 600 or less.')).toBeVisible();
+  await page.getByLabel('Total to reach').fill('565');
+  await press('Save');
+  await expect(page.getByTestId('goal')).toContainText('reached in 0 of 2');
 });

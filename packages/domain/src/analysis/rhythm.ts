@@ -1,4 +1,4 @@
-import { mean, sumBy } from 'es-toolkit/math';
+import { mean, sampleStandardDeviation } from 'simple-statistics';
 
 export interface Rhythm {
   meanSec: number;
@@ -28,11 +28,8 @@ export function rhythmOf(
     return null;
   }
 
-  const meanSec = mean(intervals);
-  const squares = sumBy(intervals, seconds => (seconds - meanSec) ** 2);
-
   return {
-    meanSec,
-    deviationSec: Math.sqrt(squares / Math.max(1, intervals.length - 1))
+    meanSec: mean(intervals),
+    deviationSec: intervals.length > 1 ? sampleStandardDeviation(intervals) : 0
   };
 }

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
+import type { Period } from '../dates/period';
 import type { PlainDate } from '../dates/plain-date';
 import type { GearIndex } from '../gear/gear-index';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../gear/gear-usage';
 import { getAmmoCents } from '../gear/lots';
 import { leadingCount } from '../sorted';
-import type { Period } from './periods';
 import { spreadUpkeep } from './upkeep';
 
 export interface CostTotal {

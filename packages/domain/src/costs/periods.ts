@@ -1,13 +1,8 @@
 import { addDays, startOfMonth, startOfWeek } from '../dates/calendar';
+import type { Period } from '../dates/period';
 import type { PlainDate } from '../dates/plain-date';
 
 export type PeriodUnit = 'week' | 'month';
-
-/** Both days are included. */
-export interface Period {
-  from: PlainDate;
-  to: PlainDate;
-}
 
 export interface PeriodCalendar {
   today: PlainDate;

@@ -22,7 +22,7 @@ export function listLotGroups<Session extends Firing & Grouped>(
     (session.lotShares ?? [session]).forEach((share, use) => {
       const { ammoLotId, positionedShots, meanRadiusMm } = share;
 
-      if (ammoLotId && positionedShots > 0) {
+      if (ammoLotId) {
         const draws = index.drawsBySession
           .get(session.id)
           ?.filter(draw => draw.use === use);

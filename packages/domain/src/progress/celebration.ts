@@ -1,20 +1,37 @@
+import { uniqBy } from 'es-toolkit/array';
 import { mayGrow } from '../scoreboard/live';
 import { QUIET_MS } from '../scoreboard/review';
 import { getFirstCard } from '../sessions/session-source';
 import type { SessionSummary } from '../sessions/session-summary';
-import { beats, marksOf, weightiestFirst, type Mark } from './marks';
+import { findResults } from './filters';
+import { findGoalFilter, findReach, type Goal } from './goals';
+import { beats, listMarks, weightiestFirst, type Mark } from './marks';
 import {
+  findResult,
   getResults,
-  progressAfter,
+  applyChanges,
   type Progress,
   type SessionChange
 } from './progress';
-import { standingMark } from './records';
-import { resultOf } from './results';
+import { findBestMark } from './records';
+import type { Result } from './results';
 
 export interface BeatenRecord {
   mark: Mark;
   previous: Mark;
+}
+
+export interface ReachedGoal {
+  /** A goal whose total is changed can be reached anew. */
+  key: string;
+  goal: Goal;
+  result: Result;
+}
+
+export interface Celebration {
+  /** The weightiest is first. */
+  records: readonly BeatenRecord[];
+  goals: readonly ReachedGoal[];
 }
 
 /** A new or changed session whose records are yet to be checked. */
@@ -22,7 +39,7 @@ interface Contender {
   id: string;
   /** When it counts as finished, in milliseconds since 1970. */
   dueAt: number;
-  /** The records that it held already, which it cannot win again. */
+  /** The records and goals that it held already, which it cannot win again. */
   held: string[];
 }
 
@@ -31,6 +48,7 @@ export interface CelebrationMemory {
   waiting: Contender[];
   /** Record holders that were deleted. Bringing one back is no new record. */
   retired: string[];
+  celebratedGoals?: string[];
 }
 
 export interface CelebrationInput {
@@ -39,17 +57,25 @@ export interface CelebrationInput {
   changes: readonly SessionChange[];
   /** False for an undo or a restore, which bring back what is not new. */
   isNews: boolean;
-  summaryOf: (id: string) => SessionSummary | undefined;
+  getSummary: (id: string) => SessionSummary | undefined;
+  goals: readonly Goal[];
   now: number;
 }
 
-export const EMPTY_MEMORY: CelebrationMemory = { waiting: [], retired: [] };
+export const EMPTY_MEMORY: CelebrationMemory = {
+  waiting: [],
+  retired: [],
+  celebratedGoals: []
+};
 
-const RETIRED_KEPT = 200;
+const MAX_REMEMBERED = 200;
 
 /** The session's marks that are the standing record. */
-function heldMarks(progress: Progress, session: SessionSummary | undefined) {
-  const result = session && resultOf(session);
+function listHeldMarks(
+  progress: Progress,
+  session: SessionSummary | undefined
+) {
+  const result = findResult(progress, session);
 
   if (!result) {
     return [];
@@ -57,30 +83,61 @@ function heldMarks(progress: Progress, session: SessionSummary | undefined) {
 
   const results = getResults(progress, result.course.disciplineCode);
 
-  return marksOf(result).filter(
-    ({ key }) => standingMark(results, key)?.result.id === result.id
+  return listMarks(result).filter(
+    ({ key }) => findBestMark(results, key)?.result.id === result.id
   );
 }
 
 /** A scoreboard's session may grow until it has its full course or has been quiet for 30 minutes. */
-function finishedAt(session: SessionSummary, now: number): number {
+function getFinishTime(session: SessionSummary, now: number): number {
   return mayGrow(session)
     ? Math.min(session.lastShotAt ?? now, now) + QUIET_MS
     : now;
 }
 
-function beatenBy(
+function listGoalsMet(
+  progress: Progress,
+  session: SessionSummary | undefined,
+  goals: readonly Goal[]
+): ReachedGoal[] {
+  const whole = findResult(progress, session);
+
+  return goals.flatMap(goal => {
+    const result = whole && findReach(progress, goal, whole);
+
+    return result ? { key: `goal/${goal.id}/${goal.total}`, goal, result } : [];
+  });
+}
+
+/** Derived from the sessions, so that a second device does not celebrate it again. */
+function wasReachedSinceSet(progress: Progress, goal: Goal): boolean {
+  const filter = findGoalFilter(progress, goal);
+  const setAt = goal.createdAt ? Date.parse(goal.createdAt) : -Infinity;
+  const passes = ({ total, shotAt }: Result) =>
+    total >= goal.total && shotAt >= setAt;
+
+  return (
+    filter !== undefined &&
+    findResults(getResults(progress, goal.disciplineCode), filter, 1, {
+      passes
+    }).length > 0
+  );
+}
+
+function listBeatenRecords(
   finished: readonly Contender[],
   standing: Progress,
-  { after, summaryOf }: CelebrationInput
+  { after, getSummary }: CelebrationInput
 ): BeatenRecord[] {
   return finished
     .flatMap(({ id, held }) =>
-      heldMarks(after, summaryOf(id)).filter(({ key }) => !held.includes(key))
+      listHeldMarks(after, getSummary(id)).filter(
+        ({ key }) => !held.includes(key)
+      )
     )
     .sort(weightiestFirst)
     .flatMap(mark => {
-      const previous = standingMark(
+      const previous = findBestMark(
         getResults(standing, mark.course.disciplineCode),
         mark.key
       );
@@ -89,12 +146,12 @@ function beatenBy(
     });
 }
 
-/** The records that one batch of changes, or the passing of time, has beaten. The weightiest is first. */
+/** The records and goals that one batch of changes, or the passing of time, has brought. */
 export function checkRecords(
   memory: CelebrationMemory,
   input: CelebrationInput
-): { memory: CelebrationMemory; beaten: BeatenRecord[] } {
-  const { before, changes, isNews, summaryOf, now } = input;
+): { memory: CelebrationMemory; celebration: Celebration | undefined } {
+  const { before, after, changes, isNews, getSummary, goals, now } = input;
   const contenders = new Map(memory.waiting.map(each => [each.id, each]));
   const retired = new Set(memory.retired);
   const earlier = new Map<string, SessionSummary | undefined>();
@@ -102,7 +159,10 @@ export function checkRecords(
   for (const change of changes) {
     const { after: session } = change;
     const id = (session ?? change.before)?.id ?? '';
-    const held = heldMarks(before, change.before).map(({ key }) => key);
+    const held = [
+      ...listHeldMarks(before, change.before),
+      ...listGoalsMet(before, change.before, goals)
+    ].map(({ key }) => key);
 
     earlier.set(id, change.before);
 
@@ -119,7 +179,7 @@ export function checkRecords(
     ) {
       contenders.set(id, {
         id,
-        dueAt: finishedAt(session, now),
+        dueAt: getFinishTime(session, now),
         held: contenders.get(id)?.held ?? held
       });
     }
@@ -127,35 +187,52 @@ export function checkRecords(
 
   const all = [...contenders.values()];
   // A session that is still growing is not yet a record to beat.
-  const standing = progressAfter(
+  const standing = applyChanges(
     before,
     memory.waiting.map(({ id }) => ({
-      before: earlier.has(id) ? earlier.get(id) : summaryOf(id),
+      before: earlier.has(id) ? earlier.get(id) : getSummary(id),
       after: undefined
     }))
+  );
+  const finished = all.filter(({ dueAt }) => dueAt <= now);
+  const { celebratedGoals = [] } = memory;
+  const records = listBeatenRecords(finished, standing, input);
+  const reached = uniqBy(
+    finished.flatMap(({ id, held }) =>
+      listGoalsMet(after, getSummary(id), goals).filter(
+        ({ key }) => !held.includes(key)
+      )
+    ),
+    ({ key }) => key
+  ).filter(
+    ({ key, goal }) =>
+      !celebratedGoals.includes(key) && !wasReachedSinceSet(standing, goal)
   );
 
   return {
     memory: {
       waiting: all.filter(({ dueAt }) => dueAt > now),
-      retired: [...retired].slice(-RETIRED_KEPT)
+      retired: [...retired].slice(-MAX_REMEMBERED),
+      celebratedGoals: [
+        ...celebratedGoals,
+        ...reached.map(({ key }) => key)
+      ].slice(-MAX_REMEMBERED)
     },
-    beaten: beatenBy(
-      all.filter(({ dueAt }) => dueAt <= now),
-      standing,
-      input
-    )
+    celebration:
+      records.length + reached.length > 0
+        ? { records, goals: reached }
+        : undefined
   };
 }
 
 /** Adds to a celebration that is under way. A record beaten twice keeps its margin over the old one. */
-export function withLaterRecords(
-  earlier: readonly BeatenRecord[],
-  later: readonly BeatenRecord[]
-): BeatenRecord[] {
+export function joinCelebrations(
+  earlier: Celebration,
+  later: Celebration
+): Celebration {
   const records = new Map<string, BeatenRecord>();
 
-  for (const { mark, previous } of [...earlier, ...later]) {
+  for (const { mark, previous } of [...earlier.records, ...later.records]) {
     const name = mark.course.disciplineCode + mark.key;
 
     records.set(name, {
@@ -164,5 +241,10 @@ export function withLaterRecords(
     });
   }
 
-  return [...records.values()].sort((a, b) => weightiestFirst(a.mark, b.mark));
+  return {
+    records: [...records.values()].sort((a, b) =>
+      weightiestFirst(a.mark, b.mark)
+    ),
+    goals: [...earlier.goals, ...later.goals]
+  };
 }

@@ -11,6 +11,8 @@ import { compareText } from '../sorted';
 /** What was shot. Only sessions of one course are compared with each other. */
 export interface Course {
   key: string;
+  /** The same for courses whose shots are worth the same, so that they compare shot for shot. */
+  scale: string;
   disciplineCode: DisciplineCode;
   discipline: Discipline;
   scoring: ScoringMode;
@@ -19,70 +21,119 @@ export interface Course {
   shots: number;
   maxTotal: number;
   isFullMatch: boolean;
+  /** Shot before the user changed their discipline's top ring or removed one of its stages. */
+  isFormer: boolean;
 }
 
-const courses = new Map<string, Course>();
+const courses = new WeakMap<Discipline, Map<string, Course>>();
+const stageCourses = new WeakMap<Course, { stage: number; course: Course }[]>();
 
-function newCourse(
+function createCourse(
   discipline: Discipline,
   scoring: ScoringMode,
-  stageShots: readonly number[]
+  given: readonly number[],
+  isFormer: boolean
 ): Course {
+  const stageShots = discipline.stages.map((_, stage) => given[stage] ?? 0);
   const shots = sum(stageShots);
+  const scale = isFormer ? `${scoring}-former${discipline.maxRing}` : scoring;
 
   return {
-    key: `${scoring}-${stageShots.join('-')}`,
+    key: `${scale}-${stageShots.join('-')}`,
+    scale,
     disciplineCode: discipline.code,
     discipline,
     scoring,
     stageShots,
     shots,
     maxTotal: (shots * bestShotTenths(discipline, scoring)) / 10,
-    isFullMatch: fullStageShots(discipline).every(
-      (full, stage) => full === stageShots[stage]
-    )
+    isFullMatch:
+      !isFormer &&
+      fullStageShots(discipline).every(
+        (full, stage) => full === stageShots[stage]
+      ),
+    isFormer
   };
 }
 
-/** Equal courses are the same object. */
-export function courseOf(
+export function getCourse(
   discipline: Discipline,
   scoring: ScoringMode,
-  parts: readonly { stage: number; shots: number }[]
+  stageShots: readonly number[],
+  isFormer = false
 ): Course {
-  const stageShots = discipline.stages.map(() => 0);
+  const name = `${isFormer ? 'former' : ''}${scoring}${stageShots.join()}`;
+  let course = courses.get(discipline)?.get(name);
 
-  for (const { stage, shots } of parts) {
-    stageShots[stage] = (stageShots[stage] ?? 0) + shots;
+  if (!course) {
+    course = createCourse(discipline, scoring, stageShots, isFormer);
+    courses.set(
+      discipline,
+      (courses.get(discipline) ?? new Map()).set(name, course)
+    );
   }
-
-  // The user can change what their own discipline's full match is worth.
-  const rules = discipline.name && [
-    discipline.maxRing,
-    discipline.scoring,
-    discipline.shotsPerSeries,
-    fullStageShots(discipline)
-  ];
-  const key = `${discipline.code} ${rules} ${scoring} ${stageShots}`;
-  const course = courses.get(key) ?? newCourse(discipline, scoring, stageShots);
-
-  courses.set(key, course);
 
   return course;
 }
 
-export function fullMatchOf(
-  discipline: Discipline,
-  scoring = discipline.scoring
-): Course {
-  return courseOf(
-    discipline,
-    scoring,
-    fullStageShots(discipline).map((shots, stage) => ({
-      stage,
-      shots
-    }))
+/** Stages match by place. Once one was added or removed, the name at that place must agree too. */
+function keepsStage(
+  shotAs: Discipline,
+  current: Discipline,
+  at: number
+): boolean {
+  const [old, now] = [shotAs.stages[at], current.stages[at]];
+
+  return (
+    shotAs.stages.length === current.stages.length ||
+    shotAs.stages.length === 1 ||
+    (old?.name ?? old?.code) === (now?.name ?? now?.code)
   );
+}
+
+/** A session's course in today's discipline, or in its own copy where today's could not have given its score. */
+export function getShotCourse(
+  shotAs: Discipline,
+  current: Discipline,
+  scoring: ScoringMode,
+  stageShots: readonly number[]
+): Course {
+  const fits =
+    shotAs === current ||
+    (shotAs.maxRing === current.maxRing &&
+      stageShots.every(
+        (shots, at) => shots === 0 || keepsStage(shotAs, current, at)
+      ));
+
+  return getCourse(fits ? current : shotAs, scoring, stageShots, !fits);
+}
+
+export function getFullMatch(
+  discipline: Discipline,
+  scoring = discipline.scoring,
+  isFormer = false
+): Course {
+  return getCourse(discipline, scoring, fullStageShots(discipline), isFormer);
+}
+
+/** The complete stages of a longer course, each as if it were shot alone. */
+export function listStageCourses(whole: Course) {
+  let stages = stageCourses.get(whole);
+
+  if (!stages) {
+    const { discipline, scoring, stageShots, isFormer } = whole;
+
+    stages = fullStageShots(discipline).flatMap((shots, stage) => {
+      const alone = stageShots.map((_, at) => (at === stage ? shots : 0));
+
+      return shots === stageShots[stage] && shots < whole.shots
+        ? { stage, course: getCourse(discipline, scoring, alone, isFormer) }
+        : [];
+    });
+    stageCourses.set(whole, stages);
+  }
+
+  return stages;
 }
 
 export function hasUsualScoring({ discipline, scoring }: Course): boolean {
@@ -93,6 +144,7 @@ export function hasUsualScoring({ discipline, scoring }: Course): boolean {
 export function leadingCourseFirst(a: Course, b: Course): number {
   return (
     Number(b.isFullMatch) - Number(a.isFullMatch) ||
+    Number(a.isFormer) - Number(b.isFormer) ||
     Number(hasUsualScoring(b)) - Number(hasUsualScoring(a)) ||
     b.shots - a.shots ||
     compareText(b.key, a.key)

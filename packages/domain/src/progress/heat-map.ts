@@ -1,12 +1,14 @@
 import { sum } from 'es-toolkit/math';
-import type { Discipline } from '../disciplines/disciplines';
 import { getFace, type FaceCode } from '../disciplines/faces';
+import { groupByKey } from '../group-by';
 import { zonesOf, type Zone } from '../scoring/totals';
+import { findShownCourse, measureResults, NO_FILTER } from './filters';
 import { HEAT_REACH, HEAT_SIDE, heatCellMm, HeatCounter } from './heat-cells';
-import type { Result, Results } from './results';
-import { ALL_TIME, measureRange, type Measure } from './timeline';
+import { listFaceFigures, type Result, type Results } from './results';
+import type { Measure } from './timeline';
 
 interface HeatTally {
+  face: FaceCode | null;
   /** The cells that were hit, and how often. */
   cells: number[];
   hits: number[];
@@ -14,6 +16,8 @@ interface HeatTally {
 }
 
 export interface HeatMap {
+  /** Every face that has shots. The map shows one at a time. */
+  faces: (FaceCode | null)[];
   face: FaceCode | null;
   cellMm: number;
   /** Cells along an edge of `density`, a square around the centre that is a little wider than the view. */
@@ -36,51 +40,50 @@ const MARGIN_CELLS = 4;
 const DENSE_FROM_SHOTS = 1000;
 const BLUR = { dense: [1, 2, 1], sparse: [1, 4, 6, 4, 1] };
 
-function tallyOf(
-  counter: HeatCounter,
-  parts: readonly { ringCounts: number[] }[]
-): HeatTally {
-  const ringCounts: number[] = [];
-
-  for (const part of parts) {
-    part.ringCounts.forEach((shots, zone) => {
-      ringCounts[zone] = (ringCounts[zone] ?? 0) + shots;
-    });
-  }
-
-  return { cells: counter.cells, hits: counter.hits(), ringCounts };
-}
-
-export function heatMeasure(face: FaceCode | null): Measure<Result, HeatTally> {
-  return {
-    key: `heat/${face}`,
-    grain: 64,
-    of: results => {
+/** A tally for each face, in the order that they were first shot. */
+function tallyFaces<Part extends Pick<HeatTally, 'face' | 'ringCounts'>>(
+  parts: readonly Part[],
+  count: (counter: HeatCounter, part: Part) => void
+): HeatTally[] {
+  return Array.from(
+    groupByKey(parts, ({ face }) => face),
+    ([face, own]) => {
       const counter = new HeatCounter();
-      const faces = results
-        .flatMap(({ session }) => session.faces)
-        .filter(figures => figures.face === face);
+      const zones = Math.max(...own.map(part => part.ringCounts.length));
+      const ringCounts = new Array<number>(zones).fill(0);
 
-      faces.forEach(({ heatCells }) => counter.addPacked(heatCells));
+      for (const part of own) {
+        count(counter, part);
+        part.ringCounts.forEach((shots, at) => {
+          // A session from before its discipline's top ring was raised has fewer zones.
+          const zone = at === 0 ? 0 : at + zones - part.ringCounts.length;
 
-      return tallyOf(counter, faces);
-    },
-    join: parts => {
-      const counter = new HeatCounter();
-
-      for (const { cells, hits } of parts) {
-        for (let at = 0; at < cells.length; at++) {
-          counter.add(cells[at] ?? 0, hits[at] ?? 0);
-        }
+          ringCounts[zone] = (ringCounts[zone] ?? 0) + shots;
+        });
       }
 
-      return tallyOf(counter, parts);
+      return { face, cells: counter.cells, hits: counter.hits(), ringCounts };
     }
-  };
+  );
 }
 
+export const HEAT: Measure<Result, HeatTally[]> = {
+  key: 'heat',
+  grain: 64,
+  fromItems: results =>
+    tallyFaces(results.flatMap(listFaceFigures), (counter, { heatCells }) =>
+      counter.addPacked(heatCells)
+    ),
+  join: parts =>
+    tallyFaces(parts.flat(), (counter, { cells, hits }) => {
+      for (let at = 0; at < cells.length; at++) {
+        counter.add(cells[at] ?? 0, hits[at] ?? 0);
+      }
+    })
+};
+
 /** Spreads each cell over its neighbours along one axis, on which they are `stride` apart. */
-function blurred(grid: number[], weights: number[], stride: number): number[] {
+function blur(grid: number[], weights: number[], stride: number): number[] {
   const back = (stride * (weights.length - 1)) / 2;
 
   return grid.map((_, cell) => {
@@ -95,10 +98,10 @@ function blurred(grid: number[], weights: number[], stride: number): number[] {
 }
 
 /** How far a cell lies right of the centre, and below it. */
-const columnOf = (cell: number) => (cell % HEAT_SIDE) - HEAT_REACH;
-const rowOf = (cell: number) => Math.floor(cell / HEAT_SIDE) - HEAT_REACH;
+const getColumn = (cell: number) => (cell % HEAT_SIDE) - HEAT_REACH;
+const getRow = (cell: number) => Math.floor(cell / HEAT_SIDE) - HEAT_REACH;
 
-function densityOf(
+function getDensity(
   { cells, hits }: HeatTally,
   distances: readonly number[],
   side: number,
@@ -109,17 +112,18 @@ function densityOf(
 
   cells.forEach((cell, at) => {
     if ((distances[at] ?? 0) <= half) {
-      grid[(rowOf(cell) + half) * side + columnOf(cell) + half] = hits[at] ?? 0;
+      grid[(getRow(cell) + half) * side + getColumn(cell) + half] =
+        hits[at] ?? 0;
     }
   });
 
-  const smooth = blurred(blurred(grid, weights, 1), weights, side);
+  const smooth = blur(blur(grid, weights, 1), weights, side);
   const peak = smooth.reduce((most, value) => Math.max(most, value), 1);
 
   return smooth.map(value => value / peak);
 }
 
-function reachCells(
+function countReachCells(
   { hits }: HeatTally,
   distances: readonly number[],
   shots: number
@@ -137,31 +141,42 @@ function reachCells(
   );
 }
 
-/** The faces of a discipline. The heat map shows one at a time. */
-export function facesOf(discipline: Discipline): (FaceCode | null)[] {
-  return [...new Set(discipline.stages.map(({ face }) => face))];
-}
-
-export function heatMapOf(
+/** Of the wanted face, or else of the first that has positions. Undefined without single shots. */
+export function buildHeatMap(
   results: Results,
-  face: FaceCode | null,
-  range = ALL_TIME
-): HeatMap {
-  const tally = measureRange(results, heatMeasure(face), range);
+  filter = NO_FILTER,
+  wanted?: FaceCode | null
+): HeatMap | undefined {
+  const tallies = measureResults(results, HEAT, filter);
+  const stages = findShownCourse(results, filter)?.discipline.stages;
+  const drawn = tallies.filter(({ cells }) => cells.length > 0);
+  const tally =
+    tallies.find(each => each.face === wanted) ??
+    // After a user changes their discipline's rings, today's face leads.
+    drawn.find(each => stages?.some(stage => stage.face === each.face)) ??
+    drawn[0] ??
+    tallies[0];
+
+  if (!tally) {
+    return undefined;
+  }
+
+  const { face } = tally;
   const drawnShots = sum(tally.hits);
   const cellMm = heatCellMm(face);
   const distances = tally.cells.map(cell =>
-    Math.max(Math.abs(columnOf(cell)), Math.abs(rowOf(cell)))
+    Math.max(Math.abs(getColumn(cell)), Math.abs(getRow(cell)))
   );
-  const reach = reachCells(tally, distances, drawnShots);
+  const reach = countReachCells(tally, distances, drawnShots);
   const side = 2 * (reach + MARGIN_CELLS) + 1;
   const weights = drawnShots >= DENSE_FROM_SHOTS ? BLUR.dense : BLUR.sparse;
 
   return {
+    faces: tallies.map(each => each.face),
     face,
     cellMm,
     side,
-    density: densityOf(tally, distances, side, weights),
+    density: getDensity(tally, distances, side, weights),
     reachMm: reach * cellMm,
     drawnShots,
     shots: sum(tally.ringCounts),

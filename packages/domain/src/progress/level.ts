@@ -1,6 +1,8 @@
-import type { Course } from './course';
+import { bestShotTenths, type Discipline } from '../disciplines/disciplines';
+import type { SessionSummary } from '../sessions/session-summary';
+import { getFullMatch, type Course } from './course';
+import { findResults, NO_FILTER } from './filters';
 import type { Results } from './results';
-import { latestItems } from './timeline';
 
 export const LEVELS = [
   { name: 'beginner', fromPercent: 0 },
@@ -11,7 +13,7 @@ export const LEVELS = [
 
 export type LevelBand = (typeof LEVELS)[number];
 
-export const LEVEL_MIN_SESSIONS = 3;
+export const MIN_LEVEL_SESSIONS = 3;
 const LEVEL_SESSIONS = 10;
 
 export interface Level {
@@ -19,15 +21,31 @@ export interface Level {
   next: LevelBand | undefined;
   /** Rounded down to a tenth, so it never reads as a level that is not reached. */
   percent: number;
-  /** The same share before rounding, from 0 to 1. */
-  share: number;
   sessions: number;
+  /** Over a full match, from the sessions that have a total in the discipline's own scoring. */
+  average: { total: number; sessions: number } | undefined;
+}
+
+/** A session counts in its discipline's own scoring whenever its shots give that. */
+export function getLevelScore(session: SessionSummary, discipline: Discipline) {
+  const { scoring } = discipline;
+  const { total, otherTotal, maxTotal, scoredShots, ownDiscipline } = session;
+
+  return session.scoring === scoring || otherTotal === null
+    ? { total: total ?? 0, maxTotal, scoring: session.scoring }
+    : {
+        total: otherTotal,
+        maxTotal:
+          (scoredShots * bestShotTenths(ownDiscipline ?? discipline, scoring)) /
+          10,
+        scoring
+      };
 }
 
 /** The mean of some sessions' shares of their own maximum, in exact fractions. */
-export function meanShareOf(
+export function getMeanShare(
   scores: readonly { total: number; maxTotal: number }[]
-): Pick<Level, 'percent' | 'share'> {
+) {
   let numerator = BigInt(0);
   let denominator = BigInt(1);
 
@@ -50,36 +68,43 @@ export function meanShareOf(
 }
 
 /** From the last ten sessions. */
-export function levelOf(results: Results): Level | undefined {
-  const latest = latestItems(results, LEVEL_SESSIONS);
+export function getLevel(
+  results: Results,
+  discipline: Discipline
+): Level | undefined {
+  const latest = findResults(results, NO_FILTER, LEVEL_SESSIONS).map(
+    ({ session }) => getLevelScore(session, discipline)
+  );
 
-  if (latest.length < LEVEL_MIN_SESSIONS) {
+  if (latest.length < MIN_LEVEL_SESSIONS) {
     return undefined;
   }
 
-  const { percent, share } = meanShareOf(
-    latest.map(({ total, course }) => ({ total, maxTotal: course.maxTotal }))
-  );
+  const { percent } = getMeanShare(latest);
+  const usual = latest.filter(({ scoring }) => scoring === discipline.scoring);
   const reached = LEVELS.filter(({ fromPercent }) => percent >= fromPercent);
 
   return {
     band: reached.at(-1) ?? LEVELS[0],
     next: LEVELS[reached.length],
     percent,
-    share,
-    sessions: latest.length
+    sessions: latest.length,
+    average: usual[0] && {
+      total: toAverage(getMeanShare(usual).share, getFullMatch(discipline)),
+      sessions: usual.length
+    }
   };
 }
 
 /** The lowest average over a course that reaches a level, rounded up to a tenth. */
-export function averageNeeded(band: LevelBand, course: Course): number {
+export function getAverageNeeded(band: LevelBand, course: Course): number {
   return (
     Math.ceil((band.fromPercent * Math.round(course.maxTotal * 10)) / 100) / 10
   );
 }
 
-/** The level's share as an average over a course, rounded down to a tenth. */
-export function averageAt({ share }: Level, course: Course): number {
+/** A share as an average over a course, rounded down to a tenth. */
+function toAverage(share: number, course: Course): number {
   // The share was cut at nine digits, which must not cost an exact average its last tenth.
   return Math.floor(share * course.maxTotal * 10 + 1e-4) / 10;
 }

@@ -1,22 +1,23 @@
-import { mean } from 'es-toolkit/math';
-import { stageTotalsOf } from '../sessions/session-summary';
-import type { SeriesTotal } from '../sessions/session-totals';
+import { maxBy } from 'es-toolkit/array';
+import { mean } from 'simple-statistics';
+import { weigh } from '../analysis/evidence';
+import {
+  estimateDifference,
+  getMoments,
+  isBeyondChance
+} from '../analysis/statistics';
+import { findSeriesGap } from '../analysis/weak-series';
+import type { Course } from './course';
+import { listPartAverages, measureFigures, type PartAverage } from './figures';
+import { findResults, type CourseFilter } from './filters';
 import type { Result, Results } from './results';
-import { latestItems } from './timeline';
-import { passesFilter, type TrendFilter } from './trend';
 
 export const FORM_SESSIONS = 10;
-export const BREAKDOWN_MIN_SESSIONS = 3;
+export const MIN_BREAKDOWN_SESSIONS = 3;
 
-/** Student's t for two groups of ten: chance passes it once in twenty times. */
-const FORM_ERRORS = 2.1;
-/** One of several parts is always last, so the bar is higher than for a single comparison. */
-const WEAK_PART_ERRORS = 3;
+const MIN_WEAK_STAGE_SESSIONS = 5;
 
-/** A series or a stage, averaged over recent sessions. */
-export interface PartAverage {
-  stage: number;
-  average: number;
+export interface PartLoss extends PartAverage {
   /** Below the maximum. */
   lost: number;
   /** Set only when it trails the other parts by more than chance explains. */
@@ -30,105 +31,122 @@ export interface Form {
 }
 
 export interface LostPoints {
-  /** The sessions in hand, up to twenty. The averages use the last ten. */
+  /** The sessions in hand, up to twenty. Each average uses the last ten that show it. */
   sessions: number;
-  bySeries: PartAverage[];
-  byStage: PartAverage[];
+  bySeries: PartLoss[];
+  byStage: PartLoss[];
   /** What centring the group would have added to each session. */
   potentialGap: number | null;
   form: Form | null;
 }
 
-/** The squared standard error of the mean. */
-function errorSquared(values: readonly number[]): number {
-  const middle = mean(values);
+function isWeakStage(
+  results: readonly Result[],
+  { stage, shots }: PartAverage
+): boolean {
+  const { value, isClear } = weigh(
+    results.map(({ session, course, total }) => {
+      const own = session.stageTotals?.[stage] ?? 0;
 
-  return mean(values.map(value => (value - middle) ** 2)) / (values.length - 1);
-}
-
-/** True when one mean exceeds the other by more than so many standard errors. */
-function isClearlyAbove(high: number[], low: number[], errors: number) {
-  return (
-    mean(high) - mean(low) >
-    errors * Math.sqrt(errorSquared(high) + errorSquared(low)) + 1e-9
+      return {
+        value: (total - own) / (course.shots - shots) - own / shots,
+        variance: 0
+      };
+    })
   );
+
+  return results.length >= MIN_WEAK_STAGE_SESSIONS && value > 0 && isClear;
 }
 
-function layoutOf(parts: readonly SeriesTotal[]): string {
-  return parts.map(({ stage, shots }) => `${stage}:${shots}`).join();
-}
-
-/** Over the sessions that are split up like the newest. */
-function partAverages(
-  sessions: readonly (readonly SeriesTotal[])[],
-  bestShot: number
-): PartAverage[] {
-  const [newest = []] = sessions;
-  const alike = sessions.filter(parts => layoutOf(parts) === layoutOf(newest));
-
-  if (newest.length < 2 || alike.length < BREAKDOWN_MIN_SESSIONS) {
-    return [];
-  }
-
-  const perShot = newest.map(({ shots }, at) =>
-    alike.map(parts => (parts[at]?.total ?? 0) / shots)
+function isWeakSeries(
+  results: readonly Result[],
+  { seriesNo }: PartAverage,
+  { discipline }: Course
+): boolean {
+  const sessions = results.map(({ session, stage }) =>
+    stage === undefined
+      ? session
+      : {
+          ...session,
+          series: session.series.flatMap(({ seriesNo: _, ...series }) =>
+            series.stage === stage ? series : []
+          )
+        }
   );
-  const lowest = Math.min(...perShot.map(mean));
 
-  return newest.map(({ stage, shots }, at) => {
-    const own = perShot[at] ?? [];
-    const rest = perShot.filter(other => other !== own).flat();
-
-    return {
-      stage,
-      average: mean(own) * shots,
-      lost: (bestShot - mean(own)) * shots,
-      isWeak:
-        mean(own) === lowest &&
-        own.length >= FORM_SESSIONS / 2 &&
-        isClearlyAbove(rest, own, WEAK_PART_ERRORS)
-    };
-  });
+  return findSeriesGap(sessions, discipline, seriesNo) !== null;
 }
 
-function formOf(latest: readonly Result[]): Form | null {
-  const recent = latest.slice(0, FORM_SESSIONS).map(({ total }) => total);
-  const earlier = latest.slice(FORM_SESSIONS).map(({ total }) => total);
+function listLosses(
+  results: readonly Result[],
+  kind: 'series' | 'stage',
+  course: Course
+): PartLoss[] {
+  const parts = listPartAverages(measureFigures(results), kind)
+    .filter(({ sessions }) => sessions >= MIN_BREAKDOWN_SESSIONS)
+    .map(part => ({
+      ...part,
+      lost: (course.maxTotal / course.shots) * part.shots - part.average
+    }));
+  const worst = maxBy(parts, ({ lost, shots }) => lost / shots);
+  const isWeak = kind === 'series' ? isWeakSeries : isWeakStage;
 
-  if (earlier.length < FORM_SESSIONS) {
+  return parts.map(part => ({
+    ...part,
+    isWeak: part === worst && isWeak(results, part, course)
+  }));
+}
+
+function findForm(latest: readonly Result[]): Form | null {
+  if (latest.length < 2 * FORM_SESSIONS) {
     return null;
   }
 
-  const fall = isClearlyAbove(earlier, recent, FORM_ERRORS) ? 'down' : 'steady';
+  const totals = latest.map(({ total }) => total);
+  const recent = getMoments(totals.slice(0, FORM_SESSIONS));
+  const earlier = getMoments(totals.slice(FORM_SESSIONS));
+  const rise = estimateDifference(earlier, recent);
+  const way = recent.mean > earlier.mean ? 'up' : 'down';
 
   return {
-    recent: mean(recent),
-    earlier: mean(earlier),
-    direction: isClearlyAbove(recent, earlier, FORM_ERRORS) ? 'up' : fall
+    recent: recent.mean,
+    earlier: earlier.mean,
+    direction: rise && isBeyondChance(rise) ? way : 'steady'
   };
 }
 
-/** Where the latest sessions of one course lost their points. */
-export function lostPointsOf(
+/** Where the period's latest sessions of one course lost their points. */
+export function findLostPoints(
   results: Results,
-  { course, kind }: Omit<TrendFilter, 'isAnyLength'>
+  filter: CourseFilter
 ): LostPoints {
-  const filter = { course, kind, isAnyLength: false };
-  const latest = latestItems(results, 2 * FORM_SESSIONS, result =>
-    passesFilter(result, filter)
-  );
-  const recent = latest.slice(0, FORM_SESSIONS);
-  const series = recent.map(({ session }) => session.series);
-  const bestShot = course.maxTotal / course.shots;
-  const gaps = recent.flatMap(({ session, total }) =>
-    session.potential === null ? [] : session.potential - total
-  );
+  const { course } = filter;
+  const latest = findResults(results, filter, 2 * FORM_SESSIONS);
+  const findRecent = (passes: (result: Result) => boolean) =>
+    findResults(results, filter, FORM_SESSIONS, { passes });
+  const gaps = latest
+    .slice(0, FORM_SESSIONS)
+    .flatMap(({ session, total, stage }) =>
+      session.potential === null || stage !== undefined
+        ? []
+        : session.potential - total
+    );
 
   return {
     sessions: latest.length,
-    bySeries: partAverages(series, bestShot),
-    byStage: partAverages(series.map(stageTotalsOf), bestShot),
-    potentialGap: gaps.length >= BREAKDOWN_MIN_SESSIONS ? mean(gaps) : null,
-    form: formOf(latest)
+    bySeries: listLosses(
+      findRecent(({ session }) => (session.totalsBy ?? 'series') === 'series'),
+      'series',
+      course
+    ),
+    byStage: course.stageShots.includes(course.shots)
+      ? []
+      : listLosses(
+          findRecent(({ session }) => session.stageTotals !== undefined),
+          'stage',
+          course
+        ),
+    potentialGap: gaps.length >= MIN_BREAKDOWN_SESSIONS ? mean(gaps) : null,
+    form: findForm(latest)
   };
 }

@@ -1,13 +1,18 @@
-import { sumOfTotals } from '../scoring/totals';
+import { findBestSeries } from '../sessions/session-totals';
+import { getFullMatch, leadingCourseFirst, type Course } from './course';
 import {
-  courseOf,
-  fullMatchOf,
-  leadingCourseFirst,
-  type Course
-} from './course';
-import type { Result } from './results';
+  getInnerTens,
+  getMeanRadius,
+  listStageResults,
+  type Result
+} from './results';
 
-export const RECORD_METRICS = ['total', 'seriesBest', 'meanRadius'] as const;
+const RECORD_METRICS = [
+  'total',
+  'matchTotal',
+  'seriesBest',
+  'meanRadius'
+] as const;
 
 export type RecordMetric = (typeof RECORD_METRICS)[number];
 
@@ -27,50 +32,41 @@ export interface Mark extends RecordSlot {
   result: Result;
 }
 
-/** The records that a session of one course competes for. */
-interface Contest extends Record<RecordMetric, RecordSlot> {
-  /** A complete stage of a longer session competes with that stage shot alone. */
-  stages: { stage: number; slot: RecordSlot }[];
+const MIN_RADIUS_SHOTS = 10;
+
+export function getRecordKey(metric: RecordMetric, course: Course): string {
+  return `${metric}-${metric === 'seriesBest' ? course.scale : course.key}`;
 }
 
-const RADIUS_MIN_SHOTS = 10;
-
-export function recordKey(metric: RecordMetric, course: Course): string {
-  return `${metric}-${metric === 'seriesBest' ? course.scoring : course.key}`;
+function createSlot(metric: RecordMetric, course: Course): RecordSlot {
+  return { key: getRecordKey(metric, course), metric, course };
 }
 
-function slotOf(metric: RecordMetric, course: Course): RecordSlot {
-  return { key: recordKey(metric, course), metric, course };
+const slotsByCourse = new WeakMap<Course, Record<RecordMetric, RecordSlot>>();
+
+/** The records that a result of one course competes for. */
+function getSlots(course: Course) {
+  let slots = slotsByCourse.get(course);
+
+  if (!slots) {
+    const { discipline, scoring, isFormer } = course;
+
+    slots = {
+      total: createSlot('total', course),
+      matchTotal: createSlot('matchTotal', course),
+      seriesBest: createSlot(
+        'seriesBest',
+        getFullMatch(discipline, scoring, isFormer)
+      ),
+      meanRadius: createSlot('meanRadius', course)
+    };
+    slotsByCourse.set(course, slots);
+  }
+
+  return slots;
 }
 
-const contests = new Map<Course, Contest>();
-
-function newContest(course: Course): Contest {
-  const { discipline, scoring } = course;
-  const fullMatch = fullMatchOf(discipline, scoring);
-  const contest = {
-    total: slotOf('total', course),
-    seriesBest: slotOf('seriesBest', fullMatch),
-    meanRadius: slotOf('meanRadius', course),
-    stages: course.stageShots.flatMap((shots, stage) =>
-      shots === fullMatch.stageShots[stage] && shots < course.shots
-        ? {
-            stage,
-            slot: slotOf(
-              'total',
-              courseOf(discipline, scoring, [{ stage, shots }])
-            )
-          }
-        : []
-    )
-  };
-
-  contests.set(course, contest);
-
-  return contest;
-}
-
-function markOf(
+function createMark(
   result: Result,
   { key, metric, course }: RecordSlot,
   value: number,
@@ -79,54 +75,56 @@ function markOf(
   return { key, metric, course, value, innerTens, result };
 }
 
-/** To the 0.01 mm that positions are kept in, so that no record falls by an invisible margin. */
-export function meanRadiusOf(
-  { session }: Result,
-  minShots: number
-): number | null {
-  return session.meanRadiusMm !== null && session.positionedShots >= minShots
-    ? Math.round(session.meanRadiusMm * 100) / 100
-    : null;
-}
+/** The summary's figure serves when it can, since a session's series are read from the device on first use. */
+function getBestSeries({ session, course, stage }: Result): number | null {
+  const length = course.discipline.shotsPerSeries;
 
-export function marksOf(result: Result): Mark[] {
-  const { course, session, total } = result;
-  const { shotsPerSeries } = course.discipline;
-  const contest = contests.get(course) ?? newContest(course);
-  const meanRadius = meanRadiusOf(result, RADIUS_MIN_SHOTS);
-  const marks = [markOf(result, contest.total, total, session.innerTens)];
-  let bestSeries = -1;
-
-  for (const series of session.series) {
-    if (series.shots === shotsPerSeries && series.total > bestSeries) {
-      bestSeries = series.total;
-    }
-  }
-
-  if (bestSeries >= 0) {
-    marks.push(markOf(result, contest.seriesBest, bestSeries));
-  }
-
-  if (meanRadius !== null) {
-    marks.push(markOf(result, contest.meanRadius, meanRadius));
-  }
-
-  return contest.stages.length === 0
-    ? marks
-    : marks.concat(
-        contest.stages.map(({ stage, slot }) =>
-          markOf(
-            result,
-            slot,
-            sumOfTotals(session.series.filter(each => each.stage === stage)),
-            session.stageInnerTens?.[stage]
-          )
-        )
+  return stage === undefined &&
+    (session.ownDiscipline?.shotsPerSeries ?? length) === length
+    ? session.bestSeries
+    : findBestSeries(
+        session.series.filter(each => each.stage === (stage ?? each.stage)),
+        length
       );
 }
 
+export function listMarks(result: Result): Mark[] {
+  const { course, session, total } = result;
+  const slots = getSlots(course);
+  const innerTens = getInnerTens(result);
+  const bestSeries = getBestSeries(result);
+  const meanRadius = getMeanRadius(result, MIN_RADIUS_SHOTS);
+  const marks = [createMark(result, slots.total, total, innerTens)];
+
+  if (session.isMatch) {
+    marks.push(createMark(result, slots.matchTotal, total, innerTens));
+  }
+
+  if (bestSeries !== null) {
+    marks.push(createMark(result, slots.seriesBest, bestSeries));
+  }
+
+  if (meanRadius !== null) {
+    marks.push(createMark(result, slots.meanRadius, meanRadius));
+  }
+
+  // A complete stage of a longer session competes with that stage shot alone.
+  for (const stage of listStageResults(result)) {
+    marks.push(
+      createMark(
+        result,
+        getSlots(stage.course).total,
+        stage.total,
+        getInnerTens(stage)
+      )
+    );
+  }
+
+  return marks;
+}
+
 /** How much better a mark is than another, in points or millimetres. */
-export function marginOver(mark: Mark, other: Mark): number {
+export function getMargin(mark: Mark, other: Mark): number {
   const hundredths = Math.round((mark.value - other.value) * 100);
 
   return (mark.metric === 'meanRadius' ? 0 - hundredths : hundredths) / 100;

@@ -1,29 +1,30 @@
 import type { DisciplineCode } from '../disciplines/disciplines';
-import { facesOf, heatMeasure } from './heat-map';
-import { getResults, shotDisciplines, type Progress } from './progress';
-import { RISES } from './records';
-import { COURSES, coursesOf, type Results } from './results';
+import { FILTER_OPTIONS, findShownCourse, NO_FILTER } from './filters';
+import { HEAT } from './heat-map';
+import { getResults, listShotDisciplines, type Progress } from './progress';
+import { RECORD_HISTORIES } from './records';
+import type { Results } from './results';
 import { measureInSteps } from './timeline';
-import { trendMeasure } from './trend';
+import { createTrendMeasure } from './trend';
 
 function* prepareDiscipline(results: Results): Generator<void> {
-  yield* measureInSteps(results, RISES);
-  yield* measureInSteps(results, COURSES);
-
-  const [course] = coursesOf(results);
+  const course = findShownCourse(results, NO_FILTER);
 
   if (!course) {
     return;
   }
 
-  const filter = { course, isAnyLength: false, kind: 'all' } as const;
+  yield* measureInSteps(results, RECORD_HISTORIES);
+  yield* measureInSteps(results, FILTER_OPTIONS);
 
-  yield* measureInSteps(results, trendMeasure('total', filter));
-  yield* measureInSteps(results, trendMeasure('meanRadius', filter));
-
-  for (const face of facesOf(course.discipline)) {
-    yield* measureInSteps(results, heatMeasure(face));
+  for (const metric of ['total', 'meanRadius'] as const) {
+    yield* measureInSteps(
+      results,
+      createTrendMeasure({ results, metric, filter: NO_FILTER, course })
+    );
   }
+
+  yield* measureInSteps(results, HEAT);
 }
 
 /** Measures, a little at each step, all that each discipline's progress shows at first. */
@@ -31,7 +32,7 @@ export function* prepareInSteps(
   progress: Progress,
   main: DisciplineCode | null
 ): Generator<void> {
-  for (const code of shotDisciplines(progress, main)) {
+  for (const code of listShotDisciplines(progress, main)) {
     yield* prepareDiscipline(getResults(progress, code));
   }
 }

@@ -1,13 +1,16 @@
+import { createCatalogue } from '../disciplines/catalogue';
+import { isSameJson } from '../json';
+import type { Entity } from '../schemas/kinds';
 import type { SessionSummary } from '../sessions/session-summary';
 import {
   checkRecords,
   EMPTY_MEMORY,
-  type BeatenRecord,
+  type Celebration,
   type CelebrationMemory
 } from './celebration';
 import {
-  progressAfter,
-  progressOf,
+  applyChanges,
+  buildProgress,
   type Progress,
   type SessionChange
 } from './progress';
@@ -19,6 +22,8 @@ interface SessionBatch {
 
 /** The parts of the device's store that the tracker uses. */
 export interface ProgressSource {
+  list: <K extends 'disciplines' | 'goals'>(kind: K) => readonly Entity<K>[];
+  subscribe: (listener: () => void) => () => void;
   summaries: {
     all: () => readonly SessionSummary[];
     get: (id: string) => SessionSummary | undefined;
@@ -30,8 +35,8 @@ export interface ProgressSource {
   };
 }
 
-/** Called after each change, with the records that it beat. */
-type ProgressListener = (beaten: readonly BeatenRecord[]) => void;
+/** Called after each change, with what there is to celebrate. */
+type ProgressListener = (celebration?: Celebration) => void;
 
 const MEMORY_KEY = 'records.celebrations';
 
@@ -45,11 +50,22 @@ export class ProgressTracker {
     private readonly source: ProgressSource,
     private readonly now: () => number
   ) {
-    this.progress = progressOf(source.summaries.all());
+    let disciplines = source.list('disciplines');
+    const build = () =>
+      buildProgress(source.summaries.all(), createCatalogue(disciplines));
+
+    this.progress = build();
     this.memory = source.local.get(MEMORY_KEY) ?? EMPTY_MEMORY;
     source.summaries.subscribe(({ cause, changes }) =>
       this.follow(changes, cause === 'save' || cause === 'pull')
     );
+    source.subscribe(() => {
+      if (source.list('disciplines') !== disciplines) {
+        disciplines = source.list('disciplines');
+        this.progress = build();
+        this.notify();
+      }
+    });
   }
 
   readonly current = (): Progress => this.progress;
@@ -75,24 +91,28 @@ export class ProgressTracker {
   private follow(changes: readonly SessionChange[], isNews: boolean): void {
     const before = this.progress;
 
-    this.progress =
-      changes.length > 0 ? progressAfter(before, changes) : before;
+    this.progress = changes.length > 0 ? applyChanges(before, changes) : before;
 
-    const { memory, beaten } = checkRecords(this.memory, {
+    const { memory, celebration } = checkRecords(this.memory, {
       before,
       after: this.progress,
       changes,
       isNews,
-      summaryOf: id => this.source.summaries.get(id),
+      getSummary: id => this.source.summaries.get(id),
+      goals: this.source.list('goals'),
       now: this.now()
     });
 
-    if (JSON.stringify(memory) !== JSON.stringify(this.memory)) {
+    if (!isSameJson(memory, this.memory)) {
       this.memory = memory;
       // If this is not kept, a restart loses or repeats one celebration and no data.
       this.source.local.set(MEMORY_KEY, memory).catch(() => undefined);
     }
 
-    [...this.listeners].forEach(listener => listener(beaten));
+    this.notify(celebration);
+  }
+
+  private notify(celebration?: Celebration): void {
+    [...this.listeners].forEach(listener => listener(celebration));
   }
 }

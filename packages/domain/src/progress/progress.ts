@@ -1,17 +1,24 @@
 import { DEFAULT_DISCIPLINE } from '../disciplines/built-in';
-import type { DisciplineCode } from '../disciplines/disciplines';
-import { groupByKey } from '../group-by';
+import {
+  BUILT_IN_CATALOGUE,
+  getSessionDiscipline,
+  type Catalogue
+} from '../disciplines/catalogue';
+import type { Discipline, DisciplineCode } from '../disciplines/disciplines';
+import { groupBy } from '../group-by';
 import type { SessionSummary } from '../sessions/session-summary';
-import { resultOf, type Result, type Results } from './results';
-import { timelineOf, withItem, withoutItem } from './timeline';
+import { toResult, type Result, type Results } from './results';
+import { buildTimeline, withItem, withoutItem } from './timeline';
+
+interface DisciplineResults {
+  discipline: Discipline;
+  results: Results;
+}
 
 /** Every discipline's results at one moment. A change gives a new value and leaves this one whole. */
-export type Progress = Readonly<Record<DisciplineCode, Results>>;
-
-const NO_RESULTS = timelineOf<Result>([]);
-
-export function getResults(progress: Progress, code: DisciplineCode): Results {
-  return progress[code] ?? NO_RESULTS;
+export interface Progress {
+  catalogue: Catalogue;
+  byCode: ReadonlyMap<DisciplineCode | null, DisciplineResults>;
 }
 
 export interface SessionChange {
@@ -19,37 +26,86 @@ export interface SessionChange {
   after: SessionSummary | undefined;
 }
 
-/** The summaries must be newest first. */
-export function progressOf(summaries: readonly SessionSummary[]): Progress {
-  const lists = groupByKey(
-    summaries.map(resultOf).filter(result => result !== undefined),
-    ({ course }) => course.disciplineCode
-  );
+const NO_RESULTS = buildTimeline<Result>([]);
 
-  return Object.fromEntries(
-    Array.from(lists, ([code, list]) => [code, timelineOf(list.reverse())])
-  );
+export function getResults(progress: Progress, code: DisciplineCode): Results {
+  return progress.byCode.get(code)?.results ?? NO_RESULTS;
 }
 
-export function progressAfter(
+/** One that the catalogue has lost lives on in its sessions' copy. */
+export function findDiscipline(
+  { catalogue, byCode }: Progress,
+  code: DisciplineCode | null
+): Discipline | undefined {
+  return catalogue.find(code) ?? byCode.get(code)?.discipline;
+}
+
+export function findResult(
+  progress: Progress,
+  session: SessionSummary | undefined
+): Result | undefined {
+  const discipline =
+    session && findDiscipline(progress, session.disciplineCode);
+
+  return discipline && toResult(session, discipline);
+}
+
+/** The summaries must be newest first. */
+export function buildProgress(
+  summaries: readonly SessionSummary[],
+  catalogue = BUILT_IN_CATALOGUE
+): Progress {
+  const byCode = new Map<DisciplineCode, DisciplineResults>();
+
+  for (const sessions of groupBy(summaries, each => each.disciplineCode)) {
+    const newest = sessions[0];
+    const discipline =
+      newest &&
+      (catalogue.find(newest.disciplineCode) ?? getSessionDiscipline(newest));
+
+    if (discipline) {
+      const results = sessions
+        .map(session => toResult(session, discipline))
+        .filter(result => result !== undefined);
+
+      byCode.set(discipline.code, {
+        discipline,
+        results: buildTimeline(results.reverse())
+      });
+    }
+  }
+
+  return { catalogue, byCode };
+}
+
+export function applyChanges(
   progress: Progress,
   changes: readonly SessionChange[]
 ): Progress {
-  const next = { ...progress };
+  const byCode = new Map(progress.byCode);
+  const next = { ...progress, byCode };
 
   for (const { before, after } of changes) {
-    const result = after && resultOf(after);
+    const left = before && byCode.get(before.disciplineCode);
 
-    if (before?.disciplineCode && before.countsForScore) {
-      const code = before.disciplineCode;
-
-      next[code] = withoutItem(getResults(next, code), before);
+    if (left) {
+      byCode.set(before.disciplineCode, {
+        ...left,
+        results: withoutItem(left.results, before)
+      });
     }
 
-    if (result) {
-      const code = result.course.disciplineCode;
+    const discipline =
+      after &&
+      (findDiscipline(next, after.disciplineCode) ??
+        getSessionDiscipline(after));
+    const result = discipline && toResult(after, discipline);
 
-      next[code] = withItem(getResults(next, code), result);
+    if (result) {
+      byCode.set(discipline.code, {
+        discipline,
+        results: withItem(getResults(next, discipline.code), result)
+      });
     }
   }
 
@@ -57,23 +113,29 @@ export function progressAfter(
 }
 
 /** The disciplines with a result: the main one, then the most shot. */
-export function shotDisciplines(
+export function listShotDisciplines(
   progress: Progress,
   main: DisciplineCode | null
 ): DisciplineCode[] {
-  return Object.keys(progress)
-    .filter(code => getResults(progress, code).count > 0)
+  return [...progress.byCode.values()]
+    .map(({ discipline, results }) => ({
+      code: discipline.code,
+      count: results.count
+    }))
+    .filter(({ count }) => count > 0)
     .sort(
       (a, b) =>
-        Number(b === main) - Number(a === main) ||
-        getResults(progress, b).count - getResults(progress, a).count
-    );
+        Number(b.code === main) - Number(a.code === main) || b.count - a.count
+    )
+    .map(({ code }) => code);
 }
 
 /** The main discipline, unless it has no result and another has. */
-export function leadingDiscipline(
+export function getLeadingDiscipline(
   progress: Progress,
   main: DisciplineCode | null
 ): DisciplineCode {
-  return shotDisciplines(progress, main)[0] ?? main ?? DEFAULT_DISCIPLINE.code;
+  return (
+    listShotDisciplines(progress, main)[0] ?? main ?? DEFAULT_DISCIPLINE.code
+  );
 }

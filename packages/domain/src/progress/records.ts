@@ -1,119 +1,122 @@
 import { addDays } from '../dates/calendar';
+import { isInPeriod, type Period } from '../dates/period';
 import type { PlainDate } from '../dates/plain-date';
 import { leadingCourseFirst } from './course';
+import { findShownCourse, measureResults, NO_FILTER } from './filters';
 import {
   beats,
-  marksOf,
-  RECORD_METRICS,
-  recordKey,
+  getRecordKey,
+  listMarks,
   weightiestFirst,
-  type Mark
+  type Mark,
+  type RecordMetric
 } from './marks';
+import type { Progress } from './progress';
 import type { Result, Results } from './results';
-import {
-  ALL_TIME,
-  isInRange,
-  measureRange,
-  type DayRange,
-  type Measure
-} from './timeline';
+import type { Measure } from './timeline';
 
 /** A mark and the record that it replaced, if it was not the first. */
-export interface RecordStep {
+export interface PersonalRecord {
   mark: Mark;
   previous: Mark | undefined;
 }
 
 /** For each record, the marks that held it in turn. The last holds it now. */
-type Rises = ReadonlyMap<string, readonly Mark[]>;
+type RecordHistories = ReadonlyMap<string, readonly Mark[]>;
 
 const PODIUM_SIZE = 5;
 const RECENT_DAYS = 30;
 
-export const RISES: Measure<Result, Rises> = {
-  key: 'rises',
+export const RECORD_HISTORIES: Measure<Result, RecordHistories> = {
+  key: 'histories',
   grain: 64,
-  of: results => {
-    const rises = new Map<string, Mark[]>();
+  fromItems: results => {
+    const histories = new Map<string, Mark[]>();
 
     for (const result of results) {
-      for (const mark of marksOf(result)) {
-        const rise = rises.get(mark.key);
+      for (const mark of listMarks(result)) {
+        const history = histories.get(mark.key);
 
-        if (!rise) {
-          rises.set(mark.key, [mark]);
-        } else if (beats(mark, rise[rise.length - 1] ?? mark)) {
-          rise.push(mark);
+        if (!history) {
+          histories.set(mark.key, [mark]);
+        } else if (beats(mark, history[history.length - 1] ?? mark)) {
+          history.push(mark);
         }
       }
     }
 
-    return rises;
+    return histories;
   },
   join: parts => {
-    const rises = new Map<string, readonly Mark[]>();
+    const histories = new Map<string, readonly Mark[]>();
 
     for (const part of parts) {
       part.forEach((later, key) => {
-        const rise = rises.get(key);
-        const best = rise?.[rise.length - 1];
+        const history = histories.get(key);
+        const best = history?.[history.length - 1];
 
         if (!best) {
-          rises.set(key, later);
+          histories.set(key, later);
         } else if (beats(later[later.length - 1] ?? best, best)) {
-          rises.set(key, rise.concat(later.filter(mark => beats(mark, best))));
+          histories.set(
+            key,
+            history.concat(later.filter(mark => beats(mark, best)))
+          );
         }
       });
     }
 
-    return rises;
+    return histories;
   }
 };
 
-/** A season is a calendar year, as in the federations' rankings. */
-export function seasonOf(day: PlainDate): DayRange {
-  const year = day.slice(0, 4);
-
-  return { from: `${year}-01-01`, to: `${year}-12-31` };
-}
-
-function newestStepFirst(rise: readonly Mark[]): RecordStep[] {
-  return rise.map((mark, at) => ({ mark, previous: rise[at - 1] })).reverse();
+function toNewestFirst(history: readonly Mark[]): PersonalRecord[] {
+  return history
+    .map((mark, at) => ({ mark, previous: history[at - 1] }))
+    .reverse();
 }
 
 /** How a record rose, newest step first. */
-export function riseOf(
+export function listRecordHistory(
   results: Results,
   key: string,
-  range = ALL_TIME
-): RecordStep[] {
-  return newestStepFirst(measureRange(results, RISES, range).get(key) ?? []);
+  filter = NO_FILTER
+): PersonalRecord[] {
+  return toNewestFirst(
+    measureResults(results, RECORD_HISTORIES, filter).get(key) ?? []
+  );
 }
 
-export function standingMark(results: Results, key: string): Mark | undefined {
-  return measureRange(results, RISES).get(key)?.at(-1);
+export function findBestMark(results: Results, key: string): Mark | undefined {
+  return measureResults(results, RECORD_HISTORIES).get(key)?.at(-1);
 }
 
 /** Every standing record, the weightiest first. */
-function standingRecords(results: Results, range = ALL_TIME): RecordStep[] {
-  return [...measureRange(results, RISES, range).values()]
-    .flatMap(rise => newestStepFirst(rise.slice(-2)).slice(0, 1))
+function listPersonalRecords(
+  results: Results,
+  filter = NO_FILTER
+): PersonalRecord[] {
+  return [...measureResults(results, RECORD_HISTORIES, filter).values()]
+    .flatMap(history => toNewestFirst(history.slice(-2)).slice(0, 1))
     .sort((a, b) => weightiestFirst(a.mark, b.mark));
 }
 
 /** Led by the full match, or by the longest course until one is shot. */
 export interface RecordBoard {
-  total: RecordStep;
-  seriesBest: RecordStep | undefined;
-  meanRadius: RecordStep | undefined;
-  others: RecordStep[];
+  total: PersonalRecord;
+  /** Only where another course is shot more often. */
+  usualTotal: PersonalRecord | undefined;
+  matchTotal: PersonalRecord | undefined;
+  seriesBest: PersonalRecord | undefined;
+  meanRadius: PersonalRecord | undefined;
+  others: PersonalRecord[];
 }
 
-export function recordBoardOf(
+export function buildRecordBoard(
   results: Results,
-  range = ALL_TIME
+  filter = NO_FILTER
 ): RecordBoard | undefined {
-  const records = standingRecords(results, range).sort((a, b) =>
+  const records = listPersonalRecords(results, filter).sort((a, b) =>
     leadingCourseFirst(a.mark.course, b.mark.course)
   );
   const total = records.find(({ mark }) => mark.metric === 'total');
@@ -122,15 +125,24 @@ export function recordBoardOf(
     return undefined;
   }
 
-  const leading = RECORD_METRICS.map(metric =>
+  const usual = findShownCourse(results, filter);
+  const find = (metric: RecordMetric, course = total.mark.course) =>
     records.find(
-      ({ mark }) => mark.key === recordKey(metric, total.mark.course)
-    )
-  );
-  const [, seriesBest, meanRadius] = leading;
-  const others = records.filter(record => !leading.includes(record));
+      record =>
+        record !== total && record.mark.key === getRecordKey(metric, course)
+    );
+  const leading = {
+    total,
+    usualTotal: find('total', usual),
+    matchTotal: records.find(({ mark }) => mark.metric === 'matchTotal'),
+    seriesBest: find('seriesBest'),
+    meanRadius: find('meanRadius') ?? find('meanRadius', usual)
+  };
 
-  return { total, seriesBest, meanRadius, others };
+  return {
+    ...leading,
+    others: records.filter(record => !Object.values(leading).includes(record))
+  };
 }
 
 /** The marks must be oldest first, so that the older of two equals stays ahead. */
@@ -150,34 +162,38 @@ function bestFew(marks: readonly Mark[]): Mark[] {
 }
 
 /** The record and its runners-up, best first. */
-export function podiumOf(
+export function listBestMarks(
   results: Results,
   key: string,
-  range = ALL_TIME
+  filter = NO_FILTER
 ): readonly Mark[] {
-  return measureRange(results, podiumMeasure(key), range);
+  return measureResults(results, createPodiumMeasure(key), filter);
 }
 
-function podiumMeasure(key: string): Measure<Result, Mark[]> {
+function createPodiumMeasure(key: string): Measure<Result, Mark[]> {
   return {
     key: `podium/${key}`,
     grain: 64,
-    of: some => bestFew(some.flatMap(marksOf).filter(mark => mark.key === key)),
+    fromItems: some =>
+      bestFew(some.flatMap(listMarks).filter(mark => mark.key === key)),
     join: parts => bestFew(parts.flat())
   };
 }
 
 /** Standing records that beat an earlier one in the last 30 days: full matches first, then the newest. */
-export function recentRecordsOf(
-  disciplines: readonly Results[],
+export function listRecentRecords(
+  progress: Progress,
   today: PlainDate
-): RecordStep[] {
+): PersonalRecord[] {
   const from = addDays(today, 1 - RECENT_DAYS);
 
-  return disciplines
-    .filter(({ lastDay }) => lastDay >= from)
-    .flatMap(results => standingRecords(results))
-    .filter(({ mark, previous }) => previous && mark.result.day >= from)
+  return [...progress.byCode.values()]
+    .filter(({ results }) => results.lastDay >= from)
+    .flatMap(({ results }) => listPersonalRecords(results))
+    .filter(
+      ({ mark, previous }) =>
+        previous && isInPeriod(mark.result.day, { from, to: today })
+    )
     .sort(
       (a, b) =>
         Number(b.mark.course.isFullMatch) - Number(a.mark.course.isFullMatch) ||
@@ -186,30 +202,32 @@ export function recentRecordsOf(
     );
 }
 
-export interface Honour {
+export interface HeldRecord {
   mark: Mark;
   status: 'record' | 'season' | 'former';
 }
 
 /** The records that a session holds, leads this season, or once took from another. */
-export function honoursOf(
+export function findRecordsHeld(
   results: Results,
   result: Result,
-  today: PlainDate
-): Honour[] {
-  const season = seasonOf(today);
-  const allTime = measureRange(results, RISES);
-  const thisSeason = isInRange(result.day, season)
-    ? measureRange(results, RISES, season)
+  season: Period
+): HeldRecord[] {
+  const allTime = measureResults(results, RECORD_HISTORIES);
+  const thisSeason = isInPeriod(result.day, season)
+    ? measureResults(results, RECORD_HISTORIES, {
+        ...NO_FILTER,
+        period: season
+      })
     : undefined;
   const isOwn = (mark: Mark | undefined) => mark?.result.id === result.id;
 
-  return marksOf(result)
+  return listMarks(result)
     .sort(weightiestFirst)
-    .flatMap((mark): Honour[] => {
-      const rise = allTime.get(mark.key) ?? [];
+    .flatMap((mark): HeldRecord[] => {
+      const history = allTime.get(mark.key) ?? [];
 
-      if (isOwn(rise.at(-1))) {
+      if (isOwn(history.at(-1))) {
         return [{ mark, status: 'record' }];
       }
 
@@ -217,6 +235,6 @@ export function honoursOf(
         return [{ mark, status: 'season' }];
       }
 
-      return rise.slice(1).some(isOwn) ? [{ mark, status: 'former' }] : [];
+      return history.slice(1).some(isOwn) ? [{ mark, status: 'former' }] : [];
     });
 }

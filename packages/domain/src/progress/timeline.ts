@@ -1,3 +1,4 @@
+import { ALL_TIME, isInPeriod, type Period } from '../dates/period';
 import type { PlainDate } from '../dates/plain-date';
 import { newestFirst } from '../sessions/session-summary';
 
@@ -22,28 +23,20 @@ export interface Timeline<Item extends Dated> {
   measured?: Map<string, unknown>;
 }
 
-/** A figure that can be put together from the figures of consecutive stretches. */
+/** A figure that can be put together from the figures of consecutive runs. */
 export interface Measure<Item, Value> {
   /** Measures with the same key must be the same measure. */
   key: string;
-  of: (items: readonly Item[]) => Value;
+  fromItems: (items: readonly Item[]) => Value;
   /** Oldest part first. Must not change the parts. */
   join: (parts: readonly Value[]) => Value;
-  /** Stretches up to this long are measured in one go, so fewer values are kept. */
+  /** Runs up to this long are measured in one go, so fewer values are kept. */
   grain?: number;
 }
 
-/** Local days, both included. */
-export interface DayRange {
-  from: PlainDate;
-  to: PlainDate;
-}
-
-export const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
-
 const FAN_OUT = 8;
 
-function nodeOf<Item extends Dated>(
+function createNode<Item extends Dated>(
   items: readonly Item[],
   children: readonly Timeline<Item>[]
 ): Timeline<Item> {
@@ -68,7 +61,7 @@ function nodeOf<Item extends Dated>(
 }
 
 /** The fewest groups that fit in a node, of even size. */
-function groupsOf<T>(parts: readonly T[]): T[][] {
+function splitEvenly<T>(parts: readonly T[]): T[][] {
   const groups = Math.ceil(parts.length / FAN_OUT);
   const edge = (at: number) => Math.round((at * parts.length) / groups);
 
@@ -77,28 +70,30 @@ function groupsOf<T>(parts: readonly T[]): T[][] {
   );
 }
 
-function leavesOf<Item extends Dated>(items: readonly Item[]) {
-  return groupsOf(items).map(group => nodeOf(group, []));
+function createLeaves<Item extends Dated>(items: readonly Item[]) {
+  return splitEvenly(items).map(group => createNode(group, []));
 }
 
-function parentsOf<Item extends Dated>(nodes: readonly Timeline<Item>[]) {
-  return groupsOf(nodes).map(group => nodeOf([], group));
+function createParents<Item extends Dated>(nodes: readonly Timeline<Item>[]) {
+  return splitEvenly(nodes).map(group => createNode([], group));
 }
 
-function rootOf<Item extends Dated>(nodes: Timeline<Item>[]): Timeline<Item> {
+function createRoot<Item extends Dated>(
+  nodes: Timeline<Item>[]
+): Timeline<Item> {
   return nodes.length > 1
-    ? rootOf(parentsOf(nodes))
-    : (nodes[0] ?? nodeOf([], []));
+    ? createRoot(createParents(nodes))
+    : (nodes[0] ?? createNode([], []));
 }
 
 /** The items must be oldest first. */
-export function timelineOf<Item extends Dated>(
+export function buildTimeline<Item extends Dated>(
   items: readonly Item[]
 ): Timeline<Item> {
-  return rootOf(leavesOf(items));
+  return createRoot(createLeaves(items));
 }
 
-function replaced<Item extends Dated>(
+function replaceItem<Item extends Dated>(
   node: Timeline<Item>,
   place: Dated,
   item: Item | undefined
@@ -106,7 +101,7 @@ function replaced<Item extends Dated>(
   const { items, children } = node;
 
   if (children.length === 0) {
-    return leavesOf(
+    return createLeaves(
       items
         .filter(({ id }) => id !== place.id)
         .concat(item ?? [])
@@ -119,9 +114,9 @@ function replaced<Item extends Dated>(
   );
   const target = reached.at(-1) ?? children[0];
 
-  return parentsOf(
+  return createParents(
     children.flatMap(child =>
-      child === target ? replaced(child, place, item) : child
+      child === target ? replaceItem(child, place, item) : child
     )
   );
 }
@@ -130,27 +125,25 @@ export function withItem<Item extends Dated>(
   timeline: Timeline<Item>,
   item: Item
 ): Timeline<Item> {
-  return rootOf(replaced(timeline, item, item));
+  return createRoot(replaceItem(timeline, item, item));
 }
 
 export function withoutItem<Item extends Dated>(
   timeline: Timeline<Item>,
   place: Dated
 ): Timeline<Item> {
-  return rootOf(replaced(timeline, place, undefined));
+  return createRoot(replaceItem(timeline, place, undefined));
 }
 
-export function isInRange(day: PlainDate, { from, to }: DayRange): boolean {
-  return day >= from && day <= to;
-}
-
-function itemsUnder<Item extends Dated>(node: Timeline<Item>): readonly Item[] {
+function listAllItems<Item extends Dated>(
+  node: Timeline<Item>
+): readonly Item[] {
   return node.children.length > 0
-    ? node.children.flatMap(itemsUnder)
+    ? node.children.flatMap(listAllItems)
     : node.items;
 }
 
-function remembered<Item extends Dated, Value>(
+function measureNode<Item extends Dated, Value>(
   node: Timeline<Item>,
   measure: Measure<Item, Value>
 ): Value {
@@ -160,33 +153,33 @@ function remembered<Item extends Dated, Value>(
     measured.set(
       measure.key,
       node.count <= (measure.grain ?? 0) || node.children.length === 0
-        ? measure.of(itemsUnder(node))
-        : measure.join(node.children.map(child => remembered(child, measure)))
+        ? measure.fromItems(listAllItems(node))
+        : measure.join(node.children.map(child => measureNode(child, measure)))
     );
   }
 
   return measured.get(measure.key) as Value;
 }
 
-/** The measure of consecutive stretches that cover a range, each as long as `fits` allows. */
-export function measureStretches<Item extends Dated, Value>(
+/** The measure of consecutive runs that cover a period, each as long as `fits` allows. */
+export function measureRuns<Item extends Dated, Value>(
   timeline: Timeline<Item>,
   measure: Measure<Item, Value>,
-  range: DayRange,
+  period: Period,
   fits: (value: Value) => boolean
 ): Value[] {
-  const stretches: Value[] = [];
+  const runs: Value[] = [];
 
   const visit = (node: Timeline<Item>) => {
-    if (node.lastDay < range.from || node.firstDay > range.to) {
+    if (node.lastDay < period.from || node.firstDay > period.to) {
       return;
     }
 
-    if (node.firstDay >= range.from && node.lastDay <= range.to) {
-      const whole = remembered(node, measure);
+    if (node.firstDay >= period.from && node.lastDay <= period.to) {
+      const whole = measureNode(node, measure);
 
       if (fits(whole)) {
-        stretches.push(whole);
+        runs.push(whole);
 
         return;
       }
@@ -195,28 +188,28 @@ export function measureStretches<Item extends Dated, Value>(
     node.children.forEach(visit);
 
     for (const item of node.items) {
-      if (isInRange(item.day, range)) {
-        stretches.push(measure.of([item]));
+      if (isInPeriod(item.day, period)) {
+        runs.push(measure.fromItems([item]));
       }
     }
   };
 
   visit(timeline);
 
-  return stretches;
+  return runs;
 }
 
-export function measureRange<Item extends Dated, Value>(
+export function measurePeriod<Item extends Dated, Value>(
   timeline: Timeline<Item>,
   measure: Measure<Item, Value>,
-  range = ALL_TIME
+  period = ALL_TIME
 ): Value {
-  const parts = measureStretches(timeline, measure, range, () => true);
+  const parts = measureRuns(timeline, measure, period, () => true);
 
   return parts.length === 1 ? (parts[0] as Value) : measure.join(parts);
 }
 
-/** Measures a stretch at each step, so that a long history can be prepared between frames. */
+/** Measures a run at each step, so that a long history can be prepared between frames. */
 export function* measureInSteps<Item extends Dated, Value>(
   timeline: Timeline<Item>,
   measure: Measure<Item, Value>
@@ -227,27 +220,45 @@ export function* measureInSteps<Item extends Dated, Value>(
     }
   }
 
-  remembered(timeline, measure);
+  measureNode(timeline, measure);
   yield;
 }
 
-/** The newest items that pass a test, newest first. */
-export function latestItems<Item extends Dated>(
+/** What `pick` gives for a period's items, starting from one end, up to a limit. */
+export function findItems<Item extends Dated>(
   timeline: Timeline<Item>,
-  limit: number,
-  passes: (item: Item) => boolean = () => true
+  {
+    period,
+    limit,
+    from
+  }: { period: Period; limit: number; from: 'newest' | 'oldest' },
+  pick: (item: Item) => Item | undefined
 ): Item[] {
   const found: Item[] = [];
-  const waiting = [timeline];
+  const order = <T>(parts: readonly T[]) =>
+    from === 'newest' ? parts.slice().reverse() : parts;
 
-  for (
-    let node = waiting.pop();
-    node && found.length < limit;
-    node = waiting.pop()
-  ) {
-    waiting.push(...node.children);
-    found.push(...node.items.filter(passes).reverse());
-  }
+  const visit = (node: Timeline<Item>) => {
+    if (
+      found.length >= limit ||
+      node.lastDay < period.from ||
+      node.firstDay > period.to
+    ) {
+      return;
+    }
+
+    order(node.children).forEach(visit);
+
+    for (const item of order(node.items)) {
+      const picked = isInPeriod(item.day, period) && pick(item);
+
+      if (picked) {
+        found.push(picked);
+      }
+    }
+  };
+
+  visit(timeline);
 
   return found.slice(0, limit);
 }

@@ -1,40 +1,32 @@
-import { addDays } from '../dates/calendar';
+import { ALL_TIME, isInPeriod } from '../dates/period';
 import type { PlainDate } from '../dates/plain-date';
+import { newestFirst } from '../sessions/session-summary';
 import { compareText } from '../sorted';
 import type { Course } from './course';
-import { meanRadiusOf } from './marks';
-import { RISES } from './records';
+import {
+  applyFilter,
+  measureResults,
+  withFilter,
+  type ResultFilter
+} from './filters';
+import { RECORD_HISTORIES } from './records';
 import type { Result, Results } from './results';
 import {
-  addSession,
-  emptyStretch,
-  evenOut,
-  joinStretches,
-  meanOf,
-  type Stretch
-} from './stretch';
-import {
-  ALL_TIME,
-  isInRange,
-  latestItems,
-  measureRange,
-  measureStretches,
-  type DayRange,
-  type Measure
-} from './timeline';
+  createTallyMeasure,
+  getAverage,
+  getValue,
+  joinTallies,
+  type Metric,
+  type Tally
+} from './tally';
+import { measurePeriod, measureRuns } from './timeline';
 
-export const TREND_PERIODS = ['month', 'quarter', 'year', 'all'] as const;
-export const SESSION_KINDS = ['all', 'match', 'training'] as const;
-
-export type TrendPeriod = (typeof TREND_PERIODS)[number];
-export type SessionKind = (typeof SESSION_KINDS)[number];
-export type TrendMetric = 'total' | 'perTen' | 'meanRadius';
-
-export interface TrendFilter {
+export interface TrendQuery {
+  results: Results;
+  metric: Metric;
+  filter: ResultFilter;
+  /** The course to show where the filter names none. Per ten shots, every length scored like it is shown. */
   course: Course;
-  /** Takes every length that is scored like the course. */
-  isAnyLength: boolean;
-  kind: SessionKind;
 }
 
 export interface TrendPoint {
@@ -56,158 +48,162 @@ export interface Trend {
 }
 
 export const MAX_TREND_POINTS = 100;
+
 const ROLLING_SESSIONS = 5;
-const GROUP_MIN_SHOTS = 2;
 const MAX_EXTRA_RECORDS = 20;
 const MAX_GEAR_CHANGES = 40;
-const PERIOD_DAYS = { month: 31, quarter: 92, year: 366 };
 
-export function periodRange(period: TrendPeriod, today: PlainDate): DayRange {
-  return period === 'all'
-    ? ALL_TIME
-    : {
-        from: addDays(today, 1 - PERIOD_DAYS[period]),
-        to: ALL_TIME.to
-      };
+function oldestFirst(a: Result, b: Result): number {
+  return compareText(a.day, b.day) || newestFirst(b, a);
 }
 
-/** The last year, unless that would leave nothing to draw. */
-export function openingPeriod(results: Results, today: PlainDate): TrendPeriod {
-  const [, second] = latestItems(results, 2);
-
-  return second && second.day < periodRange('year', today).from
-    ? 'all'
-    : 'year';
+function narrowFilter({ metric, filter, course }: TrendQuery): ResultFilter {
+  return metric === 'perTen' ? filter : { ...filter, course };
 }
 
-export function passesFilter(result: Result, filter: TrendFilter): boolean {
-  return (
-    (filter.isAnyLength
-      ? result.course.scoring === filter.course.scoring
-      : result.course === filter.course) &&
-    (filter.kind === 'all' ||
-      result.session.isMatch === (filter.kind === 'match'))
+export function createTrendMeasure(query: TrendQuery) {
+  return withFilter(
+    createTallyMeasure(query.metric, query.course),
+    narrowFilter(query)
   );
 }
 
-function valueOf(result: Result, metric: TrendMetric): number | null {
-  if (metric === 'meanRadius') {
-    return meanRadiusOf(result, GROUP_MIN_SHOTS);
+/** Joins neighbours until each holds at least `size` sessions; the last may hold fewer. */
+function fillBuckets(runs: readonly Tally[], size: number): Tally[] {
+  const buckets: Tally[] = [];
+  let start = 0;
+  let sessions = 0;
+
+  runs.forEach((run, at) => {
+    sessions += run.sessions;
+
+    if (sessions >= size || (sessions > 0 && at === runs.length - 1)) {
+      buckets.push(start === at ? run : joinTallies(runs.slice(start, at + 1)));
+      start = at + 1;
+      sessions = 0;
+    }
+  });
+
+  return buckets;
+}
+
+/** The chart's sessions that beat all earlier ones of their course, in any period. */
+function listRecordSetters(query: TrendQuery): Result[] {
+  const { results, metric, filter, course } = query;
+  const shown = narrowFilter(query);
+  const wanted = metric === 'meanRadius' ? metric : 'total';
+  const histories = measureResults(results, RECORD_HISTORIES, {
+    ...filter,
+    period: ALL_TIME
+  });
+
+  return [...histories.values()]
+    .filter(
+      ([first]) =>
+        first?.metric === wanted && first.course.scale === course.scale
+    )
+    .flatMap(history => history.slice(1))
+    .filter(({ result }) => isInPeriod(result.day, filter.period))
+    .flatMap(mark => {
+      const result = applyFilter(mark.result, shown);
+
+      return result?.course.key === mark.course.key ? result : [];
+    })
+    .sort(oldestFirst);
+}
+
+function getRollingAverage(buckets: readonly Tally[], end: number) {
+  let sum = 0;
+  let count = 0;
+
+  for (let at = end; at >= 0 && count < ROLLING_SESSIONS; at--) {
+    sum += buckets[at]?.sum ?? 0;
+    count += buckets[at]?.count ?? 0;
   }
 
-  return metric === 'total'
-    ? result.total
-    : (10 * result.total) / result.course.shots;
-}
-
-export function trendMeasure(
-  metric: TrendMetric,
-  filter: TrendFilter
-): Measure<Result, Stretch> {
-  return {
-    key: `trend/${metric}/${filter.course.key}/${filter.isAnyLength}/${filter.kind}`,
-    of: results => {
-      const stretch = emptyStretch();
-
-      for (const result of results) {
-        if (passesFilter(result, filter)) {
-          addSession(stretch, result, valueOf(result, metric));
-        }
-      }
-
-      return stretch;
-    },
-    join: joinStretches
-  };
-}
-
-/** The sessions that beat the record of their own course. */
-function recordSetters(results: Results, metric: TrendMetric): Result[] {
-  const wanted = metric === 'meanRadius' ? metric : 'total';
-
-  return [...measureRange(results, RISES).values()]
-    .filter(([first]) => first?.metric === wanted)
-    .flatMap(rise => rise.slice(1))
-    .filter(mark => mark.course === mark.result.course)
-    .map(mark => mark.result)
-    .sort((a, b) => a.shotAt - b.shotAt);
+  return buckets[end]?.count ? sum / count : null;
 }
 
 /**
- * A point for each session. Past 100, consecutive sessions share a point that shows the last of
- * them; the average still counts them all, and records keep points of their own.
+ * A point for each session. Past 100, consecutive sessions are drawn as their best and their
+ * worst; the average still counts them all, and records and the latest keep points of their own.
  */
-export function trendOf(
-  results: Results,
-  metric: TrendMetric,
-  filter: TrendFilter,
-  range: DayRange
-): Trend {
-  const measure = trendMeasure(metric, filter);
-  const whole = measureRange(results, measure, range);
-  const size = Math.max(1, Math.ceil(whole.sessions / MAX_TREND_POINTS));
-  const stretches = evenOut(
-    measureStretches(results, measure, range, part => part.sessions < 2 * size),
+export function buildTrend(query: TrendQuery): Trend {
+  const { results, metric, filter } = query;
+  const measure = createTrendMeasure(query);
+  const whole = measurePeriod(results, measure, filter.period);
+  const isThinned = whole.sessions > MAX_TREND_POINTS;
+  const size = isThinned
+    ? Math.ceil((2 * whole.sessions) / MAX_TREND_POINTS)
+    : 1;
+  const buckets = fillBuckets(
+    measureRuns(
+      results,
+      measure,
+      filter.period,
+      run => run.sessions < 2 * size
+    ),
     size
   );
-  const unplaced = new Set(
-    recordSetters(results, metric).filter(
-      result => isInRange(result.day, range) && passesFilter(result, filter)
+  const setters = listRecordSetters(query);
+  const recordIds = new Set(setters.map(({ id }) => id));
+  const points = new Map<string, TrendPoint>();
+
+  const draw = (result: Result, average: number | null = null) =>
+    points.set(result.id, {
+      result,
+      value: getValue(result, metric),
+      average,
+      isRecord: recordIds.has(result.id)
+    });
+
+  setters.slice(-MAX_EXTRA_RECORDS).forEach(result => draw(result));
+  buckets.forEach(({ lowest, highest, last }, at) => {
+    const drawn = (
+      isThinned && lowest
+        ? [
+            lowest.result,
+            highest?.result,
+            at === buckets.length - 1 ? last : undefined
+          ]
+        : [last]
     )
-  );
-  const window: Stretch[] = [];
-  const points: TrendPoint[] = [];
+      .filter(result => result !== undefined)
+      .sort(oldestFirst);
 
-  for (const stretch of stretches) {
-    if (stretch.values > 0 && window.push(stretch) > ROLLING_SESSIONS) {
-      window.shift();
-    }
-
-    if (stretch.last) {
-      points.push({
-        result: stretch.last,
-        value: valueOf(stretch.last, metric),
-        average: stretch.values > 0 ? meanOf(window) : null,
-        isRecord: unplaced.delete(stretch.last)
-      });
-    }
-  }
-
-  for (const result of [...unplaced].slice(-MAX_EXTRA_RECORDS)) {
-    const value = valueOf(result, metric);
-
-    points.push({ result, value, average: null, isRecord: true });
-  }
-
-  const hasValues = whole.values > 0;
+    drawn.forEach((result, place) =>
+      draw(
+        result,
+        place === drawn.length - 1 ? getRollingAverage(buckets, at) : null
+      )
+    );
+  });
 
   return {
-    points: points.sort(
-      ({ result: a }, { result: b }) =>
-        compareText(a.day, b.day) || a.shotAt - b.shotAt
+    points: [...points.values()].sort((a, b) =>
+      oldestFirst(a.result, b.result)
     ),
-    sessions: whole.values,
-    isThinned: size > 1,
-    mean: hasValues ? whole.sum / whole.values : null,
-    lowest: hasValues ? whole.lowest : null,
-    highest: hasValues ? whole.highest : null
+    sessions: whole.count,
+    isThinned,
+    mean: getAverage(whole),
+    lowest: whole.lowest?.value ?? null,
+    highest: whole.highest?.value ?? null
   };
 }
 
 /** Changes to the firearms that shot a trend's sessions, within its dates; none if too many to tell apart. */
-export function gearChangesIn<
+export function listGearChanges<
   Change extends { day: PlainDate; firearmId: string }
 >({ points }: Trend, changes: readonly Change[]): Change[] {
   const firearms = new Set(
     points.map(({ result }) => result.session.firearmId)
   );
-  const range = {
+  const period = {
     from: points[0]?.result.day ?? '',
     to: points.at(-1)?.result.day ?? ''
   };
-
   const own = changes.filter(
-    each => firearms.has(each.firearmId) && isInRange(each.day, range)
+    each => firearms.has(each.firearmId) && isInPeriod(each.day, period)
   );
 
   return own.length > MAX_GEAR_CHANGES ? [] : own;

@@ -4,7 +4,7 @@ import type { Discipline } from '../disciplines/disciplines';
 import type { FaceCode } from '../disciplines/faces';
 import { sumOfTotals } from '../scoring/totals';
 import type { SessionSummary } from '../sessions/session-summary';
-import { toTenths, weigh } from './evidence';
+import { toTenths, weigh } from '../analysis/evidence';
 import type { Fault } from '../schemas/finding.schema';
 
 const FEWEST_SHOTS = 5;

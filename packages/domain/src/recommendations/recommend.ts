@@ -2,7 +2,7 @@ import { DAY_MS, dayNumber, type PlainDate } from '../dates/plain-date';
 import type { Catalogue } from '../disciplines/catalogue';
 import type { Discipline, DisciplineCode } from '../disciplines/disciplines';
 import { groupByKey } from '../group-by';
-import { meanShareOf } from '../progress/level';
+import { getLevelScore, getMeanShare } from '../progress/level';
 import { derivedId } from '../schemas/derived-ids';
 import type { Entity } from '../schemas/kinds';
 import type { SessionSummary } from '../sessions/session-summary';
@@ -112,8 +112,8 @@ function training(
       each => reopened?.rule === 'training' && each === reopened.drill
     ) ?? drills.find(each => last?.rule !== 'training' || each !== last.drill);
   const fault = faults.find(each => drillFor(each, discipline) === drill);
-  const scored = sessions.flatMap(({ countsForScore, total, maxTotal }) =>
-    countsForScore && maxTotal > 0 ? { total: total ?? 0, maxTotal } : []
+  const scored = sessions.flatMap(session =>
+    session.countsForScore ? getLevelScore(session, discipline) : []
   );
 
   return {
@@ -121,7 +121,7 @@ function training(
     disciplineCode: discipline.code,
     sessions: scored.length,
     drill: drill ?? 'match-rehearsal',
-    ...(scored.length > 0 && { percent: meanShareOf(scored).percent }),
+    ...(scored.length > 0 && { percent: getMeanShare(scored).percent }),
     ...(fault && { fault })
   };
 }

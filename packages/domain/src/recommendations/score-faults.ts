@@ -1,87 +1,29 @@
-import { mean, sum } from 'es-toolkit/math';
-import { bestShotTenths, type Discipline } from '../disciplines/disciplines';
-import type { SessionSummary } from '../sessions/session-summary';
-import { sumOfSquares, toTenths, weigh } from './evidence';
+import { mean } from 'es-toolkit/math';
+import { toTenths } from '../analysis/evidence';
+import { MIN_SAMPLE } from '../analysis/statistics';
+import {
+  findClearGap,
+  findSeriesGap,
+  listSeriesLosses
+} from '../analysis/weak-series';
+import type { Discipline } from '../disciplines/disciplines';
 import type { Fault } from '../schemas/finding.schema';
+import type { SessionSummary } from '../sessions/session-summary';
 
-const FEWEST_SESSIONS = 3;
-const FEWEST_OTHER_SERIES = 2;
 /** In points a shot. */
-const SMALLEST_SERIES_GAP = 0.08;
-const SMALLEST_STAGE_GAP = 0.2;
+const MIN_STAGE_GAP = 0.2;
 /** Some stages are harder for everyone; a weak one loses this many times the others' points. */
 const WEAK_STAGE_LOSS = { sameFace: 1.5, otherFace: 1.8 };
 /** The deviation of the time between shots, over its mean. */
 const UNEVEN_RHYTHM = 0.5;
-const FEWEST_TIMED_SHOTS = 20;
+const MIN_TIMED_SHOTS = 20;
 
-/** The points that each series of a session lost, split into the suspects and the rest. */
-interface Comparison {
-  suspects: number[];
-  others: number[];
-}
-
-function fullSeries(session: SessionSummary, discipline: Discipline) {
-  const best =
-    (bestShotTenths(discipline, session.scoring) * discipline.shotsPerSeries) /
-    10;
-
-  return session.series
-    .map(({ stage, shots, total }, place) => ({
-      stage,
-      shots,
-      place,
-      lost: best - total
-    }))
-    .filter(({ shots }) => shots === discipline.shotsPerSeries);
-}
-
-function clearGap(comparisons: readonly Comparison[], smallest: number) {
-  const usable = comparisons.filter(
-    ({ suspects, others }) =>
-      suspects.length > 0 && others.length >= FEWEST_OTHER_SERIES
-  );
-
-  if (usable.length < FEWEST_SESSIONS) {
-    return null;
-  }
-
-  const seriesVariance =
-    sum(usable.map(({ others }) => sumOfSquares(others))) /
-    sum(usable.map(({ others }) => others.length - 1));
-  const { value, isClear } = weigh(
-    usable.map(({ suspects, others }) => ({
-      value: mean(suspects) - mean(others),
-      variance: seriesVariance * (1 / suspects.length + 1 / others.length)
-    }))
-  );
-
-  return isClear && value >= smallest
-    ? { sessions: usable.length, pointsBelow: toTenths(value) }
-    : null;
-}
-
-/** A series is compared only with others of its own stage. */
 export function weakSeries(end: 'first' | 'last') {
   return (
     sessions: readonly SessionSummary[],
     discipline: Discipline
   ): Fault | null => {
-    const gap = clearGap(
-      sessions.map(session => {
-        const series = fullSeries(session, discipline);
-        const place = end === 'first' ? 0 : session.series.length - 1;
-        const suspect = series.find(each => each.place === place);
-
-        return {
-          suspects: suspect ? [suspect.lost] : [],
-          others: series
-            .filter(each => each !== suspect && each.stage === suspect?.stage)
-            .map(({ lost }) => lost)
-        };
-      }),
-      SMALLEST_SERIES_GAP * discipline.shotsPerSeries
-    );
+    const gap = findSeriesGap(sessions, discipline, end === 'first' ? 1 : end);
 
     return (
       gap && {
@@ -97,7 +39,9 @@ export function weakStage(
   sessions: readonly SessionSummary[],
   discipline: Discipline
 ): Fault | null {
-  const bySession = sessions.map(session => fullSeries(session, discipline));
+  const bySession = sessions.map(session =>
+    listSeriesLosses(session, discipline)
+  );
   const faces = new Set(discipline.stages.map(({ face }) => face));
   const loss = WEAK_STAGE_LOSS[faces.size > 1 ? 'otherFace' : 'sameFace'];
   const [weakest] = discipline.stages
@@ -112,10 +56,10 @@ export function weakStage(
           )
         }))
         .filter(({ suspects }) => suspects.length > 0);
-      const gap = clearGap(
+      const gap = findClearGap(
         comparisons,
         Math.max(
-          SMALLEST_STAGE_GAP * discipline.shotsPerSeries,
+          MIN_STAGE_GAP * discipline.shotsPerSeries,
           (loss - 1) * mean(comparisons.flatMap(({ others }) => others))
         )
       );
@@ -139,7 +83,7 @@ export function unevenRhythm(
 
     return rhythm &&
       rhythm.meanSec > 0 &&
-      scoredShots >= FEWEST_TIMED_SHOTS &&
+      scoredShots >= MIN_TIMED_SHOTS &&
       paces.size === 1
       ? [rhythm]
       : [];
@@ -149,7 +93,7 @@ export function unevenRhythm(
   );
 
   // One interruption inflates a session's deviation, so most sessions must agree.
-  return uneven.length >= Math.max(FEWEST_SESSIONS, (rhythms.length * 2) / 3)
+  return uneven.length >= Math.max(MIN_SAMPLE, (rhythms.length * 2) / 3)
     ? {
         rule: 'uneven-rhythm',
         disciplineCode: code,

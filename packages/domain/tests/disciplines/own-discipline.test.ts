@@ -14,10 +14,10 @@ import {
   placedShot,
   withShot
 } from '../../src/entry/shot-entry';
-import { heatMapOf } from '../../src/progress/heat-map';
-import { levelOf } from '../../src/progress/level';
-import { getResults, progressOf } from '../../src/progress/progress';
-import { standingMark } from '../../src/progress/records';
+import { buildHeatMap } from '../../src/progress/heat-map';
+import { getLevel } from '../../src/progress/level';
+import { getResults, buildProgress } from '../../src/progress/progress';
+import { findBestMark } from '../../src/progress/records';
 import { PUBLIC_SHAPES } from '../../src/public-api/public-records';
 import { disciplineSchema } from '../../src/schemas/discipline.schema';
 import { summariseSession } from '../../src/sessions/session-summary';
@@ -37,18 +37,18 @@ const session = store(
 
 test('a discipline given as data alone goes through entry, records, level, heat map and export', () => {
   const results = getResults(
-    progressOf(['c', 'b', 'a'].map(id => summariseSession(id, session))),
+    buildProgress(['c', 'b', 'a'].map(id => summariseSession(id, session))),
     discipline.code
   );
-  const heat = heatMapOf(results, discipline.stages[0].face);
+  const heat = buildHeatMap(results);
   const { total, innerTens, disciplineCode } = PUBLIC_SHAPES.sessions.toPublic(
     'a',
     session
   );
 
-  assert.equal(standingMark(results, 'total-whole-10')?.value, 49);
-  assert.equal(levelOf(results)?.percent, 98);
-  assert.deepEqual([heat.drawnShots, heat.zones[0]?.shots], [30, 21]);
+  assert.equal(findBestMark(results, 'total-whole-10')?.value, 49);
+  assert.equal(getLevel(results, discipline)?.percent, 98);
+  assert.deepEqual([heat?.drawnShots, heat?.zones[0]?.shots], [30, 21]);
   assert.deepEqual(
     [disciplineCode, total, innerTens],
     [SAMPLE_DISCIPLINE.id, 49, 7]

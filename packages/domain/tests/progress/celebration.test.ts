@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { withLaterRecords } from '../../src/progress/celebration';
+import { joinCelebrations } from '../../src/progress/celebration';
 import { Phone, scored, type Card } from './sessions';
 
 const MINUTE_MS = 60_000;
@@ -160,10 +160,54 @@ test('batches that share a celebration keep the margin over the old record', () 
   const [first = [], second = []] = phone.celebrations;
 
   assert.deepEqual(
-    withLaterRecords(first, second).map(({ mark, previous }) => [
-      mark.value,
-      previous.value
-    ]),
+    joinCelebrations(
+      { records: first, goals: [] },
+      { records: second, goals: [] }
+    ).records.map(({ mark, previous }) => [mark.value, previous.value]),
     [[570, 560]]
+  );
+});
+
+test('the best in a match is celebrated even below the best of all', () => {
+  const phone = phoneWith560();
+
+  phone.apply('save', scored('a', 1, 545, { isMatch: true }));
+  phone.apply('save', scored('b', 2, 552, { isMatch: true }));
+
+  assert.deepEqual(celebrated(phone), [[['matchTotal', 552, 545]]]);
+});
+
+test('a goal is celebrated once, by the first session that counts after it was set', () => {
+  const match = (id: string, day: number, total: number) =>
+    scored(id, day, total, { isMatch: true });
+  const phone = new Phone(match('old', -9, 580));
+  const otherPhone = new Phone(match('reached', 3, 565));
+
+  phone.goals = otherPhone.goals = [
+    {
+      id: 'goal',
+      disciplineCode: '10m-air-pistol',
+      total: 565,
+      isMatchOnly: true,
+      byDate: '2026-06-30',
+      createdAt: '2026-06-01T00:00:00Z'
+    }
+  ];
+  phone.apply('save', match('old', -9, 581));
+  phone.apply(
+    'save',
+    scored('training', 1, 570),
+    match('short', 2, 564),
+    match('late', 40, 570)
+  );
+  phone.apply('save', match('reached', 3, 565));
+  phone.apply('remove', 'reached');
+  phone.restart();
+  phone.apply('save', match('again', 4, 566));
+  otherPhone.apply('pull', match('again', 4, 566));
+
+  assert.deepEqual(
+    [phone.goalSessions, otherPhone.goalSessions],
+    [['reached'], []]
   );
 });

@@ -2,13 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { makeSession } from '@shooting/testing/sample/session-fields';
 import { BUILT_IN } from '../../src/disciplines/built-in';
-import { facesOf, heatMapOf } from '../../src/progress/heat-map';
+import { buildHeatMap } from '../../src/progress/heat-map';
 import { packShots } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
 import type { Shot } from '../../src/sessions/shot';
-import { resultsOf, scored } from './sessions';
+import { buildResults, scored } from './sessions';
+import { getCourse } from '../../src/progress/course';
+import { NO_FILTER } from '../../src/progress/filters';
+import { buildSession, buildShots, times } from '../support/build-session';
 
-function heatOf(...shots: Partial<Shot>[]) {
+function buildHeat(...shots: Partial<Shot>[]) {
   const session = summariseSession(
     'id',
     makeSession({
@@ -30,12 +33,12 @@ function heatOf(...shots: Partial<Shot>[]) {
     })
   );
 
-  return heatMapOf(resultsOf([session]), '10m-air-pistol');
+  return buildHeatMap(buildResults([session])) ?? assert.fail('No heat map.');
 }
 
 test('a shot high and right is hottest high and right, and warm-up is left out', () => {
   const warmup = { xMm: -20, yMm: -20, isWarmup: true };
-  const { density, side, cellMm, drawnShots } = heatOf(warmup, warmup, {
+  const { density, side, cellMm, drawnShots } = buildHeat(warmup, warmup, {
     xMm: 10,
     yMm: 5
   });
@@ -48,7 +51,7 @@ test('a shot high and right is hottest high and right, and warm-up is left out',
 });
 
 test('zones count every shot from X outward, with or without a position', () => {
-  const heat = heatOf(
+  const heat = buildHeat(
     { value: 10, isX: true, xMm: 0, yMm: 0 },
     { value: 10 },
     { value: 9 },
@@ -70,25 +73,55 @@ test('zones count every shot from X outward, with or without a position', () => 
 
 test('the two faces of 25m Pistol are never mixed', () => {
   const disciplineCode = '25m-pistol';
-  const results = resultsOf(
+  const results = buildResults(
     [scored('a', 0, 380, { disciplineCode, shots: 40, radiusMm: 20 })],
     disciplineCode
   );
 
   assert.deepEqual(
-    facesOf(BUILT_IN[disciplineCode]).map(
-      face => heatMapOf(results, face).drawnShots
+    buildHeatMap(results)?.faces.map(
+      face => buildHeatMap(results, NO_FILTER, face)?.drawnShots
     ),
     [30, 10]
   );
 });
 
 test('a shot on the edge of the face is in view, and warms nothing on the far side', () => {
-  const { density, side, cellMm, reachMm } = heatOf({ xMm: 77, yMm: 0 });
+  const { density, side, cellMm, reachMm } = buildHeat({ xMm: 77, yMm: 0 });
   const warmColumns = density.flatMap((value, cell) =>
     value > 0 ? (cell % side) - (side - 1) / 2 : []
   );
 
   assert.ok(reachMm > 77);
   assert.ok(warmColumns.every(column => Math.abs(column * cellMm - 77) < 5));
+});
+
+test('the map opens on the face that has positions', () => {
+  const disciplineCode = '25m-pistol';
+  const shots = buildShots(
+    [...times(30, 9), ...times(30, { xMm: 5, yMm: 5 })],
+    5
+  );
+  const results = buildResults(
+    [summariseSession('a', buildSession(shots, { disciplineCode }))],
+    disciplineCode
+  );
+
+  assert.equal(buildHeatMap(results)?.face, '25m-rapid');
+});
+
+test('a stage has its own map, even on a face that it shares', () => {
+  const disciplineCode = '25m-standard-pistol';
+  const heat = buildHeatMap(
+    buildResults(
+      [scored('a', 0, 565, { disciplineCode, radiusMm: 20 })],
+      disciplineCode
+    ),
+    {
+      ...NO_FILTER,
+      course: getCourse(BUILT_IN[disciplineCode], 'whole', [0, 20, 0])
+    }
+  );
+
+  assert.deepEqual([heat?.drawnShots, heat?.zones[1]?.shots], [20, 5]);
 });

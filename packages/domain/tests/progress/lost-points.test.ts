@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BUILT_IN } from '../../src/disciplines/built-in';
 import type { DisciplineCode } from '../../src/disciplines/disciplines';
-import { fullMatchOf } from '../../src/progress/course';
-import { lostPointsOf } from '../../src/progress/lost-points';
+import { getCourse, getFullMatch } from '../../src/progress/course';
+import { findLostPoints } from '../../src/progress/lost-points';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import {
   simulateSession,
@@ -13,15 +13,16 @@ import {
   summariseSession,
   type SessionSummary
 } from '../../src/sessions/session-summary';
-import { resultsOf, scored } from './sessions';
+import { buildResults, FULL_MATCH, scored } from './sessions';
+import { weakSeries } from '../../src/recommendations/score-faults';
 
 function lostIn(
   sessions: SessionSummary[],
   code: DisciplineCode = '10m-air-pistol'
 ) {
-  return lostPointsOf(resultsOf(sessions, code), {
-    course: fullMatchOf(BUILT_IN[code]),
-    kind: 'all'
+  return findLostPoints(buildResults(sessions, code), {
+    ...FULL_MATCH,
+    course: getFullMatch(BUILT_IN[code])
   });
 }
 
@@ -95,4 +96,33 @@ test('an even shooter is seldom told of a trend or a weak series', () => {
   // One in twenty, with three standard deviations of room.
   assert.ok(trends.length <= 40, `${trends.length} trends`);
   assert.ok(weak.length <= 40, `${weak.length} weak series`);
+});
+
+test('a lone total is no series, and hides none', () => {
+  const lone = scored('lone', 9, 0, {
+    totalsBy: 'session',
+    totals: [{ shots: 60, total: 500 }]
+  });
+
+  assert.deepEqual(
+    lostIn([...matches(3), lone]).bySeries,
+    lostIn(matches(3)).bySeries
+  );
+});
+
+test('a series after a gap keeps its number, here and in the advice', () => {
+  const totals = [80, 95, 95, 94, 95].map((total, at) => ({
+    shots: 10,
+    total,
+    seriesNo: at + 2
+  }));
+  const sessions = [1, 2, 3].map(day => scored(`s${day}`, day, 0, { totals }));
+  const { discipline } = FULL_MATCH.course;
+  const [first] = findLostPoints(buildResults(sessions), {
+    ...FULL_MATCH,
+    course: getCourse(discipline, 'whole', [50])
+  }).bySeries;
+
+  assert.deepEqual([first?.seriesNo, first?.isWeak], [2, true]);
+  assert.equal(weakSeries('first')(sessions, discipline), null);
 });

@@ -1,20 +1,31 @@
-import { makeSession } from '@shooting/testing/sample/session-fields';
+import {
+  makeSession,
+  type SessionFields
+} from '@shooting/testing/sample/session-fields';
 import type { DisciplineCode } from '../../src/disciplines/disciplines';
 import type { BeatenRecord } from '../../src/progress/celebration';
-import { getResults, progressOf } from '../../src/progress/progress';
+import { getResults, buildProgress } from '../../src/progress/progress';
 import {
   ProgressTracker,
   type ProgressSource
 } from '../../src/progress/progress-tracker';
-import type { Session } from '../../src/schemas/session.schema';
 import { NO_SHOTS, packShots } from '../../src/sessions/packed-shots';
 import {
   newestFirst,
   summariseSession,
   type SessionSummary
 } from '../../src/sessions/session-summary';
+import { BUILT_IN } from '../../src/disciplines/built-in';
+import { getFullMatch } from '../../src/progress/course';
+import { NO_FILTER } from '../../src/progress/filters';
+import type { Entity } from '../../src/schemas/kinds';
 
-export interface Card extends Partial<Omit<Session, 'shots'>> {
+export const FULL_MATCH = {
+  ...NO_FILTER,
+  course: getFullMatch(BUILT_IN['10m-air-pistol'])
+};
+
+export interface Card extends Omit<SessionFields, 'shots'> {
   shots?: number;
   innerTens?: number;
   /** Every shot lies this far left or right of the centre. */
@@ -61,11 +72,11 @@ export function scored(
   );
 }
 
-export function resultsOf(
+export function buildResults(
   sessions: readonly SessionSummary[],
   discipline: DisciplineCode = '10m-air-pistol'
 ) {
-  return getResults(progressOf([...sessions].sort(newestFirst)), discipline);
+  return getResults(buildProgress([...sessions].sort(newestFirst)), discipline);
 }
 
 type Listener = Parameters<ProgressSource['summaries']['subscribe']>[0];
@@ -76,7 +87,12 @@ export class Phone {
   now = Date.UTC(2026, 7, 1);
   readonly sessions = new Map<string, SessionSummary>();
   readonly celebrations: (readonly BeatenRecord[])[] = [];
+  /** The sessions that were celebrated for a goal. */
+  readonly goalSessions: string[] = [];
+  goals: Entity<'goals'>[] = [];
+  disciplines: Entity<'disciplines'>[] = [];
   tracker: ProgressTracker;
+  private onCommit: (() => void) | undefined;
   private readonly values = new Map<string, unknown>();
   private listener: Listener | undefined;
 
@@ -88,6 +104,12 @@ export class Phone {
   restart(): ProgressTracker {
     this.tracker = new ProgressTracker(
       {
+        list: kind => this[kind] as never,
+        subscribe: listener => {
+          this.onCommit = listener;
+
+          return () => undefined;
+        },
         summaries: {
           all: () => [...this.sessions.values()].sort(newestFirst),
           get: id => this.sessions.get(id),
@@ -106,13 +128,21 @@ export class Phone {
       },
       () => this.now
     );
-    this.tracker.subscribe(beaten => {
-      if (beaten.length > 0) {
-        this.celebrations.push(beaten);
+    this.tracker.subscribe(celebration => {
+      if (celebration) {
+        this.celebrations.push(celebration.records);
+        this.goalSessions.push(
+          ...celebration.goals.map(({ result }) => result.id)
+        );
       }
     });
 
     return this.tracker;
+  }
+
+  setDisciplines(disciplines: Entity<'disciplines'>[]): void {
+    this.disciplines = disciplines;
+    this.onCommit?.();
   }
 
   /** One batch. An id stands for a deletion. */

@@ -11,8 +11,9 @@ import { getStock } from '@shooting/domain/gear/stock';
 import { toJson } from '@shooting/domain/json';
 import { buildQuotaLedger } from '@shooting/domain/licences/quota-ledger';
 import { listLimitStandings } from '@shooting/domain/licences/standings';
-import { levelOf } from '@shooting/domain/progress/level';
-import { getResults, progressOf } from '@shooting/domain/progress/progress';
+import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
+import { getLevel } from '@shooting/domain/progress/level';
+import { getResults, buildProgress } from '@shooting/domain/progress/progress';
 import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
 import { KINDS, type Entity, type Kind } from '@shooting/domain/schemas/kinds';
 import { settingsFrom } from '@shooting/domain/schemas/settings.schema';
@@ -77,8 +78,10 @@ function deriveFigures(store: RecordStore) {
   const index = buildGearIndex(records, buildGearUsage(summaries));
 
   return toJson({
-    level: levelOf(getResults(progressOf(summaries), '10m-air-pistol'))
-      ?.percent,
+    level: getLevel(
+      getResults(buildProgress(summaries), '10m-air-pistol'),
+      BUILT_IN['10m-air-pistol']
+    )?.percent,
     stock: records.purchases.map(lot => getStock(index, lot, TODAY)),
     allowances: records.licences.map(licence =>
       listLimitStandings(buildQuotaLedger(index, licence), TODAY)

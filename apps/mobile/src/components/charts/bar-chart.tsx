@@ -26,7 +26,7 @@ interface Props {
   accessibilityLabel: string;
 }
 
-const MOST_LABELS = 6;
+const MAX_LABELS = 6;
 const HEADROOM = 1.1;
 const CORNERS = { topLeft: 4, topRight: 4 };
 
@@ -45,7 +45,7 @@ function ScrubbedBars({
   const found = bars.findIndex(({ key }) => key === chosenKey);
   const selected = found < 0 ? bars.length - 1 : found;
   const chosen = bars[selected];
-  const labelEvery = Math.ceil(bars.length / MOST_LABELS);
+  const labelEvery = Math.ceil(bars.length / MAX_LABELS);
 
   if (!chosen) {
     return null;
@@ -67,7 +67,7 @@ function ScrubbedBars({
       <ScrubArea
         summary={accessibilityLabel}
         valueText={`${title}: ${formatValue(chosen.value)}`}
-        stops={places.map(place => scales?.x(place) ?? 0)}
+        stops={places.map(place => ({ x: scales?.x(place) ?? 0 }))}
         selected={selected}
         onSelect={index => setChosenKey(bars[index]?.key)}
       >
@@ -83,7 +83,7 @@ function ScrubbedBars({
           onScaleChange={onScales}
           xAxis={{
             ...axes.x,
-            tickCount: MOST_LABELS,
+            tickCount: MAX_LABELS,
             tickValues: places.filter(
               place => (bars.length - 1 - place) % labelEvery === 0
             ),
@@ -104,7 +104,7 @@ function ScrubbedBars({
               color: colors.primary,
               barWidth:
                 (0.64 * (chartBounds.right - chartBounds.left)) /
-                Math.max(bars.length, MOST_LABELS)
+                Math.max(bars.length, MAX_LABELS)
             };
 
             return (

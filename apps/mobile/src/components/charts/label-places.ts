@@ -15,12 +15,12 @@ const ENOUGH_ROOM = 8;
 const COLUMNS = [0, 1, 0.5, 0.25, 0.75];
 
 /** `measureText` is missing from Skia's web build. */
-export function labelWidth(text: string, font: SkFont): number {
+export function measureLabel(text: string, font: SkFont): number {
   return sum(font.getGlyphWidths(font.getGlyphIDs(text)));
 }
 
 /** The top left corner for a label along an area's top or bottom edge, as clear of the points as can be. */
-export function clearestPlace(
+export function findClearestPlace(
   { left, right, top, bottom }: ChartBounds,
   { width, height }: { width: number; height: number },
   points: readonly Point[]

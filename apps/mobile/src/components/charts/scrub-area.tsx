@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { findNearestStop, type Stop } from '@/components/charts/nearest-stop';
 import { CHART_HEIGHT } from '@/components/charts/use-chart-axes';
 import { haptic } from '@/platform/haptics';
 
@@ -9,22 +10,17 @@ interface Props extends PropsWithChildren {
   summary: string;
   /** The chosen point in words. */
   valueText: string;
-  /** Each point's distance from the left edge, in order. */
-  stops: readonly number[];
+  /** Each point's place, from left to right. */
+  stops: readonly Stop[];
   selected: number;
   onSelect: (index: number) => void;
-  onTap?: (index: number) => void;
+  /** Without it, a tap selects. */
+  onTap?: (touch: Stop) => void;
   testID?: string;
 }
 
 const SLOP = 8;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-function nearest(stops: readonly number[], x: number): number {
-  const distances = stops.map(stop => Math.abs(stop - x));
-
-  return distances.indexOf(Math.min(...distances));
-}
 
 /** A sideways drag moves through a chart's points; an upright one is left to the page. */
 export function ScrubArea({
@@ -33,7 +29,7 @@ export function ScrubArea({
   stops,
   selected,
   onSelect,
-  onTap = onSelect,
+  onTap,
   testID,
   children
 }: Props) {
@@ -48,11 +44,13 @@ export function ScrubArea({
     .runOnJS(true)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-2 * SLOP, 2 * SLOP])
-    .onUpdate(({ x }) => select(nearest(stops, x)));
+    .onUpdate(({ x }) => select(findNearestStop(stops, { x })));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SLOP)
-    .onStart(({ x }) => onTap(nearest(stops, x)));
+    .onStart(({ x, y }) =>
+      onTap ? onTap({ x, y }) : onSelect(findNearestStop(stops, { x }))
+    );
 
   return (
     <View style={{ height: CHART_HEIGHT }}>

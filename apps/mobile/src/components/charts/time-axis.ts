@@ -6,13 +6,13 @@ import {
 } from '@shooting/domain/dates/plain-date';
 import type { Formats } from '@/lib/format/formats';
 
-const MOST_TICKS = 5;
+const MAX_TICKS = 5;
 const DAYS_PER_MONTH = 30.4;
 const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 6, 12];
 
 /** Day numbers for days in order. Points that share a day stand side by side around its tick. */
-export function axisPlaces(days: readonly PlainDate[]): number[] {
+export function placeDays(days: readonly PlainDate[]): number[] {
   return days.map((day, at) => {
     const first = days.indexOf(day);
     const sharing = days.lastIndexOf(day) - first + 1;
@@ -22,12 +22,12 @@ export function axisPlaces(days: readonly PlainDate[]): number[] {
 }
 
 /** Ticks on whole days, months or years between two day numbers, with their labels. */
-export function timeTicks(
+export function listTimeTicks(
   from: number,
   to: number,
   format: Formats
 ): Map<number, string> {
-  const leastDays = (to - from) / MOST_TICKS;
+  const leastDays = (to - from) / MAX_TICKS;
   const dayStep = DAY_STEPS.find(days => days >= leastDays);
   const ticks = new Map<number, string>();
 

@@ -1,7 +1,11 @@
-import { Circle, Line as Rule } from '@shopify/react-native-skia';
+import {
+  Circle,
+  DashPathEffect,
+  Line as Rule
+} from '@shopify/react-native-skia';
 import { Fragment } from 'react';
 import { CartesianChart, Line, Scatter } from 'victory-native';
-import { timeTicks } from '@/components/charts/time-axis';
+import { listTimeTicks } from '@/components/charts/time-axis';
 import {
   CHART_PADDING,
   useChartAxes
@@ -26,6 +30,8 @@ export interface TimePlotProps {
   bands?: readonly ValueBand[];
   /** Day numbers to flag. */
   flags?: readonly number[];
+  /** Values to rule across the chart. */
+  goals?: readonly number[];
   /** The highest value that there can be. */
   ceiling?: number;
   formatTick: (value: number) => string;
@@ -36,10 +42,15 @@ const X_PADDING = 0.03;
 const FLAG_HEIGHT = 14;
 const CROWDED_POINTS = 40;
 
-function domainOf(points: readonly TimePoint[], ceiling: number) {
+function getDomain(
+  points: readonly TimePoint[],
+  goals: readonly number[],
+  ceiling: number
+) {
   const values = points
     .flatMap(({ value, average }) => [value, average])
-    .filter(value => value !== null);
+    .filter(value => value !== null)
+    .concat(goals);
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const [first, last] = [points[0]?.at ?? 0, points.at(-1)?.at ?? 0];
   const margin = Math.max(Y_PADDING * (high - low), 0.005 * high) || 1;
@@ -58,14 +69,15 @@ export function TimePlot({
   points,
   bands = [],
   flags = [],
+  goals = [],
   ceiling = Infinity,
   formatTick,
   onScales
 }: TimePlotProps & { onScales: OnScales }) {
   const colors = useColors();
   const axes = useChartAxes();
-  const domain = domainOf(points, ceiling);
-  const ticks = timeTicks(...domain.x, useFormat());
+  const domain = getDomain(points, goals, ceiling);
+  const ticks = listTimeTicks(...domain.x, useFormat());
 
   return (
     <CartesianChart
@@ -91,12 +103,14 @@ export function TimePlot({
       // Unclipped, so that a perfect score on the top line shows whole.
       renderOutside={({ points: drawn }) => (
         <>
-          <Line
-            points={drawn.value}
-            color={colors.muted}
-            strokeWidth={1}
-            opacity={0.4}
-          />
+          {points.length <= CROWDED_POINTS && (
+            <Line
+              points={drawn.value}
+              color={colors.muted}
+              strokeWidth={1}
+              opacity={0.4}
+            />
+          )}
           <Scatter
             points={drawn.value}
             color={colors.muted}
@@ -123,7 +137,7 @@ export function TimePlot({
       )}
     >
       {({ points: drawn, chartBounds, xScale, yScale }) => {
-        const { bottom } = chartBounds;
+        const { left, right, bottom } = chartBounds;
 
         return (
           <>
@@ -142,6 +156,17 @@ export function TimePlot({
               font={axes.font}
               colors={colors}
             />
+            {goals.map(value => (
+              <Rule
+                key={value}
+                p1={{ x: left, y: yScale(value) }}
+                p2={{ x: right, y: yScale(value) }}
+                color={colors.ink}
+                strokeWidth={1.5}
+              >
+                <DashPathEffect intervals={[5, 4]} />
+              </Rule>
+            ))}
             {flags.map(at => (
               <Rule
                 key={at}

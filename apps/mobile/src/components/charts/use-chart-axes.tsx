@@ -1,7 +1,7 @@
 import { Text, useFont, type SkFont } from '@shopify/react-native-skia';
 import { useWindowDimensions } from 'react-native';
 import type { AxisLabelRenderer } from 'victory-native';
-import { LABEL_BASELINE, labelWidth } from '@/components/charts/label-places';
+import { LABEL_BASELINE, measureLabel } from '@/components/charts/label-places';
 import { FONT_FILE } from '@/theme/fonts';
 import { useColors } from '@/theme/use-theme';
 
@@ -11,13 +11,13 @@ export const CHART_PADDING = { top: 8 };
 
 const LABEL_SIZE = 10;
 /** Larger labels would run into each other on a phone. */
-const MOST_GROWTH = 1.25;
+const MAX_GROWTH = 1.25;
 
 /** Victory's own labels leave out a gridline at the top or bottom of the plot. */
 function everyLabel(font: SkFont): AxisLabelRenderer {
   return {
     measure: ({ text }) => ({
-      width: labelWidth(text, font),
+      width: measureLabel(text, font),
       height: font.getSize()
     }),
     render: ({ text, x, y, height, color }) => (
@@ -33,7 +33,7 @@ export function useChartAxes() {
   // Without the font a chart still draws, only unlabelled.
   const font = useFont(
     FONT_FILE.medium,
-    LABEL_SIZE * Math.min(fontScale, MOST_GROWTH),
+    LABEL_SIZE * Math.min(fontScale, MAX_GROWTH),
     console.warn
   );
   const axis = { font, labelColor: colors.muted, lineColor: colors.line };

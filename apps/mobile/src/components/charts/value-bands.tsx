@@ -3,9 +3,9 @@ import { clamp } from 'es-toolkit/math';
 import { Fragment } from 'react';
 import type { ChartBounds, PointsArray } from 'victory-native';
 import {
-  clearestPlace,
+  findClearestPlace,
   LABEL_BASELINE,
-  labelWidth
+  measureLabel
 } from '@/components/charts/label-places';
 import type { Palette } from '@/theme/palette';
 
@@ -51,14 +51,14 @@ export function ValueBands({
     const place =
       font &&
       lower - upper >= height + 2 * INSET.y &&
-      clearestPlace(
+      findClearestPlace(
         {
           left: left + INSET.x,
           right: right - CURSOR_ROOM,
           top: upper + INSET.y,
           bottom: lower - INSET.y
         },
-        { width: labelWidth(label, font), height },
+        { width: measureLabel(label, font), height },
         points
       );
 

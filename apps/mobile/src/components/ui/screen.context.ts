@@ -8,6 +8,11 @@ export const ScreenBarsContext = createContext({ header: false, tabs: false });
 /** Scrolls a view of the screen into sight. */
 export const RevealContext = createContext<((view: View) => void) | null>(null);
 
+/** Called whenever the screen's content moves. */
+export const ScrollListenersContext = createContext<Set<() => void> | null>(
+  null
+);
+
 /** The safe-area insets that no bar has taken care of. */
 export function useScreenInsets() {
   const { header, tabs } = use(ScreenBarsContext);

@@ -6,13 +6,18 @@ import {
   View,
   type ScrollViewProps
 } from 'react-native';
-import { RevealContext, useScreenInsets } from '@/components/ui/screen.context';
+import {
+  RevealContext,
+  ScrollListenersContext,
+  useScreenInsets
+} from '@/components/ui/screen.context';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes';
 import { useCalmMotion } from '@/theme/motion';
 
 const COLUMN = 'w-full max-w-page self-center';
+const SCROLL_EVENT_MS = 50;
 const REVEAL_MARGIN = 24;
 
 interface TitleProps {
@@ -53,6 +58,8 @@ function ScrollingColumn({ refreshControl, className, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const column = useRef<View>(null);
   const calm = useCalmMotion();
+  const [listeners] = useState(() => new Set<() => void>());
+  const notify = () => listeners.forEach(listener => listener());
 
   function reveal(view: View) {
     if (column.current) {
@@ -69,13 +76,21 @@ function ScrollingColumn({ refreshControl, className, children }: Props) {
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       contentContainerClassName="grow"
+      scrollEventThrottle={SCROLL_EVENT_MS}
+      onScroll={notify}
+      onMomentumScrollEnd={notify}
+      onContentSizeChange={notify}
     >
       <View
         ref={column}
         collapsable={false}
         className={classes(COLUMN, 'grow gap-6 px-4 py-6', className)}
       >
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <RevealContext value={reveal}>
+          <ScrollListenersContext value={listeners}>
+            {children}
+          </ScrollListenersContext>
+        </RevealContext>
       </View>
     </ScrollView>
   );

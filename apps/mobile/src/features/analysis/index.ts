@@ -7,7 +7,10 @@ export { SightCorrectionCard } from '@/features/analysis/components/sight-correc
 export { TargetCanvas } from '@/features/analysis/components/target-canvas';
 export { TargetFace } from '@/features/analysis/components/target-face';
 export { TargetFilters } from '@/features/analysis/components/target-filters';
-export { HitMarks } from '@/features/analysis/components/target-marks';
+export {
+  GroupMarks,
+  HitMarks
+} from '@/features/analysis/components/target-marks';
 export { TargetView } from '@/features/analysis/components/target-view';
 export { ZoneTable } from '@/features/analysis/components/zone-table';
 export { ZoomButton } from '@/features/analysis/components/zoom-button';

@@ -4,7 +4,7 @@ import type { RecordStore } from '@shooting/sync/store/record-store';
 const trackers = new WeakMap<RecordStore, ProgressTracker>();
 
 /** The one tracker of a user's store. */
-export function progressTrackerOf(store: RecordStore): ProgressTracker {
+export function getProgressTracker(store: RecordStore): ProgressTracker {
   const tracker =
     trackers.get(store) ?? new ProgressTracker(store, () => Date.now());
 

@@ -1,12 +1,13 @@
 import { hasUsualScoring, type Course } from '@shooting/domain/progress/course';
-import { marginOver, type Mark } from '@shooting/domain/progress/marks';
+import { getMargin, type Mark } from '@shooting/domain/progress/marks';
+import type { Tally } from '@shooting/domain/progress/tally';
 import type { TFunction } from 'i18next';
 import { innerTensText, totalText } from '@/features/analysis';
 import type { DisciplineNames } from '@/lib/discipline-names';
 import type { Formats } from '@/lib/format/formats';
 
 /** How courses, records and margins read, the same on every screen and in a notification. */
-export function progressWords(
+export function createProgressWords(
   t: TFunction<'progress'>,
   format: Formats,
   names: DisciplineNames
@@ -21,23 +22,27 @@ export function progressWords(
   const amount = (value: number, mark: Mark) =>
     mark.metric === 'meanRadius' ? radius(value) : score(value, mark.course);
 
-  const withScoring = (name: string, course: Course) =>
-    hasUsualScoring(course)
-      ? name
-      : `${name} (${t(`course.${course.scoring}`)})`;
+  function withScoring(name: string, course: Course) {
+    const notes = [
+      !hasUsualScoring(course) && t(`course.${course.scoring}`),
+      course.isFormer && t('course.former')
+    ].filter(Boolean);
+
+    return notes.length > 0 ? `${name} (${notes.join(', ')})` : name;
+  }
 
   /** The stage's name, for a course that is one of several stages. */
-  function soleStageOf({ discipline, stageShots, shots }: Course) {
+  function nameSoleStage({ discipline, stageShots, shots }: Course) {
     const { stages } = discipline;
     const stage = stages.length > 1 && stages[stageShots.indexOf(shots)];
 
     return stage ? names.stage(stage) : null;
   }
 
-  function lengthOf(of: Course) {
+  function nameLength(of: Course) {
     const { stages } = of.discipline;
     const shots = t('course.shots', { count: of.shots });
-    const stage = soleStageOf(of);
+    const stage = nameSoleStage(of);
 
     if (of.isFullMatch) {
       return t('course.fullMatch');
@@ -61,16 +66,16 @@ export function progressWords(
     }
 
     return (
-      (of.key !== result.course.key && soleStageOf(of)) ||
+      (of.key !== result.course.key && nameSoleStage(of)) ||
       `${name} (${t('course.shots', { count: of.shots })})`
     );
   }
 
-  const course = (of: Course) => withScoring(lengthOf(of), of);
+  const course = (of: Course) => withScoring(nameLength(of), of);
 
   /** Signed as the figure moved: up for a score, down for a radius. */
   function margin(mark: Mark, previous: Mark): string {
-    const by = marginOver(mark, previous);
+    const by = getMargin(mark, previous);
 
     return by === 0
       ? t('records.moreInnerTens')
@@ -83,8 +88,14 @@ export function progressWords(
     course,
     margin,
     ownRecord,
+    average: (value: number | null) =>
+      value === null ? '–' : format.number(value, 1),
+    best: ({ highest }: Tally, of: Course) =>
+      highest ? score(highest.value, of) : '–',
     value: (mark: Mark) => amount(mark.value, mark),
-    discipline: (of: Course) => names.discipline(of.disciplineCode),
+    discipline: (of: Course) =>
+      (!of.isFormer && of.discipline.name) ||
+      names.discipline(of.disciplineCode),
 
     /** The course is named unless it is the full match. */
     record: ({ metric, course: of }: Mark) =>
@@ -96,11 +107,13 @@ export function progressWords(
     facts: ({ result, innerTens, course: of }: Mark) => [
       format.day(result.day),
       ...(innerTens ? [innerTensText(innerTens, of.discipline.maxRing)] : []),
-      ...(result.session.isMatch ? [t('trend.match')] : [])
+      ...(result.session.isMatch
+        ? [result.session.matchName ?? t('trend.match')]
+        : [])
     ],
 
     beat: (mark: Mark, previous: Mark) =>
-      marginOver(mark, previous) === 0
+      getMargin(mark, previous) === 0
         ? t('celebration.beatOnInnerTens')
         : t('celebration.beat', {
             margin: margin(mark, previous),

@@ -137,6 +137,7 @@ export function createFormats(options: FormatOptions) {
     shortDay: plain({ day: 'numeric', month: 'short' }),
     weekday: plain({ weekday: 'short' }),
     month: plain({ month: 'long', year: 'numeric' }),
+    monthName: plain({ month: 'long' }),
     shortMonth: plain({ month: 'short' }),
     shortMonthYear: plain({ month: 'short', year: '2-digit' })
   };

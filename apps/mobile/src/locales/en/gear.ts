@@ -179,10 +179,13 @@ export const gear = {
       'Pick a lot in sessions with shot positions to see its mean radius here.',
     best: 'Tightest',
     tooFew: 'Too few shots to tell',
+    leader:
+      'On the dates when both were in use, the marked lot grouped tighter than {{lots}}, by more than chance explains.',
     noLeader:
-      'Too few shots to tell these apart: the gap at the top could be chance.',
-    caveat:
-      'Your own form is in these figures too. For a fair test, shoot the lots in the same weeks.',
+      'Chance can explain the gap between the lots used on the same dates: {{lots}}.',
+    noRivals:
+      'No verdict: your own form is in these figures too. For a fair test, shoot 30 or more of each lot on the same days.',
+    aroundChange: 'Compare before and after',
     meanRadius: 'mean radius'
   },
   purchase: {

@@ -67,6 +67,7 @@ export const sessions = {
     inRings: '{{total}} in whole rings',
     unscored_one: '{{count}} unscored',
     unscored_other: '{{count}} unscored',
+    compare: 'Compare with another',
     share: 'Share the target',
     shareFailed: 'The picture could not be shared. Try again.',
     deleted: 'Session deleted'

@@ -181,10 +181,13 @@ export const gear: typeof english = {
       'Elige un lote en sesiones con posición de los disparos para ver aquí su radio medio.',
     best: 'La más cerrada',
     tooFew: 'Pocos disparos para saberlo',
+    leader:
+      'En las fechas en que coincidieron, el lote marcado agrupó mejor que {{lots}}, más de lo que explica el azar.',
     noLeader:
-      'Pocos disparos para distinguirlos: la diferencia en cabeza puede ser azar.',
-    caveat:
-      'Tu estado de forma también influye. Para una prueba justa, usa los lotes en las mismas semanas.',
+      'El azar puede explicar la diferencia entre los lotes usados en las mismas fechas: {{lots}}.',
+    noRivals:
+      'Sin veredicto: tu estado de forma también influye. Para una prueba justa, dispara 30 o más de cada lote los mismos días.',
+    aroundChange: 'Comparar antes y después',
     meanRadius: 'radio medio'
   },
   purchase: {

@@ -10,6 +10,7 @@ export const progress: typeof english = {
     fullMatch: 'Tirada completa',
     shots_one: '{{count}} disparo',
     shots_other: '{{count}} disparos',
+    former: 'reglas anteriores',
     whole: 'sin decimales',
     decimal: 'con decimales'
   },
@@ -22,23 +23,56 @@ export const progress: typeof english = {
     elite: 'Élite',
     missing_one: 'Con {{count}} sesión puntuada más tendrás nivel.',
     missing_other: 'Con {{count}} sesiones puntuadas más tendrás nivel.',
-    next: 'Tu media en las últimas {{sessions}} sesiones es {{average}} sobre {{max}}. {{level}} empieza en {{needed}}.',
-    top: 'Tu media en las últimas {{sessions}} sesiones es {{average}} sobre {{max}}, en el nivel más alto.'
+    average_one:
+      'Tu última sesión con esta puntuación equivale a {{average}} sobre {{max}}.',
+    average_other:
+      'Tu media en las últimas {{count}} sesiones es {{average}} sobre {{max}}.',
+    next: '{{level}} empieza en {{needed}}.',
+    top: 'Estás en el nivel más alto.'
   },
   metric: {
     total: 'Total',
+    matchTotal: 'Mejor en competición',
     seriesBest: 'Mejor serie',
     meanRadius: 'Radio medio',
     perTen: 'Por 10 disparos'
   },
+  figure: {
+    sessions: 'Sesiones',
+    shots: 'Disparos',
+    average: 'Media',
+    best: 'Mejor',
+    worst: 'Peor',
+    innerTens: 'Dieces interiores',
+    matchAverage: 'Media en competición'
+  },
+  period: {
+    title: 'Periodo',
+    all: 'Siempre',
+    month: 'Último mes',
+    quarter: 'Últimos 3 meses',
+    year: 'Último año',
+    season: 'Temporada {{year}}',
+    dates: 'Elegir fechas',
+    from: 'Desde',
+    to: 'Hasta'
+  },
+  filter: {
+    course: 'Tirada o fase',
+    allCourses: 'Toda tirada',
+    usualCourse: 'Tu tirada habitual',
+    kind: 'Competición o entrenamiento',
+    allKinds: 'Todo tipo',
+    match: 'Competiciones',
+    training: 'Entrenamientos',
+    firearm: 'Arma',
+    allFirearms: 'Todas las armas',
+    nothing: 'Ninguna sesión cumple estos filtros',
+    clear: 'Quitar los filtros'
+  },
   records: {
     title: 'Récords',
     recent: 'Récords recientes',
-    period: 'Periodo de los récords',
-    allTime: 'De siempre',
-    season: 'Temporada {{year}}',
-    noneThisSeason: 'Sin resultados esta temporada',
-    noneThisSeasonHint: 'Tu primera sesión puntuada del año fijará la marca.',
     noRadius: 'Necesita diez disparos con posición',
     others: 'Otras tiradas y fases',
     first: 'Primera marca',
@@ -51,7 +85,7 @@ export const progress: typeof english = {
     gone: 'Ningún resultado tiene este récord',
     goneHint: 'Volverá con tu próxima sesión de este tipo.'
   },
-  honour: {
+  held: {
     record: 'Récord personal',
     season: 'Mejor de la temporada',
     former: 'Antiguo récord'
@@ -60,6 +94,8 @@ export const progress: typeof english = {
     title: 'Nuevo récord personal',
     beat: '{{margin}} respecto a tu mejor marca, {{previous}}',
     beatOnInnerTens: 'Igualas tu mejor marca con más dieces interiores',
+    goalTitle: 'Objetivo alcanzado',
+    goal: 'Has alcanzado tu objetivo de {{total}}',
     more_one: 'Y {{count}} récord más',
     more_other: 'Y {{count}} récords más',
     notification: '{{discipline}}, {{name}}: {{value}}. {{beat}}.'
@@ -67,25 +103,10 @@ export const progress: typeof english = {
   trend: {
     title: 'Evolución',
     score: 'Puntuación',
-    period: 'Periodo de las gráficas',
-    periods: { month: '1 mes', quarter: '3 meses', year: '1 año', all: 'Todo' },
-    length: 'Tirada',
-    anyLength: 'Todas las tiradas',
-    kind: 'Competición o entrenamiento',
-    kinds: {
-      all: 'Todas las sesiones',
-      match: 'Competiciones',
-      training: 'Entrenamientos'
-    },
+    compareAround: 'Comparar antes y después',
     match: 'Competición',
     noValue: 'Sin valor',
     average: 'Media móvil {{value}}',
-    figures: {
-      sessions: 'Sesiones',
-      mean: 'Media',
-      best: 'Mejor',
-      worst: 'Peor'
-    },
     tooFew: 'Faltan sesiones para la gráfica',
     tooFewHint:
       'Una gráfica necesita dos sesiones. Registra otra, o amplía el periodo y los filtros.',
@@ -96,10 +117,11 @@ export const progress: typeof english = {
       session: 'Sesión',
       average: 'Media móvil',
       record: 'Récord',
+      goal: 'Objetivo',
       gear: 'Mantenimiento o miras'
     },
     thinned:
-      'Los puntos son una muestra de {{sessions}} sesiones. La media las cuenta todas.',
+      'Los puntos son los máximos y mínimos de {{sessions}} sesiones. La media las cuenta todas.',
     summary:
       '{{metric}} en {{sessions}} sesiones, del {{from}} al {{to}}. Mínimo {{lowest}}, máximo {{highest}}, media {{mean}}, último {{latest}}.'
   },
@@ -132,14 +154,6 @@ export const progress: typeof english = {
   },
   heat: {
     title: 'Mapa de calor',
-    discipline: 'Modalidad del mapa de calor',
-    period: 'Periodo del mapa de calor',
-    periods: {
-      month: 'Último mes',
-      quarter: 'Últimos 3 meses',
-      year: 'Último año',
-      all: 'Desde el principio'
-    },
     target: 'Blanco',
     summary:
       'Mapa de calor de {{shots}} disparos. La tabla siguiente detalla cada zona.',
@@ -149,9 +163,114 @@ export const progress: typeof english = {
     noPositions: 'Aún no hay posiciones',
     noPositionsHint:
       'Las dan un marcador, un escaneo o los toques en el blanco. La tabla cuenta todos los valores que has introducido.',
-    noSessions: 'Sin sesiones en este periodo',
-    noSessionsHint: 'Elige un periodo más largo.',
     noShots: 'Aún no hay disparos sueltos',
     noShotsHint: 'Los totales por serie no se pueden repartir por zonas.'
+  },
+  matches: {
+    title: 'Competiciones',
+    none: 'No hay competiciones que mostrar',
+    noneHint:
+      'Activa «Fue una competición» en los detalles de una sesión, o amplía los filtros.',
+    againstTraining: 'Competición frente a entrenamiento',
+    short: { training: 'Entreno', match: 'Compet.' }
+  },
+  goals: {
+    title: 'Objetivos',
+    one: 'Objetivo',
+    add: 'Fijar un objetivo',
+    edit: 'Editar objetivo',
+    none: 'Aún no tienes objetivo',
+    noneHint:
+      'Fija un total al que aspirar. Lo verás en Inicio y como una línea en tu gráfica.',
+    total: 'Total que alcanzar',
+    totalHint: 'Tu propia meta, o una marca mínima de tu federación.',
+    byDate: 'Fecha límite',
+    fromDate: 'Contar sesiones desde',
+    isMatchOnly: 'Solo en competición',
+    totalBy: '{{total}} para el {{day}}',
+    reached: 'Alcanzado',
+    ended: 'Plazo cumplido',
+    facts: {
+      match:
+        'Media en competición {{average}} · mejor {{best}} · alcanzado en {{reached}} de {{sessions}}',
+      any: 'Media reciente {{average}} · mejor {{best}} · alcanzado en {{reached}} de {{sessions}}'
+    },
+    waiting: {
+      match: 'Aún no cuenta ninguna competición con estos disparos.',
+      any: 'Aún no cuenta ninguna sesión con estos disparos.'
+    },
+    basis:
+      'Cada media es de las diez últimas sesiones que cuentan para el objetivo.'
+  },
+  seasons: {
+    title: 'Temporadas',
+    one: 'Temporada',
+    none: 'Aún no hay temporadas',
+    start: 'Inicio de temporada',
+    matchAverage: 'Media compet.'
+  },
+  report: {
+    title: 'Informe de temporada',
+    hint: 'Una página con cifras, gráfica, competiciones, mapa de calor, disparos y coste.',
+    share: 'Compartir en PDF',
+    file: 'temporada',
+    scored: 'Sesiones de esta tirada',
+    allSessions: 'Todas las sesiones',
+    bestRank: 'Mejor puesto',
+    rounds: 'Disparos',
+    cost: 'Coste',
+    venue: 'Lugar',
+    rank: 'Puesto',
+    legend: 'Puntos: entrenamientos. Aros: competiciones. Línea: media móvil.',
+    thinnedLegend:
+      'Máximos y mínimos, en entrenamiento (puntos) y competición (aros). Línea: media móvil de todo.',
+    noMatches: 'Sin competiciones en esta temporada.',
+    latestMatches: 'Las {{shown}} últimas de {{all}} competiciones.'
+  },
+  compare: {
+    title: 'Comparar',
+    by: {
+      sessions: 'Sesiones',
+      periods: 'Periodos',
+      change: 'Cambio',
+      firearms: 'Armas',
+      lots: 'Lotes'
+    },
+    before: 'Antes',
+    after: 'Después',
+    overall: 'En conjunto',
+    difference: 'Dif.',
+    overlay: 'Las dos agrupaciones en un blanco. Las tablas dan su tamaño.',
+    averageGroup: 'Cada elipse es la agrupación de una sesión media.',
+    noPositions: '{{name}}: sin posiciones',
+    nothing: 'Aún no hay nada que comparar',
+    needs: {
+      sessions: 'Registra dos sesiones puntuadas, o amplía los filtros.',
+      firearms:
+        'Tira esta modalidad con dos armas e indícalas en tus sesiones.',
+      lots: 'Indica el lote de munición en tus sesiones. Hacen falta dos lotes.',
+      change:
+        'Anota un mantenimiento o un ajuste de miras, e indica esa arma en tus sesiones.'
+    }
+  },
+  verdict: {
+    clear: 'Más de lo que explica el azar',
+    chance: 'El azar puede explicarlo',
+    none: 'Sin veredicto',
+    lead: 'La diferencia es de {{amount}} a favor de «{{name}}».',
+    leadBeyondTrend:
+      'Descontada tu propia evolución, la diferencia es de {{amount}} a favor de «{{name}}».',
+    amount: {
+      total: '{{size}} puntos',
+      perTen: '{{size}} puntos cada 10 disparos',
+      meanRadius: '{{size}} de radio medio'
+    },
+    'too-few':
+      'Hacen falta al menos tres sesiones de cada lado, en varios días.',
+    'no-shared-dates':
+      'Estos lotes no se usaron en una misma arma en las mismas fechas, así que tu estado de forma puede explicar la diferencia.',
+    overlap: 'Estos periodos se solapan. Elige dos que no coincidan.',
+    'no-detail':
+      'Las dos sesiones necesitan sus disparos, o tres totales de serie.'
   }
 };

@@ -69,6 +69,7 @@ export const sessions: typeof english = {
     inRings: '{{total}} en enteros',
     unscored_one: '{{count}} sin puntuar',
     unscored_other: '{{count}} sin puntuar',
+    compare: 'Comparar con otra',
     share: 'Compartir el blanco',
     shareFailed: 'No se ha podido compartir la imagen. Inténtalo de nuevo.',
     deleted: 'Sesión eliminada'

@@ -1,5 +1,5 @@
 import { dayNumber } from '@shooting/domain/dates/plain-date';
-import { axisPlaces, timeTicks } from '@/components/charts/time-axis';
+import { placeDays, listTimeTicks } from '@/components/charts/time-axis';
 import { createFormats } from '@/lib/format/formats';
 
 const format = createFormats({
@@ -17,12 +17,12 @@ test.each([
   ['2016-10-01', '2026-09-01', ['2018', '2020', '2022', '2024', '2026']]
 ])('the axis from %s to %s falls on whole dates', (from, to, labels) => {
   expect([
-    ...timeTicks(dayNumber(from), dayNumber(to), format).values()
+    ...listTimeTicks(dayNumber(from), dayNumber(to), format).values()
   ]).toEqual(labels);
 });
 
 test('a point stands on its day, or beside the others of that day', () => {
-  expect(axisPlaces(['1970-01-02', '1970-01-05', '1970-01-05'])).toEqual([
+  expect(placeDays(['1970-01-02', '1970-01-05', '1970-01-05'])).toEqual([
     1, 3.75, 4.25
   ]);
 });

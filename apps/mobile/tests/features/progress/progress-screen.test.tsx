@@ -3,10 +3,18 @@ import {
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useChoicesStore } from '@/features/progress/progress-choices.store';
 import { deviceToday } from '@/lib/use-today';
 import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 import { LONG_AGO, match } from './matches';
+
+async function choosePeriod(name: string) {
+  await press('Period: All time');
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+beforeEach(() => useChoicesStore.setState(useChoicesStore.getInitialState()));
 
 test('with no session, Progress says how to begin', async () => {
   await renderApp({ path: 'progress' });
@@ -62,7 +70,7 @@ test('the season has a record of its own, and a record opens its runners-up', as
   expect(
     screen.getByText(/average 559 out of 600. Elite starts at 564/)
   ).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('tab', { name: /^Season/ }));
+  await choosePeriod(`Season ${deviceToday().slice(0, 4)}`);
   expect(screen.getByTestId('record-total')).toHaveTextContent('555');
   await press(/^Total · Full match/);
   expect(screen.getByText('Runners-up')).toBeOnTheScreen();
@@ -83,21 +91,27 @@ test('1,000 sessions are thinned on the chart and all counted in the zones', asy
     )
   });
 
-  expect(screen.getAllByText(/^Dots are a sample of/)).toHaveLength(2);
+  expect(screen.getAllByText(/^Dots are the highs and lows/)).toHaveLength(2);
   expect(
     screen.getByText(/^\d\d,\d{3} of \d\d,\d{3} shots drawn$/)
   ).toBeOnTheScreen();
   expect(screen.getByTestId('zone-X')).toBeOnTheScreen();
 });
 
-test('the heat map can be narrowed to a period', async () => {
-  await renderApp({ path: 'progress', records: [match(560, LONG_AGO)] });
-  await press('Period of the heat map: All time');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Past month' }));
-
-  expect(
-    await screen.findByText('No sessions in this period')
-  ).toBeOnTheScreen();
+test('a filter that leaves nothing says so, and is kept for its own discipline', async () => {
+  await renderApp({
+    path: 'progress',
+    records: [
+      match(560, LONG_AGO),
+      match(540, { ...LONG_AGO, disciplineCode: '50m-pistol' })
+    ]
+  });
+  await choosePeriod('Past month');
+  fireEvent.press(screen.getByRole('radio', { name: '50m Pistol' }));
+  expect(screen.getByTestId('record-total')).toHaveTextContent('540');
+  fireEvent.press(screen.getByRole('radio', { name: '10m Air Pistol' }));
+  await press('Clear filters');
+  expect(screen.getByTestId('record-total')).toHaveTextContent('560');
 });
 
 /** Standard Pistol, stopped halfway through its last stage. */

@@ -1,5 +1,5 @@
 import { Text } from '@shopify/react-native-skia';
-import { labelWidth } from '@/components/charts/label-places';
+import { measureLabel } from '@/components/charts/label-places';
 import { useTargetFont } from '@/features/analysis/hooks/use-target-font';
 
 const DIGIT_HEIGHT = 0.72;
@@ -22,7 +22,7 @@ export function CentredLabel({ text, x, y, size, color }: Props) {
   return (
     <Text
       {...{ text, font, color }}
-      x={x - labelWidth(text, font) / 2}
+      x={x - measureLabel(text, font) / 2}
       y={y + (size * DIGIT_HEIGHT) / 2}
     />
   );

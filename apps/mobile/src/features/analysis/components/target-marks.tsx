@@ -132,10 +132,12 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
 /** The two-sigma ellipse and the centre, haloed to show on black and on paper. */
 export function GroupMarks({
   viewport,
-  group
+  group,
+  color: lineColor = TARGET_COLORS.group
 }: {
   viewport: Viewport;
   group: ShotGroup;
+  color?: string;
 }) {
   const scale = pixelsPerMm(viewport);
   const { x, y } = toPixels(viewport, group.centre);
@@ -147,7 +149,7 @@ export function GroupMarks({
 
   return (
     <Group transform={[{ translateX: x }, { translateY: y }]}>
-      {[TARGET_COLORS.groupHalo, TARGET_COLORS.group].map((color, layer) => (
+      {[TARGET_COLORS.groupHalo, lineColor].map((color, layer) => (
         <Group
           key={color}
           color={color}

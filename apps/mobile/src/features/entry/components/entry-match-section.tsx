@@ -1,6 +1,5 @@
 import { openMatch, type MatchDraft } from '@shooting/domain/entry/match-draft';
 import { MATCH_LEVELS } from '@shooting/domain/schemas/session.schema';
-import { suggestMatchValues } from '@shooting/domain/sessions/find-sessions';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/ui/select-field';
 import { SideBySide } from '@/components/ui/side-by-side';
@@ -11,7 +10,7 @@ import {
   useEntryActions,
   useFieldProblem
 } from '@/features/entry/hooks/use-entry';
-import { useSessionSummaries } from '@/store/use-records';
+import { useMatchSuggestions } from '@/features/entry/hooks/use-match-suggestions';
 
 function useMatchField<Name extends keyof MatchDraft>(name: Name) {
   const { t } = useTranslation('sessions');
@@ -33,14 +32,9 @@ function useMatchField<Name extends keyof MatchDraft>(name: Name) {
 
 function SuggestedMatchField({ name }: { name: 'matchName' | 'venue' }) {
   const field = useMatchField(name);
-  const sessions = useSessionSummaries();
+  const suggestions = useMatchSuggestions(name, field.value);
 
-  return (
-    <SuggestField
-      {...field}
-      suggestions={suggestMatchValues(sessions, name, field.value)}
-    />
-  );
+  return <SuggestField {...field} suggestions={suggestions} />;
 }
 
 export function EntryMatchSection() {

@@ -31,13 +31,24 @@ function Comparison({
   namesFirearm: boolean;
   shows: (lotId: string) => boolean;
 }) {
-  const { t, index, format, counted, firearmName, lotName, perRound } =
-    useGearText();
+  const {
+    t,
+    index,
+    format,
+    counted,
+    firearmName,
+    lotName,
+    choiceName,
+    perRound
+  } = useGearText();
   const names = useDisciplineNames();
-  const { firearmId, disciplineCode, bestLotId } = comparison;
+  const { firearmId, disciplineCode, bestLotId, rivalIds } = comparison;
   const lots = comparison.lots.filter(({ lotId }) => shows(lotId));
-  const isUndecided =
-    !bestLotId && lots.filter(lot => lot.hasEnoughShots).length > 1;
+  const verdict = bestLotId
+    ? 'leader'
+    : rivalIds.length > 0
+      ? 'noLeader'
+      : 'noRivals';
 
   return (
     <View className="gap-2">
@@ -79,9 +90,14 @@ function Comparison({
           );
         }}
       </FoldedRows>
-      {isUndecided && (
+      {lots.length > 1 && (
         <Text variant="small" tone="muted">
-          {t('compare.noLeader')}
+          {t(`compare.${verdict}`, {
+            lots: rivalIds
+              .filter(id => id !== bestLotId)
+              .map(ammoLotId => choiceName({ ammoLotId }))
+              .join('; ')
+          })}
         </Text>
       )}
     </View>
@@ -118,11 +134,6 @@ export function LotComparisonSection({
           shows={lotId => !isAlone || isOwn(lotId)}
         />
       ))}
-      {!isAlone && comparisons.some(({ lots }) => lots.length > 1) && (
-        <Text variant="small" tone="muted">
-          {t('compare.caveat')}
-        </Text>
-      )}
     </Section>
   );
 }

@@ -1,12 +1,10 @@
-import type { PlainDate } from '@shooting/domain/dates/plain-date';
+import type { GearChange } from '@shooting/domain/progress/comparisons';
 import { compareText } from '@shooting/domain/sorted';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
 import { joinFacts } from '@/lib/format/join-facts';
 
-interface GearEvent {
-  day: PlainDate;
-  kind: 'service' | 'sight';
-  firearmId: string;
+interface GearEvent extends GearChange {
+  id: string;
   label: string;
 }
 
@@ -15,17 +13,21 @@ export function useGearEvents(): GearEvent[] {
   const { t, index, clicks } = useGearText();
   const services = [...index.maintenanceByFirearm.values()]
     .flat()
-    .map(({ date, firearmId, kind }): GearEvent => ({
+    .map(({ id, date, time = 'start', firearmId, kind }): GearEvent => ({
+      id,
       day: date,
-      kind: 'service',
+      time,
       firearmId,
       label: kind
     }));
   const sights = [...index.sightsByFirearm.values()]
     .flat()
     .map((entry): GearEvent => ({
+      id: entry.id,
       day: entry.date,
-      kind: 'sight',
+      time: entry.enteredAt?.startsWith(entry.date)
+        ? entry.enteredAt
+        : undefined,
       firearmId: entry.firearmId,
       label: joinFacts(clicks(entry), entry.isZero && t('sight.newZero'))
     }));

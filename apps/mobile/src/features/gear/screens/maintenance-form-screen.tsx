@@ -4,6 +4,7 @@ import { FormGate } from '@/components/records/record-gate';
 import { DateField } from '@/components/ui/date-field';
 import { SuggestField } from '@/components/ui/suggest-field';
 import { TextField } from '@/components/ui/text-field';
+import { CompareChangeButton } from '@/features/gear/components/compare-change-button';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
 import { MomentField } from '@/features/gear/components/moment-field';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
@@ -67,6 +68,7 @@ function MaintenanceForm({
         {...form.field('costCents')}
       />
       <TextField label={t('note')} optional multiline {...form.field('note')} />
+      {entry && <CompareChangeButton id={entry.id} />}
     </FormScreen>
   );
 }

@@ -10,6 +10,7 @@ import { SuggestField } from '@/components/ui/suggest-field';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { CompareChangeButton } from '@/features/gear/components/compare-change-button';
 import { FirearmSelect } from '@/features/gear/components/firearm-select';
 import { useSightForm } from '@/features/gear/hooks/use-sight-form';
 import { useToday } from '@/lib/use-today';
@@ -82,6 +83,7 @@ function SightForm({
         />
       </RowGroup>
       <TextField label={t('note')} optional multiline {...form.field('note')} />
+      {entry && <CompareChangeButton id={entry.id} />}
     </FormScreen>
   );
 }

@@ -18,7 +18,11 @@ import {
   UpdateNotice
 } from '@/features/install';
 import { ExpiringLicencesSection } from '@/features/licences';
-import { HomeLevelCard, RecentRecordsSection } from '@/features/progress';
+import {
+  HomeLevelCard,
+  NextGoalSection,
+  RecentRecordsSection
+} from '@/features/progress';
 import { TopRecommendationSection } from '@/features/recommendations';
 import { UnsavedScanNotice } from '@/features/scan';
 import { ScoreboardReviewSection } from '@/features/scoreboard';
@@ -56,6 +60,7 @@ export function HomeScreen() {
       <ExpiringLicencesSection />
       <ServiceDueSection />
       <HomeLevelCard />
+      <NextGoalSection />
       <LastSessionSection />
       <RecentRecordsSection />
       <TopRecommendationSection />

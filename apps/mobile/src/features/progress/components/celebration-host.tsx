@@ -42,17 +42,14 @@ function SwingingMedal() {
 
 /** Floats over the screen without blocking it, since a synced record can arrive in the middle of a series. */
 export function CelebrationHost() {
-  const { t, words } = useProgressWords();
-  const { records, dismiss } = useCelebration();
+  const { t } = useProgressWords();
+  const { headline, otherRecords, dismiss } = useCelebration();
   const top = useSafeAreaInsets().top + DROP;
   const calm = useCalmMotion();
-  const [headline] = records;
 
   if (!headline) {
     return null;
   }
-
-  const { mark, previous } = headline;
 
   return (
     <View
@@ -69,20 +66,20 @@ export function CelebrationHost() {
           {calm ? <Medal size={MEDAL_SIZE} /> : <SwingingMedal />}
         </View>
         <Text variant="label" tone="accent" className="text-center">
-          {t('celebration.title')}
+          {headline.title}
         </Text>
         <Text variant="display" numeric>
-          {words.value(mark)}
+          {headline.value}
         </Text>
         <Text weight="medium" className="text-center">
-          {words.discipline(mark.course)} · {words.record(mark)}
+          {headline.discipline} · {headline.name}
         </Text>
         <Text tone="success" className="text-center">
-          {words.beat(mark, previous)}
+          {headline.lines.join('\n')}
         </Text>
-        {records.length > 1 && (
+        {otherRecords > 0 && (
           <Text variant="small" tone="soft" className="text-center">
-            {t('celebration.more', { count: records.length - 1 })}
+            {t('celebration.more', { count: otherRecords })}
           </Text>
         )}
         <CloseButton className="absolute top-1 right-1" onPress={dismiss} />

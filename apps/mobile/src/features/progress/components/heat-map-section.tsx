@@ -1,54 +1,41 @@
-import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
-import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
-import {
-  facesOf,
-  heatMapOf,
-  type HeatMap
-} from '@shooting/domain/progress/heat-map';
-import { getResults } from '@shooting/domain/progress/progress';
-import {
-  periodRange,
-  TREND_PERIODS,
-  type TrendPeriod
-} from '@shooting/domain/progress/trend';
+import type { FaceCode } from '@shooting/domain/disciplines/faces';
+import { buildHeatMap, type HeatMap } from '@shooting/domain/progress/heat-map';
 import Flame from 'lucide-react-native/icons/flame';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { Segments } from '@/components/ui/segments';
 import { EmptyView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { WhenInView } from '@/components/ui/when-in-view';
 import { GridNote, TargetCanvas, ZoneTable } from '@/features/analysis';
-import { FilterChip } from '@/features/progress/components/filter-chip';
+import { FaceSegments } from '@/features/progress/components/face-segments';
 import { HeatLayer } from '@/features/progress/components/heat-layer';
 import { HEAT_STOPS } from '@/features/progress/heat-colors.utils';
-import { useProgress } from '@/features/progress/hooks/use-progress';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
-import { useDisciplineNames } from '@/lib/discipline-names';
-import { useDisciplineChoices } from '@/lib/use-discipline-choices';
-import { useToday } from '@/lib/use-today';
-import { useCatalogue } from '@/store/catalogue';
-
-interface Props {
-  /** The one shown at first. */
-  discipline: DisciplineCode;
-  disciplines: readonly DisciplineCode[];
-}
+import type { ProgressView } from '@/features/progress/hooks/use-progress-view';
 
 function HeatCard({ heat }: { heat: HeatMap }) {
   const { t, format } = useProgressWords();
   const drawn = format.number(heat.drawnShots);
+  const label = t('heat.summary', { shots: drawn });
 
   return (
     <Card>
-      <TargetCanvas
-        face={heat.face}
-        radiusMm={heat.reachMm}
-        label={t('heat.summary', { shots: drawn })}
+      <WhenInView
+        placeholder={
+          <View
+            accessible
+            role="img"
+            aria-label={label}
+            className="aspect-square w-full max-w-[480px] self-center rounded-sm bg-fill"
+          />
+        }
       >
-        {viewport => <HeatLayer heat={heat} viewport={viewport} />}
-      </TargetCanvas>
+        <TargetCanvas face={heat.face} radiusMm={heat.reachMm} label={label}>
+          {viewport => <HeatLayer heat={heat} viewport={viewport} />}
+        </TargetCanvas>
+      </WhenInView>
       <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
         <Text variant="caption" tone="muted">
           {t('heat.drawn', { drawn, shots: format.number(heat.shots) })}
@@ -76,59 +63,18 @@ function HeatCard({ heat }: { heat: HeatMap }) {
   );
 }
 
-export function HeatMapSection({ discipline, disciplines }: Props) {
+export function HeatMapSection({ view }: { view: ProgressView }) {
   const { t } = useProgressWords();
-  const catalogue = useCatalogue();
-  const names = useDisciplineNames();
-  const options = useDisciplineChoices(disciplines);
-  const [chosen, setChosen] = useState(discipline);
-  const [faceAt, setFaceAt] = useState(0);
-  const [period, setPeriod] = useState<TrendPeriod>('all');
-  const today = useToday();
-  const shown = disciplines.includes(chosen) ? chosen : discipline;
-  const faces = facesOf(catalogue.find(shown) ?? DEFAULT_DISCIPLINE);
-  const results = getResults(useProgress(), shown);
-  const range = periodRange(period, today);
-  const heat = heatMapOf(results, faces[faceAt] ?? faces[0] ?? null, range);
-  const noShots = results.lastDay < range.from ? 'noSessions' : 'noShots';
-  const lack = heat.shots > 0 ? 'noPositions' : noShots;
+  const [face, setFace] = useState<FaceCode | null>();
+  const heat = buildHeatMap(view.results, view.filter, face);
+  const lack = heat ? 'noPositions' : 'noShots';
 
   return (
     <Section title={t('heat.title')}>
-      <View className="-my-1 flex-row flex-wrap gap-x-2">
-        {options.length > 1 && (
-          <FilterChip
-            label={t('heat.discipline')}
-            options={options}
-            value={shown}
-            onChange={code => {
-              setChosen(code);
-              setFaceAt(0);
-            }}
-          />
-        )}
-        <FilterChip
-          label={t('heat.period')}
-          value={period}
-          onChange={setPeriod}
-          options={TREND_PERIODS.map(value => ({
-            value,
-            label: t(`heat.periods.${value}`)
-          }))}
-        />
-      </View>
-      {faces.length > 1 && (
-        <Segments
-          label={t('heat.target')}
-          value={faceAt}
-          onChange={setFaceAt}
-          options={faces.map((face, value) => ({
-            value,
-            label: face ? names.face(face) : t('word.unknown')
-          }))}
-        />
+      {heat && (
+        <FaceSegments faces={heat.faces} value={heat.face} onChange={setFace} />
       )}
-      {heat.drawnShots > 0 ? (
+      {heat?.drawnShots ? (
         <HeatCard heat={heat} />
       ) : (
         <EmptyView
@@ -139,7 +85,7 @@ export function HeatMapSection({ discipline, disciplines }: Props) {
           message={t(`heat.${lack}Hint`)}
         />
       )}
-      {heat.shots > 0 && <ZoneTable zones={heat.zones} />}
+      {heat && <ZoneTable zones={heat.zones} />}
     </Section>
   );
 }

@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { DEFAULT_DISCIPLINE } from '@shooting/domain/disciplines/built-in';
 import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
-import { fullMatchOf } from '@shooting/domain/progress/course';
+import { getFullMatch } from '@shooting/domain/progress/course';
 import {
-  averageAt,
-  averageNeeded,
-  LEVEL_MIN_SESSIONS,
-  levelOf,
-  LEVELS
+  getAverageNeeded,
+  MIN_LEVEL_SESSIONS,
+  getLevel,
+  LEVELS,
+  type Level
 } from '@shooting/domain/progress/level';
-import { getResults } from '@shooting/domain/progress/progress';
+import { findDiscipline, getResults } from '@shooting/domain/progress/progress';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, TappableCard } from '@/components/ui/card';
@@ -21,7 +21,6 @@ import {
 } from '@/features/progress/hooks/use-progress';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import { useAppNavigation } from '@/lib/use-app-navigation';
-import { useCatalogue } from '@/store/catalogue';
 
 interface Props {
   discipline: DisciplineCode;
@@ -55,11 +54,28 @@ function LevelSteps({ percent }: { percent: number }) {
 
 function LevelFigures({ discipline }: Props) {
   const { t, format, words } = useProgressWords();
-  const catalogue = useCatalogue();
-  const results = getResults(useProgress(), discipline);
+  const progress = useProgress();
   const isFocused = useIsFocused();
-  const level = levelOf(results);
-  const match = fullMatchOf(catalogue.find(discipline) ?? DEFAULT_DISCIPLINE);
+  const results = getResults(progress, discipline);
+  const match = getFullMatch(
+    findDiscipline(progress, discipline) ?? DEFAULT_DISCIPLINE
+  );
+  const level = getLevel(results, match.discipline);
+
+  function describe({ average, next }: Level): string {
+    const toNext = next
+      ? t('level.next', {
+          level: t(`level.${next.name}`),
+          needed: average
+            ? format.editable(getAverageNeeded(next, match))
+            : format.percent(next.fromPercent / 100)
+        })
+      : t('level.top');
+
+    return average
+      ? `${t('level.average', { count: average.sessions, average: format.editable(average.total), max: format.editable(match.maxTotal) })} ${toNext}`
+      : toNext;
+  }
 
   return (
     <>
@@ -82,15 +98,8 @@ function LevelFigures({ discipline }: Props) {
       <LevelSteps percent={level?.percent ?? 0} />
       <Text variant="small" tone="muted">
         {level
-          ? t(level.next ? 'level.next' : 'level.top', {
-              sessions: level.sessions,
-              level: level.next && t(`level.${level.next.name}`),
-              needed:
-                level.next && format.editable(averageNeeded(level.next, match)),
-              average: format.editable(averageAt(level, match)),
-              max: format.editable(match.maxTotal)
-            })
-          : t('level.missing', { count: LEVEL_MIN_SESSIONS - results.count })}
+          ? describe(level)
+          : t('level.missing', { count: MIN_LEVEL_SESSIONS - results.count })}
       </Text>
     </>
   );

@@ -1,11 +1,9 @@
 import {
-  BREAKDOWN_MIN_SESSIONS,
+  MIN_BREAKDOWN_SESSIONS,
   FORM_SESSIONS,
-  lostPointsOf,
+  findLostPoints,
   type LostPoints
 } from '@shooting/domain/progress/lost-points';
-import type { Results } from '@shooting/domain/progress/results';
-import type { TrendFilter } from '@shooting/domain/progress/trend';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MoveRight from 'lucide-react-native/icons/move-right';
@@ -18,6 +16,7 @@ import { Text } from '@/components/ui/text';
 import { PartAveragesCard } from '@/features/progress/components/part-averages-card';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import { useDisciplineNames } from '@/lib/discipline-names';
+import type { ProgressView } from '@/features/progress/hooks/use-progress-view';
 
 const FORM_LOOKS = {
   up: { icon: TrendingUp, iconTone: 'success' },
@@ -26,12 +25,12 @@ const FORM_LOOKS = {
 } as const;
 
 /** Less than this shows as 0.0. */
-const LEAST_GAIN = 0.05;
+const MIN_GAIN = 0.05;
 
 function Verdicts({ form, potentialGap, sessions }: LostPoints) {
   const { t, format } = useProgressWords();
   const gapText = (gap: number) =>
-    gap < LEAST_GAIN
+    gap < MIN_GAIN
       ? t('lost.centred')
       : t('lost.potentialGap', { points: format.number(gap, 1) });
 
@@ -60,21 +59,16 @@ function Verdicts({ form, potentialGap, sessions }: LostPoints) {
   );
 }
 
-export function LostPointsSection({
-  results,
-  filter
-}: {
-  results: Results;
-  filter: TrendFilter;
-}) {
+export function LostPointsSection({ view }: { view: ProgressView }) {
   const { t, words } = useProgressWords();
   const names = useDisciplineNames();
-  const lost = lostPointsOf(results, filter);
-  const { stages } = filter.course.discipline;
+  const { results, filter, course } = view;
+  const lost = findLostPoints(results, { ...filter, course });
+  const { stages } = course.discipline;
 
   return (
     <Section title={t('lost.title')}>
-      {lost.sessions < BREAKDOWN_MIN_SESSIONS ? (
+      {lost.sessions < MIN_BREAKDOWN_SESSIONS ? (
         <EmptyView
           framed
           icon={Hourglass}
@@ -86,7 +80,7 @@ export function LostPointsSection({
         <>
           <Text variant="small" tone="muted" className="-mt-2">
             {t('lost.basis', {
-              course: words.course(filter.course),
+              course: words.course(course),
               sessions: Math.min(lost.sessions, FORM_SESSIONS)
             })}
           </Text>
@@ -100,9 +94,9 @@ export function LostPointsSection({
           />
           <PartAveragesCard
             title={t('lost.bySeries')}
-            parts={lost.bySeries.map((part, at) => ({
+            parts={lost.bySeries.map(part => ({
               ...part,
-              name: t('lost.series', { number: at + 1 })
+              name: t('lost.series', { number: part.seriesNo })
             }))}
           />
         </>

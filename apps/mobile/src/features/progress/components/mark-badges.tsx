@@ -1,10 +1,10 @@
-import type { RecordStep } from '@shooting/domain/progress/records';
+import type { PersonalRecord } from '@shooting/domain/progress/records';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 
 /** A mark's margin over the record that it replaced, and whether its session was edited. */
-export function MarkBadges({ mark, previous }: RecordStep) {
+export function MarkBadges({ mark, previous }: PersonalRecord) {
   const { t, words } = useProgressWords();
   const { isEdited } = mark.result.session;
 

@@ -1,4 +1,4 @@
-import type { RecordStep } from '@shooting/domain/progress/records';
+import type { PersonalRecord } from '@shooting/domain/progress/records';
 import { View } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -7,7 +7,12 @@ import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import { useCrowded } from '@/theme/use-crowded';
 
 /** A row that ends in a mark's value and margin; large text moves them below. */
-export function MarkRow({ mark, previous, ...row }: RecordStep & ListRowProps) {
+export function MarkRow({
+  mark,
+  previous,
+  valueTestID,
+  ...row
+}: PersonalRecord & ListRowProps & { valueTestID?: string }) {
   const { words } = useProgressWords();
   const crowded = useCrowded();
   const figures = (
@@ -18,7 +23,7 @@ export function MarkRow({ mark, previous, ...row }: RecordStep & ListRowProps) {
           : 'max-w-[45%] items-end gap-1'
       }
     >
-      <Text variant="subhead" numeric>
+      <Text variant="subhead" numeric testID={valueTestID}>
         {words.value(mark)}
       </Text>
       <MarkBadges mark={mark} previous={previous} />

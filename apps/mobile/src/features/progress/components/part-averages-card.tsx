@@ -1,4 +1,4 @@
-import type { PartAverage } from '@shooting/domain/progress/lost-points';
+import type { PartLoss } from '@shooting/domain/progress/lost-points';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -8,7 +8,7 @@ import { useCrowded } from '@/theme/use-crowded';
 
 interface Props {
   title: string;
-  parts: readonly (PartAverage & { name: string })[];
+  parts: readonly (PartLoss & { name: string })[];
 }
 
 /** Each series or stage with its average, and a bar for the points that it loses. */
@@ -35,8 +35,8 @@ export function PartAveragesCard({ title, parts }: Props) {
           </Text>
         ))}
       </View>
-      {parts.map(({ name, average, lost, isWeak }) => (
-        <View key={name} accessible className="flex-row items-center gap-3">
+      {parts.map(({ key, name, average, lost, isWeak }) => (
+        <View key={key} accessible className="flex-row items-center gap-3">
           <Text
             variant="small"
             tone="soft"

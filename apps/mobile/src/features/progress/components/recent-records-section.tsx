@@ -1,5 +1,5 @@
 import type { Progress } from '@shooting/domain/progress/progress';
-import { recentRecordsOf } from '@shooting/domain/progress/records';
+import { listRecentRecords } from '@shooting/domain/progress/records';
 import { useDeferredValue } from 'react';
 import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -17,10 +17,8 @@ export function RecentRecordsSection() {
   const { openRecord } = useProgressLinks();
   // Finding the records reads the whole history once, which Home's first frame must not wait for.
   const progress = useDeferredValue<Progress | null>(useProgress(), null);
-  const records = recentRecordsOf(
-    progress ? Object.values(progress) : [],
-    useToday()
-  );
+  const today = useToday();
+  const records = progress ? listRecentRecords(progress, today) : [];
 
   return records.length > 0 ? (
     <Section title={t('records.recent')}>

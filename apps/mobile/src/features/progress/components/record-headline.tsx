@@ -1,4 +1,4 @@
-import type { RecordStep } from '@shooting/domain/progress/records';
+import type { PersonalRecord } from '@shooting/domain/progress/records';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { MarkBadges } from '@/features/progress/components/mark-badges';
@@ -9,7 +9,7 @@ export function RecordHeadline({
   mark,
   previous,
   testID
-}: RecordStep & { testID?: string }) {
+}: PersonalRecord & { testID?: string }) {
   const { t, words } = useProgressWords();
   const { metric, course } = mark;
 

@@ -1,3 +1,4 @@
+import { dayNumber } from '@shooting/domain/dates/plain-date';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { useProgressLinks } from '@/features/progress/hooks/use-progress-links';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import type { TrendChart } from '@/features/progress/hooks/use-trend-chart';
-import { NO_BREAK_SPACE } from '@/lib/format/formats';
 import { useCrowded } from '@/theme/use-crowded';
 
 /** Holds the chosen point, so that scrubbing renders only the readout and the cursor. */
@@ -21,7 +21,7 @@ export function ScrubbedTrend({
   name: string;
 }) {
   const { t, format } = useProgressWords();
-  const { openSession } = useProgressLinks();
+  const { openSession, openChange } = useProgressLinks();
   const crowded = useCrowded();
   const [chosenId, setChosenId] = useState<string>();
   const { points } = chart.trend;
@@ -51,6 +51,17 @@ export function ScrubbedTrend({
     event => event.day > sinceDay && event.day <= result.day
   );
   const gear = [...new Set(changes.map(({ label }) => label))].join(' · ');
+  const lastChange =
+    chart.events.filter(event => event.day <= result.day).at(-1) ??
+    chart.events[0];
+
+  function compareAround(flag: number) {
+    const change = chart.events.find(event => dayNumber(event.day) === flag);
+
+    if (change) {
+      openChange(result.course.disciplineCode, change.id);
+    }
+  }
 
   function open(index: number) {
     const tapped = points[index]?.result;
@@ -92,13 +103,27 @@ export function ScrubbedTrend({
           .join(', ')}
         selected={selected}
         onSelect={index => setChosenId(points[index]?.result.id)}
-        onTap={open}
+        onTapPoint={open}
+        onTapFlag={compareAround}
       />
-      {/* The line stays when empty, so that nothing moves under the finger. */}
-      {chart.events.length > 0 && (
-        <Text aria-hidden variant="small" tone="info">
-          {gear || NO_BREAK_SPACE}
-        </Text>
+      {lastChange && (
+        <Tappable
+          feedback="dim"
+          className="-my-1 min-h-12 flex-row items-center gap-3"
+          onPress={() =>
+            openChange(result.course.disciplineCode, lastChange.id)
+          }
+        >
+          <View className="flex-1">
+            <Text variant="small" tone="info">
+              {`${lastChange.label} · ${format.day(lastChange.day)}`}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {t('trend.compareAround')}
+            </Text>
+          </View>
+          <Icon icon={ChevronRight} tone="muted" />
+        </Tappable>
       )}
     </>
   );

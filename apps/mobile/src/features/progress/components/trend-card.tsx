@@ -1,4 +1,4 @@
-import type { Trend } from '@shooting/domain/progress/trend';
+import type { TrendQuery } from '@shooting/domain/progress/trend';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,7 @@ import { ScrubbedTrend } from '@/features/progress/components/scrubbed-trend';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import {
   useTrendChart,
-  type TrendChart,
-  type TrendQuery
+  type TrendChart
 } from '@/features/progress/hooks/use-trend-chart';
 import { useCrowded } from '@/theme/use-crowded';
 
@@ -19,16 +18,18 @@ const LEGEND = {
   session: 'h-1.5 w-1.5 rounded-full bg-muted',
   average: 'h-0.5 w-3.5 rounded-full bg-primary',
   record: 'h-2.5 w-2.5 rounded-full border-2 border-success',
+  goal: 'h-0.5 w-2 bg-ink',
   gear: 'h-3 w-0.5 bg-info'
 };
 
-function Legend({ trend, hasGear }: { trend: Trend; hasGear: boolean }) {
+function Legend({ chart: { trend, plot, events } }: { chart: TrendChart }) {
   const { t } = useTranslation('progress');
   const entries = [
     'session' as const,
     'average' as const,
     trend.points.some(({ isRecord }) => isRecord) && ('record' as const),
-    hasGear && ('gear' as const)
+    plot.goals.length > 0 && ('goal' as const),
+    events.length > 0 && ('gear' as const)
   ].filter(entry => entry !== false);
 
   return (
@@ -59,7 +60,7 @@ function PeriodFigures({ chart }: { chart: TrendChart }) {
           className={crowded ? 'min-w-[50%] gap-0.5' : 'gap-0.5 pr-2'}
         >
           <Text variant="caption" tone="muted">
-            {t(`trend.figures.${name}`)}
+            {t(`figure.${name}`)}
           </Text>
           <Text weight="medium" numeric>
             {value}
@@ -93,7 +94,7 @@ export function TrendCard({
       ) : (
         <>
           <ScrubbedTrend chart={chart} name={query.metric} />
-          <Legend trend={trend} hasGear={chart.events.length > 0} />
+          <Legend chart={chart} />
           {trend.isThinned && (
             <Text variant="caption" tone="muted">
               {t('trend.thinned', { sessions: format.number(trend.sessions) })}

@@ -1,28 +1,32 @@
 import {
-  withLaterRecords,
-  type BeatenRecord
+  joinCelebrations,
+  type Celebration
 } from '@shooting/domain/progress/celebration';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { announceRecord } from '@/features/progress/celebration.service';
-import { progressTrackerOf } from '@/features/progress/progress-tracker.repository';
+import {
+  announceCelebration,
+  describeCelebration
+} from '@/features/progress/celebration.service';
+import { getProgressTracker } from '@/features/progress/progress-tracker.repository';
 import { useAccount } from '@/store/use-account';
 
 const SHOWN_MS = 7000;
+const NOTHING: Celebration = { records: [], goals: [] };
 
-/** The records being celebrated now, the weightiest first. */
+/** What is being celebrated now. */
 export function useCelebration() {
   const { store, user } = useAccount();
-  const tracker = progressTrackerOf(store);
+  const tracker = getProgressTracker(store);
   const checkAt = useSyncExternalStore(tracker.subscribe, tracker.nextCheckAt);
-  const [records, setRecords] = useState<readonly BeatenRecord[]>([]);
+  const [shown, setShown] = useState(NOTHING);
   const isAnnounced = useRef(false);
 
   useEffect(
     () =>
-      tracker.subscribe(beaten => {
-        if (beaten.length > 0) {
-          setRecords(shown => withLaterRecords(shown, beaten));
+      tracker.subscribe(later => {
+        if (later) {
+          setShown(earlier => joinCelebrations(earlier, later));
         }
       }),
     [tracker]
@@ -45,21 +49,25 @@ export function useCelebration() {
   }, [tracker, checkAt]);
 
   useEffect(() => {
-    const [headline] = records;
+    const headline = describeCelebration(shown);
 
     // A long download comes in several batches, which share one celebration.
     if (headline && !isAnnounced.current) {
-      announceRecord(user.id, headline).catch(console.warn);
+      announceCelebration(user.id, headline).catch(console.warn);
     }
 
     isAnnounced.current = headline !== undefined;
 
     if (headline) {
-      const timer = setTimeout(() => setRecords([]), SHOWN_MS);
+      const timer = setTimeout(() => setShown(NOTHING), SHOWN_MS);
 
       return () => clearTimeout(timer);
     }
-  }, [records, user.id]);
+  }, [shown, user.id]);
 
-  return { records, dismiss: () => setRecords([]) };
+  return {
+    headline: describeCelebration(shown),
+    otherRecords: shown.records.length - 1,
+    dismiss: () => setShown(NOTHING)
+  };
 }

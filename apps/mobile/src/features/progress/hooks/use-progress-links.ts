@@ -1,6 +1,7 @@
 import type { Mark } from '@shooting/domain/progress/marks';
 import type { Result } from '@shooting/domain/progress/results';
-import type { RecordPeriod } from '@/features/progress/hooks/use-record-period';
+import { toJson } from '@shooting/domain/json';
+import type { FilterChoices } from '@/features/progress/progress-choices.store';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function useProgressLinks() {
@@ -8,11 +9,22 @@ export function useProgressLinks() {
 
   return {
     openSession: ({ id }: Result) => navigation.push('SessionDetail', { id }),
-    openRecord: ({ course, key }: Mark, period: RecordPeriod = 'all') =>
-      navigation.navigate('RecordDetail', {
-        discipline: course.disciplineCode,
-        record: key,
-        ...(period === 'season' && { period })
-      })
+    openRecord: (
+      mark: Mark,
+      { period, course, kind, firearm }: FilterChoices = {}
+    ) =>
+      navigation.navigate(
+        'RecordDetail',
+        toJson({
+          discipline: mark.course.disciplineCode,
+          record: mark.key,
+          period,
+          course,
+          kind,
+          firearm
+        })
+      ),
+    openChange: (discipline: string, id: string) =>
+      navigation.navigate('Compare', { discipline, by: 'change', id })
   };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { progressWords } from '@/features/progress/progress-words.utils';
+import { createProgressWords } from '@/features/progress/progress-words.utils';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 
@@ -8,5 +8,5 @@ export function useProgressWords() {
   const format = useFormat();
   const names = useDisciplineNames();
 
-  return { t, format, words: progressWords(t, format, names) };
+  return { t, format, words: createProgressWords(t, format, names) };
 }

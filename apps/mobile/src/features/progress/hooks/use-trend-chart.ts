@@ -1,30 +1,25 @@
 import { dayNumber } from '@shooting/domain/dates/plain-date';
 import { LEVELS } from '@shooting/domain/progress/level';
-import type { Results } from '@shooting/domain/progress/results';
-import type { DayRange } from '@shooting/domain/progress/timeline';
 import {
-  gearChangesIn,
-  trendOf,
-  type TrendFilter,
-  type TrendMetric
+  buildTrend,
+  listGearChanges,
+  type TrendQuery
 } from '@shooting/domain/progress/trend';
-import { axisPlaces } from '@/components/charts/time-axis';
+import { placeDays } from '@/components/charts/time-axis';
 import { useGearEvents } from '@/features/gear';
+import { useGoals } from '@/features/progress/hooks/use-goals';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 
-export interface TrendQuery {
-  results: Results;
-  metric: TrendMetric;
-  filter: TrendFilter;
-  range: DayRange;
-}
+/** Ticks are round numbers, so they show only the digits that tell them apart. */
+const MAX_TICK_DIGITS = 5;
 
 /** A trend as the chart takes it, in the user's units and words. */
-export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
+export function useTrendChart(query: TrendQuery) {
   const { t, format, words } = useProgressWords();
   const gearEvents = useGearEvents();
-  const trend = trendOf(results, metric, filter, range);
-  const { course } = filter;
+  const standings = useGoals();
+  const trend = buildTrend(query);
+  const { course, metric } = query;
   const isRadius = metric === 'meanRadius';
   const perUnit = isRadius ? format.mmPerLengthUnit : 1;
   const inUnits = (value: number | null) => value && value / perUnit;
@@ -38,8 +33,18 @@ export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
     metric === 'total' ? words.score(value, course) : averageText(value);
   const valued = trend.points.filter(({ value }) => value !== null);
   const [first, last] = [valued[0], valued.at(-1)];
-  const places = axisPlaces(trend.points.map(({ result }) => result.day));
-  const events = gearChangesIn(trend, gearEvents);
+  const places = placeDays(trend.points.map(({ result }) => result.day));
+  const events = listGearChanges(trend, gearEvents);
+  const goals = standings
+    .filter(
+      each =>
+        !isRadius &&
+        !each.hasEnded &&
+        each.goal.disciplineCode === course.disciplineCode &&
+        each.course.key === course.key &&
+        each.goal.total <= course.maxTotal
+    )
+    .map(({ goal }) => (goal.total * best) / course.maxTotal);
 
   return {
     trend,
@@ -48,7 +53,7 @@ export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
     averageText,
     figures: [
       ['sessions', format.number(trend.sessions)],
-      ['mean', averageText(trend.mean ?? 0)],
+      ['average', averageText(trend.mean ?? 0)],
       ['best', valueText((isRadius ? trend.lowest : trend.highest) ?? 0)],
       ['worst', valueText((isRadius ? trend.highest : trend.lowest) ?? 0)]
     ] as const,
@@ -66,8 +71,9 @@ export function useTrendChart({ results, metric, filter, range }: TrendQuery) {
             label: t(`level.${name}`)
           })),
       ceiling: isRadius ? undefined : best,
+      goals: [...new Set(goals)],
       flags: [...new Set(events.map(({ day }) => dayNumber(day)))],
-      formatTick: (value: number) => format.editable(value, 2)
+      formatTick: (value: number) => format.editable(value, MAX_TICK_DIGITS)
     },
     summary:
       first && last

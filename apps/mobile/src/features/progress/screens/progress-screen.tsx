@@ -1,37 +1,62 @@
-import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
-import {
-  getResults,
-  shotDisciplines
-} from '@shooting/domain/progress/progress';
+import { findResults } from '@shooting/domain/progress/filters';
+import { listShotDisciplines } from '@shooting/domain/progress/progress';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipRow } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { EmptyView } from '@/components/ui/states';
+import { FilterBar } from '@/features/progress/components/filter-bar';
 import { HeatMapSection } from '@/features/progress/components/heat-map-section';
 import { LevelCard } from '@/features/progress/components/level-card';
+import { LostPointsSection } from '@/features/progress/components/lost-points-section';
+import { ProgressLinks } from '@/features/progress/components/progress-links';
 import { RecordsSection } from '@/features/progress/components/records-section';
 import { TrendsSection } from '@/features/progress/components/trends-section';
 import {
   useLeadingDiscipline,
   useProgress
 } from '@/features/progress/hooks/use-progress';
+import {
+  useChosenDiscipline,
+  useProgressView,
+  type ProgressView
+} from '@/features/progress/hooks/use-progress-view';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
+
+function FilteredSections({ view }: { view: ProgressView }) {
+  const { t } = useTranslation('progress');
+
+  return findResults(view.results, view.filter, 1).length > 0 ? (
+    <>
+      <RecordsSection view={view} />
+      <TrendsSection view={view} />
+      <LostPointsSection view={view} />
+      <HeatMapSection key={view.code} view={view} />
+    </>
+  ) : (
+    <EmptyView
+      framed
+      icon={ListFilter}
+      tone="neutral"
+      title={t('filter.nothing')}
+      action={{ label: t('filter.clear'), onPress: view.clear }}
+    />
+  );
+}
 
 export function ProgressScreen() {
   const { t } = useTranslation('progress');
   const navigation = useAppNavigation();
   const progress = useProgress();
   const leading = useLeadingDiscipline();
-  const [chosen, setChosen] = useState<DisciplineCode>();
-  const disciplines = shotDisciplines(progress, leading);
-  const options = useDisciplineChoices(disciplines);
-  const discipline = disciplines.find(code => code === chosen) ?? leading;
-  const results = getResults(progress, discipline);
+  const { choose } = useChosenDiscipline();
+  const options = useDisciplineChoices(listShotDisciplines(progress, leading));
+  const view = useProgressView();
+  const { code: discipline, results } = view;
 
   return (
     <Screen title={t('route.progress')}>
@@ -41,20 +66,16 @@ export function ProgressScreen() {
             label={t('word.discipline')}
             options={options}
             value={discipline}
-            onChange={setChosen}
+            onChange={choose}
           />
         )}
         <LevelCard discipline={discipline} />
+        <ProgressLinks discipline={discipline} />
       </View>
       {results.count > 0 ? (
         <>
-          <RecordsSection results={results} />
-          <TrendsSection discipline={discipline} results={results} />
-          <HeatMapSection
-            key={discipline}
-            discipline={discipline}
-            disciplines={disciplines}
-          />
+          <FilterBar view={view} />
+          <FilteredSections view={view} />
         </>
       ) : (
         <EmptyView

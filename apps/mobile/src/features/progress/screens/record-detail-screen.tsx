@@ -1,6 +1,10 @@
-import { getResults } from '@shooting/domain/progress/progress';
-import { podiumOf, riseOf } from '@shooting/domain/progress/records';
+import {
+  listBestMarks,
+  listRecordHistory
+} from '@shooting/domain/progress/records';
 import Medal from 'lucide-react-native/icons/medal';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { RowGroup } from '@/components/ui/list-row';
@@ -8,47 +12,57 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { EmptyView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useGearText } from '@/features/gear';
 import { MarkRow } from '@/features/progress/components/mark-row';
+import { PeriodChip } from '@/features/progress/components/period-chip';
 import { RecordHeadline } from '@/features/progress/components/record-headline';
-import { RecordPeriodSegments } from '@/features/progress/components/record-period-segments';
-import { useProgress } from '@/features/progress/hooks/use-progress';
 import { useProgressLinks } from '@/features/progress/hooks/use-progress-links';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
-import { useRecordPeriod } from '@/features/progress/hooks/use-record-period';
-import { useDisciplineNames } from '@/lib/discipline-names';
+import { useProgressView } from '@/features/progress/hooks/use-progress-view';
+import type { FilterChoices } from '@/features/progress/progress-choices.store';
+import { joinFacts } from '@/lib/format/join-facts';
 import { useHeaderTitle } from '@/lib/use-app-navigation';
 
 /** These come from an address, so they may be anything. */
-export interface RecordDetailProps {
+export interface RecordDetailProps extends FilterChoices {
   discipline: string;
   record: string;
-  period?: string;
 }
 
 export function RecordDetailScreen({
   discipline,
   record,
-  period
+  ...choices
 }: RecordDetailProps) {
   const { t, words } = useProgressWords();
-  const names = useDisciplineNames();
+  const { firearmName } = useGearText();
   const { openSession } = useProgressLinks();
-  const progress = useProgress();
-  const choice = useRecordPeriod(period === 'season' ? period : 'all');
-  const code = Object.keys(progress).find(each => each === discipline);
-  const rise = code
-    ? riseOf(getResults(progress, code), record, choice.range)
-    : [];
-  const podium = code
-    ? podiumOf(getResults(progress, code), record, choice.range)
-    : [];
-  const [standing] = rise;
+  const [period, setPeriod] = useState(choices.period);
+  const view = useProgressView(discipline, { ...choices, period });
+  const { results, filter } = view;
+  const history = listRecordHistory(results, record, filter);
+  const podium = listBestMarks(results, record, filter);
+  const [standing] = history;
 
-  useHeaderTitle(code && names.discipline(code));
+  useHeaderTitle(results.count > 0 ? words.discipline(view.course) : undefined);
 
   return (
     <Screen>
-      <RecordPeriodSegments {...choice} />
+      <View className="-my-1 flex-row flex-wrap items-center gap-x-3">
+        <PeriodChip
+          view={view}
+          label={t('period.title')}
+          value={period}
+          onChange={setPeriod}
+        />
+        <Text variant="small" tone="muted">
+          {joinFacts(
+            filter.course !== null && words.course(filter.course),
+            filter.kind !== null && t(`filter.${filter.kind}`),
+            filter.firearmId !== null && firearmName(filter.firearmId)
+          )}
+        </Text>
+      </View>
       {standing ? (
         <Card>
           <RecordHeadline {...standing} />
@@ -90,10 +104,10 @@ export function RecordDetailScreen({
           </RowGroup>
         </Section>
       )}
-      {rise.length > 1 && (
+      {history.length > 1 && (
         <Section title={t('records.history')}>
           <RowGroup>
-            {rise.map(step => {
+            {history.map(step => {
               const [day = '', ...facts] = words.facts(step.mark);
 
               return (

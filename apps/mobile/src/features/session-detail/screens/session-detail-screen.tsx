@@ -2,6 +2,7 @@ import { getFace } from '@shooting/domain/disciplines/faces';
 import { countRings, zonesOf } from '@shooting/domain/scoring/totals';
 import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scale from 'lucide-react-native/icons/scale';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -23,7 +24,7 @@ import {
   ZoneTable
 } from '@/features/analysis';
 import { SessionCostSection } from '@/features/costs';
-import { SessionHonours } from '@/features/progress';
+import { SessionRecords } from '@/features/progress';
 import { SessionRecommendationsSection } from '@/features/recommendations';
 import {
   CardWarnings,
@@ -40,6 +41,7 @@ import {
 } from '@/features/session-detail/hooks/use-session-detail';
 import { useShareTarget } from '@/features/session-detail/hooks/use-share-target';
 import { SyncStatusBanner } from '@/features/sync';
+import { useAppNavigation } from '@/lib/use-app-navigation';
 
 /** For a scoreboard's session whose discipline is not known yet. */
 const USUAL_GAUGE_MM = 4.5;
@@ -48,6 +50,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
   const { t } = useTranslation(['sessions', 'analysis', 'scoreboard']);
   const isLive = useWatchedSession(summary);
   const markMatch = useMarkMatch();
+  const navigation = useAppNavigation();
   const selection = useTargetSelection(counted, {
     isLive,
     isTimedBySeries: getFirstCard(summary)?.status?.isTimedBySeries
@@ -76,6 +79,15 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
         title={t('route.session')}
         actions={[
           { label: t('action.edit'), icon: Pencil, onPress: edit },
+          summary.countsForScore && {
+            label: t('detail.compare'),
+            icon: Scale,
+            onPress: () =>
+              navigation.navigate('Compare', {
+                discipline: discipline?.code,
+                id: summary.id
+              })
+          },
           summary.total !== null && {
             label: t(
               summary.isMatch
@@ -120,7 +132,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
               <SessionFigures summary={summary} />
             </>
           )}
-        <SessionHonours sessionId={summary.id} />
+        <SessionRecords sessionId={summary.id} />
       </View>
       {/* Below the target while it is live, where a passing warning moves nothing. */}
       {isLive && <CardWarnings summary={summary} />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SelectRow } from '@/components/ui/select-field';
+import { SeasonStartRow } from '@/features/progress';
 import { useSetting } from '@/features/settings/hooks/use-setting';
 import { useDisciplineChoicesWith } from '@/lib/use-discipline-choices';
 import { useCatalogue } from '@/store/catalogue';
@@ -51,6 +52,7 @@ export function ShootingSection() {
           }))}
           {...hand}
         />
+        <SeasonStartRow />
       </RowGroup>
     </Section>
   );

@@ -1,4 +1,4 @@
-import { mean, sum } from 'es-toolkit/math';
+import { mean, sampleVariance } from 'simple-statistics';
 
 /** One session's measure of a fault, with the variance that chance alone would give it. */
 export interface Measure {
@@ -8,12 +8,6 @@ export interface Measure {
 
 /** Several rules look at every history, so each must be this sure before it speaks. */
 const STANDARD_ERRORS = 2.9;
-
-export function sumOfSquares(values: readonly number[]): number {
-  const middle = mean(values);
-
-  return sum(values.map(value => (value - middle) ** 2));
-}
 
 export function toTenths(value: number): number {
   // Adding zero turns −0 into 0, as storing it would.
@@ -25,9 +19,13 @@ export function toTenths(value: number): number {
  * chance's and that of the sessions' own disagreement, so one bad day proves nothing.
  */
 export function weigh(measures: readonly Measure[]) {
+  if (measures.length === 0) {
+    return { value: 0, isClear: false };
+  }
+
   const values = measures.map(({ value }) => value);
   const byChance = mean(measures.map(({ variance }) => variance));
-  const betweenSessions = sumOfSquares(values) / Math.max(1, values.length - 1);
+  const betweenSessions = values.length > 1 ? sampleVariance(values) : 0;
   const error = Math.sqrt(Math.max(byChance, betweenSessions) / values.length);
   const value = mean(values);
 
