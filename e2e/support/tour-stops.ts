@@ -92,6 +92,9 @@ export function revealedStops(history: SampleHistory, texts: Texts): Stop[] {
   const ids = newestIds(history);
 
   return [
+    ['progress/compare?by=periods'],
+    ['progress/compare?by=change'],
+    ['progress/compare?by=lots'],
     ['gear?tab=ammo'],
     ['gear?tab=purchases'],
     ['gear?tab=maintenance'],

@@ -19,13 +19,13 @@ export interface FaceShots {
 export interface ShotFigures {
   ringCounts: number[];
   group: Group | null;
+  potential: number | null;
   /** The positions, coarsely, for the heat map. */
   heatCells: string;
 }
 
 export interface FaceFigures extends ShotFigures {
   face: FaceCode | null;
-  potential: number | null;
   /** Only where several stages were shot on this face. */
   stages?: (ShotFigures & { stage: number })[];
 }
@@ -46,35 +46,20 @@ export function shotsByFace({
   return Array.from(byFace, ([face, shots]) => ({ face, shots }));
 }
 
-function measureShots({ face, shots }: FaceShots, maxRing = 10): ShotFigures {
-  const positioned = shots.filter(hasPosition);
+type Rules = Pick<CountedShots, 'discipline' | 'scoring'>;
 
-  return {
-    ringCounts: countRings(shots, maxRing),
-    group: positioned.length < MIN_GROUP_SHOTS ? null : groupOf(positioned),
-    heatCells: packHeatCells(face, positioned)
-  };
-}
-
-export function faceFigures(
+function measureShots(
   { face, shots }: FaceShots,
-  { discipline, scoring }: Pick<CountedShots, 'discipline' | 'scoring'>
-): FaceFigures {
-  const figures = measureShots({ face, shots }, discipline?.maxRing);
-  const { group } = figures;
+  { discipline, scoring }: Rules
+): ShotFigures {
+  const positioned = shots.filter(hasPosition);
+  const group =
+    positioned.length < MIN_GROUP_SHOTS ? null : groupOf(positioned);
 
   return {
-    face,
-    ...figures,
-    ...(shots.some(({ stage }) => stage !== shots[0]?.stage) && {
-      stages: Array.from(
-        groupByKey(shots, ({ stage }) => stage),
-        ([stage, own]) => ({
-          stage,
-          ...measureShots({ face, shots: own }, discipline?.maxRing)
-        })
-      )
-    }),
+    ringCounts: countRings(shots, discipline?.maxRing ?? 10),
+    group,
+    heatCells: packHeatCells(face, positioned),
     potential:
       group && face && discipline
         ? potentialOf(shots, group.centre, {
@@ -83,5 +68,24 @@ export function faceFigures(
             scoring
           })
         : null
+  };
+}
+
+export function faceFigures(
+  { face, shots }: FaceShots,
+  rules: Rules
+): FaceFigures {
+  return {
+    face,
+    ...measureShots({ face, shots }, rules),
+    ...(shots.some(({ stage }) => stage !== shots[0]?.stage) && {
+      stages: Array.from(
+        groupByKey(shots, ({ stage }) => stage),
+        ([stage, own]) => ({
+          stage,
+          ...measureShots({ face, shots: own }, rules)
+        })
+      )
+    })
   };
 }

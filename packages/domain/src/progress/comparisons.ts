@@ -97,22 +97,24 @@ export function compareSessions(
   results: Pair<Result>,
   shots: Pair<readonly { value: number }[]>
 ): Comparison {
+  const [a, b] = mapPair(results, ({ course }) => course.shots);
+  const per = a === b ? a : 10;
   const moments = mapPair(results, ({ session, course, stage }, side) => {
-    const perTen =
+    const scaled =
       shots[side].length > 0
-        ? shots[side].map(shot => 10 * totalOf([shot], course.scoring))
+        ? shots[side].map(shot => per * totalOf([shot], course.scoring))
         : listNumberedSeries(session)
             .filter(series => series.stage === (stage ?? series.stage))
-            .map(series => (10 * series.total) / series.shots);
+            .map(series => (per * series.total) / series.shots);
 
-    return perTen.length > 0 ? getMoments(perTen) : undefined;
+    return scaled.length > 0 ? getMoments(scaled) : undefined;
   });
   const estimate = estimateDifference(...moments);
 
   return {
     sides: mapPair(results, result => measureFigures([result])),
     verdict: estimate
-      ? judge(estimate, 'perTen', false)
+      ? judge(estimate, a === b ? 'total' : 'perTen', false)
       : { outcome: 'no-detail' }
   };
 }

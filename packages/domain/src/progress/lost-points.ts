@@ -10,7 +10,7 @@ import { findSeriesGap } from '../analysis/weak-series';
 import type { Course } from './course';
 import { listPartAverages, measureFigures, type PartAverage } from './figures';
 import { findResults, type CourseFilter } from './filters';
-import type { Result, Results } from './results';
+import { listFaceFigures, type Result, type Results } from './results';
 
 export const FORM_SESSIONS = 10;
 export const MIN_BREAKDOWN_SESSIONS = 3;
@@ -124,13 +124,14 @@ export function findLostPoints(
   const latest = findResults(results, filter, 2 * FORM_SESSIONS);
   const findRecent = (passes: (result: Result) => boolean) =>
     findResults(results, filter, FORM_SESSIONS, { passes });
-  const gaps = latest
-    .slice(0, FORM_SESSIONS)
-    .flatMap(({ session, total, stage }) =>
-      session.potential === null || stage !== undefined
-        ? []
-        : session.potential - total
-    );
+  const gaps = latest.slice(0, FORM_SESSIONS).flatMap(result => {
+    const { potential = null } =
+      (result.stage === undefined
+        ? result.session
+        : listFaceFigures(result)[0]) ?? {};
+
+    return potential === null ? [] : potential - result.total;
+  });
 
   return {
     sessions: latest.length,

@@ -45,11 +45,15 @@ function layOutFigures(
     [t('report.scored'), format.number(totals.count)],
     [t('figure.average'), words.average(getAverage(totals))],
     [t('figure.best'), words.best(totals, course)],
-    [t('metric.meanRadius'), radius === null ? '–' : words.radius(radius)],
+    [
+      t('figure.worst'),
+      totals.lowest ? words.score(totals.lowest.value, course) : '–'
+    ],
     [t('matches.title'), format.number(matches.length)],
     [t('figure.matchAverage'), words.average(getAverage(matchTotals))],
     [t('metric.matchTotal'), words.best(matchTotals, course)],
     [t('report.bestRank'), bestRank < Infinity ? format.number(bestRank) : '–'],
+    [t('metric.meanRadius'), radius === null ? '–' : words.radius(radius)],
     [t('report.allSessions'), format.number(report.firedSessions)],
     [t('report.rounds'), format.number(report.rounds)],
     [t('report.cost'), cost]
@@ -113,6 +117,7 @@ function layOutMatches(
     ...(['matchName', 'venue'] as const).map(name =>
       truncate(session[name]?.replace(/\s+/g, ' '), {
         length: MAX_TEXT[name],
+        separator: ' ',
         omission: '…'
       })
     ),

@@ -33,7 +33,6 @@ export const sessions = {
     field_other: '{{count}} competitors'
   },
   list: {
-    search: 'Search matches, venues and notes',
     type: 'Type',
     types: {
       training: 'Training',

@@ -59,7 +59,7 @@ export const progress: typeof english = {
   },
   filter: {
     course: 'Tirada o fase',
-    allCourses: 'Toda tirada',
+    allCourses: 'Todas las tiradas',
     usualCourse: 'Tu tirada habitual',
     kind: 'Competición o entrenamiento',
     allKinds: 'Todo tipo',

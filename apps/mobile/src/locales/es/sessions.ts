@@ -35,7 +35,6 @@ export const sessions: typeof english = {
     field_other: '{{count}} participantes'
   },
   list: {
-    search: 'Busca competiciones, lugares y notas',
     type: 'Tipo',
     types: {
       training: 'Entrenamientos',

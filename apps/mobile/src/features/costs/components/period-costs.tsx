@@ -1,4 +1,4 @@
-import type { Period } from '@shooting/domain/costs/periods';
+import type { Period } from '@shooting/domain/dates/period';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart } from '@/components/charts/bar-chart';

@@ -71,7 +71,7 @@ export function ComparisonView({
               ...values.map(value =>
                 value === undefined ? '–' : format.number(value, digits)
               ),
-              gap
+              field === 'count' ? '' : gap
             ]
           }
         ];

@@ -54,7 +54,9 @@ export function FigureTable({ title, columns, rows }: Props) {
         const frame = {
           'aria-label': [
             label,
-            ...cells.map((cell, at) => `${columns[at]} ${cell}`)
+            ...cells.flatMap((cell, at) =>
+              cell ? `${columns[at]} ${cell}` : []
+            )
           ].join(', '),
           className: classes(
             ROW,

@@ -19,7 +19,9 @@ export function useSessionFacts(summary: SessionSummary) {
 
   return {
     title: names.session(summary),
-    match: matchText.describe(summary),
+    match: summary.isMatch
+      ? matchText.describe(summary)
+      : (summary.venue ?? ''),
     source: t(`source.${source}`),
     shots: summary.dryFireMin
       ? t('dryFire', { minutes: summary.dryFireMin })

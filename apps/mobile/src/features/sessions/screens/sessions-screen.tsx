@@ -38,6 +38,16 @@ export function SessionsScreen() {
     icon: FileUp,
     onPress: () => navigation.navigate('Import')
   };
+  const importButton = (
+    <Button
+      {...importFile}
+      label={t('import.short')}
+      variant="ghost"
+      className="ml-auto px-0"
+    />
+  );
+  const offersSearch =
+    filter.hasText || filter.hasMatches || filter.query.text !== '';
 
   return (
     <Screen scroll={false}>
@@ -63,22 +73,22 @@ export function SessionsScreen() {
               }
             />
             <SyncStatusBanner />
-            {(filter.hasText || filter.query.text !== '') && (
-              <SearchField
-                label={t('list.search')}
-                value={filter.query.text}
-                onChange={text => filter.change({ text })}
-              />
+            {offersSearch && (
+              <View className="flex-row flex-wrap items-center gap-x-4">
+                <View className="min-w-[55%] flex-1">
+                  <SearchField
+                    label={t('action.search')}
+                    value={filter.query.text}
+                    onChange={text => filter.change({ text })}
+                  />
+                </View>
+                {importButton}
+              </View>
             )}
             {hasSessions && (
               <View className="flex-row flex-wrap items-center gap-x-2">
                 <SessionFilterChips filter={filter} />
-                <Button
-                  {...importFile}
-                  label={t('import.short')}
-                  variant="ghost"
-                  className="ml-auto px-0"
-                />
+                {!offersSearch && importButton}
               </View>
             )}
           </>
