@@ -82,11 +82,13 @@ function MonthHeader({
     <>
       <View className="flex-row items-center">
         <IconButton
+          repeats
           icon={ChevronsLeft}
           label={t('calendar.previousYear')}
           onPress={() => onMove(-12)}
         />
         <IconButton
+          repeats
           icon={ChevronLeft}
           label={t('calendar.previousMonth')}
           onPress={() => onMove(-1)}
@@ -99,11 +101,13 @@ function MonthHeader({
           {format.month(month)}
         </Text>
         <IconButton
+          repeats
           icon={ChevronRight}
           label={t('calendar.nextMonth')}
           onPress={() => onMove(1)}
         />
         <IconButton
+          repeats
           icon={ChevronsRight}
           label={t('calendar.nextYear')}
           onPress={() => onMove(12)}

@@ -22,8 +22,9 @@ import Animated, {
   useAnimatedStyle
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideSnack } from '@/components/ui/snackbar.store';
+import { setSnackAside } from '@/components/ui/snackbar.store';
 import { classes } from '@/lib/classes';
+import { isSecondTap } from '@/lib/double-tap';
 import { useReloadHold } from '@/lib/reload-holds';
 import { useBackRequest } from '@/platform/back-request';
 import { MOTION, useCalmMotion } from '@/theme/motion';
@@ -49,7 +50,11 @@ function Backdrop({
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }, fade]}
     >
-      <Pressable tabIndex={-1} className="flex-1" onPress={onPress} />
+      <Pressable
+        tabIndex={-1}
+        className="flex-1"
+        onPress={event => isSecondTap(event) || onPress()}
+      />
     </Animated.View>
   );
 }
@@ -110,14 +115,17 @@ export function SheetModal({
 
     mounted.current = true;
     Keyboard.dismiss();
+
     // It would lie over the sheet and take a tap meant for it.
-    hideSnack();
+    const bringSnackBack = setSnackAside();
+
     sheet?.present();
 
     return () => {
       mounted.current = false;
       // Unmounted before it starts to slide in, the library leaves it on screen for good.
       sheet?.dismiss();
+      bringSnackBack();
     };
   }, []);
 

@@ -6,11 +6,14 @@ import {
   type ViewStyle
 } from 'react-native';
 import { classes } from '@/lib/classes';
+import { isSecondTap } from '@/lib/double-tap';
 import { useCalmMotion } from '@/theme/motion';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   /** Rows and other wide things only dim. */
   feedback?: 'shrink' | 'dim';
+  /** For a key or a stepper. Anything else ignores the second half of a double tap. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +25,8 @@ export function Tappable({
   feedback = 'shrink',
   className,
   style,
+  repeats,
+  onPress,
   onPressIn,
   onPressOut,
   ...rest
@@ -36,6 +41,9 @@ export function Tappable({
       {...rest}
       className={classes(rest.disabled && 'opacity-50', className)}
       style={pressed ? [style, pressedStyle] : style}
+      onPress={event =>
+        isSecondTap(event, repeats) ? undefined : onPress?.(event)
+      }
       onPressIn={event => {
         setPressed(true);
         onPressIn?.(event);

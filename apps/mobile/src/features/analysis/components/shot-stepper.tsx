@@ -73,11 +73,13 @@ export function ShotStepper({ selection, step, gaugeMm }: Props) {
         </View>
         <View className="flex-row gap-2">
           <IconButton
+            repeats
             {...goTo(steps[number - 2])}
             icon={ChevronLeft}
             label={t('shot.previous')}
           />
           <IconButton
+            repeats
             {...goTo(steps[number])}
             icon={ChevronRight}
             label={t('shot.next')}

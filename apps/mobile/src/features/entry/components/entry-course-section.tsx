@@ -34,6 +34,7 @@ function StepperRow({ label, value, min = 1, max, onChange }: StepperProps) {
       trailing={
         <View className="flex-row items-center">
           <IconButton
+            repeats
             icon={Minus}
             label={t('form.fewer', { label })}
             disabled={value <= min}
@@ -48,6 +49,7 @@ function StepperRow({ label, value, min = 1, max, onChange }: StepperProps) {
             {value}
           </Text>
           <IconButton
+            repeats
             icon={Plus}
             label={t('form.more', { label })}
             disabled={value >= max}

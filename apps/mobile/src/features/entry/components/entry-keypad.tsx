@@ -24,6 +24,7 @@ function KeyButton({ isTop, children, ...rest }: KeyProps) {
   return (
     <View className="grow p-[3px]" style={{ width: '24.9%' }}>
       <Tappable
+        repeats
         {...rest}
         className={classes(
           'h-12 items-center justify-center rounded-md',

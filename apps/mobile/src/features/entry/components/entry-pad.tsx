@@ -70,6 +70,7 @@ function Corrections() {
       {canErase && (
         <IconButton
           icon={Eraser}
+          repeats
           label={t('keypad.erase')}
           onPress={() => put(null)}
         />
@@ -77,6 +78,7 @@ function Corrections() {
       <IconButton
         variant="secondary"
         icon={Undo2}
+        repeats
         label={t('keypad.undo')}
         disabled={!canUndo}
         onPress={undo}

@@ -52,6 +52,7 @@ export function HitEditorSection({ session, card, face }: CardProps) {
                 key={name}
                 variant="secondary"
                 icon={icon}
+                repeats
                 label={t(`hits.move.${name}`)}
                 className="flex-1"
                 onPress={() => editor.nudge(right, up)}
@@ -78,6 +79,7 @@ export function HitEditorSection({ session, card, face }: CardProps) {
           <IconButton
             variant="secondary"
             icon={RotateCw}
+            repeats
             label={t('hits.turn')}
             onPress={() => session.turn(card)}
           />

@@ -21,6 +21,7 @@ export function ShotCountField({ value, onChange }: Props) {
         {t('count.label')}
       </Text>
       <IconButton
+        repeats
         variant="secondary"
         icon={Minus}
         label={t('count.fewer')}
@@ -37,6 +38,7 @@ export function ShotCountField({ value, onChange }: Props) {
         {value}
       </Text>
       <IconButton
+        repeats
         variant="secondary"
         icon={Plus}
         label={t('count.more')}
