@@ -153,7 +153,12 @@ async function checkThroughProxy(url, send) {
   const { accessToken } = await (
     await call(`${url}/auth/login`, { body: credentials })
   ).json();
-  const sync = JSON.stringify({ epoch: null, cursor: 0, operations: [] });
+  const sync = JSON.stringify({
+    format: 2,
+    epoch: null,
+    cursor: 0,
+    operations: []
+  });
   const guess = JSON.stringify({
     email: 'nobody@example.com',
     password: 'a guess'

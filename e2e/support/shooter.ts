@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import {
@@ -61,6 +62,7 @@ export class Shooter {
         .slice(from, from + MAX_OPERATIONS)
         .map(record => ({ ...record, opId: randomUUID(), baseRev: 0 }));
       const { results } = await this.call<SyncResponse>('POST', '/sync', {
+        format: RECORD_FORMAT,
         epoch: null,
         cursor: 0,
         operations

@@ -2,7 +2,7 @@ import { lte, sql } from 'drizzle-orm';
 import { attempts, grants } from './auth/auth.table';
 import { oldestLiveGrant } from './auth/grants';
 import type { ServerContext } from './context';
-import { receipts } from './records/records.table';
+import { receipts, records } from './records/records.table';
 import { pruneCards } from './scoreboard/ranges/cards.repository';
 
 export const PRUNE_EVERY_MS = 3_600_000;
@@ -15,6 +15,11 @@ export async function pruneExpired(context: ServerContext): Promise<void> {
   const { db, now } = context;
   const oldest = oldestLiveGrant(context);
 
+  // Each device drops its own copy by the same rule, so the rev stays.
+  await db
+    .update(records)
+    .set({ data: null, expiresAt: null })
+    .where(lte(records.expiresAt, now()));
   await pruneCards(db, now());
   await db.delete(attempts).where(lte(attempts.endsAt, new Date(now())));
   await db.delete(grants).where(lte(grants.issuedAt, oldest));

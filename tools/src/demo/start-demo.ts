@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { localDayAt } from '@shooting/domain/dates/time-zone';
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import {
   recordsOf,
   sampleHistory
@@ -36,7 +37,7 @@ async function addSampleShooter(url: string, links: LinkRequest[]) {
     {
       method: 'POST',
       path: '/sync',
-      body: { epoch: null, cursor: 0, operations },
+      body: { format: RECORD_FORMAT, epoch: null, cursor: 0, operations },
       answer: syncResponseSchema
     },
     accessToken

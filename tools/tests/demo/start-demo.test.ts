@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { isLive } from '@shooting/domain/scoreboard/live';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
@@ -25,7 +26,7 @@ test('the demo ignores the database settings, and its shooter signs in to two ye
     {
       method: 'POST',
       path: '/sync',
-      body: { epoch: null, cursor: 0, operations: [] },
+      body: { format: RECORD_FORMAT, epoch: null, cursor: 0, operations: [] },
       answer: syncResponseSchema
     },
     accessToken

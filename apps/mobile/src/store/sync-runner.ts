@@ -1,6 +1,9 @@
 import type { ApiClient } from '@shooting/sync/client/api-client';
 import { retryDelayMs } from '@shooting/sync/client/backoff';
-import { SignInEndedError } from '@shooting/sync/client/errors';
+import {
+  SignInEndedError,
+  UnreachableError
+} from '@shooting/sync/client/errors';
 import {
   SyncEngine,
   type SyncProgress
@@ -12,6 +15,7 @@ import {
   onlineManager,
   QueryObserver
 } from '@tanstack/react-query';
+import { debounce, once } from 'es-toolkit/function';
 import { createStore } from 'zustand';
 import { newId } from '@/store/new-id';
 import { queryClient } from '@/store/query-client';
@@ -19,7 +23,7 @@ import { queryClient } from '@/store/query-client';
 export interface SyncState {
   isSyncing: boolean;
   /** Why the last attempt failed. Another follows by itself. */
-  failure: 'offline' | 'storage' | null;
+  failure: 'offline' | 'storage' | 'app_outdated' | 'server_outdated' | null;
   /** False until this device has had the account's whole history. */
   isRestored: boolean;
   /** Set while a download of several pages runs. */
@@ -29,6 +33,19 @@ export interface SyncState {
 
 /** How often an open app looks for what other devices and the scoreboard have added. */
 const LOOK_EVERY_MS = 60_000;
+
+/** An import writes in slices, and each starts a sync. */
+const TIDY_AFTER_MS = 1000;
+
+function toFailure(error: unknown): SyncState['failure'] {
+  const code = error instanceof UnreachableError && error.code;
+
+  if (code === 'app_outdated' || code === 'server_outdated') {
+    return code;
+  }
+
+  return error instanceof StorageError ? 'storage' : 'offline';
+}
 
 /** Runs the engine on start, on returning to the app, on reconnecting and after a write. */
 export function startSyncRunner(store: RecordStore, api: ApiClient) {
@@ -51,10 +68,18 @@ export function startSyncRunner(store: RecordStore, api: ApiClient) {
     lastSyncAt: null
   }));
   const steps = new Set<() => Promise<unknown>>();
+  const dropExpired = once(() =>
+    store.dropExpired('sessions').catch(console.warn)
+  );
+  const tidyStore = debounce(() => {
+    void dropExpired().then(() => store.summaries.pack());
+  }, TIDY_AFTER_MS);
+  let isStopped = false;
   let latestAttempt: Promise<unknown> = Promise.resolve();
 
   async function attempt(): Promise<null> {
     state.setState({ isSyncing: true });
+    tidyStore.cancel();
 
     try {
       await engine.run();
@@ -64,9 +89,13 @@ export function startSyncRunner(store: RecordStore, api: ApiClient) {
     } catch (error) {
       state.setState({
         isSyncing: false,
-        failure: error instanceof StorageError ? 'storage' : 'offline'
+        failure: toFailure(error)
       });
       throw error;
+    } finally {
+      if (!isStopped) {
+        tidyStore();
+      }
     }
   }
 
@@ -94,6 +123,8 @@ export function startSyncRunner(store: RecordStore, api: ApiClient) {
   }
 
   const stops = [
+    () => (isStopped = true),
+    tidyStore.cancel,
     observer.subscribe(() => undefined),
     onlineManager.subscribe(retryAtOnce),
     focusManager.subscribe(retryAtOnce),

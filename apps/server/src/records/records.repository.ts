@@ -23,9 +23,29 @@ const STORABLE_ID = /^[\w-]+$/;
 function rowFieldsOf<Source extends Record<keyof StoredRow, unknown>>(
   source: Source
 ): Pick<Source, keyof StoredRow> {
-  const { kind, id, rev, editRev, forkRev, data, deletedAt } = source;
+  const {
+    kind,
+    id,
+    rev,
+    editRev,
+    forkRev,
+    data,
+    deletedAt,
+    editIds,
+    expiresAt
+  } = source;
 
-  return { kind, id, rev, editRev, forkRev, data, deletedAt };
+  return {
+    kind,
+    id,
+    rev,
+    editRev,
+    forkRev,
+    data,
+    deletedAt,
+    editIds,
+    expiresAt
+  };
 }
 
 /**
@@ -188,7 +208,8 @@ export function saveChanges(
         restores = ${JSON.stringify(counter.restores)}::text::jsonb
       where id = ${userId}
     ), stored as (
-      insert into ${records} (user_id, kind, id, rev, edit_rev, fork_rev, data, deleted_at)
+      insert into ${records} (user_id, kind, id, rev, edit_rev, fork_rev, data, deleted_at,
+        edit_ids, expires_at)
       select ${userId}::uuid, * from unnest(
         ${arrayOf(rows, 'text', row => row.kind)},
         ${arrayOf(rows, 'text', row => row.id)},
@@ -196,10 +217,13 @@ export function saveChanges(
         ${arrayOf(rows, 'bigint', row => row.editRev)},
         ${arrayOf(rows, 'bigint', row => row.forkRev)},
         ${arrayOf(rows, 'text', row => row.data)},
-        ${arrayOf(rows, 'text', row => row.deletedAt)})
+        ${arrayOf(rows, 'text', row => row.deletedAt)},
+        ${arrayOf(rows, 'text', row => row.editIds)},
+        ${arrayOf(rows, 'bigint', row => row.expiresAt)})
       on conflict (user_id, id, kind) do update set
         rev = excluded.rev, edit_rev = excluded.edit_rev, fork_rev = excluded.fork_rev,
-        data = excluded.data, deleted_at = excluded.deleted_at
+        data = excluded.data, deleted_at = excluded.deleted_at,
+        edit_ids = excluded.edit_ids, expires_at = excluded.expires_at
     )
     insert into ${receipts} (user_id, created_at, op_id, rev, edit_rev)
     select ${userId}::uuid, ${new Date(nowMs).toISOString()}::timestamptz, * from unnest(

@@ -88,17 +88,13 @@ function routesOf(kind: PublicKind): Routes {
           tags,
           summary: 'List what changed since a cursor, deletions included',
           querystring: listQuerySchema,
-          response: { 200: page as z.ZodType }
+          response: { 200: page }
         }
       },
-      async (request, reply) =>
-        reply
-          .type('application/json')
-          .send(
-            await enqueuePage(request.user.id, () =>
-              listRecords(collectionOf(request), request.query.since)
-            )
-          )
+      request =>
+        enqueuePage(request.user.id, () =>
+          listRecords(collectionOf(request), request.query.since)
+        )
     );
 
     app.get(

@@ -1,6 +1,6 @@
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../account/users.table';
 import { instantColumn, revColumn } from '../database/columns';
 
@@ -15,7 +15,9 @@ export const records = pgTable(
     forkRev: revColumn('fork_rev'),
     /** JSON as text, because jsonb refuses NUL and lone surrogates. */
     data: text('data'),
-    deletedAt: text('deleted_at')
+    deletedAt: text('deleted_at'),
+    editIds: text('edit_ids'),
+    expiresAt: bigint('expires_at', { mode: 'number' })
   },
   table => [
     primaryKey({ columns: [table.userId, table.id, table.kind] }),
@@ -27,7 +29,10 @@ export const records = pgTable(
     // Lists the other kinds without passing over the sessions, and costs those nothing to write.
     index('records_by_kind')
       .on(table.userId, table.kind, table.rev)
-      .where(sql`${table.kind} <> 'sessions'`)
+      .where(sql`${table.kind} <> 'sessions'`),
+    index('records_by_expiry')
+      .on(table.expiresAt)
+      .where(sql`${table.expiresAt} is not null`)
   ]
 );
 

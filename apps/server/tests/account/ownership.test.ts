@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import { grants } from '../../src/auth/auth.table';
 import { digest } from '../../src/auth/secrets';
 import type { RunningServer } from '../../src/server';
@@ -42,6 +43,7 @@ function requestNaming(owner: Owner, route: string): [string, unknown] {
     currentPassword: 'not the password',
     newPassword: 'a new password',
     hand: 'right',
+    format: RECORD_FORMAT,
     epoch: null,
     cursor: 0,
     operations: owner.records.map(({ kind, id }) => ({

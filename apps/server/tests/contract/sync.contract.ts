@@ -21,9 +21,16 @@ export function syncContract({ target, backUp, advanceClock }: Subject): void {
       remaining: 0
     });
     assert.deepEqual(answer.changes, [
-      { kind: 'ammo', id: theirs.id, rev: 1, data: theirs.data }
+      {
+        kind: 'ammo',
+        id: theirs.id,
+        rev: 1,
+        data: theirs.data,
+        editIds: [theirs.opId]
+      }
     ]);
     assert.deepEqual(await sync({ epoch: 0, cursor: 2 }), {
+      format: 2,
       epoch: 0,
       results: [],
       changes: [],
@@ -51,7 +58,8 @@ export function syncContract({ target, backUp, advanceClock }: Subject): void {
       kind: 'ammo',
       id: added.id,
       rev: 2,
-      data: edit('', 'First').data
+      data: edit('', 'First').data,
+      editIds: [added.opId, 'first']
     };
 
     assert.deepEqual(results, [
@@ -75,10 +83,42 @@ export function syncContract({ target, backUp, advanceClock }: Subject): void {
       {
         outcome: 'applied',
         rev: 1,
-        current: { kind: 'ammo', id: added.id, rev: 502, data: renamed.data }
+        current: {
+          kind: 'ammo',
+          id: added.id,
+          rev: 502,
+          data: renamed.data,
+          editIds: [added.opId, renamed.opId]
+        }
       }
     ]);
     assert.equal(cursor, 502);
+  });
+
+  it('refuses the whole sync of another release, with a status that keeps its queue', async () => {
+    const { call, sync } = await signUp(target);
+    const request = { epoch: null, cursor: 0, operations: [newAmmo()] };
+
+    assertRefused(await call('POST /sync', request), 503, 'app_outdated');
+    assertRefused(
+      await call('POST /sync', { ...request, format: 3 }),
+      503,
+      'server_outdated'
+    );
+    assert.deepEqual((await sync()).changes, []);
+  });
+
+  it("keeps a device's unknown fields through a PATCH, and ignores the PATCH's own", async () => {
+    const { call, sync } = await signUp(target);
+    const added = newAmmo();
+    const data = { ...added.data, bullet: { grains: 40 } };
+
+    await sync({ operations: [{ ...added, data }] });
+    await call(`PATCH /ammo/${added.id}?baseRev=1`, { name: 'Match', odd: 1 });
+    assert.deepEqual((await sync()).changes[0]?.data, {
+      ...data,
+      name: 'Match'
+    });
   });
 
   it('rejects a bad record and applies the rest', async () => {

@@ -1,3 +1,4 @@
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import { sql } from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
@@ -55,6 +56,7 @@ describe('the embedded database', () => {
         for (;;) {
           const operation = newAmmo();
           const { status } = await call('POST /sync', {
+            format: RECORD_FORMAT,
             epoch: 0,
             cursor: 0,
             operations: [operation]

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { after, before, describe, it } from 'node:test';
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import pg from 'pg';
 import { until } from '../scoreboard/scoreboard-rig';
 import { newAmmo, sampleOf } from '../support/samples';
@@ -69,7 +70,12 @@ describe('several processes on one PostgreSQL database', NEEDS_POSTGRES, () => {
 
   it('applies an operation once when it reaches both', async () => {
     const { accessToken, sync } = await signUp(target(0));
-    const body = { epoch: 0, cursor: 0, operations: [newAmmo()] };
+    const body = {
+      format: RECORD_FORMAT,
+      epoch: 0,
+      cursor: 0,
+      operations: [newAmmo()]
+    };
     const answers = await Promise.all(
       [0, 1, 2, 3].map(turn =>
         clientOf(target(turn), accessToken)('POST /sync', body)

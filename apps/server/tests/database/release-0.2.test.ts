@@ -85,7 +85,7 @@ it('opens a phone store of 0.2 whole, wherever its upgrade is killed', async () 
     assert.equal(unsent.filter(({ kind }) => kind === 'sessions').length, 3);
     assert.equal(conflicts[0]?.mine.data?.notes, 'Lost the conflict');
     assert.ok(conflicts[0].mine.data.capture);
-    assert.equal(store.restorableSessions().length, 2);
+    assert.equal(store.listDeleted('sessions').length, 2);
     assert.deepEqual(
       store.list('dismissals').map(({ offer }) => offer),
       ['score-sighters']

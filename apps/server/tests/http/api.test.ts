@@ -1,4 +1,5 @@
 import { DAY_MS } from '@shooting/domain/dates/plain-date';
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import { sql } from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import { mkdirSync, writeFileSync } from 'node:fs';
@@ -186,6 +187,7 @@ describe('a request body', () => {
         'content-type': 'application/json'
       },
       body: JSON.stringify({
+        format: RECORD_FORMAT,
         epoch: 0,
         cursor: 0,
         operations: [operation]

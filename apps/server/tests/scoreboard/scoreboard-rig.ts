@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import type {
@@ -81,7 +82,12 @@ export async function shooterWith(server: Target, account: StandInAccount) {
     return answer.body;
   };
   const exchange = (cursor: number, operations: Operation[]) =>
-    ask<SyncResponse>('POST /sync', { epoch: null, cursor, operations });
+    ask<SyncResponse>('POST /sync', {
+      format: RECORD_FORMAT,
+      epoch: null,
+      cursor,
+      operations
+    });
 
   /** Oldest first, with the deleted ones. */
   async function sessions() {

@@ -1,3 +1,4 @@
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import type { Server } from '@shooting/sync/client/http';
 import type { Grant } from '@shooting/sync/protocol/accounts';
 import {
@@ -62,6 +63,7 @@ export async function signUp(target: Target) {
     syncResponseSchema.parse(
       (
         await call('POST /sync', {
+          format: RECORD_FORMAT,
           epoch: null,
           cursor: 0,
           operations: [],

@@ -6,6 +6,7 @@ import {
 } from '../gear/gear-usage';
 import { getRoundCount } from '../gear/round-count';
 import { KIND_SCHEMAS, type Data, type Kind } from '../schemas/kinds';
+import { getSource } from '../sessions/session-source';
 import { SESSION_SHAPE } from './public-session';
 import {
   plainShape,
@@ -32,6 +33,14 @@ export const PUBLIC_SHAPES: Record<PublicKind, PublicShape<Fields>> = {
 };
 
 export const PUBLIC_KINDS = Object.keys(PUBLIC_SHAPES) as PublicKind[];
+
+/** In the API only a scoreboard's session outlives its deletion. The app restores the others. */
+export function isPublicWhenDeleted(kind: PublicKind, stored: Fields): boolean {
+  return (
+    kind === 'sessions' &&
+    getSource(stored as Data<'sessions'>) === 'scoreboard'
+  );
+}
 
 /** Gives records as the API and the export show them. Round counts come from the sessions, newest first. */
 export function publicViewOf(sessions: readonly Firing[]) {

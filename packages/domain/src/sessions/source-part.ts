@@ -1,10 +1,5 @@
 import type { Session } from '../schemas/session.schema';
-import {
-  followsSource,
-  getFirstCard,
-  getSource,
-  listOwnCards
-} from './session-source';
+import { followsSource, getFirstCard, listOwnCards } from './session-source';
 
 /** How the part of a record that a source keeps up to date combines with the user's. */
 export interface SourceRules<T> {
@@ -14,8 +9,6 @@ export interface SourceRules<T> {
   withSourcePart(mine: T, theirs: T): T;
   /** What an edit sends. */
   withoutSourcePart(record: T): Record<string, unknown>;
-  /** True when the record must outlive its deletion, however long ago. */
-  isAlwaysRestorable(record: T): boolean;
 }
 
 export const SESSION_SOURCE_RULES: SourceRules<Session> = {
@@ -39,10 +32,5 @@ export const SESSION_SOURCE_RULES: SourceRules<Session> = {
     };
   },
 
-  withoutSourcePart: ({ capture, ...session }) => session,
-
-  isAlwaysRestorable: session =>
-    getSource(session) === 'scoreboard' ||
-    session.cards !== undefined ||
-    session.removal !== undefined
+  withoutSourcePart: ({ capture, ...session }) => session
 };

@@ -32,7 +32,7 @@ export function readImportHistory(
   return createImportHistory({
     userId,
     summaries: store.summaries.all(),
-    deleted: store.restorableSessions().filter(({ removal }) => !removal),
+    deleted: store.listDeleted('sessions').filter(({ removal }) => !removal),
     read(id) {
       const record = store.database.read({ kind: 'sessions', id });
 

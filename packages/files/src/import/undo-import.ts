@@ -95,7 +95,7 @@ async function unmerge(
   store: RecordStore,
   isImported: (session: Stored) => boolean
 ): Promise<void> {
-  for (const { deletedAt, ...extra } of store.restorableSessions()) {
+  for (const { deletedAt, ...extra } of store.listDeleted('sessions')) {
     const kept =
       extra.removal?.reason === 'merged' &&
       store.peek('sessions', extra.removal.intoId);

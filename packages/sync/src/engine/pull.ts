@@ -1,4 +1,3 @@
-import { KINDS } from '@shooting/domain/schemas/kinds';
 import type { Change, RecordAddress } from '../protocol/messages';
 import { isSameState, stateOf } from '../protocol/record-state';
 import type { Batch, LocalDatabase } from '../store/local-database';
@@ -17,7 +16,8 @@ export function takeChange(
   const record = {
     ...stateOf(change),
     rev: change.rev,
-    editRev: change.editRev
+    editRev: change.editRev,
+    editIds: change.editIds
   };
 
   batch[local && isSameState(local, change) ? 'mark' : 'put'](
@@ -43,24 +43,21 @@ export function queueLostVersions(
   database: LocalDatabase,
   floor: number
 ): void {
-  for (const kind of KINDS) {
-    for (const id of database.ids(kind)) {
-      const record = batch.read({ kind, id });
+  for (const address of database.listAddresses()) {
+    const record = batch.read(address);
 
-      if (record && record.rev > floor) {
-        batch.mark(
-          { kind, id },
-          {
-            ...stateOf(record),
-            rev: 0,
-            editRev: record.editRev ?? record.rev,
-            dirty: true,
-            needsRecovery: !record.dirty,
-            // Another device may bring back what it carried, and later edits build on that.
-            sent: record.sent
-          }
-        );
-      }
+    // It has no base any more: the server may have lost that version too.
+    if (record && record.rev > floor) {
+      batch.mark(address, {
+        ...stateOf(record),
+        rev: 0,
+        editRev: record.editRev ?? record.rev,
+        editIds: record.editIds,
+        dirty: true,
+        needsRecovery: !record.dirty,
+        // Another device may bring back what it carried, and later edits build on that.
+        sent: record.sent
+      });
     }
   }
 }

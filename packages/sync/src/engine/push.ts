@@ -1,20 +1,12 @@
-import { SOURCE_RULES } from '@shooting/domain/source-rules';
+import { KIND_RULES } from '@shooting/domain/kind-rules';
 import {
   recordKey,
-  revisionOf,
   type Operation,
-  type OperationResult,
   type RecordAddress
 } from '../protocol/messages';
-import {
-  isSameState,
-  isSourceHeld,
-  stateOf,
-  withSourcePart
-} from '../protocol/record-state';
+import { isSourceHeld, stateOf } from '../protocol/record-state';
 import type { Batch, LocalDatabase } from '../store/local-database';
-import { PREFIX, type Conflict, type LocalRecord } from '../store/store-format';
-import { takeChange } from './pull';
+import type { LocalRecord } from '../store/store-format';
 
 /** Three bytes a character, at worst, stay under the server's limit on a request. */
 const BATCH_CHARACTERS = 1_200_000;
@@ -28,14 +20,15 @@ function operationOf(
   const userPart =
     record.rev > 0 &&
     state.data &&
-    isSourceHeld(kind, state) &&
-    SOURCE_RULES[kind]?.withoutSourcePart(state.data);
+    isSourceHeld(kind, record.base) &&
+    KIND_RULES[kind]?.source?.withoutSourcePart(state.data);
 
   return {
     opId: sent.opId,
     kind,
     id,
     baseRev: record.editRev ?? record.rev,
+    editIds: record.editIds,
     isRecovery: sent.isRecovery,
     ...state,
     ...(userPart && { data: userPart })
@@ -84,7 +77,7 @@ export function takeOperations(
     }
 
     operations.push(operation);
-    characters += JSON.stringify(operation).length;
+    characters += batch.measure(address);
 
     if (operations.length === most || characters > BATCH_CHARACTERS) {
       break;
@@ -92,59 +85,4 @@ export function takeOperations(
   }
 
   return operations;
-}
-
-export function settleOperation(
-  batch: Batch,
-  operation: Operation,
-  result: OperationResult
-): void {
-  const { kind, id, opId } = operation;
-  const record = batch.read(operation);
-
-  if (record?.sent?.opId !== opId) {
-    return;
-  }
-
-  const isEditedSince =
-    record.sent.state !== undefined && !isSameState(record.sent.state, record);
-  const unsent = { ...record, sent: undefined };
-
-  if (result.outcome === 'rejected') {
-    batch.mark(
-      operation,
-      isEditedSince ? unsent : { ...unsent, problem: result.code }
-    );
-  } else if (result.outcome === 'conflict') {
-    if (!isSameState(record, result.current)) {
-      batch.setValue(PREFIX.conflict + opId, {
-        conflictId: opId,
-        kind,
-        id,
-        mine: stateOf(record)
-      } satisfies Conflict);
-    }
-
-    takeChange(batch, result.current, record);
-  } else if (!isEditedSince && result.current) {
-    takeChange(batch, result.current, record);
-  } else if (result.outcome !== 'applied') {
-    batch.mark(operation, unsent);
-  } else {
-    const revision = revisionOf(result.rev, result.editRev ?? result.rev);
-    const settled = {
-      ...stateOf(record),
-      ...revision,
-      dirty: isEditedSince || undefined
-    };
-
-    if (isSourceHeld(kind, result.current)) {
-      batch.put(operation, {
-        ...settled,
-        data: withSourcePart(kind, record.data, result.current)
-      });
-    } else {
-      batch.mark(operation, settled);
-    }
-  }
 }

@@ -4,7 +4,7 @@ import type { LocalDatabase } from '../store/local-database';
 import { KEY, type SyncPosition } from '../store/store-format';
 import { readPosition } from '../store/sync-position';
 import { queueLostVersions, takeChanges } from './pull';
-import { settleOperation } from './push';
+import { settleOperation } from './settle-operation';
 
 /** One request and its answer. */
 export interface Exchange {
@@ -15,11 +15,11 @@ export interface Exchange {
 
 export function positionAfter(
   { isRestored }: SyncPosition,
-  { epoch, floor, cursor, remaining }: SyncResponse
+  { format, epoch, floor, cursor, remaining }: SyncResponse
 ): SyncPosition {
   return floor === undefined
-    ? { epoch, cursor, isRestored: isRestored || remaining === 0 }
-    : { epoch, cursor: 0, isRestored: false };
+    ? { format, epoch, cursor, isRestored: isRestored || remaining === 0 }
+    : { format, epoch, cursor: 0, isRestored: false };
 }
 
 export function storeAnswer(

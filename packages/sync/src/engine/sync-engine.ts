@@ -1,3 +1,4 @@
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import type { ApiClient } from '../client/api-client';
 import { RefusedError, UnreachableError } from '../client/errors';
 import {
@@ -10,7 +11,8 @@ import type { LocalDatabase } from '../store/local-database';
 import type { RecordStore } from '../store/record-store';
 import type { SyncPosition } from '../store/store-format';
 import { readPosition } from '../store/sync-position';
-import { sendable, settleOperation, takeOperations } from './push';
+import { sendable, takeOperations } from './push';
+import { settleOperation } from './settle-operation';
 import { positionAfter, storeAnswer, type Exchange } from './store-answer';
 
 export interface SyncProgress {
@@ -78,7 +80,11 @@ export class SyncEngine {
    */
   private async round(): Promise<boolean> {
     const { pause = nextTurn } = this.options;
-    let operations = await this.takeBatch([]);
+    // An older server would strip what it does not know, so nothing goes to an untried one.
+    let operations =
+      readPosition(this.database).format === RECORD_FORMAT
+        ? await this.takeBatch([])
+        : [];
     let asked = readPosition(this.database);
     let last: Exchange | undefined;
 
@@ -133,10 +139,14 @@ export class SyncEngine {
       const response = await this.options.api.call({
         method: 'POST',
         path: '/sync',
-        body: { epoch, cursor, operations },
+        body: { format: RECORD_FORMAT, epoch, cursor, operations },
         answer: syncResponseSchema,
         timeoutMs: SYNC_TIMEOUT_MS
       });
+
+      if (response.format !== RECORD_FORMAT) {
+        throw new UnreachableError('server_outdated');
+      }
 
       if (
         response.floor === undefined &&

@@ -1,9 +1,13 @@
+import { withUnknownFields } from '@shooting/domain/changes/unknown-fields';
+import { KIND_RULES } from '@shooting/domain/kind-rules';
 import {
   assertRecordId,
   InvalidRecordError,
   parseRecordCopy
 } from '@shooting/domain/schemas/kinds';
 import {
+  listEditIds,
+  MAX_EDIT_IDS,
   recordKey,
   revisionOf,
   type Change,
@@ -22,10 +26,11 @@ import {
 
 export interface Row extends RecordAddress, RecordState {
   rev: number;
-  /** 0 for a scoreboard's session that the user has not touched. */
+  /** 0 for a source's record that the user has not touched. */
   editRev: number;
   /** The version from before the last restore that this row descends from; else 0. */
   forkRev: number;
+  editIds?: string[];
 }
 
 export interface Receipt {
@@ -52,54 +57,75 @@ export interface BatchOutcome {
   lastRev: number;
 }
 
-function changeOf(row: Row): Change {
+export function changeOf(row: Row): Change {
   return {
     kind: row.kind,
     id: row.id,
     ...revisionOf(row.rev, row.editRev),
-    ...stateOf(row)
+    ...stateOf(row),
+    ...(row.editIds && { editIds: row.editIds })
   };
 }
 
-function wantedState(operation: Operation, row: Row | undefined): RecordState {
+function parseState(operation: Operation, row: Row | undefined): RecordState {
   const { kind, id, deletedAt } = operation;
-  const data = operation.data ?? (deletedAt ? row?.data : null) ?? null;
-  const merged = withSourcePart(kind, data, row);
+  const data = withSourcePart(kind, operation.data, row);
 
-  if (deletedAt && !tombstoneOf(kind, merged, deletedAt).data) {
+  if (deletedAt && !tombstoneOf(kind, data, deletedAt).data) {
     assertRecordId(kind, id);
 
     return { data: null, deletedAt };
   }
 
-  return stateOf({ data: parseRecordCopy(kind, id, merged), deletedAt });
+  return stateOf({
+    data: withUnknownFields(
+      kind,
+      parseRecordCopy(kind, id, data, row?.data),
+      data
+    ),
+    deletedAt
+  });
 }
 
 /** Why an operation may not replace the row, if it may not. */
-function refusal(
+function findRefusal(
   operation: Operation,
   row: Row,
   epoch: number
 ): 'conflict' | 'superseded' | undefined {
-  // The last choice of a setting wins, and nobody is told.
-  const isSetting = operation.kind === 'settings';
+  const { kind, baseRev, isRecovery } = operation;
+  const mine = listEditIds(operation);
+  const theirs = row.editIds ?? [];
 
-  if (!operation.isRecovery) {
-    return row.editRev > operation.baseRev && !isSetting
-      ? 'conflict'
-      : undefined;
+  if (theirs.includes(mine.at(-1) ?? '')) {
+    return 'superseded';
   }
 
-  if (row.editRev < operation.baseRev) {
+  if (
+    mine.includes(theirs.at(-1) ?? '') ||
+    (isRecovery ? row.editRev < baseRev : row.editRev <= baseRev)
+  ) {
     return undefined;
   }
 
-  const rowFollowsIt = row.editRev < epoch || row.forkRev >= operation.baseRev;
+  if (
+    isRecovery &&
+    (row.editRev < epoch ||
+      row.forkRev >= baseRev ||
+      KIND_RULES[kind]?.mergesUnasked)
+  ) {
+    return 'superseded';
+  }
 
-  return rowFollowsIt || isSetting ? 'superseded' : 'conflict';
+  // Two deletions never conflict, and one for good outranks the other.
+  if (row.deletedAt && operation.deletedAt) {
+    return operation.data ? 'superseded' : undefined;
+  }
+
+  return 'conflict';
 }
 
-function nextRow(
+function createRow(
   operation: Operation,
   state: RecordState,
   row: Row | undefined,
@@ -107,6 +133,8 @@ function nextRow(
   epoch: number
 ): Row {
   const { kind, id, baseRev, isRecovery } = operation;
+  const own = listEditIds(operation);
+  const replaced = row?.editIds?.filter(each => !own.includes(each)) ?? [];
 
   return {
     kind,
@@ -114,8 +142,11 @@ function nextRow(
     ...state,
     rev,
     // A recovered version keeps its number, so other devices' copies still compare with it.
-    editRev: isRecovery ? baseRev : rev,
-    forkRev: baseRev < epoch ? baseRev : (row?.forkRev ?? 0)
+    editRev: isRecovery && baseRev >= (row?.editRev ?? 0) ? baseRev : rev,
+    forkRev: baseRev < epoch ? baseRev : (row?.forkRev ?? 0),
+    ...(own.length > 0 && {
+      editIds: [...replaced, ...own].slice(-MAX_EDIT_IDS)
+    })
   };
 }
 
@@ -149,9 +180,15 @@ export function applyOperations(
       return applied(known, row);
     }
 
-    const state = wantedState(operation, row);
+    const outcome = row && findRefusal(operation, row, ledger.epoch);
+
+    // An edit leaves out the source's part, which a record deleted for good cannot give back.
+    if (row && outcome && !row.data) {
+      return { outcome, current: changeOf(row) };
+    }
+
+    const state = parseState(operation, row);
     const isRepeat = row !== undefined && isSameState(row, state);
-    const outcome = row && refusal(operation, row, ledger.epoch);
 
     if (row && outcome && (!isRepeat || operation.isRecovery)) {
       return {
@@ -161,7 +198,7 @@ export function applyOperations(
     }
 
     if (!row || !isRepeat || row.editRev < operation.baseRev) {
-      row = nextRow(operation, state, row, ++lastRev, ledger.epoch);
+      row = createRow(operation, state, row, ++lastRev, ledger.epoch);
       rows.set(key, row);
     }
 

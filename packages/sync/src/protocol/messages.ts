@@ -1,24 +1,36 @@
+import { isFields, type Fields } from '@shooting/domain/changes/field-tree';
 import { instant } from '@shooting/domain/schemas/fields';
-import { KINDS, type Kind } from '@shooting/domain/schemas/kinds';
+import { PLAIN_NAME, type Kind } from '@shooting/domain/schemas/kinds';
 import { z } from 'zod';
 
 export const MAX_OPERATIONS = 1000;
 
+export const MAX_EDIT_IDS = 20;
+
 const rev = z.int().min(0);
+const opId = z.string().min(1).max(300);
+
+/** The last operations that made a version, oldest first. Unlike revs, they outlive a restore. */
+const editIds = z.array(opId).max(MAX_EDIT_IDS).optional();
 
 /** A record's content is checked with its operation, so that one bad record never stops a batch. */
 const stateSchema = z.object({
-  /** Null on a tombstone, except a scoreboard session's. */
-  data: z.record(z.string(), z.unknown()).nullable(),
+  /** Null on a tombstone, unless it can still be restored. */
+  data: z
+    .custom<Fields>(isFields, 'Expected an object.')
+    .meta({ type: 'object' })
+    .nullable(),
   deletedAt: instant.optional()
 });
 
 const operationSchema = stateSchema.extend({
-  opId: z.string().min(1).max(300),
-  kind: z.enum(KINDS),
+  opId,
+  /** A later release's kind is stored as it comes. */
+  kind: z.string().regex(PLAIN_NAME) as z.ZodType<Kind>,
   id: z.string().max(64),
   /** The edit that this one builds on; 0 for a new record. */
   baseRev: rev,
+  editIds,
   /** Not an edit: the version `baseRev` itself, which a server restored from backup has lost. */
   isRecovery: z.boolean().optional()
 });
@@ -26,14 +38,15 @@ const operationSchema = stateSchema.extend({
 const revisionSchema = z.object({
   /** Orders the user's changes. */
   rev,
-  /** The user's last edit, when that is not `rev`: a scoreboard's update or a recovery is no edit. */
+  /** The user's last edit, when that is not `rev`: a source's update or a recovery is no edit. */
   editRev: rev.optional()
 });
 
 const changeSchema = stateSchema.extend({
   ...revisionSchema.shape,
   kind: z.string(),
-  id: z.string()
+  id: z.string(),
+  editIds
 });
 
 const resultSchema = z.discriminatedUnion('outcome', [
@@ -55,6 +68,8 @@ const resultSchema = z.discriminatedUnion('outcome', [
 ]);
 
 export const syncRequestSchema = z.object({
+  /** The record format that the app writes. Any but the server's is refused. */
+  format: z.int().optional(),
   /** Null on a device's first request. */
   epoch: rev.nullable(),
   cursor: rev,
@@ -62,6 +77,7 @@ export const syncRequestSchema = z.object({
 });
 
 export const syncResponseSchema = z.object({
+  format: z.int().optional(),
   /** 0 until a backup is restored; then a number above every rev before it and below every rev after. */
   epoch: rev,
   /** Only for a device of another epoch: nothing was applied, and what lies above this rev is lost. */
@@ -85,6 +101,15 @@ export type SyncResponse = z.infer<typeof syncResponseSchema>;
 
 export function revisionOf(rev: number, editRev: number): Revision {
   return editRev === rev ? { rev } : { rev, editRev };
+}
+
+/** The edits behind the version that an operation carries. */
+export function listEditIds({
+  editIds: earlier = [],
+  isRecovery,
+  opId: own
+}: Operation): string[] {
+  return isRecovery ? earlier : [...earlier, own].slice(-MAX_EDIT_IDS);
 }
 
 export interface RecordAddress {

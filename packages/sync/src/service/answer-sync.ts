@@ -1,37 +1,20 @@
-import {
-  revisionOf,
-  type OperationResult,
-  type SyncRequest,
-  type SyncResponse
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
+import { changeOf } from '../protocol/apply-operations';
+import type {
+  OperationResult,
+  SyncRequest,
+  SyncResponse
 } from '../protocol/messages';
+import { refusal } from './api-error';
 import { counterAfterRestore, floorFor, type Counter } from './epochs';
 import {
+  rowOf,
   writeOperations,
   type RecordReader,
-  type StoredRow,
   type UserRecords
 } from './record-table';
 
 const PAGE_ROWS = 1000;
-
-type Head = Omit<SyncResponse, 'changes'>;
-
-function changeText(row: StoredRow): string {
-  const fields = JSON.stringify({
-    kind: row.kind,
-    id: row.id,
-    ...revisionOf(row.rev, row.editRev),
-    deletedAt: row.deletedAt ?? undefined
-  });
-
-  return `${fields.slice(0, -1)},"data":${row.data}}`;
-}
-
-function responseText(head: Head, rows: readonly StoredRow[]): string {
-  const changes = rows.map(changeText).join(',');
-
-  return `${JSON.stringify(head).slice(0, -1)},"changes":[${changes}]}`;
-}
 
 /** The database was put back by other means than the restore command. */
 function isDeviceAhead({ epoch, cursor }: SyncRequest, counter: Counter) {
@@ -45,21 +28,20 @@ function isDeviceAhead({ epoch, cursor }: SyncRequest, counter: Counter) {
 function floorAnswer(
   { epoch }: SyncRequest,
   counter: Counter
-): string | undefined {
+): SyncResponse | undefined {
   if (epoch === null || epoch === counter.epoch) {
     return undefined;
   }
 
-  return responseText(
-    {
-      epoch: counter.epoch,
-      floor: floorFor(counter, epoch),
-      results: [],
-      cursor: 0,
-      remaining: 0
-    },
-    []
-  );
+  return {
+    format: RECORD_FORMAT,
+    epoch: counter.epoch,
+    floor: floorFor(counter, epoch),
+    results: [],
+    changes: [],
+    cursor: 0,
+    remaining: 0
+  };
 }
 
 /** Rows above `upTo` were written by this request, so its results cover them. */
@@ -68,7 +50,7 @@ async function pageAnswer(
   after: number,
   upTo: number,
   results: OperationResult[]
-): Promise<string> {
+): Promise<SyncResponse> {
   const { epoch, lastRev } = reader.counter;
   const { rows, remaining } =
     after < upTo
@@ -78,24 +60,29 @@ async function pageAnswer(
     results.map(result => 'current' in result && result.current?.rev)
   );
 
-  return responseText(
-    {
-      epoch,
-      results,
-      cursor: remaining > 0 ? (rows.at(-1)?.rev ?? after) : lastRev,
-      remaining: remaining && remaining + lastRev - upTo
-    },
-    rows.filter(row => !covered.has(row.rev))
-  );
+  return {
+    format: RECORD_FORMAT,
+    epoch,
+    results,
+    changes: rows
+      .filter(row => !covered.has(row.rev))
+      .map(row => changeOf(rowOf(row))),
+    cursor: remaining > 0 ? (rows.at(-1)?.rev ?? after) : lastRev,
+    remaining: remaining && remaining + lastRev - upTo
+  };
 }
 
-/** The answer to `POST /sync`, as JSON text. */
+/** The answer to `POST /sync`. */
 export async function answerSync(
   records: UserRecords,
   request: SyncRequest,
   now: () => number
-): Promise<string> {
-  const { cursor, operations } = request;
+): Promise<SyncResponse> {
+  const { format = 1, cursor, operations } = request;
+
+  if (format !== RECORD_FORMAT) {
+    throw refusal(format < RECORD_FORMAT ? 'app_outdated' : 'server_outdated');
+  }
 
   if (operations.length === 0 && !isDeviceAhead(request, records.counter)) {
     return (

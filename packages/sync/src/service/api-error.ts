@@ -29,6 +29,9 @@ const REFUSALS = {
   unsupported_type: [415, 'Send application/json, plain or with gzip.'],
   rate_limited: [429, 'Too many attempts. Try again later.'],
   server_error: [500, 'The server failed. Try again later.'],
+  // Not 4xx: an app would take that for a fault of each record and stop sending it.
+  app_outdated: [503, 'Update the app to go on syncing.'],
+  server_outdated: [503, 'The server is older than the app.'],
   unavailable: [503, 'The database is not available. Try again later.']
 } as const;
 

@@ -1,5 +1,6 @@
 import type { Firing } from '@shooting/domain/gear/gear-usage';
 import {
+  isPublicWhenDeleted,
   publicViewOf,
   type PublicKind
 } from '@shooting/domain/public-api/public-records';
@@ -44,11 +45,13 @@ async function createItemView(
     rev,
     userId,
     deletedAt,
-    ...(data && view(kind, id, data))
+    ...(data &&
+      (!deletedAt || isPublicWhenDeleted(kind, data)) &&
+      view(kind, id, data))
   });
 }
 
-/** A page as JSON text. It is measured as it is sent, since unpacked shots take ten times the room. */
+/** A page is measured as it is sent, since unpacked shots take ten times the room. */
 export async function listRecords(collection: Collection, since = 0) {
   const { records, kind } = collection;
   const { lastRev } = records.counter;
@@ -60,14 +63,14 @@ export async function listRecords(collection: Collection, since = 0) {
   });
   const toItem = await createItemView(collection, rows);
   const encoder = new TextEncoder();
-  const items: string[] = [];
+  const items: Fields[] = [];
   let bytes = 0;
 
   for (const row of rows) {
-    const item = JSON.stringify(toItem(rowOf(row)));
+    const item = toItem(rowOf(row));
 
     items.push(item);
-    bytes += encoder.encode(item).length;
+    bytes += encoder.encode(JSON.stringify(item)).length;
 
     if (bytes >= PAGE_BYTES) {
       break;
@@ -79,7 +82,7 @@ export async function listRecords(collection: Collection, since = 0) {
   const more = remaining > 0 || items.length < rows.length;
   const cursor = more ? (rows[items.length - 1]?.rev ?? since) : lastRev;
 
-  return `{"items":[${items.join()}],"cursor":${cursor},"more":${more}}`;
+  return { items, cursor, more };
 }
 
 export async function readRecord(collection: Collection, id: string) {

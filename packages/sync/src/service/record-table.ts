@@ -11,6 +11,7 @@ import {
   type RecordAddress,
   type RecordState
 } from '../protocol/messages';
+import { findExpiry } from '../protocol/record-state';
 import type { Counter } from './epochs';
 
 const SLICE = 125;
@@ -18,10 +19,13 @@ const SLICE = 125;
 /** A page ends with the row that takes it past this. */
 export const PAGE_BYTES = 2_000_000;
 
-/** A row with its content still as JSON text, so that a page can be sent without parsing it. */
-export interface StoredRow extends Omit<Row, keyof RecordState> {
+/** A row as its table holds it, with JSON as text. */
+export interface StoredRow extends Omit<Row, keyof RecordState | 'editIds'> {
   data: string | null;
   deletedAt: string | null;
+  editIds: string | null;
+  /** When a tombstone's content goes, in milliseconds since 1970. */
+  expiresAt: number | null;
 }
 
 export interface PageQuery {
@@ -61,18 +65,29 @@ export interface UserRecords extends RecordReader {
 }
 
 export function storedRowOf(row: Row): StoredRow {
+  const expiresAt = findExpiry(row.kind, row);
+
   return {
     ...row,
     data: row.data && JSON.stringify(row.data),
-    deletedAt: row.deletedAt ?? null
+    deletedAt: row.deletedAt ?? null,
+    editIds: row.editIds ? JSON.stringify(row.editIds) : null,
+    expiresAt: Number.isFinite(expiresAt) ? expiresAt : null
   };
 }
 
-export function rowOf({ data, deletedAt, ...row }: StoredRow): Row {
+export function rowOf(stored: StoredRow): Row {
+  const { kind, id, rev, editRev, forkRev, data, deletedAt, editIds } = stored;
+
   return {
-    ...row,
+    kind,
+    id,
+    rev,
+    editRev,
+    forkRev,
     data: data === null ? null : (JSON.parse(data) as RecordState['data']),
-    ...(deletedAt && { deletedAt })
+    ...(deletedAt && { deletedAt }),
+    ...(editIds && { editIds: JSON.parse(editIds) as string[] })
   };
 }
 

@@ -1,9 +1,17 @@
 import { isSentAgain } from '@shooting/domain/public-api/entry-moments';
-import { PUBLIC_SHAPES } from '@shooting/domain/public-api/public-records';
+import { withUnknownFields } from '@shooting/domain/changes/unknown-fields';
+import { toJson } from '@shooting/domain/json';
+import {
+  isPublicWhenDeleted,
+  PUBLIC_SHAPES
+} from '@shooting/domain/public-api/public-records';
 import type { Fields } from '@shooting/domain/public-api/public-shape';
 import { ShotsLockedError } from '@shooting/domain/public-api/public-shots';
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
-import { InvalidRecordError } from '@shooting/domain/schemas/kinds';
+import {
+  parseRecord,
+  InvalidRecordError
+} from '@shooting/domain/schemas/kinds';
 import type { Row } from '../protocol/apply-operations';
 import type { RecordState } from '../protocol/messages';
 import { readSettings } from './account-settings';
@@ -73,7 +81,7 @@ async function apply(
     throw invalidInput(result.message);
   }
 
-  return result?.outcome === 'applied' ? 'done' : 'conflict';
+  return result?.outcome === 'conflict' ? 'conflict' : 'done';
 }
 
 function perform(write: Write, intent: Intent): Promise<Fields> {
@@ -118,8 +126,9 @@ async function storedState(
       readFirings: () => firingsOf({ ...write, records: writer })
     });
 
-    // As it will be read back, so that a repeat compares equal.
-    return { data: JSON.parse(JSON.stringify(stamped)) as Fields };
+    const known = parseRecord(kind, write.id, stamped, stored);
+
+    return { data: toJson(withUnknownFields(kind, known, stored)) };
   } catch (error) {
     if (error instanceof ShotsLockedError) {
       throw new ApiError(400, 'shots_locked', error.message);
@@ -158,7 +167,11 @@ export function changeRecord(
     baseRev,
     sent,
     async wanted(row, writer) {
-      if (!row?.data || (row.deletedAt && deletedAt !== null)) {
+      if (
+        !row?.data ||
+        (row.deletedAt &&
+          (deletedAt !== null || !isPublicWhenDeleted(write.kind, row.data)))
+      ) {
         throw refusal('not_found');
       }
 
@@ -175,8 +188,8 @@ export function deleteRecord(
   return perform(write, {
     action: 'delete',
     baseRev,
-    wanted: async () => ({
-      data: null,
+    wanted: async row => ({
+      data: row?.data ?? null,
       deletedAt: new Date(nowMs).toISOString()
     })
   });

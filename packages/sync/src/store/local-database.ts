@@ -1,3 +1,4 @@
+import { SUMMARY_RULES } from '@shooting/domain/kind-rules';
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import { recordKey, type RecordAddress } from '../protocol/messages';
 import {
@@ -10,6 +11,7 @@ import {
   KEY,
   NewerStoreError,
   PREFIX,
+  STALE_SUMMARY,
   STORE_FORMAT,
   type LocalRecord
 } from './store-format';
@@ -35,6 +37,8 @@ export interface QueuedRecord extends RecordAddress {
 export interface Batch {
   /** Sees what this batch has put. */
   read(address: RecordAddress): LocalRecord | undefined;
+  /** The characters that the device holds for a record, which no operation of it exceeds by much. */
+  measure(address: RecordAddress): number;
   /** Undefined forgets the record. */
   put(address: RecordAddress, record: LocalRecord | undefined): void;
   /** For a change to the sync state alone. */
@@ -42,6 +46,8 @@ export interface Batch {
   /** Undefined removes the key. */
   setValue(key: string, value: unknown): void;
 }
+
+const SUMMARISED = `${PREFIX.record}${SUMMARY_RULES.kind}/`;
 
 function addressOf(key: string, prefix: string): RecordAddress {
   const slash = key.indexOf('/', prefix.length);
@@ -58,7 +64,11 @@ export class LocalDatabase {
   /** The dirty records, oldest first. */
   readonly queue = new Map<string, QueuedRecord>();
   readonly conflictKeys = new Set<string>();
+  /** The records whose summary, or its stale mark, has a key of its own. */
+  readonly looseSummaryIds = new Set<string>();
   private readonly idsByKind = new Map<Kind, Set<string>>();
+  /** Most keys are these, and the start has no need of their ids. */
+  private readonly summarisedKeys: string[] = [];
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   private constructor(private readonly device: KeyValueStore) {}
@@ -79,24 +89,29 @@ export class LocalDatabase {
 
     const upkeep: Entry[] =
       format === undefined ? [[KEY.format, String(STORE_FORMAT)]] : [];
+    const queued: RecordAddress[] = [];
 
     for (const key of device.keys()) {
-      if (key.startsWith(PREFIX.record)) {
+      if (key.startsWith(SUMMARISED)) {
+        database.summarisedKeys.push(key);
+      } else if (key.startsWith(PREFIX.record)) {
         const { kind, id } = addressOf(key, PREFIX.record);
 
         database.ids(kind).add(id);
+      } else if (key.startsWith(PREFIX.summary)) {
+        database.looseSummaryIds.add(key.slice(PREFIX.summary.length));
       } else if (key.startsWith(PREFIX.anySummary)) {
-        if (!key.startsWith(PREFIX.summary)) {
+        if (!key.startsWith(PREFIX.summaryPage)) {
           upkeep.push([key, null]);
         }
       } else if (key.startsWith(PREFIX.queued)) {
-        const address = addressOf(key, PREFIX.queued);
-
-        database.index(address, database.read(address));
+        queued.push(addressOf(key, PREFIX.queued));
       } else if (key.startsWith(PREFIX.conflict)) {
         database.conflictKeys.add(key);
       }
     }
+
+    queued.forEach(address => database.index(address, database.read(address)));
 
     if (upkeep.length > 0) {
       await device.write(upkeep);
@@ -107,11 +122,30 @@ export class LocalDatabase {
 
   /** Tombstones included. */
   ids(kind: Kind): Set<string> {
-    const ids = this.idsByKind.get(kind) ?? new Set<string>();
+    const ids =
+      this.idsByKind.get(kind) ??
+      new Set(
+        kind === SUMMARY_RULES.kind
+          ? this.summarisedKeys
+              .splice(0)
+              .map(key => key.slice(SUMMARISED.length))
+          : []
+      );
 
     this.idsByKind.set(kind, ids);
 
     return ids;
+  }
+
+  /** Of every record, in kinds that this release does not know too. */
+  listAddresses(): RecordAddress[] {
+    return [...new Set([SUMMARY_RULES.kind, ...this.idsByKind.keys()])].flatMap(
+      kind => [...this.ids(kind)].map(id => ({ kind, id }))
+    );
+  }
+
+  readText(key: string): string | undefined {
+    return this.device.read(key);
   }
 
   value<T>(key: string): T | undefined {
@@ -179,9 +213,9 @@ export class LocalDatabase {
         entries.push([PREFIX.queued + key, '1']);
       }
 
-      // A missing summary is rebuilt, but a stale one would be believed.
-      if (isChanged && kind === 'sessions' && this.ids(kind).has(id)) {
-        entries.push([PREFIX.summary + id, null]);
+      if (isChanged && kind === SUMMARY_RULES.kind) {
+        entries.push([PREFIX.summary + id, STALE_SUMMARY]);
+        this.looseSummaryIds.add(id);
       }
 
       entries.push([
@@ -205,6 +239,8 @@ export class LocalDatabase {
       read: address =>
         (touched.get(recordKey(address)) ?? { record: this.read(address) })
           .record,
+      measure: address =>
+        this.readText(PREFIX.record + recordKey(address))?.length ?? 0,
       put: (address, record) => stage(address, record, true),
       mark: (address, record) => stage(address, record, false),
       setValue(key, value) {

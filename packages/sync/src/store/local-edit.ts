@@ -18,7 +18,9 @@ export function editRecord(
     ...state,
     rev: record?.rev ?? 0,
     editRev: record?.editRev,
+    editIds: record?.editIds,
     dirty: true,
+    base: record?.dirty ? record.base : stateOf(record ?? { data: null }),
     sent: record?.sent && {
       ...record.sent,
       state: record.sent.state ?? stateOf(record)

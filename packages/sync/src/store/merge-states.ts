@@ -1,11 +1,11 @@
 import { mergeRecord, type Merge } from '@shooting/domain/changes/merge-record';
 import type { Side, Versions } from '@shooting/domain/changes/merger';
+import { withUnknownFields } from '@shooting/domain/changes/unknown-fields';
 import { isSameJson } from '@shooting/domain/json';
+import { KIND_RULES } from '@shooting/domain/kind-rules';
 import type { RecordAddress, RecordState } from '../protocol/messages';
-import { withSourcePart } from '../protocol/record-state';
-
-const isLive = ({ data, deletedAt }: RecordState) =>
-  data !== null && !deletedAt;
+import { isLive, withSourcePart } from '../protocol/record-state';
+import type { Conflict } from './store-format';
 
 /** `mergeRecord` where any version may be deleted. A deletion clashes with the other side's edit. */
 export function mergeStates(
@@ -39,14 +39,41 @@ export function mergeStates(
   const liveData = live === 'mine' ? myData : theirs.data;
   const isClash = wasLive && !isSameJson(base, liveData);
   const stays = isClash ? winner === live : !wasLive;
+  // What a deletion itself wrote into the record goes with the deletion.
+  const isMergeable =
+    live === 'mine' &&
+    data &&
+    KIND_RULES[kind]?.deletion?.isPlainDeletion(data);
 
   return {
-    // What a deletion itself wrote into the record goes with the deletion.
     merged: stays
-      ? { data: isClash ? liveData : data }
+      ? { data: isMergeable ? data : liveData }
       : { ...states[deleted], data: states[deleted].data && data },
     clashes: isClash
       ? [{ path: [], mine: undefined, theirs: undefined, [live]: liveData }]
       : []
   };
+}
+
+/** The record once a losing copy's own changes are laid over it. */
+export function planRestore(
+  conflict: Conflict,
+  theirs: RecordState
+): RecordState {
+  const { kind, base, mine } = conflict;
+  const data =
+    base || !mine.data
+      ? mine.data
+      : withUnknownFields(kind, mine.data, theirs.data);
+
+  return mergeStates(
+    conflict,
+    {
+      // Whether the record is deleted always follows the user's copy.
+      base: { ...theirs, data: theirs.data && ((base ?? theirs).data ?? {}) },
+      mine: { ...mine, data },
+      theirs
+    },
+    'mine'
+  ).merged;
 }

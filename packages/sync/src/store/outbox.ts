@@ -1,8 +1,14 @@
-import { recordKey, type RecordAddress } from '../protocol/messages';
+import type { Side } from '@shooting/domain/changes/merger';
+import {
+  type RecordState,
+  recordKey,
+  type RecordAddress
+} from '../protocol/messages';
 import { stateOf } from '../protocol/record-state';
+import { planRestore } from './merge-states';
+import type { Edits, RecordEditor, Undo } from './record-editor';
 import { readPosition } from './sync-position';
 import type { LocalDatabase, QueuedRecord } from './local-database';
-import { editRecord } from './local-edit';
 import { KEY, PREFIX, type Conflict } from './store-format';
 
 export interface OutboxState {
@@ -15,7 +21,10 @@ export interface OutboxState {
 export class Outbox {
   private snapshot: OutboxState | undefined;
 
-  constructor(private readonly database: LocalDatabase) {
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly editor: RecordEditor
+  ) {
     this.subscribe(() => (this.snapshot = undefined));
   }
 
@@ -39,18 +48,34 @@ export class Outbox {
     return this.database.queue.has(recordKey(address));
   }
 
-  /** Makes the version that lost a new edit on top of the server's. */
-  restoreMine(conflict: Conflict): Promise<void> {
-    return this.database.write('undo', batch => {
-      editRecord(batch, conflict, stateOf(conflict.mine));
-      batch.setValue(PREFIX.conflict + conflict.conflictId, undefined);
-    });
+  /** The record as it is, and as `restoreMine` would leave it. */
+  previewRestore(conflict: Conflict): Record<Side, RecordState> {
+    const theirs = stateOf(this.database.read(conflict) ?? { data: null });
+
+    return { theirs, mine: planRestore(conflict, theirs) };
   }
 
-  keepServers({ conflictId }: Conflict): Promise<void> {
-    return this.database.write('save', batch =>
-      batch.setValue(PREFIX.conflict + conflictId, undefined)
+  /** Lays the losing copy's own changes over the server's, as a new edit. */
+  restoreMine(conflict: Conflict): Promise<Undo> {
+    return this.resolve(conflict, edits =>
+      edits.apply(conflict, { mine: this.previewRestore(conflict).mine })
     );
+  }
+
+  keepServers(conflict: Conflict): Promise<Undo> {
+    return this.resolve(conflict);
+  }
+
+  /** Only the first answer to a conflict counts. */
+  private resolve(conflict: Conflict, write?: (edits: Edits) => void) {
+    const key = PREFIX.conflict + conflict.conflictId;
+
+    return this.editor.edit('undo', edits => {
+      if (this.database.conflictKeys.has(key)) {
+        write?.(edits);
+        edits.removeValue(key, conflict);
+      }
+    });
   }
 
   retryRefused(address: RecordAddress): Promise<void> {

@@ -45,12 +45,19 @@ export class Edits {
     string,
     RecordAddress & { before: RecordState; after: RecordState }
   >();
+  /** The other keys that it removed, with their values. */
+  readonly removed = new Map<string, unknown>();
 
   constructor(
     readonly batch: Batch,
     private readonly now: () => number,
     private readonly winner: Side
   ) {}
+
+  removeValue(key: string, value: unknown): void {
+    this.batch.setValue(key, undefined);
+    this.removed.set(key, value);
+  }
 
   /** Without a base, `mine` replaces the record. Without content, it deletes it. */
   apply(
@@ -104,7 +111,7 @@ export class RecordEditor {
     fill: (edits: Edits) => void,
     answer?: Answer
   ): Promise<Undo> {
-    const steps = await this.database.write(cause, batch => {
+    const { steps, removed } = await this.database.write(cause, batch => {
       const edits = new Edits(batch, this.now, answer?.winner ?? 'mine');
       const { clashes } = edits;
 
@@ -117,17 +124,18 @@ export class RecordEditor {
         );
       }
 
-      return [...edits.steps.values()];
+      return edits;
     });
 
-    return steps.length === 0
+    return steps.size + removed.size === 0
       ? NOTHING_TO_UNDO
       : async () => {
-          await this.edit('undo', edits =>
+          await this.edit('undo', edits => {
+            removed.forEach((value, key) => edits.batch.setValue(key, value));
             steps.forEach(step =>
               edits.apply(step, { base: step.after, mine: step.before })
-            )
-          );
+            );
+          });
         };
   }
 }

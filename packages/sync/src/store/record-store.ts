@@ -1,6 +1,7 @@
 import type { Fields } from '@shooting/domain/changes/field-tree';
 import { withUnknownFields } from '@shooting/domain/changes/unknown-fields';
 import { toJson } from '@shooting/domain/json';
+import { SUMMARY_RULES } from '@shooting/domain/kind-rules';
 import {
   parseRecord,
   parseRecordCopy,
@@ -10,8 +11,10 @@ import {
 } from '@shooting/domain/schemas/kinds';
 import { omit } from 'es-toolkit/object';
 import type { RecordState } from '../protocol/messages';
+import { findExpiry } from '../protocol/record-state';
 import type { KeyValueStore } from './key-value-store';
 import { LocalDatabase, type ChangeCause, type Commit } from './local-database';
+import { editRecord } from './local-edit';
 import { LocalValues } from './local-values';
 import { Outbox } from './outbox';
 import { RecordEditor, type Edits, type Undo } from './record-editor';
@@ -64,7 +67,7 @@ export class RecordStore {
   readonly summaries: SummaryIndex;
   readonly outbox: Outbox;
   readonly local: LocalValues;
-  readonly editor: RecordEditor;
+  private readonly editor: RecordEditor;
   private readonly entities = new Map<
     Kind,
     Map<string, Entity<Kind> | undefined>
@@ -73,7 +76,7 @@ export class RecordStore {
 
   private constructor(
     readonly database: LocalDatabase,
-    now: () => number
+    private readonly now: () => number
   ) {
     database.commits.subscribe(({ changed }) => {
       for (const { kind, id } of changed) {
@@ -83,7 +86,7 @@ export class RecordStore {
     });
     this.local = new LocalValues(database);
     this.editor = new RecordEditor(database, now);
-    this.outbox = new Outbox(database);
+    this.outbox = new Outbox(database, this.editor);
     this.summaries = new SummaryIndex(database);
   }
 
@@ -134,20 +137,52 @@ export class RecordStore {
     return this.database.read({ kind, id })?.deletedAt !== undefined;
   }
 
-  /** The deleted scoreboard sessions. Saving one again restores it. */
-  restorableSessions(): (Entity<'sessions'> & { deletedAt: string })[] {
-    return [...this.database.ids('sessions')].flatMap(id => {
-      const record = this.summaries.get(id)
-        ? undefined
-        : this.database.read({ kind: 'sessions', id });
+  /** The deleted records that still have their content. */
+  listDeleted<K extends Kind>(kind: K): (Entity<K> & { deletedAt: string })[] {
+    return [...this.database.ids(kind)].flatMap(id => {
+      const isLive = kind === SUMMARY_RULES.kind && this.summaries.get(id);
+      const record = isLive ? undefined : this.database.read({ kind, id });
 
       return record?.data && record.deletedAt
-        ? {
-            ...(record.data as Data<'sessions'>),
-            id,
-            deletedAt: record.deletedAt
-          }
+        ? [{ ...(record.data as Entity<K>), id, deletedAt: record.deletedAt }]
         : [];
+    });
+  }
+
+  /** Does nothing unless the record is deleted and has its content. */
+  restore(kind: Kind, id: string): Promise<Undo> {
+    return this.editor.edit('undo', edits => {
+      const data = edits.batch.read({ kind, id })?.data;
+
+      if (data) {
+        edits.apply({ kind, id }, { mine: { data } });
+      }
+    });
+  }
+
+  /** Leaves only the id of each deleted record, here and on the server. */
+  deleteForGood(kind: Kind, ids: readonly string[]): Promise<void> {
+    return this.database.write('remove', batch => {
+      const deletedAt = new Date(this.now()).toISOString();
+
+      for (const id of ids) {
+        if (batch.read({ kind, id })?.deletedAt) {
+          editRecord(batch, { kind, id }, { data: null, deletedAt });
+        }
+      }
+    });
+  }
+
+  /** The server drops its own copies by the same rule, so nothing is uploaded. */
+  dropExpired(kind: Kind): Promise<void> {
+    return this.database.write('pull', batch => {
+      for (const { id } of this.listDeleted(kind)) {
+        const record = batch.read({ kind, id });
+
+        if (record && !record.dirty && findExpiry(kind, record) <= this.now()) {
+          batch.put({ kind, id }, { ...record, data: null });
+        }
+      }
     });
   }
 

@@ -1,4 +1,4 @@
-import { SUMMARY_VERSION } from '@shooting/domain/sessions/session-summary';
+import { SUMMARY_RULES } from '@shooting/domain/kind-rules';
 import type {
   RecordAddress,
   RecordState,
@@ -19,8 +19,13 @@ export const PREFIX = {
   conflict: 'c/',
   local: 'l/',
   anySummary: 's/',
-  summary: `s/${SUMMARY_VERSION}/`
+  /** One record's summary, which outranks the pages. */
+  summary: `s/${SUMMARY_RULES.version}/`,
+  summaryPage: `s/${SUMMARY_RULES.version}-pages/`
 } as const;
+
+/** Takes a summary's place before its record changes. */
+export const STALE_SUMMARY = 'false';
 
 /** An operation that may have reached the server. It is sent again, unchanged, until answered. */
 interface Sent {
@@ -32,7 +37,10 @@ interface Sent {
 
 /** One key holds all of a record's state, because the device's store has no transactions. */
 export interface LocalRecord extends RecordState, Revision {
+  editIds?: string[];
   dirty?: boolean;
+  /** While dirty: the server's version that the edits began from, where that is known. */
+  base?: RecordState;
   /** Dirty only because the server lost this version. */
   needsRecovery?: boolean;
   sent?: Sent;
@@ -44,9 +52,13 @@ export interface LocalRecord extends RecordState, Revision {
 export interface Conflict extends RecordAddress {
   conflictId: string;
   mine: RecordState;
+  /** Without it, the user's changes cannot be told from the other device's. */
+  base?: RecordState;
 }
 
 export interface SyncPosition {
+  /** The record format of the server's last answer. */
+  format?: number;
   epoch: number | null;
   cursor: number;
   /** This device has had all of the account's history once. */

@@ -1,18 +1,21 @@
-import type { Session } from '@shooting/domain/schemas/session.schema';
-import {
-  newestFirst,
-  summariseSession,
-  type SessionSummary
-} from '@shooting/domain/sessions/session-summary';
+import { SUMMARY_RULES, type Summary } from '@shooting/domain/kind-rules';
+import type { Data } from '@shooting/domain/schemas/kinds';
 import { leadingCount } from '@shooting/domain/sorted';
+import { chunk } from 'es-toolkit/array';
 import { Listeners } from './listeners';
-import type { ChangeCause, Commit, LocalDatabase } from './local-database';
+import type {
+  Batch,
+  ChangeCause,
+  Commit,
+  LocalDatabase
+} from './local-database';
 import { PREFIX, type LocalRecord } from './store-format';
+import { packSummaries, unpackSummaries } from './summary-pages';
 
 export interface SummaryChange {
   id: string;
-  before: SessionSummary | undefined;
-  after: SessionSummary | undefined;
+  before: Summary | undefined;
+  after: Summary | undefined;
 }
 
 export interface SummaryBatch {
@@ -20,48 +23,68 @@ export interface SummaryBatch {
   changes: SummaryChange[];
 }
 
-/** Past this many changes, sorting everything is quicker than moving each one. */
-const RESORT_FROM = 32;
+const { kind, summarise, compare } = SUMMARY_RULES;
 
-function summaryOf(
+/** From this many changes, one pass over the list is quicker than moving each. */
+const RESORT_FROM = 4;
+const MAX_LOOSE = 100;
+const PAGE_LENGTH = 250;
+const PAGE_COUNT = `${PREFIX.summaryPage}count`;
+
+const toPageKey = (at: number, part: 'rows' | 'details') =>
+  `${PREFIX.summaryPage}${at}/${part}`;
+
+function summariseRecord(
   id: string,
   record: LocalRecord | undefined
-): SessionSummary | undefined {
+): Summary | undefined {
   return record?.data && !record.deletedAt
-    ? summariseSession(id, record.data as Session)
+    ? summarise(id, record.data as Data<typeof kind>)
     : undefined;
 }
 
-function placeIn(
-  sorted: readonly SessionSummary[],
-  summary: SessionSummary
-): number {
-  return leadingCount(sorted, each => newestFirst(each, summary) < 0);
+function findPlace(sorted: readonly Summary[], summary: Summary): number {
+  return leadingCount(sorted, each => compare(each, summary) < 0);
 }
 
-/** The summaries of the live sessions: a cache on the device that can always be rebuilt. */
+function mergeSorted(kept: Summary[], added: Summary[]): Summary[] {
+  const merged: Summary[] = [];
+  let from = 0;
+
+  for (const summary of added) {
+    const to = findPlace(kept, summary);
+
+    kept.slice(from, to).forEach(each => merged.push(each));
+    merged.push(summary);
+    from = to;
+  }
+
+  return merged.concat(kept.slice(from));
+}
+
+/** The summaries of the live records: a cache on the device that can always be rebuilt. */
 export class SummaryIndex {
   private readonly batches = new Listeners<SummaryBatch>();
-  private byId: Map<string, SessionSummary> | undefined;
-  private sorted: SessionSummary[] = [];
-  private snapshot: readonly SessionSummary[] | undefined;
+  private byId: Map<string, Summary> | undefined;
+  private sorted: Summary[] = [];
+  private snapshot: readonly Summary[] | undefined;
 
   constructor(private readonly database: LocalDatabase) {
     database.commits.subscribe(commit => this.follow(commit));
   }
 
-  /** Newest first. The same array until a session changes. */
-  readonly all = (): readonly SessionSummary[] => {
+  /** Newest first. The same array until a record changes. */
+  readonly all = (): readonly Summary[] => {
     this.load();
 
     return (this.snapshot ??= this.sorted.slice());
   };
 
-  get(id: string): SessionSummary | undefined {
+  get(id: string): Summary | undefined {
     return this.load().get(id);
   }
 
-  /** Called once for each write that changed sessions, after `all` and `get` show it. */
+  /** Called once for each write that changed such records, after `all` and `get` show it. */
   readonly subscribe = (
     listener: (batch: SummaryBatch) => void
   ): (() => void) => {
@@ -70,50 +93,118 @@ export class SummaryIndex {
     return this.batches.subscribe(listener);
   };
 
-  private load(): Map<string, SessionSummary> {
+  /** Rewrites the summaries as pages, which open several times faster, once enough have changed. */
+  async pack(maxLoose = MAX_LOOSE): Promise<void> {
+    const loose = this.database.looseSummaryIds;
+
+    if (loose.size <= maxLoose) {
+      return;
+    }
+
+    await this.keep(batch => {
+      const pages = chunk(this.all(), PAGE_LENGTH);
+      const oldCount = this.database.value<number>(PAGE_COUNT) ?? 0;
+
+      // Pages are believed only while their count is there.
+      batch.setValue(PAGE_COUNT, undefined);
+
+      for (let at = 0; at < Math.max(pages.length, oldCount); at++) {
+        const page = pages[at];
+        const packed = page && packSummaries(page);
+
+        batch.setValue(toPageKey(at, 'rows'), packed?.rows);
+        batch.setValue(toPageKey(at, 'details'), packed?.details);
+      }
+
+      batch.setValue(PAGE_COUNT, pages.length);
+      loose.forEach(id => batch.setValue(PREFIX.summary + id, undefined));
+      loose.clear();
+    });
+  }
+
+  private readPages(): Summary[] | undefined {
+    const { database } = this;
+    const count = database.value<number>(PAGE_COUNT);
+    const pages: Summary[][] = [];
+
+    for (let at = 0; at < (count ?? 0); at++) {
+      const rows = database.readText(toPageKey(at, 'rows'));
+      const details = database.readText(toPageKey(at, 'details'));
+
+      if (rows && details) {
+        pages.push(unpackSummaries(rows, details));
+      }
+    }
+
+    return pages.length === count
+      ? ([] as Summary[]).concat(...pages)
+      : undefined;
+  }
+
+  private load(): Map<string, Summary> {
     if (this.byId) {
       return this.byId;
     }
 
-    const byId = new Map<string, SessionSummary>();
+    const { database } = this;
+    const paged = this.readPages();
+    const byId = new Map<string, Summary>();
     const rebuilt: string[] = [];
 
-    for (const id of this.database.ids('sessions')) {
-      // Null stands for a deleted session.
-      let summary = this.database.value<SessionSummary | null>(
-        PREFIX.summary + id
-      );
+    this.sorted = paged ?? [];
+    this.sorted.forEach(summary => byId.set(summary.id, summary));
+    this.apply(
+      byId,
+      [...(paged ? database.looseSummaryIds : database.ids(kind))].map(id => {
+        // Null stands for a deleted record.
+        const kept = database.value<Summary | null | false>(
+          PREFIX.summary + id
+        );
 
-      if (summary === undefined) {
-        summary = summaryOf(id, this.database.read({ kind: 'sessions', id }));
+        if (kept || kept === null) {
+          return { id, before: byId.get(id), after: kept ?? undefined };
+        }
+
         rebuilt.push(id);
-      }
+        database.looseSummaryIds.add(id);
 
-      if (summary) {
-        byId.set(id, summary);
-      }
-    }
-
+        return {
+          id,
+          before: byId.get(id),
+          after: summariseRecord(id, database.read({ kind, id }))
+        };
+      })
+    );
     this.byId = byId;
-    this.sorted = [...byId.values()].sort(newestFirst);
-    this.keep(rebuilt);
+    this.keepLoose(rebuilt);
 
     return byId;
   }
 
   private follow({ cause, changed }: Commit): void {
-    const { byId, sorted } = this;
-    const sessions = changed.filter(({ kind }) => kind === 'sessions');
+    const { byId } = this;
+    const records = changed.filter(each => each.kind === kind);
 
-    if (!byId || sessions.length === 0) {
+    if (!byId || records.length === 0) {
       return;
     }
 
-    const changes = sessions.map(({ id, record }) => ({
+    const changes = records.map(({ id, record }) => ({
       id,
       before: byId.get(id),
-      after: summaryOf(id, record)
+      after: summariseRecord(id, record)
     }));
+
+    this.apply(byId, changes);
+    this.keepLoose(changes.map(({ id }) => id));
+    this.batches.emit({
+      cause,
+      changes: changes.filter(({ before, after }) => before ?? after)
+    });
+  }
+
+  private apply(byId: Map<string, Summary>, changes: SummaryChange[]): void {
+    const { sorted } = this;
     const isSmall = changes.length < RESORT_FROM;
 
     for (const { id, before, after } of changes) {
@@ -124,36 +215,39 @@ export class SummaryIndex {
       }
 
       if (isSmall && before) {
-        sorted.splice(placeIn(sorted, before), 1);
+        sorted.splice(findPlace(sorted, before), 1);
       }
 
       if (isSmall && after) {
-        sorted.splice(placeIn(sorted, after), 0, after);
+        sorted.splice(findPlace(sorted, after), 0, after);
       }
     }
 
     if (!isSmall) {
-      this.sorted = [...byId.values()].sort(newestFirst);
+      this.sorted = mergeSorted(
+        sorted.filter(summary => byId.get(summary.id) === summary),
+        changes.flatMap(({ after }) => after ?? []).sort(compare)
+      );
     }
 
     this.snapshot = undefined;
-    this.keep(changes.map(({ id }) => id));
-    this.batches.emit({
-      cause,
-      changes: changes.filter(({ before, after }) => before ?? after)
-    });
   }
 
-  private keep(ids: string[]): void {
-    this.database
-      .write('save', batch => {
-        for (const id of ids.filter(each =>
-          this.database.ids('sessions').has(each)
-        )) {
-          batch.setValue(PREFIX.summary + id, this.byId?.get(id) ?? null);
+  /** More than a few are left for `pack`, which would only remove them again. */
+  private keepLoose(ids: string[]): void {
+    if (ids.length > 0 && ids.length <= MAX_LOOSE) {
+      void this.keep(batch => {
+        for (const id of ids) {
+          if (this.database.looseSummaryIds.has(id)) {
+            batch.setValue(PREFIX.summary + id, this.byId?.get(id) ?? null);
+          }
         }
-      })
-      // A summary that could not be kept is rebuilt at the next start.
-      .catch(() => undefined);
+      });
+    }
+  }
+
+  /** What could not be kept is rebuilt at the next start. */
+  private keep(fill: (batch: Batch) => void): Promise<void> {
+    return this.database.write('save', fill).catch(() => undefined);
   }
 }

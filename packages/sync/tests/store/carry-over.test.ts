@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  createDismissal,
+  getDismissalId
+} from '@shooting/domain/schemas/dismissal.schema';
+import {
   recordsOf,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
@@ -19,12 +23,17 @@ test('a lost account moves into a new one, with imports under the ids that a new
       card: { id: `e${at}` }
     })
   );
+  const dismissal = createDismissal('score-sighters', kept!.id);
   const from = await RecordStore.open(createMemoryStore(), Date.now);
   const to = await RecordStore.open(createMemoryStore(), Date.now);
 
   await from.saveMany(recordsOf(history));
   await from.save('sessions', kept!.id, kept!);
-  await from.save('sessions', deleted!.id, deleted!);
+  await from.save('sessions', deleted!.id, {
+    ...deleted!,
+    removal: { reason: 'merged', intoId: kept!.id, replaced: {} }
+  });
+  await from.save('dismissals', getDismissalId(dismissal), dismissal);
   await from.remove('sessions', deleted!.id);
   await from.save('recommendations', history.firearms[0]!.id, {
     category: 'drill',
@@ -45,8 +54,20 @@ test('a lost account moves into a new one, with imports under the ids that a new
     importedSessionId('new user', 'sius', 'e0')
   );
   assert.deepEqual(
-    to.restorableSessions().map(({ id }) => id),
+    to.listDeleted('sessions').map(({ id }) => id),
     [importedSessionId('new user', 'sius', 'e1')]
   );
+
+  const keptId = importedSessionId('new user', 'sius', 'e0');
+  const moved = createDismissal('score-sighters', keptId);
+
+  assert.deepEqual(to.list('dismissals'), [
+    { ...moved, id: getDismissalId(moved) }
+  ]);
+  assert.deepEqual(to.listDeleted('sessions')[0]?.removal, {
+    reason: 'merged',
+    intoId: keptId,
+    replaced: {}
+  });
   assert.equal(to.get('settings', 'hand')?.value, 'left');
 });

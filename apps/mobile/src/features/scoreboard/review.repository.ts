@@ -223,7 +223,7 @@ export function undoMerge(
   extraId: string
 ): Promise<Undo> {
   const kept = store.get('sessions', keptId);
-  const extra = store.restorableSessions().find(({ id }) => id === extraId);
+  const extra = store.listDeleted('sessions').find(({ id }) => id === extraId);
 
   if (!kept || !extra) {
     return Promise.reject(new Error('One of the two sessions is gone.'));

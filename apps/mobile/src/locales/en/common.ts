@@ -43,6 +43,7 @@ export const common = {
     measuredFace: 'Measured target'
   },
   route: {
+    deleted: 'Recently deleted',
     disciplines: 'Disciplines',
     home: 'Home',
     sessions: 'Sessions',

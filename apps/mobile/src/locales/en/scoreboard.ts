@@ -260,13 +260,8 @@ export const scoreboard = {
     message: 'New trainings stop arriving. The sessions you already have stay.'
   },
   deleted: {
-    title: 'Deleted sessions',
-    detail: 'Restore a synced or imported session',
-    emptyTitle: 'No deleted sessions',
-    message:
-      'A scoreboard session that you delete stays out of every sync until you restore it here.',
-    restore: 'Restore',
-    restored: 'Session restored'
+    title: 'Recently deleted',
+    detail: 'Restore a synced or imported session'
   },
   review: {
     title: 'To review ({{total}})',

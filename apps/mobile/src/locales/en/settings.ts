@@ -1,5 +1,6 @@
 export const settings = {
   more: {
+    deleted: 'Bring back a session',
     disciplines: 'Add one of your own',
     group: { training: 'Training', paperwork: 'Paperwork', account: 'Account' },
     recommendations: 'What to work on next',

@@ -6,6 +6,10 @@ export const sync = {
     offline: 'Offline – will sync later',
     storage:
       'This device has no room for new data. Free some space; syncing then resumes by itself.',
+    app_outdated:
+      'Update the app to go on syncing. Your changes are kept on this device.',
+    server_outdated:
+      'The server must be updated before this app can sync. Your changes are kept on this device.',
     upToDate: 'Everything is uploaded',
     lastSync: 'Last sync: {{when}}',
     restoring: 'Restoring your history…',
@@ -22,12 +26,32 @@ export const sync = {
     notice_other:
       'Another device changed {{count}} records first, so its versions were kept.',
     title: 'Changed on another device',
-    alike:
-      'They differ in a detail that is not shown here. Open the record to see the kept version.',
-    mine: 'Your version',
-    theirs: 'Kept version',
+    own: 'These changes of yours were not applied. Restoring them keeps the other device’s other changes.',
+    all: 'It is not known which device made each of these differences. Restoring takes your value for all of them.',
+    alike: 'The record now has all your changes.',
     restore: 'Restore my version',
-    keep: 'Keep this one'
+    restored: 'Your changes are restored',
+    keep: 'Leave it as it is',
+    dropped: 'Your version was discarded'
+  },
+  bin: {
+    emptyTitle: 'No deleted sessions',
+    message:
+      'A deleted session stays here for {{days}} days. An imported one stays until you delete it for good.',
+    daysLeft_one: '{{count}} day left',
+    daysLeft_other: '{{count}} days left',
+    imported: 'Imported',
+    restore: 'Restore',
+    restored: 'Session restored',
+    forGood: 'Delete for good',
+    allForGood: 'Delete all for good',
+    forGoodTitle_one: 'Delete this session for good?',
+    forGoodTitle_other: 'Delete {{count}} sessions for good?',
+    forGoodMessage: 'This cannot be undone, on any of your devices.',
+    forGoodImported:
+      'This cannot be undone, on any of your devices. A scoreboard sync does not bring it back.',
+    gone_one: 'Session deleted for good',
+    gone_other: '{{count}} sessions deleted for good'
   },
   refused: {
     notice_one:

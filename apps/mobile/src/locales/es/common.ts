@@ -40,6 +40,7 @@ export const common: typeof english = {
     unknown: 'Sin datos'
   },
   route: {
+    deleted: 'Sesiones eliminadas',
     disciplines: 'Modalidades',
     home: 'Inicio',
     sessions: 'Sesiones',

@@ -272,12 +272,7 @@ export const scoreboard: typeof english = {
   },
   deleted: {
     title: 'Sesiones eliminadas',
-    detail: 'Restaura las del marcador',
-    emptyTitle: 'No hay sesiones eliminadas',
-    message:
-      'Una sesión del marcador que elimines no vuelve al sincronizar hasta que la restaures aquí.',
-    restore: 'Restaurar',
-    restored: 'Sesión restaurada'
+    detail: 'Restaura las del marcador'
   },
   review: {
     title: 'Por revisar ({{total}})',

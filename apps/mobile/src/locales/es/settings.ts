@@ -2,6 +2,7 @@ import type { settings as english } from '@/locales/en/settings';
 
 export const settings: typeof english = {
   more: {
+    deleted: 'Recupera una sesión',
     disciplines: 'Añade una propia',
     group: {
       training: 'Entrenamiento',

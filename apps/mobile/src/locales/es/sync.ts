@@ -8,6 +8,10 @@ export const sync: typeof english = {
     offline: 'Sin conexión – se sincronizará más tarde',
     storage:
       'No queda sitio en este dispositivo. Libera espacio y la sincronización seguirá sola.',
+    app_outdated:
+      'Actualiza la aplicación para seguir sincronizando. Tus cambios se conservan en este dispositivo.',
+    server_outdated:
+      'Hay que actualizar el servidor para que esta aplicación sincronice. Tus cambios se conservan en este dispositivo.',
     upToDate: 'Todo está subido',
     lastSync: 'Última sincronización: {{when}}',
     restoring: 'Recuperando tu historial…',
@@ -25,12 +29,32 @@ export const sync: typeof english = {
     notice_other:
       'Otro dispositivo cambió antes {{count}} registros y se han conservado sus versiones.',
     title: 'Cambiado en otro dispositivo',
-    alike:
-      'Se diferencian en un detalle que no se muestra aquí. Abre el registro para ver la versión conservada.',
-    mine: 'Tu versión',
-    theirs: 'Versión conservada',
+    own: 'Estos cambios tuyos no se aplicaron. Al restaurarlos se conservan los demás cambios del otro dispositivo.',
+    all: 'No se sabe de qué dispositivo viene cada diferencia. Al restaurar se toma tu valor en todas.',
+    alike: 'El registro ya tiene todos tus cambios.',
     restore: 'Restaurar mi versión',
-    keep: 'Dejar esta'
+    restored: 'Se han restaurado tus cambios',
+    keep: 'Dejarlo como está',
+    dropped: 'Se ha descartado tu versión'
+  },
+  bin: {
+    emptyTitle: 'No hay sesiones eliminadas',
+    message:
+      'Una sesión eliminada se guarda aquí {{days}} días. Si es importada, hasta que la elimines definitivamente.',
+    daysLeft_one: 'Queda {{count}} día',
+    daysLeft_other: 'Quedan {{count}} días',
+    imported: 'Importada',
+    restore: 'Restaurar',
+    restored: 'Sesión restaurada',
+    forGood: 'Eliminar definitivamente',
+    allForGood: 'Eliminar todas definitivamente',
+    forGoodTitle_one: '¿Eliminar esta sesión definitivamente?',
+    forGoodTitle_other: '¿Eliminar {{count}} sesiones definitivamente?',
+    forGoodMessage: 'No se puede deshacer en ninguno de tus dispositivos.',
+    forGoodImported:
+      'No se puede deshacer en ninguno de tus dispositivos, ni sincronizando con el marcador.',
+    gone_one: 'Sesión eliminada definitivamente',
+    gone_other: '{{count}} sesiones eliminadas definitivamente'
   },
   refused: {
     notice_one:

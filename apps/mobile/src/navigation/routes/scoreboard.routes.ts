@@ -4,7 +4,6 @@ export type ScoreboardParams = {
   Scoreboard: undefined;
   ScoreboardMaker: { maker: string };
   MarkMatches: undefined;
-  DeletedSessions: undefined;
   ScoreboardShots: { id: string };
 };
 
@@ -33,14 +32,6 @@ export const scoreboardRoutes: RouteTable<ScoreboardParams> = {
       ),
     title: t => t('scoreboard:matches.title'),
     kind: 'form'
-  },
-  DeletedSessions: {
-    path: 'scoreboard/deleted',
-    screen: () =>
-      import('@/features/scoreboard/screens/deleted-sessions-screen').then(
-        m => m.DeletedSessionsScreen
-      ),
-    title: t => t('scoreboard:deleted.title')
   },
   ScoreboardShots: {
     path: 'sessions/:id/shots',

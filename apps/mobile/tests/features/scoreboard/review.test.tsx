@@ -175,7 +175,7 @@ test('both sessions of a possible merge can be looked at first', async () => {
 test('a deleted session can be restored', async () => {
   const session = synced(20, { notes: 'Keep me' });
   const { store } = await renderApp({
-    path: 'scoreboard/deleted',
+    path: 'sessions/deleted',
     records: [session]
   });
 

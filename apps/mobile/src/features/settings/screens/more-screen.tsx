@@ -1,3 +1,4 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Coins from 'lucide-react-native/icons/coins';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -36,6 +37,7 @@ const GROUPS = [
     rows: [
       { route: 'Scoreboard', name: 'scoreboard', icon: Link },
       { route: 'SyncStatus', name: 'sync', icon: RefreshCw },
+      { route: 'DeletedSessions', name: 'deleted', icon: ArchiveRestore },
       ...(process.env.EXPO_OS === 'web'
         ? [{ route: 'Install', name: 'install', icon: Smartphone } as const]
         : []),

@@ -5,22 +5,14 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { DifferenceList } from '@/features/sync/components/difference-list';
 import { useConflict } from '@/features/sync/hooks/use-conflict';
-
-function Version({ label, facts }: { label: string; facts: string }) {
-  return (
-    <View className="gap-1">
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-      <Text>{facts}</Text>
-    </View>
-  );
-}
 
 export function ConflictCard({ conflict }: { conflict: Conflict }) {
   const { t } = useTranslation('sync');
-  const { mine, kept, restoreMine, keepServers } = useConflict(conflict);
+  const { facts, differences, restoreMine, keepServers } =
+    useConflict(conflict);
+  const explanation = conflict.base ? 'conflict.own' : 'conflict.all';
 
   return (
     <Card className="mt-4">
@@ -28,22 +20,24 @@ export function ConflictCard({ conflict }: { conflict: Conflict }) {
         <Text weight="semibold">{t(`kind.${conflict.kind}`)}</Text>
         <Badge tone="warning" label={t('conflict.title')} />
       </View>
-      {mine === kept && (
-        <Text variant="small" tone="soft">
-          {t('conflict.alike')}
-        </Text>
+      {Boolean(facts) && <Text>{facts}</Text>}
+      <Text variant="small" tone="muted">
+        {t(differences.length > 0 ? explanation : 'conflict.alike')}
+      </Text>
+      {differences.length > 0 && (
+        <>
+          <DifferenceList differences={differences} />
+          <Button
+            variant="secondary"
+            label={t('conflict.restore')}
+            onPress={restoreMine}
+          />
+        </>
       )}
-      <Version label={t('conflict.theirs')} facts={kept} />
       <Button
-        variant="secondary"
+        variant="ghost"
         label={t('conflict.keep')}
         onPress={keepServers}
-      />
-      <Version label={t('conflict.mine')} facts={mine} />
-      <Button
-        variant="secondary"
-        label={t('conflict.restore')}
-        onPress={restoreMine}
       />
     </Card>
   );

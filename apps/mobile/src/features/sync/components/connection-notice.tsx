@@ -16,6 +16,10 @@ export function ConnectionNotice({ onDetails }: { onDetails?: () => void }) {
     return <Notice tone="danger" message={t('state.storage')} />;
   }
 
+  if (failure && failure !== 'offline') {
+    return <Notice tone="warning" message={t(`state.${failure}`)} />;
+  }
+
   if (failure && onDetails) {
     return (
       <NoticeLink

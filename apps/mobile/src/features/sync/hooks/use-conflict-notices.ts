@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';
-import { attempt } from '@/lib/actions';
+import { attempt, offerUndo } from '@/lib/actions';
 import { useUserStore } from '@/store/use-account';
 
 /** Tells of a lost edit at once. The banner keeps it in view until the user decides. */
@@ -30,7 +30,13 @@ export function useConflictNotices(): void {
             fresh.length === 1
               ? {
                   label: t('conflict.restore'),
-                  onPress: () => void attempt(() => outbox.restoreMine(only))
+                  onPress: () =>
+                    void attempt(async () =>
+                      offerUndo(
+                        t('conflict.restored'),
+                        await outbox.restoreMine(only)
+                      )
+                    )
                 }
               : undefined
         });

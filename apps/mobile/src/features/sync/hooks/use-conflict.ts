@@ -1,8 +1,12 @@
+import { listDifferences } from '@shooting/domain/changes/merge-record';
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
+import { isLive } from '@shooting/sync/protocol/record-state';
+import { planRestore } from '@shooting/sync/store/merge-states';
 import type { Conflict } from '@shooting/sync/store/store-format';
+import { omit } from 'es-toolkit/object';
 import { useTranslation } from 'react-i18next';
 import { describeRecord } from '@/features/sync/record-facts.utils';
-import { attempt } from '@/lib/actions';
+import { attempt, offerUndo } from '@/lib/actions';
 import { useFormat } from '@/lib/format/use-format';
 import { useUserStore } from '@/store/use-account';
 import { useRecord } from '@/store/use-records';
@@ -11,15 +15,29 @@ export function useConflict(conflict: Conflict) {
   const { t } = useTranslation('sync');
   const format = useFormat();
   const { outbox } = useUserStore();
-  const { kind, id, mine } = conflict;
+  const { kind, id } = conflict;
   const kept = useRecord(kind, id);
+  const theirs = kept && omit(kept, ['id']);
+  const restored = theirs
+    ? planRestore(conflict, { data: theirs })
+    : conflict.mine;
+  const mine = isLive(restored) ? restored.data : undefined;
+  const shown = (theirs ?? restored.data) as Data<Kind> | null;
 
   return {
-    mine: mine.deletedAt
-      ? t('deleted')
-      : describeRecord(kind, mine.data as Data<Kind>, format),
-    kept: kept ? describeRecord(kind, kept, format) : t('deleted'),
-    restoreMine: () => attempt(() => outbox.restoreMine(conflict)),
-    keepServers: () => attempt(() => outbox.keepServers(conflict))
+    facts: shown && describeRecord(kind, shown, format),
+    /** What Restore would change. */
+    differences: (mine && theirs
+      ? listDifferences(kind, mine, theirs)
+      : [{ path: [], mine, theirs }]
+    ).map(difference => ({ kind, id, ...difference })),
+    restoreMine: () =>
+      attempt(async () =>
+        offerUndo(t('conflict.restored'), await outbox.restoreMine(conflict))
+      ),
+    keepServers: () =>
+      attempt(async () =>
+        offerUndo(t('conflict.dropped'), await outbox.keepServers(conflict))
+      )
   };
 }

@@ -1,0 +1,62 @@
+import { listRecentlyDeleted } from '@shooting/domain/sessions/deleted-sessions';
+import type { RecordStore } from '@shooting/sync/store/record-store';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { askToConfirm } from '@/components/ui/confirm.store';
+import { showSnack } from '@/components/ui/snackbar.store';
+import { attempt, offerUndo } from '@/lib/actions';
+import { haptic } from '@/platform/haptics';
+import { useUserStore } from '@/store/use-account';
+
+export type DeletedSession = ReturnType<typeof readDeleted>[number];
+
+function readDeleted(store: RecordStore) {
+  return listRecentlyDeleted(store.listDeleted('sessions'), Date.now());
+}
+
+export function useDeletedSessions() {
+  const { t } = useTranslation('sync');
+  const store = useUserStore();
+  const [items, setItems] = useState(() => readDeleted(store));
+
+  useEffect(
+    () =>
+      store.subscribe(({ changed }) => {
+        if (changed.some(({ kind }) => kind === 'sessions')) {
+          setItems(readDeleted(store));
+        }
+      }),
+    [store]
+  );
+
+  async function deleteForGood(chosen: readonly DeletedSession[]) {
+    const ids = chosen.map(({ session }) => session.id);
+    const hasImport = chosen.some(({ session }) => session.cards);
+    const isConfirmed = await askToConfirm({
+      title: t('bin.forGoodTitle', { count: ids.length }),
+      message: t(hasImport ? 'bin.forGoodImported' : 'bin.forGoodMessage'),
+      confirmLabel: t('action.delete'),
+      destructive: true
+    });
+
+    if (
+      isConfirmed &&
+      (await attempt(() => store.deleteForGood('sessions', ids)))
+    ) {
+      haptic('warning');
+      showSnack({ message: t('bin.gone', { count: ids.length }) });
+    }
+  }
+
+  return {
+    items,
+    deleteForGood,
+    restore: ({ session }: DeletedSession) =>
+      attempt(async () =>
+        offerUndo(
+          t('bin.restored'),
+          await store.restore('sessions', session.id)
+        )
+      )
+  };
+}

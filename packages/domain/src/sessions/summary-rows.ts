@@ -1,0 +1,90 @@
+import type { SessionSummary } from './session-summary';
+
+export type SummaryRow = ReturnType<typeof toSummaryRow>;
+
+/** The usual fields by place, which Hermes reads several times faster than by name, then any others. */
+export function toSummaryRow({
+  id,
+  disciplineCode,
+  shotAt,
+  day,
+  source,
+  via,
+  firearmId,
+  ammoLotId,
+  isMatch,
+  isEdited,
+  shotCount,
+  warmupShots,
+  countsForScore,
+  scoring,
+  maxTotal,
+  otherTotal,
+  scoredShots,
+  total,
+  innerTens,
+  positionedShots,
+  meanRadiusMm,
+  potential,
+  lastShotAt,
+  ...others
+}: Partial<SessionSummary>) {
+  const hasOthers = Object.values(others).some(value => value !== undefined);
+
+  return [
+    id,
+    disciplineCode,
+    shotAt,
+    day,
+    source,
+    via,
+    firearmId,
+    ammoLotId,
+    isMatch,
+    isEdited,
+    shotCount,
+    warmupShots,
+    countsForScore,
+    scoring,
+    maxTotal,
+    otherTotal,
+    scoredShots,
+    total,
+    innerTens,
+    positionedShots,
+    meanRadiusMm,
+    potential,
+    lastShotAt,
+    hasOthers && others
+  ] as const;
+}
+
+export function fromSummaryRow(row: SummaryRow): Partial<SessionSummary> {
+  const summary = {
+    id: row[0],
+    disciplineCode: row[1],
+    shotAt: row[2],
+    day: row[3],
+    source: row[4],
+    via: row[5],
+    firearmId: row[6] ?? undefined,
+    ammoLotId: row[7] ?? undefined,
+    isMatch: row[8],
+    isEdited: row[9],
+    shotCount: row[10],
+    warmupShots: row[11],
+    countsForScore: row[12],
+    scoring: row[13],
+    maxTotal: row[14],
+    otherTotal: row[15],
+    scoredShots: row[16],
+    total: row[17],
+    innerTens: row[18],
+    positionedShots: row[19],
+    meanRadiusMm: row[20],
+    potential: row[21],
+    lastShotAt: row[22]
+  };
+
+  return row[23] ? Object.assign(summary, row[23]) : summary;
+}
