@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Card } from '@shooting/domain/import/card';
-import { send, type Server } from '@shooting/sync/client/http';
-import { grantSchema } from '@shooting/sync/protocol/accounts';
+import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
+import type { Server } from '@shooting/sync/client/http';
 import { counterAfterRestore } from '@shooting/sync/service/epochs';
 import { rowOf } from '@shooting/sync/service/record-table';
 import { eq } from 'drizzle-orm';
 import { users } from '../../src/account/users.table';
 import { grants } from '../../src/auth/auth.table';
+import { issueTokens } from '../../src/auth/grants';
 import { receipts, records } from '../../src/records/records.table';
 import { withUserLock } from '../../src/records/user-records';
 import { writeSessions } from '../../src/scoreboard/write-sessions';
 import type { RunningServer } from '../../src/server';
-import { PASSWORD } from '../support/test-client';
 
 const HOUR_MS = 3_600_000;
 
@@ -33,21 +33,27 @@ export async function createFuzzAccount(
       };
     }
   };
-  const body = {
-    email: `shooter-${randomUUID()}@example.com`,
-    password: PASSWORD
-  };
-  const enter = (path: string) =>
-    send(server, { method: 'POST', path, body, answer: grantSchema });
-  const userId = (await enter('/auth/signup')).user.id;
+  const userId = randomUUID();
+  // Made in the table, since hashing a password would take most of a seed's time.
+  const [created] = await db
+    .insert(users)
+    .values({
+      id: userId,
+      email: `shooter-${userId}@example.com`,
+      passwordHash: '',
+      tokenPrefix: userId,
+      recordFormat: RECORD_FORMAT,
+      createdAt: new Date(clock.nowMs)
+    })
+    .returning();
   const isUser = eq(users.id, userId);
 
   return {
     server,
     userId,
-    signIn: () => enter('/auth/login'),
+    signIn: async () => (await issueTokens(db, created!, clock.nowMs)).tokens,
     expireAccessTokens: () => void (clock.nowMs += HOUR_MS),
-    readSessions: async () =>
+    readRows: async () =>
       (await db.select().from(records).where(eq(records.userId, userId))).map(
         rowOf
       ),

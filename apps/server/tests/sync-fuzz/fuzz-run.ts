@@ -6,34 +6,14 @@ import {
 } from '@shooting/testing/sample/seeded-random';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
-import {
-  makeSession,
-  type SessionFields
-} from '@shooting/testing/sample/session-fields';
 import type { FuzzAccount } from './fuzz-account';
 import { FuzzDevice } from './fuzz-device';
 import { FuzzJudge } from './fuzz-judge';
 import { FAULT_CHANCE, FuzzNetwork } from './fuzz-network';
-import { versionOf } from './lineage';
+import { FuzzUser, listNines } from './fuzz-user';
 import type { Sabotage } from './sabotage';
 
 const STEPS = 24;
-
-function listNines(count: number) {
-  const shot = {
-    seriesNo: 1,
-    value: 9,
-    hasDecimal: false,
-    isX: false,
-    isWarmup: false
-  };
-
-  return Array.from({ length: count }, (_, at) => ({ ...shot, index: at + 1 }));
-}
-
-function sessionOf(shots: number, fields: SessionFields): Session {
-  return makeSession({ shots: packShots(listNines(shots)), ...fields });
-}
 
 /** One seeded story of up to three devices, a scoreboard and an unreliable network. */
 export class FuzzRun {
@@ -41,6 +21,7 @@ export class FuzzRun {
   private readonly devices: FuzzDevice[];
   private readonly network: FuzzNetwork;
   private readonly judge = new FuzzJudge();
+  private readonly user: FuzzUser;
   private readonly cloud: { id: string; shots: number };
   private restoreBackup?: () => Promise<void>;
   private wasRestored = false;
@@ -52,6 +33,7 @@ export class FuzzRun {
     sabotage: Sabotage = {}
   ) {
     this.random = seededRandom(seed);
+    this.user = new FuzzUser(account.userId, this.random, this.judge);
     this.cloud = {
       id: importedSessionId(account.userId, 'sius', 'one'),
       shots: 0
@@ -64,7 +46,7 @@ export class FuzzRun {
       meanwhile: () => {
         const device = this.pick(this.devices);
 
-        return device.isSyncing ? this.edit(device) : device.sync();
+        return device.isSyncing ? this.user.act(device) : device.sync();
       }
     });
     this.devices = Array.from(
@@ -113,11 +95,17 @@ export class FuzzRun {
     if (dice < 0.8) {
       await device.startIfDead();
       device.fuse = this.random.chance(FAULT_CHANCE)
-        ? this.random.int(0, 6)
+        ? this.random.int(0, 9)
         : Infinity;
-      await (dice < 0.42 ? this.edit(device) : device.sync());
+      await (dice < 0.42 ? this.user.act(device) : device.sync());
+
+      if (this.random.chance(0.2)) {
+        await device.store.summaries.pack(0);
+      }
     } else if (dice < 0.84) {
-      await this.restoreLosingCopy(device);
+      await device.startIfDead();
+      device.fuse = Infinity;
+      await this.user.restoreLosingCopy(device);
     } else if (dice < 0.88) {
       await this.growCloudSession();
     } else if (dice < 0.91) {
@@ -143,73 +131,14 @@ export class FuzzRun {
   }
 
   private async restoreServer(restore: () => Promise<void>): Promise<void> {
-    for (const device of this.devices) {
-      await device.startIfDead();
-      this.judge.excuseUnanswered(device.store);
-    }
-
     this.wasRestored = true;
     this.network.dropDuplicates();
     await restore();
   }
 
-  private async edit(device: FuzzDevice): Promise<void> {
-    const { store } = device;
-    const known = [...store.database.ids('sessions')];
-    const id =
-      known.length === 0 || this.random.chance(0.15)
-        ? this.random.id()
-        : this.pick(known);
-    const read = () => store.database.read({ kind: 'sessions', id });
-    const before = read();
-    const data = {
-      ...((before?.data as Session | null) ?? sessionOf(3, {})),
-      notes: `note ${++this.ticks}`,
-      unscoredRounds: this.ticks % 9
-    };
-    const isDeletion = before && !before.deletedAt && this.random.chance(0.2);
-    const isSaved = await device.survives(() =>
-      isDeletion
-        ? store.remove('sessions', id)
-        : store.save('sessions', id, data)
-    );
-    const version = versionOf(read());
-
-    assert.ok(
-      !isSaved || version !== versionOf(before),
-      'A save left no trace.'
-    );
-
-    if (version && version !== versionOf(before)) {
-      this.judge.lineageOf(id).add(version, versionOf(before));
-    }
-  }
-
-  private async restoreLosingCopy(device: FuzzDevice): Promise<void> {
-    await device.startIfDead();
-    device.fuse = Infinity;
-
-    const [conflict] = device.store.outbox.state().conflicts;
-
-    if (conflict) {
-      const current = versionOf(device.store.database.read(conflict));
-      const lineage = this.judge.lineageOf(conflict.id);
-      const notes = `note ${++this.ticks}`;
-
-      await device.store.outbox.restoreMine(conflict);
-      // Edited at once, so that no version stands twice in the lineage.
-      lineage.add(notes, current);
-      lineage.add(notes, versionOf(conflict.mine));
-      await device.store.save('sessions', conflict.id, {
-        ...((conflict.mine.data as Session | null) ?? sessionOf(3, {})),
-        notes
-      });
-    }
-  }
-
   private async assertOutcome(): Promise<void> {
     const { devices, cloud } = this;
-    const rows = await this.account.readSessions();
+    const rows = await this.account.readRows();
 
     this.judge.assertSound(
       rows,
@@ -219,11 +148,16 @@ export class FuzzRun {
       this.wasRestored || devices.every(device => device.signInsEnded === 0),
       'A device was signed out.'
     );
-    assert.equal(
-      (rows.find(({ id }) => id === cloud.id)?.data as Session | undefined)
-        ?.capture.shots,
-      cloud.shots > 0 ? sessionOf(cloud.shots, {}).capture.shots : undefined,
-      'The scoreboard’s shots were lost.'
-    );
+
+    const cloudRow = rows.find(({ id }) => id === cloud.id);
+
+    // Null once the user has deleted it for good.
+    if (cloudRow?.data !== null) {
+      assert.equal(
+        (cloudRow?.data as Session | undefined)?.capture.shots,
+        cloud.shots > 0 ? packShots(listNines(cloud.shots)) : undefined,
+        'The scoreboard’s shots were lost.'
+      );
+    }
   }
 }

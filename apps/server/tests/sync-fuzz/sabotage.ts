@@ -47,8 +47,17 @@ export const WITHOUT_A_RULE: MissingRule[] = [
       response: response =>
         void (response.floor !== undefined && (response.floor = 1e9))
     },
-    symptom: /version was lost|did not converge/,
+    symptom: /was lost|did not converge/,
     firstSeed: 27
+  },
+  {
+    name: 'a version brought back after a restore does not name its edits',
+    sabotage: {
+      request: ({ operations }) =>
+        operations.forEach(operation => delete operation.editIds)
+    },
+    symptom: /conflict was false/,
+    firstSeed: 1
   },
   {
     name: 'the cursor is written first',
