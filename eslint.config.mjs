@@ -153,6 +153,16 @@ export default defineConfig(
     ]
   ),
   layer(
+    ['packages/sync/src/**'],
+    [
+      NO_PLATFORM,
+      ban(
+        '^@shooting/(?!domain/(changes/|migrations/|schemas/(fields|kinds)$|(json|kind-rules|sorted)$))',
+        'The sync knows no rule of shooting. A kind gives its own in kind-rules.'
+      )
+    ]
+  ),
+  layer(
     ['apps/server/src/**'],
     [
       NO_TESTING,

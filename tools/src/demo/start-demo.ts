@@ -1,16 +1,16 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import type { LinkRequest } from '@shooting/api/scoreboard';
 import { localDayAt } from '@shooting/domain/dates/time-zone';
 import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
-import {
-  recordsOf,
-  sampleHistory
-} from '@shooting/testing/sample/sample-history';
 import { startServer } from '@shooting/server/server';
 import { settingsFromEnvironment } from '@shooting/server/settings';
 import { send } from '@shooting/sync/client/http';
 import { grantSchema } from '@shooting/sync/protocol/accounts';
 import { syncResponseSchema } from '@shooting/sync/protocol/messages';
-import type { LinkRequest } from '@shooting/sync/protocol/scoreboard';
+import {
+  recordsOf,
+  sampleHistory
+} from '@shooting/testing/sample/sample-history';
 import { startDemoScoreboards } from './demo-scoreboards';
 
 const TWO_YEARS = { sessions: 240, days: 730 };

@@ -1,13 +1,13 @@
-import { deviceListSchema } from '@shooting/sync/protocol/accounts';
 import {
   passwordChangeSchema,
   profileSchema,
   recoveryCodeRequestSchema,
   settingsChangeSchema
-} from '@shooting/sync/service/account-requests';
-import { changeSettings } from '@shooting/sync/service/account-settings';
+} from '@shooting/api/account-requests';
+import { changeSettings } from '@shooting/api/account-settings';
+import { recordParamsSchema } from '@shooting/api/record-requests';
+import { deviceListSchema } from '@shooting/sync/protocol/accounts';
 import { refusal } from '@shooting/sync/service/api-error';
-import { recordParamsSchema } from '@shooting/sync/service/record-requests';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { changePassword, replaceRecoveryCode } from '../auth/credentials';
@@ -15,7 +15,7 @@ import { listDevices } from '../auth/devices';
 import { signDeviceOut } from '../auth/grants';
 import { limitGuesses } from '../auth/rate-limits';
 import type { Routes } from '../context';
-import { recordsOf } from '../records/user-records';
+import { getUserRecords } from '../records/user-records';
 import { deleteAccount } from './delete-account';
 import { grantAnswerSchema, describeGrant, readProfile } from './profile';
 
@@ -45,7 +45,7 @@ export const accountRoutes: Routes = async (app, context) => {
       }
     },
     async ({ user, body }) => {
-      await changeSettings(recordsOf(context, user), body, randomUUID);
+      await changeSettings(getUserRecords(context, user), body, randomUUID);
 
       return readProfile(context, user);
     }

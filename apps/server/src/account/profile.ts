@@ -1,12 +1,9 @@
-import {
-  profileSchema,
-  type Profile
-} from '@shooting/sync/service/account-requests';
-import { readSettings } from '@shooting/sync/service/account-settings';
+import { profileSchema, type Profile } from '@shooting/api/account-requests';
+import { readSettings } from '@shooting/api/account-settings';
 import { z } from 'zod';
 import type { SignedIn } from '../auth/grants';
 import type { ServerContext } from '../context';
-import { recordsOf } from '../records/user-records';
+import { getUserRecords } from '../records/user-records';
 import type { User } from './users.table';
 
 export const grantAnswerSchema = z.object({
@@ -25,7 +22,7 @@ export async function readProfile(
     email: user.email,
     createdAt: user.createdAt.toISOString(),
     hasRecoveryCode: user.recoveryCodeHash !== null,
-    ...(await readSettings(recordsOf(context, user)))
+    ...(await readSettings(getUserRecords(context, user)))
   };
 }
 

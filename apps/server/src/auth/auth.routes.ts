@@ -3,7 +3,7 @@ import {
   resetSchema,
   signInSchema,
   signUpSchema
-} from '@shooting/sync/service/account-requests';
+} from '@shooting/api/account-requests';
 import { refusal } from '@shooting/sync/service/api-error';
 import { z } from 'zod';
 import { grantAnswerSchema, describeGrant } from '../account/profile';

@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { plainRecoveryCode } from '@shooting/sync/service/account-requests';
+import { plainRecoveryCode } from '@shooting/api/account-requests';
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
 /** Without the letters and digits that look alike. */

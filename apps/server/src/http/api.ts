@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import { parseInput } from '@shooting/sync/service/parse-input';
+import { parseInput } from '@shooting/api/parse-input';
 import type { z } from 'zod';
 import { accountRoutes } from '../account/account.routes';
 import { authRoutes } from '../auth/auth.routes';

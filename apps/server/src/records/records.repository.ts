@@ -6,7 +6,7 @@ import {
 import type { Counter } from '@shooting/sync/service/epochs';
 import {
   PAGE_BYTES,
-  rowOf,
+  parseRow,
   type Page,
   type PageQuery,
   type StoredRow
@@ -20,7 +20,7 @@ import { receipts, records } from './records.table';
 const STORABLE_ID = /^[\w-]+$/;
 
 /** A row's columns, of the table or of a subquery on it. */
-function rowFieldsOf<Source extends Record<keyof StoredRow, unknown>>(
+function pickRowFields<Source extends Record<keyof StoredRow, unknown>>(
   source: Source
 ): Pick<Source, keyof StoredRow> {
   const {
@@ -52,7 +52,7 @@ function rowFieldsOf<Source extends Record<keyof StoredRow, unknown>>(
  * One parameter a column keeps a statement the same size for any number of rows. The values are
  * names, numbers and JSON, which are never empty and hold no line break, so nothing needs escaping.
  */
-function arrayOf<T>(
+function toSqlArray<T>(
   items: readonly T[],
   type: 'text' | 'bigint',
   pick: (item: T) => string | number | null
@@ -71,7 +71,7 @@ function probeRows(
 ) {
   const wanted = addresses.filter(({ id }) => STORABLE_ID.test(id));
   const found = db
-    .select(rowFieldsOf(records))
+    .select(pickRowFields(records))
     .from(records)
     .where(
       and(
@@ -84,7 +84,7 @@ function probeRows(
     .as('found');
 
   return {
-    wanted: sql`unnest(${arrayOf(wanted, 'text', ({ id }) => id)}, ${arrayOf(wanted, 'text', ({ kind }) => kind)}) as wanted (id, kind)`,
+    wanted: sql`unnest(${toSqlArray(wanted, 'text', ({ id }) => id)}, ${toSqlArray(wanted, 'text', ({ kind }) => kind)}) as wanted (id, kind)`,
     found
   };
 }
@@ -96,11 +96,11 @@ export async function selectRows(
 ): Promise<Row[]> {
   const { wanted, found } = probeRows(db, userId, addresses);
   const rows = await db
-    .select(rowFieldsOf(found))
+    .select(pickRowFields(found))
     .from(wanted)
     .crossJoinLateral(found);
 
-  return rows.map(rowOf);
+  return rows.map(parseRow);
 }
 
 /** In bytes, by `recordKey`. */
@@ -137,7 +137,7 @@ export async function selectPage(
   const size = sql`coalesce(octet_length(${records.data}), 0)`;
   const candidates = db
     .select({
-      ...rowFieldsOf(records),
+      ...pickRowFields(records),
       bytesBefore:
         sql`sum(${size}) over (order by ${records.rev} rows unbounded preceding) - ${size}`.as(
           'bytes_before'
@@ -149,7 +149,7 @@ export async function selectPage(
     .limit(limit)
     .as('candidates');
   const rows = await db
-    .select(rowFieldsOf(candidates))
+    .select(pickRowFields(candidates))
     .from(candidates)
     .where(lt(candidates.bytesBefore, PAGE_BYTES))
     .orderBy(candidates.rev);
@@ -166,7 +166,7 @@ export async function selectReceipts(
   userId: string,
   opIds: readonly string[]
 ): Promise<Receipt[]> {
-  const wanted = arrayOf(opIds, 'text', opId => JSON.stringify(opId));
+  const wanted = toSqlArray(opIds, 'text', opId => JSON.stringify(opId));
   const found = db
     .select()
     .from(receipts)
@@ -211,15 +211,15 @@ export function saveChanges(
       insert into ${records} (user_id, kind, id, rev, edit_rev, fork_rev, data, deleted_at,
         edit_ids, expires_at)
       select ${userId}::uuid, * from unnest(
-        ${arrayOf(rows, 'text', row => row.kind)},
-        ${arrayOf(rows, 'text', row => row.id)},
-        ${arrayOf(rows, 'bigint', row => row.rev)},
-        ${arrayOf(rows, 'bigint', row => row.editRev)},
-        ${arrayOf(rows, 'bigint', row => row.forkRev)},
-        ${arrayOf(rows, 'text', row => row.data)},
-        ${arrayOf(rows, 'text', row => row.deletedAt)},
-        ${arrayOf(rows, 'text', row => row.editIds)},
-        ${arrayOf(rows, 'bigint', row => row.expiresAt)})
+        ${toSqlArray(rows, 'text', row => row.kind)},
+        ${toSqlArray(rows, 'text', row => row.id)},
+        ${toSqlArray(rows, 'bigint', row => row.rev)},
+        ${toSqlArray(rows, 'bigint', row => row.editRev)},
+        ${toSqlArray(rows, 'bigint', row => row.forkRev)},
+        ${toSqlArray(rows, 'text', row => row.data)},
+        ${toSqlArray(rows, 'text', row => row.deletedAt)},
+        ${toSqlArray(rows, 'text', row => row.editIds)},
+        ${toSqlArray(rows, 'bigint', row => row.expiresAt)})
       on conflict (user_id, id, kind) do update set
         rev = excluded.rev, edit_rev = excluded.edit_rev, fork_rev = excluded.fork_rev,
         data = excluded.data, deleted_at = excluded.deleted_at,
@@ -227,9 +227,9 @@ export function saveChanges(
     )
     insert into ${receipts} (user_id, created_at, op_id, rev, edit_rev)
     select ${userId}::uuid, ${new Date(nowMs).toISOString()}::timestamptz, * from unnest(
-      ${arrayOf(added, 'text', receipt => JSON.stringify(receipt.opId))},
-      ${arrayOf(added, 'bigint', receipt => receipt.rev)},
-      ${arrayOf(added, 'bigint', receipt => receipt.editRev)})`
+      ${toSqlArray(added, 'text', receipt => JSON.stringify(receipt.opId))},
+      ${toSqlArray(added, 'bigint', receipt => receipt.rev)},
+      ${toSqlArray(added, 'bigint', receipt => receipt.editRev)})`
     )
     .execute();
 }

@@ -1,35 +1,35 @@
+import { listRecords, readRecord } from '@shooting/api/read-records';
+import {
+  createBodySchemas,
+  changeQuerySchema,
+  listQuerySchema,
+  recordParamsSchema as params,
+  writeHeadersSchema as headers
+} from '@shooting/api/record-requests';
+import type { SessionFirings } from '@shooting/api/session-firings';
+import {
+  changeRecord,
+  createRecord,
+  deleteRecord
+} from '@shooting/api/write-records';
 import {
   PUBLIC_KINDS,
   PUBLIC_SHAPES,
   type PublicKind
 } from '@shooting/domain/public-api/public-records';
 import { instant } from '@shooting/domain/schemas/fields';
-import { listRecords, readRecord } from '@shooting/sync/service/read-records';
-import {
-  bodySchemasOf,
-  changeQuerySchema,
-  listQuerySchema,
-  recordParamsSchema as params,
-  writeHeadersSchema as headers
-} from '@shooting/sync/service/record-requests';
-import type { SessionFirings } from '@shooting/sync/service/session-firings';
-import {
-  changeRecord,
-  createRecord,
-  deleteRecord
-} from '@shooting/sync/service/write-records';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { User } from '../account/users.table';
 import type { Routes } from '../context';
 import { errorSchema } from '../http/errors';
 import { enqueuePage } from './page-queue';
-import { recordsOf } from './user-records';
+import { getUserRecords } from './user-records';
 
 /** Some 30 MB, for the round counts of the users who asked for firearms last. */
 const CACHED_SESSIONS = 100_000;
 
-function answerSchemasOf(kind: PublicKind) {
+function createAnswerSchemas(kind: PublicKind) {
   const { sent, computed } = PUBLIC_SHAPES[kind];
   const row = z.object({ id: z.string(), rev: z.int(), userId: z.string() });
   const item: z.ZodType = z.union([
@@ -48,10 +48,10 @@ function answerSchemasOf(kind: PublicKind) {
   };
 }
 
-function routesOf(kind: PublicKind): Routes {
+function createRoutes(kind: PublicKind): Routes {
   const tags = [kind];
-  const bodies = bodySchemasOf(kind);
-  const { item, page, conflict } = answerSchemasOf(kind);
+  const bodies = createBodySchemas(kind);
+  const { item, page, conflict } = createAnswerSchemas(kind);
   const change = {
     tags,
     params,
@@ -65,17 +65,17 @@ function routesOf(kind: PublicKind): Routes {
       maxSize: CACHED_SESSIONS,
       sizeCalculation: ({ newestFirst }) => newestFirst.length + 1
     });
-    const collectionOf = ({ user }: { user: User }) => ({
-      records: recordsOf(context, user),
+    const toCollection = ({ user }: { user: User }) => ({
+      records: getUserRecords(context, user),
       userId: user.id,
       kind,
       firingsCache
     });
-    const writeOf = (
+    const toWrite = (
       request: { user: User; headers: z.infer<typeof headers> },
       id: string
     ) => ({
-      ...collectionOf(request),
+      ...toCollection(request),
       id,
       nowMs: context.now(),
       idempotencyKey: request.headers['idempotency-key']
@@ -93,7 +93,7 @@ function routesOf(kind: PublicKind): Routes {
       },
       request =>
         enqueuePage(request.user.id, () =>
-          listRecords(collectionOf(request), request.query.since)
+          listRecords(toCollection(request), request.query.since)
         )
     );
 
@@ -102,7 +102,7 @@ function routesOf(kind: PublicKind): Routes {
       {
         schema: { tags, summary: 'Read one', params, response: { 200: item } }
       },
-      request => readRecord(collectionOf(request), request.params.id)
+      request => readRecord(toCollection(request), request.params.id)
     );
 
     app.post(
@@ -121,7 +121,7 @@ function routesOf(kind: PublicKind): Routes {
 
         return reply
           .code(201)
-          .send(await createRecord(writeOf(request, id), sent));
+          .send(await createRecord(toWrite(request, id), sent));
       }
     );
 
@@ -136,7 +136,7 @@ function routesOf(kind: PublicKind): Routes {
       },
       request =>
         changeRecord(
-          writeOf(request, request.params.id),
+          toWrite(request, request.params.id),
           request.query.baseRev,
           request.body
         )
@@ -147,7 +147,7 @@ function routesOf(kind: PublicKind): Routes {
       { schema: { ...change, summary: 'Delete one' } },
       request =>
         deleteRecord(
-          writeOf(request, request.params.id),
+          toWrite(request, request.params.id),
           request.query.baseRev,
           context.now()
         )
@@ -157,6 +157,6 @@ function routesOf(kind: PublicKind): Routes {
 
 export const recordRoutes: Routes = async (app, context) => {
   for (const kind of PUBLIC_KINDS) {
-    await app.register(routesOf(kind), context);
+    await app.register(createRoutes(kind), context);
   }
 };

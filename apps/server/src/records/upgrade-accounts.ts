@@ -5,7 +5,7 @@ import {
 } from '@shooting/domain/migrations/upgrade-records';
 import type { Row } from '@shooting/sync/protocol/apply-operations';
 import { recordKey } from '@shooting/sync/protocol/messages';
-import { rowOf, storedRowOf } from '@shooting/sync/service/record-table';
+import { parseRow, toStoredRow } from '@shooting/sync/service/record-table';
 import { and, eq, lt } from 'drizzle-orm';
 import { users, type User } from '../account/users.table';
 import type { Database } from '../database/database';
@@ -24,7 +24,7 @@ async function upgradeAccount(db: Database, user: User): Promise<void> {
       user.id,
       {
         counter: { ...user, lastRev },
-        rows: rows.map(storedRowOf),
+        rows: rows.map(toStoredRow),
         receipts: []
       },
       0
@@ -39,7 +39,7 @@ async function upgradeAccount(db: Database, user: User): Promise<void> {
     });
 
     await save(
-      page.rows.map(rowOf).flatMap(row => {
+      page.rows.map(parseRow).flatMap(row => {
         const data = upgradeContent(row.kind, row.data);
 
         upgrader.add(row);

@@ -1,7 +1,7 @@
 import { refusal } from '@shooting/sync/service/api-error';
 import type { Counter } from '@shooting/sync/service/epochs';
 import {
-  storedRowOf,
+  toStoredRow,
   type RecordReader,
   type RecordWriter,
   type UserRecords
@@ -26,7 +26,7 @@ import {
 
 type Context = Pick<ServerContext, 'db' | 'now'>;
 
-function readerOf(
+function createReader(
   db: Database,
   userId: string,
   { epoch, lastRev, restores }: Counter
@@ -62,14 +62,14 @@ export function withUserLock<T>(
     }
 
     const writer: RecordWriter & { counter: Counter } = {
-      ...readerOf(transaction, userId, user),
+      ...createReader(transaction, userId, user),
       receipts: opIds => selectReceipts(transaction, userId, opIds),
       async save(counter, rows, receipts) {
         if (
           counter.lastRev !== writer.counter.lastRev ||
           rows.length + receipts.length > 0
         ) {
-          const stored = rows.map(storedRowOf);
+          const stored = rows.map(toStoredRow);
           const large = findLargeRows(stored, counter.epoch);
 
           if (maxAccountMb && large.length > 0) {
@@ -101,9 +101,12 @@ export function withUserLock<T>(
 const enqueueWrite = createKeyedQueue();
 
 /** Reads take no lock: they stop at the counter that came with the user. */
-export function recordsOf(context: ServerContext, user: User): UserRecords {
+export function getUserRecords(
+  context: ServerContext,
+  user: User
+): UserRecords {
   return {
-    ...readerOf(context.db, user.id, user),
+    ...createReader(context.db, user.id, user),
     write: work =>
       enqueueWrite(user.id, () =>
         withUserLock(context, user.id, work, context.settings.maxAccountMb)

@@ -1,4 +1,4 @@
-import type { HistoryEntry } from '@shooting/sync/protocol/scoreboard';
+import type { HistoryEntry } from '@shooting/api/scoreboard';
 import type { Link } from './scoreboard.table';
 
 const MAX_ENTRIES = 8;

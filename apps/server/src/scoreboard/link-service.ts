@@ -2,7 +2,7 @@ import type {
   LinkRequest,
   ScoreboardLink,
   ScoreboardSync
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
 import type { FastifyBaseLogger } from 'fastify';
 import type { ServerContext } from '../context';
 import type { ProviderError } from './provider';

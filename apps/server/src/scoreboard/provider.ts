@@ -1,11 +1,11 @@
-import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
-import type { Shot } from '@shooting/domain/sessions/shot';
 import type {
   Credentials,
   LinkProblem,
   RangeAddress,
   SendingRange
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
+import type { DisciplineCode } from '@shooting/domain/disciplines/disciplines';
+import type { Shot } from '@shooting/domain/sessions/shot';
 import type { LaneCard } from './ranges/lane-card';
 
 /** The message never holds a provider's reply or a credential, so it is safe to log. */

@@ -6,7 +6,7 @@ import {
   revisionSchema,
   scoreboardSyncRequestSchema,
   scoreboardSyncSchema
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { deleteLink } from './links.repository';

@@ -5,7 +5,7 @@ import type {
   LinkProblem,
   LinkStatus,
   SkippedExercise
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
 import { sql } from 'drizzle-orm';
 import {
   bigint,

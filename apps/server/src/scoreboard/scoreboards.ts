@@ -2,7 +2,7 @@ import {
   DEFAULT_PROVIDER,
   type ScoreboardLink,
   type ScoreboardSync
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
 import { ApiError, invalidInput } from '@shooting/sync/service/api-error';
 import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';

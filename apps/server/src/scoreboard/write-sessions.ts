@@ -1,3 +1,4 @@
+import { readSettings } from '@shooting/api/account-settings';
 import { getSessionDiscipline } from '@shooting/domain/disciplines/catalogue';
 import type { GearUse } from '@shooting/domain/gear/last-used-gear';
 import type { Card } from '@shooting/domain/import/card';
@@ -15,7 +16,6 @@ import {
 import { isSightersOnly } from '@shooting/domain/scoreboard/review';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import type { Row } from '@shooting/sync/protocol/apply-operations';
-import { readSettings } from '@shooting/sync/service/account-settings';
 import type {
   RecordReader,
   RecordWriter

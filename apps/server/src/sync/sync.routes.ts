@@ -6,7 +6,7 @@ import { answerSync } from '@shooting/sync/service/answer-sync';
 import type { Routes } from '../context';
 import { enqueuePage } from '../records/page-queue';
 import { refuseHeavyBatch } from '../records/storage-limits';
-import { recordsOf } from '../records/user-records';
+import { getUserRecords } from '../records/user-records';
 
 export const syncRoutes: Routes = async (app, context) => {
   app.post(
@@ -23,7 +23,7 @@ export const syncRoutes: Routes = async (app, context) => {
       await refuseHeavyBatch(context.db, user.id, body.operations);
 
       const answer = () =>
-        answerSync(recordsOf(context, user), body, context.now);
+        answerSync(getUserRecords(context, user), body, context.now);
       const hasPage = body.cursor < user.lastRev;
 
       return hasPage ? enqueuePage(user.id, answer) : answer();

@@ -1,7 +1,7 @@
 import type { Grant } from '@shooting/sync/protocol/accounts';
 import {
   counterAfterRestore,
-  floorFor,
+  findFloor,
   MAX_RESTORES,
   type Counter
 } from '@shooting/sync/service/epochs';
@@ -31,9 +31,9 @@ it('never raises the floor of a device that missed more restores than are kept',
   }
 
   floors.forEach((floor, epoch) =>
-    assert.ok(floorFor(counter, epoch) <= floor)
+    assert.ok(findFloor(counter, epoch) <= floor)
   );
-  assert.equal(floorFor(counter, 0), 5);
+  assert.equal(findFloor(counter, 0), 5);
 });
 
 for (const [engine, options] of ENGINES) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import { DAY_MS } from '@shooting/domain/dates/plain-date';
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 import { parseResultPage } from '../../src/scoreboard/providers/disag/disag-results';
 import { json } from '../support/stand-in/http';
 import { tableContents } from '../support/table-contents';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { describe, test } from 'node:test';
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import { startServer } from '../../src/server';
 import { scratchFolder, spawnServer } from '../support/server-process';
 import { StandInAccount } from '../support/stand-in/accounts';

@@ -4,7 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import type { ScoreboardSync } from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardSync } from '@shooting/api/scoreboard';
 import { startServer, type RunningServer } from '../../src/server';
 import { spawnServer } from '../support/server-process';
 import { startStandInScoreboard } from '../support/stand-in/stand-in-scoreboard';

@@ -1,4 +1,4 @@
-import type { LinkRequest } from '@shooting/sync/protocol/scoreboard';
+import type { LinkRequest } from '@shooting/api/scoreboard';
 import type { StandInAccount } from '../support/stand-in/accounts';
 import { deviceTotal } from '../support/stand-in/exercises';
 import type { Answer } from '../support/stand-in/http';

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { DAY_MS } from '@shooting/domain/dates/plain-date';
 import {
   linkListSchema,
   linkSchema,
   type ScoreboardLink,
   type ScoreboardSync
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
+import { DAY_MS } from '@shooting/domain/dates/plain-date';
 import { eq } from 'drizzle-orm';
 import { users } from '../../src/account/users.table';
 import { json, page, redirect, type Answer } from '../support/stand-in/http';

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { ScoreboardLink, ScoreboardSync } from '@shooting/api/scoreboard';
 import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
@@ -10,10 +11,6 @@ import type {
   Operation,
   SyncResponse
 } from '@shooting/sync/protocol/messages';
-import type {
-  ScoreboardLink,
-  ScoreboardSync
-} from '@shooting/sync/protocol/scoreboard';
 import {
   scoreboardLinks,
   scoreboardRanges

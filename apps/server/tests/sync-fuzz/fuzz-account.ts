@@ -3,7 +3,7 @@ import type { Card } from '@shooting/domain/import/card';
 import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
 import type { Server } from '@shooting/sync/client/http';
 import { counterAfterRestore } from '@shooting/sync/service/epochs';
-import { rowOf } from '@shooting/sync/service/record-table';
+import { parseRow } from '@shooting/sync/service/record-table';
 import { eq } from 'drizzle-orm';
 import { users } from '../../src/account/users.table';
 import { grants } from '../../src/auth/auth.table';
@@ -55,7 +55,7 @@ export async function createFuzzAccount(
     expireAccessTokens: () => void (clock.nowMs += HOUR_MS),
     readRows: async () =>
       (await db.select().from(records).where(eq(records.userId, userId))).map(
-        rowOf
+        parseRow
       ),
 
     writeFromScoreboard: (card: Card) =>

@@ -10,7 +10,7 @@ import {
 } from '@shooting/sync/protocol/messages';
 import { isSameState } from '@shooting/sync/protocol/record-state';
 import type { RecordStore } from '@shooting/sync/store/record-store';
-import { Lineage, versionOf } from './lineage';
+import { Lineage, getVersion } from './lineage';
 
 export const LATER_FIELD = { fromLaterRelease: { wind: [3, 4] } };
 
@@ -50,7 +50,7 @@ export class FuzzJudge {
   private readonly lineages = new Map<string, Lineage>();
   private readonly falseConflicts: string[] = [];
 
-  lineageOf(id: string): Lineage {
+  getLineage(id: string): Lineage {
     const lineage = this.lineages.get(id) ?? new Lineage();
 
     this.lineages.set(id, lineage);
@@ -64,9 +64,9 @@ export class FuzzJudge {
       const operation = operations[at]!;
 
       if (result.outcome === 'conflict') {
-        const lineage = this.lineageOf(operation.id);
-        const mine = versionOf(operation);
-        const theirs = versionOf(result.current);
+        const lineage = this.getLineage(operation.id);
+        const mine = getVersion(operation);
+        const theirs = getVersion(result.current);
 
         if (
           !mine ||
@@ -94,7 +94,7 @@ export class FuzzJudge {
       ];
 
       assert.deepEqual(
-        lineage.lostVersions(kept.map(versionOf)),
+        lineage.lostVersions(kept.map(getVersion)),
         [],
         'A saved version was lost.'
       );

@@ -11,7 +11,7 @@ import type { SeededRandom } from '@shooting/testing/sample/seeded-random';
 import { makeSession } from '@shooting/testing/sample/session-fields';
 import type { FuzzDevice } from './fuzz-device';
 import { LATER_FIELD, type FuzzJudge } from './fuzz-judge';
-import { versionOf } from './lineage';
+import { getVersion } from './lineage';
 
 const kind = 'sessions';
 
@@ -96,8 +96,8 @@ export class FuzzUser {
     }
 
     const { id } = conflict;
-    const current = versionOf(database.read(conflict));
-    const lineage = this.judge.lineageOf(id);
+    const current = getVersion(database.read(conflict));
+    const lineage = this.judge.getLineage(id);
     const notes = `note ${++this.writes}`;
     const { data } = outbox.previewRestore(conflict).mine;
 
@@ -105,7 +105,7 @@ export class FuzzUser {
       await outbox.restoreMine(conflict);
       // Edited at once, so that no version stands twice in the lineage.
       lineage.add(notes, current);
-      lineage.add(notes, versionOf(conflict.mine));
+      lineage.add(notes, getVersion(conflict.mine));
       await device.store.save(kind, id, { ...(data as Session), notes });
     }
   }
@@ -115,7 +115,7 @@ export class FuzzUser {
     id: string,
     work: (notes: string) => Promise<unknown>
   ): Promise<void> {
-    const read = () => versionOf(device.store.database.read({ kind, id }));
+    const read = () => getVersion(device.store.database.read({ kind, id }));
     const notes = `note ${++this.writes}`;
     const before = read();
     const isSaved = await device.survives(() => work(notes));
@@ -127,7 +127,7 @@ export class FuzzUser {
     );
 
     if (version && version !== before) {
-      this.judge.lineageOf(id).add(version, before);
+      this.judge.getLineage(id).add(version, before);
     }
   }
 

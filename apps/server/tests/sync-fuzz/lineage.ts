@@ -1,7 +1,7 @@
 import type { RecordState } from '@shooting/sync/protocol/messages';
 
 /** Every edit writes a note of its own, and every deletion has a time of its own. */
-export function versionOf(state: RecordState | undefined): string | undefined {
+export function getVersion(state: RecordState | undefined): string | undefined {
   return state?.deletedAt
     ? `deleted ${state.deletedAt}`
     : (state?.data?.notes as string | undefined);

@@ -1,10 +1,10 @@
 import type { Change, RecordAddress } from '../protocol/messages';
-import { isSameState, stateOf } from '../protocol/record-state';
+import { isSameState, pickState } from '../protocol/record-state';
 import type { Batch, LocalDatabase } from '../store/local-database';
 import type { LocalRecord } from '../store/store-format';
 
 /** A kind that only a later release knows is kept too, ready for the upgrade. */
-function addressOf({ kind, id }: Change): RecordAddress {
+function toAddress({ kind, id }: Change): RecordAddress {
   return { kind, id } as RecordAddress;
 }
 
@@ -14,14 +14,14 @@ export function takeChange(
   local: LocalRecord | undefined
 ): void {
   const record = {
-    ...stateOf(change),
+    ...pickState(change),
     rev: change.rev,
     editRev: change.editRev,
     editIds: change.editIds
   };
 
   batch[local && isSameState(local, change) ? 'mark' : 'put'](
-    addressOf(change),
+    toAddress(change),
     record
   );
 }
@@ -29,7 +29,7 @@ export function takeChange(
 /** A dirty record is left alone: the answer to its own operation brings the server's copy. */
 export function takeChanges(batch: Batch, changes: readonly Change[]): void {
   for (const change of changes) {
-    const local = batch.read(addressOf(change));
+    const local = batch.read(toAddress(change));
 
     if (!local?.dirty && local?.rev !== change.rev) {
       takeChange(batch, change, local);
@@ -49,7 +49,7 @@ export function queueLostVersions(
     // It has no base any more: the server may have lost that version too.
     if (record && record.rev > floor) {
       batch.mark(address, {
-        ...stateOf(record),
+        ...pickState(record),
         rev: 0,
         editRev: record.editRev ?? record.rev,
         editIds: record.editIds,

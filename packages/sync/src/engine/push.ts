@@ -4,19 +4,19 @@ import {
   type Operation,
   type RecordAddress
 } from '../protocol/messages';
-import { isSourceHeld, stateOf } from '../protocol/record-state';
+import { isSourceHeld, pickState } from '../protocol/record-state';
 import type { Batch, LocalDatabase } from '../store/local-database';
 import type { LocalRecord } from '../store/store-format';
 
 /** Three bytes a character, at worst, stay under the server's limit on a request. */
 const BATCH_CHARACTERS = 1_200_000;
 
-function operationOf(
+function toOperation(
   { kind, id }: RecordAddress,
   record: LocalRecord,
   sent: NonNullable<LocalRecord['sent']>
 ): Operation {
-  const state = sent.state ?? stateOf(record);
+  const state = sent.state ?? pickState(record);
   const userPart =
     record.rev > 0 &&
     state.data &&
@@ -36,7 +36,7 @@ function operationOf(
 }
 
 /** The queue without the records that were refused or are already on their way. */
-export function* sendable(
+export function* listSendable(
   { queue }: LocalDatabase,
   onItsWay: readonly Operation[] = []
 ): Generator<RecordAddress> {
@@ -70,7 +70,7 @@ export function takeOperations(
       opId: `${batchId}.${operations.length}`,
       isRecovery: record.needsRecovery
     };
-    const operation = operationOf(address, record, sent);
+    const operation = toOperation(address, record, sent);
 
     if (!record.sent) {
       batch.mark(address, { ...record, sent });

@@ -1,7 +1,7 @@
 import { KIND_RULES } from '@shooting/domain/kind-rules';
 import {
   listEditIds,
-  revisionOf,
+  toRevision,
   type Change,
   type Operation,
   type OperationResult
@@ -9,7 +9,7 @@ import {
 import {
   isSameState,
   isSourceHeld,
-  stateOf,
+  pickState,
   withSourcePart
 } from '../protocol/record-state';
 import type { Batch } from '../store/local-database';
@@ -28,10 +28,10 @@ function settleConflict(
     conflictId: opId,
     kind,
     id,
-    mine: stateOf(record),
+    mine: pickState(record),
     base: record.base
   };
-  const restored = planRestore(conflict, stateOf(current));
+  const restored = planRestore(conflict, pickState(current));
 
   if (isSameState(restored, current)) {
     takeChange(batch, current, record);
@@ -42,7 +42,7 @@ function settleConflict(
       editRev: current.editRev,
       editIds: current.editIds,
       dirty: true,
-      base: stateOf(current)
+      base: pickState(current)
     });
   } else {
     batch.setValue(PREFIX.conflict + opId, conflict);
@@ -86,8 +86,8 @@ export function settleOperation(
     });
   } else {
     const settled = {
-      ...stateOf(record),
-      ...revisionOf(result.rev, result.editRev ?? result.rev),
+      ...pickState(record),
+      ...toRevision(result.rev, result.editRev ?? result.rev),
       editIds: listEditIds(operation),
       ...(isEditedSince && { dirty: true, base: record.sent.state })
     };

@@ -13,7 +13,7 @@ export interface Exchange {
   response: SyncResponse;
 }
 
-export function positionAfter(
+export function advancePosition(
   { isRestored }: SyncPosition,
   { format, epoch, floor, cursor, remaining }: SyncResponse
 ): SyncPosition {
@@ -30,7 +30,7 @@ export function storeAnswer(
 
   return database.write(asked.isRestored ? 'pull' : 'restore', batch => {
     const position = readPosition(database);
-    const reached = positionAfter(position, response);
+    const reached = advancePosition(position, response);
 
     if (floor !== undefined) {
       queueLostVersions(batch, database, floor);

@@ -11,9 +11,9 @@ import type { LocalDatabase } from '../store/local-database';
 import type { RecordStore } from '../store/record-store';
 import type { SyncPosition } from '../store/store-format';
 import { readPosition } from '../store/sync-position';
-import { sendable, takeOperations } from './push';
+import { listSendable, takeOperations } from './push';
 import { settleOperation } from './settle-operation';
-import { positionAfter, storeAnswer, type Exchange } from './store-answer';
+import { advancePosition, storeAnswer, type Exchange } from './store-answer';
 
 export interface SyncProgress {
   downloaded: number;
@@ -67,7 +67,7 @@ export class SyncEngine {
         const isComplete = await this.round();
 
         this.isAskedAgain ||=
-          !isComplete || !sendable(this.database).next().done;
+          !isComplete || !listSendable(this.database).next().done;
       }
     } finally {
       this.running = undefined;
@@ -106,7 +106,7 @@ export class SyncEngine {
       }
 
       last = { asked, operations: sent, response };
-      asked = positionAfter(asked, response);
+      asked = advancePosition(asked, response);
     } while (
       last.response.floor === undefined &&
       (operations.length > 0 || last.response.remaining > 0)
@@ -123,7 +123,7 @@ export class SyncEngine {
     return database.write('pull', batch =>
       takeOperations(
         batch,
-        sendable(database, onItsWay),
+        listSendable(database, onItsWay),
         this.batchSize,
         options.newId()
       )

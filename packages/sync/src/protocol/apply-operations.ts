@@ -9,7 +9,7 @@ import {
   listEditIds,
   MAX_EDIT_IDS,
   recordKey,
-  revisionOf,
+  toRevision,
   type Change,
   type Operation,
   type OperationResult,
@@ -19,8 +19,8 @@ import {
 import {
   isSourceHeld,
   isSameState,
-  stateOf,
-  tombstoneOf,
+  pickState,
+  toTombstone,
   withSourcePart
 } from './record-state';
 
@@ -57,12 +57,12 @@ export interface BatchOutcome {
   lastRev: number;
 }
 
-export function changeOf(row: Row): Change {
+export function toChange(row: Row): Change {
   return {
     kind: row.kind,
     id: row.id,
-    ...revisionOf(row.rev, row.editRev),
-    ...stateOf(row),
+    ...toRevision(row.rev, row.editRev),
+    ...pickState(row),
     ...(row.editIds && { editIds: row.editIds })
   };
 }
@@ -71,13 +71,13 @@ function parseState(operation: Operation, row: Row | undefined): RecordState {
   const { kind, id, deletedAt } = operation;
   const data = withSourcePart(kind, operation.data, row);
 
-  if (deletedAt && !tombstoneOf(kind, data, deletedAt).data) {
+  if (deletedAt && !toTombstone(kind, data, deletedAt).data) {
     assertRecordId(kind, id);
 
     return { data: null, deletedAt };
   }
 
-  return stateOf({
+  return pickState({
     data: withUnknownFields(
       kind,
       parseRecordCopy(kind, id, data, row?.data),
@@ -165,8 +165,8 @@ export function applyOperations(
   ): OperationResult {
     return {
       outcome: 'applied',
-      ...revisionOf(rev, editRev),
-      ...(current && { current: changeOf(current) })
+      ...toRevision(rev, editRev),
+      ...(current && { current: toChange(current) })
     };
   }
 
@@ -184,7 +184,7 @@ export function applyOperations(
 
     // An edit leaves out the source's part, which a record deleted for good cannot give back.
     if (row && outcome && !row.data) {
-      return { outcome, current: changeOf(row) };
+      return { outcome, current: toChange(row) };
     }
 
     const state = parseState(operation, row);
@@ -193,7 +193,7 @@ export function applyOperations(
     if (row && outcome && (!isRepeat || operation.isRecovery)) {
       return {
         outcome: isRepeat ? 'superseded' : outcome,
-        current: changeOf(row)
+        current: toChange(row)
       };
     }
 

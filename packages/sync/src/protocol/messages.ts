@@ -99,7 +99,7 @@ export type OperationResult = z.infer<typeof resultSchema>;
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
 
-export function revisionOf(rev: number, editRev: number): Revision {
+export function toRevision(rev: number, editRev: number): Revision {
   return editRev === rev ? { rev } : { rev, editRev };
 }
 

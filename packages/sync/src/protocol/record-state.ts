@@ -3,7 +3,7 @@ import { KIND_RULES } from '@shooting/domain/kind-rules';
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import type { RecordState } from './messages';
 
-export function stateOf({ data, deletedAt }: RecordState): RecordState {
+export function pickState({ data, deletedAt }: RecordState): RecordState {
   return deletedAt ? { data, deletedAt } : { data };
 }
 
@@ -17,7 +17,7 @@ export function isSameState(a: RecordState, b: RecordState): boolean {
 }
 
 /** It keeps the content only for a kind that can be restored. */
-export function tombstoneOf(
+export function toTombstone(
   kind: Kind,
   data: RecordState['data'],
   deletedAt: string

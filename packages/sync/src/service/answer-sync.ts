@@ -1,14 +1,14 @@
 import { RECORD_FORMAT } from '@shooting/domain/migrations/record-format';
-import { changeOf } from '../protocol/apply-operations';
+import { toChange } from '../protocol/apply-operations';
 import type {
   OperationResult,
   SyncRequest,
   SyncResponse
 } from '../protocol/messages';
 import { refusal } from './api-error';
-import { counterAfterRestore, floorFor, type Counter } from './epochs';
+import { counterAfterRestore, findFloor, type Counter } from './epochs';
 import {
-  rowOf,
+  parseRow,
   writeOperations,
   type RecordReader,
   type UserRecords
@@ -36,7 +36,7 @@ function floorAnswer(
   return {
     format: RECORD_FORMAT,
     epoch: counter.epoch,
-    floor: floorFor(counter, epoch),
+    floor: findFloor(counter, epoch),
     results: [],
     changes: [],
     cursor: 0,
@@ -66,7 +66,7 @@ async function pageAnswer(
     results,
     changes: rows
       .filter(row => !covered.has(row.rev))
-      .map(row => changeOf(rowOf(row))),
+      .map(row => toChange(parseRow(row))),
     cursor: remaining > 0 ? (rows.at(-1)?.rev ?? after) : lastRev,
     remaining: remaining && remaining + lastRev - upTo
   };

@@ -49,7 +49,7 @@ export function counterAfterRestore(
 }
 
 /** The rev above which a device of another epoch holds versions that the server lost. */
-export function floorFor(counter: Counter, deviceEpoch: number): number {
+export function findFloor(counter: Counter, deviceEpoch: number): number {
   const floors = counter.restores
     .filter(restore => restore.epoch > deviceEpoch)
     .map(restore => restore.floor);

@@ -64,7 +64,7 @@ export interface UserRecords extends RecordReader {
   write<T>(work: (writer: RecordWriter) => Promise<T>): Promise<T>;
 }
 
-export function storedRowOf(row: Row): StoredRow {
+export function toStoredRow(row: Row): StoredRow {
   const expiresAt = findExpiry(row.kind, row);
 
   return {
@@ -76,7 +76,7 @@ export function storedRowOf(row: Row): StoredRow {
   };
 }
 
-export function rowOf(stored: StoredRow): Row {
+export function parseRow(stored: StoredRow): Row {
   const { kind, id, rev, editRev, forkRev, data, deletedAt, editIds } = stored;
 
   return {

@@ -1,5 +1,5 @@
 import { changeOwner } from '@shooting/domain/changes/change-owner';
-import { stateOf } from '../protocol/record-state';
+import { pickState } from '../protocol/record-state';
 import { editRecord } from './local-edit';
 import type { RecordStore } from './record-store';
 
@@ -15,13 +15,13 @@ export function carryOver(
   const records = from.database.listAddresses().flatMap(address => {
     const record = from.database.read(address);
 
-    return record?.data ? { ...address, ...stateOf(record) } : [];
+    return record?.data ? { ...address, ...pickState(record) } : [];
   });
 
   return to.database.write('undo', batch => {
     for (const record of changeOwner(records, toUserId)) {
       if (!batch.read(record)) {
-        editRecord(batch, record, stateOf(record));
+        editRecord(batch, record, pickState(record));
       }
     }
   });

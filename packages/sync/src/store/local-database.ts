@@ -49,7 +49,7 @@ export interface Batch {
 
 const SUMMARISED = `${PREFIX.record}${SUMMARY_RULES.kind}/`;
 
-function addressOf(key: string, prefix: string): RecordAddress {
+function toAddress(key: string, prefix: string): RecordAddress {
   const slash = key.indexOf('/', prefix.length);
 
   return {
@@ -95,7 +95,7 @@ export class LocalDatabase {
       if (key.startsWith(SUMMARISED)) {
         database.summarisedKeys.push(key);
       } else if (key.startsWith(PREFIX.record)) {
-        const { kind, id } = addressOf(key, PREFIX.record);
+        const { kind, id } = toAddress(key, PREFIX.record);
 
         database.ids(kind).add(id);
       } else if (key.startsWith(PREFIX.summary)) {
@@ -105,7 +105,7 @@ export class LocalDatabase {
           upkeep.push([key, null]);
         }
       } else if (key.startsWith(PREFIX.queued)) {
-        queued.push(addressOf(key, PREFIX.queued));
+        queued.push(toAddress(key, PREFIX.queued));
       } else if (key.startsWith(PREFIX.conflict)) {
         database.conflictKeys.add(key);
       }

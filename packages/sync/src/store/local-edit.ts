@@ -1,5 +1,5 @@
 import type { RecordAddress, RecordState } from '../protocol/messages';
-import { isSameState, stateOf } from '../protocol/record-state';
+import { isSameState, pickState } from '../protocol/record-state';
 import type { Batch } from './local-database';
 
 /** Queues a new state for upload, without disturbing an operation that is already on its way. */
@@ -20,10 +20,10 @@ export function editRecord(
     editRev: record?.editRev,
     editIds: record?.editIds,
     dirty: true,
-    base: record?.dirty ? record.base : stateOf(record ?? { data: null }),
+    base: record?.dirty ? record.base : pickState(record ?? { data: null }),
     sent: record?.sent && {
       ...record.sent,
-      state: record.sent.state ?? stateOf(record)
+      state: record.sent.state ?? pickState(record)
     }
   });
 }

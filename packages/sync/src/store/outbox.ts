@@ -4,7 +4,7 @@ import {
   recordKey,
   type RecordAddress
 } from '../protocol/messages';
-import { stateOf } from '../protocol/record-state';
+import { pickState } from '../protocol/record-state';
 import { planRestore } from './merge-states';
 import type { Edits, RecordEditor, Undo } from './record-editor';
 import { readPosition } from './sync-position';
@@ -50,7 +50,7 @@ export class Outbox {
 
   /** The record as it is, and as `restoreMine` would leave it. */
   previewRestore(conflict: Conflict): Record<Side, RecordState> {
-    const theirs = stateOf(this.database.read(conflict) ?? { data: null });
+    const theirs = pickState(this.database.read(conflict) ?? { data: null });
 
     return { theirs, mine: planRestore(conflict, theirs) };
   }

@@ -5,7 +5,7 @@ import {
   type RecordAddress,
   type RecordState
 } from '../protocol/messages';
-import { isSameState, stateOf, tombstoneOf } from '../protocol/record-state';
+import { isSameState, pickState, toTombstone } from '../protocol/record-state';
 import type { Batch, ChangeCause, LocalDatabase } from './local-database';
 import { editRecord } from './local-edit';
 import { mergeStates } from './merge-states';
@@ -65,7 +65,7 @@ export class Edits {
     { base, mine }: { base?: RecordState; mine: RecordState }
   ): void {
     const address = { kind, id };
-    const theirs = stateOf(this.batch.read(address) ?? NO_RECORD);
+    const theirs = pickState(this.batch.read(address) ?? NO_RECORD);
     const { merged, clashes } = base
       ? mergeStates(address, { base, mine, theirs }, this.winner)
       : { merged: mine, clashes: [] };
@@ -82,7 +82,7 @@ export class Edits {
     }
 
     const after = isDeletion
-      ? tombstoneOf(
+      ? toTombstone(
           kind,
           merged.data ?? theirs.data,
           merged.deletedAt ?? new Date(this.now()).toISOString()

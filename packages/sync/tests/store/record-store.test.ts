@@ -10,7 +10,7 @@ import {
   newestFirst,
   summariseSession
 } from '@shooting/domain/sessions/session-summary';
-import { stateOf } from '../../src/protocol/record-state';
+import { pickState } from '../../src/protocol/record-state';
 import {
   createMemoryStore,
   StorageError
@@ -42,7 +42,7 @@ test('a typed session can be restored for 30 days, and an imported one until it 
   await store.database.write('pull', batch => {
     const address = { kind: 'sessions', id: session.id } as const;
 
-    batch.mark(address, { ...stateOf(batch.read(address)!), rev: 1 });
+    batch.mark(address, { ...pickState(batch.read(address)!), rev: 1 });
   });
 
   async function listDaysLeft(days: number) {

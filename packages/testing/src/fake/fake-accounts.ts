@@ -1,11 +1,11 @@
+import type { Profile } from '@shooting/api/account-requests';
+import { readSettings } from '@shooting/api/account-settings';
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
 import {
   compareDevices,
   type Device,
   type Tokens
 } from '@shooting/sync/protocol/accounts';
-import type { Profile } from '@shooting/sync/service/account-requests';
-import { readSettings } from '@shooting/sync/service/account-settings';
 import { refusal } from '@shooting/sync/service/api-error';
 import { MemoryRecords } from './memory-records';
 

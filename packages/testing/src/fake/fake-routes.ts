@@ -1,9 +1,4 @@
 import {
-  PUBLIC_KINDS,
-  type PublicKind
-} from '@shooting/domain/public-api/public-records';
-import { syncRequestSchema } from '@shooting/sync/protocol/messages';
-import {
   passwordChangeSchema,
   plainRecoveryCode,
   recoveryCodeRequestSchema,
@@ -12,24 +7,29 @@ import {
   settingsChangeSchema,
   signInSchema,
   signUpSchema
-} from '@shooting/sync/service/account-requests';
-import { changeSettings } from '@shooting/sync/service/account-settings';
-import { answerSync } from '@shooting/sync/service/answer-sync';
-import { refusal } from '@shooting/sync/service/api-error';
-import { parseInput } from '@shooting/sync/service/parse-input';
-import { listRecords, readRecord } from '@shooting/sync/service/read-records';
+} from '@shooting/api/account-requests';
+import { changeSettings } from '@shooting/api/account-settings';
+import { parseInput } from '@shooting/api/parse-input';
+import { listRecords, readRecord } from '@shooting/api/read-records';
 import {
-  bodySchemasOf,
+  createBodySchemas,
   changeQuerySchema,
   listQuerySchema,
   recordParamsSchema
-} from '@shooting/sync/service/record-requests';
-import type { FiringsCache } from '@shooting/sync/service/session-firings';
+} from '@shooting/api/record-requests';
+import type { FiringsCache } from '@shooting/api/session-firings';
 import {
   changeRecord,
   createRecord,
   deleteRecord
-} from '@shooting/sync/service/write-records';
+} from '@shooting/api/write-records';
+import {
+  PUBLIC_KINDS,
+  type PublicKind
+} from '@shooting/domain/public-api/public-records';
+import { syncRequestSchema } from '@shooting/sync/protocol/messages';
+import { answerSync } from '@shooting/sync/service/answer-sync';
+import { refusal } from '@shooting/sync/service/api-error';
 import type { FakeAccounts, FakeUser } from './fake-accounts';
 
 interface FakeRequest {
@@ -127,7 +127,7 @@ function accountRoutes(accounts: FakeAccounts): FakeRoutes {
 }
 
 function recordRoutes(kind: PublicKind, now: () => number): FakeRoutes {
-  const bodies = bodySchemasOf(kind);
+  const bodies = createBodySchemas(kind);
   const firingsCache: FiringsCache = new Map();
   const collection = ({ user, idempotencyKey }: FakeRequest) => ({
     records: user().records,

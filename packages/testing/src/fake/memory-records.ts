@@ -5,8 +5,8 @@ import {
 } from '@shooting/sync/protocol/messages';
 import type { Counter } from '@shooting/sync/service/epochs';
 import {
-  rowOf,
-  storedRowOf,
+  parseRow,
+  toStoredRow,
   type PageQuery,
   type RecordWriter,
   type StoredRow,
@@ -38,7 +38,7 @@ export class MemoryRecords implements UserRecords, RecordWriter {
   async rows(addresses: readonly RecordAddress[]) {
     return addresses
       .flatMap(address => this.state.rows.get(recordKey(address)) ?? [])
-      .map(rowOf);
+      .map(parseRow);
   }
 
   async page({ after, upTo, limit, kind }: PageQuery) {
@@ -62,7 +62,7 @@ export class MemoryRecords implements UserRecords, RecordWriter {
       counter,
       rows: new Map([
         ...this.state.rows,
-        ...rows.map(row => [recordKey(row), storedRowOf(row)] as const)
+        ...rows.map(row => [recordKey(row), toStoredRow(row)] as const)
       ]),
       receipts: new Map([
         ...this.state.receipts,

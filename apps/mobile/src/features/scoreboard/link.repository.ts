@@ -1,4 +1,3 @@
-import type { ApiClient } from '@shooting/sync/client/api-client';
 import {
   laneListSchema,
   linkListSchema,
@@ -8,7 +7,8 @@ import {
   scoreboardSyncSchema,
   type LinkRequest,
   type RangeAddress
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
+import type { ApiClient } from '@shooting/sync/client/api-client';
 
 /** For calls that wait for the scoreboard as well as for the server. */
 const timeoutMs = 75_000;

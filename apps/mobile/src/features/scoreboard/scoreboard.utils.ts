@@ -1,9 +1,9 @@
-import { RefusedError, UnreachableError } from '@shooting/sync/client/errors';
 import type {
   HistoryEntry,
   ScoreboardLink,
   ScoreboardSync
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
+import { RefusedError, UnreachableError } from '@shooting/sync/client/errors';
 import { sumBy } from 'es-toolkit/math';
 import { i18n } from '@/locales/i18n';
 

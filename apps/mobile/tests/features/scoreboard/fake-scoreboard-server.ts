@@ -1,4 +1,4 @@
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 
 export const UNLINKED: ScoreboardLink = {
   provider: 'sius',

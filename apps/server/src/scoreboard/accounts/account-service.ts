@@ -1,8 +1,8 @@
+import { parseInput } from '@shooting/api/parse-input';
 import {
   credentialsSchema,
   type ScoreboardLink
-} from '@shooting/sync/protocol/scoreboard';
-import { parseInput } from '@shooting/sync/service/parse-input';
+} from '@shooting/api/scoreboard';
 import type { Database } from '../../database/database';
 import type { LinkService } from '../link-service';
 import type { Link } from '../scoreboard.table';

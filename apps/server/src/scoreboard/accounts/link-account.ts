@@ -1,4 +1,4 @@
-import type { Credentials } from '@shooting/sync/protocol/scoreboard';
+import type { Credentials } from '@shooting/api/scoreboard';
 import { limitGuesses } from '../../auth/rate-limits';
 import { saveSignIn } from '../links.repository';
 import { ProviderError } from '../provider';

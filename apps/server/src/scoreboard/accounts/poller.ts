@@ -1,4 +1,4 @@
-import type { ScoreboardSync } from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardSync } from '@shooting/api/scoreboard';
 import { describeNoChange } from '../link-service';
 import {
   leaseDueLink,

@@ -1,13 +1,10 @@
+import { readSettings } from '@shooting/api/account-settings';
+import type { LinkProblem, ScoreboardSync } from '@shooting/api/scoreboard';
 import { QUIET_MS } from '@shooting/domain/scoreboard/review';
-import type {
-  LinkProblem,
-  ScoreboardSync
-} from '@shooting/sync/protocol/scoreboard';
-import { readSettings } from '@shooting/sync/service/account-settings';
 import { eq } from 'drizzle-orm';
 import { users } from '../../account/users.table';
 import { isAccountFull } from '../../records/storage-limits';
-import { recordsOf } from '../../records/user-records';
+import { getUserRecords } from '../../records/user-records';
 import { countExercises } from './exercises.repository';
 import { importQueue } from './import-queue';
 import { LinkReplacedError, updateLink } from '../links.repository';
@@ -32,7 +29,7 @@ async function exchange(turn: Turn): Promise<boolean> {
     throw new LinkReplacedError();
   }
 
-  const settings = await readSettings(recordsOf(context, user));
+  const settings = await readSettings(getUserRecords(context, user));
   const run: SyncRun = {
     ...turn,
     read: createAccess(context, link, settings.timeZone)

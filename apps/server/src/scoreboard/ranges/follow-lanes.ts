@@ -1,6 +1,6 @@
+import type { FollowedRange } from '@shooting/api/scoreboard';
 import { LIMITS } from '@shooting/domain/limits';
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
-import type { FollowedRange } from '@shooting/sync/protocol/scoreboard';
 import { countHeldShots, isFull, type HeldCard } from './held-card';
 import { isSameName, listShots, type LaneCard } from './lane-card';
 import {

@@ -1,4 +1,4 @@
-import type { SendingRange } from '@shooting/sync/protocol/scoreboard';
+import type { SendingRange } from '@shooting/api/scoreboard';
 import { isDeepStrictEqual } from 'node:util';
 import type { ServiceContext } from '../link-service';
 import {

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { parseInput } from '@shooting/api/parse-input';
 import {
   followRequestSchema,
   type FollowRequest,
@@ -7,8 +8,7 @@ import {
   type ScoreboardLink,
   type ScoreboardSync,
   type SendingRange
-} from '@shooting/sync/protocol/scoreboard';
-import { parseInput } from '@shooting/sync/service/parse-input';
+} from '@shooting/api/scoreboard';
 import { LRUCache } from 'lru-cache';
 import { describeNoChange, type ServiceContext } from '../link-service';
 import {

@@ -4,7 +4,7 @@ import {
   linkSchema,
   rangeAddressSchema,
   rangeListSchema
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
 import { ApiError, invalidInput } from '@shooting/sync/service/api-error';
 import { z } from 'zod';
 import type { Routes } from '../../context';

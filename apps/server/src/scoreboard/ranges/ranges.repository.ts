@@ -1,4 +1,4 @@
-import type { RangeAddress } from '@shooting/sync/protocol/scoreboard';
+import type { RangeAddress } from '@shooting/api/scoreboard';
 import {
   and,
   eq,

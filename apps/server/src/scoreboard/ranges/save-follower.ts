@@ -1,5 +1,5 @@
+import type { Gap, SendingRange } from '@shooting/api/scoreboard';
 import { isSameJson } from '@shooting/domain/json';
-import type { Gap, SendingRange } from '@shooting/sync/protocol/scoreboard';
 import type { RecordWriter } from '@shooting/sync/service/record-table';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';

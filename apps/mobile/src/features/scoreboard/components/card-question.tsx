@@ -1,7 +1,4 @@
-import type {
-  FollowedRange,
-  ScoreboardLink
-} from '@shooting/sync/protocol/scoreboard';
+import type { FollowedRange, ScoreboardLink } from '@shooting/api/scoreboard';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 import { Question } from '@/features/scoreboard/components/question';

@@ -1,8 +1,5 @@
+import type { ScoreboardLink, SendingRange } from '@shooting/api/scoreboard';
 import { nameKey } from '@shooting/domain/gear/names';
-import type {
-  ScoreboardLink,
-  SendingRange
-} from '@shooting/sync/protocol/scoreboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';

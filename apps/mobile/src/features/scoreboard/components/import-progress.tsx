@@ -1,4 +1,4 @@
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/progress-bar';

@@ -2,7 +2,7 @@ import type {
   FollowRequest,
   RangeAddress,
   ScoreboardLink
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import UserCheck from 'lucide-react-native/icons/user-check';

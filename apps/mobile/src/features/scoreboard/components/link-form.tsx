@@ -1,4 +1,4 @@
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Monitor from 'lucide-react-native/icons/monitor';

@@ -1,4 +1,4 @@
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import Monitor from 'lucide-react-native/icons/monitor';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';

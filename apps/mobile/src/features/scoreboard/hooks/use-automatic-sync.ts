@@ -1,6 +1,6 @@
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import { findRememberedDiscipline } from '@shooting/domain/scoreboard/exercise-names';
 import { listDisciplineQuestions } from '@shooting/domain/scoreboard/review';
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useSessionsToReview } from '@/features/scoreboard/hooks/use-review';

@@ -1,7 +1,4 @@
-import type {
-  FollowRequest,
-  ScoreboardLink
-} from '@shooting/sync/protocol/scoreboard';
+import type { FollowRequest, ScoreboardLink } from '@shooting/api/scoreboard';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm } from '@/components/ui/confirm.store';
 import { useScoreboardLinks } from '@/features/scoreboard/hooks/use-scoreboard-links';

@@ -2,7 +2,7 @@ import {
   credentialsSchema,
   type Credentials,
   type ScoreboardLink
-} from '@shooting/sync/protocol/scoreboard';
+} from '@shooting/api/scoreboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useScoreboardLinks } from '@/features/scoreboard/hooks/use-scoreboard-links';

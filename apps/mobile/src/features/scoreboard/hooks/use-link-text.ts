@@ -1,4 +1,4 @@
-import type { Gap, ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
+import type { Gap, ScoreboardLink } from '@shooting/api/scoreboard';
 import { useTranslation } from 'react-i18next';
 import { MAKERS } from '@/features/scoreboard/makers.constants';
 import { useFormat } from '@/lib/format/use-format';

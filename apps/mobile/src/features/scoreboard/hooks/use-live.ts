@@ -1,7 +1,7 @@
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import { findLiveSession, isLive } from '@shooting/domain/scoreboard/live';
 import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';

@@ -1,4 +1,4 @@
-import type { RangeAddress } from '@shooting/sync/protocol/scoreboard';
+import type { RangeAddress } from '@shooting/api/scoreboard';
 import { useQuery } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit/array';
 import { fetchLanes, fetchRanges } from '@/features/scoreboard/link.repository';

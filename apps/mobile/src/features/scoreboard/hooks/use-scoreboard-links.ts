@@ -1,5 +1,5 @@
+import type { ScoreboardLink } from '@shooting/api/scoreboard';
 import { isSameJson } from '@shooting/domain/json';
-import type { ScoreboardLink } from '@shooting/sync/protocol/scoreboard';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import {
   askScoreboard,

@@ -1,7 +1,4 @@
-import {
-  rangeKeySchema,
-  type RangeAddress
-} from '@shooting/sync/protocol/scoreboard';
+import { rangeKeySchema, type RangeAddress } from '@shooting/api/scoreboard';
 import { z } from 'zod';
 import { ProviderError, type RangeProvider } from '../../provider';
 import { parseJson, type ProviderHttp } from '../../provider-http';

@@ -1,8 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type {
-  Credentials,
-  LinkProblem
-} from '@shooting/sync/protocol/scoreboard';
+import type { Credentials, LinkProblem } from '@shooting/api/scoreboard';
 import { parse, type HTMLElement } from 'node-html-parser';
 import { CookieJar } from 'tough-cookie';
 import { ProviderError, type AccountProvider } from '../../provider';

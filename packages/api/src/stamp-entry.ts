@@ -8,7 +8,7 @@ import {
 } from '@shooting/domain/public-api/entry-moments';
 import type { Fields } from '@shooting/domain/public-api/public-shape';
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
-import type { RecordReader } from './record-table';
+import type { RecordReader } from '@shooting/sync/service/record-table';
 import { stampPrices } from './stamp-prices';
 
 interface Arrival {

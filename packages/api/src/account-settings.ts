@@ -7,7 +7,7 @@ import {
   writeOperations,
   type RecordReader,
   type UserRecords
-} from './record-table';
+} from '@shooting/sync/service/record-table';
 
 const kind = 'settings' as const;
 

@@ -1,12 +1,12 @@
 import { instant } from '@shooting/domain/schemas/fields';
 import { settingsSchema } from '@shooting/domain/schemas/settings.schema';
-import { z } from 'zod';
 import {
   emailSchema,
   MAX_DEVICE_NAME_LENGTH,
   newPasswordSchema,
   PASSWORD_LENGTH
-} from '../protocol/accounts';
+} from '@shooting/sync/protocol/accounts';
+import { z } from 'zod';
 
 const email = emailSchema.refine(
   address => !/[\p{Cc}\p{Cs}]/u.test(address),

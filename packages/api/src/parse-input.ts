@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { invalidInput } from './api-error';
+import { invalidInput } from '@shooting/sync/service/api-error';
 
 /** Refuses with a message that names the first field at fault. */
 export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {

@@ -1,7 +1,7 @@
 import type { Data } from '@shooting/domain/schemas/kinds';
 import type { AmmoChoice } from '@shooting/domain/schemas/session-ammo.schema';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
-import type { RecordReader } from './record-table';
+import type { RecordReader } from '@shooting/sync/service/record-table';
 
 const getAmmoId = (use?: AmmoChoice) => use?.ammoLotId ?? use?.ammoProfileId;
 

@@ -1,6 +1,6 @@
-import { isSentAgain } from '@shooting/domain/public-api/entry-moments';
 import { withUnknownFields } from '@shooting/domain/changes/unknown-fields';
 import { toJson } from '@shooting/domain/json';
+import { isSentAgain } from '@shooting/domain/public-api/entry-moments';
 import {
   isPublicWhenDeleted,
   PUBLIC_SHAPES
@@ -12,16 +12,20 @@ import {
   parseRecord,
   InvalidRecordError
 } from '@shooting/domain/schemas/kinds';
-import type { Row } from '../protocol/apply-operations';
-import type { RecordState } from '../protocol/messages';
-import { readSettings } from './account-settings';
-import { ApiError, invalidInput, refusal } from './api-error';
-import { firingsOf, readRecord, type Collection } from './read-records';
+import type { Row } from '@shooting/sync/protocol/apply-operations';
+import type { RecordState } from '@shooting/sync/protocol/messages';
+import {
+  ApiError,
+  invalidInput,
+  refusal
+} from '@shooting/sync/service/api-error';
 import {
   writeOperations,
   type RecordWriter,
   type UserRecords
-} from './record-table';
+} from '@shooting/sync/service/record-table';
+import { readSettings } from './account-settings';
+import { loadFirings, readRecord, type Collection } from './read-records';
 import { stampEntry } from './stamp-entry';
 
 export interface Write extends Collection<UserRecords> {
@@ -38,7 +42,10 @@ interface Intent {
 }
 
 /** Without a key the request names itself, so the same POST again is harmless even after an edit. */
-function opIdOf({ kind, id, idempotencyKey }: Write, intent: Intent): string {
+function deriveOpId(
+  { kind, id, idempotencyKey }: Write,
+  intent: Intent
+): string {
   return derivedId(
     intent.action,
     kind,
@@ -54,7 +61,7 @@ async function apply(
 ): Promise<'done' | 'conflict'> {
   const { kind, id } = write;
   const { action, baseRev } = intent;
-  const opId = opIdOf(write, intent);
+  const opId = deriveOpId(write, intent);
   const [row] = await writer.rows([{ kind, id }]);
 
   if (!row && action !== 'create') {
@@ -99,7 +106,7 @@ function perform(write: Write, intent: Intent): Promise<Fields> {
   });
 }
 
-async function storedState(
+async function toStoredState(
   write: Write,
   sent: Fields,
   stored: Fields | undefined,
@@ -123,7 +130,7 @@ async function storedState(
       nowMs,
       timeZone,
       reader: writer,
-      readFirings: () => firingsOf({ ...write, records: writer })
+      readFirings: () => loadFirings({ ...write, records: writer })
     });
 
     const known = parseRecord(kind, write.id, stamped, stored);
@@ -146,7 +153,7 @@ export function createRecord(write: Write, sent: Fields): Promise<Fields> {
     baseRev: 0,
     sent,
     async wanted(row, writer) {
-      const made = await storedState(write, sent, undefined, writer);
+      const made = await toStoredState(write, sent, undefined, writer);
 
       return row?.data && made.data && isSentAgain(sent, made.data, row.data)
         ? { data: row.data }
@@ -175,7 +182,7 @@ export function changeRecord(
         throw refusal('not_found');
       }
 
-      return storedState(write, changes, row.data, writer);
+      return toStoredState(write, changes, row.data, writer);
     }
   });
 }

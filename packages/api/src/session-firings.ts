@@ -2,7 +2,7 @@ import type { Firing } from '@shooting/domain/gear/gear-usage';
 import { firingOf } from '@shooting/domain/public-api/session-firing';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { newestFirst } from '@shooting/domain/sessions/session-summary';
-import type { RecordReader } from './record-table';
+import type { RecordReader } from '@shooting/sync/service/record-table';
 
 const SESSIONS_AT_ONCE = 2000;
 

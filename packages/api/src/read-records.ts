@@ -5,9 +5,13 @@ import {
   type PublicKind
 } from '@shooting/domain/public-api/public-records';
 import type { Fields } from '@shooting/domain/public-api/public-shape';
-import type { Row } from '../protocol/apply-operations';
-import { refusal } from './api-error';
-import { PAGE_BYTES, rowOf, type RecordReader } from './record-table';
+import type { Row } from '@shooting/sync/protocol/apply-operations';
+import { refusal } from '@shooting/sync/service/api-error';
+import {
+  PAGE_BYTES,
+  parseRow,
+  type RecordReader
+} from '@shooting/sync/service/record-table';
 import { readFirings, type FiringsCache } from './session-firings';
 
 /** A session with its shots as objects is about 10 KB. */
@@ -20,7 +24,7 @@ export interface Collection<Records extends RecordReader = RecordReader> {
   firingsCache: FiringsCache;
 }
 
-export async function firingsOf({
+export async function loadFirings({
   records,
   userId,
   firingsCache
@@ -38,7 +42,7 @@ async function createItemView(
 ): Promise<(row: Row) => Fields> {
   const { userId, kind } = collection;
   const hasFirearm = kind === 'firearms' && rows.some(row => row.data);
-  const view = publicViewOf(hasFirearm ? await firingsOf(collection) : []);
+  const view = publicViewOf(hasFirearm ? await loadFirings(collection) : []);
 
   return ({ id, rev, data, deletedAt }) => ({
     id,
@@ -67,7 +71,7 @@ export async function listRecords(collection: Collection, since = 0) {
   let bytes = 0;
 
   for (const row of rows) {
-    const item = toItem(rowOf(row));
+    const item = toItem(parseRow(row));
 
     items.push(item);
     bytes += encoder.encode(JSON.stringify(item)).length;

@@ -28,7 +28,7 @@ export const writeHeadersSchema = z.looseObject({
   'idempotency-key': z.string().max(1000).optional()
 });
 
-export function bodySchemasOf(kind: PublicKind) {
+export function createBodySchemas(kind: PublicKind) {
   const { sent } = PUBLIC_SHAPES[kind];
 
   return {
