@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { DAY_MS } from '../dates/plain-date';
 import { newestFirst, type SessionSummary } from '../sessions/session-summary';
 import { leadingCount } from '../sorted';
@@ -9,22 +10,20 @@ interface Change {
   after: SessionSummary | undefined;
 }
 
-/** Sessions of one day stand together, unless another time zone's comes between them. */
-function hasOlderTwin(
-  sessions: readonly SessionSummary[],
-  at: number
+/** Looks among the sessions of its day that stand just before it. */
+function hasNewerTwin(
+  session: SessionSummary,
+  at: number,
+  sessions: readonly SessionSummary[]
 ): boolean {
-  const session = sessions[at];
-  const earliest = (session?.shotAt ?? 0) - 2 * DAY_MS;
+  for (let before = at - 1; before >= 0; before--) {
+    const other = sessions[before];
 
-  for (let next = at + 1; session && next < sessions.length; next++) {
-    const other = sessions[next] ?? session;
-
-    if (other.shotAt < earliest) {
+    if (other?.day !== session.day) {
       break;
     }
 
-    if (other.day === session.day && findPair(session, other)) {
+    if (findPair(session, other)) {
       return true;
     }
   }
@@ -41,7 +40,7 @@ function mayRaiseQuestion(
     session.disciplineCode === null ||
     isSightersOnly(session) ||
     isRemovedAtProvider(session) ||
-    hasOlderTwin(sessions, at)
+    hasNewerTwin(session, at, sessions)
   );
 }
 
@@ -65,10 +64,24 @@ export class ReviewDays {
   /** `listAll` gives every session as it is now, newest first. */
   constructor(private readonly listAll: () => readonly SessionSummary[]) {
     const sessions = listAll();
+    let earliestDay = '9999-12-31';
+    let lastDay = '';
 
-    for (const session of sessions.filter(mayRaiseQuestion)) {
-      this.open.set(session.day, listDay(sessions, session));
-    }
+    sessions.forEach((session, at) => {
+      const { day } = session;
+      let isDaySplit = false;
+
+      // Another time zone's session can come between two of one day.
+      if (day !== lastDay) {
+        isDaySplit = day >= earliestDay;
+        earliestDay = isDaySplit ? earliestDay : day;
+        lastDay = day;
+      }
+
+      if (isDaySplit || mayRaiseQuestion(session, at, sessions)) {
+        this.judgeDay(session);
+      }
+    });
   }
 
   /** The sessions of those days, newest first. The same array until one of them changes. */
@@ -80,17 +93,20 @@ export class ReviewDays {
       [before ?? [], after ?? []].flat()
     );
 
-    for (const [day, session] of new Map(
-      touched.map(each => [each.day, each])
-    )) {
-      const sameDay = listDay(this.listAll(), session);
+    for (const session of uniqBy(touched, ({ day }) => day)) {
+      this.judgeDay(session);
+    }
+  }
 
-      if (sameDay.some(mayRaiseQuestion)) {
-        this.open.set(day, sameDay);
-        this.snapshot = undefined;
-      } else if (this.open.delete(day)) {
-        this.snapshot = undefined;
-      }
+  private judgeDay(session: SessionSummary): void {
+    const { day } = session;
+    const sameDay = listDay(this.listAll(), session);
+
+    if (sameDay.some(mayRaiseQuestion)) {
+      this.open.set(day, sameDay);
+      this.snapshot = undefined;
+    } else if (this.open.delete(day)) {
+      this.snapshot = undefined;
     }
   }
 }
