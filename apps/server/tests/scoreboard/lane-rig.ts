@@ -62,7 +62,7 @@ export class LaneRig {
   see(json: unknown): void {
     const look = {
       rangeKey: 'club/range',
-      at: this.now,
+      at: this.now++,
       lanes: parseLanes(toJson(json)),
       before: this.lanes,
       unseenSince: this.unseenSince

@@ -87,7 +87,7 @@ test('an expired link asks again, and can be unlinked', async () => {
   await screen.findByText('Unlink SIUS?');
   fireEvent.press(screen.getAllByText('Unlink').at(-1)!);
   await screen.findByText('Link your SIUS account');
-  expect(server.calls).toContain('DELETE /scoreboard/link');
+  expect(server.calls).toContain('DELETE /scoreboard/link?provider=sius');
 });
 
 test('a server with no scoreboard says so and offers the file import', async () => {
