@@ -15,7 +15,7 @@ const androidPermissions = (...names: string[]) =>
 const config: ExpoConfig = {
   name: 'Shooting Sport Training',
   slug: 'shooting-sport-training',
-  version: '0.2.0',
+  version: '0.3.0',
   scheme: 'shootingsport',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 
 const MAX_SIGN_IN_BYTES = 800_000;
-/** Exceeded when two lazy modules import the same large library; see docs/install.md. */
+/** Exceeded when two lazy modules import the same large library; see docs/architecture.md. */
 const MAX_SHARED_CHUNK_BYTES = 850_000;
 
 test('Sign-in takes under 800 KB, Home waits for no other screen, and each failed download can be retried', async ({
