@@ -36,6 +36,8 @@ export function findPair(
     a.scoredShots !== b.scoredShots ||
     a.disciplineCode !== b.disciplineCode ||
     a.disciplineCode === null ||
+    // Before the sources, which a stored summary has to unpack.
+    (a.total !== b.total && a.scoring === b.scoring) ||
     haveOneSource(a, b)
   ) {
     return undefined;

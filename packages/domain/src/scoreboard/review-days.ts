@@ -3,7 +3,7 @@ import { DAY_MS } from '../dates/plain-date';
 import { newestFirst, type SessionSummary } from '../sessions/session-summary';
 import { leadingCount } from '../sorted';
 import { findPair } from './duplicates';
-import { isRemovedAtProvider, isSightersOnly } from './review';
+import { isSightersOnly } from './review';
 
 interface Change {
   before: SessionSummary | undefined;
@@ -39,7 +39,7 @@ function mayRaiseQuestion(
   return (
     session.disciplineCode === null ||
     isSightersOnly(session) ||
-    isRemovedAtProvider(session) ||
+    session.isRemovedAtProvider ||
     hasNewerTwin(session, at, sessions)
   );
 }

@@ -33,10 +33,6 @@ export function isSightersOnly(session: SessionSummary): boolean {
   );
 }
 
-export function isRemovedAtProvider({ cards }: SessionSummary): boolean {
-  return cards?.[0]?.status?.isRemoved === true;
-}
-
 /** In sessions, as a link's history counts them. */
 export function countToReview(items: readonly ReviewItem[]): number {
   return sumBy(items, item =>
@@ -84,7 +80,7 @@ function listRemovalQuestions(
   return sessions
     .filter(
       session =>
-        isRemovedAtProvider(session) &&
+        session.isRemovedAtProvider &&
         !isDismissed('delete-removed', session.id)
     )
     .map(session => ({ kind: 'removed' as const, session }));

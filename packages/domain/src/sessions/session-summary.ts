@@ -44,6 +44,8 @@ export interface SessionSummary
   isMatch: boolean;
   /** A scoreboard's shots, changed by the user. */
   isEdited: boolean;
+  /** Its provider no longer lists it. */
+  isRemovedAtProvider?: boolean;
   /** Scored and unscored rounds, without warm-up. */
   shotCount: number;
   scoredShots: number;
@@ -122,6 +124,7 @@ export function summariseSession(id: string, session: Session): SessionSummary {
     source,
     via: session.capture.via,
     cards: session.cards,
+    isRemovedAtProvider: session.cards?.[0]?.status?.isRemoved,
     dryFireMin: session.dryFireMin,
     firearmId: session.firearmId,
     ammoLotId: session.ammoLotId,

@@ -76,7 +76,8 @@ export function MakerScreen({ maker: id }: { maker: string }) {
             icon={MonitorOff}
             title={t('off.title', { provider: name })}
             message={t(maker === 'sius' ? 'off.needsKey' : 'off.message', {
-              setup: link.setup
+              // Spaced, so that large text can wrap it.
+              setup: link.setup.replace('=', ' = ')
             })}
           />
           {link.status !== 'unlinked' && <LinkStatusCard link={link} />}
