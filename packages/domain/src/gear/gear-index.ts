@@ -9,7 +9,12 @@ import {
   type Purchase,
   type Sight
 } from './gear-records';
-import type { GearUsage } from './gear-usage';
+import {
+  getFiringHistory,
+  needsGear,
+  NO_FIREARM,
+  type GearUsage
+} from './gear-usage';
 import { drawOnLots, type LotDraws } from './lot-draws';
 
 /**
@@ -57,6 +62,18 @@ export function buildGearIndex(
     ...drawOnLots(purchasesByAmmo, usage.sessions),
     usage
   };
+}
+
+/** Someone who logs no ammunition, or no gear at all, is not asked for it. */
+export function countSessionsToAssign(index: GearIndex): number {
+  if (index.ammo.size > 0) {
+    return index.usage.sessionsNeedingGear;
+  }
+
+  return index.firearms.size > 0
+    ? getFiringHistory(index.usage, NO_FIREARM).sessions.filter(needsGear)
+        .length
+    : 0;
 }
 
 /** Gear that history names is archived, never deleted. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isInUse } from '../../src/gear/gear-index';
+import { countSessionsToAssign, isInUse } from '../../src/gear/gear-index';
 import { getNextEntryTime } from '../../src/gear/gear-records';
 import { lastUsedGear } from '../../src/gear/last-used-gear';
 import { compareLots } from '../../src/gear/lot-comparison';
@@ -20,6 +20,21 @@ test('acceptance check 9: 320 m/s is transonic', () => {
     'supersonic'
   ]);
   assert.equal(Math.round(percentOfSoundSpeed(320)), 93);
+});
+
+test('sessions are asked only for the kinds of gear that the shooter logs', () => {
+  const sessions = [
+    firing('2026-01-01', 60),
+    firing('2026-01-02', 60, { firearmId: undefined }),
+    firing('2026-01-03', 0, { firearmId: undefined })
+  ];
+
+  assert.deepEqual(
+    [{}, { ammo: [] }, { ammo: [], firearms: [] }].map(records =>
+      countSessionsToAssign(buildIndex(records, sessions))
+    ),
+    [2, 1, 0]
+  );
 });
 
 test("net clicks restart at a new zero, in the order of the day's entries", () => {

@@ -1,3 +1,4 @@
+import { countSessionsToAssign } from '@shooting/domain/gear/gear-index';
 import { getFiringHistory, NO_FIREARM } from '@shooting/domain/gear/gear-usage';
 import { Notice } from '@/components/ui/notice';
 import { useGearText } from '@/features/gear/hooks/use-gear-text';
@@ -9,7 +10,7 @@ export function NeedsGearNotice({ firearmId }: { firearmId?: string }) {
   const navigation = useAppNavigation();
   const count = firearmId
     ? getFiringHistory(index.usage, NO_FIREARM).sessions.length
-    : index.usage.sessionsNeedingGear;
+    : countSessionsToAssign(index);
 
   return count === 0 ? null : (
     <Notice
