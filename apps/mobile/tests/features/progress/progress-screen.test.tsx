@@ -135,5 +135,5 @@ test("a session's records share one row, which opens the weightiest", async () =
 test('a course of several stages is named by its shots in each', async () => {
   await renderApp({ path: 'progress', records: [partial] });
 
-  expect(screen.getByText('Total · 50 shots (20+20+10)')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Total · 50 shots (20+20+10)' })).toBeOnTheScreen();
 });
