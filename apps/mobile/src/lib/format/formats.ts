@@ -18,7 +18,7 @@ type Instant = Date | number | string;
 
 const MM_PER_INCH = 25.4;
 const METRES_PER_FOOT = 0.3048;
-export const NO_BREAK_SPACE = '\u00A0';
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Making an Intl formatter is slow on Hermes, so each is made once. */
 function cached<Options, Formatter>(make: (options: Options) => Formatter) {
