@@ -102,7 +102,7 @@ export function parseDate(text = '', order: DateOrder): number | undefined {
     : toMidnight(third, Number(first), Number(second));
 }
 
-export function flipOrder(order: DateOrder): DateOrder {
+function flipOrder(order: DateOrder): DateOrder {
   return order === 'day-first' ? 'month-first' : 'day-first';
 }
 

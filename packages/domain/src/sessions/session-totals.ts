@@ -143,7 +143,9 @@ export function tallyScores(
     total: scoredShots > 0 ? sumOfTotals(parts) : null,
     innerTens: knowsInnerTens
       ? sumBy(parts, ({ innerTens = 0 }) => innerTens)
-      : ((totals?.[0] && allInnerTens) ?? null),
+      : totals?.[0] && allInnerTens !== undefined && allInnerTens <= scoredShots
+        ? allInnerTens
+        : null,
     series: spansStages
       ? []
       : parts.map(({ innerTens, ...part }): SeriesTotal => part),

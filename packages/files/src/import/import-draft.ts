@@ -7,6 +7,7 @@ import {
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import type { RecordStore } from '@shooting/sync/store/record-store';
+import { memoize } from 'es-toolkit/function';
 
 export interface ImportTarget {
   store: RecordStore;
@@ -61,6 +62,8 @@ export class ImportDraft {
 
     this.history = {
       ...stored,
+      // An id is a hash, which is the slowest part of a row, and a plan asks for it several times.
+      getSessionId: memoize(stored.getSessionId, { getCacheKey: toCardKey }),
       findHolderId: card => {
         const staged = this.holders.get(toCardKey(card));
         const id = staged ?? stored.findHolderId(card);

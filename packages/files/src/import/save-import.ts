@@ -1,5 +1,6 @@
 import { isSameJson } from '@shooting/domain/json';
 import type { Session } from '@shooting/domain/schemas/session.schema';
+import { compareText } from '@shooting/domain/sorted';
 import { finish, mapInSteps, type Steps } from '@shooting/domain/steps';
 import type { RecordWrite } from '@shooting/sync/store/record-store';
 import { partition } from 'es-toolkit/array';
@@ -85,6 +86,11 @@ export async function saveImport(
     },
     updatedSessions: journal.updated.length
   };
+
+  // The store lists sessions newest first, so in this order each goes on the end.
+  history.sort((a, b) =>
+    compareText((b.data as Session).date, (a.data as Session).date)
+  );
 
   if (sessions.length + others.length > 0) {
     // First, so that an import that the system kills can still be undone.

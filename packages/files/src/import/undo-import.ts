@@ -162,7 +162,8 @@ export async function undoImport(
     !restored.has(session.id) &&
     (hasCard(session)
       ? getImportTime(session) === importedAt
-      : added.has(session.id));
+      : added.has(session.id) &&
+        !session.cards?.some(card => (card.importedAt ?? 0) > importedAt));
 
   function undoSession(session: Stored): RecordWrite[] {
     const { id } = session;

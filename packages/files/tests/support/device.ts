@@ -22,7 +22,7 @@ import { readPurchases } from '../../src/sheet/read-purchases';
 import { readSessions } from '../../src/sheet/read-sessions';
 import { read, TODAY } from './read';
 
-export const ZONE = 'Europe/Madrid';
+const ZONE = 'Europe/Madrid';
 
 export const findDiscipline = (name: string) =>
   BUILT_IN_CATALOGUE.find(guessDisciplineByName(name));
