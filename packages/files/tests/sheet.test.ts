@@ -262,3 +262,11 @@ test('a workbook that is parsed in many pieces keeps its accents', async () => {
     notes
   );
 });
+
+test('a workbook with a cell at no address is refused', async () => {
+  const workbook = writeWorkbook({ LP: [['1/2/2020', 550]] }, xml =>
+    xml.replace('"B1"', '"\u{F9CB0}B1"')
+  );
+
+  assert.deepEqual(await findProblem(workbook), { code: 'damaged' });
+});

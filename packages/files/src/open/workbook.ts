@@ -75,12 +75,18 @@ function* unpackParts(bytes: Uint8Array): Steps<Map<string, Uint8Array[]>> {
 
 /** The library fills the whole rectangle up to the farthest cell. */
 function* countCells(sheetXml: string): Steps<number> {
-  const address = /<(?:\w+:)?(?:c|row) [^<>]*?\br=["']([A-Z]*)(\d+)/g;
+  const address =
+    /<(?:[^\s<>:]*:)?(?:c|row)\s(?:[^<>]*?\W)??r=(["'])(?:([A-Z]{0,3})(\d{1,7})\1)?/g;
   let lastColumn = 'A';
   let lastRow = 1;
 
   for (let found; (found = address.exec(sheetXml));) {
-    const [, column = '', row] = found;
+    const [, , column = '', row] = found;
+
+    // The library would take any letters for a column, however far off.
+    if (!row) {
+      throw new FileError({ code: 'damaged' });
+    }
 
     if (
       column.length > lastColumn.length ||

@@ -18,7 +18,7 @@ export const SHARE_WHEN_ORDERED = 0.75;
 export const OVERNIGHT_MS = 5 * 3_600_000;
 /** More numbers than a title, a heading or a start list's row holds. */
 const MIN_NUMBERS = 10;
-const ROWS_TO_FIND_UNIT = 50;
+const ROWS_TO_FIND_UNIT = 9;
 
 function isNumber(cell: string | undefined): boolean {
   return !Number.isNaN(parseNumber(cell));
@@ -40,8 +40,13 @@ export function isShotRow(cells: Row): boolean {
 /** SIUS's network feed gives positions in metres, and some programs save them so. */
 function convertFromMetres(rows: ShotRow[]): void {
   const sample = rows
-    .slice(0, ROWS_TO_FIND_UNIT)
     .filter(hasPosition)
+    .slice(0, ROWS_TO_FIND_UNIT)
+    .map(({ xMm, yMm, distanceText }) => ({
+      xMm,
+      yMm,
+      distanceMm: parseNumber(distanceText, true) / 100
+    }))
     .filter(row => row.distanceMm > 0);
   const inMetres = sample.filter(
     ({ xMm, yMm, distanceMm }) =>

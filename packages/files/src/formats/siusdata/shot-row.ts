@@ -21,8 +21,8 @@ export interface ShotRow {
   isInnerTen: boolean;
   xMm: number | undefined;
   yMm: number | undefined;
-  /** From the centre, which shows the unit of the position. */
-  distanceMm: number;
+  /** From the centre in 0.01 mm, which shows the unit of the position. Only a few are ever parsed. */
+  distanceText: string | undefined;
   /** On the range's clock; the file holds no year or zone. */
   msIntoYear: number;
   eventNumber: number;
@@ -119,7 +119,7 @@ export function parseShotRow(cells: readonly string[], line: number): ShotRow {
     isInnerTen: whole(7, 'innerTen', 1) === 1,
     xMm: isUnplaced ? undefined : xMm,
     yMm: isUnplaced ? undefined : yMm,
-    distanceMm: parseNumber(cells[5], true) / 100,
+    distanceText: cells[5],
     msIntoYear: time * 10,
     eventNumber: whole(20, 'mark'),
     isInserted,
