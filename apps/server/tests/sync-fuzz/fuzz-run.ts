@@ -69,6 +69,21 @@ export class FuzzRun {
 
     this.network.isCalm = true;
 
+    const wasGone = (await this.account.readRows()).some(
+      ({ id, data }) => id === this.cloud.id && !data
+    );
+
+    await this.finishSyncing();
+
+    // A session deleted for good takes no update, and a device may have brought it back since.
+    if (wasGone) {
+      await this.finishSyncing();
+    }
+
+    await this.assertOutcome();
+  }
+
+  private async finishSyncing(): Promise<void> {
     if (this.cloud.shots > 0) {
       await this.growCloudSession();
     }
@@ -80,8 +95,6 @@ export class FuzzRun {
         'A device cannot sync on a good network.'
       );
     }
-
-    await this.assertOutcome();
   }
 
   private pick<T>(items: readonly T[]): T {

@@ -28,7 +28,7 @@ export const WITHOUT_A_RULE: MissingRule[] = [
         operations.forEach(operation => (operation.opId = random.id()))
     },
     symptom: /conflict was false/,
-    firstSeed: 64
+    firstSeed: 213
   },
   {
     name: 'a newer row gives no conflict',
@@ -39,7 +39,7 @@ export const WITHOUT_A_RULE: MissingRule[] = [
           .forEach(operation => (operation.baseRev = 1e9))
     },
     symptom: /version was lost|conflict was false/,
-    firstSeed: 2
+    firstSeed: 3
   },
   {
     name: 'nothing is uploaded again after a restore',
@@ -48,7 +48,7 @@ export const WITHOUT_A_RULE: MissingRule[] = [
         void (response.floor !== undefined && (response.floor = 1e9))
     },
     symptom: /was lost|did not converge/,
-    firstSeed: 27
+    firstSeed: 12
   },
   {
     name: 'a version brought back after a restore does not name its edits',
@@ -57,7 +57,7 @@ export const WITHOUT_A_RULE: MissingRule[] = [
         operations.forEach(operation => delete operation.editIds)
     },
     symptom: /conflict was false/,
-    firstSeed: 1
+    firstSeed: 52
   },
   {
     name: 'the cursor is written first',
@@ -68,6 +68,6 @@ export const WITHOUT_A_RULE: MissingRule[] = [
         )
     },
     symptom: /did not converge/,
-    firstSeed: 123
+    firstSeed: 3
   }
 ];

@@ -31,8 +31,7 @@ for (const [engine, options] of ENGINES) {
 
     before(async () => {
       server = await startTestServer(engine, {
-        now: () => clock.nowMs,
-        signUpsPerAddress: 1e9
+        now: () => clock.nowMs
       });
     });
     after(() => server.close());
