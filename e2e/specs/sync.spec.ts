@@ -83,6 +83,39 @@ test('the server’s copy wins a conflict, and the user can restore their own', 
   await expect.poll(() => liveTotals(shooter)).toEqual([]);
 });
 
+test('a double tap restores one deleted session, and the other is deleted for good', async ({
+  page,
+  shooter
+}) => {
+  for (const value of [8, 9]) {
+    const id = randomUUID();
+    const { rev } = await shooter.call<{ rev: number }>('POST', '/sessions', {
+      id,
+      disciplineCode: '10m-air-pistol',
+      date: `2026-06-0${value}T10:00:00Z`,
+      source: 'manual',
+      shots: [{ seriesNo: 1, index: 1, value }]
+    });
+
+    await shooter.call('DELETE', `/sessions/${id}?baseRev=${rev}`);
+  }
+
+  await shooter.open(page, 'sessions/deleted');
+  await expect(page.getByText('30 days left')).toHaveCount(2);
+  await expectAccessible(page, 'deleted sessions');
+  // Slow enough for the next row to move under the pointer.
+  await page
+    .getByRole('button', { name: 'Restore' })
+    .first()
+    .dblclick({ delay: 100 });
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No deleted sessions')).toBeVisible();
+  await expect.poll(() => liveTotals(shooter)).toEqual([9]);
+});
+
 test('a message is swiped away before its time is up', async ({
   page,
   shooter

@@ -47,7 +47,8 @@ export function sendError(
   const known = toRefusal(error, request);
   const { status, body } = known ?? refusal('server_error');
 
-  if (status >= 500) {
+  // An app of another release asks again every minute, through no fault of the server's.
+  if (status >= 500 && !known?.code.endsWith('_outdated')) {
     request.log.error({ err: error, req: request }, 'request failed');
   }
 

@@ -157,6 +157,7 @@ function describeValue(context: Context, name: string, value: unknown): string {
       return t('shots', { count: (value as CardEntry).shots });
     default:
       return Object.entries(value)
+        .filter(([inner]) => inner !== 'id')
         .map(([inner, part]) =>
           [
             findWord(context, `field.${inner}`),

@@ -26,7 +26,7 @@ export const sync = {
     notice_other:
       'Another device changed {{count}} records first, so its versions were kept.',
     title: 'Changed on another device',
-    own: 'These changes of yours were not applied. Restoring them keeps the other device’s other changes.',
+    own: 'These changes of yours were not applied. Restoring them leaves everything else as it is.',
     all: 'It is not known which device made each of these differences. Restoring takes your value for all of them.',
     alike: 'The record now has all your changes.',
     restore: 'Restore my version',

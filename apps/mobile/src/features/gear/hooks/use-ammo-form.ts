@@ -7,6 +7,7 @@ import { checkAgainst } from '@/lib/forms/form-check';
 import { fieldText, readFields } from '@/lib/forms/read-fields';
 import { useForm } from '@/lib/forms/use-form';
 import { useRecordWrites } from '@/lib/records/use-record-writes';
+import { useUserStore } from '@/store/use-account';
 
 /** No price per round has thousands, so "1.250" is one and a quarter. */
 const HIGHEST_PRICE = 999;
@@ -16,6 +17,7 @@ export function useAmmoForm(
   onSaved: (saved: Ammo) => void
 ) {
   const format = useFormat();
+  const store = useUserStore();
   const writes = useRecordWrites('ammo');
   const offerCorrection = usePriceCorrection();
   const [opened] = useState(ammo);
@@ -57,7 +59,11 @@ export function useAmmoForm(
     async onSubmit(value) {
       const id = await writes.save(ammo, value);
 
-      if (opened) {
+      // The user may have kept another device's price instead.
+      if (
+        opened &&
+        store.get('ammo', id)?.pricePerRound === value.pricePerRound
+      ) {
         await offerCorrection(opened, value.pricePerRound);
       }
 

@@ -1,4 +1,5 @@
 import { listDifferences } from '@shooting/domain/changes/merge-record';
+import type { Difference } from '@shooting/domain/changes/merger';
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import { isLive } from '@shooting/sync/protocol/record-state';
 import { planRestore } from '@shooting/sync/store/merge-states';
@@ -10,6 +11,11 @@ import { attempt, offerUndo } from '@/lib/actions';
 import { useFormat } from '@/lib/format/use-format';
 import { useUserStore } from '@/store/use-account';
 import { useRecord } from '@/store/use-records';
+
+/** The form notes the series length of a session that came without one, which is no change of the user's. */
+function isWorthShowing({ path, mine, theirs }: Difference): boolean {
+  return path[1] !== 'seriesLength' || Boolean(mine && theirs);
+}
 
 export function useConflict(conflict: Conflict) {
   const { t } = useTranslation('sync');
@@ -28,7 +34,7 @@ export function useConflict(conflict: Conflict) {
     facts: shown && describeRecord(kind, shown, format),
     /** What Restore would change. */
     differences: (mine && theirs
-      ? listDifferences(kind, mine, theirs)
+      ? listDifferences(kind, mine, theirs).filter(isWorthShowing)
       : [{ path: [], mine, theirs }]
     ).map(difference => ({ kind, id, ...difference })),
     restoreMine: () =>
