@@ -27,6 +27,7 @@ export function toSummaryRow({
   meanRadiusMm,
   potential,
   lastShotAt,
+  bestSeries,
   ...others
 }: Partial<SessionSummary>) {
   const hasOthers = Object.values(others).some(value => value !== undefined);
@@ -55,6 +56,7 @@ export function toSummaryRow({
     meanRadiusMm,
     potential,
     lastShotAt,
+    bestSeries,
     hasOthers && others
   ] as const;
 }
@@ -83,8 +85,9 @@ export function fromSummaryRow(row: SummaryRow): Partial<SessionSummary> {
     positionedShots: row[19],
     meanRadiusMm: row[20],
     potential: row[21],
-    lastShotAt: row[22]
+    lastShotAt: row[22],
+    bestSeries: row[23]
   };
 
-  return row[23] ? Object.assign(summary, row[23]) : summary;
+  return row[24] ? Object.assign(summary, row[24]) : summary;
 }
