@@ -152,6 +152,23 @@ describe('a DISAG link', () => {
     assert.equal((await link()).body.importedCount, 1);
   });
 
+  test('a failure that only mentions a token ends no link and blames no password', async () => {
+    const { shooter, link } = await setUp();
+
+    for (const [status, message] of [
+      [403, 'Missing Authentication Token'],
+      [404, 'The route api/token could not be found.'],
+      [419, 'CSRF token mismatch.']
+    ] as const) {
+      rig.disag.fault = () => json(status, { message });
+      assert.notEqual((await shooter.sync()).status, 'expired');
+      assert.equal((await link()).body.status, 'error');
+    }
+
+    rig.disag.fault = undefined;
+    assert.deepEqual(await shooter.sync(), NOTHING);
+  });
+
   test('stops passing on wrong passwords after ten', async () => {
     const { link } = await setUp();
 

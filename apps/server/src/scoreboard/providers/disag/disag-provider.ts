@@ -16,6 +16,9 @@ const DEVICE_NAME = 'Shooting Sport Training';
 /** The token has no known end. */
 const TOKEN_SECONDS = 10 * 365 * 86_400;
 const TOKEN = /^"?([\w|.~+/=:-]{1,2000})"?$/;
+/** "Token" alone proves nothing: it is in the address, and gateways have tokens of their own. */
+const REFUSAL =
+  /unauthenticated|credentials|password|(invalid|expired|revoked)[ _]token|token (is |has )?(invalid|expired|revoked)/i;
 /** One reply may hold a whole history with its shots. */
 const MAX_LIST_MB = 40;
 const MAX_PAGES = 2000;
@@ -35,8 +38,7 @@ function isRefusal({ status, text }: ProviderReply): boolean {
   return (
     !text.trimStart().startsWith('<') &&
     ([401, 422].includes(status) ||
-      (status >= 400 &&
-        /unauthenticated|credentials|password|token/i.test(text)))
+      ([400, 403].includes(status) && REFUSAL.test(text)))
   );
 }
 
