@@ -78,6 +78,12 @@ export interface AccountProvider {
   fetchShots(reader: Reader, exercise: Exercise): Promise<Shot[]>;
 }
 
+export interface RangeSight {
+  lanes: LaneCard[];
+  /** By `performance.now()`, when the request left. Missing where changes are pushed. */
+  polledAt?: number;
+}
+
 /** A public display of the card that each lane is shooting now. */
 export interface RangeProvider {
   readonly kind: 'range';
@@ -87,7 +93,7 @@ export interface RangeProvider {
   watchLanes(
     address: RangeAddress,
     signal: AbortSignal
-  ): AsyncIterable<LaneCard[]>;
+  ): AsyncIterable<RangeSight>;
 }
 
 /** Every failure is a ProviderError. */

@@ -30,6 +30,19 @@ function needsReview(session: Session): boolean {
   );
 }
 
+/** A card that has only left the display is no news to the user. */
+function hasOnlyEnded(before: Session, after: Session): boolean {
+  const markEnded = (session: Session) => ({
+    ...session,
+    cards: session.cards?.map(card => ({
+      ...card,
+      status: { ...card.status, isEnded: true }
+    }))
+  });
+
+  return isSameJson(markEnded(before), markEnded(after));
+}
+
 async function findChosenDiscipline(
   reader: RecordReader,
   card: Card,
@@ -111,7 +124,9 @@ export async function writeSessions(
       } else if (row.data && !isSameJson(row.data, session)) {
         // A deleted session stays deleted, but is current if the user restores it.
         rows.push({ ...row, rev: ++lastRev, data: session });
-        counts.updated += Number(outcome === 'updated');
+        counts.updated += Number(
+          outcome === 'updated' && !hasOnlyEnded(row.data as Session, session)
+        );
       }
     }
   }

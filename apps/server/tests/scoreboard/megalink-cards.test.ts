@@ -367,6 +367,35 @@ test('following a lane ends with its name, or with its time', () => {
   );
 });
 
+test('following a lane also ends when a name that was typed in late changes', () => {
+  const { hall, cards, follower } = setUp({ lane: 4 });
+  const card = hall.start({ lane: 4, fired: 15 });
+
+  hall.fire(hall.publish(card, { name }));
+  hall.fire(hall.publish(card, { name: 'Shooter B' }), 5);
+
+  assert.deepEqual(
+    [cards().map(({ shotCount }) => shotCount), follower.follow.endedBy],
+    [[11], 'name']
+  );
+});
+
+test('sighters that stay on display over a second match count once', () => {
+  const { hall, cards } = setUp();
+  const card = hall.start({ lane: 4, name, fired: 25 });
+  const shots = [...card.shots.slice(0, 5), ...card.shots.slice(25)];
+
+  hall.fire(hall.publish(card, { shots, fired: 5 }), 12);
+
+  assert.deepEqual(
+    cards().map(each => [each.shotCount, each.warmupShots]),
+    [
+      [20, 5],
+      [12, 0]
+    ]
+  );
+});
+
 test('any JSON in a shot or a total gives valid sessions or a clear failure', () => {
   const field = fc.oneof(
     fc.jsonValue({ maxDepth: 1 }),

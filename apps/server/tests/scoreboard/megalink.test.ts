@@ -237,6 +237,40 @@ describe('following a Megalink range', () => {
     await until(async () => (await shooter.scores())[0]?.[0] === 21);
   });
 
+  test('a sync of a polled range answers for what it shows now', async () => {
+    const hall = rig.megalink.addRange();
+    const card = hall.start({ lane: 4, name, fired: 25 });
+    let status = 200;
+
+    rig.megalink.fault = ({ url }) =>
+      url.pathname.startsWith('/data') ? json(status, hall) : undefined;
+
+    const shooter = await addFollower(rig.server, hall);
+
+    await shooter.sync();
+    hall.fire(card, 3);
+    await shooter.sync();
+    assert.deepEqual(await shooter.scores(), [[23, getPublishedTotal(card)]]);
+    status = 503;
+    assert.equal((await shooter.sync()).problem, 'unreachable');
+  });
+
+  test('a lane whose match is cleared before its sighters brings no news', async () => {
+    for (const shown of [name, '']) {
+      const hall = rig.megalink.addRange();
+      const card = hall.start({ lane: 4, name: shown, fired: 25 });
+      const shooter = await addFollower(rig.server, hall, { lane: 4 });
+
+      await shooter.sync();
+      hall.publish(card, { fired: 5 });
+      hall.publish(card, { fired: 0 });
+
+      assert.deepEqual(await shooter.sync(), NOTHING);
+      assert.equal((await shooter.scores()).length, 1);
+      assert.deepEqual((await shooter.state()).follow?.questions, []);
+    }
+  });
+
   test('lists ranges and lanes to pick from, and takes only keys', async () => {
     const hall = rig.megalink.addRange();
     const { ask, call } = await rig.shooter();

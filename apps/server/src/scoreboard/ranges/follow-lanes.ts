@@ -1,6 +1,7 @@
 import type { FollowedRange } from '@shooting/api/scoreboard';
 import { LIMITS } from '@shooting/domain/limits';
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
+import { takeWhile } from 'es-toolkit/array';
 import { countHeldShots, isFull, type HeldCard } from './held-card';
 import { isSameName, listShots, type LaneCard } from './lane-card';
 import {
@@ -64,6 +65,25 @@ function compare(card: HeldCard, lane: LaneCard, look: Look) {
   );
 }
 
+/** A match can be begun again under the sighters of the last one, which were fired only once. */
+function countEarlierSighters(
+  cards: readonly HeldCard[],
+  lane: LaneCard
+): number {
+  const earlier = cards.filter(
+    card =>
+      card.claim === 'own' &&
+      card.lane === lane.lane &&
+      card.relay === lane.relay
+  );
+
+  return takeWhile(
+    listShots(takeWhile(lane.series, ({ isScored }) => !isScored)),
+    shot =>
+      shot.xMm !== undefined && earlier.some(card => showsShot(card, shot))
+  ).length;
+}
+
 /** From its first shot, so that the same card gets the same id when it is followed afresh. */
 function startCard(
   { cards }: Follower,
@@ -93,6 +113,7 @@ function startCard(
     id,
     claim: mayBeKnown && claim === 'own' ? 'waiting' : claim,
     grewAt: look.at,
+    earlierSighters: countEarlierSighters(cards, lane) || undefined,
     series: mergeSeries([], lane, look.at)
   };
 }
@@ -197,7 +218,7 @@ function followLane(
   const isRenamed = !isSameName(laneName, lane.name);
   // A name may be typed in, or cleared, while the user's own card goes on.
   const mayBeUser = held
-    ? !laneName || !lane.name
+    ? !lane.name || (!laneName && isSameName(held.name || lane.name, lane.name))
     : !laneName && !follow.hasCard;
 
   if (wasAway && !follow.hasCard && (isFirstSight || !laneName)) {

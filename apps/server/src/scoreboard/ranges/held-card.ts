@@ -1,6 +1,7 @@
 import { totalOf } from '@shooting/domain/scoring/totals';
 import {
   listScoredShots,
+  listShots,
   type LaneCard,
   type LaneSeries,
   type LaneShot
@@ -26,6 +27,8 @@ export interface HeldCard extends LaneCard {
   claim: 'own' | 'waiting' | 'declined';
   /** When it was last seen to gain a shot. */
   grewAt: number;
+  /** How many of its first shots the card before it already counts. */
+  earlierSighters?: number;
   /** The lane has gone on to another card. */
   isGone?: boolean;
   mayBeCutOff?: boolean;
@@ -90,6 +93,14 @@ export function countHeldShots(card: HeldCard): {
   }
 
   return { counted: likeliest ?? [], addsUp: false };
+}
+
+/** False while it shows only the sighters of the card before it. */
+export function hasOwnShots({
+  series,
+  earlierSighters = 0
+}: HeldCard): boolean {
+  return listShots(series).length > earlierSighters;
 }
 
 export function isFull(card: HeldCard): boolean {

@@ -34,6 +34,7 @@ export class RangeFeed {
   private lastLanes: readonly LaneCard[] | undefined;
   private looks: Look[] = [];
   private connection: AbortController | undefined;
+  private polledAt: number | undefined;
   private failures = 0;
   private dueAt = 0;
   private isClosed = false;
@@ -50,6 +51,11 @@ export class RangeFeed {
   /** Every sight since the last call, so that a card's last shot is kept however soon the lane is cleared. */
   takeLooks(): Look[] {
     return this.looks.splice(0);
+  }
+
+  /** True while a polled range has not been read again since that `performance.now()`. */
+  isBehind(time: number): boolean {
+    return this.lanes !== undefined && (this.polledAt ?? Infinity) < time;
   }
 
   /** Connects or disconnects as the provider's list says. A user's request overrides the backoff. */
@@ -103,11 +109,12 @@ export class RangeFeed {
 
     const { signal } = (this.connection = new AbortController());
     const read = async (onSight: () => void) => {
-      for await (const lanes of this.context.provider.watchLanes(
+      for await (const { lanes, polledAt } of this.context.provider.watchLanes(
         parseRangeKey(this.key),
         signal
       )) {
         signal.throwIfAborted();
+        this.polledAt = polledAt;
         this.see(lanes);
         onSight();
       }

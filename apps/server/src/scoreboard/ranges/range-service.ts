@@ -21,6 +21,7 @@ import type { RangeProvider } from '../provider';
 import { looseText } from '../providers/loose-fields';
 import type { Link } from '../scoreboard.table';
 import { deleteWaitingCards, selectWaitingCards } from './cards.repository';
+import { hasOwnShots } from './held-card';
 import { listShots, type LaneCard } from './lane-card';
 import { LIST_EVERY_MS } from './range-feed';
 import {
@@ -139,7 +140,7 @@ async function describe({ db, now }: Context, link: Link) {
       endedBy,
       isSending: range?.isSending ?? false,
       gaps: stored.gaps,
-      questions: waiting.map(card => ({
+      questions: waiting.filter(hasOwnShots).map(card => ({
         ...summariseLane(card),
         id: card.id,
         startedAt: new Date(toCard(link.provider, card).startedAt).toISOString()

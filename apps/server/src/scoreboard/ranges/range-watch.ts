@@ -31,6 +31,8 @@ export class RangeWatch {
   readonly feed: RangeFeed;
   private followers = new Map<string, Watched>();
   private answered = -1;
+  /** When each open request was noticed, oldest first. */
+  private requests: { asked: number; at: number }[] = [];
   private reportedAt = -Infinity;
 
   constructor(
@@ -45,6 +47,10 @@ export class RangeWatch {
     const isAsked = row.asked > Math.min(this.answered, row.answered);
     const isReportDue =
       isAsked || performance.now() - this.reportedAt >= REPORT_EVERY_MS;
+
+    if (isAsked && row.asked !== this.requests.at(-1)?.asked) {
+      this.requests.push({ asked: row.asked, at: performance.now() });
+    }
 
     if (isReportDue) {
       await this.loadFollowers(row);
@@ -67,6 +73,9 @@ export class RangeWatch {
     }
 
     const { state } = this.feed;
+    // A request waits for the next poll instead of adding one, so followers cost the provider nothing.
+    const met = this.requests.filter(({ at }) => !this.feed.isBehind(at));
+    const answered = met.at(-1)?.asked ?? row.answered;
 
     await this.deliver(row.key);
 
@@ -75,8 +84,9 @@ export class RangeWatch {
       state.problem !== row.problem ||
       state.isSending !== row.isSending
     ) {
-      await updateRange(db, row, { ...state, answered: row.asked });
-      this.answered = row.asked;
+      await updateRange(db, row, { ...state, answered });
+      this.answered = answered;
+      this.requests.splice(0, met.length);
       this.reportedAt = performance.now();
     }
   }

@@ -19,7 +19,7 @@ import {
   type Follower,
   type Look
 } from './follow-lanes';
-import { isFull, type HeldCard } from './held-card';
+import { hasOwnShots, isFull, type HeldCard } from './held-card';
 import { toCard } from './to-card';
 
 const MAX_GAPS = 5;
@@ -65,7 +65,7 @@ async function saveCards(
     writer,
     link.userId,
     cards
-      .filter(({ claim }) => claim === 'own')
+      .filter(card => card.claim === 'own' && hasOwnShots(card))
       .map(card => ({
         ...toCard(link.provider, card),
         isBackfill: (isFirstLink && isFull(card)) || undefined

@@ -5,7 +5,7 @@ import {
 } from '@shooting/domain/disciplines/disciplines';
 import type { Card } from '@shooting/domain/import/card';
 import type { Shot } from '@shooting/domain/sessions/shot';
-import { findMsPerUnit } from './lane-card';
+import { findMsPerUnit, listShots } from './lane-card';
 import { guessDiscipline } from './guess-discipline';
 import {
   countHeldShots,
@@ -66,6 +66,9 @@ export function toCard(provider: string, held: HeldCard): Card {
   const firstSights = held.series.flatMap(({ isScored, seenAt }) =>
     isScored ? seenAt : []
   );
+  const earlier = new Set(
+    listShots(held.series).slice(0, held.earlierSighters ?? 0)
+  );
   const shots: Shot[] = [];
   let place = 0;
   let warmups = 0;
@@ -73,7 +76,9 @@ export function toCard(provider: string, held: HeldCard): Card {
   held.series.forEach((series, at) => {
     place = Math.max(place, series.isScored ? series.firstShotNo - 1 : 0);
 
-    for (const shot of series.shots) {
+    for (const shot of series.shots.filter(
+      each => series.isScored || !earlier.has(each)
+    )) {
       const { time, absence, isMarked, ...hit } = shot;
       const isWarmup = !scored.has(shot);
 

@@ -152,7 +152,7 @@ export async function* watchValue(
   url: URL,
   stop: AbortSignal,
   timeoutMs: number
-): AsyncGenerator<unknown> {
+): AsyncGenerator<{ state: unknown; polledAt?: number }> {
   const connection = new AbortController();
   const { signal } = connection;
   const abort = () => connection.abort();
@@ -162,6 +162,7 @@ export async function* watchValue(
 
   try {
     for (;;) {
+      const sentAt = performance.now();
       const response = await connect(url, signal);
       const isStream = response.headers
         .get('content-type')
@@ -172,7 +173,7 @@ export async function* watchValue(
         : [parseJson({ text: await readCapped(response) })]) {
         clearTimeout(watchdog);
         watchdog = setTimeout(abort, MAX_SILENCE_MS);
-        yield state;
+        yield { state, polledAt: isStream ? undefined : sentAt };
       }
 
       if (isStream) {

@@ -72,8 +72,12 @@ function createMegalinkProvider(
     readLanes: async address => parseLanes(await read(toUrl(address))),
 
     async *watchLanes(address, signal) {
-      for await (const state of watchValue(toUrl(address), signal, timeoutMs)) {
-        yield parseLanes(state);
+      for await (const { state, polledAt } of watchValue(
+        toUrl(address),
+        signal,
+        timeoutMs
+      )) {
+        yield { lanes: parseLanes(state), polledAt };
       }
     }
   };
