@@ -271,6 +271,23 @@ describe('following a Megalink range', () => {
     }
   });
 
+  test('the API also says when the shots miss the published total', async () => {
+    const hall = rig.megalink.addRange();
+    const card = hall.start({ lane: 4, name, fired: 25, shotWindow: 10 });
+    const shooter = await addFollower(rig.server, hall);
+
+    await shooter.sync();
+
+    const { items } = await shooter.ask<{ items: Record<string, unknown>[] }>(
+      'GET /sessions'
+    );
+
+    assert.deepEqual(
+      items.map(each => [each.shotCount, each.publishedTotal]),
+      [[10, getPublishedTotal(card)]]
+    );
+  });
+
   test('lists ranges and lanes to pick from, and takes only keys', async () => {
     const hall = rig.megalink.addRange();
     const { ask, call } = await rig.shooter();

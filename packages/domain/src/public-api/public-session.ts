@@ -95,6 +95,7 @@ function toPublic(id: string, session: Session) {
     source: summary.source,
     externalId: card?.id ?? session.externalId,
     exerciseName: card?.exerciseName,
+    ...pick(card?.status ?? {}, ['publishedTotal', 'mayBeCutOff', 'isRemoved']),
     seriesTotals: capture.totals,
     totalsBy: capture.totalsBy,
     seriesLength: capture.seriesLength,
@@ -283,7 +284,19 @@ export const SESSION_SHAPE: PublicShape<Session> = {
     meanRadiusMm: figure,
     rhythmSec: figure,
     isEdited: z.boolean(),
-    exerciseName: z.string().optional()
+    exerciseName: z.string().optional(),
+    publishedTotal: z
+      .number()
+      .describe("The scoreboard's total, when the shots do not add up to it.")
+      .optional(),
+    mayBeCutOff: z
+      .boolean()
+      .describe('An outage may have hidden its last shots.')
+      .optional(),
+    isRemoved: z
+      .boolean()
+      .describe("The scoreboard no longer lists it as this shooter's.")
+      .optional()
   },
   toPublic,
   toStored,
