@@ -146,7 +146,7 @@ for (const [engine, options] of ENGINES) {
 
           assert.ok(live);
           await shooter.upload(live, {
-            data: null,
+            data: live.data,
             deletedAt: new Date(rig.now).toISOString()
           });
           assert.equal((await unlink()).status, 'unlinked');

@@ -100,7 +100,7 @@ for (const [engine, options] of ENGINES) {
 
       assert.ok(live);
       await shooter.upload(live, {
-        data: null,
+        data: live.data,
         deletedAt: new Date(rig.now).toISOString()
       });
       exercise.shots = 60;
