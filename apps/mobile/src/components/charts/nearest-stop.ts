@@ -7,7 +7,10 @@ export interface Stop {
 /** The index of the stop nearest to a touch. */
 export function findNearestStop(stops: readonly Stop[], touch: Stop): number {
   const distances = stops.map(({ x, y }) =>
-    Math.hypot(x - touch.x, y === undefined ? 0 : y - (touch.y ?? y))
+    Math.hypot(
+      x - touch.x,
+      y === undefined || touch.y === undefined ? 0 : y - touch.y
+    )
   );
 
   return distances.indexOf(Math.min(...distances));
