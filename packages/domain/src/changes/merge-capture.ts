@@ -1,6 +1,8 @@
 import type { Capture } from '../schemas/capture.schema';
+import type { Session } from '../schemas/session.schema';
+import { countShots } from '../sessions/counted-shots';
 import { packShots, unpackShots } from '../sessions/packed-shots';
-import { listSeriesNumbers } from '../sessions/session-totals';
+import { listSeriesNumbers, tallyScores } from '../sessions/session-totals';
 import type { Shot } from '../sessions/shot';
 import { VALUE } from './field-tree';
 import { mapVersions, type Merger, type Versions } from './merger';
@@ -92,11 +94,53 @@ function compareShots(a: Shot, b: Shot): number {
   );
 }
 
+function statesStages({ capture }: Session): boolean {
+  return [...unpackShots(capture.shots), ...(capture.totals ?? [])].some(
+    ({ stage }) => stage !== undefined
+  );
+}
+
+/** The form writes out the stages that a program may leave to the order of the course. That is no edit. */
+function stateStages(session: Session): Capture {
+  const { capture } = session;
+  const counted = countShots(session);
+
+  if ((counted.discipline?.stages.length ?? 1) === 1) {
+    return capture;
+  }
+
+  const stages = new Map(
+    counted.series.flat().map(({ place, stage }) => [place, stage])
+  );
+  const { series } = tallyScores(capture, counted);
+
+  return {
+    ...capture,
+    shots: packShots(
+      unpackShots(capture.shots).map((shot, place) => ({
+        ...shot,
+        stage: shot.stage ?? stages.get(place)
+      }))
+    ),
+    ...(capture.totals &&
+      capture.totalsBy !== 'session' && {
+        totals: capture.totals.map((total, at) => ({
+          stage: series[at]?.stage,
+          ...total
+        }))
+      })
+  };
+}
+
 /** For a typed or scanned session that both sides changed: shot by shot, and total by total. */
 export function mergeCapture(
   merger: Merger,
-  captures: Versions<Capture>
+  sessions: Versions<Session>
 ): unknown {
+  const hasStages = Object.values(sessions).some(statesStages);
+  const captures = mapVersions(sessions, session =>
+    hasStages ? stateStages(session) : session.capture
+  );
   const sheets = mapVersions(captures, toSheet);
 
   if (!canMergeByPlace(sheets)) {

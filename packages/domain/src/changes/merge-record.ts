@@ -1,5 +1,4 @@
 import { isSameJson } from '../json';
-import type { Capture } from '../schemas/capture.schema';
 import {
   countProblems,
   isKind,
@@ -17,6 +16,7 @@ import {
   type FieldTree
 } from './field-tree';
 import { mergeCapture } from './merge-capture';
+import { mergeRoundsFired } from './merge-rounds';
 import {
   mapVersions,
   Merger,
@@ -67,17 +67,22 @@ function findTree(kind: Kind, name: string, field: Versions): FieldTree {
   return (tree.type === 'object' && tree.fields.get(name)) || VALUE;
 }
 
+function isTypedSession(kind: Kind, versions: Versions<object>): boolean {
+  return (
+    kind === 'sessions' &&
+    Object.values(versions).every(
+      (each: Fields) =>
+        each.capture && getSource(each as Session) !== 'scoreboard'
+    )
+  );
+}
+
 function mergeEachField(
   kind: Kind,
   versions: Versions<Fields>,
   merger: Merger
 ): Fields {
-  const isTyped =
-    kind === 'sessions' &&
-    Object.values(versions).every(
-      (each: Fields) =>
-        each.capture && getSource(each as Session) !== 'scoreboard'
-    );
+  const isTyped = isTypedSession(kind, versions);
   const groups: string[][] = [
     ...(LINKED_FIELDS[kind] ?? []),
     ...(kind === 'sessions' && !isTyped ? [SCOREBOARD_FIELDS] : [])
@@ -100,7 +105,7 @@ function mergeEachField(
     }
 
     return isTyped && name === 'capture'
-      ? mergeCapture(merger, field as Versions<Capture>)
+      ? mergeCapture(merger, versions as Versions<Session>)
       : merger.merge(findTree(kind, name, field), [name], field);
   });
 }
@@ -129,14 +134,11 @@ function takeValidFields({ kind, id }: Address, side: Fields, merged: Fields) {
   return { record, refused };
 }
 
-/**
- * Lays the changes from `base` to `mine` over `theirs`, down to the field, the list item and the
- * single shot or total. Changes that are valid apart but not together clash too.
- */
-export function mergeRecord<T extends object>(
+/** Changes that are valid apart but not together clash too. */
+function mergeValidFields<T extends object>(
   address: Address,
   versions: Versions<T>,
-  winner: Side = 'mine'
+  winner: Side
 ): Merge<T> {
   const { kind, id } = address;
   const { base, mine, theirs } = versions as Versions<Fields>;
@@ -165,6 +167,28 @@ export function mergeRecord<T extends object>(
         .filter(clash => !isSameJson(clash.mine, clash.theirs))
     ]
   };
+}
+
+/**
+ * Lays the changes from `base` to `mine` over `theirs`, down to the field, the list item and the
+ * single shot or total.
+ */
+export function mergeRecord<T extends object>(
+  address: Address,
+  versions: Versions<T>,
+  winner: Side = 'mine'
+): Merge<T> {
+  const { merged, clashes } = mergeValidFields(address, versions, winner);
+  const session =
+    isTypedSession(address.kind, versions) &&
+    mergeRoundsFired(merged as Session, versions as Versions<Session>);
+
+  return session
+    ? {
+        merged: session as T,
+        clashes: clashes.filter(({ path }) => path[0] !== 'unscoredRounds')
+      }
+    : { merged, clashes };
 }
 
 /** Every field, list item, shot and total in which two copies of a record differ. */

@@ -198,6 +198,24 @@ export function createDraftSession(draft: SessionDraft, clock: Clock): Session {
   return writeParts(empty, draft, PARTS, clock);
 }
 
+/** A series length that a session does not state is guessed, and more shots must not change the guess. */
+function reopenSession(latest: Session, opened: SessionDraft): SessionDraft {
+  const draft = openSession(opened.id, latest);
+  const { method, shotsPerSeries, discipline, series } = opened.scores;
+  const keepsGuess =
+    latest.capture.seriesLength === undefined &&
+    method === 'shots' &&
+    draft.scores.method === method &&
+    draft.scores.discipline.code === discipline.code &&
+    series.every(({ shots }, row) =>
+      shots.every((shot, at) => !shot || draft.scores.series[row]?.shots[at])
+    );
+
+  return keepsGuess
+    ? { ...draft, scores: { ...draft.scores, shotsPerSeries } }
+    : draft;
+}
+
 /**
  * The session as the edit began, as the user left it, and as it is now. All three are written as
  * the form writes, so that they differ only where somebody changed something.
@@ -217,6 +235,6 @@ export function listEditVersions(
   return {
     base: write(opened),
     mine: write(draft),
-    theirs: write(openSession(draft.id, latest))
+    theirs: write(reopenSession(latest, opened))
   };
 }
