@@ -5,7 +5,12 @@ import type { GearIndex } from '../gear/gear-index';
 import { roundsFired } from '../gear/gear-usage';
 import type { SessionSummary } from '../sessions/session-summary';
 import type { Course } from './course';
-import { findResults, measureResults, NO_FILTER } from './filters';
+import {
+  findResults,
+  findShownCourse,
+  measureResults,
+  NO_FILTER
+} from './filters';
 import { buildHeatMap } from './heat-map';
 import { getSeason, getSeasonYear, type SeasonCalendar } from './periods';
 import type { Results } from './results';
@@ -62,15 +67,22 @@ export function getSeasonFigures({
   };
 }
 
-/** Figures and chart are of one course. Matches, heat map, rounds and cost are the whole discipline's. */
+/**
+ * Figures and chart are of one course: the given one or, if it was not shot that season, the
+ * season's usual. Matches, heat map, rounds and cost are the whole discipline's.
+ */
 export function buildSeasonReport(
   query: SeasonQuery,
   sessions: readonly SessionSummary[],
   index: GearIndex
 ) {
-  const { results, course, calendar, year } = query;
+  const { results, calendar, year } = query;
   const period = getSeason(calendar, year);
   const filter = { ...NO_FILTER, period };
+  const course =
+    findResults(results, { ...filter, course: query.course }, 1).length > 0
+      ? query.course
+      : (findShownCourse(results, filter) ?? query.course);
   const costs = sessions
     .filter(
       session =>
@@ -81,7 +93,7 @@ export function buildSeasonReport(
     .map(session => getSessionCost(index, session));
 
   return {
-    ...getSeasonFigures(query),
+    ...getSeasonFigures({ ...query, course }),
     course,
     period,
     trend: buildTrend({ results, metric: 'total', filter, course }),

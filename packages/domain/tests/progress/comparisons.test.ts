@@ -19,6 +19,7 @@ import {
 import { listPartAverages } from '../../src/progress/figures';
 import { findResults } from '../../src/progress/filters';
 import type { Results } from '../../src/progress/results';
+import { buildSeasonReport } from '../../src/progress/seasons';
 import type { SessionSummary } from '../../src/sessions/session-summary';
 import { buildResults, dayAt, FULL_MATCH, scored } from './sessions';
 
@@ -215,4 +216,23 @@ test('lots used in turns are ranked only if one is really tighter', () => {
     judgeLots(at => 2 + (at % 2), 1),
     ['lot2', 'clear']
   );
+});
+
+test("the report of a season without today's course is of that season's own", () => {
+  const sessions = [
+    scored('now', 0, 560),
+    scored('then', -365, 372, { shots: 40 })
+  ];
+  const { course, totals } = buildSeasonReport(
+    {
+      results: buildResults(sessions),
+      course: FULL_MATCH.course,
+      calendar: { today: dayAt(0), seasonStartMonth: 1 },
+      year: 2025
+    },
+    sessions,
+    NO_GEAR
+  );
+
+  assert.deepEqual([course.shots, totals.sum], [40, 372]);
 });
