@@ -2,7 +2,12 @@ import { uniqBy } from 'es-toolkit/array';
 import { ALL_TIME, type Period } from '../dates/period';
 import { groupBy } from '../group-by';
 import { leadingCourseFirst, type Course } from './course';
-import { listStageResults, type Result, type Results } from './results';
+import {
+  listStageResults,
+  toOtherScoring,
+  type Result,
+  type Results
+} from './results';
 import { findItems, measurePeriod, type Measure } from './timeline';
 
 export const SESSION_KINDS = ['match', 'training'] as const;
@@ -14,6 +19,8 @@ export interface ResultFilter {
   course: Course | null;
   kind: (typeof SESSION_KINDS)[number] | null;
   firearmId: string | null;
+  /** The course also takes a session of the other scoring mode whose shots give its total. */
+  takesOtherScoring?: boolean;
 }
 
 export type CourseFilter = ResultFilter & { course: Course };
@@ -30,7 +37,7 @@ const HABIT_SESSIONS = 20;
 /** The part of a result that a filter takes. The timeline applies the period. */
 export function applyFilter(
   result: Result,
-  { course, kind, firearmId }: ResultFilter
+  { course, kind, firearmId, takesOtherScoring }: ResultFilter
 ): Result | undefined {
   const { session } = result;
 
@@ -39,6 +46,12 @@ export function applyFilter(
     (firearmId && session.firearmId !== firearmId)
   ) {
     return undefined;
+  }
+
+  if (takesOtherScoring && course && course.scoring !== result.course.scoring) {
+    const other = toOtherScoring(result);
+
+    return other?.course.key === course.key ? other : undefined;
   }
 
   return !course || result.course.key === course.key
@@ -50,12 +63,18 @@ export function withFilter<Value>(
   measure: Measure<Result, Value>,
   filter: ResultFilter
 ): Measure<Result, Value> {
-  const { course, kind, firearmId } = filter;
+  const { course, kind, firearmId, takesOtherScoring } = filter;
 
   return (course ?? kind ?? firearmId)
     ? {
         ...measure,
-        key: [measure.key, course?.key, kind, firearmId].join('/'),
+        key: [
+          measure.key,
+          course?.key,
+          kind,
+          firearmId,
+          takesOtherScoring
+        ].join('/'),
         fromItems: results =>
           measure.fromItems(
             results

@@ -57,7 +57,8 @@ export function findGoalFilter(
       period: { from: fromDate, to: byDate < today ? byDate : today },
       course: getGoalCourse(goal, discipline),
       kind: goal.isMatchOnly ? 'match' : null,
-      firearmId: null
+      firearmId: null,
+      takesOtherScoring: true
     }
   );
 }

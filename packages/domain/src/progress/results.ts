@@ -3,7 +3,12 @@ import { getSessionDiscipline } from '../disciplines/catalogue';
 import type { Discipline } from '../disciplines/disciplines';
 import type { FaceCode } from '../disciplines/faces';
 import type { SessionSummary } from '../sessions/session-summary';
-import { getShotCourse, listStageCourses, type Course } from './course';
+import {
+  getCourse,
+  getShotCourse,
+  listStageCourses,
+  type Course
+} from './course';
 import type { Dated, Timeline } from './timeline';
 
 /** A session that counts for records, level and charts, or one stage of it. */
@@ -54,6 +59,21 @@ export function listStageResults(result: Result): Result[] {
         stage
       }))
     : [];
+}
+
+/** The same shots in the other scoring mode, where they give that. */
+export function toOtherScoring(result: Result): Result | undefined {
+  const { discipline, scoring, stageShots, isFormer } = result.course;
+  const { otherTotal: total } = result.session;
+  const other = scoring === 'whole' ? 'decimal' : 'whole';
+
+  return total === null
+    ? undefined
+    : {
+        ...result,
+        total,
+        course: getCourse(discipline, other, stageShots, isFormer)
+      };
 }
 
 export function getInnerTens({ session, stage }: Result): number | null {

@@ -7,6 +7,7 @@ import {
 import { getRoundCount } from '../gear/round-count';
 import { KIND_SCHEMAS, type Data, type Kind } from '../schemas/kinds';
 import { getSource } from '../sessions/session-source';
+import { GOAL_SHAPE } from './public-goal';
 import { SESSION_SHAPE } from './public-session';
 import {
   plainShape,
@@ -28,7 +29,7 @@ export const PUBLIC_SHAPES: Record<PublicKind, PublicShape<Fields>> = {
   documents: plainShape(KIND_SCHEMAS.documents),
   licences: plainShape(KIND_SCHEMAS.licences),
   disciplines: plainShape(KIND_SCHEMAS.disciplines),
-  goals: plainShape(KIND_SCHEMAS.goals),
+  goals: GOAL_SHAPE,
   recommendations: plainShape(KIND_SCHEMAS.recommendations)
 };
 
