@@ -18,6 +18,7 @@ const RULES: [code: string | null, ...patterns: RegExp[]][] = [
   // Other events, whose names would pass for one below.
   [null, /\b(?:15|100|300) ?m|\d ?y|\bf.?class|bench|running|m.vil/],
   [null, AIR, /standard|est.ndar|velocidad|rapid/],
+  [null, AIR, THREE_POSITIONS],
   ['10m-air-pistol-final', /\bfinal/, PISTOL, AIR],
   ['10m-air-rifle-final', /\bfinal/, RIFLE, AIR],
   ['10m-air-pistol-final', /\bfinal/, /\b(?:lp|ap|pa)\b/],
@@ -40,7 +41,7 @@ const RULES: [code: string | null, ...patterns: RegExp[]][] = [
   ['50m-rifle-prone', PRONE],
   [null, RIFLE],
   ['25m-standard-pistol', /standar|est.ndar|\b(?:std|stp)\b/],
-  ['50m-pistol', PISTOL, /free|libre|freie|\b50 ?m/],
+  ['50m-pistol', PISTOL, /\b(?:free|libre|freie|50 ?m)/],
   ['25m-pistol', PISTOL, /sport|deportiva|\b25(?: ?m|$)/],
   ['25m-pistol', /^(?:deportiva|spopi)\b/]
 ];
@@ -56,15 +57,23 @@ export function guessDisciplineByName(name = ''): string | null {
   );
 }
 
-/** The 40 of `LG 40`, and the 60 of `3x20`. A bare 10, 25, 50 or 100 may be a distance. */
+/** The 40 of `LG 40`, and the 60 of `3x20` or `30+30`. A bare 10, 25, 50 or 100 may be a distance, and `19/20` is a season. */
 export function findShotCountInName(name: string): number | undefined {
   const key = nameKey(name.slice(0, 100));
   const [, parts, each] = /\b([23]) ?x ?([1-4]0)\b/.exec(key) ?? [];
+  const [, half] = /^[^+]*\b([1-3][05]) ?\+ ?\1\b[^+]*$/.exec(key) ?? [];
   const [, count] =
-    /(\d{1,3}) ?(?:shots|disparos|tiros|schuss)/.exec(key) ??
+    /(\d{1,3})[ -]?(?:shots?\b|disp|d\b|tiros|schuss)/.exec(key) ??
     /\bl[gp]a? ?(\d{2,3})$/.exec(key) ??
-    /(?:^|\D)(20|30|40|60|80|120)\)?$/.exec(key) ??
+    /\b(?:l[gp]a?|a[pr]|[pc]a) ?([2-46]0)[mwj]?\b(?![/-]\d)/.exec(key) ??
+    /(?:^|\D)(20|30|40|60|80|120)\)?$/.exec(
+      key.replace(/(?:(?:20)?19[/-]|\b(?:u|sub).?)20\)?$/, '')
+    ) ??
     [];
+
+  if (half) {
+    return 2 * Number(half);
+  }
 
   return parts ? Number(parts) * Number(each) : Number(count) || undefined;
 }

@@ -21,6 +21,7 @@ const EXPONENT = /^[-+]?\d+([.,]\d+)?e[-+]?\d+$/i;
 const SHOT_VALUE = /^(\*?)(10|0?\d)(?:[.,](\d)0*)?\s*([*x]?)$/i;
 const TOTAL =
   /^(\d[\d.,]*(?:[\s'’]\d{3}\b[\d.,]*)?)(?:\s*[-–+/( ]\s*\*?(\d+)\s*[xv*×]?\s*\)?)?$/i;
+const OUT_OF = /^([\d.,]+)\s*(?:\/|de|of)\s*(\d{3,4}|50)(?![\d.,])/i;
 
 export function hasExponent(cell: string): boolean {
   return NOT_WHOLE.test(cell) && EXPONENT.test(cell.trim());
@@ -85,9 +86,26 @@ export interface PrintedTotal {
   innerTens?: number;
 }
 
-/** `528`, `528-4x`, `81.5-5*` or `1.148 (40x)`. */
+/** The 600 of `528/600`. */
+export function findMaximum(text: string): string | undefined {
+  return OUT_OF.exec(text)?.[2];
+}
+
+/** Rarer spellings, as the usual one. U+FFFD is a long dash from another encoding. */
+function respellTotal(text: string): string {
+  return text
+    .replace(/\s?(?:pts|ptos|puntos|points|ringe)\b\.?/i, '')
+    .replace(
+      /^(\d{3})\s?x\s?(\d\d?)$|^(\d+)[.,\uFFFD]\s?(\d+)\s?x$/i,
+      '$1$3-$2$4'
+    );
+}
+
+/** `528`, `528-4x`, `528/600`, `81.5-5*` or `1.148 (40x)`. */
 export function parseTotal(text = ''): PrintedTotal | undefined {
-  const [, sum = '', innerTens] = TOTAL.exec(toPlainText(text)) ?? [];
+  const plain = toPlainText(text).replace(OUT_OF, '$1');
+  const [, sum = '', innerTens] =
+    TOTAL.exec(plain) ?? TOTAL.exec(respellTotal(plain)) ?? [];
   // No total has three decimals, so "1.148" is over a thousand.
   const grouped = /^\d[.,]\d{3}$/.test(sum) ? parseWholeNumber(sum) : undefined;
   const total = (grouped ?? parseDecimal(sum, 0)).value;

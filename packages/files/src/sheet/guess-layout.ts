@@ -4,19 +4,12 @@ import { guessDisciplineByName } from '../cards/discipline-names';
 import { parseClock, type DateOrder } from '@shooting/domain/dates/typed-date';
 import { parseTotal } from '../cards/printed-values';
 import type { Row } from '../open/open-file.types';
+import { checkHeadings, isMostly, type Roles } from './check-headings';
 import { canRepeat, findRole } from './headings';
 import type { ColumnRole, SheetKind, SheetLayout } from './sheet.types';
 
 const SAMPLE_ROWS = 40;
 const MAX_COLUMNS = 100;
-/** The share of a column's cells that must fit a guess. */
-const MIN_FIT = 0.6;
-
-function isMostly<Item>(items: readonly Item[], fits: (item: Item) => unknown) {
-  return (
-    items.length > 0 && items.filter(fits).length >= MIN_FIT * items.length
-  );
-}
 
 /** A bare number is a date only under a heading that says so. */
 function isWrittenDate(cell: string): boolean {
@@ -53,7 +46,10 @@ function findHeadings(rows: readonly Row[]) {
   const hasResult = (cells: Row) =>
     cells.some(cell => (parseTotal(cell)?.total ?? 0) > 150);
   const best = maxBy(
-    candidates.filter(({ cells }) => !hasResult(cells)),
+    candidates.filter(
+      ({ cells, known }) =>
+        !hasResult(cells) && (known > 1 || !cells.some(isWrittenDate))
+    ),
     ({ known, at }) => known + (entryAt < 0 ? -at : at) / SAMPLE_ROWS
   );
 
@@ -101,9 +97,6 @@ function guessKind(headings: Row): SheetKind {
     ? 'purchases'
     : 'sessions';
 }
-
-/** Undefined is a column that its heading leaves open. */
-type Roles = (ColumnRole | null | undefined)[];
 
 function guessFromValues(
   kind: SheetKind,
@@ -272,6 +265,7 @@ export function guessLayout(
     findRole(kind, headings[at] ?? '')
   );
 
+  checkHeadings(guessed, headings, sample);
   guessFromValues(kind, guessed, sample, countKnownHeadings(headings) > 1);
 
   const roles = guessed.map((role, at) => {

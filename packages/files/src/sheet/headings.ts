@@ -19,6 +19,11 @@ const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
       null,
       /%|\b(?:average|avg|mean|media|medio|promedio|poten[ct]ial|rhythm|ritmo|source|origen|best|mejor|worst|peor|diff?|acumulado|year|a.o|month|mes|week|semana)\b/
     ],
+    [null, /\b(?:per|por|points|puntos|pts|score) (?:shot|disparo|tiro)$/],
+    [
+      null,
+      /^(?=.*\b(?:total|points|puntos|pts|score)\b).*\b(?:ranking|league|liga|team|equipos?|running|cumulative)\b/
+    ],
     ['date', DATE],
     ['time', TIME],
     ['discipline', DISCIPLINE],
@@ -28,6 +33,10 @@ const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
     [
       'innerTens',
       /inner|innen|interior|mouche|mosca|\bcent(?:ro|re|er)s\b|^(?:(?:n|no|num|total)(?: de| of)? )?(?:10 ?)?[xv](?: ?s| count)?$|^(?:di|it)$/
+    ],
+    [
+      'total',
+      /^(?:total|score|result|points|punt)\D* \d+ (?:shots|disp|tiros)/
     ],
     ['shots', /\b(?:shots?|disparos|disp|tiros|rounds|schuss|schusszahl)\b/],
     ['maxTotal', /^(?:m.x|out of|possible|posibles?\b|sobre$)/],
@@ -66,7 +75,10 @@ const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
   ],
   purchases: [
     ['date', DATE],
-    [null, /\b(?:box|boxes|cajas?|stock|saldo|remaining|restante)\b/],
+    [
+      null,
+      /\b(?:box|boxes|cajas?|stock|saldo|remaining|restante|acumulad[oa]s?|running|cumulative|anual|year|a.o)\b/
+    ],
     [
       'pricePerRound',
       /(?:price|cost|precio|coste).*\b(?:each|round|unit\w*|unidad|ud|cartucho|disparo)\b|^unit (?:price|cost)/

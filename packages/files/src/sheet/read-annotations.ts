@@ -10,7 +10,7 @@ import { readShotCount } from './read-score';
 
 const YES =
   /^(?:y|yes|s|s[i\uFFFD]|x|1|true|verdadero|✓|match|competition|competici.n|comp\.?|tirada|oficial)$/;
-const NO = /^(?:n|no|0|false|falso)$|^(?:train|practi[cs]|entren)/;
+const NO = /^(?:n|no|0|false|falso)$|^(?:train|pr.cti[cs]|entren)/;
 const RANK = /^#?(\d{1,5})\D{0,3}?(?:\s*(?:\/|de|of)\s*(\d{1,5}))?$/i;
 const LEVELS = [
   ['international', /interna[ct]ional/],
@@ -21,30 +21,31 @@ const LEVELS = [
 
 /** A match column says yes or no, or names the match. */
 function readMatch(cells: RowCells) {
-  const texts = [cells.getText('match'), cells.getText('matchName')].flatMap(
-    text => text ?? []
+  const filled = (['match', 'matchName'] as const).filter(role =>
+    cells.get(role)
   );
-  const isDenied = texts.some(text => NO.test(nameKey(text)));
+  const getKey = (role: (typeof filled)[number]) => nameKey(cells.get(role));
+  const isDenied = filled.some(role => NO.test(getKey(role)));
+  const named = filled.filter(role => !YES.test(getKey(role))).at(-1);
 
   return {
     isDenied,
-    isStated: texts.length > 0,
-    name: texts.filter(text => !YES.test(nameKey(text))).at(-1)
+    isStated: filled.length > 0,
+    name: named && !isDenied ? cells.getText(named) : undefined
   };
 }
 
 /** What a row says besides its score. */
 export function readAnnotations(cells: RowCells): Annotations {
   const match = readMatch(cells);
-  const rankText = cells.getText('rank');
-  const [, rank, outOf] = RANK.exec(rankText ?? '') ?? [];
+  const [, rank, outOf] = RANK.exec(cells.get('rank')) ?? [];
   const level = cells.get('matchLevel');
   const dryFireMin = parseNumber(cells.get('dryFire') || '0', true);
   const isMatch = !match.isDenied && (match.isStated || Number(rank) > 0);
   // "DNF" or "Oro" is no rank, but is worth keeping.
   const notes = [
     cells.getText('notes', '\n'),
-    !(rank && isMatch) && rankText
+    !(rank && isMatch) && cells.getText('rank')
   ].filter(Boolean);
 
   return {

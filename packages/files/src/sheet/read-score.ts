@@ -12,6 +12,7 @@ import { sumOfTotals } from '@shooting/domain/scoring/totals';
 import { dropRightWhile } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import {
+  findMaximum,
   parseNumber,
   parseTotal,
   type PrintedTotal
@@ -129,13 +130,11 @@ function readInnerTens(
 
 /** A maximum of 654 says both that there are 60 scored shots and that they are decimal. */
 function readMaximum(
-  cells: RowCells,
+  text: string | undefined,
   discipline: Discipline,
   fired = Infinity
 ) {
-  const tenths = Math.round(
-    (parseTotal(cells.get('maxTotal'))?.total ?? NaN) * 10
-  );
+  const tenths = Math.round((parseTotal(text)?.total ?? NaN) * 10);
 
   return (['whole', 'decimal'] as const)
     .map(scoring => ({
@@ -166,7 +165,11 @@ export function readScore(
     stated?.total ??
     (parts.length > 0 ? sumOfTotals(parts) : refuseRow('no-total'));
   const fired = readShotCount(cells.get('shots'));
-  const maximum = readMaximum(cells, discipline, fired);
+  const maximum = readMaximum(
+    cells.get('maxTotal') || findMaximum(totalText),
+    discipline,
+    fired
+  );
   // Numbered columns may hold single shots.
   const areShots =
     parts.length > 2 &&
@@ -177,6 +180,11 @@ export function readScore(
     each => !Number.isInteger(each.total)
   );
   const mayBeDecimal = hasTenths || discipline.scoring === 'decimal';
+
+  // A formula gives 0 for a day that was planned and never shot.
+  if (total === 0 && !cells.get('sessionId')) {
+    refuseRow('no-total');
+  }
 
   if (parts.length > 0 && sumOfTotals(parts) !== total) {
     refuseRow('wrong-sum', total, sumOfTotals(parts));

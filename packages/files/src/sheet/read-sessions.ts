@@ -94,6 +94,13 @@ export function* readSessions(
     role === 'total' ? nameOrBlank(layout.headings[at]) : []
   );
 
+  const shotsInHeading =
+    totalNames.length === 1
+      ? findShotCountInName(
+          layout.headings[layout.roles.indexOf('total')] ?? ''
+        )
+      : undefined;
+
   function readCourse(cells: RowCells, columnName = '') {
     const name = columnName || cells.get('discipline') || tabName;
     const { discipline, shots } = findCourse(name);
@@ -120,10 +127,11 @@ export function* readSessions(
       ? recordId.safeParse(idText.replace(/^'/, '')).data
       : undefined;
     const annotations = readAnnotations(cells);
+    const ammunition = cells.getText('ammunition');
     const score =
       !totalText && (sessionId || annotations.dryFireMin)
         ? { shotCount: 0, total: null, innerTens: null }
-        : readScore(cells, totalText, discipline, shots);
+        : readScore(cells, totalText, discipline, shots ?? shotsInHeading);
     const shotCount = readShotCount(cells.get('shots')) ?? score.shotCount;
 
     return {
@@ -138,7 +146,8 @@ export function* readSessions(
         unscoredRounds: shotCount - score.shotCount || undefined
       },
       firearm: cells.getText('firearm'),
-      ammunition: cells.getText('ammunition'),
+      // The app's own table lists every lot that was used, but not the rounds from each.
+      ammunition: sessionId ? ammunition?.split(' | ')[0] : ammunition,
       sessionId
     };
   }
