@@ -1,4 +1,5 @@
-import { mean, sampleStandardDeviation } from 'simple-statistics';
+import { mean } from 'es-toolkit/math';
+import { sampleStandardDeviation } from 'simple-statistics';
 
 export interface Rhythm {
   meanSec: number;
