@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { en } from '../support/app-texts';
@@ -31,7 +31,7 @@ test('signs in, syncs both ways, opens every address and deletes the account', a
   phone,
   shooter
 }) => {
-  await shooter.seed(recordsOf({ ...history, settings: [] }));
+  await shooter.seed(listSampleRecords({ ...history, settings: [] }));
   await joinClub(phone, shooter);
   await phone.open('gear');
   await phone.see(history.firearms[0]?.name ?? 'a firearm');

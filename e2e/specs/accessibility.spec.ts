@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { en, es } from '../support/app-texts';
@@ -32,7 +32,7 @@ const inspect: Inspect = async (page, screen) => {
 };
 
 async function openWithHistory(page: Page, shooter: Shooter): Promise<void> {
-  await shooter.seed(recordsOf({ ...history, settings: [] }));
+  await shooter.seed(listSampleRecords({ ...history, settings: [] }));
   await shooter.open(page);
   await expect(page.getByTestId('session-row')).toBeVisible();
 }

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { expect, test } from '../support/fixtures';
@@ -103,7 +103,7 @@ test('the data is exported, and then the account is deleted', async ({
   shooter
 }) => {
   await shooter.seed(
-    recordsOf(sampleHistory({ sessions: 5 })).filter(
+    listSampleRecords(sampleHistory({ sessions: 5 })).filter(
       ({ kind }) => kind !== 'settings'
     )
   );

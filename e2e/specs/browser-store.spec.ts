@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { expect, test } from '../support/fixtures';
@@ -46,7 +46,7 @@ test('a store of release 0.1 opens whole, shrinks to a few rows and keeps later 
   const [kept, deleted] = history.sessions;
   const total = page.getByTestId('session-total');
 
-  await shooter.seed(recordsOf({ ...history, settings: [] }));
+  await shooter.seed(listSampleRecords({ ...history, settings: [] }));
   await shooter.open(page, 'sessions');
   await expect(page.getByText('300 sessions')).toBeVisible();
   await page.goto(`/app/sessions/${kept.id}`);

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import {
   fireSpiral,
   writeMeytonXml,
@@ -100,7 +100,7 @@ test('a workbook of 1,000 rows goes in with five taps, merges with a PDF card, a
   page,
   shooter
 }) => {
-  const total = totalOf(HITS, 'whole');
+  const total = sumShots(HITS, 'whole');
   const rows = Array.from({ length: 999 }, (_, at) => [
     new Date(Date.UTC(2018, 0, 1 + 2 * at)),
     at % 2 ? 'Pistola Standard' : 'Liga social',

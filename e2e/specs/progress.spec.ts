@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { expect, test } from '../support/fixtures';
@@ -114,7 +114,7 @@ test('a restored history is quiet, and its chart scrubs, filters and opens a ses
   const chart = page.getByTestId('chart-total');
   const readout = page.getByTestId('readout-total');
 
-  await shooter.seed(recordsOf({ ...history, settings: [] }));
+  await shooter.seed(listSampleRecords({ ...history, settings: [] }));
   await shooter.open(page, 'progress');
   await expect(chart).toHaveAccessibleName(/^Total in \d+ sessions/);
   await expect(page.getByTestId('celebration')).toBeHidden();
@@ -165,7 +165,10 @@ test('nothing below a chart moves while it is scrubbed past services', async ({
   const placeByService = new Map<boolean, number>();
 
   await shooter.seed(
-    recordsOf({ ...sampleHistory({ sessions: 60, today }), settings: [] })
+    listSampleRecords({
+      ...sampleHistory({ sessions: 60, today }),
+      settings: []
+    })
   );
   await shooter.open(page, 'progress');
   await chart.hover();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { expect, test } from '../support/fixtures';
@@ -161,7 +161,7 @@ test('a long list draws few rows, and keeps its place across a visit to a sessio
   page,
   shooter
 }) => {
-  await shooter.seed(recordsOf(sampleHistory({ sessions: 299 })));
+  await shooter.seed(listSampleRecords(sampleHistory({ sessions: 299 })));
   await shooter.call('POST', '/sessions', {
     id: randomUUID(),
     disciplineCode: 'bench-rest-50m',

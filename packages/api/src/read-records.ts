@@ -1,7 +1,7 @@
 import type { Firing } from '@shooting/domain/gear/gear-usage';
 import {
   isPublicWhenDeleted,
-  publicViewOf,
+  createPublicView,
   type PublicKind
 } from '@shooting/domain/public-api/public-records';
 import type { Fields } from '@shooting/domain/public-api/public-shape';
@@ -42,7 +42,9 @@ async function createItemView(
 ): Promise<(row: Row) => Fields> {
   const { userId, kind } = collection;
   const hasFirearm = kind === 'firearms' && rows.some(row => row.data);
-  const view = publicViewOf(hasFirearm ? await loadFirings(collection) : []);
+  const view = createPublicView(
+    hasFirearm ? await loadFirings(collection) : []
+  );
 
   return ({ id, rev, data, deletedAt }) => ({
     id,

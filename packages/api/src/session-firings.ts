@@ -1,5 +1,5 @@
 import type { Firing } from '@shooting/domain/gear/gear-usage';
-import { firingOf } from '@shooting/domain/public-api/session-firing';
+import { getFiring } from '@shooting/domain/public-api/session-firing';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { newestFirst } from '@shooting/domain/sessions/session-summary';
 import type { RecordReader } from '@shooting/sync/service/record-table';
@@ -46,7 +46,7 @@ export async function readFirings(
       changedIds.add(id);
 
       if (data && !deletedAt) {
-        changed.push(firingOf(id, JSON.parse(data) as Session));
+        changed.push(getFiring(id, JSON.parse(data) as Session));
         await reader.pause?.();
       }
     }

@@ -1,12 +1,12 @@
 /** What `Map.groupBy` does, which Hermes lacks. */
 export function groupByKey<T, Key>(
   items: readonly T[],
-  keyOf: (item: T) => Key
+  getKey: (item: T) => Key
 ): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();
 
   for (const item of items) {
-    const key = keyOf(item);
+    const key = getKey(item);
     const group = groups.get(key);
 
     if (group) {
@@ -22,9 +22,9 @@ export function groupByKey<T, Key>(
 /** Groups in the order of their first items. */
 export function groupBy<T>(
   items: readonly T[],
-  keyOf: (item: T) => unknown
+  getKey: (item: T) => unknown
 ): T[][] {
-  return [...groupByKey(items, keyOf).values()];
+  return [...groupByKey(items, getKey).values()];
 }
 
 /** Cuts a list into runs of neighbours. */

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { sessionSchema } from '@shooting/domain/schemas/session.schema';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import {
   countInnerTens,
   fireSpiral,
@@ -22,7 +22,7 @@ import { toSession } from './support/device';
 import { findProblem, readCards } from './support/read';
 
 const HITS = fireSpiral(33);
-const TOTAL = totalOf(HITS, 'whole');
+const TOTAL = sumShots(HITS, 'whole');
 
 const FILES = [
   ['meyton-xml', writeMeytonXml(HITS, { sighters: fireSpiral(3) }), 3],

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { decodePDFRawStream, PDFDocument, PDFRawStream } from '@cantoo/pdf-lib';
 import { sessionSchema } from '@shooting/domain/schemas/session.schema';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import {
   fireSpiral,
   writeDisagXml,
@@ -112,7 +112,7 @@ async function checkCards(content: string | Uint8Array, total?: number) {
     sessionSchema.parse(toSession(card));
 
     if (total !== undefined && scored.length > 0) {
-      assert.equal(totalOf(scored, 'whole'), total);
+      assert.equal(sumShots(scored, 'whole'), total);
     }
   }
 }
@@ -125,7 +125,7 @@ for (const write of [
 ]) {
   test(`a changed file of ${write.name} gives its true total or a named refusal`, () =>
     checkMutations(write(HITS), RUNS, text =>
-      checkCards(text, totalOf(HITS, 'whole'))
+      checkCards(text, sumShots(HITS, 'whole'))
     ));
 }
 
@@ -137,7 +137,7 @@ for (const [maker, pdf] of Object.entries({
   test(`a changed ${maker} PDF gives its true total or a named refusal`, async context => {
     context.mock.method(console, 'warn', () => undefined);
     await checkMutations(await unpackPdf(await pdf), RUNS / 3, text =>
-      checkCards(toLatin1(text), totalOf(HITS, 'whole'))
+      checkCards(toLatin1(text), sumShots(HITS, 'whole'))
     );
   });
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { describe, test } from 'node:test';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { listScored, type FileCard } from '../src/cards/file-card';
 import { readCards } from './support/read';
 
@@ -25,9 +25,9 @@ function count({ shots, clockMs }: FileCard) {
   return {
     shotCount: scored.length,
     warmupShots: shots.length - scored.length,
-    totalRings: totalOf(scored, 'whole'),
+    totalRings: sumShots(scored, 'whole'),
     totalDecimal: scored.some(shot => shot.hasDecimal)
-      ? totalOf(scored, 'decimal')
+      ? sumShots(scored, 'decimal')
       : null,
     innerTens: scored.filter(shot => shot.isX).length,
     date: clockMs ? new Date(clockMs).toISOString().slice(0, 10) : null

@@ -8,7 +8,7 @@ import { send } from '@shooting/sync/client/http';
 import { grantSchema } from '@shooting/sync/protocol/accounts';
 import { syncResponseSchema } from '@shooting/sync/protocol/messages';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { startDemoScoreboards } from './demo-scoreboards';
@@ -29,7 +29,7 @@ async function addSampleShooter(url: string, links: LinkRequest[]) {
     answer: grantSchema
   });
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const operations = recordsOf(
+  const operations = listSampleRecords(
     sampleHistory({ ...TWO_YEARS, today: localDayAt(Date.now(), timeZone) })
   ).map(record => ({ ...record, opId: randomUUID(), baseRev: 0 }));
   const { results } = await send(

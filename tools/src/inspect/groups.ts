@@ -1,15 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import {
-  ellipseOf,
-  extremeSpreadOf,
-  groupOf
+  fitEllipse,
+  measureExtremeSpread,
+  measureGroup
 } from '@shooting/domain/analysis/group';
-import { potentialOf } from '@shooting/domain/analysis/potential';
+import { scorePotential } from '@shooting/domain/analysis/potential';
 import { FACE_CODES, FACES } from '@shooting/domain/disciplines/faces';
 import { LIMITS } from '@shooting/domain/limits';
 import { TOO_MANY_SHOTS } from '@shooting/domain/schemas/capture.schema';
 import { scorePosition } from '@shooting/domain/scoring/score-position';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { z } from 'zod';
 import type { Inspector } from './inspector';
 
@@ -22,7 +22,7 @@ const groupSchema = z.object({
     .max(LIMITS.shotsPerSession, TOO_MANY_SHOTS)
 });
 
-function figuresOf({
+function listFigures({
   name,
   face: code,
   gaugeMm,
@@ -34,8 +34,8 @@ function figuresOf({
     yMm,
     ...scorePosition(face, gaugeMm, { xMm, yMm })
   }));
-  const group = groupOf(shots);
-  const ellipse = group && ellipseOf(group);
+  const group = measureGroup(shots);
+  const ellipse = group && fitEllipse(group);
 
   return {
     name,
@@ -44,11 +44,11 @@ function figuresOf({
     semiMajor2SigmaMm: ellipse?.semiMajorMm ?? null,
     semiMinor2SigmaMm: ellipse?.semiMinorMm ?? null,
     majorAxisDeg: ellipse?.majorAxisDeg ?? null,
-    extremeSpreadMm: extremeSpreadOf(shots),
-    total: totalOf(shots, 'whole'),
+    extremeSpreadMm: measureExtremeSpread(shots),
+    total: sumShots(shots, 'whole'),
     potential:
       group &&
-      potentialOf(shots, group.centre, { face, gaugeMm, scoring: 'whole' })
+      scorePotential(shots, group.centre, { face, gaugeMm, scoring: 'whole' })
   };
 }
 
@@ -61,5 +61,5 @@ export const inspectGroups: Inspector = async path => {
     throw new Error(`Not a list of groups.\n${z.prettifyError(groups.error)}`);
   }
 
-  return groups.data.map(figuresOf);
+  return groups.data.map(listFigures);
 };

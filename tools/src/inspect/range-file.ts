@@ -4,7 +4,7 @@ import {
   localDayAt
 } from '@shooting/domain/dates/time-zone';
 import { BUILT_IN_CATALOGUE } from '@shooting/domain/disciplines/catalogue';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { countCard } from '@shooting/files/cards/card-totals';
 import { listScored, type FileCard } from '@shooting/files/cards/file-card';
 import { describeProblem } from '@shooting/files/file-error';
@@ -81,7 +81,7 @@ export const inspectRangeFile: Inspector = async (
         shotCount,
         warmupShots,
         total,
-        totalRings: totalOf(scored, 'whole'),
+        totalRings: sumShots(scored, 'whole'),
         innerTens,
         date: findStart(card, year, timeZone),
         ...(shots && {

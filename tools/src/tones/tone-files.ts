@@ -8,7 +8,7 @@ const HEADER_BYTES = 44;
 const SAMPLE_BYTES = 2;
 
 /** 16-bit mono PCM. */
-function waveOf(samples: readonly number[]): Buffer {
+function toWave(samples: readonly number[]): Buffer {
   const wave = Buffer.alloc(HEADER_BYTES + samples.length * SAMPLE_BYTES);
 
   wave.write('RIFF', 0);
@@ -39,6 +39,6 @@ export function toneFiles(): { file: URL; bytes: Buffer }[] {
       `../../../apps/mobile/assets/tones/${cue}.wav`,
       import.meta.url
     ),
-    bytes: waveOf(toneSamples(cue))
+    bytes: toWave(toneSamples(cue))
   }));
 }

@@ -26,7 +26,7 @@ export const ROUTES_BY_AREA: Record<Area, Record<string, AnyRoute>> = {
   main: STACK_ROUTES
 };
 
-function pathsOf(routes: Record<string, AnyRoute>) {
+function listPaths(routes: Record<string, AnyRoute>) {
   return Object.fromEntries(
     Object.entries(routes).map(([name, { path, alias, parse }]) => [
       name,
@@ -40,15 +40,15 @@ const CONFIGS: Record<Area, Linking['config']> = {
   auth: {
     path: BASE,
     initialRouteName: 'SignIn',
-    screens: pathsOf(authRoutes)
+    screens: listPaths(authRoutes)
   },
-  onboarding: { path: BASE, screens: pathsOf(onboardingRoutes) },
+  onboarding: { path: BASE, screens: listPaths(onboardingRoutes) },
   main: {
     path: BASE,
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: pathsOf(TAB_ROUTES) },
-      ...pathsOf(STACK_ROUTES)
+      Tabs: { screens: listPaths(TAB_ROUTES) },
+      ...listPaths(STACK_ROUTES)
     }
   }
 };

@@ -14,7 +14,7 @@ import { useWide } from '@/theme/use-wide';
 const Stack = createNativeStackNavigator();
 
 const TITLE_SIZE = 17;
-const MOST_TITLE_GROWTH = 1.2;
+const MAX_TITLE_GROWTH = 1.2;
 
 /** A title has one line. iOS never enlarges it, and elsewhere the header takes no cap. */
 function useTitleSize(): number {
@@ -22,7 +22,7 @@ function useTitleSize(): number {
 
   return Platform.OS === 'ios'
     ? TITLE_SIZE
-    : Math.floor(TITLE_SIZE * Math.min(1, MOST_TITLE_GROWTH / fontScale));
+    : Math.floor(TITLE_SIZE * Math.min(1, MAX_TITLE_GROWTH / fontScale));
 }
 
 interface Props {

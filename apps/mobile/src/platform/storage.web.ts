@@ -17,7 +17,7 @@ type Database = IDBPDatabase<{
 }>;
 
 /** A longer log is replaced by a single row when the store opens. */
-const MOST_ROWS = 500;
+const MAX_ROWS = 500;
 
 /** Opening the next version closes every other tab's connection, so only one tab writes. */
 async function takeOver(
@@ -69,7 +69,7 @@ export const openDeviceStore: OpenDeviceStore = async (name, onDisplaced) => {
   // Each opening raises the version, so these keys follow all earlier ones.
   const nextKey = (): [number, number] => [database.version, place++];
 
-  if (rowCount > MOST_ROWS) {
+  if (rowCount > MAX_ROWS) {
     const { store, done } = database.transaction('values', 'readwrite');
     const key = nextKey();
 

@@ -17,7 +17,7 @@ const FILES: Record<Cue, number> = {
 
 const players: Partial<Record<Cue, AudioPlayer>> = {};
 
-function playerOf(cue: Cue): AudioPlayer {
+function getPlayer(cue: Cue): AudioPlayer {
   return (players[cue] ??= createAudioPlayer(FILES[cue], {
     keepAudioSessionActive: true
   }));
@@ -30,11 +30,11 @@ export const tones: Tones = {
       playsInSilentMode: true,
       interruptionMode: 'mixWithOthers'
     }).catch(console.warn);
-    CUES.forEach(playerOf);
+    CUES.forEach(getPlayer);
   },
 
   play(cue) {
-    const player = playerOf(cue);
+    const player = getPlayer(cue);
 
     player
       .seekTo(0)

@@ -3,7 +3,9 @@ import { captureRef, releaseCapture } from 'react-native-view-shot';
 import type { PictureSource } from '@/platform/view-picture.types';
 
 /** The view as a PNG. */
-export async function pictureOf({ view }: PictureSource): Promise<Uint8Array> {
+export async function captureView({
+  view
+}: PictureSource): Promise<Uint8Array> {
   const path = await captureRef(view, { format: 'png', result: 'tmpfile' });
 
   try {

@@ -21,7 +21,7 @@ import { useAccountStore } from '@/store/account.store';
 import { AccountContext } from '@/store/use-account';
 
 /** Nothing of a user's may be left on show for whoever signs in next. */
-async function clearTracesOf(userId: string): Promise<void> {
+async function clearTraces(userId: string): Promise<void> {
   hideSnack();
   declineOpenQuestion();
   await notifications.cancelAll(userId).finally(clearSharedFiles);
@@ -41,7 +41,7 @@ export function AccountGate() {
     }
 
     return departures.subscribe(({ userId }) => {
-      clearTracesOf(userId).catch(console.warn);
+      clearTraces(userId).catch(console.warn);
     });
   }, []);
 

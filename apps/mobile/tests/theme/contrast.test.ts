@@ -1,6 +1,6 @@
 import { PALETTES, STATUS_COLORS } from '@/theme/palette';
 
-const LEAST_FOR_TEXT = 4.5;
+const MIN_FOR_TEXT = 4.5;
 const TEXT_TONES = [
   'ink',
   'soft',
@@ -50,7 +50,7 @@ describe.each(Object.entries(PALETTES))('the %s theme', (_, colors) => {
       colors.selected
     ]) {
       expect(contrast(colors[tone], ground)).toBeGreaterThanOrEqual(
-        LEAST_FOR_TEXT
+        MIN_FOR_TEXT
       );
     }
   });
@@ -61,7 +61,7 @@ describe.each(Object.entries(PALETTES))('the %s theme', (_, colors) => {
       for (const under of [colors.page, colors.card]) {
         for (const text of [colors[tone], colors.soft]) {
           expect(contrast(text, colors[ground], under)).toBeGreaterThanOrEqual(
-            LEAST_FOR_TEXT
+            MIN_FOR_TEXT
           );
         }
       }
@@ -70,7 +70,7 @@ describe.each(Object.entries(PALETTES))('the %s theme', (_, colors) => {
 
   test('a label is readable on orange', () => {
     expect(contrast(colors.onPrimary, colors.primary)).toBeGreaterThanOrEqual(
-      LEAST_FOR_TEXT
+      MIN_FOR_TEXT
     );
   });
 });

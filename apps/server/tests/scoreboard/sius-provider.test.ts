@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import type { AccountProvider } from '../../src/scoreboard/provider';
 import { createProviderHttp } from '../../src/scoreboard/provider-http';
 import { createSiusProvider } from '../../src/scoreboard/providers/sius/sius-provider';
@@ -167,7 +167,7 @@ test('reads a multi-stage exercise with its sighters', async () => {
   assert.equal(shots.length, 65);
   assert.equal(scored.filter(each => each.stage === 1).length, 30);
   assert.equal(scored.at(-1)?.seriesNo, 12);
-  assert.equal(totalOf(scored, 'whole'), deviceTotal(shot));
+  assert.equal(sumShots(scored, 'whole'), deviceTotal(shot));
 });
 
 test('repeats a read once after a 5xx or a lost connection', async () => {

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { FACES } from '@shooting/domain/disciplines/faces';
 import { sessionSchema } from '@shooting/domain/schemas/session.schema';
 import { scorePosition } from '@shooting/domain/scoring/score-position';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
 import { hasPosition } from '@shooting/domain/sessions/shot';
 import { makeSession } from '@shooting/testing/sample/session-fields';
@@ -107,7 +107,7 @@ test('a miss has no position, and an annulled shot keeps its own', () => {
     [shots[4]?.xMm, shots[4]?.yMm, shots[5]?.xMm],
     [4.5, -1.25, 0]
   );
-  assert.equal(totalOf(shots, 'whole'), 19);
+  assert.equal(sumShots(shots, 'whole'), 19);
 });
 
 test('sighters fired in mid-match come after the shots before them', () => {

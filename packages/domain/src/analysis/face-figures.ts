@@ -4,8 +4,8 @@ import { packHeatCells } from '../progress/heat-cells';
 import { countRings } from '../scoring/totals';
 import type { CountedShot, CountedShots } from '../sessions/counted-shots';
 import { hasPosition } from '../sessions/shot';
-import { groupOf, type Group } from './group';
-import { potentialOf } from './potential';
+import { measureGroup, type Group } from './group';
+import { scorePotential } from './potential';
 
 /** One shot is no group. */
 export const MIN_GROUP_SHOTS = 2;
@@ -54,7 +54,7 @@ function measureShots(
 ): ShotFigures {
   const positioned = shots.filter(hasPosition);
   const group =
-    positioned.length < MIN_GROUP_SHOTS ? null : groupOf(positioned);
+    positioned.length < MIN_GROUP_SHOTS ? null : measureGroup(positioned);
 
   return {
     ringCounts: countRings(shots, discipline?.maxRing ?? 10),
@@ -62,7 +62,7 @@ function measureShots(
     heatCells: packHeatCells(face, positioned),
     potential:
       group && face && discipline
-        ? potentialOf(shots, group.centre, {
+        ? scorePotential(shots, group.centre, {
             face: getFace(face),
             gaugeMm: discipline.gaugeMm,
             scoring

@@ -20,7 +20,7 @@ export interface Group {
 const ELLIPSE_MIN_SHOTS = 3;
 const ELLIPSE_SIGMAS = 2;
 
-export function groupOf(positions: readonly Position[]): Group | null {
+export function measureGroup(positions: readonly Position[]): Group | null {
   const shots = positions.length;
 
   if (shots === 0) {
@@ -63,7 +63,7 @@ export function groupOf(positions: readonly Position[]): Group | null {
   };
 }
 
-export function ellipseOf({
+export function fitEllipse({
   shots,
   varianceX,
   varianceY,
@@ -87,7 +87,9 @@ export function ellipseOf({
 }
 
 /** Centre to centre, between the two shots farthest apart. */
-export function extremeSpreadOf(positions: readonly Position[]): number | null {
+export function measureExtremeSpread(
+  positions: readonly Position[]
+): number | null {
   let widest = 0;
 
   positions.forEach((from, at) => {

@@ -1,7 +1,7 @@
 import type { ScoringMode } from '../disciplines/disciplines';
 import type { Face } from '../disciplines/faces';
 import { scorePosition, type Position } from '../scoring/score-position';
-import { totalOf } from '../scoring/totals';
+import { sumShots } from '../scoring/totals';
 import { hasPosition } from '../sessions/shot';
 
 interface Scorer {
@@ -11,7 +11,7 @@ interface Scorer {
 }
 
 /** The total with the group moved to the centre. Shots with no position, and annulled ones, keep their value. */
-export function potentialOf(
+export function scorePotential(
   shots: readonly ({ value: number } & Partial<Position>)[],
   centre: Position,
   { face, gaugeMm, scoring }: Scorer
@@ -33,5 +33,5 @@ export function potentialOf(
         });
   });
 
-  return totalOf(moved, scoring);
+  return sumShots(moved, scoring);
 }

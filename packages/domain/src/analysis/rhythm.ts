@@ -8,7 +8,7 @@ export interface Rhythm {
 }
 
 /** From the intervals inside each series, so a rest between series never counts. */
-export function rhythmOf(
+export function measureRhythm(
   series: readonly (readonly { firedAt?: number }[])[]
 ): Rhythm | null {
   const intervals: number[] = [];

@@ -16,10 +16,13 @@ export function periodAt(
   unit: PeriodUnit,
   offset = 0
 ): Period {
-  const startOf = (at: number) =>
+  const getPeriodStart = (at: number) =>
     unit === 'month'
       ? startOfMonth(today, at)
       : addDays(startOfWeek(today, firstWeekday), at * 7);
 
-  return { from: startOf(offset), to: addDays(startOf(offset + 1), -1) };
+  return {
+    from: getPeriodStart(offset),
+    to: addDays(getPeriodStart(offset + 1), -1)
+  };
 }

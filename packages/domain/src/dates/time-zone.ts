@@ -2,7 +2,7 @@ import { DAY_MS, type PlainDate } from './plain-date';
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
-function clockOf(timeZone: string): Intl.DateTimeFormat {
+function getClock(timeZone: string): Intl.DateTimeFormat {
   const clock =
     clocks.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
@@ -23,7 +23,7 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
 
 export function isTimeZone(name: string): boolean {
   try {
-    clockOf(name);
+    getClock(name);
 
     return true;
   } catch {
@@ -34,7 +34,7 @@ export function isTimeZone(name: string): boolean {
 /** What the zone's clocks read at an instant, as if that reading were UTC. */
 export function wallClockAt(instantMs: number, timeZone: string): number {
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0, second = 0] =
-    clockOf(timeZone).format(instantMs).split(/\D+/).map(Number);
+    getClock(timeZone).format(instantMs).split(/\D+/).map(Number);
 
   return (
     Date.UTC(year, month - 1, day, hour % 24, minute, second) +

@@ -1,5 +1,5 @@
 import type { Firing } from '../gear/gear-usage';
-import { PUBLIC_KINDS, publicViewOf } from '../public-api/public-records';
+import { PUBLIC_KINDS, createPublicView } from '../public-api/public-records';
 import { KINDS, type Entity, type Kind } from '../schemas/kinds';
 import type { Settings } from '../schemas/settings.schema';
 
@@ -30,7 +30,7 @@ export function* accountJson({
   summaries,
   ...account
 }: AccountContents): Generator<string> {
-  const view = publicViewOf(summaries);
+  const view = createPublicView(summaries);
 
   yield JSON.stringify({ formatVersion: EXPORT_FORMAT, ...account }).slice(
     0,

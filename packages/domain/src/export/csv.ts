@@ -6,7 +6,7 @@ export type CsvCell = string | number | null | undefined;
 export type DecimalMark = ',' | '.';
 
 const BYTE_ORDER_MARK = '\uFEFF';
-const MOST_DECIMALS = 6;
+const MAX_DECIMALS = 6;
 
 /** A spreadsheet drops a NUL, and reads what is left. */
 const FORMULA = /\0|^[\s\0- \x7f\u200b-\u200f]*[=+\-@＝＋－＠]|^[\t\r\n]/;
@@ -37,7 +37,7 @@ function cellText(cell: CsvCell, decimalMark: DecimalMark): string {
 
   return Number.isInteger(cell)
     ? String(cell)
-    : String(Number(cell.toFixed(MOST_DECIMALS))).replace('.', decimalMark);
+    : String(Number(cell.toFixed(MAX_DECIMALS))).replace('.', decimalMark);
 }
 
 type Rows = readonly (readonly CsvCell[])[];

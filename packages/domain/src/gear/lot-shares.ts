@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { MIN_GROUP_SHOTS, shotsByFace } from '../analysis/face-figures';
-import { groupOf } from '../analysis/group';
+import { measureGroup } from '../analysis/group';
 import type { AmmoChoice } from '../schemas/session-ammo.schema';
 import type { Session } from '../schemas/session.schema';
 import type { CountedShot, CountedShots } from '../sessions/counted-shots';
@@ -42,7 +42,7 @@ function measureGroups(rounds: Round[], { discipline }: CountedShots) {
   const groups = shotsByFace({ discipline, series })
     .map(({ shots }) => shots.filter(hasPosition))
     .filter(shots => shots.length >= MIN_GROUP_SHOTS)
-    .flatMap(shots => groupOf(shots) ?? []);
+    .flatMap(shots => measureGroup(shots) ?? []);
   const positionedShots = sumBy(groups, group => group.shots);
   const radii = sumBy(groups, group => group.meanRadiusMm * group.shots);
 

@@ -15,7 +15,7 @@ import { estimateLotGap, listRadii } from '../gear/lot-comparison';
 import { listLotGroups, type LotGroup } from '../gear/lot-groups';
 import { isShotBefore } from '../gear/moments';
 import { groupByKey } from '../group-by';
-import { totalOf } from '../scoring/totals';
+import { sumShots } from '../scoring/totals';
 import type { SessionSummary } from '../sessions/session-summary';
 import { listNumberedSeries } from '../sessions/session-totals';
 import { FIGURES, measureFigures, type Figures } from './figures';
@@ -102,7 +102,7 @@ export function compareSessions(
   const moments = mapPair(results, ({ session, course, stage }, side) => {
     const scaled =
       shots[side].length > 0
-        ? shots[side].map(shot => per * totalOf([shot], course.scoring))
+        ? shots[side].map(shot => per * sumShots([shot], course.scoring))
         : listNumberedSeries(session)
             .filter(series => series.stage === (stage ?? series.stage))
             .map(series => (per * series.total) / series.shots);

@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit/math';
 import { getFace, type FaceCode } from '../disciplines/faces';
 import { groupByKey } from '../group-by';
-import { zonesOf, type Zone } from '../scoring/totals';
+import { listZones, type Zone } from '../scoring/totals';
 import { findShownCourse, measureResults, NO_FILTER } from './filters';
 import { HEAT_REACH, HEAT_SIDE, heatCellMm, HeatCounter } from './heat-cells';
 import { listFaceFigures, type Result, type Results } from './results';
@@ -180,6 +180,6 @@ export function buildHeatMap(
     reachMm: reach * cellMm,
     drawnShots,
     shots: sum(tally.ringCounts),
-    zones: zonesOf(tally.ringCounts, face ? getFace(face).lowestRing : 1)
+    zones: listZones(tally.ringCounts, face ? getFace(face).lowestRing : 1)
   };
 }

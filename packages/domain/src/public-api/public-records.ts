@@ -44,7 +44,7 @@ export function isPublicWhenDeleted(kind: PublicKind, stored: Fields): boolean {
 }
 
 /** Gives records as the API and the export show them. Round counts come from the sessions, newest first. */
-export function publicViewOf(sessions: readonly Firing[]) {
+export function createPublicView(sessions: readonly Firing[]) {
   const usage = buildGearUsage(sessions);
 
   return (kind: PublicKind, id: string, stored: Fields): Fields => ({

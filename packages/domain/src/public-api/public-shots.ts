@@ -85,7 +85,7 @@ export function publicShots(session: Session): PublicShot[] {
   }));
 }
 
-function shotOf(sent: PublicShot, hasDecimal: boolean): Shot {
+function toShot(sent: PublicShot, hasDecimal: boolean): Shot {
   const { firedAt, ...shot } = withoutNulls(sent);
 
   return {
@@ -173,7 +173,7 @@ export function storedShots(
   return {
     packed: packShots(
       stageAroundGaps(
-        shots.map(shot => shotOf(shot, hasDecimal)),
+        shots.map(shot => toShot(shot, hasDecimal)),
         discipline
       )
     ),
@@ -199,7 +199,7 @@ export function readLockedRoles(
   session: Session
 ): ShotRole[] {
   if (
-    measured(sent.map(shot => shotOf(shot, false))) !==
+    measured(sent.map(shot => toShot(shot, false))) !==
     measured(readShots(session).shots)
   ) {
     throw new ShotsLockedError('shots');

@@ -8,7 +8,7 @@ import { summariseSession } from '../sessions/session-summary';
  * Enough of a session for a round count, where no summary is at hand and making 10,000 would take
  * a second. Flagged warm-up shots may be among `shotCount`: only the sum of the two is right.
  */
-export function firingOf(id: string, session: Session): Firing {
+export function getFiring(id: string, session: Session): Firing {
   if (session.shotRoles ?? session.unscoredRounds) {
     return summariseSession(id, session);
   }

@@ -33,20 +33,20 @@ export type Check =
   | (typeof CHECKS)[keyof typeof CHECKS][number]
   | 'natural-aim';
 
-function sectorOf({ xMm, yMm }: Position) {
+function findSector({ xMm, yMm }: Position) {
   const eighths = Math.round((Math.atan2(xMm, yMm) / Math.PI) * 4);
 
   return WHEEL[(eighths + WHEEL.length) % WHEEL.length] ?? WHEEL[0];
 }
 
 /** Where the group lies and where the sights must move it. Neither depends on the shooter's hand. */
-export function directionsOf({ xMm, yMm }: Position): {
+export function findDirections({ xMm, yMm }: Position): {
   group: Direction;
   correction: Direction;
 } {
   return {
-    group: sectorOf({ xMm, yMm })[0],
-    correction: sectorOf({ xMm: -xMm, yMm: -yMm })[0]
+    group: findSector({ xMm, yMm })[0],
+    correction: findSector({ xMm: -xMm, yMm: -yMm })[0]
   };
 }
 
@@ -62,7 +62,7 @@ export function checksFor(
   const { xMm, yMm } = finding;
 
   return discipline?.weapon === 'pistol'
-    ? [sectorOf({ xMm: hand === 'left' ? -xMm : xMm, yMm })[1]]
+    ? [findSector({ xMm: hand === 'left' ? -xMm : xMm, yMm })[1]]
     : ['natural-aim'];
 }
 

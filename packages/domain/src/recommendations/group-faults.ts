@@ -7,8 +7,8 @@ import type { SessionSummary } from '../sessions/session-summary';
 import { toTenths, weigh } from '../analysis/evidence';
 import type { Fault } from '../schemas/finding.schema';
 
-const FEWEST_SHOTS = 5;
-const FEWEST_SHOTS_FOR_SHAPE = 10;
+const MIN_SHOTS = 5;
+const MIN_SHOTS_FOR_SHAPE = 10;
 /** Sights get moved, so only the latest sessions say where they point now. */
 const OFFSET_SESSIONS = 5;
 /** In standard deviations of the group: a normal day's drift, and the least offset worth a word. */
@@ -16,7 +16,8 @@ const DAILY_DRIFT = 0.2;
 const SMALLEST_OFFSET = 0.4;
 const SMALLEST_STRETCH = 1.25;
 
-const varianceOf = (group: Group) => (group.varianceX + group.varianceY) / 2;
+const getAxisVariance = (group: Group) =>
+  (group.varianceX + group.varianceY) / 2;
 
 /** The latest firearm's groups on a face, each with what centring it would have gained. */
 function groupsOn(
@@ -31,7 +32,7 @@ function groupsOn(
       series.filter(({ stage }) => stages[stage]?.face === face)
     );
 
-    return group && group.shots >= FEWEST_SHOTS
+    return group && group.shots >= MIN_SHOTS
       ? {
           ...group,
           firearmId,
@@ -45,18 +46,19 @@ function groupsOn(
     .slice(0, OFFSET_SESSIONS);
 }
 
-function offsetOf(groups: readonly Group[]) {
+function measureOffset(groups: readonly Group[]) {
   const xMm = mean(groups.map(({ centre }) => centre.xMm));
   const yMm = mean(groups.map(({ centre }) => centre.yMm));
   const distance = Math.hypot(xMm, yMm);
   const along = groups.map(group => ({
     value: (group.centre.xMm * xMm + group.centre.yMm * yMm) / distance,
-    variance: varianceOf(group) * (1 / group.shots + DAILY_DRIFT ** 2)
+    variance: getAxisVariance(group) * (1 / group.shots + DAILY_DRIFT ** 2)
   }));
   const isStillThere = (along[0]?.value ?? 0) >= distance / 2;
 
   return isStillThere &&
-    distance >= SMALLEST_OFFSET * Math.sqrt(mean(groups.map(varianceOf))) &&
+    distance >=
+      SMALLEST_OFFSET * Math.sqrt(mean(groups.map(getAxisVariance))) &&
     weigh(along).isClear
     ? { xMm: toTenths(xMm), yMm: toTenths(yMm) }
     : null;
@@ -71,7 +73,7 @@ export function offCentre(
 
   for (const face of faces) {
     const groups = groupsOn(face, sessions, discipline);
-    const offset = groups.length > 0 && offsetOf(groups);
+    const offset = groups.length > 0 && measureOffset(groups);
 
     if (offset) {
       const pointsLost = toTenths(
@@ -102,7 +104,7 @@ export function stretchedGroup(
     .map(({ faces }) =>
       faces.flatMap(({ group }) =>
         group &&
-        group.shots >= FEWEST_SHOTS_FOR_SHAPE &&
+        group.shots >= MIN_SHOTS_FOR_SHAPE &&
         group.varianceX * group.varianceY > 0
           ? [group]
           : []

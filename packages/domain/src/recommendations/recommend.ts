@@ -29,7 +29,7 @@ export interface RecommendationInput {
 const RECENT_SESSIONS = 100;
 /** Counted back from the newest session, so that a break does not empty the list. */
 const RECENT_DAYS = 180;
-const MOST_DISCIPLINES = 3;
+const MAX_DISCIPLINES = 3;
 const SESSIONS_PER_DISCIPLINE = 12;
 const LONG_BREAK_DAYS = 21;
 
@@ -47,7 +47,7 @@ const FAULT_RULES = {
   'uneven-rhythm': unevenRhythm
 };
 
-function topicOf(finding: Finding): string {
+function getTopic(finding: Finding): string {
   if (finding.rule === 'long-break') {
     return `long-break/${finding.lastDay}`;
   }
@@ -57,11 +57,11 @@ function topicOf(finding: Finding): string {
   return `${isShape ? 'group-shape' : finding.rule}/${finding.disciplineCode}`;
 }
 
-const timeOf = ({ createdAt }: Recommendation) =>
+const getCreationTime = ({ createdAt }: Recommendation) =>
   createdAt ? Date.parse(createdAt) : 0;
 
 function newestRecommendationFirst(a: Recommendation, b: Recommendation) {
-  return timeOf(b) - timeOf(a) || (a.id < b.id ? -1 : 1);
+  return getCreationTime(b) - getCreationTime(a) || (a.id < b.id ? -1 : 1);
 }
 
 const isOpen = ({ status }: Recommendation) => status === 'open';
@@ -70,7 +70,9 @@ const isOpen = ({ status }: Recommendation) => status === 'open';
 type Topics = ReadonlyMap<string, readonly Recommendation[]>;
 
 function byTopic(stored: readonly Recommendation[]): Topics {
-  return groupByKey(stored, ({ finding }) => (finding ? topicOf(finding) : ''));
+  return groupByKey(stored, ({ finding }) =>
+    finding ? getTopic(finding) : ''
+  );
 }
 
 /** The sessions shot since the topic was last closed; none until there are enough. */
@@ -85,7 +87,7 @@ function freshSessions(
     return sessions;
   }
 
-  const closedAt = timeOf(last);
+  const closedAt = getCreationTime(last);
   const fresh = sessions.filter(({ shotAt }) => shotAt > closedAt);
   const needed = last.status === 'done' ? wait.done : wait.dismissed;
 
@@ -151,12 +153,12 @@ function findingsIn(
 }
 
 /** Nothing here depends on the device or the moment, so two devices make the very same record. */
-function recommendationOf(
+function toRecommendation(
   finding: Finding,
   newest: SessionSummary,
   topics: Topics
 ): Recommendation {
-  const topic = topicOf(finding);
+  const topic = getTopic(finding);
   const taken = new Set(topics.get(topic)?.map(({ id }) => id));
   let round = taken.size;
   let id: string;
@@ -196,7 +198,7 @@ function computed(
     ...new Set(recent.flatMap(each => each.disciplineCode ?? []))
   ].filter(code => catalogue.all.some(each => each.code === code));
   const main = shot.filter(code => code === mainDiscipline);
-  const codes = [...new Set([...main, ...shot])].slice(0, MOST_DISCIPLINES);
+  const codes = [...new Set([...main, ...shot])].slice(0, MAX_DISCIPLINES);
   const findings = codes.flatMap(code =>
     findingsIn(
       recent.filter(({ disciplineCode }) => disciplineCode === code),
@@ -218,12 +220,12 @@ function computed(
 
   if (
     dayNumber(today) - dayNumber(newest.day) >= LONG_BREAK_DAYS &&
-    (topics.get(topicOf(longBreak))?.some(isOpen) ?? true)
+    (topics.get(getTopic(longBreak))?.some(isOpen) ?? true)
   ) {
     findings.unshift(longBreak);
   }
 
-  return findings.map(finding => recommendationOf(finding, newest, topics));
+  return findings.map(finding => toRecommendation(finding, newest, topics));
 }
 
 /**

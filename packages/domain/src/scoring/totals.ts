@@ -3,7 +3,7 @@ import type { ScoringMode } from '../disciplines/disciplines';
 import type { ShotScore } from './score-position';
 
 /** Whole rings drop each shot's decimal before adding. */
-export function totalOf(
+export function sumShots(
   shots: readonly { value: number }[],
   scoring: ScoringMode
 ): number {
@@ -47,7 +47,10 @@ export interface Zone {
 }
 
 /** Leaves out empty rings below the face's lowest, which cannot be scored. */
-export function zonesOf(ringCounts: readonly number[], lowestRing = 1): Zone[] {
+export function listZones(
+  ringCounts: readonly number[],
+  lowestRing = 1
+): Zone[] {
   const allShots = Math.max(1, sum(ringCounts));
   let inside = 0;
 

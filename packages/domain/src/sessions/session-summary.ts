@@ -5,7 +5,7 @@ import {
   type FaceFigures,
   type FaceShots
 } from '../analysis/face-figures';
-import { rhythmOf, type Rhythm } from '../analysis/rhythm';
+import { measureRhythm, type Rhythm } from '../analysis/rhythm';
 import { bestShotTenths, type ScoringMode } from '../disciplines/disciplines';
 import type { PlainDate } from '../dates/plain-date';
 import type { DisciplineReference } from '../disciplines/catalogue';
@@ -17,7 +17,7 @@ import type {
   SessionGear,
   SessionSource
 } from '../schemas/session.schema';
-import { sumOfTotals, totalOf } from '../scoring/totals';
+import { sumOfTotals, sumShots } from '../scoring/totals';
 import { countShots, type CountedShots } from './counted-shots';
 import { getSource, isEditedSource } from './session-source';
 import { tallyScores, type SeriesTotal } from './session-totals';
@@ -85,7 +85,7 @@ function groupFigures(byFace: FaceShots[], counted: CountedShots) {
     group ? group.meanRadiusMm * group.shots : 0
   );
   const potentials = byFace.map(({ shots }, at) => ({
-    total: faces[at]?.potential ?? totalOf(shots, counted.scoring)
+    total: faces[at]?.potential ?? sumShots(shots, counted.scoring)
   }));
 
   return {
@@ -149,17 +149,17 @@ export function summariseSession(id: string, session: Session): SessionSummary {
       (scoredShots * (discipline ? bestShotTenths(discipline, scoring) : 100)) /
       10,
     otherTotal: knowsOtherTotal
-      ? totalOf(shots, scoring === 'whole' ? 'decimal' : 'whole')
+      ? sumShots(shots, scoring === 'whole' ? 'decimal' : 'whole')
       : null,
     ...tally,
     ...groupFigures(shotsByFace(counted), counted),
-    rhythm: rhythmOf(counted.series),
+    rhythm: measureRhythm(counted.series),
     lastShotAt: lastShotAt || null
   };
 }
 
 /** The totals of the stages that were shot, in the discipline's order. */
-export function stageTotalsOf(series: readonly SeriesTotal[]): SeriesTotal[] {
+export function sumStages(series: readonly SeriesTotal[]): SeriesTotal[] {
   return [...new Set(series.map(({ stage }) => stage))]
     .sort((a, b) => a - b)
     .map(stage => {

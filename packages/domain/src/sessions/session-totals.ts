@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { stageAtShot, type Discipline } from '../disciplines/disciplines';
 import type { Capture, StatedTotal } from '../schemas/capture.schema';
-import { sumOfTotals, totalOf } from '../scoring/totals';
+import { sumOfTotals, sumShots } from '../scoring/totals';
 import { resolveStage, type CountedShots } from './counted-shots';
 
 export interface SeriesTotal {
@@ -24,7 +24,7 @@ function tallyShots(
     return {
       stage: shots[0]?.stage ?? 0,
       shots: shots.length,
-      total: totalOf(shots, scoring),
+      total: sumShots(shots, scoring),
       innerTens: shots.filter(shot => shot.isX).length,
       ...(keepsGaps &&
         seriesNo > (series[at - 1]?.[0]?.seriesNo ?? 0) + 1 && { seriesNo })

@@ -1,5 +1,10 @@
 import type { Cue } from './programme';
-import { readRun, scheduleOf, type ScheduledStep, type TimerRun } from './run';
+import {
+  readRun,
+  scheduleSteps,
+  type ScheduledStep,
+  type TimerRun
+} from './run';
 
 export interface Clock {
   now: () => number;
@@ -22,10 +27,10 @@ export interface PhaseChange {
 export const LATEST_CUE_MS = 400;
 
 /** Timeouts stall while a phone sleeps, so a long wait is made of short ones. */
-const LONGEST_WAIT_MS = 1000;
+const MAX_WAIT_MS = 1000;
 
 function timeline(run: TimerRun) {
-  const steps = scheduleOf(run);
+  const steps = scheduleSteps(run);
 
   return {
     steps,
@@ -35,7 +40,7 @@ function timeline(run: TimerRun) {
   };
 }
 
-function cuesOf(run: TimerRun): TimedCue[] {
+function listCues(run: TimerRun): TimedCue[] {
   const { steps, endsAt, isAhead } = timeline(run);
 
   return steps
@@ -56,7 +61,7 @@ export function playCues(
   clock: Clock,
   { onCue, onEnd }: { onCue: (cue: Cue) => void; onEnd?: () => void }
 ): () => void {
-  let waiting = cuesOf(run);
+  let waiting = listCues(run);
   let cancel: (() => void) | undefined;
 
   function wake() {
@@ -66,10 +71,7 @@ export function playCues(
     waiting = waiting.filter(({ at }) => at > now);
 
     if (waiting[0]) {
-      cancel = clock.after(
-        Math.min(waiting[0].at - now, LONGEST_WAIT_MS),
-        wake
-      );
+      cancel = clock.after(Math.min(waiting[0].at - now, MAX_WAIT_MS), wake);
     }
 
     if (due && now - due.at <= LATEST_CUE_MS) {

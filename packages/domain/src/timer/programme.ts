@@ -216,7 +216,7 @@ function listStageBlocks(setup: TimerSetup, stage: Stage, at: number): Block[] {
 }
 
 /** Every step in order. The last series has no rest after it. */
-export function programmeOf(setup: TimerSetup): Step[] {
+export function buildProgramme(setup: TimerSetup): Step[] {
   const { discipline, part } = setup;
   let seriesNo = 0;
   const steps = discipline.stages

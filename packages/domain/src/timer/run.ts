@@ -1,5 +1,5 @@
 import type { TimerSetup } from './presets';
-import { programmeOf, type Step } from './programme';
+import { buildProgramme, type Step } from './programme';
 
 /** All that is stored of a timer. It changes only when the shooter acts; the rest follows from the clock. */
 export interface TimerRun extends TimerSetup {
@@ -41,10 +41,10 @@ export function startRun(setup: TimerSetup, now: number): TimerRun {
 }
 
 /** The steps from the shooter's last action on, at the times that they would have with no further one. */
-export function scheduleOf(run: TimerRun): ScheduledStep[] {
+export function scheduleSteps(run: TimerRun): ScheduledStep[] {
   let endsAt = run.stepStartedAt;
 
-  return programmeOf(run)
+  return buildProgramme(run)
     .slice(run.stepIndex)
     .map((step, at) => {
       const startsAt = endsAt;
@@ -56,10 +56,10 @@ export function scheduleOf(run: TimerRun): ScheduledStep[] {
 }
 
 export function readRun(run: TimerRun, now: number): TimerReading {
-  const steps = programmeOf(run);
+  const steps = buildProgramme(run);
   // A clock that was set back must not wind the timer past the last action.
   const at = run.pausedAt ?? Math.max(now, run.changedAt);
-  const step = scheduleOf(run).find(({ endsAt }) => at < endsAt);
+  const step = scheduleSteps(run).find(({ endsAt }) => at < endsAt);
   const last = steps[steps.length - 1] as Step;
   const shared = {
     seriesCount: last.seriesNo,
@@ -121,7 +121,7 @@ export function repeatSeries(run: TimerRun, now: number): TimerRun {
 
   return jumpTo(
     run,
-    programmeOf(run).findIndex(
+    buildProgramme(run).findIndex(
       step =>
         step.seriesNo === seriesNo &&
         step.isSighting === isSighting &&
@@ -148,7 +148,7 @@ export function shownSeconds({
 }
 
 export function finishRun(run: TimerRun, now: number): TimerRun {
-  return jumpTo(run, programmeOf(run).length, now);
+  return jumpTo(run, buildProgramme(run).length, now);
 }
 
 /** The series whose shots can be entered: those that are over, or being fired. */

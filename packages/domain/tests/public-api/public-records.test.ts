@@ -7,7 +7,7 @@ import {
   PUBLIC_KINDS,
   PUBLIC_SHAPES
 } from '../../src/public-api/public-records';
-import { firingOf } from '../../src/public-api/session-firing';
+import { getFiring } from '../../src/public-api/session-firing';
 import { sampleHistory } from '@shooting/testing/sample/sample-history';
 import { parseRecord } from '../../src/schemas/kinds';
 import { toggleWarmup, withShotCount } from '../../src/scoreboard/shot-edits';
@@ -62,7 +62,7 @@ it('counts the same rounds with and without a summary', () => {
       withShotCount(session, 200)
     ]) {
       assert.equal(
-        roundsFired(firingOf(id, variant)),
+        roundsFired(getFiring(id, variant)),
         roundsFired(summariseSession(id, variant))
       );
     }

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { makeSession } from '@shooting/testing/sample/session-fields';
 import { BUILT_IN } from '../../src/disciplines/built-in';
-import { checksFor, directionsOf } from '../../src/recommendations/advice';
+import { checksFor, findDirections } from '../../src/recommendations/advice';
 import type { Finding, Rule } from '../../src/schemas/finding.schema';
 import { packShots } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
-import { historyOf, openFor, rulesOf, type Plan } from './shooters';
+import { buildHistory, openFor, rulesOf, type Plan } from './shooters';
 
 const SEEDS = Array.from({ length: 50 }, (_, at) => at + 1);
 
@@ -16,7 +16,7 @@ function shareOfHistories(
 ) {
   return (
     SEEDS.filter(seed =>
-      rulesOf(openFor(historyOf({ ...plan, seed }))).some(claims)
+      rulesOf(openFor(buildHistory({ ...plan, seed }))).some(claims)
     ).length / SEEDS.length
   );
 }
@@ -124,7 +124,7 @@ test('series totals alone show a weak last series, with its size', () => {
 
 test('a hard last stage is a weak stage with its own drill, not a weak last series', () => {
   const [stage, drill] = openFor(
-    historyOf({
+    buildHistory({
       disciplineCode: '25m-standard-pistol',
       shooter: { stageSpread: [1, 1, 2] }
     })
@@ -135,9 +135,9 @@ test('a hard last stage is a weak stage with its own drill, not a weak last seri
 });
 
 test('an offset goes once the sights are corrected, or with another firearm', () => {
-  const before = historyOf({ shooter: { bias: { x: 2, y: 0 } } });
-  const corrected = historyOf({ sessions: 1, firstDay: 12 });
-  const otherGun = historyOf({
+  const before = buildHistory({ shooter: { bias: { x: 2, y: 0 } } });
+  const corrected = buildHistory({ sessions: 1, firstDay: 12 });
+  const otherGun = buildHistory({
     sessions: 1,
     firstDay: 12,
     shooter: { bias: { x: -2, y: 0 } }
@@ -179,7 +179,7 @@ test('technique advice is mirrored for a left-hander, and the sight correction i
     checksFor(offset(0, -5), 'left', BUILT_IN['10m-air-pistol']),
     ['wrist-down']
   );
-  assert.deepEqual(directionsOf(offset(-5, -5)), {
+  assert.deepEqual(findDirections(offset(-5, -5)), {
     group: 'low-left',
     correction: 'high-right'
   });

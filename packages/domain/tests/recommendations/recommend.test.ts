@@ -9,12 +9,12 @@ import {
 import { parseRecord } from '../../src/schemas/kinds';
 import { sumOfTotals } from '../../src/scoring/totals';
 import type { SessionSummary } from '../../src/sessions/session-summary';
-import { historyOf, openFor, rulesOf } from './shooters';
+import { buildHistory, openFor, rulesOf } from './shooters';
 
 const shooter = { bias: { x: 1.5, y: 0 } };
-const history = historyOf({ shooter });
+const history = buildHistory({ shooter });
 const later = (sessions: number) => [
-  ...historyOf({ shooter, sessions, firstDay: 12 }),
+  ...buildHistory({ shooter, sessions, firstDay: 12 }),
   ...history
 ];
 const closedAs = (status: Recommendation['status']) =>
@@ -25,7 +25,7 @@ test('there is nothing before the first session, and a drill from then on, in ev
 
   for (const disciplineCode of Object.keys(BUILT_IN)) {
     const open = openFor(
-      historyOf({ disciplineCode, sessions: 1, isTyped: true })
+      buildHistory({ disciplineCode, sessions: 1, isTyped: true })
     );
 
     assert.deepEqual(rulesOf(open), ['training']);
@@ -35,7 +35,7 @@ test('there is nothing before the first session, and a drill from then on, in ev
 test('a session of an unknown exercise brings a drill for the main discipline', () => {
   const { open } = recommend({
     catalogue: BUILT_IN_CATALOGUE,
-    sessions: historyOf({ sessions: 1 }).map(session => ({
+    sessions: buildHistory({ sessions: 1 }).map(session => ({
       ...session,
       disciplineCode: null,
       countsForScore: false
@@ -112,7 +112,7 @@ test('a reopened one is listed once', () => {
 });
 
 test('each done drill is followed by another after the next session', () => {
-  const sessions = historyOf({ sessions: 6, isTyped: true });
+  const sessions = buildHistory({ sessions: 6, isTyped: true });
   const stored: Recommendation[] = [];
 
   for (let shot = 1; shot <= sessions.length; shot++) {
@@ -151,7 +151,7 @@ test('a break is raised from its 21st day, and once', () => {
 });
 
 test('a session dated in the future is not evidence', () => {
-  const mistyped = historyOf({ sessions: 1, firstDay: 3650 });
+  const mistyped = buildHistory({ sessions: 1, firstDay: 3650 });
 
   assert.deepEqual(
     openFor([...mistyped, ...history], [], '2026-01-12'),
@@ -190,7 +190,7 @@ test('only the latest hundred sessions are read', () => {
 });
 
 test('the zero check carries the offset and the points that it costs', () => {
-  const shot = historyOf({ shooter, sessions: 1 });
+  const shot = buildHistory({ shooter, sessions: 1 });
   const [fault, drill] = openFor(shot).map(({ finding }) => finding);
   const lost = (shot[0]?.potential ?? 0) - (shot[0]?.total ?? 0);
 
@@ -201,7 +201,7 @@ test('the zero check carries the offset and the points that it costs', () => {
 });
 
 test('an offset costs only the points of its own face, and none with no potential', () => {
-  const [shot] = historyOf({
+  const [shot] = buildHistory({
     shooter,
     disciplineCode: '25m-pistol',
     sessions: 1
@@ -230,13 +230,14 @@ test('an offset costs only the points of its own face, and none with no potentia
 
 test("a drill's percentage is worked out as the level's is", () => {
   const percentOf = (scores: [total: number, maxTotal: number][]) => {
-    const sessions = historyOf({ sessions: scores.length, isTyped: true }).map(
-      (session, at) => {
-        const [total = 0, maxTotal = 0] = scores[at] ?? [];
+    const sessions = buildHistory({
+      sessions: scores.length,
+      isTyped: true
+    }).map((session, at) => {
+      const [total = 0, maxTotal = 0] = scores[at] ?? [];
 
-        return { ...session, total, maxTotal };
-      }
-    );
+      return { ...session, total, maxTotal };
+    });
     const finding = openFor(sessions).at(-1)?.finding;
 
     return finding?.rule === 'training' && finding.percent;
@@ -256,7 +257,7 @@ test("a drill's percentage is worked out as the level's is", () => {
 
 test('reopened advice gives today’s correction, or none', () => {
   const shootAt = (x: number) =>
-    historyOf({ shooter: { bias: { x, y: 0 } }, firstDay: 40 });
+    buildHistory({ shooter: { bias: { x, y: 0 } }, firstDay: 40 });
   const findOffCentre = (items: Recommendation[]) =>
     items.find(({ finding }) => finding?.rule === 'off-centre');
   const reopened = findOffCentre(openFor(shootAt(1.5)))!;

@@ -26,7 +26,7 @@ export interface Plan {
 }
 
 /** Newest first. Every shooter has good and bad days, a drifting zero and the odd stray. */
-export function historyOf({
+export function buildHistory({
   shooter,
   disciplineCode = '10m-air-pistol',
   sessions = 12,

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countRings, totalOf, zonesOf } from '../../src/scoring/totals';
+import { countRings, sumShots, listZones } from '../../src/scoring/totals';
 import { buildShots, times } from '../support/build-session';
 
 test('whole rings drop each decimal before adding', () => {
   const shots = buildShots([9.9, 9.9, 10.1]);
 
-  assert.equal(totalOf(shots, 'whole'), 28);
-  assert.equal(totalOf(shots, 'decimal'), 29.9);
+  assert.equal(sumShots(shots, 'whole'), 28);
+  assert.equal(sumShots(shots, 'decimal'), 29.9);
 });
 
 test('zones run from the inner ten outward and skip rings that the face lacks', () => {
-  const zones = zonesOf(
+  const zones = listZones(
     countRings(
       buildShots([{ value: 10.6, isX: true }, 10, ...times(5, 9.9), 0]),
       10

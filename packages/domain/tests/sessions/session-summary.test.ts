@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import type { SessionFields } from '@shooting/testing/sample/session-fields';
 import { toggleWarmup, withShotCount } from '../../src/scoreboard/shot-edits';
 import {
-  stageTotalsOf,
+  sumStages,
   summariseSession
 } from '../../src/sessions/session-summary';
 import type { Shot } from '../../src/sessions/shot';
@@ -119,7 +119,7 @@ test('Standard Pistol has three subtotals, however its series were cut', () => {
     );
 
     assert.deepEqual(
-      stageTotalsOf(series).map(({ total }) => total),
+      sumStages(series).map(({ total }) => total),
       [200, 180, 160]
     );
   }
@@ -133,7 +133,7 @@ test('a series cut short does not pull the next stage forward', () => {
   );
 
   assert.deepEqual(
-    stageTotalsOf(series).map(stage => stage.shots),
+    sumStages(series).map(stage => stage.shots),
     [29, 30]
   );
 });

@@ -8,7 +8,7 @@ import { getUsualCourse } from '../../src/entry/entry-course';
 import { toJson } from '../../src/json';
 import { upgradeLocalValue } from '../../src/migrations/upgrade-local-value';
 import { createSetup } from '../../src/timer/presets';
-import { programmeOf } from '../../src/timer/programme';
+import { buildProgramme } from '../../src/timer/programme';
 import {
   countSeriesBegun,
   finishRun,
@@ -19,7 +19,7 @@ import { EVERY_SETUP, SETUPS } from './setups';
 
 /** The seconds of each firing time; a sighting series is marked. */
 const listFiringTimes = (discipline: Discipline) =>
-  programmeOf(toJson(createSetup(discipline, 'whole')))
+  buildProgramme(toJson(createSetup(discipline, 'whole')))
     .filter(({ call }) => call === 'fire')
     .map(
       ({ durationMs, isSighting }) =>
@@ -30,7 +30,7 @@ const listFiringTimes = (discipline: Discipline) =>
 test('every preset covers the series of its course', () => {
   for (const setup of EVERY_SETUP) {
     assert.equal(
-      programmeOf(setup).at(-1)?.seriesNo,
+      buildProgramme(setup).at(-1)?.seriesNo,
       getUsualCourse(
         setup.discipline,
         typeof setup.part === 'number' ? setup.part : null

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { phaseChangesAfter } from '../../src/timer/cues';
 import { createSetup } from '../../src/timer/presets';
-import { programmeOf } from '../../src/timer/programme';
+import { buildProgramme } from '../../src/timer/programme';
 import { readRun, repeatSeries, startRun } from '../../src/timer/run';
 import { SETUPS } from './setups';
 
@@ -13,7 +13,7 @@ const withSighters = (presetId: string) => ({
 
 /** The series that each unscored step comes before, its call and its seconds. */
 function sightingSteps(presetId: string, calls: readonly string[]) {
-  return programmeOf(withSighters(presetId))
+  return buildProgramme(withSighters(presetId))
     .filter(({ isSighting, call }) => isSighting && calls.includes(call))
     .map(({ seriesNo, call, durationMs }) => [
       seriesNo,
@@ -43,8 +43,8 @@ test('25m Pistol has a preparation and a sighting series before each stage', () 
 test('sighters change no scored series', () => {
   for (const presetId of Object.keys(SETUPS)) {
     assert.deepEqual(
-      programmeOf(withSighters(presetId)).filter(each => !each.isSighting),
-      programmeOf({ ...SETUPS[presetId] }).filter(
+      buildProgramme(withSighters(presetId)).filter(each => !each.isSighting),
+      buildProgramme({ ...SETUPS[presetId] }).filter(
         ({ call }) => call !== 'preparation'
       )
     );

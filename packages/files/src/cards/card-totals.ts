@@ -2,7 +2,7 @@ import type {
   Discipline,
   ScoringMode
 } from '@shooting/domain/disciplines/disciplines';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { listScored, type FileCard } from './file-card';
 
 /** In the discipline's scoring, where the file allows it. Finals at 10 m and 50 m count decimals. */
@@ -23,7 +23,7 @@ export function countCard(
     scoring,
     shotCount: scored.length,
     warmupShots: shots.length - scored.length,
-    total: totalOf(scored, scoring),
+    total: sumShots(scored, scoring),
     innerTens: scored.filter(shot => shot.isX).length
   };
 }

@@ -3,7 +3,7 @@ import {
   parseWholeNumber
 } from '@shooting/domain/numbers/typed-number';
 import type { Position } from '@shooting/domain/scoring/score-position';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { range } from 'es-toolkit/math';
 import { FileError, refuseValue } from '../file-error';
 import { listScored, type FileShot } from './file-card';
@@ -137,8 +137,8 @@ export function addsUpTo(shots: readonly FileShot[], printed: number): boolean {
   const scored = listScored(shots);
 
   return (
-    totalOf(scored, 'whole') === printed ||
-    totalOf(scored, 'decimal') === printed
+    sumShots(scored, 'whole') === printed ||
+    sumShots(scored, 'decimal') === printed
   );
 }
 
@@ -151,7 +151,7 @@ export function assertTotal(
     throw new FileError({ code: 'no-total' });
   }
 
-  const counted = totalOf(
+  const counted = sumShots(
     listScored(shots),
     scoring ?? (Number.isInteger(printed) ? 'whole' : 'decimal')
   );

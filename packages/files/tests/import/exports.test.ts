@@ -23,7 +23,7 @@ import { SyncEngine } from '@shooting/sync/engine/sync-engine';
 import type { RecordStore } from '@shooting/sync/store/record-store';
 import { createFakeServer } from '@shooting/testing/fake/fake-server';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { sortBy } from 'es-toolkit/array';
@@ -157,7 +157,7 @@ test('an export, imported on another server, gives the same records, level, stoc
         const [importer, second] = [await openPhone(), await openPhone()];
 
         await store.saveMany(
-          recordsOf(sampleHistory({ sessions, seed, today: TODAY }))
+          listSampleRecords(sampleHistory({ sessions, seed, today: TODAY }))
         );
 
         for (const { id } of store.summaries.all().slice(0, 5)) {

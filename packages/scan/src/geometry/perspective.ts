@@ -27,7 +27,7 @@ export interface CirclePoint extends Point {
   radius: number;
 }
 
-export function toPlane(view: Perspective, pixel: Point): Point {
+function toPlane(view: Perspective, pixel: Point): Point {
   const { origin, unitPx, terms } = view;
   const x = (pixel.x - origin.x) / unitPx;
   const y = (pixel.y - origin.y) / unitPx;

@@ -5,7 +5,7 @@ import {
   getDismissalId
 } from '@shooting/domain/schemas/dismissal.schema';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
@@ -27,7 +27,7 @@ test('a lost account moves into a new one, with imports under the ids that a new
   const from = await RecordStore.open(createMemoryStore(), Date.now);
   const to = await RecordStore.open(createMemoryStore(), Date.now);
 
-  await from.saveMany(recordsOf(history));
+  await from.saveMany(listSampleRecords(history));
   await from.save('sessions', kept!.id, kept!);
   await from.save('sessions', deleted!.id, {
     ...deleted!,

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { toJson } from '@shooting/domain/json';
 import { listRecentlyDeleted } from '@shooting/domain/sessions/deleted-sessions';
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import {
@@ -27,7 +27,7 @@ const now = () => Date.parse('2026-06-01T12:00:00Z');
 async function filledStore(values = new Map<string, string>()) {
   const store = await RecordStore.open(createMemoryStore(values), now);
 
-  await store.saveMany(recordsOf(history));
+  await store.saveMany(listSampleRecords(history));
 
   return store;
 }
@@ -109,7 +109,7 @@ test('one invalid record stops its whole batch', async () => {
 
   await assert.rejects(
     store.saveMany([
-      ...recordsOf(history),
+      ...listSampleRecords(history),
       { kind: 'sessions', id: session.id, data: { ...session, day: 'today' } }
     ]),
     /day:/

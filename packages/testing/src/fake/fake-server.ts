@@ -31,11 +31,11 @@ const CREATING_ROUTES = ['auth/signup', ...PUBLIC_KINDS].map(
   path => `POST /${path}`
 );
 
-function answerOf({ status, body }: ApiError): Answer {
+function toAnswer({ status, body }: ApiError): Answer {
   return [status, JSON.stringify(body)];
 }
 
-function bodyOf(text: string | undefined): unknown {
+function readBody(text: string | undefined): unknown {
   if (new TextEncoder().encode(text).length > LIMITS.requestBytes) {
     throw refusal('too_large');
   }
@@ -76,7 +76,7 @@ export function createFakeServer(now: () => number) {
       accessToken,
       id,
       query: Object.fromEntries(url.searchParams),
-      body: bodyOf(body),
+      body: readBody(body),
       idempotencyKey: headers['idempotency-key']
     });
     const text = typeof answer === 'string' ? answer : JSON.stringify(answer);
@@ -90,7 +90,7 @@ export function createFakeServer(now: () => number) {
     const serve = () =>
       route(url, init).catch((error: unknown) => {
         if (error instanceof ApiError) {
-          return answerOf(error);
+          return toAnswer(error);
         }
 
         throw error;
@@ -107,9 +107,9 @@ export function createFakeServer(now: () => number) {
       case 'timeout':
         return untilAborted(init.signal);
       case 'server-error':
-        return answerOf(refusal('server_error'));
+        return toAnswer(refusal('server_error'));
       case 'rate-limited':
-        return answerOf(refusal('rate_limited'));
+        return toAnswer(refusal('rate_limited'));
       case 'portal':
         return [200, '<html>Accept the terms to go online</html>'];
       default:

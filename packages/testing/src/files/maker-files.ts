@@ -1,6 +1,6 @@
 import { getFace, type FaceCode } from '@shooting/domain/disciplines/faces';
 import { scorePosition } from '@shooting/domain/scoring/score-position';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 
 export type Hit = ReturnType<typeof fireSpiral>[number];
 
@@ -55,7 +55,7 @@ export function writeMeytonXml(
 <ResultRecord LaneNo="4" TargetID="0a1b2c3d">
 <Shooter><FamilyName>${name}</FamilyName></Shooter>
 <Discipline><Name>LP 40</Name></Discipline>
-<Total><Result>${totalOf(hits.slice(0, 40), 'whole') * 10}</Result><Unit>Ring</Unit></Total>
+<Total><Result>${sumShots(hits.slice(0, 40), 'whole') * 10}</Result><Unit>Ring</Unit></Total>
 <ShotNoTotal>40</ShotNoTotal>
 <Aimings>${writeAiming(1, hits, sighters.length)}${writeAiming(0, sighters, 0)}</Aimings>
 </ResultRecord>
@@ -76,7 +76,7 @@ export function writeDisagXml(
       )
       .join('\n');
 
-  return `<result><teams><team><shooter lastname="Shooter A" fidRanges="4" totalscore="${totalOf(hits, 'whole')}" totalscore_d="${withComma(totalOf(hits, 'decimal'))}"><shots>
+  return `<result><teams><team><shooter lastname="Shooter A" fidRanges="4" totalscore="${sumShots(hits, 'whole')}" totalscore_d="${withComma(sumShots(hits, 'decimal'))}"><shots>
 <shootoff>${writeShots(hits.slice(0, 1), 90)}</shootoff>
 <series>${writeShots(hits, sighters.length)}</series>
 <sighting>${writeShots(sighters, 0)}</sighting>
@@ -87,7 +87,7 @@ export function writeShotMarkerCsv(hits: readonly Hit[]): string {
   return [
     'ShotMarker Archived Data (generated Mar 11 2026)',
     '',
-    `Mar 10 2026,Shooter A,4,600y,${totalOf(hits, 'whole')}-${countInnerTens(hits)}X`,
+    `Mar 10 2026,Shooter A,4,600y,${sumShots(hits, 'whole')}-${countInnerTens(hits)}X`,
     ',time,id,tags,score,x (mm),y (mm)',
     ...hits.map(
       ({ value, isX, xMm, yMm }, at) =>
@@ -121,10 +121,10 @@ export function writeSiusReport(hits: readonly Hit[]): string {
   return [
     ',,Results',
     'Air Pistol 60,,,,10/03/2026 18:00:00',
-    `,Total:,${totalOf(hits, 'decimal')} ,,Inner tens:,,${countInnerTens(hits)}`,
+    `,Total:,${sumShots(hits, 'decimal')} ,,Inner tens:,,${countInnerTens(hits)}`,
     ...splitIntoTens(hits).flatMap((series, at) => [
       `,,Series ${at + 1}:,,${series.map(({ value }) => value.toFixed(1)).join(',,')}`,
-      `,,Series total:,${totalOf(series, 'decimal')}`
+      `,,Series total:,${sumShots(series, 'decimal')}`
     ])
   ].join('\n');
 }

@@ -5,7 +5,7 @@ import {
   type PDFPage
 } from '@cantoo/pdf-lib';
 import { getFace } from '@shooting/domain/disciplines/faces';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { countInnerTens, splitIntoTens, type Hit } from './maker-files';
 
 const FACE = getFace('10m-air-pistol');
@@ -70,7 +70,7 @@ const withStar = (text: string | number, { isX }: Hit) =>
 /** Built from a description of Meyton's layout, with an overview and a picture for each series. */
 export async function writeMeytonPdf(
   hits: readonly Hit[],
-  { printed = totalOf(hits, 'whole'), mode = 'Wertung' } = {}
+  { printed = sumShots(hits, 'whole'), mode = 'Wertung' } = {}
 ) {
   const { document, addPage } = await startPdf();
   const { page, write } = addPage();
@@ -81,7 +81,7 @@ export async function writeMeytonPdf(
   write('10.03.2026 18:00', 450, 800);
   write('Shooter, A', 200, 780);
   write(
-    `Ergebnis: ${printed} (${totalOf(hits, 'decimal').toFixed(1)})`,
+    `Ergebnis: ${printed} (${sumShots(hits, 'decimal').toFixed(1)})`,
     200,
     750
   );
@@ -91,7 +91,7 @@ export async function writeMeytonPdf(
     const top = 620 - 140 * at;
 
     drawTarget(page, series, 100, top - 40, 0.7);
-    write(`Serie ${at + 1}: ${totalOf(series, 'whole')}`, 200, top);
+    write(`Serie ${at + 1}: ${sumShots(series, 'whole')}`, 200, top);
     series.forEach((hit, place) =>
       write(
         withStar(hit.value.toFixed(1), hit),
@@ -121,7 +121,7 @@ export async function writeSiusPdf(
 
     write('12 Shooter A', 60, 780);
     write(
-      `Total: ${totalOf(hits, 'whole')}-${countInnerTens(hits)}*`,
+      `Total: ${sumShots(hits, 'whole')}-${countInnerTens(hits)}*`,
       460,
       780
     );
@@ -154,7 +154,7 @@ export async function writeSiusPdf(
         0.85
       );
       write(
-        `${totalOf(series, 'whole')}-${countInnerTens(series)}*`,
+        `${sumShots(series, 'whole')}-${countInnerTens(series)}*`,
         left + 205,
         top - 195
       );
@@ -188,9 +188,9 @@ export async function writeMegalinkPdf(hits: readonly Hit[]) {
         top - 260 - 15 * (place % 5)
       )
     );
-    write(`Series ${totalOf(series, 'whole')}`, left + 190, top - 275);
+    write(`Series ${sumShots(series, 'whole')}`, left + 190, top - 275);
     write(
-      `Total ${totalOf(hits.slice(0, 10 * at + 10), 'whole')}`,
+      `Total ${sumShots(hits.slice(0, 10 * at + 10), 'whole')}`,
       left + 190,
       top - 305
     );

@@ -229,7 +229,7 @@ export function sampleHistory({
 }
 
 /** The history as one list, in the shape that is saved. */
-export function recordsOf(history: SampleHistory): SampleRecord[] {
+export function listSampleRecords(history: SampleHistory): SampleRecord[] {
   return Object.entries(history).flatMap(([kind, entities]) =>
     entities.map(({ id, ...data }) => ({ kind, id, data }) as SampleRecord)
   );

@@ -67,7 +67,7 @@ function usualSeconds(
   );
 }
 
-function hitOf(discipline: Discipline, stage: number, { x, y }: Axes) {
+function simulateHit(discipline: Discipline, stage: number, { x, y }: Axes) {
   const faceCode = discipline.stages[stage]?.face;
 
   if (!faceCode) {
@@ -114,7 +114,7 @@ export function simulateShots(
       (shooter.seriesSpread?.[seriesAt] ?? 1) *
       (shooter.stageSpread?.[stage] ?? 1);
     const thrown = flyers && random.chance(flyers.share) ? flyers : CENTRE;
-    const hit = hitOf(discipline, stage, {
+    const hit = simulateHit(discipline, stage, {
       x: bias.x + thrown.x + spread * stretch.x * random.normal(),
       y: bias.y + thrown.y + spread * stretch.y * random.normal()
     });

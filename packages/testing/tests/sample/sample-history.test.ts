@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BUILT_IN } from '@shooting/domain/disciplines/built-in';
-import { recordsOf, sampleHistory } from '../../src/sample/sample-history';
+import {
+  listSampleRecords,
+  sampleHistory
+} from '../../src/sample/sample-history';
 import { seededRandom } from '../../src/sample/seeded-random';
 import {
   simulateSession,
@@ -30,7 +33,7 @@ test('a seed gives one history, and another seed a different one', () => {
 
 test('every sample record is valid, has its own id and lies in the past', () => {
   const history = sampleHistory({ sessions: 300, today: '2026-03-01' });
-  const records = recordsOf(history);
+  const records = listSampleRecords(history);
 
   for (const { kind, id, data } of records) {
     assert.deepEqual(parseRecord(kind, id, data), data);

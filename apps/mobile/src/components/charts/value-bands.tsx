@@ -41,12 +41,12 @@ export function ValueBands({
   const points = drawn.flatMap(({ x, y }) =>
     typeof y === 'number' ? { x, y } : []
   );
-  const heightOf = (value: number | undefined) =>
+  const getHeight = (value: number | undefined) =>
     value === undefined ? top : clamp(yScale(value), top, bottom);
 
   return bands.map(({ from, label }, at) => {
-    const upper = heightOf(bands[at + 1]?.from);
-    const lower = heightOf(from);
+    const upper = getHeight(bands[at + 1]?.from);
+    const lower = getHeight(from);
     const height = font?.getSize() ?? 0;
     const place =
       font &&

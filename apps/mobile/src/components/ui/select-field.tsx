@@ -10,7 +10,7 @@ import {
 } from '@/components/ui/picker-field';
 import { ListSheet, Sheet } from '@/components/ui/sheet';
 
-const MOST_UNVIRTUALISED = 30;
+const MAX_UNVIRTUALISED = 30;
 
 interface SelectSheetProps<Value> extends ChoiceProps<Value> {
   open: boolean;
@@ -24,10 +24,10 @@ export function SelectSheet<Value>({
   onChange,
   ...sheet
 }: SelectSheetProps<Value>) {
-  const keyOf = (option: Choice<Value>) => String(option.value);
+  const getKey = (option: Choice<Value>) => String(option.value);
   const row = (option: Choice<Value>): ReactNode => (
     <ChoiceRow
-      key={keyOf(option)}
+      key={getKey(option)}
       title={option.label}
       detail={option.detail}
       selected={option.value === value}
@@ -38,12 +38,12 @@ export function SelectSheet<Value>({
     />
   );
 
-  return options.length > MOST_UNVIRTUALISED ? (
+  return options.length > MAX_UNVIRTUALISED ? (
     <ListSheet
       {...sheet}
       title={label}
       items={options}
-      keyOf={keyOf}
+      getKey={getKey}
       renderItem={row}
     />
   ) : (

@@ -86,7 +86,7 @@ export function Sheet(props: SheetProps) {
 
 interface ListSheetProps<Item> extends CommonProps {
   items: readonly Item[];
-  keyOf: (item: Item) => string;
+  getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   /** Stays above the list: a search field, chips. */
   header?: ReactNode;
@@ -99,7 +99,7 @@ export function ListSheet<Item>({
   onClose,
   title,
   items,
-  keyOf,
+  getKey,
   renderItem,
   header,
   empty
@@ -121,7 +121,7 @@ export function ListSheet<Item>({
         <BottomSheetFlatList
           tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
           data={items}
-          keyExtractor={keyOf}
+          keyExtractor={getKey}
           renderItem={({ item }: { item: Item }) => <>{renderItem(item)}</>}
           ListEmptyComponent={<>{empty}</>}
           keyboardShouldPersistTaps="handled"

@@ -22,12 +22,12 @@ const LONG_MS = 10_000;
 const ABOVE_TAB_BAR = 78;
 const ABOVE_FOOTER = 12;
 /** A longer label would squeeze the message, so it goes below it. */
-const LONGEST_LABEL_BESIDE = 12;
+const MAX_LABEL_BESIDE = 12;
 
 function SnackCard({ message, tone = 'success', action }: Snack) {
   const { t } = useTranslation();
   const actionGoesBelow =
-    useCrowded() || (action?.label.length ?? 0) > LONGEST_LABEL_BESIDE;
+    useCrowded() || (action?.label.length ?? 0) > MAX_LABEL_BESIDE;
   const button = action && (
     <Button
       variant="ghost"

@@ -17,7 +17,7 @@ const VARIANTS = {
 } as const;
 
 /** As in the systems' own type scales, large text grows less than body text. */
-const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
+const MAX_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
   display: 1.3,
   title: 1.4,
   heading: 1.5,
@@ -65,7 +65,7 @@ export function Text({
 
   return (
     <Base
-      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_GROWTH[variant] ?? 2}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...rest}
       className={classes(

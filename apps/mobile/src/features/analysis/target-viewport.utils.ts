@@ -1,4 +1,4 @@
-import { ellipseOf, groupOf } from '@shooting/domain/analysis/group';
+import { fitEllipse, measureGroup } from '@shooting/domain/analysis/group';
 import { getFace, type FaceCode } from '@shooting/domain/disciplines/faces';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import { clamp } from 'es-toolkit/math';
@@ -43,8 +43,8 @@ export function getRingsRadius(face: FaceCode, count?: number): number {
 
 /** How far from the target's centre the ellipse reaches, along either axis. */
 function ellipseReach(hits: readonly Position[]): number {
-  const group = groupOf(hits);
-  const ellipse = group && ellipseOf(group);
+  const group = measureGroup(hits);
+  const ellipse = group && fitEllipse(group);
 
   if (!group || !ellipse) {
     return 0;

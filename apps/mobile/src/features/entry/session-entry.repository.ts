@@ -10,7 +10,7 @@ import type {
 } from '@/features/entry/session-entry.store';
 
 /** One draft for a new session, and one for each session being edited. */
-const nameOf = (editedId: string | undefined) =>
+const getDraftName = (editedId: string | undefined) =>
   `session-draft.${editedId ?? 'new'}`;
 
 export function isUnsaved({ draft, opened }: KeptEntry): boolean {
@@ -21,7 +21,7 @@ export function readKeptEntry(
   store: RecordStore,
   editedId: string | undefined
 ): KeptEntry | undefined {
-  const entry = store.local.get<KeptEntry>(nameOf(editedId));
+  const entry = store.local.get<KeptEntry>(getDraftName(editedId));
   const id = entry?.draft.id ?? '';
   // The app can be killed between saving a session and dropping its draft.
   const wasSaved =
@@ -34,14 +34,14 @@ export function dropKeptEntry(
   store: RecordStore,
   editedId: string | undefined
 ): Promise<void> {
-  return store.local.set(nameOf(editedId), undefined);
+  return store.local.set(getDraftName(editedId), undefined);
 }
 
 export function keepEntry(store: RecordStore, entry: KeptEntry): Promise<void> {
   const { draft, opened, cursor, history, isGearChosen } = entry;
 
   return isUnsaved(entry)
-    ? store.local.set(nameOf(opened?.id), {
+    ? store.local.set(getDraftName(opened?.id), {
         draft,
         opened,
         cursor,

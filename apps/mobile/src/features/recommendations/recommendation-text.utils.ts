@@ -1,7 +1,7 @@
 import { nameKey } from '@shooting/domain/gear/names';
 import {
   checksFor,
-  directionsOf
+  findDirections
 } from '@shooting/domain/recommendations/advice';
 import {
   CATEGORIES,
@@ -76,7 +76,7 @@ function findingTitle(t: Translate, finding: Finding): string {
       return t(`drill.${finding.drill}.title`);
     case 'off-centre':
       return t('title.off-centre', {
-        direction: t(`direction.${directionsOf(finding).group}`)
+        direction: t(`direction.${findDirections(finding).group}`)
       });
     case 'weak-stage':
       return t('title.weak-stage', { stage: stageText(t, finding) });
@@ -156,7 +156,7 @@ export function checkTexts(
     return checks;
   }
 
-  const move = t(`move.${directionsOf(finding).correction}`);
+  const move = t(`move.${findDirections(finding).correction}`);
 
   return [t('correction', { move }), ...checks];
 }

@@ -5,7 +5,7 @@ import type { Formats } from '@/lib/format/formats';
 
 type Facts = (string | false | null | undefined)[];
 
-const LONGEST_FACT = 80;
+const MAX_FACT = 80;
 
 const FACTS: { [K in Kind]: (data: Data<K>, format: Formats) => Facts } = {
   settings: () => [],
@@ -56,6 +56,6 @@ export function describeRecord<K extends Kind>(
   format: Formats
 ): string {
   return FACTS[kind](data, format)
-    .flatMap(fact => (fact ? fact.slice(0, LONGEST_FACT) : []))
+    .flatMap(fact => (fact ? fact.slice(0, MAX_FACT) : []))
     .join(' · ');
 }

@@ -27,15 +27,15 @@ function listReadings(text: string) {
 /** Reads a draft's typed text. An empty field is undefined; pass `errors` on to `checkAgainst`. */
 export function readFields<Draft>(draft: Draft) {
   const errors: Record<string, string | undefined> = {};
-  const textOf = (name: TextKey<Draft>) => String(draft[name]).trim();
+  const readText = (name: TextKey<Draft>) => String(draft[name]).trim();
 
   function read(name: TextKey<Draft>, parse: (text: string) => TypedNumber) {
-    const { value, problem } = parse(textOf(name));
+    const { value, problem } = parse(readText(name));
 
     if (problem && problem !== 'empty') {
       errors[name] = i18n.t(
         `invalidNumber.${problem}`,
-        listReadings(textOf(name))
+        listReadings(readText(name))
       );
     }
 
@@ -44,7 +44,7 @@ export function readFields<Draft>(draft: Draft) {
 
   return {
     errors,
-    text: (name: TextKey<Draft>) => textOf(name) || undefined,
+    text: (name: TextKey<Draft>) => readText(name) || undefined,
     whole: (name: TextKey<Draft>) => read(name, parseWholeNumber),
     cents: (name: TextKey<Draft>) => read(name, parseCents),
     /** `max` settles "1.250" where 1250 cannot be meant. */

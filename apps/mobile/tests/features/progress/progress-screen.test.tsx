@@ -1,5 +1,5 @@
 import {
-  recordsOf,
+  listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -86,7 +86,7 @@ test('an address that names no record says so', async () => {
 test('1,000 sessions are thinned on the chart and all counted in the zones', async () => {
   await renderApp({
     path: 'progress',
-    records: recordsOf(
+    records: listSampleRecords(
       sampleHistory({ sessions: 1000, days: 365, today: deviceToday() })
     )
   });
@@ -135,5 +135,7 @@ test("a session's records share one row, which opens the weightiest", async () =
 test('a course of several stages is named by its shots in each', async () => {
   await renderApp({ path: 'progress', records: [partial] });
 
-  expect(screen.getByRole('tab', { name: 'Total · 50 shots (20+20+10)' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('tab', { name: 'Total · 50 shots (20+20+10)' })
+  ).toBeOnTheScreen();
 });

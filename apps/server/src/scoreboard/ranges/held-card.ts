@@ -1,4 +1,4 @@
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import {
   listScoredShots,
   listShots,
@@ -81,7 +81,7 @@ export function countHeldShots(card: HeldCard): {
 } {
   const { total } = card;
   const excess = (shots: HeldShot[]) =>
-    total ? totalOf(shots, total.scoring) - total.value : 0;
+    total ? sumShots(shots, total.scoring) - total.value : 0;
   let likeliest: HeldShot[] | undefined;
 
   for (const counted of listReadings(card, excess)) {

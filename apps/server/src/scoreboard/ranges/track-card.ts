@@ -1,4 +1,4 @@
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import {
   isFull,
   type HeldCard,
@@ -100,10 +100,10 @@ function countsEarlierShots(card: HeldCard, lane: LaneCard): boolean {
     );
   }
 
-  const unseen = total.value - totalOf(listScoredShots(series), total.scoring);
+  const unseen = total.value - sumShots(listScoredShots(series), total.scoring);
   const before = Math.min(
     card.total?.value ?? Infinity,
-    totalOf(listScoredShots(card.series), total.scoring)
+    sumShots(listScoredShots(card.series), total.scoring)
   );
 
   return (
@@ -122,7 +122,7 @@ function showsLaterSeries(card: HeldCard, lane: LaneCard): boolean {
     (scored.every(({ firstShotNo }) =>
       card.series.every(held => held.firstShotNo < firstShotNo)
     ) ||
-      totalOf(listShots(scored), lane.total?.scoring ?? 'whole') <
+      sumShots(listShots(scored), lane.total?.scoring ?? 'whole') <
         (lane.total?.value ?? 0))
   );
 }

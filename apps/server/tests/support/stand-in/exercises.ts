@@ -4,7 +4,7 @@ import {
 } from '@shooting/domain/disciplines/built-in';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { simulateShots } from '@shooting/testing/sample/simulated-shooter';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import type { Shot } from '@shooting/domain/sessions/shot';
 
 /** An exercise at the stand-in. Change its fields to change what the stand-in answers. */
@@ -54,7 +54,7 @@ export function listExerciseShots(exercise: StandInExercise): Shot[] {
 }
 
 export function deviceTotal(exercise: StandInExercise): number {
-  return totalOf(
+  return sumShots(
     listExerciseShots(exercise).filter(shot => !shot.isWarmup),
     BUILT_IN[exercise.disciplineCode].scoring
   );

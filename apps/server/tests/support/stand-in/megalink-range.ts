@@ -2,7 +2,7 @@ import {
   BUILT_IN,
   type BuiltInCode
 } from '@shooting/domain/disciplines/built-in';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import type { Shot } from '@shooting/domain/sessions/shot';
 import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { simulateShots } from '@shooting/testing/sample/simulated-shooter';
@@ -39,7 +39,7 @@ export function listScored({ shots, fired, sighters }: StandInCard): Shot[] {
 
 export function getPublishedTotal(card: StandInCard): number {
   return (
-    totalOf(
+    sumShots(
       listScored(card).slice(0, card.size),
       BUILT_IN[card.disciplineCode].scoring
     ) - card.penalty

@@ -1,4 +1,4 @@
-import { ellipseOf } from '@shooting/domain/analysis/group';
+import { fitEllipse } from '@shooting/domain/analysis/group';
 import type { Discipline } from '@shooting/domain/disciplines/disciplines';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -30,7 +30,7 @@ export function GroupSection({
   }
 
   const { xMm = 0, yMm = 0 } = group?.centre ?? {};
-  const ellipse = group && ellipseOf(group);
+  const ellipse = group && fitEllipse(group);
   const part =
     seriesAt === null
       ? names.stage(discipline?.stages[stage ?? 0])

@@ -4,7 +4,7 @@ import type {
   CountedShots
 } from '@shooting/domain/sessions/counted-shots';
 import {
-  stageTotalsOf,
+  sumStages,
   type SessionSummary
 } from '@shooting/domain/sessions/session-summary';
 import { listSeriesNumbers } from '@shooting/domain/sessions/session-totals';
@@ -94,7 +94,7 @@ export function SeriesTable({ summary, counted, selection }: Props) {
       ? counted.series.map(([first]) => first ?? {})
       : series
   );
-  const stages = stageTotalsOf(series);
+  const stages = sumStages(series);
   const hasStages = (counted.discipline?.stages.length ?? 1) > 1;
   const longest = Math.max(...series.map(({ shots }) => shots));
 

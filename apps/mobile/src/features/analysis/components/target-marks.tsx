@@ -1,5 +1,5 @@
 import {
-  ellipseOf,
+  fitEllipse,
   type Group as ShotGroup
 } from '@shooting/domain/analysis/group';
 import type { Position } from '@shooting/domain/scoring/score-position';
@@ -141,7 +141,7 @@ export function GroupMarks({
 }) {
   const scale = pixelsPerMm(viewport);
   const { x, y } = toPixels(viewport, group.centre);
-  const ellipse = ellipseOf(group);
+  const ellipse = fitEllipse(group);
   const major = (ellipse?.semiMajorMm ?? 0) * scale;
   // Shots in a line have no width, and Skia draws nothing for an empty oval.
   const minor = Math.max(0.5, (ellipse?.semiMinorMm ?? 0) * scale);

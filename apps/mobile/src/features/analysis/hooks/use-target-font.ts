@@ -21,7 +21,7 @@ function loadTypeface(): void {
     .catch(() => (loading = undefined));
 }
 
-function fontOf(typeface: SkTypeface, size: number): SkFont {
+function getFont(typeface: SkTypeface, size: number): SkFont {
   const font = fontsBySize.get(size) ?? Skia.Font(typeface, size);
 
   fontsBySize.set(size, font);
@@ -35,5 +35,5 @@ export function useTargetFont(size: number): SkFont | null {
 
   useEffect(loadTypeface, []);
 
-  return typeface && fontOf(typeface, size);
+  return typeface && getFont(typeface, size);
 }

@@ -1,5 +1,8 @@
-import { extremeSpreadOf, groupOf } from '@shooting/domain/analysis/group';
-import { rhythmOf } from '@shooting/domain/analysis/rhythm';
+import {
+  measureExtremeSpread,
+  measureGroup
+} from '@shooting/domain/analysis/group';
+import { measureRhythm } from '@shooting/domain/analysis/rhythm';
 import { listShotSteps } from '@shooting/domain/analysis/shot-steps';
 import type { CountedShots } from '@shooting/domain/sessions/counted-shots';
 import { listSeriesNumbers } from '@shooting/domain/sessions/session-totals';
@@ -76,9 +79,9 @@ export function useTargetSelection(
       .filter(hit => getFaceAt(hit.stage) === face),
     hits,
     unplacedShots: shown.flat().length - hits.length,
-    group: groupOf(hits),
-    extremeSpreadMm: extremeSpreadOf(hits),
-    rhythm: rhythmOf(shown),
+    group: measureGroup(hits),
+    extremeSpreadMm: measureExtremeSpread(hits),
+    rhythm: measureRhythm(shown),
     chooseStage: (chosen: number | null) =>
       setChoice(chosen === null ? {} : { stage: chosen, place: null }),
     chooseSeries: (chosen: number | null) =>

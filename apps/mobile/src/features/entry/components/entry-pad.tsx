@@ -3,7 +3,7 @@ import {
   getStageFace
 } from '@shooting/domain/entry/session-draft';
 import { shotAt } from '@shooting/domain/entry/shot-entry';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { sumBy } from 'es-toolkit/math';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
@@ -28,7 +28,7 @@ function RunningTotal() {
   const entered = series.flatMap(listEntered);
   const planned = sumBy(series, ({ shots }) => shots.length);
   const innerTens = entered.filter(shot => shot.isX).length;
-  const total = totalText(format, totalOf(entered, scoring), scoring);
+  const total = totalText(format, sumShots(entered, scoring), scoring);
   const progress = hasCursor
     ? t('keypad.progress', { entered: entered.length, planned })
     : t('keypad.complete');

@@ -1,6 +1,6 @@
 import { findShotFault } from '@shooting/domain/entry/draft-problems';
 import { listEntered } from '@shooting/domain/entry/session-draft';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -72,7 +72,7 @@ export function EntrySeriesCard({ at }: { at: number }) {
         </Text>
         <Text weight="semibold" numeric tone={entered.length ? 'ink' : 'muted'}>
           {entered.length
-            ? totalText(format, totalOf(entered, scoring), scoring)
+            ? totalText(format, sumShots(entered, scoring), scoring)
             : '–'}
         </Text>
       </View>

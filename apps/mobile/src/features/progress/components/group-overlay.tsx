@@ -1,4 +1,4 @@
-import { ellipseOf } from '@shooting/domain/analysis/group';
+import { fitEllipse } from '@shooting/domain/analysis/group';
 import type { FaceCode } from '@shooting/domain/disciplines/faces';
 import { mapPair, type Pair } from '@shooting/domain/progress/comparisons';
 import {
@@ -57,7 +57,7 @@ export function GroupOverlay({ sides, names, shots }: Props) {
   const reaches = layers.map(({ group }) =>
     group
       ? Math.hypot(group.centre.xMm, group.centre.yMm) +
-        (ellipseOf(group)?.semiMajorMm ?? group.meanRadiusMm)
+        (fitEllipse(group)?.semiMajorMm ?? group.meanRadiusMm)
       : 0
   );
 

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/text';
 import { useRecommendationView } from '@/features/recommendations/hooks/use-recommendation-view';
 
 /** Another program's text can run to pages. */
-const LONGEST_TITLE = 140;
+const MAX_TITLE = 140;
 
 interface Props extends Omit<ListRowProps, 'title'> {
   item: Recommendation;
@@ -15,11 +15,7 @@ export function RecommendationRow({ item, ...row }: Props) {
 
   return (
     <ListRow
-      title={
-        title.length > LONGEST_TITLE
-          ? `${title.slice(0, LONGEST_TITLE)}…`
-          : title
-      }
+      title={title.length > MAX_TITLE ? `${title.slice(0, MAX_TITLE)}…` : title}
       detail={[category, scope]}
       {...row}
     >

@@ -56,7 +56,7 @@ export function SessionRecommendationsSection({
         onClose={() => setIsPicking(false)}
         title={t('link')}
         items={open}
-        keyOf={({ id }) => id}
+        getKey={({ id }) => id}
         renderItem={item => (
           <RecommendationRow
             item={item}

@@ -17,7 +17,7 @@ function categoryOrder(item: Recommendation): number {
   return category ? CATEGORIES.indexOf(category) : CATEGORIES.length;
 }
 
-function rowsOf(
+function listRows(
   items: readonly Recommendation[],
   headingOf: (first: Recommendation) => string
 ) {
@@ -36,15 +36,15 @@ export function useRecommendationsScreen() {
   const [heldIds, setHeldIds] = useState<readonly string[]>([]);
   const [pickingFor, pickFor] = useState<Recommendation>();
 
-  const placeOf = ({ id }: Recommendation) =>
+  const getPlace = ({ id }: Recommendation) =>
     heldIds.includes(id) ? heldIds.indexOf(id) : heldIds.length;
   const current = [
     ...open,
     ...closed.filter(({ id }) => heldIds.includes(id))
   ].sort(
-    (a, b) => categoryOrder(a) - categoryOrder(b) || placeOf(a) - placeOf(b)
+    (a, b) => categoryOrder(a) - categoryOrder(b) || getPlace(a) - getPlace(b)
   );
-  const categoryOf = (item: Recommendation) => categoryText(t, item);
+  const getCategory = (item: Recommendation) => categoryText(t, item);
   const earlier = closed.filter(({ id }) => !heldIds.includes(id));
 
   const changeStatus: typeof saveStatus = (...change) => {
@@ -54,10 +54,10 @@ export function useRecommendationsScreen() {
 
   return {
     rows: [
-      ...groupBy(current, categoryOf).flatMap(items =>
-        rowsOf(items, categoryOf)
+      ...groupBy(current, getCategory).flatMap(items =>
+        listRows(items, getCategory)
       ),
-      ...rowsOf(earlier, () => t('closed'))
+      ...listRows(earlier, () => t('closed'))
     ],
     hasOpen: current.length > 0,
     pickingFor,

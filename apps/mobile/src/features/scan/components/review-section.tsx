@@ -1,5 +1,5 @@
 import { LIMITS } from '@shooting/domain/limits';
-import { totalOf } from '@shooting/domain/scoring/totals';
+import { sumShots } from '@shooting/domain/scoring/totals';
 import { scoreCards } from '@shooting/scan/cards';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ export function ReviewSection({ session, card, face }: CardProps) {
   const { draft, discipline, cards, shots, place } = session;
   const isTooLong = shots.length > LIMITS.shotsPerSession;
   const formatScore = (scored: typeof shots) =>
-    totalText(format, totalOf(scored, discipline.scoring), discipline.scoring);
+    totalText(format, sumShots(scored, discipline.scoring), discipline.scoring);
 
   const facts = [
     t('score.shots', { count: shots.length }),

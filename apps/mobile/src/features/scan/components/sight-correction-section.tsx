@@ -1,4 +1,4 @@
-import { groupOf } from '@shooting/domain/analysis/group';
+import { measureGroup } from '@shooting/domain/analysis/group';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
 import { SightCorrectionCard } from '@/features/analysis';
@@ -8,7 +8,7 @@ import type { ScanSession } from '@/features/scan/hooks/use-scan-session';
 export function SightCorrectionSection({ session }: { session: ScanSession }) {
   const { t } = useTranslation('scan');
   const { draft, cards, stage, discipline } = session;
-  const group = groupOf(
+  const group = measureGroup(
     cards
       .filter(
         (_, place) =>

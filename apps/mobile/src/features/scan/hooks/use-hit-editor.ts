@@ -1,4 +1,4 @@
-import { groupOf } from '@shooting/domain/analysis/group';
+import { measureGroup } from '@shooting/domain/analysis/group';
 import type { Position } from '@shooting/domain/scoring/score-position';
 import type { Card } from '@shooting/scan/cards';
 import { useState } from 'react';
@@ -50,7 +50,9 @@ export function useHitEditor(card: Card, onChange: (card: Card) => void) {
     closeUp,
     move,
     toggleCloseUp: () =>
-      setCloseUp(closeUp ? null : (hit ?? groupOf(hits)?.centre ?? CENTRE)),
+      setCloseUp(
+        closeUp ? null : (hit ?? measureGroup(hits)?.centre ?? CENTRE)
+      ),
 
     /** From the list, where the hit may lie outside the close-up. */
     choose(place: number) {

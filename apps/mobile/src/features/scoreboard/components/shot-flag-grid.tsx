@@ -53,7 +53,7 @@ function ShotCell({ shot, place, state, onToggle }: CellProps) {
 }
 
 /** Grouped as the scoreboard sent them, so that no cell moves when it is tapped. */
-function groupsOf(shots: readonly Shot[]) {
+function groupShots(shots: readonly Shot[]) {
   return splitWhere(
     shots.map((shot, place) => ({ ...shot, place })),
     (shot, [first]) =>
@@ -68,7 +68,7 @@ export function ShotFlagGrid({
   const { t } = useTranslation('scoreboard');
   const { shots: all, roles } = readShots(session);
 
-  return groupsOf(all).map((shots, at) => (
+  return groupShots(all).map((shots, at) => (
     <View key={at} className="gap-1">
       <Text variant="caption" tone="muted">
         {shots[0]?.isWarmup

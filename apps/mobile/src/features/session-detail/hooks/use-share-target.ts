@@ -6,7 +6,7 @@ import type { View } from 'react-native';
 import { useAttempt } from '@/lib/actions';
 import { shareFile } from '@/platform/sharing';
 import { loadSkia } from '@/platform/skia';
-import { pictureOf } from '@/platform/view-picture';
+import { captureView } from '@/platform/view-picture';
 
 const nextFrame = () => new Promise(requestAnimationFrame);
 
@@ -30,7 +30,7 @@ export function useShareTarget({ disciplineCode, day }: SessionSummary) {
         await shareFile({
           name: `${disciplineCode ?? 'session'}-${day}.png`,
           mimeType: 'image/png',
-          content: await pictureOf({ view, canvas })
+          content: await captureView({ view, canvas })
         });
       }
     }, t('detail.shareFailed'));

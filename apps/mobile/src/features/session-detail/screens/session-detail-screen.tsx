@@ -1,5 +1,5 @@
 import { getFace } from '@shooting/domain/disciplines/faces';
-import { countRings, zonesOf } from '@shooting/domain/scoring/totals';
+import { countRings, listZones } from '@shooting/domain/scoring/totals';
 import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
@@ -153,7 +153,7 @@ function Detail({ summary, counted, notes, edit, remove }: SessionDetail) {
       {shots.length > 0 && (
         <Section title={t('analysis:zones.title')}>
           <ZoneTable
-            zones={zonesOf(
+            zones={listZones(
               countRings(shots, discipline?.maxRing ?? 10),
               firstFace ? getFace(firstFace).lowestRing : undefined
             )}

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/screen';
 import { EmptyView, LoadingView } from '@/components/ui/states';
-import { useIsDownloading } from '@/features/sessions/hooks/use-is-downloading';
+import { useIsDownloading } from '@/lib/records/use-is-downloading';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 export function MissingSession() {

@@ -30,7 +30,7 @@ function OpenPicker({ onClose, onPick, title, children }: Props) {
       onClose={onClose}
       title={title ?? t('picker.title')}
       items={filter.sessions}
-      keyOf={({ id }) => id}
+      getKey={({ id }) => id}
       header={
         <View className="gap-2">
           {children}

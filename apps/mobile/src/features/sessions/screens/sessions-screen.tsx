@@ -12,11 +12,11 @@ import { EmptyView, LoadingView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { SessionFilterChips } from '@/features/sessions/components/session-filter-chips';
 import { SessionRow } from '@/features/sessions/components/session-row';
-import { useIsDownloading } from '@/features/sessions/hooks/use-is-downloading';
 import { usePullToSync } from '@/features/sessions/hooks/use-pull-to-sync';
 import { useSessionFilter } from '@/features/sessions/hooks/use-session-filter';
 import { SyncStatusBanner } from '@/features/sync';
 import { useFormat } from '@/lib/format/use-format';
+import { useIsDownloading } from '@/lib/records/use-is-downloading';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 const getMonth = (day: string | undefined) => day?.slice(0, 7);

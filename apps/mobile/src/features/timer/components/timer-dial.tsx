@@ -10,7 +10,7 @@ import { useColors } from '@/theme/use-theme';
 const LARGEST_TEXT = 1.3;
 
 /** Red and green follow the range's lights. */
-function toneOf({ status, step }: TimerReading): Tone {
+function getTone({ status, step }: TimerReading): Tone {
   if (status !== 'running') {
     return 'accent';
   }
@@ -26,7 +26,7 @@ export function TimerDial({ reading }: { reading: TimerReading }) {
   const { t } = useTranslation('timer');
   const colors = useColors();
   const { status, step, stepLeftMs, totalElapsedMs } = reading;
-  const tone = toneOf(reading);
+  const tone = getTone(reading);
   const time = clockText(shownSeconds(reading));
 
   return (

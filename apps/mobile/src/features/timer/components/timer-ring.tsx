@@ -15,7 +15,7 @@ const HALF_TURN = `a ${RADIUS} ${RADIUS} 0 0 1 0`;
 const FROM_TWELVE = `M ${MIDDLE} ${MIDDLE - RADIUS} ${HALF_TURN} ${2 * RADIUS} ${HALF_TURN} ${-2 * RADIUS}`;
 
 /** A longer step moves only a few pixels a second, which is not worth the battery. */
-const LONGEST_SWEEP_MS = 150_000;
+const MAX_SWEEP_MS = 150_000;
 
 interface Props {
   color: string;
@@ -38,7 +38,7 @@ export function TimerRing({
   const skia = useLoaded(loadSkia);
   const calm = useCalmMotion();
   const share = Number.isFinite(durationMs) ? leftMs / durationMs : 1;
-  const sweeps = isRunning && !calm && durationMs <= LONGEST_SWEEP_MS;
+  const sweeps = isRunning && !calm && durationMs <= MAX_SWEEP_MS;
   const drawn = useSharedValue(share);
 
   useEffect(() => {

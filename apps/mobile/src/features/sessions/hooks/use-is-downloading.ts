@@ -1,6 +1,0 @@
-import { useSyncState } from '@/store/use-sync';
-
-/** True while a new device is still fetching the account's history. */
-export function useIsDownloading(): boolean {
-  return useSyncState(state => state.isSyncing && !state.isRestored);
-}
