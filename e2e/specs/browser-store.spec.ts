@@ -42,13 +42,13 @@ test('a store of release 0.1 opens whole, shrinks to a few rows and keeps later 
   page,
   shooter
 }) => {
-  const history = sampleHistory({ sessions: 300 });
+  const history = sampleHistory({ sessions: 600 });
   const [kept, deleted] = history.sessions;
   const total = page.getByTestId('session-total');
 
   await shooter.seed(listSampleRecords({ ...history, settings: [] }));
   await shooter.open(page, 'sessions');
-  await expect(page.getByText('300 sessions')).toBeVisible();
+  await expect(page.getByText('600 sessions')).toBeVisible();
   await page.goto(`/app/sessions/${kept.id}`);
 
   const keptTotal = await total.innerText();
@@ -72,7 +72,7 @@ test('a store of release 0.1 opens whole, shrinks to a few rows and keeps later 
   await page.goto(`/app/sessions/${kept.id}`);
   await expect(total).toHaveText(keptTotal);
   await page.goto('/app/sessions');
-  await expect(page.getByText('300 sessions')).toBeVisible();
+  await expect(page.getByText('600 sessions')).toBeVisible();
   await page.goto(`/app/sessions/${deleted.id}`);
   await expect(page.getByText('Session not found')).toBeVisible();
 });

@@ -55,6 +55,7 @@ export async function tour(
       await page
         .getByRole('button', { name })
         .or(page.getByRole('tab', { name }))
+        .or(page.getByRole('radio', { name }))
         .first()
         .click();
       await settle(page);

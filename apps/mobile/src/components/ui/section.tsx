@@ -17,7 +17,7 @@ export function Section({
 }: Props) {
   return (
     <View {...rest} className={classes('gap-3', className)}>
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         <Text variant="label" tone="muted" headingLevel={2} className="shrink">
           {title}
         </Text>

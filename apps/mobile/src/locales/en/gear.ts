@@ -256,7 +256,7 @@ export const gear = {
   counter: {
     title: 'Ammunition today',
     allowed: 'May buy',
-    lasts: 'Lasts about',
+    lasts: 'At your rate',
     'no-limit': 'No limit set',
     expired: 'Expired',
     days_one: '{{count}} day',

@@ -258,7 +258,7 @@ export const gear: typeof english = {
   counter: {
     title: 'Munición hoy',
     allowed: 'Puedes comprar',
-    lasts: 'Dura aprox.',
+    lasts: 'A tu ritmo',
     'no-limit': 'Sin cupo indicado',
     expired: 'Caducada',
     days_one: '{{count}} día',
