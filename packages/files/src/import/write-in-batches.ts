@@ -7,7 +7,6 @@ import type {
 /** Awaited between batches, so that the screen can draw. It rejects to stop the work. */
 export type Pause = (share: number) => Promise<void>;
 
-/** Few enough for the store to put each session in its place, without going through all of them. */
 export const BATCH_SIZE = 30;
 
 export async function writeInBatches(

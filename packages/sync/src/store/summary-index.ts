@@ -48,8 +48,9 @@ function findPlace(sorted: readonly Summary[], summary: Summary): number {
 }
 
 function mergeSorted(kept: Summary[], added: Summary[]): Summary[] {
-  const merged: Summary[] = [];
-  let from = 0;
+  // History arrives newest first, so most of the list is copied in one call.
+  let from = added[0] ? findPlace(kept, added[0]) : 0;
+  const merged = kept.slice(0, from);
 
   for (const summary of added) {
     const to = findPlace(kept, summary);
@@ -225,7 +226,9 @@ export class SummaryIndex {
 
     if (!isSmall) {
       this.sorted = mergeSorted(
-        sorted.filter(summary => byId.get(summary.id) === summary),
+        changes.some(({ before }) => before)
+          ? sorted.filter(summary => byId.get(summary.id) === summary)
+          : sorted,
         changes.flatMap(({ after }) => after ?? []).sort(compare)
       );
     }
