@@ -1,4 +1,3 @@
-import { seededRandom } from '@shooting/testing/sample/seeded-random';
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -12,16 +11,15 @@ import { GOLD } from '@/features/progress/components/medal';
 import { useColors } from '@/theme/use-theme';
 
 const FLIGHT_MS = 3200;
-const random = seededRandom(7);
 
 /** Distances are shares of the screen. */
 const PIECES = Array.from({ length: 56 }, () => ({
-  across: random.next() - 0.5,
-  lift: 0.3 * random.next() - 0.08,
-  fall: 0.55 + 0.5 * random.next(),
-  turns: 2 * random.normal(),
-  flips: 10 + 14 * random.next(),
-  length: random.int(8, 15)
+  across: Math.random() - 0.5,
+  lift: 0.3 * Math.random() - 0.08,
+  fall: 0.55 + 0.5 * Math.random(),
+  turns: 7 * (Math.random() - 0.5),
+  flips: 10 + 14 * Math.random(),
+  length: 8 + 7 * Math.random()
 }));
 
 interface PieceProps {
