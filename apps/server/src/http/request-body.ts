@@ -9,6 +9,7 @@ import { isUtf8 } from 'node:buffer';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import { createLargeBodyQueue } from './large-body-queue';
+import { limitUploadsUnderWay } from './upload-budget';
 
 /** Five megabytes of `{},` would take a second and 200 MB to parse and check. */
 const MAX_JSON_VALUES = 100_000;
@@ -99,6 +100,7 @@ export function acceptJson(app: FastifyInstance): void {
       route.bodyLimit = LIMITS.requestBytes;
     }
   });
+  limitUploadsUnderWay(app);
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<Buffer>(
     'application/json',
