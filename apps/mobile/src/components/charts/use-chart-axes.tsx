@@ -14,7 +14,7 @@ const LABEL_SIZE = 10;
 const MAX_GROWTH = 1.25;
 
 /** Victory's own labels leave out a gridline at the top or bottom of the plot. */
-function everyLabel(font: SkFont): AxisLabelRenderer {
+function createLabelRenderer(font: SkFont): AxisLabelRenderer {
   return {
     measure: ({ text }) => ({
       width: measureLabel(text, font),
@@ -46,7 +46,7 @@ export function useChartAxes() {
       lineWidth: 1,
       labelOffset: 6,
       tickCount: 4,
-      labelRenderer: font ? everyLabel(font) : undefined
+      labelRenderer: font ? createLabelRenderer(font) : undefined
     }
   };
 }

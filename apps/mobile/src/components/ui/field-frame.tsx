@@ -17,7 +17,10 @@ export interface FieldProps {
   className?: string;
 }
 
-export function fieldBox(error: string | undefined, focused = false): string {
+export function getFieldClasses(
+  error: string | undefined,
+  focused = false
+): string {
   return classes(
     'min-h-12 flex-row items-center gap-2 rounded-md border border-line bg-card px-3',
     focused && 'border-primary',

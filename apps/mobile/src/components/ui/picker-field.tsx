@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import {
-  fieldBox,
+  getFieldClasses,
   FieldFrame,
   type FieldProps
 } from '@/components/ui/field-frame';
@@ -39,7 +39,7 @@ export function PickerField({
       <Tappable
         aria-label={`${field.label}: ${shown}`}
         feedback="dim"
-        className={fieldBox(field.error)}
+        className={getFieldClasses(field.error)}
         {...{ disabled, testID, onPress }}
       >
         <Text

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BareInput } from '@/components/styled/bare-input';
 import { IconButton } from '@/components/ui/button';
-import { fieldBox } from '@/components/ui/field-frame';
+import { getFieldClasses } from '@/components/ui/field-frame';
 import { Icon } from '@/components/ui/icon';
 
 interface Props {
@@ -20,7 +20,7 @@ export function SearchField({ label, value, onChange }: Props) {
   const [focused, setFocused] = useState(false);
 
   return (
-    <View className={fieldBox(undefined, focused)}>
+    <View className={getFieldClasses(undefined, focused)}>
       <Icon icon={Search} tone="muted" />
       <BareInput
         role="searchbox"

@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import { BareInput } from '@/components/styled/bare-input';
 import {
-  fieldBox,
+  getFieldClasses,
   FieldFrame,
   type FieldProps
 } from '@/components/ui/field-frame';
@@ -39,7 +39,7 @@ export function TextField({
 
   return (
     <FieldFrame {...{ label, hint, error, optional, attention, className }}>
-      <View className={fieldBox(error, focused)}>
+      <View className={getFieldClasses(error, focused)}>
         <BareInput
           aria-label={label}
           aria-invalid={error !== undefined}

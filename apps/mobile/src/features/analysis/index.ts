@@ -20,16 +20,16 @@ export {
   useTargetSelection
 } from '@/features/analysis/hooks/use-target-selection';
 export {
-  innerTenSign,
-  innerTensText,
-  shotText,
-  totalText
+  getInnerTenSign,
+  formatInnerTens,
+  formatShot,
+  formatTotal
 } from '@/features/analysis/score-text.utils';
 export { TARGET_COLORS } from '@/features/analysis/target-colors.constants';
 export {
   type Viewport,
   getRingsRadius,
-  pixelsPerMm,
+  getPixelsPerMm,
   toPixels,
   toPosition
 } from '@/features/analysis/target-viewport.utils';

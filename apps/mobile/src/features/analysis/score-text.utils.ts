@@ -3,15 +3,15 @@ import type { ShotScore } from '@shooting/domain/scoring/score-position';
 import type { Formats } from '@/lib/format/formats';
 
 /** F-Class calls its centre a V. */
-export function innerTenSign(maxRing: number): string {
+export function getInnerTenSign(maxRing: number): string {
   return maxRing === 5 ? 'V' : 'X';
 }
 
-export function innerTensText(count: number, maxRing = 10): string {
-  return `${count}${innerTenSign(maxRing)}`;
+export function formatInnerTens(count: number, maxRing = 10): string {
+  return `${count}${getInnerTenSign(maxRing)}`;
 }
 
-export function totalText(
+export function formatTotal(
   format: Formats,
   total: number,
   scoring: ScoringMode
@@ -20,7 +20,7 @@ export function totalText(
 }
 
 /** As on a score sheet: X or the ring, or the decimal value. */
-export function shotText(
+export function formatShot(
   format: Formats,
   { value, isX }: ShotScore,
   scoring: ScoringMode
@@ -29,5 +29,5 @@ export function shotText(
     return format.number(value, 1);
   }
 
-  return isX ? innerTenSign(Math.floor(value)) : String(Math.floor(value));
+  return isX ? getInnerTenSign(Math.floor(value)) : String(Math.floor(value));
 }

@@ -12,12 +12,12 @@ export interface Viewport {
 const MARGIN = 1.12;
 const MIN_GRID_RADIUS_MM = 10;
 
-export function pixelsPerMm({ size, radiusMm }: Viewport): number {
+export function getPixelsPerMm({ size, radiusMm }: Viewport): number {
   return size / 2 / radiusMm;
 }
 
 export function toPixels(viewport: Viewport, { xMm, yMm }: Position) {
-  const scale = pixelsPerMm(viewport);
+  const scale = getPixelsPerMm(viewport);
 
   return {
     x: viewport.size / 2 + xMm * scale,
@@ -26,7 +26,7 @@ export function toPixels(viewport: Viewport, { xMm, yMm }: Position) {
 }
 
 export function toPosition(viewport: Viewport, x: number, y: number): Position {
-  const scale = pixelsPerMm(viewport);
+  const scale = getPixelsPerMm(viewport);
 
   return {
     xMm: (x - viewport.size / 2) / scale,
@@ -42,7 +42,7 @@ export function getRingsRadius(face: FaceCode, count?: number): number {
 }
 
 /** How far from the target's centre the ellipse reaches, along either axis. */
-function ellipseReach(hits: readonly Position[]): number {
+function measureEllipseReach(hits: readonly Position[]): number {
   const group = measureGroup(hits);
   const ellipse = group && fitEllipse(group);
 
@@ -61,7 +61,7 @@ function ellipseReach(hits: readonly Position[]): number {
 }
 
 /** Zoomed to the hits and their ellipse, but never closer than the second ring or wider than the face. */
-export function radiusAround(
+export function fitViewRadius(
   face: FaceCode | null,
   hits: readonly Position[],
   gaugeMm: number
@@ -71,7 +71,7 @@ export function radiusAround(
     0
   );
   const radiusMm =
-    MARGIN * Math.max(farthest + gaugeMm / 2, ellipseReach(hits));
+    MARGIN * Math.max(farthest + gaugeMm / 2, measureEllipseReach(hits));
 
   return face
     ? clamp(radiusMm, getRingsRadius(face, 2), getRingsRadius(face))
@@ -79,7 +79,7 @@ export function radiusAround(
 }
 
 /** 1, 2 or 5 times a power of ten, giving at most six squares from the centre to an edge. */
-export function gridStepMm(radiusMm: number): number {
+export function chooseGridStepMm(radiusMm: number): number {
   const power = 10 ** Math.floor(Math.log10(radiusMm / 6));
 
   return power * ([1, 2, 5].find(step => step * power * 6 >= radiusMm) ?? 10);

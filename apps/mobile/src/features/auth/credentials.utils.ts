@@ -7,17 +7,17 @@ import {
 import type { FormCheck, FormErrors } from '@/lib/forms/form-check';
 import { i18n } from '@/locales/i18n';
 
-export function requiredProblem(text: string): string | undefined {
+export function checkRequired(text: string): string | undefined {
   return text === '' ? i18n.t('invalid.required') : undefined;
 }
 
-export function emailProblem(text: string): string | undefined {
+export function checkEmail(text: string): string | undefined {
   return emailSchema.safeParse(text).success
     ? undefined
     : i18n.t('problem.email', { ns: 'auth' });
 }
 
-export function newPasswordProblem(text: string): string | undefined {
+export function checkNewPassword(text: string): string | undefined {
   if (newPasswordSchema.safeParse(text).success) {
     return undefined;
   }
@@ -27,7 +27,7 @@ export function newPasswordProblem(text: string): string | undefined {
     : i18n.t('invalid.tooLong', { limit: PASSWORD_LENGTH.max });
 }
 
-export function unlessProblems<Draft>(
+export function toFormCheck<Draft>(
   draft: Draft,
   errors: FormErrors<Draft>
 ): FormCheck<Draft, Draft> {

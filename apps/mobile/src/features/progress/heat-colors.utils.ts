@@ -26,7 +26,7 @@ const RAMP = Array.from({ length: SHADES }, (_, shade) => {
 });
 
 /** One RGBA pixel for each cell. */
-export function heatPixels(density: readonly number[]): Uint8Array {
+export function toHeatPixels(density: readonly number[]): Uint8Array {
   const pixels = new Uint8Array(4 * density.length);
 
   density.forEach((value, cell) => {

@@ -2,7 +2,7 @@ import { hasUsualScoring, type Course } from '@shooting/domain/progress/course';
 import { getMargin, type Mark } from '@shooting/domain/progress/marks';
 import type { Tally } from '@shooting/domain/progress/tally';
 import type { TFunction } from 'i18next';
-import { innerTensText, totalText } from '@/features/analysis';
+import { formatInnerTens, formatTotal } from '@/features/analysis';
 import type { DisciplineNames } from '@/lib/discipline-names';
 import type { Formats } from '@/lib/format/formats';
 
@@ -13,7 +13,7 @@ export function createProgressWords(
   names: DisciplineNames
 ) {
   const score = (value: number, { scoring }: Course) =>
-    totalText(format, value, scoring);
+    formatTotal(format, value, scoring);
 
   // A digit more than elsewhere, since a record can fall by 0.01 mm.
   const radius = (mm: number) =>
@@ -106,7 +106,7 @@ export function createProgressWords(
     /** The day, and what else is worth knowing about a mark. */
     facts: ({ result, innerTens, course: of }: Mark) => [
       format.day(result.day),
-      ...(innerTens ? [innerTensText(innerTens, of.discipline.maxRing)] : []),
+      ...(innerTens ? [formatInnerTens(innerTens, of.discipline.maxRing)] : []),
       ...(result.session.isMatch
         ? [result.session.matchName ?? t('trend.match')]
         : [])

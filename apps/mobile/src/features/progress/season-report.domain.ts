@@ -7,7 +7,7 @@ import {
 import type { SeasonReport } from '@shooting/domain/progress/seasons';
 import { getAverage } from '@shooting/domain/progress/tally';
 import truncate from 'es-toolkit/compat/truncate';
-import { innerTenSign } from '@/features/analysis';
+import { getInnerTenSign } from '@/features/analysis';
 import type { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import {
   drawHeat,
@@ -74,7 +74,7 @@ function layOutPictures(
     .slice(0, ZONES_NAMED)
     .map(
       ({ ring, percent }) =>
-        `${ring === 'X' ? innerTenSign(course.discipline.maxRing) : ring}: ${format.percent(percent / 100)}`
+        `${ring === 'X' ? getInnerTenSign(course.discipline.maxRing) : ring}: ${format.percent(percent / 100)}`
     );
 
   return {

@@ -30,14 +30,14 @@ const CATEGORY_BY_NAME = new Map(
 );
 
 /** Another program may name one of our categories in either language, or one of its own. */
-export function knownCategory({
+export function findCategory({
   category
 }: Recommendation): Category | undefined {
   return CATEGORY_BY_NAME.get(nameKey(category));
 }
 
-export function categoryText(t: Translate, item: Recommendation): string {
-  const category = knownCategory(item);
+export function describeCategory(t: Translate, item: Recommendation): string {
+  const category = findCategory(item);
 
   return category ? t(`category.${category}`) : item.category;
 }
@@ -56,7 +56,7 @@ function stageText(t: Translate, finding: Finding): string | undefined {
 }
 
 /** What the finding is about: its discipline and, for a group, the stage. */
-export function scopeText(
+export function describeScope(
   t: Translate,
   { finding }: Recommendation
 ): string | undefined {
@@ -70,7 +70,7 @@ export function scopeText(
     : undefined;
 }
 
-function findingTitle(t: Translate, finding: Finding): string {
+function getFindingTitle(t: Translate, finding: Finding): string {
   switch (finding.rule) {
     case 'training':
       return t(`drill.${finding.drill}.title`);
@@ -85,13 +85,16 @@ function findingTitle(t: Translate, finding: Finding): string {
   }
 }
 
-export function titleText(t: Translate, item: Recommendation): string {
+export function getRecommendationTitle(
+  t: Translate,
+  item: Recommendation
+): string {
   return item.finding
-    ? findingTitle(t, item.finding)
-    : item.text.trim() || categoryText(t, item);
+    ? getFindingTitle(t, item.finding)
+    : item.text.trim() || describeCategory(t, item);
 }
 
-export function evidenceText(
+export function describeEvidence(
   t: Translate,
   format: Formats,
   finding: Finding
@@ -101,7 +104,7 @@ export function evidenceText(
   }
 
   if (finding.rule === 'training' && finding.fault) {
-    return `${findingTitle(t, finding.fault)}. ${evidenceText(t, format, finding.fault)}`;
+    return `${getFindingTitle(t, finding.fault)}. ${describeEvidence(t, format, finding.fault)}`;
   }
 
   const sessions = t('sessions', { count: finding.sessions });

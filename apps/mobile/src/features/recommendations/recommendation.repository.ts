@@ -6,20 +6,22 @@ import type {
   Undo
 } from '@shooting/sync/store/record-store';
 import {
-  categoryText,
-  scopeText,
-  titleText
+  describeCategory,
+  describeScope,
+  getRecommendationTitle
 } from '@/features/recommendations/recommendation-text.utils';
 import { i18n } from '@/locales/i18n';
 
 /** For other programs. Always in English, so that two devices write the same record. */
-function worded(item: Recommendation): Recommendation {
+function withEnglishText(item: Recommendation): Recommendation {
   const t = i18n.getFixedT('en', 'recommendations');
 
   return {
     ...item,
-    category: categoryText(t, item),
-    text: [scopeText(t, item), titleText(t, item)].filter(Boolean).join(': ')
+    category: describeCategory(t, item),
+    text: [describeScope(t, item), getRecommendationTitle(t, item)]
+      .filter(Boolean)
+      .join(': ')
   };
 }
 
@@ -32,7 +34,7 @@ function toWrite(
 ): RecordWrite {
   const stored = store.get('recommendations', item.id);
   const { id, ...data } = item.finding
-    ? { ...stored, ...worded(item) }
+    ? { ...stored, ...withEnglishText(item) }
     : (stored ?? item);
 
   return {

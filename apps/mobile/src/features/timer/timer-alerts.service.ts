@@ -1,6 +1,6 @@
 import { phaseChangesAfter } from '@shooting/domain/timer/cues';
 import { readRun, type TimerRun } from '@shooting/domain/timer/run';
-import { seriesText } from '@/features/timer/timer.utils';
+import { describeSeries } from '@/features/timer/timer.utils';
 import { i18n } from '@/locales/i18n';
 import { notifications } from '@/platform/notifications';
 
@@ -32,7 +32,11 @@ async function scheduleAlerts(userId: string, run: TimerRun): Promise<void> {
           path: 'timer',
           cue: next?.cue ?? 'stop',
           title: t(next ? `alert.${next.phase}` : 'alert.finished'),
-          body: seriesText(t, next ?? { seriesNo: seriesCount }, seriesCount)
+          body: describeSeries(
+            t,
+            next ?? { seriesNo: seriesCount },
+            seriesCount
+          )
         },
         new Date(at)
       )

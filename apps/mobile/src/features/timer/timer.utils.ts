@@ -4,11 +4,11 @@ import type { TFunction } from 'i18next';
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** Minutes and seconds, as on a range's clock: 0:07, 75:00. */
-export function clockText(seconds: number): string {
+export function formatClock(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${twoDigits(Math.floor(seconds % 60))}`;
 }
 
-export function seriesText(
+export function describeSeries(
   t: TFunction<'timer'>,
   {
     seriesNo,

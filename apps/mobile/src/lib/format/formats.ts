@@ -21,7 +21,9 @@ const METRES_PER_FOOT = 0.3048;
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Making an Intl formatter is slow on Hermes, so each is made once. */
-function cached<Options, Formatter>(make: (options: Options) => Formatter) {
+function cacheByOptions<Options, Formatter>(
+  make: (options: Options) => Formatter
+) {
   const made = new Map<string, Formatter>();
 
   return (options: Options): Formatter => {
@@ -33,7 +35,7 @@ function cached<Options, Formatter>(make: (options: Options) => Formatter) {
   };
 }
 
-function decimals(least: number, most = least): Intl.NumberFormatOptions {
+function withDecimals(least: number, most = least): Intl.NumberFormatOptions {
   return { minimumFractionDigits: least, maximumFractionDigits: most };
 }
 
@@ -52,17 +54,17 @@ function roundHalfUp(value: number, digits: number): number {
 
 export function createFormats(options: FormatOptions) {
   const { numberLocale, dateLocale, units, currency, weekStart } = options;
-  const numbers = cached(
+  const numbers = cacheByOptions(
     (style: Intl.NumberFormatOptions) =>
       new Intl.NumberFormat(numberLocale, style)
   );
-  const dates = cached(
+  const dates = cacheByOptions(
     (style: Intl.DateTimeFormatOptions) =>
       new Intl.DateTimeFormat(dateLocale, style)
   );
 
   const number = (value: number, digits = 0) =>
-    numbers(decimals(digits)).format(roundHalfUp(value, digits));
+    numbers(withDecimals(digits)).format(roundHalfUp(value, digits));
   const instant = (style: Intl.DateTimeFormatOptions) => (at: Instant) =>
     dates(style).format(new Date(at));
   const plain = (style: Intl.DateTimeFormatOptions) => (day: string) =>
@@ -104,12 +106,12 @@ export function createFormats(options: FormatOptions) {
       (value > 0 ? '+' : '') + number(value, digits),
     /** As a user would type it into a field: no grouping, no padding. */
     editable: (value: number, mostDigits = 4) =>
-      numbers({ ...decimals(0, mostDigits), useGrouping: false }).format(
+      numbers({ ...withDecimals(0, mostDigits), useGrouping: false }).format(
         roundHalfUp(value, mostDigits)
       ),
     /** From a share of one: 0.93 is 93%. */
     percent: (share: number, digits = 0) =>
-      numbers({ style: 'percent', ...decimals(digits) }).format(
+      numbers({ style: 'percent', ...withDecimals(digits) }).format(
         roundHalfUp(share, digits + 2)
       ),
     /** From cents. A price per round passes more digits, such as 4. */
@@ -117,7 +119,7 @@ export function createFormats(options: FormatOptions) {
       numbers({
         style: 'currency',
         currency,
-        ...decimals(Math.min(2, mostDigits), mostDigits)
+        ...withDecimals(Math.min(2, mostDigits), mostDigits)
       }).format(roundHalfUp(cents / 100, mostDigits)),
     length: (mm: number) =>
       number(mm / mmPerLengthUnit, metric ? 1 : 2) +

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
-import { gridStepMm } from '@/features/analysis/target-viewport.utils';
+import { chooseGridStepMm } from '@/features/analysis/target-viewport.utils';
 import { useFormat } from '@/lib/format/use-format';
 
 /** The scale of the grid that stands in for an unknown face. */
@@ -10,7 +10,9 @@ export function GridNote({ radiusMm }: { radiusMm: number }) {
 
   return (
     <Text variant="small" tone="muted">
-      {t('target.gridStep', { step: format.length(gridStepMm(radiusMm)) })}
+      {t('target.gridStep', {
+        step: format.length(chooseGridStepMm(radiusMm))
+      })}
     </Text>
   );
 }

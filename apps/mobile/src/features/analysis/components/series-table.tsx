@@ -13,7 +13,7 @@ import { Pressable, View } from 'react-native';
 import { RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
-import { shotText, totalText } from '@/features/analysis/score-text.utils';
+import { formatShot, formatTotal } from '@/features/analysis/score-text.utils';
 import { classes } from '@/lib/classes';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
@@ -51,7 +51,7 @@ function ShotCell({
 }: Pick<Props, 'selection'> & { shot: CountedShot; scoring: ScoringMode }) {
   const { t } = useTranslation('analysis');
   const format = useFormat();
-  const value = shotText(format, shot, scoring);
+  const value = formatShot(format, shot, scoring);
   const isChosen = selection?.step?.shot === shot;
   const number = selection?.steps.find(step => step.shot === shot)?.number;
 
@@ -100,7 +100,7 @@ export function SeriesTable({ summary, counted, selection }: Props) {
 
   // Under large text, a long series takes the whole width, below its number and total.
   const isStacked = isCrowded && (longest > 5 || scoring === 'decimal');
-  const text = (total: number) => totalText(format, total, scoring);
+  const text = (total: number) => formatTotal(format, total, scoring);
 
   const renderShots = (at: number) => (
     <View

@@ -4,7 +4,7 @@ import Radius from 'lucide-react-native/icons/radius';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StatTiles } from '@/components/ui/stat-tiles';
-import { totalText } from '@/features/analysis/score-text.utils';
+import { formatTotal } from '@/features/analysis/score-text.utils';
 import { useFormat } from '@/lib/format/use-format';
 
 const UNKNOWN = '–';
@@ -20,7 +20,9 @@ export function SessionFigures({ summary }: { summary: SessionSummary }) {
   );
   const effect =
     gain > 0
-      ? t('figure.ifCentred', { gain: `+${totalText(format, gain, scoring)}` })
+      ? t('figure.ifCentred', {
+          gain: `+${formatTotal(format, gain, scoring)}`
+        })
       : t(gain < 0 ? 'figure.alreadyCentred' : 'figure.noGain');
 
   return (
@@ -33,7 +35,7 @@ export function SessionFigures({ summary }: { summary: SessionSummary }) {
           value:
             potential === null
               ? UNKNOWN
-              : totalText(format, potential, scoring),
+              : formatTotal(format, potential, scoring),
           note: potential === null ? lacking : effect
         },
         {

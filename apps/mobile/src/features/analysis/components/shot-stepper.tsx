@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/text';
 import { TargetCanvas } from '@/features/analysis/components/target-canvas';
 import { HitMarks } from '@/features/analysis/components/target-marks';
 import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
-import { innerTenSign } from '@/features/analysis/score-text.utils';
-import { radiusAround } from '@/features/analysis/target-viewport.utils';
+import { getInnerTenSign } from '@/features/analysis/score-text.utils';
+import { fitViewRadius } from '@/features/analysis/target-viewport.utils';
 import { useFormat } from '@/lib/format/use-format';
 import { haptic } from '@/platform/haptics';
 
@@ -27,7 +27,7 @@ export function ShotStepper({ selection, step, gaugeMm }: Props) {
   const { steps, face, seriesNumbers, chooseShot } = selection;
   const { shot, number, seriesAt, secondsSinceLast } = step;
   const title = t('shot.numberOf', { number, total: steps.length });
-  const value = `${format.number(shot.value, shot.hasDecimal ? 1 : 0)}${shot.isX ? ` ${innerTenSign(Math.floor(shot.value))}` : ''}`;
+  const value = `${format.number(shot.value, shot.hasDecimal ? 1 : 0)}${shot.isX ? ` ${getInnerTenSign(Math.floor(shot.value))}` : ''}`;
   const facts = [
     selection.isSighting
       ? t('shot.sighter')
@@ -51,7 +51,7 @@ export function ShotStepper({ selection, step, gaugeMm }: Props) {
         <View className="w-26">
           <TargetCanvas
             face={face}
-            radiusMm={radiusAround(face, [shot], gaugeMm)}
+            radiusMm={fitViewRadius(face, [shot], gaugeMm)}
             label={title}
           >
             {viewport => <HitMarks {...{ viewport, gaugeMm }} hits={[shot]} />}

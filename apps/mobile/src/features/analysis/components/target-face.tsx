@@ -8,8 +8,8 @@ import { Circle, Group, Path, Rect } from '@shopify/react-native-skia';
 import { CentredLabel } from '@/features/analysis/components/centred-label';
 import { TARGET_COLORS } from '@/features/analysis/target-colors.constants';
 import {
-  gridStepMm,
-  pixelsPerMm,
+  chooseGridStepMm,
+  getPixelsPerMm,
   type Viewport
 } from '@/features/analysis/target-viewport.utils';
 import type { ColorScheme } from '@/theme/palette';
@@ -33,7 +33,7 @@ interface FaceProps {
   viewport: Viewport;
 }
 
-function inkAt({ blackDiameterMm }: Face, diameterMm: number): string {
+function chooseInk({ blackDiameterMm }: Face, diameterMm: number): string {
   if (blackDiameterMm === null) {
     return TARGET_COLORS.benchRest;
   }
@@ -44,7 +44,7 @@ function inkAt({ blackDiameterMm }: Face, diameterMm: number): string {
 }
 
 function RingNumbers({ face, viewport }: FaceProps) {
-  const scale = pixelsPerMm(viewport);
+  const scale = getPixelsPerMm(viewport);
   const middle = viewport.size / 2;
 
   return face.numberedRings.flatMap(ring => {
@@ -66,14 +66,14 @@ function RingNumbers({ face, viewport }: FaceProps) {
             x={middle + right * distance}
             y={middle + down * distance}
             size={Math.round(size)}
-            color={inkAt(face, (inner + outer) / 2)}
+            color={chooseInk(face, (inner + outer) / 2)}
           />
         ));
   });
 }
 
 function Rings({ face, viewport }: FaceProps) {
-  const scale = pixelsPerMm(viewport);
+  const scale = getPixelsPerMm(viewport);
   const middle = viewport.size / 2;
   const { ringDiametersMm, blackDiameterMm, innerTen } = face;
   const { aimingBarMm: bar, filledOuterRings = 0 } = face;
@@ -104,7 +104,7 @@ function Rings({ face, viewport }: FaceProps) {
           {...circle(diameter)}
           style={diameter < 1 ? 'fill' : 'stroke'}
           strokeWidth={1}
-          color={inkAt(face, diameter)}
+          color={chooseInk(face, diameter)}
         />
       ))}
       {bar &&
@@ -125,10 +125,10 @@ function Rings({ face, viewport }: FaceProps) {
 
 function Grid({ viewport }: { viewport: Viewport }) {
   const { size, radiusMm } = viewport;
-  const stepMm = gridStepMm(radiusMm);
+  const stepMm = chooseGridStepMm(radiusMm);
   const steps = Math.floor(radiusMm / stepMm);
   const cross = (step: number) => {
-    const at = size / 2 + step * stepMm * pixelsPerMm(viewport);
+    const at = size / 2 + step * stepMm * getPixelsPerMm(viewport);
 
     return `M${at} 0V${size}M0 ${at}H${size}`;
   };

@@ -7,7 +7,7 @@ import { Circle, Group, Oval, Path } from '@shopify/react-native-skia';
 import { CentredLabel } from '@/features/analysis/components/centred-label';
 import { TARGET_COLORS } from '@/features/analysis/target-colors.constants';
 import {
-  pixelsPerMm,
+  getPixelsPerMm,
   toPixels,
   type Viewport
 } from '@/features/analysis/target-viewport.utils';
@@ -27,7 +27,10 @@ interface HitsProps {
   look?: 'plain' | 'numbered' | 'faded' | 'dimmed' | 'chosen';
 }
 
-function circles(centres: readonly { x: number; y: number }[], r: number) {
+function toCirclesPath(
+  centres: readonly { x: number; y: number }[],
+  r: number
+) {
   const half = (dx: number) => `a${r} ${r} 0 1 0 ${dx} 0`;
 
   return centres
@@ -37,7 +40,7 @@ function circles(centres: readonly { x: number; y: number }[], r: number) {
 
 /** Holes at their true size, as one shape that the rings show through. One beyond the picture is a ring at its edge. */
 export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
-  const r = Math.max(MIN_HIT_RADIUS, (gaugeMm / 2) * pixelsPerMm(viewport));
+  const r = Math.max(MIN_HIT_RADIUS, (gaugeMm / 2) * getPixelsPerMm(viewport));
   const isFaded = look === 'faded';
   const isChosen = look === 'chosen';
   const isHeaped =
@@ -61,7 +64,7 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
   });
   const inside = marks.filter(({ isOutside }) => !isOutside);
   const outside = marks.filter(({ isOutside }) => isOutside);
-  const holes = circles(inside, r);
+  const holes = toCirclesPath(inside, r);
 
   return (
     <Group opacity={look === 'dimmed' ? 0.6 : 1}>
@@ -91,13 +94,13 @@ export function HitMarks({ viewport, hits, gaugeMm, look }: HitsProps) {
       )}
       {inside.length > 0 && !isFaded && isHeaped && (
         <>
-          <Path path={circles(inside, 3)} color={TARGET_COLORS.black} />
-          <Path path={circles(inside, 2)} color={TARGET_COLORS.hitEdge} />
+          <Path path={toCirclesPath(inside, 3)} color={TARGET_COLORS.black} />
+          <Path path={toCirclesPath(inside, 2)} color={TARGET_COLORS.hitEdge} />
         </>
       )}
       {outside.length > 0 && (
         <Path
-          path={circles(outside, r + 3)}
+          path={toCirclesPath(outside, r + 3)}
           style="stroke"
           strokeWidth={2}
           color={color}
@@ -139,7 +142,7 @@ export function GroupMarks({
   group: ShotGroup;
   color?: string;
 }) {
-  const scale = pixelsPerMm(viewport);
+  const scale = getPixelsPerMm(viewport);
   const { x, y } = toPixels(viewport, group.centre);
   const ellipse = fitEllipse(group);
   const major = (ellipse?.semiMajorMm ?? 0) * scale;

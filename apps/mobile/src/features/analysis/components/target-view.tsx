@@ -16,8 +16,8 @@ import {
 import { ZoomButton } from '@/features/analysis/components/zoom-button';
 import type { TargetSelection } from '@/features/analysis/hooks/use-target-selection';
 import {
-  pixelsPerMm,
-  radiusAround,
+  getPixelsPerMm,
+  fitViewRadius,
   getRingsRadius
 } from '@/features/analysis/target-viewport.utils';
 import { useDisciplineNames } from '@/lib/discipline-names';
@@ -52,7 +52,7 @@ export function TargetView({
   const radiusMm =
     face && isWhole
       ? getRingsRadius(face)
-      : radiusAround(face, faceHits, gaugeMm);
+      : fitViewRadius(face, faceHits, gaugeMm);
 
   return (
     <View className="gap-2">
@@ -64,7 +64,7 @@ export function TargetView({
             findNearestHit(
               hits,
               position,
-              gaugeMm / 2 + TAP_REACH / pixelsPerMm(viewport)
+              gaugeMm / 2 + TAP_REACH / getPixelsPerMm(viewport)
             )?.place ?? null
           );
         }}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { innerTenSign } from '@/features/analysis/score-text.utils';
+import { getInnerTenSign } from '@/features/analysis/score-text.utils';
 import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
 import { useCrowded } from '@/theme/use-crowded';
@@ -49,7 +49,7 @@ export function ZoneTable({ zones }: { zones: readonly Zone[] }) {
         )
         .map(({ ring, shots, percent, cumulativePercent }) => {
           const row = {
-            ring: ring === 'X' ? innerTenSign(maxRing) : String(ring),
+            ring: ring === 'X' ? getInnerTenSign(maxRing) : String(ring),
             shots: format.number(shots),
             share: format.percent(percent / 100, 1),
             cumulative: format.percent(cumulativePercent / 100, 1)

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { showSnack } from '@/components/ui/snackbar.store';
 import {
-  newPasswordProblem,
+  checkNewPassword,
   onRefusal,
-  requiredProblem,
-  unlessProblems
+  checkRequired,
+  toFormCheck
 } from '@/features/auth/credentials.utils';
 import { reopenRecoveryOffer } from '@/features/auth/recovery-offer.repository';
 import { useForm } from '@/lib/forms/use-form';
@@ -18,9 +18,9 @@ export function useChangePasswordForm(onChanged: () => void) {
   return useForm({
     initial: { currentPassword: '', newPassword: '' },
     check: draft =>
-      unlessProblems(draft, {
-        currentPassword: requiredProblem(draft.currentPassword),
-        newPassword: newPasswordProblem(draft.newPassword)
+      toFormCheck(draft, {
+        currentPassword: checkRequired(draft.currentPassword),
+        newPassword: checkNewPassword(draft.newPassword)
       }),
     onSubmit: (passwords, refuse) =>
       changePassword(account, passwords).then(

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import {
-  emailProblem,
-  newPasswordProblem,
+  checkEmail,
+  checkNewPassword,
   onRefusal,
-  requiredProblem,
-  unlessProblems
+  checkRequired,
+  toFormCheck
 } from '@/features/auth/credentials.utils';
 import { reopenRecoveryOffer } from '@/features/auth/recovery-offer.repository';
 import { useForm } from '@/lib/forms/use-form';
@@ -23,9 +23,9 @@ export function useSignInForm() {
       password: ''
     },
     check: draft =>
-      unlessProblems(draft, {
-        email: emailProblem(draft.email),
-        password: requiredProblem(draft.password)
+      toFormCheck(draft, {
+        email: checkEmail(draft.email),
+        password: checkRequired(draft.password)
       }),
     onSubmit: (credentials, refuse) =>
       signIn(credentials).then(
@@ -46,9 +46,9 @@ export function useSignUpForm() {
     guard: false,
     initial: { email: '', password: '' },
     check: draft =>
-      unlessProblems(draft, {
-        email: emailProblem(draft.email),
-        password: newPasswordProblem(draft.password)
+      toFormCheck(draft, {
+        email: checkEmail(draft.email),
+        password: checkNewPassword(draft.password)
       }),
     onSubmit: (credentials, refuse) =>
       signUp(credentials).catch(
@@ -66,10 +66,10 @@ export function useResetForm() {
     guard: false,
     initial: { email: '', recoveryCode: '', newPassword: '' },
     check: draft =>
-      unlessProblems(draft, {
-        email: emailProblem(draft.email),
-        recoveryCode: requiredProblem(draft.recoveryCode.trim()),
-        newPassword: newPasswordProblem(draft.newPassword)
+      toFormCheck(draft, {
+        email: checkEmail(draft.email),
+        recoveryCode: checkRequired(draft.recoveryCode.trim()),
+        newPassword: checkNewPassword(draft.newPassword)
       }),
     onSubmit: (reset, refuse) =>
       resetPassword(reset).then(

@@ -2,10 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm } from '@/components/ui/confirm.store';
 import { showSnack } from '@/components/ui/snackbar.store';
-import {
-  requiredProblem,
-  unlessProblems
-} from '@/features/auth/credentials.utils';
+import { checkRequired, toFormCheck } from '@/features/auth/credentials.utils';
 import { attempt } from '@/lib/actions';
 import { useForm } from '@/lib/forms/use-form';
 import { claimEarlierStore, findEarlierOwner } from '@/store/left-stores';
@@ -25,8 +22,8 @@ export function useEarlierAccount() {
     guard: false,
     initial: { password: '' },
     check: draft =>
-      unlessProblems(draft, {
-        password: needsPassword ? requiredProblem(draft.password) : undefined
+      toFormCheck(draft, {
+        password: needsPassword ? checkRequired(draft.password) : undefined
       }),
     async onSubmit({ password }, refuse) {
       if (owner && (await claimEarlierStore(account, owner.userId, password))) {

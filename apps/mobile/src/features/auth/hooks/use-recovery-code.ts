@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   onRefusal,
-  requiredProblem,
-  unlessProblems
+  checkRequired,
+  toFormCheck
 } from '@/features/auth/credentials.utils';
 import { useRecoveryOffer } from '@/features/auth/hooks/use-recovery-offer';
 import { attempt } from '@/lib/actions';
@@ -23,7 +23,7 @@ export function useRecoveryCode() {
     guard: false,
     initial: { password: '' },
     check: draft =>
-      unlessProblems(draft, { password: requiredProblem(draft.password) }),
+      toFormCheck(draft, { password: checkRequired(draft.password) }),
     onSubmit: (body, refuse) =>
       api
         .call({ method: 'POST', path: '/account/recovery-code', body, answer })

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Tappable, type TappableProps } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { shotText } from '@/features/analysis';
+import { formatShot } from '@/features/analysis';
 import { useEntry, useEntryActions } from '@/features/entry/hooks/use-entry';
 import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
@@ -98,7 +98,7 @@ export function EntryKeypad({ face }: { face: FaceCode | null }) {
             disabled={isFull || (key.ring > 0 && key.ring < boxValue)}
             onPress={() => press(key)}
           >
-            {shotText(format, { value: key.ring, isX: key.isX }, 'whole')}
+            {formatShot(format, { value: key.ring, isX: key.isX }, 'whole')}
           </KeyButton>
         ))
       )}

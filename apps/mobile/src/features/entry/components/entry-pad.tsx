@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { innerTensText, totalText } from '@/features/analysis';
+import { formatInnerTens, formatTotal } from '@/features/analysis';
 import { EntryKeypad } from '@/features/entry/components/entry-keypad';
 import { EntryTargetPad } from '@/features/entry/components/entry-target-pad';
 import { useEntry, useEntryActions } from '@/features/entry/hooks/use-entry';
@@ -28,7 +28,7 @@ function RunningTotal() {
   const entered = series.flatMap(listEntered);
   const planned = sumBy(series, ({ shots }) => shots.length);
   const innerTens = entered.filter(shot => shot.isX).length;
-  const total = totalText(format, sumShots(entered, scoring), scoring);
+  const total = formatTotal(format, sumShots(entered, scoring), scoring);
   const progress = hasCursor
     ? t('keypad.progress', { entered: entered.length, planned })
     : t('keypad.complete');
@@ -43,7 +43,7 @@ function RunningTotal() {
         </Text>
         {innerTens > 0 && (
           <Text weight="semibold" tone="accent" numeric>
-            {innerTensText(innerTens, discipline.maxRing)}
+            {formatInnerTens(innerTens, discipline.maxRing)}
           </Text>
         )}
       </View>

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { RevealContext } from '@/components/ui/screen.context';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { shotText, totalText } from '@/features/analysis';
+import { formatShot, formatTotal } from '@/features/analysis';
 import { useEntry, useEntryActions } from '@/features/entry/hooks/use-entry';
 import { useEntrySeries } from '@/features/entry/hooks/use-entry-series';
 import { useIsShortWindow } from '@/features/entry/hooks/use-is-short-window';
@@ -72,7 +72,7 @@ export function EntrySeriesCard({ at }: { at: number }) {
         </Text>
         <Text weight="semibold" numeric tone={entered.length ? 'ink' : 'muted'}>
           {entered.length
-            ? totalText(format, sumShots(entered, scoring), scoring)
+            ? formatTotal(format, sumShots(entered, scoring), scoring)
             : '–'}
         </Text>
       </View>
@@ -81,7 +81,7 @@ export function EntrySeriesCard({ at }: { at: number }) {
           const isWrong =
             entry && findShotFault(entry, { discipline, scoring });
           const text =
-            entry && shotText(format, entry, isWrong ? 'whole' : scoring);
+            entry && formatShot(format, entry, isWrong ? 'whole' : scoring);
 
           return (
             <Tappable

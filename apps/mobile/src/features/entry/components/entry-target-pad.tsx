@@ -19,7 +19,7 @@ import { Text } from '@/components/ui/text';
 import {
   HitMarks,
   getRingsRadius,
-  shotText,
+  formatShot,
   TARGET_COLORS,
   TargetCanvas,
   toPixels,
@@ -114,7 +114,7 @@ function TargetPad({ face, at }: { face: FaceCode; at: number }) {
       </View>
       <View className="w-13 items-center justify-between">
         <Text variant="heading" tone="accent" numeric maxFontSizeMultiplier={1}>
-          {held && shotText(format, held, scoring)}
+          {held && formatShot(format, held, scoring)}
         </Text>
         <ZoomButton isWhole={isWhole} onChange={setIsWhole} />
       </View>

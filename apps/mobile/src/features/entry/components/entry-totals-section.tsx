@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { innerTenSign, totalText } from '@/features/analysis';
+import { getInnerTenSign, formatTotal } from '@/features/analysis';
 import {
   useEntry,
   useEntryActions,
@@ -82,7 +82,7 @@ function TotalRow({ row, at, inputRef, onComplete }: RowProps) {
           label={
             name === 'shots'
               ? t('form.shots')
-              : innerTenSign(rules.discipline.maxRing)
+              : getInnerTenSign(rules.discipline.maxRing)
           }
           aria-label={t(`form.${name}Of`, { number: at + 1 })}
           inputMode="numeric"
@@ -129,7 +129,7 @@ export function SumOfTotals() {
     <View accessible className="flex-row items-baseline justify-between">
       <Text tone="muted">{t('series.total')}</Text>
       <Text variant="heading" numeric testID="running-total">
-        {totalText(format, total, scores.scoring)}
+        {formatTotal(format, total, scores.scoring)}
       </Text>
     </View>
   );

@@ -10,7 +10,7 @@ import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useUserStore } from '@/store/use-account';
 
 /** No price per round has thousands, so "1.250" is one and a quarter. */
-const HIGHEST_PRICE = 999;
+const MAX_PRICE = 999;
 
 export function useAmmoForm(
   ammo: Ammo | undefined,
@@ -44,7 +44,7 @@ export function useAmmoForm(
           draft.velocityMs === initial.velocityMs
             ? ammo?.velocityMs
             : speed && speed * format.msPerSpeedUnit,
-        pricePerRound: fields.decimal('pricePerRound', HIGHEST_PRICE)
+        pricePerRound: fields.decimal('pricePerRound', MAX_PRICE)
       }
     };
   }

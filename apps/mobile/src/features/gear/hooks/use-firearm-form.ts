@@ -13,7 +13,7 @@ import { filterPickable, findSole } from '@/lib/lists';
 import { useRecordWrites } from '@/lib/records/use-record-writes';
 
 /** Neither a click nor its distance has thousands, so "1.047" is a decimal. */
-const LARGEST_CLICK_FIGURE = 999;
+const MAX_CLICK_FIGURE = 999;
 
 function toDraft(firearm: Firearm | undefined) {
   const click = firearm?.clickValue;
@@ -44,7 +44,7 @@ function check(
 ) {
   const fields = readFields(draft);
   const figure = (name: 'horizontal' | 'vertical' | 'atDistanceM') =>
-    fields.decimal(name, LARGEST_CLICK_FIGURE);
+    fields.decimal(name, MAX_CLICK_FIGURE);
   const click = checkAgainst(
     firearmSchema.shape.clickValue,
     draft.unit

@@ -5,7 +5,7 @@ import { DateField } from '@/components/ui/date-field';
 import { RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { totalText } from '@/features/analysis';
+import { formatTotal } from '@/features/analysis';
 import { SessionGearFields } from '@/features/gear';
 import { DisciplineSelect } from '@/features/import/components/discipline-select';
 import { useCardDetails } from '@/features/import/hooks/use-card-details';
@@ -80,7 +80,11 @@ export function CardDetails({ picked, picks, attention }: Props) {
           <SwitchRow
             label={t('card.join')}
             detail={t('card.joinDetail', {
-              total: totalText(format, otherHalf.total ?? 0, otherHalf.scoring),
+              total: formatTotal(
+                format,
+                otherHalf.total ?? 0,
+                otherHalf.scoring
+              ),
               day: format.day(otherHalf.day)
             })}
             value={picked.joinsOtherHalf}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { BadgeRow } from '@/components/ui/badge-row';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { innerTensText, totalText } from '@/features/analysis';
+import { formatInnerTens, formatTotal } from '@/features/analysis';
 import { TickRow } from '@/features/import/components/tick-row';
 import { nameCard } from '@/features/import/import-words.utils';
 import type { ListedCard } from '@/features/import/import.types';
@@ -53,9 +53,9 @@ export function CardRow({ listed, isTicked, isIncomplete, onPress }: Props) {
     ],
     trailing: (
       <RowScore
-        total={shotCount > 0 ? totalText(format, total, scoring) : null}
+        total={shotCount > 0 ? formatTotal(format, total, scoring) : null}
         innerTens={
-          innerTens > 0 ? innerTensText(innerTens, discipline?.maxRing) : null
+          innerTens > 0 ? formatInnerTens(innerTens, discipline?.maxRing) : null
         }
       />
     ),

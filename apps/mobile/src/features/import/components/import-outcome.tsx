@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
-import { totalText } from '@/features/analysis';
+import { formatTotal } from '@/features/analysis';
 import { TickRow } from '@/features/import/components/tick-row';
 import { useImportDuplicates } from '@/features/import/hooks/use-import-duplicates';
 import { useImportedSessions } from '@/features/import/hooks/use-imported-sessions';
@@ -42,7 +42,7 @@ function DuplicatesSection({ sessionIds }: Pick<ImportResult, 'sessionIds'>) {
               detail={format.day(pair.kept.day)}
               trailing={
                 <RowScore
-                  total={totalText(
+                  total={formatTotal(
                     format,
                     pair.kept.total ?? 0,
                     pair.kept.scoring

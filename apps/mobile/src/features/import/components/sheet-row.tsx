@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BadgeRow } from '@/components/ui/badge-row';
-import { innerTensText, totalText } from '@/features/analysis';
+import { formatInnerTens, formatTotal } from '@/features/analysis';
 import { TickRow } from '@/features/import/components/tick-row';
 import type { SheetRow as Row } from '@/features/import/hooks/use-sheet-previews';
 import { RowScore } from '@/features/sessions';
@@ -33,11 +33,11 @@ export function SheetRow({ row: { item, presence }, ...tick }: Props) {
               total={
                 item.total === null
                   ? null
-                  : totalText(format, item.total, item.scoring ?? 'whole')
+                  : formatTotal(format, item.total, item.scoring ?? 'whole')
               }
               innerTens={
                 item.innerTens
-                  ? innerTensText(item.innerTens, item.discipline.maxRing)
+                  ? formatInnerTens(item.innerTens, item.discipline.maxRing)
                   : null
               }
             />

@@ -1,7 +1,7 @@
 import type { HeatMap } from '@shooting/domain/progress/heat-map';
 import { AlphaType, ColorType, Image, Skia } from '@shopify/react-native-skia';
-import { pixelsPerMm, type Viewport } from '@/features/analysis';
-import { heatPixels } from '@/features/progress/heat-colors.utils';
+import { getPixelsPerMm, type Viewport } from '@/features/analysis';
+import { toHeatPixels } from '@/features/progress/heat-colors.utils';
 
 /** The cubic filter that rounds the cells off without ringing. */
 const B_SPLINE = { B: 1, C: 0 };
@@ -14,7 +14,7 @@ export function HeatLayer({
   heat: HeatMap;
   viewport: Viewport;
 }) {
-  const side = heat.side * heat.cellMm * pixelsPerMm(viewport);
+  const side = heat.side * heat.cellMm * getPixelsPerMm(viewport);
   const corner = (viewport.size - side) / 2;
   const image = Skia.Image.MakeImage(
     {
@@ -23,7 +23,7 @@ export function HeatLayer({
       colorType: ColorType.RGBA_8888,
       alphaType: AlphaType.Unpremul
     },
-    Skia.Data.fromBytes(heatPixels(heat.density)),
+    Skia.Data.fromBytes(toHeatPixels(heat.density)),
     4 * heat.side
   );
 

@@ -1,11 +1,11 @@
 import type { Recommendation } from '@shooting/domain/recommendations/recommend';
 import { useTranslation } from 'react-i18next';
 import {
-  categoryText,
+  describeCategory,
   checkTexts,
-  evidenceText,
-  scopeText,
-  titleText
+  describeEvidence,
+  describeScope,
+  getRecommendationTitle
 } from '@/features/recommendations/recommendation-text.utils';
 import { useFormat } from '@/lib/format/use-format';
 import { useUserSettings } from '@/store/settings';
@@ -19,10 +19,10 @@ export function useRecommendationView(item: Recommendation) {
   const { finding } = item;
 
   return {
-    title: titleText(t, item),
-    scope: scopeText(t, item),
-    category: categoryText(t, item),
-    evidence: finding && evidenceText(t, format, finding),
+    title: getRecommendationTitle(t, item),
+    scope: describeScope(t, item),
+    category: describeCategory(t, item),
+    evidence: finding && describeEvidence(t, format, finding),
     drill:
       finding?.rule === 'training'
         ? t(`drill.${finding.drill}.steps`)

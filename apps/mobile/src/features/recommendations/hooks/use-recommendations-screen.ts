@@ -7,12 +7,12 @@ import { useChangeStatus } from '@/features/recommendations/hooks/use-change-sta
 import { useLogDryFire } from '@/features/recommendations/hooks/use-log-dry-fire';
 import { useRecommendations } from '@/features/recommendations/hooks/use-recommendations';
 import {
-  categoryText,
-  knownCategory
+  describeCategory,
+  findCategory
 } from '@/features/recommendations/recommendation-text.utils';
 
-function categoryOrder(item: Recommendation): number {
-  const category = knownCategory(item);
+function getCategoryOrder(item: Recommendation): number {
+  const category = findCategory(item);
 
   return category ? CATEGORIES.indexOf(category) : CATEGORIES.length;
 }
@@ -42,9 +42,10 @@ export function useRecommendationsScreen() {
     ...open,
     ...closed.filter(({ id }) => heldIds.includes(id))
   ].sort(
-    (a, b) => categoryOrder(a) - categoryOrder(b) || getPlace(a) - getPlace(b)
+    (a, b) =>
+      getCategoryOrder(a) - getCategoryOrder(b) || getPlace(a) - getPlace(b)
   );
-  const getCategory = (item: Recommendation) => categoryText(t, item);
+  const getCategory = (item: Recommendation) => describeCategory(t, item);
   const earlier = closed.filter(({ id }) => !heldIds.includes(id));
 
   const changeStatus: typeof saveStatus = (...change) => {

@@ -16,7 +16,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
-import { shotText } from '@/features/analysis';
+import { formatShot } from '@/features/analysis';
 import { HitBoard } from '@/features/scan/components/hit-board';
 import { useHitEditor } from '@/features/scan/hooks/use-hit-editor';
 import type { ScanSession } from '@/features/scan/hooks/use-scan-session';
@@ -93,7 +93,7 @@ export function HitEditorSection({ session, card, face }: CardProps) {
       </View>
       <View className="flex-row flex-wrap gap-x-2">
         {card.hits.map((hit, place) => {
-          const value = shotText(
+          const value = formatShot(
             format,
             scorePosition(face, gaugeMm, hit),
             scoring

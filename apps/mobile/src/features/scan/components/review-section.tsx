@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { totalText } from '@/features/analysis';
+import { formatTotal } from '@/features/analysis';
 import { SessionGearFields } from '@/features/gear';
 import { CountNotice } from '@/features/scan/components/count-notice';
 import {
@@ -29,7 +29,11 @@ export function ReviewSection({ session, card, face }: CardProps) {
   const { draft, discipline, cards, shots, place } = session;
   const isTooLong = shots.length > LIMITS.shotsPerSession;
   const formatScore = (scored: typeof shots) =>
-    totalText(format, sumShots(scored, discipline.scoring), discipline.scoring);
+    formatTotal(
+      format,
+      sumShots(scored, discipline.scoring),
+      discipline.scoring
+    );
 
   const facts = [
     t('score.shots', { count: shots.length }),

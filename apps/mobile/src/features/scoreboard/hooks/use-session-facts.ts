@@ -1,6 +1,6 @@
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
-import { totalText } from '@/features/analysis';
+import { formatTotal } from '@/features/analysis';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 
@@ -22,7 +22,7 @@ export function useSessionFacts() {
       total:
         total !== null &&
         t('totalOfShots', {
-          total: totalText(format, total, scoring),
+          total: formatTotal(format, total, scoring),
           count: scoredShots
         })
     };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import { totalText } from '@/features/analysis';
+import { formatTotal } from '@/features/analysis';
 import { SessionBadges, useSessionFacts } from '@/features/sessions';
 import { useFormat } from '@/lib/format/use-format';
 
@@ -27,7 +27,7 @@ export function SessionHeadline({
     summary.warmupShots > 0 && t('warmups', { count: summary.warmupShots }),
     otherTotal !== null &&
       t(other === 'whole' ? 'detail.inRings' : 'detail.inDecimals', {
-        total: totalText(format, otherTotal, other)
+        total: formatTotal(format, otherTotal, other)
       })
   ];
 
@@ -70,7 +70,7 @@ export function SessionHeadline({
             </Text>
           )}
           <Text tone="muted" numeric className="ml-auto">
-            {`${t('detail.outOf', { max: totalText(format, maxTotal, scoring) })} · ${format.percent(total / maxTotal, 1)}`}
+            {`${t('detail.outOf', { max: formatTotal(format, maxTotal, scoring) })} · ${format.percent(total / maxTotal, 1)}`}
           </Text>
         </View>
       )}

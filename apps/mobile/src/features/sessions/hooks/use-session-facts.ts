@@ -1,7 +1,7 @@
 import { getSessionDiscipline } from '@shooting/domain/disciplines/catalogue';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
-import { innerTensText, totalText } from '@/features/analysis';
+import { formatInnerTens, formatTotal } from '@/features/analysis';
 import { useMatchText } from '@/features/sessions/hooks/use-match-text';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
@@ -28,8 +28,10 @@ export function useSessionFacts(summary: SessionSummary) {
       : shotCount > 0
         ? t('shots', { count: shotCount })
         : t('warmups', { count: summary.warmupShots }),
-    total: total === null ? null : totalText(format, total, summary.scoring),
-    innerTens: innerTens ? innerTensText(innerTens, discipline?.maxRing) : null,
+    total: total === null ? null : formatTotal(format, total, summary.scoring),
+    innerTens: innerTens
+      ? formatInnerTens(innerTens, discipline?.maxRing)
+      : null,
     isUnsent: useIsUnsent('sessions', summary.id)
   };
 }

@@ -2,12 +2,12 @@ import { shownSeconds, type TimerReading } from '@shooting/domain/timer/run';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
 import { TimerRing } from '@/features/timer/components/timer-ring';
-import { clockText } from '@/features/timer/timer.utils';
+import { formatClock } from '@/features/timer/timer.utils';
 import type { Tone } from '@/theme/palette';
 import { useColors } from '@/theme/use-theme';
 
 /** The ring has a fixed size, so what is inside it cannot grow much. */
-const LARGEST_TEXT = 1.3;
+const MAX_FONT_SCALE = 1.3;
 
 /** Red and green follow the range's lights. */
 function getTone({ status, step }: TimerReading): Tone {
@@ -27,7 +27,7 @@ export function TimerDial({ reading }: { reading: TimerReading }) {
   const colors = useColors();
   const { status, step, stepLeftMs, totalElapsedMs } = reading;
   const tone = getTone(reading);
-  const time = clockText(shownSeconds(reading));
+  const time = formatClock(shownSeconds(reading));
 
   return (
     <TimerRing
@@ -42,7 +42,7 @@ export function TimerDial({ reading }: { reading: TimerReading }) {
         variant="subhead"
         weight="bold"
         tone={tone}
-        maxFontSizeMultiplier={LARGEST_TEXT}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="uppercase"
       >
         {t(status === 'running' ? `phase.${step.phase}` : `status.${status}`)}
@@ -58,12 +58,12 @@ export function TimerDial({ reading }: { reading: TimerReading }) {
       >
         {time}
       </Text>
-      <Text numeric tone="soft" maxFontSizeMultiplier={LARGEST_TEXT}>
+      <Text numeric tone="soft" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {status === 'finished'
           ? ' '
           : Number.isFinite(step.durationMs)
-            ? t('outOf', { time: clockText(step.durationMs / 1000) })
-            : t('inAll', { time: clockText(totalElapsedMs / 1000) })}
+            ? t('outOf', { time: formatClock(step.durationMs / 1000) })
+            : t('inAll', { time: formatClock(totalElapsedMs / 1000) })}
       </Text>
     </TimerRing>
   );

@@ -15,7 +15,7 @@ import { TimerDial } from '@/features/timer/components/timer-dial';
 import { TimerScoresSection } from '@/features/timer/components/timer-scores-section';
 import { useTimerControls } from '@/features/timer/hooks/use-timer-controls';
 import { useTimerReading } from '@/features/timer/hooks/use-timer-reading';
-import { clockText, seriesText } from '@/features/timer/timer.utils';
+import { formatClock, describeSeries } from '@/features/timer/timer.utils';
 import { useDisciplineNames } from '@/lib/discipline-names';
 import { useCrowded } from '@/theme/use-crowded';
 
@@ -116,7 +116,7 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
           headingLevel={2}
           className="text-center"
         >
-          {seriesText(t, step, seriesCount)}
+          {describeSeries(t, step, seriesCount)}
         </Text>
       </View>
       <TimerDial reading={reading} />
@@ -131,7 +131,7 @@ export function TimerRunSection({ run }: { run: TimerRun }) {
           <Text variant="small" tone="muted" numeric className="text-center">
             {t('next', {
               call: t(`call.${nextStep.call}`),
-              time: clockText(nextStep.durationMs / 1000)
+              time: formatClock(nextStep.durationMs / 1000)
             })}
           </Text>
         )}

@@ -14,7 +14,7 @@ import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { TimerSheetView } from '@/features/entry';
 import type { TimerControls } from '@/features/timer/hooks/use-timer-controls';
-import { clockText } from '@/features/timer/timer.utils';
+import { formatClock } from '@/features/timer/timer.utils';
 
 interface Props {
   reading: TimerReading;
@@ -41,7 +41,7 @@ export function TimerScoresSection({ reading, controls, onShowDial }: Props) {
       <Text variant="subhead" weight="semibold" numeric className="text-center">
         {isFinished
           ? t('alert.finished')
-          : `${t(`call.${step.call}`)} · ${clockText(shownSeconds(reading))}`}
+          : `${t(`call.${step.call}`)} · ${formatClock(shownSeconds(reading))}`}
       </Text>
       <SideBySide>
         <Button
