@@ -1,6 +1,6 @@
 import { lte, sql } from 'drizzle-orm';
 import { attempts, grants } from './auth/auth.table';
-import { oldestLiveGrant } from './auth/grants';
+import { getGrantCutoff } from './auth/grants';
 import type { ServerContext } from './context';
 import { receipts, records } from './records/records.table';
 import { pruneCards } from './scoreboard/ranges/cards.repository';
@@ -13,7 +13,7 @@ export const MAX_RECEIPTS = 200_000;
 /** A receipt lasts as long as a device can stay away and still be signed in. */
 export async function pruneExpired(context: ServerContext): Promise<void> {
   const { db, now } = context;
-  const oldest = oldestLiveGrant(context);
+  const oldest = getGrantCutoff(context);
 
   // Each device drops its own copy by the same rule, so the rev stays.
   await db

@@ -1,7 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
 // The bundle lies in dist/, as deep as this file, so both find the same folders.
-const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+const resolveFolder = (path: string) =>
+  fileURLToPath(new URL(path, import.meta.url));
 
-export const MIGRATIONS_DIR = folder('../migrations');
-export const WEB_EXPORT_DIR = folder('../../mobile/dist-web');
+export const MIGRATIONS_DIR = resolveFolder('../migrations');
+export const WEB_EXPORT_DIR = resolveFolder('../../mobile/dist-web');

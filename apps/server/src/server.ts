@@ -7,7 +7,7 @@ import { openDatabase } from './database/open-database';
 import { PRUNE_EVERY_MS, pruneExpired } from './housekeeping';
 import { api } from './http/api';
 import { sendError } from './http/errors';
-import { loggerOptions, type LogStream } from './http/logging';
+import { getLoggerOptions, type LogStream } from './http/logging';
 import { upgradeAccounts } from './records/upgrade-accounts';
 import { repeat } from './repeat';
 import { loadSecretKey } from './secret-key';
@@ -46,7 +46,7 @@ export async function startServer({
 }: ServerOptions): Promise<RunningServer> {
   const settings = withDefaults(given);
   const app = Fastify({
-    logger: loggerOptions(settings.logLevel, logStream),
+    logger: getLoggerOptions(settings.logLevel, logStream),
     bodyLimit: LIMITS.publicRequestBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy,

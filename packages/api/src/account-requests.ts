@@ -55,6 +55,6 @@ export const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 /** People copy a code in either case, with or without its dashes. */
-export function plainRecoveryCode(typed: string): string {
+export function normaliseRecoveryCode(typed: string): string {
   return typed.toUpperCase().replace(/[^A-Z\d]/g, '');
 }

@@ -11,7 +11,7 @@ import {
   hashPassword,
   hashRecoveryCode,
   isPassword,
-  randomSecret
+  generateSecret
 } from './secrets';
 
 export const RESET_CODE_HOURS = 24;
@@ -42,7 +42,7 @@ export async function createAccount(
         id: randomUUID(),
         email,
         passwordHash,
-        tokenPrefix: randomSecret(),
+        tokenPrefix: generateSecret(),
         recordFormat: RECORD_FORMAT,
         createdAt: new Date(now())
       })

@@ -7,7 +7,7 @@ import Bowser from 'bowser';
 import { and, desc, eq, gt } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { grants } from './auth.table';
-import { oldestLiveGrant } from './grants';
+import { getGrantCutoff } from './grants';
 
 const MAX_USER_AGENT_LENGTH = 300;
 
@@ -43,7 +43,7 @@ export async function listDevices(
     .where(
       and(
         eq(grants.userId, userId),
-        gt(grants.issuedAt, oldestLiveGrant(context))
+        gt(grants.issuedAt, getGrantCutoff(context))
       )
     )
     .orderBy(grants.signInId, desc(grants.issuedAt));

@@ -7,7 +7,7 @@ import { deletedAccounts, users, type User } from '../account/users.table';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { grants, type StoredGrant } from './auth.table';
-import { digest, randomSecret } from './secrets';
+import { digest, generateSecret } from './secrets';
 
 /** A device uses the last answer that reached it, so older unused ones can go. */
 export const MAX_UNUSED_SUCCESSORS = 10;
@@ -20,7 +20,7 @@ export interface SignedIn {
   tokens: Tokens;
 }
 
-export function oldestLiveGrant({ now, settings }: ServerContext): Date {
+export function getGrantCutoff({ now, settings }: ServerContext): Date {
   return new Date(now() - settings.refreshTokenDays * DAY_MS);
 }
 
@@ -62,8 +62,8 @@ async function addGrant(
   user: User,
   grant: Omit<StoredGrant, 'accessHash' | 'refreshHash' | 'userId'>
 ): Promise<SignedIn> {
-  const accessToken = `${user.tokenPrefix}.${randomSecret()}`;
-  const refreshToken = `${user.tokenPrefix}.${grant.family}.${randomSecret()}`;
+  const accessToken = `${user.tokenPrefix}.${generateSecret()}`;
+  const refreshToken = `${user.tokenPrefix}.${grant.family}.${generateSecret()}`;
 
   await transaction.insert(grants).values({
     ...grant,
@@ -90,7 +90,7 @@ export async function issueTokens(
 
   return addGrant(transaction, user, {
     signInId: randomUUID(),
-    family: randomSecret(),
+    family: generateSecret(),
     generation: 1,
     deviceName,
     signedInAt: new Date(nowMs),
@@ -154,7 +154,7 @@ export function refreshTokens(
       eq(grants.refreshHash, digest(refreshToken))
     );
 
-    if (!found || found.grant.issuedAt <= oldestLiveGrant(context)) {
+    if (!found || found.grant.issuedAt <= getGrantCutoff(context)) {
       throw await refuseToken(transaction, refreshToken);
     }
 

@@ -94,7 +94,7 @@ async function takeBack(db: Database, tally: Tally): Promise<void> {
     .where(isTally(tally));
 }
 
-async function countedCheck<T>(
+async function runLimitedCheck<T>(
   context: ServerContext,
   own: Tally,
   secret: Secret,
@@ -139,7 +139,12 @@ export function limitGuesses<T>(
   const subject = hashSubject(account, secret);
 
   return enqueueGuess(subject, () =>
-    countedCheck(context, { subject, address: digest(address) }, secret, check)
+    runLimitedCheck(
+      context,
+      { subject, address: digest(address) },
+      secret,
+      check
+    )
   );
 }
 

@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { plainRecoveryCode } from '@shooting/api/account-requests';
+import { normaliseRecoveryCode } from '@shooting/api/account-requests';
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
 /** Without the letters and digits that look alike. */
@@ -12,7 +12,7 @@ export function digest(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
 }
 
-export function randomSecret(): string {
+export function generateSecret(): string {
   return randomBytes(24).toString('base64url');
 }
 
@@ -44,5 +44,5 @@ export function createRecoveryCode(): string {
 }
 
 export function hashRecoveryCode(code: string): string {
-  return digest(plainRecoveryCode(code));
+  return digest(normaliseRecoveryCode(code));
 }

@@ -3,9 +3,9 @@ import { queryRows, type Database } from '../database/database';
 import {
   END_MARK,
   FORMAT,
-  migrationsApplied,
+  countMigrations,
   splitByBytes,
-  tablesToBackUp
+  listBackupTables
 } from './backup-format';
 
 const SIZES_AT_ONCE = 10_000;
@@ -58,11 +58,11 @@ async function copyTable(
 export function backUp(db: Database, write: WriteLine): Promise<void> {
   return db.transaction(
     async transaction => {
-      const migrations = await migrationsApplied(transaction);
+      const migrations = await countMigrations(transaction);
 
       await write(JSON.stringify({ format: FORMAT, migrations }));
 
-      for (const table of await tablesToBackUp(transaction)) {
+      for (const table of await listBackupTables(transaction)) {
         await copyTable(transaction, table, write);
       }
 

@@ -51,7 +51,7 @@ export function* splitByBytes<Row>(
 const LEFT_OUT: string[] = [grants, attempts, secretKeys].map(getTableName);
 
 /** Asked of the database, so that a new table cannot be forgotten. Each comes after those that it refers to. */
-export async function tablesToBackUp(db: Database): Promise<string[]> {
+export async function listBackupTables(db: Database): Promise<string[]> {
   const tables = await queryRows<{ name: string }>(
     db,
     sql`with recursive tables (id, depth) as (
@@ -69,6 +69,6 @@ export async function tablesToBackUp(db: Database): Promise<string[]> {
     .filter(name => !LEFT_OUT.includes(name));
 }
 
-export function migrationsApplied(db: Database): Promise<number> {
+export function countMigrations(db: Database): Promise<number> {
   return db.$count(sql`drizzle.__drizzle_migrations`);
 }

@@ -9,7 +9,7 @@ export type Cipher = (bytes: Bytes) => Bytes;
 
 const AGE_HEADER = Buffer.from('age-encryption.org/');
 
-const unchanged: Cipher = bytes => bytes;
+const passThrough: Cipher = bytes => bytes;
 
 function toCipher(
   transform: (
@@ -29,7 +29,7 @@ export async function createEncryption({
   backupRecipients
 }: ServerSettings): Promise<Cipher> {
   if (!backupPassphrase && !backupRecipients) {
-    return unchanged;
+    return passThrough;
   }
 
   if (backupPassphrase && backupRecipients) {
@@ -71,7 +71,7 @@ export async function createDecryption(
   file: string
 ): Promise<Cipher> {
   if (!(await isEncrypted(file))) {
-    return unchanged;
+    return passThrough;
   }
 
   if (!backupPassphrase && !backupIdentityFile) {

@@ -12,9 +12,9 @@ import {
   batchSchema,
   END_MARK,
   headerSchema,
-  migrationsApplied,
+  countMigrations,
   splitByBytes,
-  tablesToBackUp
+  listBackupTables
 } from './backup-format';
 
 const USERS_AT_ONCE = 1000;
@@ -55,7 +55,7 @@ async function insertLines(transaction: Database, lines: Lines) {
     if (!header) {
       header = parseLine(headerSchema, line);
 
-      if (header.migrations > (await migrationsApplied(transaction))) {
+      if (header.migrations > (await countMigrations(transaction))) {
         throw new SetupError(
           'This backup is from a later version of the server.'
         );
@@ -122,7 +122,7 @@ export function restoreBackup(
   lines: Lines
 ): Promise<void> {
   return db.transaction(async transaction => {
-    const replaced = (await tablesToBackUp(transaction))
+    const replaced = (await listBackupTables(transaction))
       .filter(table => table !== getTableName(deletedAccounts))
       .map(table => sql.identifier(table));
 

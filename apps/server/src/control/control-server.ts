@@ -2,7 +2,7 @@ import { refusal } from '@shooting/sync/service/api-error';
 import Fastify from 'fastify';
 import { rm, writeFile } from 'node:fs/promises';
 import { issueResetCode } from '../auth/credentials';
-import { digest, randomSecret } from '../auth/secrets';
+import { digest, generateSecret } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import type { DatabaseFolder } from '../database/database';
 import {
@@ -21,7 +21,7 @@ export async function startControlServer(
   { dataDir, copyTo }: DatabaseFolder
 ): Promise<() => Promise<void>> {
   const app = Fastify();
-  const token = randomSecret();
+  const token = generateSecret();
   const file = getControlFile(dataDir);
   const stop = async () => {
     await rm(file, { force: true });

@@ -16,7 +16,7 @@ function describeError(error: Error) {
 }
 
 /** Only what is named here reaches the log: no header, query, body or caller's address. */
-export function loggerOptions(
+export function getLoggerOptions(
   level: string,
   stream: LogStream | undefined
 ): FastifyServerOptions['logger'] {

@@ -11,7 +11,7 @@ import type {
 import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import type { RecordReader } from '@shooting/sync/service/record-table';
 
-async function liveRecord<K extends Kind>(
+async function readLiveRecord<K extends Kind>(
   reader: RecordReader,
   kind: K,
   id: string | undefined
@@ -26,7 +26,7 @@ async function liveRecord<K extends Kind>(
 }
 
 /** History keeps the gear and price of its time. A new session gets today's price and nothing archived. */
-export async function defaultGear(
+export async function findDefaultGear(
   reader: RecordReader,
   gearUses: readonly GearUse[],
   session: Session
@@ -37,10 +37,10 @@ export async function defaultGear(
     return gear;
   }
 
-  const firearms = await liveRecord(reader, 'firearms', gear.firearmId);
-  const purchases = await liveRecord(reader, 'purchases', gear.ammoLotId);
+  const firearms = await readLiveRecord(reader, 'firearms', gear.firearmId);
+  const purchases = await readLiveRecord(reader, 'purchases', gear.ammoLotId);
   const lot = purchases.get(gear.ammoLotId ?? '');
-  const ammo = await liveRecord(
+  const ammo = await readLiveRecord(
     reader,
     'ammo',
     lot?.ammoProfileId ?? gear.ammoProfileId

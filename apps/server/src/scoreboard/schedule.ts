@@ -20,6 +20,6 @@ export function withJitter(delayMs: number, random: () => number): number {
 }
 
 /** One minute after the first failure, doubling up to an hour. */
-export function backoffMs(failures: number): number {
+export function getBackoffMs(failures: number): number {
   return Math.min(60 * MINUTE_MS, MINUTE_MS * 2 ** (failures - 1));
 }

@@ -20,7 +20,7 @@ import type {
   RecordReader,
   RecordWriter
 } from '@shooting/sync/service/record-table';
-import { defaultGear } from './default-gear';
+import { findDefaultGear } from './default-gear';
 import type { LinkKey } from './scoreboard.table';
 
 function needsReview(session: Session): boolean {
@@ -114,7 +114,7 @@ export async function writeSessions(
 
       if (!row) {
         const data = {
-          ...(await defaultGear(writer, await readGearUses(), session)),
+          ...(await findDefaultGear(writer, await readGearUses(), session)),
           ...session
         };
 

@@ -4,7 +4,7 @@ import type { Session } from '@shooting/domain/schemas/session.schema';
 import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
 import type { RecordReader } from '@shooting/sync/service/record-table';
 import { makeSession } from '@shooting/testing/sample/session-fields';
-import { defaultGear } from '../../src/scoreboard/default-gear';
+import { findDefaultGear } from '../../src/scoreboard/default-gear';
 
 const RECORDS: Record<string, object> = {
   pistol: { isArchived: true },
@@ -30,7 +30,7 @@ async function gearOf(isBackfill: boolean) {
     shots: NO_SHOTS,
     card: { id: 'a', isBackfill }
   });
-  const gear = await defaultGear(
+  const gear = await findDefaultGear(
     reader,
     [{ ...lastTime, disciplineCode, day: '2026-06-01', shotAt: 0 }],
     session

@@ -1,6 +1,6 @@
 import {
   passwordChangeSchema,
-  plainRecoveryCode,
+  normaliseRecoveryCode,
   recoveryCodeRequestSchema,
   refreshSchema,
   resetSchema,
@@ -70,7 +70,7 @@ function authRoutes(accounts: FakeAccounts): FakeRoutes {
       const reset = parseInput(resetSchema, body);
       const user = accounts.users.get(reset.email);
 
-      if (user?.recoveryCode !== plainRecoveryCode(reset.recoveryCode)) {
+      if (user?.recoveryCode !== normaliseRecoveryCode(reset.recoveryCode)) {
         throw refusal('invalid_recovery_code');
       }
 
@@ -119,7 +119,7 @@ function accountRoutes(accounts: FakeAccounts): FakeRoutes {
 
       const recoveryCode = accounts.newId().slice(0, 23).toUpperCase();
 
-      user().recoveryCode = plainRecoveryCode(recoveryCode);
+      user().recoveryCode = normaliseRecoveryCode(recoveryCode);
 
       return { recoveryCode };
     }

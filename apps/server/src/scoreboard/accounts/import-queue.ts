@@ -19,7 +19,7 @@ import { toCard } from './exercise-card';
 import { ProviderError } from '../provider';
 import { RenewalError } from './provider-access';
 import { saveBatch, type Fetched } from './save-batch';
-import { backoffMs, SCHEDULE } from '../schedule';
+import { getBackoffMs, SCHEDULE } from '../schedule';
 import type { QueuedExercise } from '../scoreboard.table';
 import type { SyncRun } from './sync-run';
 
@@ -55,13 +55,13 @@ function tryAgain(
     failedAt,
     retryAt:
       mayBeOutage || attempts < SCHEDULE.maxAttempts
-        ? new Date(now + backoffMs(attempts))
+        ? new Date(now + getBackoffMs(attempts))
         : null
   };
 }
 
 /** Looks again where the list would not show the rest arriving. */
-function attemptAfter(
+function planNextAttempt(
   run: SyncRun,
   exercise: QueuedExercise,
   shots: readonly Shot[]
@@ -108,7 +108,7 @@ async function fetchExercise(
       createSession([card], settings)
     );
 
-    return { listing, card, attempt: attemptAfter(run, exercise, shots) };
+    return { listing, card, attempt: planNextAttempt(run, exercise, shots) };
   } catch (error) {
     const isOwnFault =
       error instanceof InvalidRecordError ||

@@ -22,7 +22,7 @@ export function holdTokens(
   return { ...tokens, accessEndsAt: now + accessSeconds * 1000 };
 }
 
-function keyFrom(secretKey: Buffer): Buffer {
+function deriveKey(secretKey: Buffer): Buffer {
   return Buffer.from(
     hkdfSync('sha256', secretKey, '', 'scoreboard tokens', 32)
   );
@@ -35,7 +35,7 @@ export function sealTokens(
   tokens: HeldTokens
 ): string {
   const nonce = randomBytes(NONCE_BYTES);
-  const cipher = createCipheriv(CIPHER, keyFrom(secretKey), nonce).setAAD(
+  const cipher = createCipheriv(CIPHER, deriveKey(secretKey), nonce).setAAD(
     Buffer.from(userId)
   );
   const body = Buffer.concat([
@@ -58,7 +58,7 @@ export function openTokens(
   try {
     const decipher = createDecipheriv(
       CIPHER,
-      keyFrom(secretKey),
+      deriveKey(secretKey),
       bytes.subarray(0, NONCE_BYTES),
       { authTagLength: TAG_BYTES }
     )

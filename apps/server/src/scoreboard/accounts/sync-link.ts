@@ -11,7 +11,7 @@ import { LinkReplacedError, updateLink } from '../links.repository';
 import { keepProviderError, ProviderError } from '../provider';
 import { createAccess } from './provider-access';
 import { readList } from './read-list';
-import { backoffMs, SCHEDULE, withJitter } from '../schedule';
+import { getBackoffMs, SCHEDULE, withJitter } from '../schedule';
 import type { Link } from '../scoreboard.table';
 import type { SyncRun } from './sync-run';
 
@@ -48,7 +48,7 @@ async function exchange(turn: Turn): Promise<boolean> {
 }
 
 /** With a problem, the list was read but some exercises' shots are still missing. */
-function afterSuccess(
+function planAfterSuccess(
   { context, link, counts }: Turn,
   isDone: boolean,
   problem: LinkProblem | null
@@ -74,7 +74,7 @@ function afterSuccess(
 }
 
 /** A provider that is slow or absent leaves the status as it was. */
-function afterFailure(
+function planAfterFailure(
   { context, link }: Turn,
   { problem, retryAfterMs }: ProviderError
 ) {
@@ -96,7 +96,7 @@ function afterFailure(
     nextPollAt: new Date(
       context.now() +
         retryAfterMs +
-        withJitter(backoffMs(failures), Math.random)
+        withJitter(getBackoffMs(failures), Math.random)
     )
   } satisfies Partial<Link>;
 }
@@ -121,8 +121,8 @@ export async function syncLink(
   );
   const shotsProblem = unreachable > 0 ? 'unreachable' : 'unreadable';
   const state = hasFailed
-    ? afterFailure(turn, outcome)
-    : afterSuccess(turn, outcome, failing > 0 ? shotsProblem : null);
+    ? planAfterFailure(turn, outcome)
+    : planAfterSuccess(turn, outcome, failing > 0 ? shotsProblem : null);
 
   if (state.problem) {
     context.logFailure(

@@ -26,7 +26,7 @@ const STAGE_NAMES = [
   [/\b150 ?s/, /\b20 ?s/, /\b10 ?s/]
 ];
 
-function plain(name: string): string {
+function normaliseName(name: string): string {
   return name
     .toLowerCase()
     .replace(/[\s_-]+/g, ' ')
@@ -35,13 +35,15 @@ function plain(name: string): string {
 
 export function findNamedDiscipline(name: string): DisciplineCode | null {
   return (
-    EXERCISE_NAMES.find(([pattern]) => pattern.test(plain(name)))?.[1] ?? null
+    EXERCISE_NAMES.find(([pattern]) =>
+      pattern.test(normaliseName(name))
+    )?.[1] ?? null
   );
 }
 
 function stageNamed(name: string, patterns: RegExp[]): number | undefined {
   const stages = patterns.flatMap((pattern, stage) =>
-    pattern.test(plain(name)) ? stage : []
+    pattern.test(normaliseName(name)) ? stage : []
   );
 
   return stages.length === 1 ? stages[0] : undefined;

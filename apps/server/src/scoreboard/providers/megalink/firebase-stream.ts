@@ -14,7 +14,7 @@ const FIREBASE_ORIGIN = /^https:\/\/[\w.-]+\.firebasedatabase\.app$/;
 
 const changeSchema = z.object({ path: z.string(), data: z.unknown() });
 
-const unreadable = (what: string) =>
+const createStreamError = (what: string) =>
   new ProviderError('unreadable', `The stream ${what}.`);
 
 /** A copy with the value at the path. A list becomes a map, and null removes. */
@@ -55,7 +55,7 @@ function applyEvent(
   const change = changeSchema.safeParse(parseJson({ text })).data;
 
   if (!change || (event === 'patch' && typeof change.data !== 'object')) {
-    throw unreadable('sent a change that cannot be read');
+    throw createStreamError('sent a change that cannot be read');
   }
 
   const parts: [string, unknown][] =
@@ -65,7 +65,7 @@ function applyEvent(
     const path = `${change.path}/${below}`.split('/').filter(Boolean);
 
     if (path.length > MAX_PATH_DEPTH) {
-      throw unreadable('sent a path that is too deep');
+      throw createStreamError('sent a path that is too deep');
     }
 
     return withValue(tree, path, value);
@@ -103,11 +103,11 @@ async function connect(start: URL, signal: AbortSignal): Promise<Response> {
       url.origin !== start.origin &&
       ![url, start].every(({ origin }) => FIREBASE_ORIGIN.test(origin))
     ) {
-      throw unreadable('redirected to another site');
+      throw createStreamError('redirected to another site');
     }
   }
 
-  throw unreadable('redirected too often');
+  throw createStreamError('redirected too often');
 }
 
 async function* readStates(response: Response): AsyncGenerator<unknown> {
@@ -118,7 +118,7 @@ async function* readStates(response: Response): AsyncGenerator<unknown> {
     maxBufferSize: MAX_STATE_LENGTH,
     onError({ type }) {
       if (type === 'max-buffer-size-exceeded') {
-        throw unreadable('holds more than 2 MB');
+        throw createStreamError('holds more than 2 MB');
       }
     }
   });
@@ -133,7 +133,7 @@ async function* readStates(response: Response): AsyncGenerator<unknown> {
       uncheckedLength = 0;
 
       if (JSON.stringify(state ?? null).length > MAX_STATE_LENGTH) {
-        throw unreadable('holds more than 2 MB');
+        throw createStreamError('holds more than 2 MB');
       }
     }
 

@@ -77,7 +77,7 @@ function readPosition(
 }
 
 /** Puts each sighter before the first scored shot that followed it. Each list keeps its own order. */
-function inFiringOrder(sighters: Shot[], scored: Shot[]): Shot[] {
+function mergeInFiringOrder(sighters: Shot[], scored: Shot[]): Shot[] {
   const waiting = [...sighters];
   const ordered: Shot[] = [];
 
@@ -92,7 +92,7 @@ function inFiringOrder(sighters: Shot[], scored: Shot[]): Shot[] {
   return [...ordered, ...waiting];
 }
 
-function stagesIn(json: unknown): z.infer<typeof stageSchema>[] {
+function readStages(json: unknown): z.infer<typeof stageSchema>[] {
   const reply = replySchema.safeParse(json).data;
   const stages = (
     reply?.stageResults.length ? reply.stageResults : [reply]
@@ -118,7 +118,7 @@ export function parseShotReply(
   exerciseName: string,
   timeZone: string
 ): Shot[] {
-  const stages = stagesIn(json);
+  const stages = readStages(json);
   const stageNumbers = numberStages(
     stages.map(({ stageName }) => stageName),
     exerciseName
@@ -149,7 +149,7 @@ export function parseShotReply(
         });
       });
 
-    return inFiringOrder(
+    return mergeInFiringOrder(
       readGroups(sightingShots, 'sighters'),
       readGroups(competitionGroups, 'scored')
     );

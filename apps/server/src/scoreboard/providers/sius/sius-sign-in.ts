@@ -41,7 +41,7 @@ interface Landing {
   page?: HTMLElement;
 }
 
-function unexpected(what: string): ProviderError {
+function createSignInError(what: string): ProviderError {
   return new ProviderError('unreadable', `The sign-in ${what}.`);
 }
 
@@ -90,7 +90,7 @@ function createVisitor(http: ProviderHttp, settings: SiusSettings) {
       }
 
       if (!URL.canParse(location, url.href)) {
-        throw unexpected('redirected to an unreadable address');
+        throw createSignInError('redirected to an unreadable address');
       }
 
       url = new URL(location, url);
@@ -100,11 +100,11 @@ function createVisitor(http: ProviderHttp, settings: SiusSettings) {
       }
 
       if (url.origin !== start.origin) {
-        throw unexpected('redirected to another site');
+        throw createSignInError('redirected to another site');
       }
     }
 
-    throw unexpected('redirected too often');
+    throw createSignInError('redirected too often');
   };
 }
 
@@ -122,13 +122,15 @@ function showsCaptcha(page: HTMLElement): boolean {
     );
 }
 
-function captchaStop(): ProviderError {
+function createCaptchaError(): ProviderError {
   return new ProviderError('captcha', 'The sign-in asks for a CAPTCHA.');
 }
 
-function hiddenFields(page: HTMLElement | undefined): Record<string, string> {
+function readHiddenFields(
+  page: HTMLElement | undefined
+): Record<string, string> {
   if (page && showsCaptcha(page)) {
-    throw captchaStop();
+    throw createCaptchaError();
   }
 
   const form = page
@@ -136,7 +138,7 @@ function hiddenFields(page: HTMLElement | undefined): Record<string, string> {
     .find(each => /authorize\/?(\?|$)/.test(each.getAttribute('action') ?? ''));
 
   if (!form) {
-    throw unexpected('page has no form');
+    throw createSignInError('page has no form');
   }
 
   return Object.fromEntries(
@@ -150,13 +152,13 @@ function hiddenFields(page: HTMLElement | undefined): Record<string, string> {
   );
 }
 
-function whyStopped(url: URL, page: HTMLElement): ProviderError {
+function explainStop(url: URL, page: HTMLElement): ProviderError {
   if (WRONG_PASSWORD.test(page.text)) {
     return new ProviderError('refused', 'The password was refused.');
   }
 
   if (showsCaptcha(page) || CAPTCHA.test(page.text)) {
-    return captchaStop();
+    return createCaptchaError();
   }
 
   const action = page.querySelector('form')?.getAttribute('action');
@@ -166,7 +168,7 @@ function whyStopped(url: URL, page: HTMLElement): ProviderError {
 
   return problem
     ? new ProviderError(problem, `The sign-in ${what}.`)
-    : unexpected('ended on an unknown page');
+    : createSignInError('ended on an unknown page');
 }
 
 /** The authorization code flow with PKCE, filling in the form as a browser would. */
@@ -190,19 +192,19 @@ export async function signInToSius(
   });
   const login = await visit(new URL(`?${query}`, authorize));
   const { url, page } = await visit(authorize, {
-    ...hiddenFields(login.page),
+    ...readHiddenFields(login.page),
     loginId: email,
     password
   });
 
   if (page) {
-    throw whyStopped(url, page);
+    throw explainStop(url, page);
   }
 
   const code = url.searchParams.get('code');
 
   if (!code || (url.searchParams.get('state') ?? state) !== state) {
-    throw unexpected('gave no code for this request');
+    throw createSignInError('gave no code for this request');
   }
 
   const { tokens, userId } = await requestTokens(http, settings, {
