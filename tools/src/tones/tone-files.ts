@@ -1,7 +1,7 @@
 import {
   CUES,
   TONE_SAMPLE_RATE,
-  toneSamples
+  synthesiseTone
 } from '@shooting/domain/timer/tones';
 
 const HEADER_BYTES = 44;
@@ -39,6 +39,6 @@ export function toneFiles(): { file: URL; bytes: Buffer }[] {
       `../../../apps/mobile/assets/tones/${cue}.wav`,
       import.meta.url
     ),
-    bytes: toWave(toneSamples(cue))
+    bytes: toWave(synthesiseTone(cue))
   }));
 }

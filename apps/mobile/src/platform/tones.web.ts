@@ -1,6 +1,6 @@
 import { LATEST_CUE_MS } from '@shooting/domain/timer/cues';
 import type { Cue } from '@shooting/domain/timer/programme';
-import { TONE_SAMPLE_RATE, toneSamples } from '@shooting/domain/timer/tones';
+import { TONE_SAMPLE_RATE, synthesiseTone } from '@shooting/domain/timer/tones';
 import type { Tones } from '@/platform/tones.types';
 
 let context: AudioContext | undefined;
@@ -17,7 +17,7 @@ function audioContext(): AudioContext {
 
 /** Made on the spot, since a file could not be fetched offline. */
 function sound(cue: Cue, output: AudioContext): void {
-  const samples = toneSamples(cue);
+  const samples = synthesiseTone(cue);
   const source = output.createBufferSource();
   const buffer = output.createBuffer(1, samples.length, TONE_SAMPLE_RATE);
 

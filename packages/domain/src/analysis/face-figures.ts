@@ -31,7 +31,7 @@ export interface FaceFigures extends ShotFigures {
 }
 
 /** The scored shots on each face, in the order that the faces were shot. */
-export function shotsByFace({
+export function groupShotsByFace({
   discipline,
   series
 }: Pick<CountedShots, 'discipline' | 'series'>): FaceShots[] {
@@ -71,7 +71,7 @@ function measureShots(
   };
 }
 
-export function faceFigures(
+export function measureFace(
   { face, shots }: FaceShots,
   rules: Rules
 ): FaceFigures {

@@ -11,7 +11,7 @@ export interface PeriodCalendar {
 }
 
 /** The week or month that lies `offset` of them after today's. */
-export function periodAt(
+export function getCalendarPeriod(
   { today, firstWeekday }: PeriodCalendar,
   unit: PeriodUnit,
   offset = 0

@@ -14,7 +14,11 @@ function onMatchClock(
   return { code, face, seriesCount, timing: 'match-clock' };
 }
 
-function timed(code: StageCode, face: FaceCode, seconds: number[]): Stage {
+function createTimedStage(
+  code: StageCode,
+  face: FaceCode,
+  seconds: number[]
+): Stage {
   return { code, face, seriesCount: seconds.length, timing: seconds };
 }
 
@@ -72,13 +76,13 @@ const F_CLASS = {
 } as const;
 
 const PRECISION_THEN_DUEL: Discipline['stages'] = [
-  timed('precision', '25m-precision', repeat(6, 240)),
+  createTimedStage('precision', '25m-precision', repeat(6, 240)),
   { code: 'rapid', face: '25m-rapid', seriesCount: 6, timing: 'duel' }
 ];
 
 const RAPID_FIRE_SECONDS = [8, 8, 6, 6, 4, 4];
 
-function final(face: FaceCode): Omit<Discipline, 'code' | 'weapon'> {
+function createFinal(face: FaceCode): Omit<Discipline, 'code' | 'weapon'> {
   return {
     ...PELLET,
     scoring: 'decimal',
@@ -87,9 +91,9 @@ function final(face: FaceCode): Omit<Discipline, 'code' | 'weapon'> {
     otherTimeMin: undefined,
     isFinal: true,
     stages: [
-      timed('opening-series', face, [250, 250]),
+      createTimedStage('opening-series', face, [250, 250]),
       {
-        ...timed('single-shots', face, repeat(7, 50)),
+        ...createTimedStage('single-shots', face, repeat(7, 50)),
         shotsPerSeries: 2,
         isTimedByShot: true
       }
@@ -97,7 +101,7 @@ function final(face: FaceCode): Omit<Discipline, 'code' | 'weapon'> {
   };
 }
 
-function threePositions(face: FaceCode): Discipline['stages'] {
+function createPositionStages(face: FaceCode): Discipline['stages'] {
   return [
     onMatchClock(face, 2, 'kneeling'),
     onMatchClock(face, 2, 'prone'),
@@ -134,9 +138,9 @@ const TABLE = {
   '25m-standard-pistol': {
     ...PISTOL_25M,
     stages: [
-      timed('150s', '25m-precision', [150, 150, 150, 150]),
-      timed('20s', '25m-precision', [20, 20, 20, 20]),
-      timed('10s', '25m-precision', [10, 10, 10, 10])
+      createTimedStage('150s', '25m-precision', [150, 150, 150, 150]),
+      createTimedStage('20s', '25m-precision', [20, 20, 20, 20]),
+      createTimedStage('10s', '25m-precision', [10, 10, 10, 10])
     ]
   },
   '25m-centre-fire': {
@@ -147,8 +151,8 @@ const TABLE = {
   '25m-rapid-fire': {
     ...PISTOL_25M,
     stages: [
-      timed('first-half', '25m-rapid', RAPID_FIRE_SECONDS),
-      timed('second-half', '25m-rapid', RAPID_FIRE_SECONDS)
+      createTimedStage('first-half', '25m-rapid', RAPID_FIRE_SECONDS),
+      createTimedStage('second-half', '25m-rapid', RAPID_FIRE_SECONDS)
     ]
   },
   '50m-pistol': {
@@ -173,7 +177,7 @@ const TABLE = {
     scoring: 'whole',
     matchTimeMin: 90,
     otherTimeMin: 120,
-    stages: threePositions('50m-rifle')
+    stages: createPositionStages('50m-rifle')
   },
   'bench-rest-50m': {
     ...BENCH_REST,
@@ -192,12 +196,15 @@ const TABLE = {
     gaugeMm: 9.65,
     hasUnverifiedFaces: true,
     stages: [
-      timed('150s', '25m-precision', repeat(6, 150)),
-      timed('20s', '25m-rapid', repeat(6, 20))
+      createTimedStage('150s', '25m-precision', repeat(6, 150)),
+      createTimedStage('20s', '25m-rapid', repeat(6, 20))
     ]
   },
-  '10m-air-pistol-final': { ...final('10m-air-pistol'), weapon: 'pistol' },
-  '10m-air-rifle-final': { ...final('10m-air-rifle'), weapon: 'rifle' },
+  '10m-air-pistol-final': {
+    ...createFinal('10m-air-pistol'),
+    weapon: 'pistol'
+  },
+  '10m-air-rifle-final': { ...createFinal('10m-air-rifle'), weapon: 'rifle' },
   '300m-rifle-prone': {
     ...RIFLE_300M,
     matchTimeMin: 60,
@@ -208,7 +215,7 @@ const TABLE = {
     ...RIFLE_300M,
     matchTimeMin: 105,
     otherTimeMin: 135,
-    stages: threePositions('300m-rifle')
+    stages: createPositionStages('300m-rifle')
   }
 } satisfies Record<string, Omit<Discipline, 'code'>>;
 

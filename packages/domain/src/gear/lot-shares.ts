@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { MIN_GROUP_SHOTS, shotsByFace } from '../analysis/face-figures';
+import { MIN_GROUP_SHOTS, groupShotsByFace } from '../analysis/face-figures';
 import { measureGroup } from '../analysis/group';
 import type { AmmoChoice } from '../schemas/session-ammo.schema';
 import type { Session } from '../schemas/session.schema';
@@ -39,7 +39,7 @@ function listRounds(session: Session, counted: CountedShots): Round[] {
 /** Each shot is measured from the centre of its own lot's group on its face. */
 function measureGroups(rounds: Round[], { discipline }: CountedShots) {
   const series = rounds.flatMap(({ shot }) => (shot ? [[shot]] : []));
-  const groups = shotsByFace({ discipline, series })
+  const groups = groupShotsByFace({ discipline, series })
     .map(({ shots }) => shots.filter(hasPosition))
     .filter(shots => shots.length >= MIN_GROUP_SHOTS)
     .flatMap(shots => measureGroup(shots) ?? []);

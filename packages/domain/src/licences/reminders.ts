@@ -54,7 +54,7 @@ function wasSent({ key }: Reminder, { marks, now }: ReminderRules): boolean {
 }
 
 /** Leaving the account cancels what is scheduled, so a reminder that was still to come was never sent. */
-export function marksKeptAfter(
+export function keepSentMarks(
   marks: ReminderMarks,
   leftAt = Infinity
 ): ReminderMarks {
@@ -92,7 +92,7 @@ export function planReminders(rules: ReminderRules): {
     scheduled,
     marks: Object.fromEntries([
       // Sent marks outlive their deadline, so an undone delete or edit repeats nothing.
-      ...Object.entries(marksKeptAfter(marks, now)),
+      ...Object.entries(keepSentMarks(marks, now)),
       ...scheduled.map(({ key, fireAt }) => [key, fireAt] as const)
     ])
   };

@@ -31,7 +31,7 @@ export function toAsciiDigits(text: string): string {
 }
 
 /** Every value that the text can mean: "1.250" is 1.25 and 1250. */
-function readings(typed: string): { decimal?: number; grouped?: number } {
+function findReadings(typed: string): { decimal?: number; grouped?: number } {
   const text = toAsciiDigits(typed);
   const unsigned = text.replace(/^[-+−]\s*/, '').replace(/\s/g, ' ');
   const sign = /^[-−]/.test(text) ? -1 : 1;
@@ -49,7 +49,7 @@ function readings(typed: string): { decimal?: number; grouped?: number } {
   };
 }
 
-function valueOrProblem(text: string, value: number | undefined): TypedNumber {
+function toTypedNumber(text: string, value: number | undefined): TypedNumber {
   if (value === undefined || !Number.isFinite(value)) {
     return { problem: text.trim() ? 'not-a-number' : 'empty' };
   }
@@ -58,8 +58,8 @@ function valueOrProblem(text: string, value: number | undefined): TypedNumber {
 }
 
 export function parseWholeNumber(text: string): TypedNumber {
-  const { decimal, grouped } = readings(text.trim());
-  const result = valueOrProblem(text, grouped ?? decimal);
+  const { decimal, grouped } = findReadings(text.trim());
+  const result = toTypedNumber(text, grouped ?? decimal);
 
   return result.problem || Number.isInteger(result.value)
     ? result
@@ -68,7 +68,7 @@ export function parseWholeNumber(text: string): TypedNumber {
 
 /** `max` settles "1.250" for a field in which 1250 cannot be meant. */
 export function parseDecimal(text: string, max = Infinity): TypedNumber {
-  const { decimal, grouped } = readings(text.trim());
+  const { decimal, grouped } = findReadings(text.trim());
 
   if (
     decimal !== undefined &&
@@ -78,7 +78,7 @@ export function parseDecimal(text: string, max = Infinity): TypedNumber {
     return { problem: 'ambiguous' };
   }
 
-  return valueOrProblem(text, decimal ?? grouped);
+  return toTypedNumber(text, decimal ?? grouped);
 }
 
 export function withoutCurrency(text: string): string {

@@ -23,11 +23,11 @@ import { withShotRoles } from '../sessions/shot-roles';
 import { acceptingNulls, withoutNulls, type PublicShape } from './public-shape';
 import {
   assertOneShotAPlace,
-  publicShots,
+  toPublicShots,
   readLockedRoles,
   ShotsLockedError,
   shotsSchema,
-  storedShots
+  toStoredShots
 } from './public-shots';
 import { withSentTotals } from './public-totals';
 
@@ -110,7 +110,7 @@ function toPublic(id: string, session: Session) {
     meanRadiusMm: summary.meanRadiusMm,
     rhythmSec: summary.rhythm?.meanSec ?? null,
     isEdited: summary.isEdited,
-    shots: publicShots(session)
+    shots: toPublicShots(session)
   };
 }
 
@@ -225,7 +225,7 @@ function changeFree(
     return session;
   }
 
-  const { packed, roles } = storedShots(
+  const { packed, roles } = toStoredShots(
     shots ?? [],
     discipline,
     (scoring ?? discipline?.scoring) === 'decimal'

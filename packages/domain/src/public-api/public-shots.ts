@@ -63,7 +63,7 @@ export class ShotsLockedError extends InvalidRecordError {
 }
 
 /** With the user's edits applied. */
-export function publicShots(session: Session): PublicShot[] {
+export function toPublicShots(session: Session): PublicShot[] {
   const { shots, roles } = readShots(session);
 
   // Field by field, since a spread that adds one takes twice as long.
@@ -99,7 +99,7 @@ function toShot(sent: PublicShot, hasDecimal: boolean): Shot {
 }
 
 /** Warm-up shots are numbered apart, so they keep their places. */
-function inCourseOrder(shots: readonly PublicShot[]): PublicShot[] {
+function sortInCourseOrder(shots: readonly PublicShot[]): PublicShot[] {
   const scored = shots
     .filter(shot => !shot.isWarmup)
     .sort((a, b) => a.seriesNo - b.seriesNo || a.index - b.index);
@@ -161,12 +161,12 @@ export function assertOneShotAPlace(sent: readonly PublicShot[]): void {
   }
 }
 
-export function storedShots(
+export function toStoredShots(
   sent: readonly PublicShot[],
   discipline: Discipline | null,
   isDecimal: boolean
 ): { packed: string; roles: ShotRole[] } {
-  const shots = inCourseOrder(sent);
+  const shots = sortInCourseOrder(sent);
   const hasDecimal =
     isDecimal || shots.some(({ value }) => !Number.isInteger(value));
 
@@ -182,7 +182,7 @@ export function storedShots(
 }
 
 /** What the scoreboard measured, at the precision that is stored. */
-function measured(shots: readonly Shot[]): string {
+function packMeasurements(shots: readonly Shot[]): string {
   return packShots(
     shots.map(shot => ({
       ...shot,
@@ -199,8 +199,8 @@ export function readLockedRoles(
   session: Session
 ): ShotRole[] {
   if (
-    measured(sent.map(shot => toShot(shot, false))) !==
-    measured(readShots(session).shots)
+    packMeasurements(sent.map(shot => toShot(shot, false))) !==
+    packMeasurements(readShots(session).shots)
   ) {
     throw new ShotsLockedError('shots');
   }

@@ -50,7 +50,7 @@ export function findDirections({ xMm, yMm }: Position): {
   };
 }
 
-export function checksFor(
+export function listChecks(
   finding: Finding,
   hand: Settings['hand'],
   discipline: Discipline | undefined
@@ -87,14 +87,18 @@ const FAULT_DRILLS: Record<Fault['rule'], Drill> = {
   'uneven-rhythm': 'put-it-down'
 };
 
-export function drillFor(fault: Fault, { stages }: Discipline): Drill {
+export function chooseDrill(fault: Fault, { stages }: Discipline): Drill {
   const stage = fault.rule === 'weak-stage' && stages[fault.stage];
 
   return (stage && STAGE_DRILLS[stage.code]) || FAULT_DRILLS[fault.rule];
 }
 
 /** What to work through, in turn, while no fault asks for a drill of its own. */
-export function basicDrills({ isRested, weapon, stages }: Discipline): Drill[] {
+export function listBasicDrills({
+  isRested,
+  weapon,
+  stages
+}: Discipline): Drill[] {
   const basics: Drill[] = isRested
     ? ['wind-card', 'rebuild-position', 'follow-through']
     : weapon === 'rifle'

@@ -13,14 +13,14 @@ const MIN_SHOTS_FOR_SHAPE = 10;
 const OFFSET_SESSIONS = 5;
 /** In standard deviations of the group: a normal day's drift, and the least offset worth a word. */
 const DAILY_DRIFT = 0.2;
-const SMALLEST_OFFSET = 0.4;
-const SMALLEST_STRETCH = 1.25;
+const MIN_OFFSET = 0.4;
+const MIN_STRETCH = 1.25;
 
 const getAxisVariance = (group: Group) =>
   (group.varianceX + group.varianceY) / 2;
 
 /** The latest firearm's groups on a face, each with what centring it would have gained. */
-function groupsOn(
+function listFaceGroups(
   face: FaceCode | null,
   sessions: readonly SessionSummary[],
   { stages }: Discipline
@@ -57,14 +57,13 @@ function measureOffset(groups: readonly Group[]) {
   const isStillThere = (along[0]?.value ?? 0) >= distance / 2;
 
   return isStillThere &&
-    distance >=
-      SMALLEST_OFFSET * Math.sqrt(mean(groups.map(getAxisVariance))) &&
+    distance >= MIN_OFFSET * Math.sqrt(mean(groups.map(getAxisVariance))) &&
     weigh(along).isClear
     ? { xMm: toTenths(xMm), yMm: toTenths(yMm) }
     : null;
 }
 
-export function offCentre(
+export function findOffCentreGroup(
   sessions: readonly SessionSummary[],
   discipline: Discipline
 ): Fault | null {
@@ -72,7 +71,7 @@ export function offCentre(
   const faces = [...new Set(stages.map(({ face }) => face))];
 
   for (const face of faces) {
-    const groups = groupsOn(face, sessions, discipline);
+    const groups = listFaceGroups(face, sessions, discipline);
     const offset = groups.length > 0 && measureOffset(groups);
 
     if (offset) {
@@ -96,7 +95,7 @@ export function offCentre(
   return null;
 }
 
-export function stretchedGroup(
+export function findStretchedGroup(
   sessions: readonly SessionSummary[],
   { code }: Discipline
 ): Fault | null {
@@ -120,7 +119,7 @@ export function stretchedGroup(
   );
   const ratio = Math.exp(Math.abs(value));
 
-  return isClear && ratio >= SMALLEST_STRETCH
+  return isClear && ratio >= MIN_STRETCH
     ? {
         rule: value > 0 ? 'tall-group' : 'wide-group',
         disciplineCode: code,

@@ -6,14 +6,18 @@ import { getLevelScore, getMeanShare } from '../progress/level';
 import { derivedId } from '../schemas/derived-ids';
 import type { Entity } from '../schemas/kinds';
 import type { SessionSummary } from '../sessions/session-summary';
-import { basicDrills, drillFor } from './advice';
+import { listBasicDrills, chooseDrill } from './advice';
 import {
   CATEGORY_OF_RULE,
   type Fault,
   type Finding
 } from '../schemas/finding.schema';
-import { offCentre, stretchedGroup } from './group-faults';
-import { unevenRhythm, weakSeries, weakStage } from './score-faults';
+import { findOffCentreGroup, findStretchedGroup } from './group-faults';
+import {
+  findUnevenRhythm,
+  createWeakSeriesRule,
+  findWeakStage
+} from './score-faults';
 
 export type Recommendation = Entity<'recommendations'>;
 
@@ -39,12 +43,12 @@ const TRAINING_WAIT = { done: 1, dismissed: 3 };
 
 /** The most pressing first. */
 const FAULT_RULES = {
-  'off-centre': offCentre,
-  'weak-stage': weakStage,
-  'weak-last-series': weakSeries('last'),
-  'weak-first-series': weakSeries('first'),
-  'group-shape': stretchedGroup,
-  'uneven-rhythm': unevenRhythm
+  'off-centre': findOffCentreGroup,
+  'weak-stage': findWeakStage,
+  'weak-last-series': createWeakSeriesRule('last'),
+  'weak-first-series': createWeakSeriesRule('first'),
+  'group-shape': findStretchedGroup,
+  'uneven-rhythm': findUnevenRhythm
 };
 
 function getTopic(finding: Finding): string {
@@ -69,14 +73,14 @@ const isOpen = ({ status }: Recommendation) => status === 'open';
 /** The stored recommendations on each topic, newest first. */
 type Topics = ReadonlyMap<string, readonly Recommendation[]>;
 
-function byTopic(stored: readonly Recommendation[]): Topics {
+function groupByTopic(stored: readonly Recommendation[]): Topics {
   return groupByKey(stored, ({ finding }) =>
     finding ? getTopic(finding) : ''
   );
 }
 
 /** The sessions shot since the topic was last closed; none until there are enough. */
-function freshSessions(
+function listFreshSessions(
   sessions: readonly SessionSummary[],
   earlier: readonly Recommendation[] = [],
   wait: typeof FAULT_WAIT
@@ -94,17 +98,17 @@ function freshSessions(
   return fresh.length < needed ? [] : fresh;
 }
 
-function training(
+function suggestTraining(
   sessions: readonly SessionSummary[],
   discipline: Discipline,
   faults: readonly Fault[],
   earlier: readonly Recommendation[] = []
 ): Finding {
   const last = earlier[0]?.finding;
-  const basics = basicDrills(discipline);
+  const basics = listBasicDrills(discipline);
   const turn = earlier.length % basics.length;
   const drills = [
-    ...faults.map(fault => drillFor(fault, discipline)),
+    ...faults.map(fault => chooseDrill(fault, discipline)),
     ...basics.slice(turn),
     ...basics
   ];
@@ -113,7 +117,7 @@ function training(
     drills.find(
       each => reopened?.rule === 'training' && each === reopened.drill
     ) ?? drills.find(each => last?.rule !== 'training' || each !== last.drill);
-  const fault = faults.find(each => drillFor(each, discipline) === drill);
+  const fault = faults.find(each => chooseDrill(each, discipline) === drill);
   const scored = sessions.flatMap(session =>
     session.countsForScore ? getLevelScore(session, discipline) : []
   );
@@ -128,7 +132,7 @@ function training(
   };
 }
 
-function findingsIn(
+function listFindings(
   sessions: readonly SessionSummary[],
   discipline: Discipline | undefined,
   topics: Topics
@@ -140,15 +144,15 @@ function findingsIn(
   const scored = sessions.filter(({ countsForScore }) => countsForScore);
   const faults = Object.entries(FAULT_RULES).flatMap(([topic, rule]) => {
     const earlier = topics.get(`${topic}/${discipline.code}`);
-    const fresh = freshSessions(scored, earlier, FAULT_WAIT);
+    const fresh = listFreshSessions(scored, earlier, FAULT_WAIT);
 
     return rule(fresh.slice(0, SESSIONS_PER_DISCIPLINE), discipline) ?? [];
   });
   const drills = topics.get(`training/${discipline.code}`);
   const latest = sessions.slice(0, SESSIONS_PER_DISCIPLINE);
 
-  return freshSessions(sessions, drills, TRAINING_WAIT).length > 0
-    ? [...faults, training(latest, discipline, faults, drills)]
+  return listFreshSessions(sessions, drills, TRAINING_WAIT).length > 0
+    ? [...faults, suggestTraining(latest, discipline, faults, drills)]
     : faults;
 }
 
@@ -177,7 +181,7 @@ function toRecommendation(
   };
 }
 
-function computed(
+function computeRecommendations(
   { sessions, mainDiscipline, catalogue, today }: RecommendationInput,
   topics: Topics
 ): Recommendation[] {
@@ -200,7 +204,7 @@ function computed(
   const main = shot.filter(code => code === mainDiscipline);
   const codes = [...new Set([...main, ...shot])].slice(0, MAX_DISCIPLINES);
   const findings = codes.flatMap(code =>
-    findingsIn(
+    listFindings(
       recent.filter(({ disciplineCode }) => disciplineCode === code),
       catalogue.find(code),
       topics
@@ -210,7 +214,7 @@ function computed(
 
   if (codes.length === 0 && mainDiscipline) {
     findings.push(
-      ...findingsIn(
+      ...listFindings(
         recent.filter(({ countsForScore }) => !countsForScore),
         catalogue.find(mainDiscipline),
         topics
@@ -242,7 +246,7 @@ export function recommend(input: RecommendationInput): {
   return {
     open: [
       ...stored.filter(each => isOpen(each) && !each.finding),
-      ...computed(input, byTopic(stored))
+      ...computeRecommendations(input, groupByTopic(stored))
     ],
     closed: stored.filter(({ status }) => status !== 'open')
   };

@@ -18,7 +18,7 @@ const WEAK_STAGE_LOSS = { sameFace: 1.5, otherFace: 1.8 };
 const UNEVEN_RHYTHM = 0.5;
 const MIN_TIMED_SHOTS = 20;
 
-export function weakSeries(end: 'first' | 'last') {
+export function createWeakSeriesRule(end: 'first' | 'last') {
   return (
     sessions: readonly SessionSummary[],
     discipline: Discipline
@@ -35,7 +35,7 @@ export function weakSeries(end: 'first' | 'last') {
   };
 }
 
-export function weakStage(
+export function findWeakStage(
   sessions: readonly SessionSummary[],
   discipline: Discipline
 ): Fault | null {
@@ -74,7 +74,7 @@ export function weakStage(
 }
 
 /** Stages with different time limits would make anyone look uneven, so only sessions at one pace count. */
-export function unevenRhythm(
+export function findUnevenRhythm(
   sessions: readonly SessionSummary[],
   { code, stages }: Discipline
 ): Fault | null {

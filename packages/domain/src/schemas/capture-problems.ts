@@ -40,15 +40,15 @@ export function holdsInnerTens(
 }
 
 /** Kept out of the loop: building this text for valid shots is slow. */
-const worth = (shot: Shot) => `is worth ${shot.value}`;
+const describeValue = (shot: Shot) => `is worth ${shot.value}`;
 
 function findShotProblem(shot: Shot, maxRing: number): string | undefined {
   if (shot.value < 0 || shot.value >= maxRing + 1) {
-    return `${worth(shot)}, outside 0 to ${maxRing}.9`;
+    return `${describeValue(shot)}, outside 0 to ${maxRing}.9`;
   }
 
   if (shot.isX && shot.value < maxRing) {
-    return `is marked as an inner ten but ${worth(shot)}`;
+    return `is marked as an inner ten but ${describeValue(shot)}`;
   }
 
   if (

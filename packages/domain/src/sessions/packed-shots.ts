@@ -88,7 +88,7 @@ export function packShots(shots: readonly Shot[]): PackedShots {
 
 export const NO_SHOTS = packShots([]);
 
-function damaged(): never {
+function throwDamaged(): never {
   throw new RangeError('The packed shots are damaged.');
 }
 
@@ -108,14 +108,14 @@ function decodeColumn(text: string): number[] {
       value = 0;
       weight = 1;
     } else {
-      damaged();
+      throwDamaged();
     }
   }
 
-  return weight === 1 ? numbers : damaged();
+  return weight === 1 ? numbers : throwDamaged();
 }
 
-function signed(count: number): number {
+function decodeSigned(count: number): number {
   return count % 2 ? -(count + 1) / 2 : count / 2;
 }
 
@@ -125,7 +125,7 @@ export function unpackShots(packed: PackedShots): Shot[] {
     .map(decodeColumn);
 
   if (!runs || !flags || !tenths || !x || !y || !time || extra) {
-    damaged();
+    throwDamaged();
   }
 
   const shots: Shot[] = [];
@@ -134,36 +134,36 @@ export function unpackShots(packed: PackedShots): Shot[] {
   let lastTime = 0;
 
   for (let run = 0; run < runs.length; run += 4) {
-    const [seriesNo = 0, firstIndex = 0, stageNo = 0, length = damaged()] =
+    const [seriesNo = 0, firstIndex = 0, stageNo = 0, length = throwDamaged()] =
       runs.slice(run, run + 4);
 
     for (let step = 0; step < length; step++) {
-      const bits = flags[shots.length] ?? damaged();
+      const bits = flags[shots.length] ?? throwDamaged();
       const isPositioned = bits & FLAG.position;
 
       shots.push({
         seriesNo,
         index: firstIndex + step,
-        value: (BEST_TENTHS - (tenths[shots.length] ?? damaged())) / 10,
+        value: (BEST_TENTHS - (tenths[shots.length] ?? throwDamaged())) / 10,
         hasDecimal: (bits & FLAG.decimal) > 0,
         isX: (bits & FLAG.x) > 0,
         isWarmup: (bits & FLAG.warmup) > 0,
         stage: stageNo ? stageNo - 1 : undefined,
         xMm: isPositioned
-          ? signed(x[positioned] ?? damaged()) / 100
+          ? decodeSigned(x[positioned] ?? throwDamaged()) / 100
           : undefined,
         yMm: isPositioned
-          ? signed(y[positioned++] ?? damaged()) / 100
+          ? decodeSigned(y[positioned++] ?? throwDamaged()) / 100
           : undefined,
         firedAt:
           bits & FLAG.time
-            ? (lastTime += signed(time[timed++] ?? damaged()))
+            ? (lastTime += decodeSigned(time[timed++] ?? throwDamaged()))
             : undefined
       });
     }
   }
 
-  return shots.length === flags.length ? shots : damaged();
+  return shots.length === flags.length ? shots : throwDamaged();
 }
 
 /** Without unpacking them: a shot's flags always fit one character. */

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import {
-  faceFigures,
-  shotsByFace,
+  measureFace,
+  groupShotsByFace,
   type FaceFigures,
   type FaceShots
 } from '../analysis/face-figures';
@@ -79,7 +79,7 @@ export interface SessionSummary
 
 /** Each shot is measured from the centre of its own face's group. */
 function groupFigures(byFace: FaceShots[], counted: CountedShots) {
-  const faces = byFace.map(shots => faceFigures(shots, counted));
+  const faces = byFace.map(shots => measureFace(shots, counted));
   const positionedShots = sumBy(faces, ({ group }) => group?.shots ?? 0);
   const radii = sumBy(faces, ({ group }) =>
     group ? group.meanRadiusMm * group.shots : 0
@@ -152,7 +152,7 @@ export function summariseSession(id: string, session: Session): SessionSummary {
       ? sumShots(shots, scoring === 'whole' ? 'decimal' : 'whole')
       : null,
     ...tally,
-    ...groupFigures(shotsByFace(counted), counted),
+    ...groupFigures(groupShotsByFace(counted), counted),
     rhythm: measureRhythm(counted.series),
     lastShotAt: lastShotAt || null
   };

@@ -12,7 +12,7 @@ const MM_PER_METRE = {
   moa: 1000 * Math.tan(Math.PI / (180 * 60))
 };
 
-function clicksToCancel(offsetMm: number, mmPerClick: number): number {
+function countClicks(offsetMm: number, mmPerClick: number): number {
   // Halves round alike on both sides of the centre, and nothing gives a negative zero.
   return (
     -Math.sign(offsetMm) * Math.round(Math.abs(offsetMm) / mmPerClick) || 0
@@ -20,7 +20,7 @@ function clicksToCancel(offsetMm: number, mmPerClick: number): number {
 }
 
 /** The whole clicks that bring a group's centre nearest to the target's. */
-export function sightCorrection(
+export function findSightCorrection(
   centre: Position,
   click: ClickValue,
   distanceM: number
@@ -31,7 +31,7 @@ export function sightCorrection(
       : distanceM * MM_PER_METRE[click.unit];
 
   return {
-    clicksH: clicksToCancel(centre.xMm, click.horizontal * mmPerUnit),
-    clicksV: clicksToCancel(centre.yMm, click.vertical * mmPerUnit)
+    clicksH: countClicks(centre.xMm, click.horizontal * mmPerUnit),
+    clicksV: countClicks(centre.yMm, click.vertical * mmPerUnit)
   };
 }

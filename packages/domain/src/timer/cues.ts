@@ -29,7 +29,7 @@ export const LATEST_CUE_MS = 400;
 /** Timeouts stall while a phone sleeps, so a long wait is made of short ones. */
 const MAX_WAIT_MS = 1000;
 
-function timeline(run: TimerRun) {
+function buildTimeline(run: TimerRun) {
   const steps = scheduleSteps(run);
 
   return {
@@ -41,7 +41,7 @@ function timeline(run: TimerRun) {
 }
 
 function listCues(run: TimerRun): TimedCue[] {
-  const { steps, endsAt, isAhead } = timeline(run);
+  const { steps, endsAt, isAhead } = buildTimeline(run);
 
   return steps
     .flatMap(({ cue, startsAt, endsAt: stepEndsAt, warningsLeftMs = [] }) => [
@@ -89,8 +89,8 @@ export function playCues(
 }
 
 /** The next changes of phase, for notifications. A 3/7 series counts as one firing phase. */
-export function phaseChangesAfter(run: TimerRun, now: number): PhaseChange[] {
-  const { steps, endsAt, isAhead } = timeline(run);
+export function listPhaseChanges(run: TimerRun, now: number): PhaseChange[] {
+  const { steps, endsAt, isAhead } = buildTimeline(run);
 
   return steps
     .filter(

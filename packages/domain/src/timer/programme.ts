@@ -65,12 +65,13 @@ const LOAD = step('prepare', 'load', MINUTE, 'load');
 const ATTENTION = step('prepare', 'attention', 7 * SECOND, 'attention');
 const UNLOAD = step('rest', 'unload', MINUTE, 'stop');
 
-const fire = (durationMs: number) => step('fire', 'fire', durationMs, 'start');
+const createFireStep = (durationMs: number) =>
+  step('fire', 'fire', durationMs, 'start');
 
 const HOLD = step('rest', 'hold', 30 * SECOND, 'stop');
 const FINAL_LOAD = step('prepare', 'load', 5 * SECOND, 'load');
 
-function sightingTime(minutes: number): SeriesStep[] {
+function listSightingSteps(minutes: number): SeriesStep[] {
   return [
     {
       ...step('prepare', 'sighting', minutes * MINUTE, 'start'),
@@ -87,21 +88,21 @@ function matchClock({ isRested }: Discipline, seconds: number): SeriesStep[] {
   );
 
   return [
-    ...(isRested ? [LOAD] : sightingTime(15)),
-    { ...fire(seconds * SECOND), warningsLeftMs },
+    ...(isRested ? [LOAD] : listSightingSteps(15)),
+    { ...createFireStep(seconds * SECOND), warningsLeftMs },
     UNLOAD
   ];
 }
 
 /** After the first shot, the red light means that the last one's time is up. */
-function duel(shots: number): SeriesStep[] {
+function listDuelSteps(shots: number): SeriesStep[] {
   return Array.from({ length: shots }, (_, at): SeriesStep[] => [
     { ...ATTENTION, shotNo: at + 1, cue: at === 0 ? 'attention' : 'stop' },
-    { ...fire(3 * SECOND), shotNo: at + 1 }
+    { ...createFireStep(3 * SECOND), shotNo: at + 1 }
   ]).flat();
 }
 
-function timedSeries(
+function listSeriesSteps(
   { discipline, fireSec }: TimerSetup,
   stage: Stage,
   at: number
@@ -110,14 +111,14 @@ function timedSeries(
   const shots = getSeriesLength(discipline, discipline.stages.indexOf(stage));
 
   if (typeof timing === 'string') {
-    return [LOAD, ...duel(shots), UNLOAD];
+    return [LOAD, ...listDuelSteps(shots), UNLOAD];
   }
 
   const isLonger =
     hasPrecisionTime(stage) && fireSec === PRECISION_CHOICES_SEC[1];
   const command = [
     ...(discipline.isFinal ? [FINAL_LOAD] : [LOAD, ATTENTION]),
-    fire((isLonger ? fireSec : (timing[at] ?? 0)) * SECOND)
+    createFireStep((isLonger ? fireSec : (timing[at] ?? 0)) * SECOND)
   ];
 
   if (!isTimedByShot) {
@@ -143,7 +144,7 @@ function findOpeningStage(stages: Discipline['stages'], at: number): Stage {
   return continues ? findOpeningStage(stages, at - 1) : stage;
 }
 
-function openingSteps(
+function listOpeningSteps(
   setup: TimerSetup,
   opening: Stage,
   isFirst: boolean
@@ -153,8 +154,8 @@ function openingSteps(
   }
 
   const steps = setup.discipline.isFinal
-    ? sightingTime(5)
-    : [STAGE_PREPARATION, ...timedSeries(setup, opening, 0)];
+    ? listSightingSteps(5)
+    : [STAGE_PREPARATION, ...listSeriesSteps(setup, opening, 0)];
 
   return steps.map(each => ({ ...each, isSighting: true }));
 }
@@ -178,16 +179,18 @@ function listStageBlocks(setup: TimerSetup, stage: Stage, at: number): Block[] {
     const opening = findOpeningStage(stages, at);
     const isFirst = at === 0 || part === at;
     const start =
-      isFirst || opening === stage ? openingSteps(setup, opening, isFirst) : [];
+      isFirst || opening === stage
+        ? listOpeningSteps(setup, opening, isFirst)
+        : [];
 
     return eachSeries(series => [
       ...(series === 0 ? start : []),
-      ...timedSeries(setup, stage, series)
+      ...listSeriesSteps(setup, stage, series)
     ]);
   }
 
   if (part === 'free' || !matchTimeMin) {
-    return eachSeries(() => [fire(Infinity)]);
+    return eachSeries(() => [createFireStep(Infinity)]);
   }
 
   const isOtherTime =

@@ -138,7 +138,7 @@ export function skipStep(run: TimerRun, now: number): TimerRun {
 }
 
 /** A countdown shows 1 until its last millisecond has gone; a count up shows 0 for its first second. */
-export function shownSeconds({
+export function getShownSeconds({
   stepLeftMs,
   stepElapsedMs
 }: TimerReading): number {

@@ -19,7 +19,7 @@ const TONES: Record<Cue, { hertz: number; beeps: number; beepSec: number }> = {
 export const CUES = Object.keys(TONES) as Cue[];
 
 /** Mono samples from −1 to 1. The sound begins on the first. */
-export function toneSamples(cue: Cue): number[] {
+export function synthesiseTone(cue: Cue): number[] {
   const { hertz, beeps, beepSec } = TONES[cue];
   const periodSec = beepSec + GAP_SEC;
   const length = Math.round((beeps * periodSec - GAP_SEC) * TONE_SAMPLE_RATE);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { buildCostLedger } from '../../src/costs/cost-report';
-import { periodAt } from '../../src/costs/periods';
+import { getCalendarPeriod } from '../../src/costs/periods';
 import { getSessionCost } from '../../src/costs/session-cost';
 import { addDays } from '../../src/dates/calendar';
 import { localDayAt } from '../../src/dates/time-zone';
@@ -164,7 +164,11 @@ test('shares plus the part not yet spread equal what was paid', () => {
       const spread = getTotal().upkeepCents;
       const byMonth = [0, 1].map(at =>
         getTotal(
-          periodAt({ today: '2028-02-20', firstWeekday: 1 }, 'month', at)
+          getCalendarPeriod(
+            { today: '2028-02-20', firstWeekday: 1 },
+            'month',
+            at
+          )
         )
       );
 
@@ -200,7 +204,7 @@ function periods(
   );
 
   return [-1, 0]
-    .map(offset => periodAt({ today, firstWeekday }, unit, offset))
+    .map(offset => getCalendarPeriod({ today, firstWeekday }, unit, offset))
     .map(period => [period.from, period.to, getTotal(period).totalCents]);
 }
 

@@ -14,7 +14,7 @@ import {
   type SessionSummary
 } from '../../src/sessions/session-summary';
 import { buildResults, FULL_MATCH, scored } from './sessions';
-import { weakSeries } from '../../src/recommendations/score-faults';
+import { createWeakSeriesRule } from '../../src/recommendations/score-faults';
 
 function lostIn(
   sessions: SessionSummary[],
@@ -124,5 +124,5 @@ test('a series after a gap keeps its number, here and in the advice', () => {
   }).bySeries;
 
   assert.deepEqual([first?.seriesNo, first?.isWeak], [2, true]);
-  assert.equal(weakSeries('first')(sessions, discipline), null);
+  assert.equal(createWeakSeriesRule('first')(sessions, discipline), null);
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { makeSession } from '@shooting/testing/sample/session-fields';
 import { BUILT_IN } from '../../src/disciplines/built-in';
-import { checksFor, findDirections } from '../../src/recommendations/advice';
+import { listChecks, findDirections } from '../../src/recommendations/advice';
 import type { Finding, Rule } from '../../src/schemas/finding.schema';
 import { packShots } from '../../src/sessions/packed-shots';
 import { summariseSession } from '../../src/sessions/session-summary';
@@ -160,23 +160,23 @@ const offset = (xMm: number, yMm: number) =>
 
 test('technique advice is mirrored for a left-hander, and the sight correction is not', () => {
   assert.deepEqual(
-    checksFor(offset(-5, -5), 'right', BUILT_IN['10m-air-pistol']),
+    listChecks(offset(-5, -5), 'right', BUILT_IN['10m-air-pistol']),
     ['jerking']
   );
   assert.deepEqual(
-    checksFor(offset(5, -5), 'left', BUILT_IN['10m-air-pistol']),
+    listChecks(offset(5, -5), 'left', BUILT_IN['10m-air-pistol']),
     ['jerking']
   );
   assert.deepEqual(
-    checksFor(offset(-5, -5), 'left', BUILT_IN['10m-air-pistol']),
+    listChecks(offset(-5, -5), 'left', BUILT_IN['10m-air-pistol']),
     ['tightening']
   );
   assert.deepEqual(
-    checksFor(offset(-5, 0), 'left', BUILT_IN['10m-air-pistol']),
+    listChecks(offset(-5, 0), 'left', BUILT_IN['10m-air-pistol']),
     ['thumb']
   );
   assert.deepEqual(
-    checksFor(offset(0, -5), 'left', BUILT_IN['10m-air-pistol']),
+    listChecks(offset(0, -5), 'left', BUILT_IN['10m-air-pistol']),
     ['wrist-down']
   );
   assert.deepEqual(findDirections(offset(-5, -5)), {
@@ -187,7 +187,7 @@ test('technique advice is mirrored for a left-hander, and the sight correction i
 
 test('the pistol error wheel is not applied to a rifle', () => {
   assert.deepEqual(
-    checksFor(
+    listChecks(
       { ...offset(-5, -5), disciplineCode: '10m-air-rifle' },
       'right',
       BUILT_IN['10m-air-rifle']

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { ClickValue } from '../../src/schemas/firearm.schema';
-import { sightCorrection } from '../../src/sights/correction';
+import { findSightCorrection } from '../../src/sights/correction';
 
 const TWO_MM: ClickValue = {
   unit: 'mm',
@@ -11,7 +11,11 @@ const TWO_MM: ClickValue = {
 };
 
 function clicks(xMm: number, yMm: number, click = TWO_MM, distanceM = 10) {
-  const { clicksH, clicksV } = sightCorrection({ xMm, yMm }, click, distanceM);
+  const { clicksH, clicksV } = findSightCorrection(
+    { xMm, yMm },
+    click,
+    distanceM
+  );
 
   return [clicksH, clicksV];
 }

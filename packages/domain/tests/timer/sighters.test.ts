@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { phaseChangesAfter } from '../../src/timer/cues';
+import { listPhaseChanges } from '../../src/timer/cues';
 import { createSetup } from '../../src/timer/presets';
 import { buildProgramme } from '../../src/timer/programme';
 import { readRun, repeatSeries, startRun } from '../../src/timer/run';
@@ -75,7 +75,7 @@ test('repeating keeps to the sighting series or the scored one, without the prep
 });
 
 test('the longest match notifies every load, start and stop', () => {
-  const phases = phaseChangesAfter(
+  const phases = listPhaseChanges(
     startRun(withSighters('pistol-match'), 0),
     0
   ).map(({ next }) => next?.phase ?? 'rest');

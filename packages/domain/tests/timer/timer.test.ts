@@ -3,14 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { BUILT_IN } from '../../src/disciplines/built-in';
 import { MAX_SCHEDULED_REMINDERS } from '../../src/licences/reminders';
-import { phaseChangesAfter, playCues, type Clock } from '../../src/timer/cues';
+import { listPhaseChanges, playCues, type Clock } from '../../src/timer/cues';
 import { createSetup } from '../../src/timer/presets';
 import {
   pauseRun,
   readRun,
   repeatSeries,
   resumeRun,
-  shownSeconds,
+  getShownSeconds,
   skipStep,
   startRun,
   type TimerRun
@@ -60,7 +60,7 @@ function listen(run: TimerRun, from = START) {
 function shown(run: TimerRun, at: number) {
   const reading = readRun(run, at);
 
-  return [reading.step.seriesNo, reading.step.phase, shownSeconds(reading)];
+  return [reading.step.seriesNo, reading.step.phase, getShownSeconds(reading)];
 }
 
 // Each series: 60 s to load, 7 s of attention, the firing time, 60 s of rest.
@@ -179,7 +179,7 @@ test('free timing counts up until the shooter moves to the next series', () => {
   assert.deepEqual(shown(run, second(599.9)), [1, 'fire', 599]);
   assert.deepEqual(shown(next, second(630)), [2, 'fire', 30]);
   assert.equal(readRun(next, second(630)).totalElapsedMs, 630_000);
-  assert.deepEqual(phaseChangesAfter(next, second(630)), []);
+  assert.deepEqual(listPhaseChanges(next, second(630)), []);
 });
 
 test('a pause holds the time and the cues, and resuming repeats none', () => {
@@ -188,7 +188,7 @@ test('a pause holds the time and the cues, and resuming repeats none', () => {
 
   assert.deepEqual(shown(paused, second(400)), [1, 'fire', 10]);
   assert.deepEqual(listen(paused, second(67.1)).runUntil(Infinity), []);
-  assert.deepEqual(phaseChangesAfter(paused, second(68)), []);
+  assert.deepEqual(listPhaseChanges(paused, second(68)), []);
   assert.deepEqual(listen(resumed, second(500.1)).runUntil(second(520)), [
     [510, 'stop']
   ]);
@@ -210,7 +210,7 @@ test('repeating goes back to the load call of the series just shot', () => {
 
 test('notifications mark each change of phase, and leave room for licence reminders', () => {
   assert.deepEqual(
-    phaseChangesAfter(start('standard-10s'), second(400)).map(change => [
+    listPhaseChanges(start('standard-10s'), second(400)).map(change => [
       (change.at - START) / 1000,
       change.next?.phase
     ]),
@@ -225,7 +225,7 @@ test('notifications mark each change of phase, and leave room for licence remind
     const run = startRun({ ...SETUPS[presetId], hasSighters: true }, START);
 
     assert.ok(
-      phaseChangesAfter(run, START).length + MAX_SCHEDULED_REMINDERS <= 64
+      listPhaseChanges(run, START).length + MAX_SCHEDULED_REMINDERS <= 64
     );
   }
 });

@@ -1,5 +1,5 @@
 import {
-  marksKeptAfter,
+  keepSentMarks,
   planReminders,
   type ReminderMarks,
   type ReminderRules
@@ -62,7 +62,7 @@ async function rebuild({
   const plan = planReminders({
     deadlines,
     leadDays,
-    marks: marksKeptAfter(marks, leftAt),
+    marks: keepSentMarks(marks, leftAt),
     now: Date.now(),
     timeZone: deviceLocale().timeZone
   });

@@ -1,6 +1,6 @@
 import { nameKey } from '@shooting/domain/gear/names';
 import {
-  checksFor,
+  listChecks,
   findDirections
 } from '@shooting/domain/recommendations/advice';
 import {
@@ -151,7 +151,7 @@ export function checkTexts(
   finding: Finding,
   hand: Settings['hand']
 ): string[] {
-  const checks = checksFor(finding, hand, findDiscipline(finding)).map(check =>
+  const checks = listChecks(finding, hand, findDiscipline(finding)).map(check =>
     t(`check.${check}`)
   );
 

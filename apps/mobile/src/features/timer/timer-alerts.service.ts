@@ -1,4 +1,4 @@
-import { phaseChangesAfter } from '@shooting/domain/timer/cues';
+import { listPhaseChanges } from '@shooting/domain/timer/cues';
 import { readRun, type TimerRun } from '@shooting/domain/timer/run';
 import { describeSeries } from '@/features/timer/timer.utils';
 import { i18n } from '@/locales/i18n';
@@ -24,7 +24,7 @@ async function scheduleAlerts(userId: string, run: TimerRun): Promise<void> {
 
   // All at once: the system suspends the app a few seconds after it leaves the screen.
   await Promise.all(
-    phaseChangesAfter(run, Date.now()).map(({ at, next }, place) =>
+    listPhaseChanges(run, Date.now()).map(({ at, next }, place) =>
       notifications.schedule(
         {
           userId,

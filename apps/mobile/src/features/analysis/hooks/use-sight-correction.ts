@@ -1,6 +1,6 @@
 import { getNextEntryTime } from '@shooting/domain/gear/gear-records';
 import type { Position } from '@shooting/domain/scoring/score-position';
-import { sightCorrection } from '@shooting/domain/sights/correction';
+import { findSightCorrection } from '@shooting/domain/sights/correction';
 import { useAttempt } from '@/lib/actions';
 import { useToday } from '@/lib/use-today';
 import { newId } from '@/store/new-id';
@@ -22,7 +22,7 @@ export function useSightCorrection(
   const firearm = useRecord('firearms', firearmId);
   const clicks =
     firearm?.clickValue &&
-    sightCorrection(centre, firearm.clickValue, distanceM);
+    findSightCorrection(centre, firearm.clickValue, distanceM);
 
   return {
     firearm,

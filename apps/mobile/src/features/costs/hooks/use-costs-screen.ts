@@ -1,5 +1,8 @@
 import { buildCostLedger } from '@shooting/domain/costs/cost-report';
-import { periodAt, type PeriodUnit } from '@shooting/domain/costs/periods';
+import {
+  getCalendarPeriod,
+  type PeriodUnit
+} from '@shooting/domain/costs/periods';
 import { range } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useGearIndex } from '@/features/gear';
@@ -23,7 +26,7 @@ export function useCostsScreen() {
   );
   const oldest = 1 - (pagesBack + 1) * PERIODS_SHOWN;
   const periods = range(oldest, oldest + PERIODS_SHOWN)
-    .map(offset => periodAt(calendar, unit, offset))
+    .map(offset => getCalendarPeriod(calendar, unit, offset))
     .map(period => ({ ...period, ...getTotal(period) }));
 
   return {
@@ -34,8 +37,8 @@ export function useCostsScreen() {
     unit,
     setUnit: (chosen: PeriodUnit) => setView({ unit: chosen, pagesBack: 0 }),
     total: getTotal(),
-    thisWeek: getTotal(periodAt(calendar, 'week')),
-    thisMonth: getTotal(periodAt(calendar, 'month')),
+    thisWeek: getTotal(getCalendarPeriod(calendar, 'week')),
+    thisMonth: getTotal(getCalendarPeriod(calendar, 'month')),
     unspreadCents,
     periods,
     hasEarlier:

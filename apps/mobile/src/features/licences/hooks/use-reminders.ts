@@ -1,6 +1,6 @@
 import type { Licence } from '@shooting/domain/gear/gear-records';
 import {
-  marksKeptAfter,
+  keepSentMarks,
   listReminders,
   listUnseenReminders,
   type ReminderMarks
@@ -119,7 +119,7 @@ export function useLicenceReminders(licence: Licence) {
   const today = useToday();
   const [marks = {}] = useLocalValue<ReminderMarks>(SENT_MARKS);
   const lastFiredAt = useSyncExternalStore(subscribeToClock, () =>
-    Math.max(0, ...Object.values(marksKeptAfter(marks, Date.now())))
+    Math.max(0, ...Object.values(keepSentMarks(marks, Date.now())))
   );
 
   return listReminders({ ...licence, kind: 'licence', licence }, leadDays).map(

@@ -1,4 +1,4 @@
-import { shownSeconds, type TimerReading } from '@shooting/domain/timer/run';
+import { getShownSeconds, type TimerReading } from '@shooting/domain/timer/run';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
 import { TimerRing } from '@/features/timer/components/timer-ring';
@@ -27,7 +27,7 @@ export function TimerDial({ reading }: { reading: TimerReading }) {
   const colors = useColors();
   const { status, step, stepLeftMs, totalElapsedMs } = reading;
   const tone = getTone(reading);
-  const time = formatClock(shownSeconds(reading));
+  const time = formatClock(getShownSeconds(reading));
 
   return (
     <TimerRing

@@ -2,7 +2,7 @@ import { countSeriesInUse } from '@shooting/domain/entry/session-draft';
 import {
   countSeriesBegun,
   findSeriesToEnter,
-  shownSeconds,
+  getShownSeconds,
   type TimerReading
 } from '@shooting/domain/timer/run';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -41,7 +41,7 @@ export function TimerScoresSection({ reading, controls, onShowDial }: Props) {
       <Text variant="subhead" weight="semibold" numeric className="text-center">
         {isFinished
           ? t('alert.finished')
-          : `${t(`call.${step.call}`)} · ${formatClock(shownSeconds(reading))}`}
+          : `${t(`call.${step.call}`)} · ${formatClock(getShownSeconds(reading))}`}
       </Text>
       <SideBySide>
         <Button
