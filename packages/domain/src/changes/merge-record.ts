@@ -7,6 +7,7 @@ import {
   type Kind
 } from '../schemas/kinds';
 import type { Session } from '../schemas/session.schema';
+import { DEFAULT_SETTINGS, isSettingKey } from '../schemas/settings.schema';
 import { getSource } from '../sessions/session-source';
 import {
   getFieldTree,
@@ -65,6 +66,13 @@ function findTree(kind: Kind, name: string, field: Versions): FieldTree {
   const tree = isKind(kind) ? getFieldTree(KIND_SCHEMAS[kind]) : VALUE;
 
   return (tree.type === 'object' && tree.fields.get(name)) || VALUE;
+}
+
+/** A list that was never saved was changed from its default. */
+function withDefaultList({ kind, id }: Address, base: Fields): Fields {
+  const value = kind === 'settings' && isSettingKey(id) && DEFAULT_SETTINGS[id];
+
+  return Array.isArray(value) ? { value, ...base } : base;
 }
 
 function isTypedSession(kind: Kind, versions: Versions<object>): boolean {
@@ -143,7 +151,11 @@ function mergeValidFields<T extends object>(
   const { kind, id } = address;
   const { base, mine, theirs } = versions as Versions<Fields>;
   const merger = new Merger(winner, true);
-  const merged = mergeEachField(kind, { base, mine, theirs }, merger);
+  const merged = mergeEachField(
+    kind,
+    { base: withDefaultList(address, base), mine, theirs },
+    merger
+  );
   const isSound = (side: Fields) =>
     isSameJson(merged, side) ||
     countProblems(kind, id, merged) <= countProblems(kind, id, side);

@@ -24,18 +24,20 @@ function settleConflict(
   record: LocalRecord,
   current: Change
 ): void {
+  const mergesUnasked = KIND_RULES[kind]?.mergesUnasked;
   const conflict: Conflict = {
     conflictId: opId,
     kind,
     id,
     mine: pickState(record),
-    base: record.base
+    // With no base the losing copy would replace the server's whole, and nobody would be told.
+    base: record.base ?? (mergesUnasked ? { data: null } : undefined)
   };
   const restored = planRestore(conflict, pickState(current));
 
   if (isSameState(restored, current)) {
     takeChange(batch, current, record);
-  } else if (KIND_RULES[kind]?.mergesUnasked) {
+  } else if (mergesUnasked) {
     batch.put(conflict, {
       ...restored,
       rev: current.rev,

@@ -2,6 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toJson } from '@shooting/domain/json';
 import type { Session } from '@shooting/domain/schemas/session.schema';
+import {
+  DEFAULT_SETTINGS,
+  settingsFrom
+} from '@shooting/domain/schemas/settings.schema';
 import { packShots } from '@shooting/domain/sessions/packed-shots';
 import { makeSession } from '@shooting/testing/sample/session-fields';
 import fc from 'fast-check';
@@ -221,6 +225,42 @@ test('a setting’s list keeps both devices’ changes, with no notice', async (
   assert.deepEqual(tablet.get('settings', key)?.value, [90, 60, 30]);
   assert.equal(tablet.get('settings', 'theme')?.value, 'dark');
   assert.deepEqual(phone.outbox.state(), { unsent: [], conflicts: [] });
+});
+
+test('two first changes of a default list are both kept', async () => {
+  const { phone, tablet, sync } = await shareSession(toSession([]));
+  const key = 'reminderLeadDays';
+
+  await tablet.save('settings', key, { value: [90, 60, 30, 7] });
+  await phone.save('settings', key, { value: [60, 30] });
+  await sync();
+  assert.deepEqual(tablet.get('settings', key)?.value, [90, 60, 30]);
+});
+
+test('different settings and exercise names are all kept, also from an edit that release 0.2 queued', async () => {
+  const { phone, tablet, sync } = await shareSession(toSession([]));
+  const names = { kind: 'settings', id: 'exerciseDisciplines' } as const;
+
+  await tablet.save('settings', 'hand', { value: 'left' });
+  await phone.save('settings', 'units', { value: 'imperial' });
+  await tablet.save('settings', names.id, { value: { LP: '10m-air-pistol' } });
+  await phone.database.write('save', batch =>
+    batch.put(names, {
+      data: { value: { LG: '10m-air-rifle' } },
+      rev: 0,
+      dirty: true
+    })
+  );
+  await sync();
+
+  for (const device of [phone, tablet]) {
+    assert.deepEqual(settingsFrom(device.list('settings')), {
+      ...DEFAULT_SETTINGS,
+      hand: 'left',
+      units: 'imperial',
+      exerciseDisciplines: { LP: '10m-air-pistol', LG: '10m-air-rifle' }
+    });
+  }
 });
 
 test('a session deleted on one device is restored on another, until it is deleted for good', async () => {
