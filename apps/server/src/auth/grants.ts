@@ -105,7 +105,11 @@ export async function authenticate(
   const [found] = await db
     .select({
       user: users,
-      device: { id: grants.signInId, name: grants.deviceName }
+      device: {
+        id: grants.signInId,
+        name: grants.deviceName,
+        signedInAt: grants.signedInAt
+      }
     })
     .from(grants)
     .innerJoin(users, eq(users.id, grants.userId))

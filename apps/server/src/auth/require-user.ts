@@ -7,7 +7,12 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that is not public. */
     user: User;
-    device: { id: string; name: string | null };
+    device: {
+      id: string;
+      name: string | null;
+      /** Null for a sign-in from before release 0.3. */
+      signedInAt: Date | null;
+    };
   }
 
   interface FastifyContextConfig {

@@ -13,10 +13,27 @@ const MEGABYTE = 1024 * 1024;
 
 const countBytes = ({ data }: StoredRow) => Buffer.byteLength(data ?? '');
 
+/** Release 0.2 had no limit on a record, so what its devices left unsent may be of any size. */
+export function listUnlimitedKeys(
+  signedInAt: Date | null,
+  operations: readonly Operation[]
+): string[] {
+  return signedInAt
+    ? []
+    : operations.filter(({ isLeftOver }) => isLeftOver).map(recordKey);
+}
+
 /** Leaves out versions from before a restore, which devices are bringing back. */
-export function findLargeRows(rows: readonly StoredRow[], epoch: number) {
+export function findLargeRows(
+  rows: readonly StoredRow[],
+  epoch: number,
+  unlimitedKeys: readonly string[] = []
+) {
   return rows.filter(
-    row => row.editRev >= epoch && countBytes(row) > LIMITS.recordBytes
+    row =>
+      row.editRev >= epoch &&
+      countBytes(row) > LIMITS.recordBytes &&
+      !unlimitedKeys.includes(recordKey(row))
   );
 }
 

@@ -48,7 +48,8 @@ export function withUserLock<T>(
   { db, now }: Context,
   userId: string,
   work: (writer: RecordWriter, transaction: Database) => Promise<T>,
-  maxAccountMb?: number
+  maxAccountMb?: number,
+  unlimitedKeys?: readonly string[]
 ): Promise<T> {
   return db.transaction(async transaction => {
     const [user] = await transaction
@@ -70,7 +71,7 @@ export function withUserLock<T>(
           rows.length + receipts.length > 0
         ) {
           const stored = rows.map(toStoredRow);
-          const large = findLargeRows(stored, counter.epoch);
+          const large = findLargeRows(stored, counter.epoch, unlimitedKeys);
 
           if (maxAccountMb && large.length > 0) {
             await refuseGrownRows(transaction, userId, large);
@@ -103,13 +104,20 @@ const enqueueWrite = createKeyedQueue();
 /** Reads take no lock: they stop at the counter that came with the user. */
 export function getUserRecords(
   context: ServerContext,
-  user: User
+  user: User,
+  unlimitedKeys?: readonly string[]
 ): UserRecords {
   return {
     ...createReader(context.db, user.id, user),
     write: work =>
       enqueueWrite(user.id, () =>
-        withUserLock(context, user.id, work, context.settings.maxAccountMb)
+        withUserLock(
+          context,
+          user.id,
+          work,
+          context.settings.maxAccountMb,
+          unlimitedKeys
+        )
       )
   };
 }

@@ -5,7 +5,7 @@ import {
 import { answerSync } from '@shooting/sync/service/answer-sync';
 import type { Routes } from '../context';
 import { enqueuePage } from '../records/page-queue';
-import { refuseHeavyBatch } from '../records/storage-limits';
+import { listUnlimitedKeys, refuseHeavyBatch } from '../records/storage-limits';
 import { getUserRecords } from '../records/user-records';
 
 export const syncRoutes: Routes = async (app, context) => {
@@ -19,11 +19,15 @@ export const syncRoutes: Routes = async (app, context) => {
         response: { 200: syncResponseSchema }
       }
     },
-    async ({ user, body }) => {
+    async ({ user, device, body }) => {
       await refuseHeavyBatch(context.db, user.id, body.operations);
 
-      const answer = () =>
-        answerSync(getUserRecords(context, user), body, context.now);
+      const records = getUserRecords(
+        context,
+        user,
+        listUnlimitedKeys(device.signedInAt, body.operations)
+      );
+      const answer = () => answerSync(records, body, context.now);
       const hasPage = body.cursor < user.lastRev;
 
       return hasPage ? enqueuePage(user.id, answer) : answer();

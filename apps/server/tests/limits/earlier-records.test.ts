@@ -1,12 +1,12 @@
 import { ApiClient } from '@shooting/sync/client/api-client';
 import { SyncEngine } from '@shooting/sync/engine/sync-engine';
 import { createMemoryStore } from '@shooting/sync/store/key-value-store';
-import { editRecord } from '@shooting/sync/store/local-edit';
 import { RecordStore } from '@shooting/sync/store/record-store';
 import { makeSession } from '@shooting/testing/sample/session-fields';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
+import { grants } from '../../src/auth/auth.table';
 import { backUp } from '../../src/backup/back-up';
 import { restoreBackup } from '../../src/backup/restore';
 import type { RunningServer } from '../../src/server';
@@ -35,7 +35,7 @@ describe('a record that a device stored before today’s limits', () => {
     });
 
     await store.database.write('save', batch =>
-      editRecord(batch, { kind, id }, { data })
+      batch.put({ kind, id }, { data, rev: 0, dirty: true })
     );
 
     return {
@@ -80,12 +80,29 @@ describe('a record that a device stored before today’s limits', () => {
     });
   }
 
-  it('waits whole on the device, with the reason, when it is too large and was never uploaded', async () => {
-    const { id: _id, ...licence } = makeLongLicence(30);
-    const { id, store, syncAndRead } = await queueOnDevice('licences', licence);
+  const { id: _id, ...longLicence } = makeLongLicence(50);
+
+  it('uploads at twice the limit on a record, but cannot grow after that', async () => {
+    const { id, store, syncAndRead } = await queueOnDevice(
+      'licences',
+      longLicence
+    );
+
+    await server.context.db.update(grants).set({ signedInAt: null });
+    assertHolds(await syncAndRead(), longLicence);
+    await store.update('licences', id, data => ({ ...data, number: 'Longer' }));
+    assertHolds(await syncAndRead(), longLicence);
+    assert.equal(store.outbox.state().unsent[0]?.problem, 'record_too_large');
+  });
+
+  it('is no excuse for a large record from a later sign-in', async () => {
+    const { id, store, syncAndRead } = await queueOnDevice(
+      'licences',
+      longLicence
+    );
 
     assert.equal((await syncAndRead()).code, 'not_found');
     assert.equal(store.outbox.state().unsent[0]?.problem, 'record_too_large');
-    assert.deepEqual(store.get('licences', id), { ...licence, id });
+    assert.deepEqual(store.get('licences', id), { ...longLicence, id });
   });
 });

@@ -30,6 +30,7 @@ function toOperation(
     baseRev: record.editRev ?? record.rev,
     editIds: record.editIds,
     isRecovery: sent.isRecovery,
+    isLeftOver: record.base ? undefined : true,
     ...state,
     ...(userPart && { data: userPart })
   };

@@ -32,7 +32,9 @@ const operationSchema = stateSchema.extend({
   baseRev: rev,
   editIds,
   /** Not an edit: the version `baseRev` itself, which a server restored from backup has lost. */
-  isRecovery: z.boolean().optional()
+  isRecovery: z.boolean().optional(),
+  /** It has waited since before the device's upgrade, or the server's restore. */
+  isLeftOver: z.boolean().optional()
 });
 
 const revisionSchema = z.object({
