@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { sampleOf, shotsOf } from '../support/samples';
 import {
@@ -177,6 +178,8 @@ export function sessionContract({ target, backUp }: Subject): void {
       [{ shots: shotsOf(1, { index: 0 }) }, /^shots.0.index/],
       [{ shots: shotsOf(1, { xMm: 1 }) }, /both xMm and yMm/],
       [{ shots: shotsOf(1, { isX: true }) }, /inner ten/],
+      [{ shots: shotsOf(2, { index: 1 }) }, /Two shots are shot 1 of series 1/],
+      [{ shots: [...shotsOf(10), ...shotsOf(1)] }, /Two shots/],
       [{ disciplineCode: 'archery' }, /^disciplineCode/],
       [{ disciplineCode: null }, /^disciplineCode/],
       [{ date: '2026-02-30T10:00:00Z' }, /^date/]
@@ -234,6 +237,37 @@ export function sessionContract({ target, backUp }: Subject): void {
       isEdited: false
     });
   });
+
+  for (const source of ['manual', 'scoreboard']) {
+    it(`takes back a ${source} session with a warm-up shot made scored, and a copy of it`, async () => {
+      const { call, session, send } = await shooterWith({
+        source,
+        shots: [...shotsOf(3, { isWarmup: true, value: 7 }), ...shotsOf(10)]
+      });
+      const shots = session.shots.map((shot, at) =>
+        at === 2 ? { ...shot, isWarmup: false } : shot
+      );
+      const figures = { shotCount: 11, warmupShots: 2, total: 97 };
+      const { body: changed } = await send('PATCH', { shots });
+
+      assertHolds(changed, figures);
+
+      for (const read of [changed, { ...session, shots, warmupShots: 2 }]) {
+        const { body: copy } = await call<Item>('POST /sessions', {
+          ...read,
+          id: randomUUID()
+        });
+
+        assertHolds(copy, figures);
+        assert.deepEqual(
+          copy.shots
+            .filter(({ isWarmup }) => !isWarmup)
+            .map(({ seriesNo, index, value }) => ({ seriesNo, index, value })),
+          [...shotsOf(1, { value: 7 }), ...shotsOf(11).slice(1)]
+        );
+      }
+    });
+  }
 
   it("keeps a scoreboard's deleted session until it is restored", async () => {
     const { send } = await shooterWith({

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import type { PublicKind } from '@shooting/domain/public-api/public-records';
 import type { StandInAccount } from './stand-in/accounts';
 import type { Json } from './test-client';
 
@@ -26,5 +27,11 @@ export const RELEASE_0_2 = {
   databaseSql: read('database-0.2.sql.gz'),
   /** With unsent and unanswered writes, two drafts and a conflict copy. */
   phoneStore: JSON.parse(read('phone-0.2.json.gz')) as Record<string, string>,
+  /** A record of each kind with every field, and the receipt that its POST left. */
+  posts: JSON.parse(read('posts-0.2.json.gz')) as {
+    kind: PublicKind;
+    body: Json;
+    opId: string;
+  }[],
   shown: JSON.parse(read('shown-0.2.json.gz')) as Shown
 };

@@ -22,12 +22,12 @@ import { summariseSession } from '../sessions/session-summary';
 import { withShotRoles } from '../sessions/shot-roles';
 import { acceptingNulls, withoutNulls, type PublicShape } from './public-shape';
 import {
-  assertOneShotAPlace,
   toPublicShots,
   readLockedRoles,
   ShotsLockedError,
   shotsSchema,
-  toStoredShots
+  toStoredShots,
+  withOneShotAPlace
 } from './public-shots';
 import { withSentTotals } from './public-totals';
 
@@ -42,7 +42,7 @@ const {
   ...sharedFields
 } = sessionFields.shape;
 
-const sentSchema = acceptingNulls({
+const sentFields = {
   ...sharedFields,
   source: z.enum(SESSION_SOURCES),
   seriesTotals: captureSchema.shape.totals,
@@ -56,6 +56,19 @@ const sentSchema = acceptingNulls({
     'All warm-up rounds, which are at least the flagged shots.'
   ),
   shots: shotsSchema.optional()
+};
+
+/** A repeated POST is known by a hash of its fields in this order, which stored receipts hold. */
+const HASHED_ORDER = [
+  ...['firearmId', 'ammoLotId', 'ammoProfileId', 'pricePerRound'],
+  ...['disciplineCode', 'date', 'source', 'externalId'],
+  ...['shots', 'seriesTotals', 'unscoredRounds', 'scoring'],
+  ...['isMatch', 'notes', 'day', 'warmupShots']
+] as const;
+
+const sentSchema = acceptingNulls({
+  ...pick(sentFields, HASHED_ORDER),
+  ...sentFields
 });
 
 type Sent = Partial<z.infer<typeof sentSchema>>;
@@ -225,15 +238,16 @@ function changeFree(
     return session;
   }
 
-  const { packed, roles } = toStoredShots(
-    shots ?? [],
-    discipline,
-    (scoring ?? discipline?.scoring) === 'decimal'
-  );
-
-  if (packed !== before.shots) {
-    assertOneShotAPlace(shots ?? []);
-  }
+  const isDecimal = (scoring ?? discipline?.scoring) === 'decimal';
+  const asSent = toStoredShots(shots ?? [], discipline, isDecimal);
+  const { packed, roles } =
+    asSent.packed === before.shots
+      ? asSent
+      : toStoredShots(
+          withOneShotAPlace(shots ?? [], discipline),
+          discipline,
+          isDecimal
+        );
 
   return withShotRoles(
     { ...session, capture: { ...session.capture, shots: packed } },

@@ -5,6 +5,7 @@ import { instant } from '../schemas/fields';
 import { InvalidRecordError } from '../schemas/kinds';
 import { TOO_MANY_SHOTS } from '../schemas/capture.schema';
 import type { Session } from '../schemas/session.schema';
+import { renumber } from '../sessions/counted-shots';
 import { packShots } from '../sessions/packed-shots';
 import type { Shot } from '../sessions/shot';
 import { readShots, type ShotRole } from '../sessions/shot-roles';
@@ -147,18 +148,47 @@ function stageAroundGaps(shots: Shot[], discipline: Discipline | null): Shot[] {
   );
 }
 
-export function assertOneShotAPlace(sent: readonly PublicShot[]): void {
+function findSharedPlace(shots: readonly PublicShot[]): string | undefined {
   const taken = new Set<string>();
 
-  for (const { seriesNo, index } of sent.filter(shot => !shot.isWarmup)) {
+  for (const { seriesNo, index } of shots) {
     const place = `shot ${index} of series ${seriesNo}`;
 
     if (taken.has(place)) {
-      throw new InvalidRecordError(`shots: Two shots are ${place}.`);
+      return place;
     }
 
     taken.add(place);
   }
+
+  return undefined;
+}
+
+/** The API's own answers state both for every shot. */
+const isSentBack = (shot: PublicShot) =>
+  'isWarmup' in shot && 'hasDecimal' in shot;
+
+/**
+ * A warm-up shot that is made scored keeps its number, which a scored shot may have too. So shots
+ * that are sent back are counted off anew, and any others at one place are refused.
+ */
+export function withOneShotAPlace(
+  sent: readonly PublicShot[],
+  discipline: Discipline | null
+): PublicShot[] {
+  const shots = sent.map(withoutNulls);
+  const scored = shots.filter(shot => !shot.isWarmup);
+  const place = findSharedPlace(scored);
+
+  if (place) {
+    if (!shots.every(isSentBack)) {
+      throw new InvalidRecordError(`shots: Two shots are ${place}.`);
+    }
+
+    renumber(scored, discipline);
+  }
+
+  return shots;
 }
 
 export function toStoredShots(

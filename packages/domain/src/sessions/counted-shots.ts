@@ -48,7 +48,10 @@ export function resolveStage(
 }
 
 /** Counts the shots off into whole series, since the user's flags have changed which are scored. */
-function renumber(scored: Draft[], discipline: Discipline | null): void {
+export function renumber(
+  scored: Pick<Shot, 'seriesNo' | 'index' | 'stage'>[],
+  discipline: Discipline | null
+): void {
   let seriesNo = 0;
   let index = 0;
   let length = 0;

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eq } from 'drizzle-orm';
+import { receipts, records } from '../../src/records/records.table';
+import { RELEASE_0_2 } from '../support/release-0.2';
+import { SAMPLES } from '../support/samples';
+import { signUp } from '../support/test-client';
+import { startTestServer } from '../support/test-server';
+
+test('a POST that release 0.2 answered gives the edited record when it is sent again', async t => {
+  const server = await startTestServer();
+
+  t.after(() => server.close());
+
+  const { call } = await signUp(server);
+
+  for (const { kind, body, opId } of RELEASE_0_2.posts) {
+    const { rev } = (await call<{ rev: number }>(`POST /${kind}`, body)).body;
+
+    // As 0.2 left them.
+    await server.context.db.update(records).set({ editIds: null });
+    await server.context.db
+      .update(receipts)
+      .set({ opId: JSON.stringify(opId) })
+      .where(eq(receipts.rev, rev));
+
+    const edited = await call(
+      `PATCH /${kind}/${body.id}?baseRev=${rev}`,
+      SAMPLES[kind][1]
+    );
+    const again = await call(`POST /${kind}`, body);
+
+    assert.deepEqual([again.status, again.body], [201, edited.body], kind);
+  }
+});
