@@ -85,15 +85,24 @@ export function fullMatchShots(discipline: Discipline): number {
   return sum(fullStageShots(discipline));
 }
 
+const stagesByPlace = new WeakMap<Discipline, number[]>();
+
 /** The stage of the shot at a zero-based place in the course, which repeats. */
 export function stageAtShot(discipline: Discipline, place: number): number {
   if (discipline.stages.length === 1) {
     return 0;
   }
 
-  let left = place % fullMatchShots(discipline);
+  let stages = stagesByPlace.get(discipline);
 
-  return fullStageShots(discipline).findIndex(shots => (left -= shots) < 0);
+  if (!stages) {
+    stages = fullStageShots(discipline).flatMap((shots, stage) =>
+      new Array<number>(shots).fill(stage)
+    );
+    stagesByPlace.set(discipline, stages);
+  }
+
+  return stages[place % stages.length] ?? 0;
 }
 
 /** The best value of one shot, in tenths. */

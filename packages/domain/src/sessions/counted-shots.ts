@@ -98,20 +98,22 @@ function splitIntoSeries(
   let coursePlace = 0;
 
   return groups.flatMap(group => {
-    group.forEach((shot, step) => {
-      shot.stage = resolveStage(discipline, shot.stage, coursePlace + step);
-    });
+    const firstStage = resolveStage(discipline, group[0]?.stage, coursePlace);
+    const length = discipline ? getSeriesLength(discipline, firstStage) : 0;
+    const staged = group as CountedShot[];
+    let place = coursePlace;
+    let spansStages = false;
 
-    const length = discipline
-      ? getSeriesLength(discipline, group[0]?.stage ?? 0)
-      : 0;
+    for (const shot of group) {
+      shot.stage = resolveStage(discipline, shot.stage, place++);
+      spansStages ||= shot.stage !== firstStage;
+    }
 
     coursePlace += Math.max(Math.min(length, longest), group.length);
 
-    return splitWhere(
-      group as CountedShot[],
-      (shot, part) => shot.stage !== part[0]?.stage
-    );
+    return spansStages
+      ? splitWhere(staged, (shot, part) => shot.stage !== part[0]?.stage)
+      : [staged];
   });
 }
 
@@ -124,7 +126,8 @@ function hasWholeRingsOnly(session: Session, shots: readonly Shot[]): boolean {
   );
 }
 
-export function countShots(session: Session): CountedShots {
+/** Every shot in its stored order, with the series and index that it counts under. */
+export function numberShots(session: Session) {
   const discipline = getSessionDiscipline(session);
   const { shots, roles, unscoredRounds } = readShots(session);
   const scored: Draft[] = [];
@@ -153,6 +156,21 @@ export function countShots(session: Session): CountedShots {
   } else if (discipline?.isByCard && !session.capture.seriesLength) {
     joinRowsIntoCards(scored, discipline.shotsPerSeries);
   }
+
+  return {
+    discipline,
+    shots,
+    roles,
+    scored,
+    warmups,
+    setAside,
+    unscoredRounds
+  };
+}
+
+export function countShots(session: Session): CountedShots {
+  const { discipline, shots, scored, warmups, setAside, unscoredRounds } =
+    numberShots(session);
 
   return {
     discipline,

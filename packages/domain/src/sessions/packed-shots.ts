@@ -92,78 +92,83 @@ function throwDamaged(): never {
   throw new RangeError('The packed shots are damaged.');
 }
 
-function decodeColumn(text: string): number[] {
-  const numbers: number[] = [];
-  let value = 0;
-  let weight = 1;
+function createColumnReader(text: string) {
+  let at = 0;
 
-  for (let at = 0; at < text.length; at++) {
-    const digit = DIGIT_VALUES[text.charCodeAt(at)] ?? -1;
+  return {
+    length: text.length,
+    isDone: () => at === text.length,
+    read(): number {
+      let value = 0;
 
-    if (digit >= MORE) {
-      value += (digit - MORE) * weight;
-      weight *= MORE;
-    } else if (digit >= 0) {
-      numbers.push(value + digit * weight);
-      value = 0;
-      weight = 1;
-    } else {
-      throwDamaged();
+      for (let weight = 1; ; weight *= MORE) {
+        const digit = DIGIT_VALUES[text.charCodeAt(at++)] as number;
+
+        if (digit >= MORE) {
+          value += (digit - MORE) * weight;
+        } else {
+          // Past the end, or past ASCII, there is no digit and this fails too.
+          return digit >= 0 ? value + digit * weight : throwDamaged();
+        }
+      }
     }
-  }
-
-  return weight === 1 ? numbers : throwDamaged();
+  };
 }
 
 function decodeSigned(count: number): number {
-  return count % 2 ? -(count + 1) / 2 : count / 2;
+  return count & 1 ? -(count + 1) / 2 : count / 2;
 }
 
 export function unpackShots(packed: PackedShots): Shot[] {
   const [runs, flags, tenths, x, y, time, extra] = packed
     .split('.')
-    .map(decodeColumn);
+    .map(createColumnReader);
 
   if (!runs || !flags || !tenths || !x || !y || !time || extra) {
     throwDamaged();
   }
 
-  const shots: Shot[] = [];
-  let positioned = 0;
-  let timed = 0;
+  // Sized first, since `push` is slow on Hermes.
+  const shots = new Array<Shot>(flags.length);
+  let count = 0;
   let lastTime = 0;
 
-  for (let run = 0; run < runs.length; run += 4) {
-    const [seriesNo = 0, firstIndex = 0, stageNo = 0, length = throwDamaged()] =
-      runs.slice(run, run + 4);
+  while (!runs.isDone()) {
+    const seriesNo = runs.read();
+    const firstIndex = runs.read();
+    const stageNo = runs.read();
+    const length = runs.read();
 
     for (let step = 0; step < length; step++) {
-      const bits = flags[shots.length] ?? throwDamaged();
+      const bits = flags.read();
       const isPositioned = bits & FLAG.position;
 
-      shots.push({
+      shots[count++] = {
         seriesNo,
         index: firstIndex + step,
-        value: (BEST_TENTHS - (tenths[shots.length] ?? throwDamaged())) / 10,
+        value: (BEST_TENTHS - tenths.read()) / 10,
         hasDecimal: (bits & FLAG.decimal) > 0,
         isX: (bits & FLAG.x) > 0,
         isWarmup: (bits & FLAG.warmup) > 0,
         stage: stageNo ? stageNo - 1 : undefined,
-        xMm: isPositioned
-          ? decodeSigned(x[positioned] ?? throwDamaged()) / 100
-          : undefined,
-        yMm: isPositioned
-          ? decodeSigned(y[positioned++] ?? throwDamaged()) / 100
-          : undefined,
+        xMm: isPositioned ? decodeSigned(x.read()) / 100 : undefined,
+        yMm: isPositioned ? decodeSigned(y.read()) / 100 : undefined,
         firedAt:
-          bits & FLAG.time
-            ? (lastTime += decodeSigned(time[timed++] ?? throwDamaged()))
-            : undefined
-      });
+          bits & FLAG.time ? (lastTime += decodeSigned(time.read())) : undefined
+      };
     }
   }
 
-  return shots.length === flags.length ? shots : throwDamaged();
+  // Damage after the last shot is still damage.
+  for (const column of [tenths, x, y, time]) {
+    while (!column.isDone()) {
+      column.read();
+    }
+  }
+
+  shots.length = count;
+
+  return flags.isDone() ? shots : throwDamaged();
 }
 
 /** Without unpacking them: a shot's flags always fit one character. */
