@@ -13,6 +13,7 @@ import {
 } from '@shooting/domain/disciplines/faces';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { getFirstCard } from '@shooting/domain/sessions/session-source';
+import { memoize } from 'es-toolkit/function';
 import type { Namespace, TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '@/locales/i18n';
@@ -21,13 +22,14 @@ import { currentCatalogue, useCatalogue } from '@/store/catalogue';
 export type DisciplineNames = ReturnType<typeof createNames>;
 
 function createNames(t: TFunction, catalogue: Catalogue) {
-  function findName(code: DisciplineCode | null) {
+  // An export asks for each session, and translating is slow.
+  const findName = memoize((code: DisciplineCode | null) => {
     const discipline = catalogue.find(code);
 
     return (
       discipline && (discipline.name ?? t(`discipline.${code as BuiltInCode}`))
     );
-  }
+  });
 
   return {
     discipline: (code: DisciplineCode) =>

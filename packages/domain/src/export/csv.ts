@@ -5,6 +5,8 @@ export type CsvCell = string | number | null | undefined;
 /** A spreadsheet that writes 9,5 expects semicolons between cells. */
 export type DecimalMark = ',' | '.';
 
+export const LINE_END = '\r\n';
+
 const BYTE_ORDER_MARK = '\uFEFF';
 const MAX_DECIMALS = 6;
 
@@ -19,7 +21,7 @@ const TRUTH_VALUE = /^\s*(?:true|false|verdadero|falso)\s*$/i;
 const MISREAD = [FORMULA, NUMBER_LIKE, DATE_LIKE, TRUTH_VALUE];
 const PLAIN_DATE_OR_TIME = /^(?:\d{4}-\d\d-\d\d|\d\d:\d\d(?::\d\d)?)$/;
 
-function textCell(text: string): string {
+function formatText(text: string): string {
   if (PLAIN_DATE_OR_TIME.test(text)) {
     return text;
   }
@@ -30,9 +32,9 @@ function textCell(text: string): string {
   return Papa.unparse([[kept]], { quotes: /[;,\t]/.test(kept) });
 }
 
-function cellText(cell: CsvCell, decimalMark: DecimalMark): string {
+export function formatCell(cell: CsvCell, decimalMark: DecimalMark): string {
   if (typeof cell !== 'number') {
-    return textCell(cell ?? '');
+    return formatText(cell ?? '');
   }
 
   return Number.isInteger(cell)
@@ -40,33 +42,24 @@ function cellText(cell: CsvCell, decimalMark: DecimalMark): string {
     : String(Number(cell.toFixed(MAX_DECIMALS))).replace('.', decimalMark);
 }
 
-type Rows = readonly (readonly CsvCell[])[];
-
-/** Lines to append to a file that `toCsv` began. */
-export function csvLines(rows: Rows, decimalMark: DecimalMark): string {
-  const separator = decimalMark === ',' ? ';' : ',';
-  let texts: string[] = [];
-
-  return rows
-    .map((row, at) => {
-      const above = rows[at - 1];
-
-      // Most cells repeat the one above, and checking a text is the slow part.
-      texts = row.map(
-        (cell, column) =>
-          (cell === above?.[column] ? texts[column] : undefined) ??
-          cellText(cell, decimalMark)
-      );
-
-      return `${texts.join(separator)}\r\n`;
-    })
-    .join('');
+export function getSeparator(decimalMark: DecimalMark): string {
+  return decimalMark === ',' ? ';' : ',';
 }
 
 /**
  * CSV that a spreadsheet opens with a double click: accents intact, numbers as
  * numbers, and text as text, with a leading apostrophe where it needs one.
  */
-export function toCsv(rows: Rows, decimalMark: DecimalMark): string {
-  return BYTE_ORDER_MARK + csvLines(rows, decimalMark);
+export function toCsv(
+  rows: readonly (readonly CsvCell[])[],
+  decimalMark: DecimalMark
+): string {
+  const lines = rows.map(
+    row =>
+      row
+        .map(cell => formatCell(cell, decimalMark))
+        .join(getSeparator(decimalMark)) + LINE_END
+  );
+
+  return BYTE_ORDER_MARK + lines.join('');
 }

@@ -1,15 +1,24 @@
-import { wallClockAt } from '../dates/time-zone';
+import { memoize } from 'es-toolkit/function';
+import { createInstantFormatter } from '../dates/instant-text';
+import { getZoneOffset } from '../dates/time-zone';
 import type { DisciplineReference } from '../disciplines/catalogue';
 import type { Entity } from '../schemas/kinds';
 import type { Session, SessionSource } from '../schemas/session.schema';
-import { countShots, type CountedShot } from '../sessions/counted-shots';
+import { numberShots } from '../sessions/counted-shots';
 import { getFirstCard } from '../sessions/session-source';
-import { summariseSession } from '../sessions/session-summary';
-import { csvLines, toCsv, type CsvCell, type DecimalMark } from './csv';
+import {
+  formatCell,
+  getSeparator,
+  LINE_END,
+  toCsv,
+  type CsvCell,
+  type DecimalMark
+} from './csv';
+import { getSummary, type SummarySource } from './summary-source';
 
 export type ShotRole = 'scored' | 'warmup' | 'setAside';
 
-export interface TableOptions {
+export interface TableOptions extends SummarySource {
   decimalMark: DecimalMark;
   timeZone: string;
   heading(column: SessionColumn | ShotColumn): string;
@@ -64,132 +73,142 @@ const SHOT_COLUMNS = [
 export type SessionColumn = (typeof SESSION_COLUMNS)[number];
 export type ShotColumn = (typeof SHOT_COLUMNS)[number];
 
-function hundredths(value: number | null | undefined): number | null {
+type Table = ReturnType<typeof startTable>;
+
+function startTable(
+  columns: readonly (SessionColumn | ShotColumn)[],
+  options: TableOptions
+) {
+  const { decimalMark } = options;
+
+  return {
+    headings: toCsv(
+      [columns.map(column => options.heading(column))],
+      decimalMark
+    ),
+    // Most cells recur, and checking a text or rounding a number is slow.
+    format: memoize((cell: CsvCell) => formatCell(cell, decimalMark)),
+    formatTime: createInstantFormatter().formatTime,
+    separator: getSeparator(decimalMark)
+  };
+}
+
+function toHundredths(value: number | null | undefined): number | null {
   return value == null ? null : Math.round(value * 100) / 100;
 }
 
-/** Reading a zone's clock is slow, so a session's offset serves all its shots. */
-function clockFor(session: Session, accountZone: string) {
-  const start = Date.parse(session.date);
-  const offset = wallClockAt(start, session.timeZone ?? accountZone) - start;
-
-  return (instant: number) =>
-    new Date(instant + offset).toISOString().slice(-13, -5);
+/** The offset at a session's start serves all its shots. */
+function getSessionOffset(session: Session, options: TableOptions): number {
+  return getZoneOffset(
+    Date.parse(session.date),
+    session.timeZone ?? options.timeZone
+  );
 }
 
-function disciplineCell(session: Session, options: TableOptions): CsvCell {
+function getDisciplineName(session: Session, options: TableOptions): CsvCell {
   return session.disciplineCode
     ? options.disciplineName(session)
     : getFirstCard(session)?.exerciseName;
 }
 
-function sessionRows(
+function toSessionRow(
   session: Entity<'sessions'>,
-  options: TableOptions
-): Record<SessionColumn, CsvCell>[] {
-  const summary = summariseSession(session.id, session);
+  options: TableOptions,
+  { formatTime }: Table
+): Record<SessionColumn, CsvCell> {
+  const summary = getSummary(options, session.id, session);
 
-  return [
-    {
-      day: session.day,
-      time: clockFor(session, options.timeZone)(summary.shotAt),
-      discipline: disciplineCell(session, options),
-      source: options.sourceName(summary.source),
-      shots: summary.shotCount,
-      warmupShots: summary.warmupShots,
-      total: summary.total,
-      maxTotal: summary.total === null ? null : summary.maxTotal,
-      innerTens: summary.innerTens,
-      seriesTotals: summary.totalsBy
-        ? null
-        : summary.series.length === 1
-          ? summary.total
-          : summary.series
-              .map(({ total }) =>
-                String(total).replace('.', options.decimalMark)
-              )
-              .join(' | '),
-      potential: summary.potential,
-      meanRadius: hundredths(summary.meanRadiusMm),
-      rhythm: hundredths(summary.rhythm?.meanSec),
-      firearm: options.gearName(session.firearmId),
-      ammunition: [session, ...(session.otherLots ?? [])]
-        .flatMap(
-          ammo => options.gearName(ammo.ammoLotId ?? ammo.ammoProfileId) ?? []
-        )
-        .join(' | '),
-      notes: session.notes,
-      sessionId: session.id,
-      isMatch: Number(summary.isMatch),
-      matchName: session.matchName,
-      venue: session.venue,
-      matchLevel: session.matchLevel,
-      rank: session.rank,
-      fieldSize: session.fieldSize,
-      dryFireMin: session.dryFireMin
-    }
-  ];
-}
-
-function shotRows(
-  session: Entity<'sessions'>,
-  options: TableOptions
-): Record<ShotColumn, CsvCell>[] {
-  const counted = countShots(session);
-  const clock = clockFor(session, options.timeZone);
-  const discipline = disciplineCell(session, options);
-  const inRole = (role: ShotRole, shots: CountedShot[]) => {
-    const name = options.roleName(role);
-
-    return shots.map(shot => ({ shot, role: name }));
+  return {
+    day: session.day,
+    time: formatTime(summary.shotAt + getSessionOffset(session, options)),
+    discipline: getDisciplineName(session, options),
+    source: options.sourceName(summary.source),
+    shots: summary.shotCount,
+    warmupShots: summary.warmupShots,
+    total: summary.total,
+    maxTotal: summary.total === null ? null : summary.maxTotal,
+    innerTens: summary.innerTens,
+    seriesTotals: summary.totalsBy
+      ? null
+      : summary.series.length === 1
+        ? summary.total
+        : summary.series
+            .map(({ total }) => String(total).replace('.', options.decimalMark))
+            .join(' | '),
+    potential: summary.potential,
+    meanRadius: toHundredths(summary.meanRadiusMm),
+    rhythm: toHundredths(summary.rhythm?.meanSec),
+    firearm: options.gearName(session.firearmId),
+    ammunition: [session, ...(session.otherLots ?? [])]
+      .flatMap(
+        ammo => options.gearName(ammo.ammoLotId ?? ammo.ammoProfileId) ?? []
+      )
+      .join(' | '),
+    notes: session.notes,
+    sessionId: session.id,
+    isMatch: Number(summary.isMatch),
+    matchName: session.matchName,
+    venue: session.venue,
+    matchLevel: session.matchLevel,
+    rank: session.rank,
+    fieldSize: session.fieldSize,
+    dryFireMin: session.dryFireMin
   };
-
-  return [
-    ...inRole('scored', counted.series.flat()),
-    ...inRole('warmup', counted.warmups),
-    ...inRole('setAside', counted.setAside)
-  ]
-    .sort((a, b) => a.shot.place - b.shot.place)
-    .map(({ shot, role }) => ({
-      day: session.day,
-      discipline,
-      role,
-      series: shot.seriesNo,
-      shot: shot.index,
-      value: shot.value,
-      innerTen: Number(shot.isX),
-      x: shot.xMm,
-      y: shot.yMm,
-      time: shot.firedAt === undefined ? null : clock(shot.firedAt),
-      sessionId: session.id
-    }));
 }
 
 /** A table comes in parts, a session at a time, so no history is too long for memory. */
-function table<Column extends SessionColumn | ShotColumn>(
-  columns: readonly Column[],
-  rowsOf: (
-    session: Entity<'sessions'>,
-    options: TableOptions
-  ) => Record<Column, CsvCell>[]
-) {
-  return function* (
-    sessions: Iterable<Entity<'sessions'>>,
-    options: TableOptions
-  ): Generator<string> {
-    yield toCsv(
-      [columns.map(column => options.heading(column))],
-      options.decimalMark
-    );
+export function* sessionsCsv(
+  sessions: Iterable<Entity<'sessions'>>,
+  options: TableOptions
+): Generator<string> {
+  const table = startTable(SESSION_COLUMNS, options);
+  const { headings, format, separator } = table;
 
-    for (const session of sessions) {
-      yield csvLines(
-        rowsOf(session, options).map(row => columns.map(column => row[column])),
-        options.decimalMark
-      );
-    }
-  };
+  yield headings;
+
+  for (const session of sessions) {
+    const row = toSessionRow(session, options, table);
+
+    yield (
+      SESSION_COLUMNS.map(column => format(row[column])).join(separator) +
+      LINE_END
+    );
+  }
 }
 
-export const sessionsCsv = table(SESSION_COLUMNS, sessionRows);
-export const shotsCsv = table(SHOT_COLUMNS, shotRows);
+export function* shotsCsv(
+  sessions: Iterable<Entity<'sessions'>>,
+  options: TableOptions
+): Generator<string> {
+  const table = startTable(SHOT_COLUMNS, options);
+  const { headings, format, formatTime, separator: s } = table;
+  const roleCells = {
+    scored: format(options.roleName('scored')) + s,
+    warmup: format(options.roleName('warmup')) + s,
+    aside: format(options.roleName('setAside')) + s
+  };
+  const [otherShot, innerTen] = [`${s}0${s}`, `${s}1${s}`];
+
+  // One template a line, in the order of SHOT_COLUMNS: a list of cells for each shot is slow.
+  function toLines(session: Entity<'sessions'>): string {
+    const { shots, roles } = numberShots(session);
+    const offset = getSessionOffset(session, options);
+    const start = `${format(session.day)}${s}${format(getDisciplineName(session, options))}${s}`;
+    const end = `${s}${format(session.id)}${LINE_END}`;
+
+    return shots
+      .map(({ seriesNo, index, value, isX, xMm, yMm, firedAt }, place) => {
+        const role = roleCells[roles[place] ?? 'scored'];
+        const time = firedAt === undefined ? '' : formatTime(firedAt + offset);
+
+        return `${start}${role}${seriesNo}${s}${index}${s}${format(value)}${isX ? innerTen : otherShot}${format(xMm)}${s}${format(yMm)}${s}${time}${end}`;
+      })
+      .join('');
+  }
+
+  yield headings;
+
+  for (const session of sessions) {
+    yield toLines(session);
+  }
+}

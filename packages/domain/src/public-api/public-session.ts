@@ -17,7 +17,7 @@ import {
 } from '../schemas/session.schema';
 import { countShots } from '../sessions/counted-shots';
 import { NO_SHOTS } from '../sessions/packed-shots';
-import { getFirstCard, getSource } from '../sessions/session-source';
+import { getSource } from '../sessions/session-source';
 import { summariseSession } from '../sessions/session-summary';
 import { withShotRoles } from '../sessions/shot-roles';
 import { acceptingNulls, withoutNulls, type PublicShape } from './public-shape';
@@ -30,6 +30,11 @@ import {
   withOneShotAPlace
 } from './public-shots';
 import { withSentTotals } from './public-totals';
+import {
+  COMPUTED_FIELDS,
+  showScoring,
+  showSessionFields
+} from './session-view';
 
 const {
   capture,
@@ -77,54 +82,8 @@ const ANNOTATIONS = annotationsSchema
   .omit({ extraWarmupRounds: true, unscoredRounds: true })
   .keyof().options;
 
-const figure = z.number().nullable();
-
 function isSameInstant(a: string, b: string | undefined): boolean {
   return b !== undefined && Date.parse(a) === Date.parse(b);
-}
-
-/** Only where it was stated, or differs from the discipline's. */
-function showScoring(session: Session, scoring = countShots(session).scoring) {
-  return scoring === (getSessionDiscipline(session)?.scoring ?? 'whole')
-    ? session.capture.scoring
-    : scoring;
-}
-
-function toPublic(id: string, session: Session) {
-  const summary = summariseSession(id, session);
-  const {
-    capture,
-    cards,
-    shotRoles,
-    unscoredAfter,
-    removal,
-    extraWarmupRounds,
-    ...shared
-  } = session;
-  const card = getFirstCard(session);
-
-  return {
-    ...shared,
-    source: summary.source,
-    externalId: card?.id ?? session.externalId,
-    exerciseName: card?.exerciseName,
-    ...pick(card?.status ?? {}, ['publishedTotal', 'mayBeCutOff', 'isRemoved']),
-    seriesTotals: capture.totals,
-    totalsBy: capture.totalsBy,
-    seriesLength: capture.seriesLength,
-    scoring: showScoring(session, summary.scoring),
-    unscoredRounds:
-      session.unscoredRounds && summary.shotCount - summary.scoredShots,
-    shotCount: summary.shotCount,
-    warmupShots: summary.warmupShots,
-    total: summary.total,
-    innerTens: summary.innerTens,
-    potential: summary.potential,
-    meanRadiusMm: summary.meanRadiusMm,
-    rhythmSec: summary.rhythm?.meanSec ?? null,
-    isEdited: summary.isEdited,
-    shots: toPublicShots(session)
-  };
 }
 
 /** A session keeps its copy of the user's own discipline until it is given another. */
@@ -290,29 +249,11 @@ function toStored(
 
 export const SESSION_SHAPE: PublicShape<Session> = {
   sent: sentSchema,
-  computed: {
-    shotCount: z.int(),
-    total: figure,
-    innerTens: figure,
-    potential: figure,
-    meanRadiusMm: figure,
-    rhythmSec: figure,
-    isEdited: z.boolean(),
-    exerciseName: z.string().optional(),
-    publishedTotal: z
-      .number()
-      .describe("The scoreboard's total, when the shots do not add up to it.")
-      .optional(),
-    mayBeCutOff: z
-      .boolean()
-      .describe('An outage may have hidden its last shots.')
-      .optional(),
-    isRemoved: z
-      .boolean()
-      .describe("The scoreboard no longer lists it as this shooter's.")
-      .optional()
-  },
-  toPublic,
+  computed: COMPUTED_FIELDS,
+  toPublic: (id, session) => ({
+    ...showSessionFields(session, summariseSession(id, session)),
+    shots: toPublicShots(session)
+  }),
   toStored,
   findReference: ({ disciplineCode: id }: Sent) =>
     id && !BUILT_IN_CATALOGUE.find(id) ? { kind: 'disciplines', id } : undefined

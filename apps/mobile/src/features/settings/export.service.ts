@@ -6,7 +6,9 @@ import {
   shotsCsv,
   type TableOptions
 } from '@shooting/domain/export/session-tables';
+import type { SessionSource } from '@shooting/domain/schemas/session.schema';
 import type { RecordStore } from '@shooting/sync/store/record-store';
+import { memoize } from 'es-toolkit/function';
 import { currentDisciplineNames } from '@/lib/discipline-names';
 import { i18n } from '@/locales/i18n';
 import { deviceLocale } from '@/platform/device-locale';
@@ -18,13 +20,17 @@ export type ExportKind = 'everything' | 'sessions' | 'shots';
 
 type OnProgress = (shareDone: number) => void;
 
-function* sessionsOldestFirst(store: RecordStore, onProgress: OnProgress) {
+const SESSIONS_PER_REPORT = 20;
+
+function* readSessionsOldestFirst(store: RecordStore, onProgress: OnProgress) {
   const summaries = [...store.summaries.all()].reverse();
 
   for (const [at, { id }] of summaries.entries()) {
     const session = store.peek('sessions', id);
 
-    onProgress(at / summaries.length);
+    if (at % SESSIONS_PER_REPORT === 0) {
+      onProgress(at / summaries.length);
+    }
 
     if (session) {
       yield session;
@@ -32,7 +38,7 @@ function* sessionsOldestFirst(store: RecordStore, onProgress: OnProgress) {
   }
 }
 
-function tableOptions(
+function createTableOptions(
   store: RecordStore,
   decimalMark: DecimalMark,
   timeZone: string
@@ -43,10 +49,13 @@ function tableOptions(
   return {
     decimalMark,
     timeZone,
+    findSummary: id => store.summaries.get(id),
     heading: column => t(`export.column.${column}`),
     // A filter typed in a spreadsheet would not match a no-break space.
     disciplineName: session => names.session(session).replace(/\s/g, ' '),
-    sourceName: source => t(`export.source.${source}`),
+    sourceName: memoize((source: SessionSource) =>
+      t(`export.source.${source}`)
+    ),
     roleName: role => t(`export.role.${role}`),
     gearName: id =>
       id &&
@@ -65,7 +74,7 @@ export function exportFile(
 ): SharedFile {
   const { store, user } = account;
   const { timeZone } = deviceLocale();
-  const sessions = sessionsOldestFirst(store, onProgress);
+  const sessions = readSessionsOldestFirst(store, onProgress);
   const now = new Date();
   const stem = `${i18n.t(`export.${kind}.file`, { ns: 'settings' })}-${localDayAt(now.getTime(), timeZone)}`;
 
@@ -78,6 +87,7 @@ export function exportFile(
         exportedAt: now.toISOString(),
         settings: readSettings(account),
         summaries: store.summaries.all(),
+        findSummary: id => store.summaries.get(id),
         list: each => (each === 'sessions' ? sessions : store.list(each))
       })
     };
@@ -88,6 +98,6 @@ export function exportFile(
   return {
     name: `${stem}.csv`,
     mimeType: 'text/csv',
-    content: write(sessions, tableOptions(store, decimalMark, timeZone))
+    content: write(sessions, createTableOptions(store, decimalMark, timeZone))
   };
 }
