@@ -10,6 +10,8 @@ export function deviceToday(): PlainDate {
   return moment().locale('en').format('YYYY-MM-DD');
 }
 
+export const DEVICE_CLOCK = { now: () => Date.now(), today: deviceToday };
+
 /** Calls back each minute, and when the app leaves or comes back. */
 export function subscribeToClock(onChange: () => void): () => void {
   const timer = setInterval(onChange, CHECK_EVERY_MS);

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
-import { mayGrow } from '../scoreboard/live';
+import { findLiveEnd, mayGrow } from '../scoreboard/live';
 import { QUIET_MS } from '../scoreboard/review';
 import { getFirstCard } from '../sessions/session-source';
 import type { SessionSummary } from '../sessions/session-summary';
@@ -91,7 +91,8 @@ function listHeldMarks(
 /** A scoreboard's session may grow until it has its full course or has been quiet for 30 minutes. */
 function getFinishTime(session: SessionSummary, now: number): number {
   return mayGrow(session)
-    ? Math.min(session.lastShotAt ?? now, now) + QUIET_MS
+    ? (findLiveEnd(session, now) ??
+        Math.min(session.lastShotAt ?? now, now) + QUIET_MS)
     : now;
 }
 

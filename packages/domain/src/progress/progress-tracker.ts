@@ -1,3 +1,4 @@
+import { dateOfDayNumber, DAY_MS } from '../dates/plain-date';
 import { createCatalogue } from '../disciplines/catalogue';
 import { isSameJson } from '../json';
 import type { Entity } from '../schemas/kinds';
@@ -8,6 +9,11 @@ import {
   type Celebration,
   type CelebrationMemory
 } from './celebration';
+import {
+  isFutureDated,
+  PendingSessions,
+  type DeviceClock
+} from './pending-sessions';
 import {
   applyChanges,
   buildProgress,
@@ -43,16 +49,25 @@ const MEMORY_KEY = 'records.celebrations';
 /** Follows a store's sessions for as long as the store lives. */
 export class ProgressTracker {
   private readonly listeners = new Set<ProgressListener>();
+  private readonly clock: DeviceClock;
+  private readonly pending: PendingSessions;
   private progress: Progress;
   private memory: CelebrationMemory;
 
   constructor(
     private readonly source: ProgressSource,
-    private readonly now: () => number
+    now: DeviceClock['now'],
+    today = () => dateOfDayNumber(Math.floor(now() / DAY_MS))
   ) {
+    this.clock = { now, today };
+    this.pending = new PendingSessions(this.clock);
+
     let disciplines = source.list('disciplines');
     const build = () =>
-      buildProgress(source.summaries.all(), createCatalogue(disciplines));
+      buildProgress(
+        this.pending.sift(source.summaries.all()),
+        createCatalogue(disciplines)
+      );
 
     this.progress = build();
     this.memory = source.local.get(MEMORY_KEY) ?? EMPTY_MEMORY;
@@ -79,28 +94,38 @@ export class ProgressTracker {
   };
 
   /** When `checkWaiting` is next due, if a scoreboard's session is still growing. */
-  readonly nextCheckAt = (): number | undefined =>
-    this.memory.waiting.length > 0
-      ? Math.min(...this.memory.waiting.map(({ dueAt }) => dueAt))
-      : undefined;
+  readonly nextCheckAt = (): number | undefined => {
+    const times = this.memory.waiting
+      .map(({ dueAt }) => dueAt)
+      .concat(this.pending.listEnds());
 
+    return times.length > 0 ? Math.min(...times) : undefined;
+  };
+
+  /** Also due on each new day. */
   checkWaiting(): void {
     this.follow([], false);
   }
 
   private follow(changes: readonly SessionChange[], isNews: boolean): void {
     const before = this.progress;
+    const counted = this.pending.follow(changes);
+    const unlessFuture = (session: SessionSummary | undefined) =>
+      session && isFutureDated(session, this.clock) ? undefined : session;
 
-    this.progress = changes.length > 0 ? applyChanges(before, changes) : before;
+    this.progress = counted.length > 0 ? applyChanges(before, counted) : before;
 
     const { memory, celebration } = checkRecords(this.memory, {
       before,
       after: this.progress,
-      changes,
+      changes: changes.map(change => ({
+        before: unlessFuture(change.before),
+        after: unlessFuture(change.after)
+      })),
       isNews,
-      getSummary: id => this.source.summaries.get(id),
+      getSummary: id => unlessFuture(this.source.summaries.get(id)),
       goals: this.source.list('goals'),
-      now: this.now()
+      now: this.clock.now()
     });
 
     if (!isSameJson(memory, this.memory)) {

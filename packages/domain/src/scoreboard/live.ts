@@ -6,7 +6,8 @@ import { QUIET_MS } from './review';
 
 /** A session that is being shot is among the newest. */
 const MAX_LIVE_CANDIDATES = 10;
-const MAX_CLOCK_LEAD_MS = 3 * 3_600_000;
+
+export const MAX_CLOCK_LEAD_MS = 3 * 3_600_000;
 
 /** A provider's session may grow until it has its full course, or the provider says that it has ended. */
 export function mayGrow(session: SessionSummary): boolean {
@@ -25,6 +26,16 @@ export function isLive(session: SessionSummary, now: number): boolean {
 
   // A range's clock may run ahead of the phone's.
   return quietMs < QUIET_MS && quietMs > -MAX_CLOCK_LEAD_MS && mayGrow(session);
+}
+
+/** When a live session ends, unless another shot comes. */
+export function findLiveEnd(
+  session: SessionSummary,
+  now: number
+): number | undefined {
+  return isLive(session, now)
+    ? (session.lastShotAt ?? now) + QUIET_MS
+    : undefined;
 }
 
 /** Takes the sessions newest first. */

@@ -12,6 +12,7 @@ export const sessions = {
   badge: {
     match: 'Match',
     edited: 'Edited',
+    future: 'Future date',
     needsDiscipline: 'Needs a discipline',
     unsent: 'Not synced yet'
   },

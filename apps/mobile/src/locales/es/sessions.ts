@@ -14,6 +14,7 @@ export const sessions: typeof english = {
   badge: {
     match: 'Competición',
     edited: 'Editada',
+    future: 'Fecha futura',
     needsDiscipline: 'Falta la modalidad',
     unsent: 'Sin sincronizar'
   },

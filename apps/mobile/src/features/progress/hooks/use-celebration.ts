@@ -9,6 +9,7 @@ import {
   describeCelebration
 } from '@/features/progress/celebration.service';
 import { getProgressTracker } from '@/features/progress/progress-tracker.repository';
+import { useToday } from '@/lib/use-today';
 import { useAccount } from '@/store/use-account';
 
 const SHOWN_MS = 7000;
@@ -21,6 +22,7 @@ export function useCelebration() {
   const checkAt = useSyncExternalStore(tracker.subscribe, tracker.nextCheckAt);
   const [shown, setShown] = useState(NOTHING);
   const isAnnounced = useRef(false);
+  const today = useToday();
 
   useEffect(
     () =>
@@ -31,6 +33,8 @@ export function useCelebration() {
       }),
     [tracker]
   );
+
+  useEffect(() => tracker.checkWaiting(), [tracker, today]);
 
   useEffect(() => {
     if (checkAt === undefined) {
