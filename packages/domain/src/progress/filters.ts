@@ -48,15 +48,14 @@ export function applyFilter(
     return undefined;
   }
 
-  if (takesOtherScoring && course && course.scoring !== result.course.scoring) {
-    const other = toOtherScoring(result);
+  const whole =
+    takesOtherScoring && course && course.scoring !== result.course.scoring
+      ? toOtherScoring(result)
+      : result;
 
-    return other?.course.key === course.key ? other : undefined;
-  }
-
-  return !course || result.course.key === course.key
-    ? result
-    : listStageResults(result).find(each => each.course.key === course.key);
+  return !whole || !course || whole.course.key === course.key
+    ? whole
+    : listStageResults(whole).find(each => each.course.key === course.key);
 }
 
 export function withFilter<Value>(

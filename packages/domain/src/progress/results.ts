@@ -46,14 +46,18 @@ export function toResult(
 
 /** The complete stages of a longer session whose totals are known. */
 export function listStageResults(result: Result): Result[] {
-  const { stageTotals } = result.session;
+  const { session, course: whole } = result;
+  const stageTotals =
+    whole.scoring === session.scoring
+      ? session.stageTotals
+      : session.otherStageTotals;
 
   return stageTotals
-    ? listStageCourses(result.course).map(({ stage, course }) => ({
+    ? listStageCourses(whole).map(({ stage, course }) => ({
         id: result.id,
         shotAt: result.shotAt,
         day: result.day,
-        session: result.session,
+        session,
         course,
         total: stageTotals[stage] ?? 0,
         stage

@@ -67,6 +67,8 @@ export interface SessionSummary
   stageShots?: number[];
   /** Missing too where a lone total spans them. */
   stageTotals?: number[];
+  /** The same in the other scoring mode, where the shots give it. */
+  otherStageTotals?: number[];
   /** Of those that have the discipline's full length. */
   bestSeries: number | null;
   faces: FaceFigures[];
@@ -111,6 +113,7 @@ export function summariseSession(id: string, session: Session): SessionSummary {
     (scoring === 'decimal' ||
       (shots.some(shot => shot.hasDecimal) &&
         shots.every(shot => shot.hasDecimal || shot.value === 0)));
+  const otherScoring = scoring === 'whole' ? 'decimal' : 'whole';
   const lastShotAt = shots
     .concat(warmups)
     .reduce((last, shot) => Math.max(last, shot.firedAt ?? 0), 0);
@@ -148,9 +151,16 @@ export function summariseSession(id: string, session: Session): SessionSummary {
     maxTotal:
       (scoredShots * (discipline ? bestShotTenths(discipline, scoring) : 100)) /
       10,
-    otherTotal: knowsOtherTotal
-      ? sumShots(shots, scoring === 'whole' ? 'decimal' : 'whole')
-      : null,
+    otherTotal: knowsOtherTotal ? sumShots(shots, otherScoring) : null,
+    ...(knowsOtherTotal &&
+      tally.stageTotals && {
+        otherStageTotals: tally.stageTotals.map((_, at) =>
+          sumShots(
+            shots.filter(({ stage }) => stage === at),
+            otherScoring
+          )
+        )
+      }),
     ...tally,
     ...groupFigures(groupShotsByFace(counted), counted),
     rhythm: measureRhythm(counted.series),

@@ -37,6 +37,29 @@ test('a match scored in decimals as 597.0 counts for a whole-ring goal as 570', 
   assert.deepEqual(phone.goalSessions, ['decimal']);
 });
 
+test('a goal over one stage takes it from a match in the other scoring mode', () => {
+  const disciplineCode = '25m-pistol';
+  const series = chunk([...times(30, 10.4), ...times(30, 9.5)], 5);
+  const listBest = (shotAs: string, goal: object) =>
+    listGoalStandings(
+      new Phone(
+        summariseSession(
+          'match',
+          sendSession(series, { disciplineCode, scoring: shotAs })
+        )
+      ).tracker.current(),
+      [{ id: 'goal', disciplineCode, total: 280, ...goal }],
+      '2026-06-02'
+    ).map(({ best }) => best);
+
+  assert.deepEqual(listBest('decimal', { stageShots: [30, 0] }), [300]);
+  assert.deepEqual(listBest('decimal', { stageShots: [0, 30] }), [270]);
+  assert.deepEqual(
+    listBest('whole', { stageShots: [0, 30], scoring: 'decimal' }),
+    [285]
+  );
+});
+
 test('the API refuses a goal of an unknown discipline, or beyond its course', () => {
   assert.throws(
     () => send('goals', { ...GOAL, disciplineCode: 'air-pistol' }),
