@@ -72,7 +72,13 @@ export async function claimEarlierStore(
   const device = await openUserDevice(earlierUserId);
 
   try {
-    await carryOver(await RecordStore.open(device, Date.now), store, user.id);
+    await carryOver(
+      {
+        store: await RecordStore.open(device, Date.now),
+        userId: earlierUserId
+      },
+      { store, userId: user.id }
+    );
   } finally {
     device.close();
   }

@@ -1,16 +1,15 @@
 import type { RecordStore } from '@shooting/sync/store/record-store';
-import { PREFIX } from '@shooting/sync/store/store-format';
 import type { OpenAccount } from '@/store/account.store';
 
 const MAX_SYNC_WAIT_MS = 8000;
 
 /**
- * A draft is any local value with that word in its name. The session form neither shows nor drops
- * an edit of a deleted session, or a new session that was saved after all, so those do not count.
+ * The session form neither shows nor drops an edit of a deleted session, or a new session that was
+ * saved after all, so those do not count.
  */
 function isOpenDraft(store: RecordStore, name: string): boolean {
   if (!name.startsWith('session-draft.')) {
-    return name.includes('draft');
+    return true;
   }
 
   const { draft, opened } =
@@ -26,15 +25,11 @@ function isOpenDraft(store: RecordStore, name: string): boolean {
 }
 
 /** What only this device has. */
-export function countUnsavedWork({ store, device }: OpenAccount) {
+export function countUnsavedWork({ store }: OpenAccount) {
   const { unsent, conflicts } = store.outbox.state();
-  const drafts = device
-    .keys()
-    .filter(
-      key =>
-        key.startsWith(PREFIX.local) &&
-        isOpenDraft(store, key.slice(PREFIX.local.length))
-    );
+  const drafts = store.local
+    .listDraftNames()
+    .filter(name => isOpenDraft(store, name));
 
   return {
     unsent: unsent.length,

@@ -2,7 +2,10 @@ import { readSettings } from '@shooting/api/account-settings';
 import { getSessionDiscipline } from '@shooting/domain/disciplines/catalogue';
 import type { GearUse } from '@shooting/domain/gear/last-used-gear';
 import type { Card } from '@shooting/domain/import/card';
-import { createImportHistory } from '@shooting/domain/import/import-history';
+import {
+  createImportHistory,
+  listSessionIds
+} from '@shooting/domain/import/import-history';
 import { planImport } from '@shooting/domain/import/plan-import';
 import { isSameJson, toJson } from '@shooting/domain/json';
 import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
@@ -74,9 +77,11 @@ export async function writeSessions(
 ) {
   const kind = 'sessions';
   const stored = new Map<string, Row>();
+  const settings = await readSettings(writer);
+  const owner = { userId, formerUserIds: settings.formerUserIds };
   // A provider's card is always found under its own id.
   const history = createImportHistory({
-    userId,
+    ...owner,
     summaries: [],
     deleted: [],
     read(id) {
@@ -93,12 +98,11 @@ export async function writeSessions(
   });
 
   for (const row of await writer.rows(
-    cards.map(card => ({ kind, id: history.getSessionId(card) }))
+    cards.flatMap(card => listSessionIds(owner, card).map(id => ({ kind, id })))
   )) {
     stored.set(row.id, row);
   }
 
-  const settings = await readSettings(writer);
   const counts = { added: 0, updated: 0, toReview: 0 };
   const rows: Row[] = [];
   let { lastRev } = writer.counter;

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY_MS } from '@shooting/domain/dates/plain-date';
+import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
 import {
   toggleWarmup,
   withShotCount
@@ -120,6 +121,20 @@ for (const [engine, options] of ENGINES) {
         ]),
         [[undefined, 60]]
       );
+    });
+
+    test('a session that a lost account deleted for good stays deleted once that is carried over', async () => {
+      const shooter = await rig.linkedShooter();
+      const exercise = shooter.account.shoot({ shots: 30 });
+
+      await shooter.call('PATCH /account', { formerUserIds: ['lost'] });
+      await shooter.upload(
+        { id: importedSessionId('lost', 'sius', exercise.id), rev: 0 },
+        { data: null, deletedAt: new Date(rig.now).toISOString() }
+      );
+      shooter.account.shoot({ shots: 60 });
+
+      assert.deepEqual(await shooter.sync(), { ...NOTHING, added: 1 });
     });
 
     test('sighters are followed while the training lasts, though the list shows no change', async () => {

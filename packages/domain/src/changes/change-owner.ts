@@ -7,6 +7,7 @@ import {
 import type { Session } from '../schemas/session.schema';
 import { getFirstCard } from '../sessions/session-source';
 import type { Fields } from './field-tree';
+import { replaceIds } from './record-ids';
 
 interface OwnedRecord {
   kind: string;
@@ -14,15 +15,12 @@ interface OwnedRecord {
   data: Fields | null;
 }
 
-/**
- * One account's records as another account must hold them. An imported session's id comes from its
- * owner's, so it changes, and so does every mention of it in any field of any kind.
- */
-export function changeOwner<T extends OwnedRecord>(
-  records: readonly T[],
+/** An imported session's id comes from its owner's, so another account holds it under a new one. */
+export function listNewIds(
+  records: readonly OwnedRecord[],
   userId: string
-): T[] {
-  const newIds = new Map<unknown, string>();
+): Map<string, string> {
+  const newIds = new Map<string, string>();
 
   for (const { kind, id, data } of records) {
     const card = kind === 'sessions' && data && getFirstCard(data as Session);
@@ -32,10 +30,16 @@ export function changeOwner<T extends OwnedRecord>(
     }
   }
 
+  return newIds;
+}
+
+/** One account's records as another must hold them, with every mention of those ids changed. */
+export function changeOwner<T extends OwnedRecord>(
+  records: readonly T[],
+  newIds: ReadonlyMap<string, string>
+): T[] {
   return records.map(record => {
-    const renamed = JSON.parse(
-      JSON.stringify(record, (_, value: unknown) => newIds.get(value) ?? value)
-    ) as T;
+    const renamed = replaceIds(record, newIds);
 
     if (renamed.kind !== 'dismissals' || !renamed.data) {
       return renamed;

@@ -21,16 +21,31 @@ export interface ImportHistory {
   listDay: (day: string) => readonly SessionSummary[];
 }
 
-interface Sessions {
+interface Owner {
   userId: string;
+  formerUserIds?: readonly string[];
+}
+
+interface Sessions extends Owner {
   summaries: readonly SessionSummary[];
   /** Those that can be restored. */
   deleted: readonly (Pick<Session, 'cards'> & { id: string })[];
   read: ImportHistory['read'];
 }
 
+/** Every id that a session made from the card may have, today's first. */
+export function listSessionIds(
+  { userId, formerUserIds = [] }: Owner,
+  { source, id }: CardAddress
+): string[] {
+  return [userId, ...formerUserIds].map(each =>
+    importedSessionId(each, source, id)
+  );
+}
+
 export function createImportHistory({
   userId,
+  formerUserIds = [],
   summaries,
   deleted,
   read
@@ -44,7 +59,11 @@ export function createImportHistory({
 
   return {
     getSessionId: ({ source, id }) => importedSessionId(userId, source, id),
-    findHolderId: card => holders.get(toCardKey(card)),
+    findHolderId: card =>
+      holders.get(toCardKey(card)) ??
+      (formerUserIds.length > 0
+        ? listSessionIds({ userId, formerUserIds }, card).find(id => read(id))
+        : undefined),
     read,
     listDay: day => byDay.get(day) ?? []
   };

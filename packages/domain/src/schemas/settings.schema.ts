@@ -15,7 +15,9 @@ export const settingsSchema = z.object({
   timeZone,
   /** The discipline that the user chose for each unknown scoreboard exercise name. */
   exerciseDisciplines: z.record(freeText, disciplineCode),
-  startNumber: z.int().min(0).nullable()
+  startNumber: z.int().min(0).nullable(),
+  /** The lost accounts whose data was carried over into this one. */
+  formerUserIds: z.array(z.string().max(100)).max(50)
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -32,7 +34,8 @@ export const DEFAULT_SETTINGS: Settings = {
   seasonStartMonth: 1,
   timeZone: 'Europe/Madrid',
   exerciseDisciplines: {},
-  startNumber: null
+  startNumber: null,
+  formerUserIds: []
 };
 
 /** A setting's record: its id is the setting's key, whose schema above checks the value. */

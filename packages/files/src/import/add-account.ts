@@ -18,7 +18,7 @@ import { pick } from 'es-toolkit/object';
 import { OWN_TABLE } from './add-sheet';
 import type { ImportDraft } from './import-draft';
 import { createPresenceFinder, type Presence } from './import-journal';
-import { replaceIds } from './record-ids';
+import { replaceIds } from '@shooting/domain/changes/record-ids';
 
 export interface KnownRecord extends ExportedRecord {
   /** Its id in this account. */

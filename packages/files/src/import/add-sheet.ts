@@ -77,7 +77,7 @@ export function identifySessions(
 
 export function identifyPurchases(
   items: readonly SheetPurchase[],
-  { store, userId }: Pick<ImportTarget, 'store' | 'userId'>
+  { store }: Pick<ImportTarget, 'store'>
 ): Steps<KnownRow<SheetPurchase>[]> {
   const findPresence = createPresenceFinder(store);
   const [takeTurn, takeStoredTurn] = [createTurnCounter(), createTurnCounter()];
@@ -96,7 +96,7 @@ export function identifyPurchases(
 
   return mapInSteps(items, [1, 1], item => {
     const key = takeTurn(item.day, nameKey(item.ammunition), item.quantity);
-    const id = derivedId(userId, 'sheet-purchase', key);
+    const id = derivedId('sheet-purchase', key);
 
     return {
       source: 'sheet',

@@ -6,6 +6,7 @@ import {
 } from '@shooting/domain/import/import-history';
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import type { Session } from '@shooting/domain/schemas/session.schema';
+import { settingsFrom } from '@shooting/domain/schemas/settings.schema';
 import type { RecordStore } from '@shooting/sync/store/record-store';
 import { memoize } from 'es-toolkit/function';
 
@@ -32,6 +33,7 @@ export function readImportHistory(
 ): ImportHistory {
   return createImportHistory({
     userId,
+    formerUserIds: settingsFrom(store.list('settings')).formerUserIds,
     summaries: store.summaries.all(),
     deleted: store.listDeleted('sessions').filter(({ removal }) => !removal),
     read(id) {

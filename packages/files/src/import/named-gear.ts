@@ -5,7 +5,7 @@ import type { ImportDraft } from './import-draft';
 
 /** Gives the id of the firearm or ammunition that a sheet names, and adds what the account lacks. */
 export function createGearFinder(draft: ImportDraft) {
-  const { store, userId } = draft.target;
+  const { store } = draft.target;
   const ids = new Map<string, string>();
 
   function findOrAdd(
@@ -20,7 +20,7 @@ export function createGearFinder(draft: ImportDraft) {
     const known = sameName.find(
       each => isSameCalibre(each.calibre, calibre) !== false
     );
-    const id = known?.id ?? derivedId(userId, kind, key, nameKey(calibre));
+    const id = known?.id ?? derivedId('sheet', kind, key, nameKey(calibre));
 
     // One that an earlier import added may have been renamed since.
     if (!known && !store.get(kind, id)) {

@@ -25,7 +25,7 @@ import {
   readJournal,
   type Journal
 } from './import-journal';
-import { listNamedIds } from './record-ids';
+import { listNamedIds } from '@shooting/domain/changes/record-ids';
 import { BATCH_SIZE, writeInBatches, type Pause } from './write-in-batches';
 
 type Stored = Entity<'sessions'>;

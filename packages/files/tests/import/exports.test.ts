@@ -30,7 +30,7 @@ import { sortBy } from 'es-toolkit/array';
 import fc from 'fast-check';
 import { findCardHolder } from '../../src/import/add-cards';
 import { readImportHistory } from '../../src/import/import-draft';
-import { replaceIds } from '../../src/import/record-ids';
+import { replaceIds } from '@shooting/domain/changes/record-ids';
 import { undoImport } from '../../src/import/undo-import';
 import { openDevice } from '../support/device';
 import { findProblem, read, readCards, TODAY } from '../support/read';

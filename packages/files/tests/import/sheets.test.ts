@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { carryOver } from '@shooting/sync/store/carry-over';
 import { saveImport } from '../../src/import/save-import';
 import { undoImport } from '../../src/import/undo-import';
 import { openDevice } from '../support/device';
@@ -69,6 +70,21 @@ test('purchases come in once, also beside one that was typed', async () => {
       [ammoProfileId, 1000, 12_050]
     ]
   );
+});
+
+test('what was deleted for good stays deleted in the account that a store is carried over to', async () => {
+  const [lost, fresh] = [await openDevice('lost'), await openDevice('fresh')];
+
+  await saveImport(await lost.plan([LOG, PURCHASES]));
+
+  const { id } = lost.listSummaries()[0]!;
+
+  await lost.store.remove('sessions', id);
+  await lost.store.deleteForGood('sessions', [id]);
+  await lost.store.remove('purchases', lost.store.list('purchases')[0]!.id);
+  await carryOver({ ...lost, userId: 'lost' }, { ...fresh, userId: 'fresh' });
+
+  assert.deepEqual((await fresh.plan([LOG, PURCHASES])).writes, []);
 });
 
 test('Undo takes out all of an import but the gear that other sessions now use', async () => {

@@ -144,6 +144,10 @@ export class LocalDatabase {
     );
   }
 
+  listKeys(prefix: string): string[] {
+    return this.device.keys().filter(key => key.startsWith(prefix));
+  }
+
   readText(key: string): string | undefined {
     return this.device.read(key);
   }

@@ -22,6 +22,14 @@ export class LocalValues {
     return this.cache.get(key) as T | undefined;
   }
 
+  /** A draft is any value with that word in its name. */
+  listDraftNames(): string[] {
+    return this.database
+      .listKeys(PREFIX.local)
+      .map(key => key.slice(PREFIX.local.length))
+      .filter(name => name.includes('draft'));
+  }
+
   /** Takes anything that JSON holds; undefined removes the value. */
   set(name: string, value: unknown): Promise<void> {
     return this.database.write('save', batch =>

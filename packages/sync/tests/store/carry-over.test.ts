@@ -14,6 +14,12 @@ import { carryOver } from '../../src/store/carry-over';
 import { createMemoryStore } from '../../src/store/key-value-store';
 import { RecordStore } from '../../src/store/record-store';
 
+const move = (from: RecordStore, to: RecordStore) =>
+  carryOver(
+    { store: from, userId: 'lost user' },
+    { store: to, userId: 'new user' }
+  );
+
 test('a lost account moves into a new one, with imports under the ids that a new link gives them', async () => {
   const history = sampleHistory({ sessions: 12, seed: 3, today: '2026-06-01' });
   const [kept, deleted] = history.sessions.map((session, at) =>
@@ -42,10 +48,14 @@ test('a lost account moves into a new one, with imports under the ids that a new
     linkedSessionId: kept!.id
   });
   await from.save('settings', 'hand', { value: 'right' });
+  await from.local.set(`session-draft.${kept!.id}`, { id: kept!.id });
+  await from.database.write('pull', batch =>
+    batch.setValue('c/1', { conflictId: '1', kind: 'sessions', id: kept!.id })
+  );
   await to.save('settings', 'hand', { value: 'left' });
 
-  await carryOver(from, to, 'new user');
-  await carryOver(from, to, 'new user');
+  await move(from, to);
+  await move(from, to);
 
   assert.equal(to.summaries.all().length, 11);
   assert.deepEqual(to.list('firearms'), from.list('firearms'));
@@ -70,4 +80,6 @@ test('a lost account moves into a new one, with imports under the ids that a new
     replaced: {}
   });
   assert.equal(to.get('settings', 'hand')?.value, 'left');
+  assert.deepEqual(to.local.get(`session-draft.${keptId}`), { id: keptId });
+  assert.equal(to.outbox.state().conflicts[0]?.id, keptId);
 });

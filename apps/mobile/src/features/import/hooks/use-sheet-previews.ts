@@ -89,7 +89,7 @@ function* previewSheet(
 
     return {
       sessions: [],
-      purchases: yield* identifyPurchases(items, { store, userId: user.id }),
+      purchases: yield* identifyPurchases(items, { store }),
       problems,
       questions: []
     };
