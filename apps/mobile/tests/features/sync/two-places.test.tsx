@@ -6,6 +6,7 @@ import { openWhenSignedIn } from '@/lib/awaited-address';
 import { newId } from '@/store/new-id';
 import { press } from '../../support/press';
 import { renderApp, startApp } from '../../support/render-app';
+import { synced } from '../scoreboard/synced-session';
 
 const PISTOL = { name: 'Steyr', calibre: '4.5 mm', type: 'Air pistol' };
 
@@ -110,5 +111,30 @@ test.each(['an open form', 'a kept draft'])(
         ({ value }) => value
       )
     ).toEqual([9, 7, 9, 9, 9, 8, 8, 8, 8, 8]);
+  }
+);
+
+test.each([false, true])(
+  'a form brings a deleted session back with the shots that came while it was open (for good: %s)',
+  async isForGood => {
+    const session = synced(30);
+    const { id } = session;
+    const { store } = await renderApp({
+      path: `sessions/${id}/edit`,
+      records: [session]
+    });
+
+    await screen.findByLabelText('Notes');
+    await type('Notes', 'Cold hands');
+    await act(() => store.save('sessions', id, synced(60).data));
+    await act(() => store.remove('sessions', id));
+    await act(() => store.deleteForGood('sessions', isForGood ? [id] : []));
+    await startSave();
+    await press('Keep mine');
+
+    expect(store.summaries.get(id)).toMatchObject({
+      scoredShots: 60,
+      notes: 'Cold hands'
+    });
   }
 );

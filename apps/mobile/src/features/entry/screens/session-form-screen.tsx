@@ -15,11 +15,11 @@ import { EntryScoresSection } from '@/features/entry/components/entry-scores-sec
 import { SumOfTotals } from '@/features/entry/components/entry-totals-section';
 import { useIsShortWindow } from '@/features/entry/hooks/use-is-short-window';
 import { MissingSession } from '@/features/sessions';
-import { useEditedSession } from '@/features/entry/hooks/use-edited-session';
 import { EntryContext } from '@/features/entry/hooks/use-entry';
 import { useSessionForm } from '@/features/entry/hooks/use-session-form';
 import { classes } from '@/lib/classes';
 import { useFormat } from '@/lib/format/use-format';
+import { useLastSeenRecord } from '@/lib/records/use-last-seen-record';
 
 const PARTS = ['scores', 'details'] as const;
 
@@ -119,7 +119,7 @@ export function EditSessionScreen({
   id: string;
   part?: 'details';
 }) {
-  const original = useEditedSession(id);
+  const original = useLastSeenRecord('sessions', id);
 
   return original ? (
     <SessionForm

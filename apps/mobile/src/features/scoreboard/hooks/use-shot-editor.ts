@@ -26,7 +26,7 @@ import {
 import { useForm } from '@/lib/forms/use-form';
 import { useFormat } from '@/lib/format/use-format';
 import { askOnClash } from '@/lib/records/clash.store';
-import { useOpenedRecord } from '@/lib/records/use-opened-record';
+import { useLastSeenRecord } from '@/lib/records/use-last-seen-record';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { haptic } from '@/platform/haptics';
 import { useCatalogue } from '@/store/catalogue';
@@ -46,8 +46,7 @@ function countIn(text: string): number | undefined {
 }
 
 export function useScoreboardSession(id: string) {
-  const { record, opened } = useOpenedRecord('sessions', id);
-  const session = record ?? opened;
+  const session = useLastSeenRecord('sessions', id);
 
   return session && getSource(session) === 'scoreboard' ? session : undefined;
 }
