@@ -2,10 +2,7 @@ import { localDayAt } from '@shooting/domain/dates/time-zone';
 import { withOnlyCards } from '@shooting/domain/import/card-session';
 import { isSameJson } from '@shooting/domain/json';
 import { KINDS, type Entity } from '@shooting/domain/schemas/kinds';
-import {
-  sessionGearSchema,
-  type Session
-} from '@shooting/domain/schemas/session.schema';
+import type { Session } from '@shooting/domain/schemas/session.schema';
 import { unmergeSessions } from '@shooting/domain/scoreboard/merge';
 import { NO_SHOTS } from '@shooting/domain/sessions/packed-shots';
 import {
@@ -121,9 +118,12 @@ function listUnusedRecords(
     kinds.flatMap(kind => (added[kind] ?? []).map(id => [id, kind] as const))
   );
   const fields = [
-    ...sessionGearSchema.keyof().options,
-    'disciplineCode' as const
-  ];
+    'firearmId',
+    'ammoLotId',
+    'ammoProfileId',
+    'lotShares',
+    'disciplineCode'
+  ] as const;
   const keepNamed = (data: unknown) => {
     for (const id of leaving.size > 0 ? listNamedIds(data) : []) {
       const kind = leaving.get(id);
@@ -136,6 +136,7 @@ function listUnusedRecords(
   };
 
   store.summaries.all().forEach(summary => keepNamed(pick(summary, fields)));
+  store.listDeleted('sessions').forEach(keepNamed);
   kinds.forEach(kind =>
     store
       .list(kind)

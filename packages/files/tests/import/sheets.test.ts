@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { carryOver } from '@shooting/sync/store/carry-over';
+import { makeSession } from '@shooting/testing/sample/session-fields';
 import { saveImport } from '../../src/import/save-import';
 import { undoImport } from '../../src/import/undo-import';
 import { openDevice } from '../support/device';
@@ -108,6 +109,28 @@ test('Undo takes out all of an import but the gear that other sessions now use',
       [528, 528, 540],
       [1, 1, 2]
     ]
+  );
+});
+
+test('Undo keeps the gear of a deleted session, and a session’s second lot', async () => {
+  const { store, plan } = await openDevice();
+  const { importedAt } = await saveImport(await plan([LOG, PURCHASES]));
+  const [[firearm], [lot]] = [store.list('firearms'), store.list('purchases')];
+  const deletedId = randomUUID();
+  const otherLots = [{ ammoLotId: lot!.id, rounds: 5 }];
+
+  await store.save('sessions', randomUUID(), makeSession({ otherLots }));
+  await store.save(
+    'sessions',
+    deletedId,
+    makeSession({ firearmId: firearm!.id })
+  );
+  await store.remove('sessions', deletedId);
+  await undoImport(store, importedAt);
+
+  assert.deepEqual(
+    [store.list('firearms'), store.list('purchases')],
+    [[firearm], [lot]]
   );
 });
 

@@ -1,3 +1,4 @@
+import { listNamedIds } from '@shooting/domain/changes/record-ids';
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -7,6 +8,7 @@ import type { SheetAction } from '@/components/ui/action-sheet';
 import { attempt } from '@/lib/actions';
 import { useRecordWrites } from '@/lib/records/use-record-writes';
 import { useAppNavigation } from '@/lib/use-app-navigation';
+import { useDeletedRecords } from '@/store/use-deleted-records';
 
 type ArchivableKind = {
   [K in Kind]: 'isArchived' extends keyof Data<K> ? K : never;
@@ -21,6 +23,13 @@ export function useRecordMenu(
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const writes = useRecordWrites(kind);
+  const deleted = useDeletedRecords('sessions');
+  const isKeptForDeleted =
+    !inUse &&
+    deleted.some(
+      session => !session.removal && listNamedIds(session).includes(id)
+    );
+  const unusedHint = isKeptForDeleted ? 'deletedUseHint' : 'archiveHint';
 
   async function remove() {
     if (await writes.remove(id)) {
@@ -44,18 +53,19 @@ export function useRecordMenu(
         }
       : {
           label: t('record.archive'),
-          detail: t(inUse ? 'record.inUseHint' : 'record.archiveHint'),
+          detail: t(`record.${inUse ? 'inUseHint' : unusedHint}`),
           icon: Archive,
           onPress: () =>
             attempt(() =>
               writes.change(id, { isArchived: true }, t('record.archived'))
             )
         },
-    !inUse && {
-      label: t('action.delete'),
-      icon: Trash,
-      destructive: true,
-      onPress: remove
-    }
+    !inUse &&
+      !isKeptForDeleted && {
+        label: t('action.delete'),
+        icon: Trash,
+        destructive: true,
+        onPress: remove
+      }
   ];
 }

@@ -67,6 +67,8 @@ export const common = {
     archive: 'Archive',
     unarchive: 'Restore from archive',
     archiveHint: 'Leaves the pickers. History keeps it.',
+    deletedUseHint:
+      'A session in Recently deleted names it, so it cannot be deleted yet.',
     inUseHint: 'Other records name it, so it is archived instead of deleted.',
     archived: 'Archived',
     unarchived: 'Restored',

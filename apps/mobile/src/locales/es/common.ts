@@ -64,6 +64,8 @@ export const common: typeof english = {
     archive: 'Archivar',
     unarchive: 'Sacar del archivo',
     archiveHint: 'Deja de ofrecerse. El historial lo conserva.',
+    deletedUseHint:
+      'Lo usa una sesión eliminada que aún se puede restaurar, así que todavía no se puede eliminar.',
     inUseHint:
       'Otros registros lo usan, así que se archiva en vez de eliminarse.',
     archived: 'Archivado',

@@ -107,6 +107,10 @@ test('a firearm in use can only be archived; an unused one is deleted with Undo'
   expect(screen.queryByText('Delete')).toBeNull();
 
   await act(() => store.remove('sessions', fired.id));
+  expect(screen.getByText(/Recently deleted names it/)).toBeTruthy();
+  expect(screen.queryByText('Delete')).toBeNull();
+
+  await act(() => store.deleteForGood('sessions', [fired.id]));
   await press('Delete');
   expect(store.list('firearms')).toEqual([]);
   await press('Undo');

@@ -1,33 +1,25 @@
+import type { Entity } from '@shooting/domain/schemas/kinds';
 import { listRecentlyDeleted } from '@shooting/domain/sessions/deleted-sessions';
-import type { RecordStore } from '@shooting/sync/store/record-store';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm } from '@/components/ui/confirm.store';
 import { showSnack } from '@/components/ui/snackbar.store';
 import { attempt, offerUndo } from '@/lib/actions';
 import { haptic } from '@/platform/haptics';
 import { useUserStore } from '@/store/use-account';
+import { useDeletedRecords } from '@/store/use-deleted-records';
 
-export type DeletedSession = ReturnType<typeof readDeleted>[number];
+export type DeletedSession = ReturnType<typeof listRestorable>[number];
 
-function readDeleted(store: RecordStore) {
-  return listRecentlyDeleted(store.listDeleted('sessions'), Date.now());
+function listRestorable(
+  deleted: (Entity<'sessions'> & { deletedAt: string })[]
+) {
+  return listRecentlyDeleted(deleted, Date.now());
 }
 
 export function useDeletedSessions() {
   const { t } = useTranslation('sync');
   const store = useUserStore();
-  const [items, setItems] = useState(() => readDeleted(store));
-
-  useEffect(
-    () =>
-      store.subscribe(({ changed }) => {
-        if (changed.some(({ kind }) => kind === 'sessions')) {
-          setItems(readDeleted(store));
-        }
-      }),
-    [store]
-  );
+  const items = listRestorable(useDeletedRecords('sessions'));
 
   async function deleteForGood(chosen: readonly DeletedSession[]) {
     const ids = chosen.map(({ session }) => session.id);

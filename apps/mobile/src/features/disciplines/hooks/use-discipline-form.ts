@@ -16,7 +16,7 @@ import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useCatalogue } from '@/store/catalogue';
 import { useUserSettings } from '@/store/settings';
 import { useUserStore } from '@/store/use-account';
-import { useSessionSummaries } from '@/store/use-records';
+import { useRecords, useSessionSummaries } from '@/store/use-records';
 
 export type DisciplineForm = ReturnType<typeof useDisciplineForm>;
 
@@ -65,10 +65,11 @@ export function useDisciplineForm(
 
 export function useIsDisciplineInUse(code: string): boolean {
   const { mainDiscipline } = useUserSettings();
+  const users = [useSessionSummaries(), useRecords('goals')];
 
   return (
-    useSessionSummaries().some(
-      ({ disciplineCode }) => disciplineCode === code
+    users.some(each =>
+      each.some(({ disciplineCode }) => disciplineCode === code)
     ) || code === mainDiscipline
   );
 }
