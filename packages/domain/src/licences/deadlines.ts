@@ -21,13 +21,20 @@ export function findLastMatchDay(
   return sessions.find(({ isMatch, day }) => isMatch && day <= today)?.day;
 }
 
-/** The last day for the next match, where the user has set a period. */
+/** The last day for the next match, where the user has set a period. A renewal does not move it. */
 export function getActivityDeadline(
-  { class: type, activityMonths, issueDate }: Licence,
+  {
+    class: type,
+    activityMonths,
+    issueDate,
+    firstIssueDate = issueDate
+  }: Licence,
   lastMatchDay: PlainDate | undefined
 ): PlainDate | undefined {
+  const heldSince = firstIssueDate < issueDate ? firstIssueDate : issueDate;
+
   return type === 'F' && activityMonths
-    ? addMonths(lastMatchDay ?? issueDate, activityMonths)
+    ? addMonths(lastMatchDay ?? heldSince, activityMonths)
     : undefined;
 }
 

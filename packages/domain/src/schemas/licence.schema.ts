@@ -58,6 +58,8 @@ export const licenceSchema = z
     activityMonths: z.int().min(1).max(120).optional(),
     number: freeText,
     issueDate: plainDate,
+    /** The issue date before its first renewal. */
+    firstIssueDate: plainDate.optional(),
     expiryDate: plainDate,
     purchaseLimit: count.optional(),
     limitPeriodDays: dayCount.optional(),

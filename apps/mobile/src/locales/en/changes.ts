@@ -82,6 +82,7 @@ export const changes = {
     isTimedByShot: 'Timed by shot',
     isUsedAtRange: 'Used at the range',
     isZero: 'New zero',
+    firstIssueDate: 'First issue date',
     issueDate: 'Issue date',
     kind: 'Kind',
     licenceId: 'Licence',

@@ -83,6 +83,7 @@ export const changes: typeof english = {
     isTimedByShot: 'Tiempo por disparo',
     isUsedAtRange: 'Consumida en la galería',
     isZero: 'Nuevo cero',
+    firstIssueDate: 'Fecha de primera expedición',
     issueDate: 'Fecha de expedición',
     kind: 'Clase',
     licenceId: 'Licencia',

@@ -1,3 +1,4 @@
+import { getActivityDeadline } from '@shooting/domain/licences/deadlines';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
@@ -54,8 +55,13 @@ test('a reversed pair of dates and a zero-day period are named at their fields, 
   ]);
 });
 
-test('a renewal changes the dates and keeps the limits and purchases', async () => {
-  const held = licence({ ...YEARLY, expiryDate: inDays(-1) });
+test('a renewal changes the dates and keeps the limits, purchases and next match due', async () => {
+  const held = licence({
+    ...YEARLY,
+    issueDate: '2024-03-10',
+    activityMonths: 12,
+    expiryDate: inDays(-1)
+  });
   const ammo = rimfire();
   const bought = record('purchases', {
     ammoProfileId: ammo.id,
@@ -78,6 +84,9 @@ test('a renewal changes the dates and keeps the limits and purchases', async () 
     issueDate: inDays(0),
     expiryDate: inDays(0)
   });
+  expect(getActivityDeadline(store.get('licences', held.id)!, undefined)).toBe(
+    '2025-03-10'
+  );
   expect(screen.getByText('Licence renewed')).toBeTruthy();
   expect(await screen.findByText('100 remain')).toBeTruthy();
 });

@@ -17,6 +17,9 @@ export function useLicenceForm(
   const writes = useRecordWrites('licences');
   const afterSave = useAfterSave('LicenceDetail', licence);
   const [oldExpiry] = useState(licence?.expiryDate ?? '');
+  const [firstIssueDate] = useState(
+    licence?.firstIssueDate ?? licence?.issueDate
+  );
 
   return useForm({
     initial: {
@@ -41,7 +44,7 @@ export function useLicenceForm(
         maxFirearms: fields.whole('maxFirearms'),
         grade: (isF && draft.grade) || undefined,
         activityMonths: isF ? fields.whole('activityMonths') : undefined,
-        ...(isRenewal && { isArchived: undefined })
+        ...(isRenewal && { isArchived: undefined, firstIssueDate })
       };
       const hasLimit = Boolean(fields.text('purchaseLimit'));
       const hasPeriod = Boolean(fields.text('limitPeriodDays'));
