@@ -3,7 +3,8 @@ import type { AmmoChoice } from '@shooting/domain/schemas/session-ammo.schema';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import type { RecordReader } from '@shooting/sync/service/record-table';
 
-const getAmmoId = (use?: AmmoChoice) => use?.ammoLotId ?? use?.ammoProfileId;
+export const getAmmoId = (use?: AmmoChoice) =>
+  use?.ammoLotId ?? use?.ammoProfileId;
 
 async function readData<K extends 'purchases' | 'ammo'>(
   reader: RecordReader,
@@ -16,7 +17,7 @@ async function readData<K extends 'purchases' | 'ammo'>(
 }
 
 /** Undefined for a lot that has a price of its own. */
-async function readProfilePrice(reader: RecordReader, use: AmmoChoice) {
+export async function readProfilePrice(reader: RecordReader, use: AmmoChoice) {
   const lot = await readData(reader, 'purchases', use.ammoLotId);
 
   return lot?.totalPriceCents === undefined

@@ -25,6 +25,7 @@ import {
   type UserRecords
 } from '@shooting/sync/service/record-table';
 import { readSettings } from './account-settings';
+import { priceEarlierSessions } from './price-earlier-sessions';
 import { loadFirings, readRecord, type Collection } from './read-records';
 import { stampEntry } from './stamp-entry';
 
@@ -86,6 +87,12 @@ async function apply(
 
   if (result?.outcome === 'rejected') {
     throw invalidInput(result.message);
+  }
+
+  if (!row) {
+    await priceEarlierSessions(write, writer, () =>
+      loadFirings({ ...write, records: writer })
+    );
   }
 
   return result?.outcome === 'conflict' ? 'conflict' : 'done';

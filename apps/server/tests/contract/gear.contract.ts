@@ -108,6 +108,40 @@ export function gearContract({ target }: Subject): void {
     assert.equal(body.pricePerRound, 0.2);
   });
 
+  it('gives that price to a session that was sent before its ammunition', async () => {
+    const { call } = await signUp(target);
+
+    for (const order of [
+      ['ammo', 'purchases'],
+      ['purchases', 'ammo']
+    ] as const) {
+      const ammo = sampleOf('ammo', { pricePerRound: 0.12 });
+      const purchases = sampleOf('purchases', {
+        ammoProfileId: ammo.id,
+        totalPrice: null
+      });
+      const other = { ammoProfileId: ammo.id, rounds: 40 };
+      const session = sampleOf('sessions', {
+        ammoLotId: purchases.id,
+        otherLots: [other]
+      });
+      const { id, rev } = (await call('POST /sessions', session)).body;
+
+      for (const kind of order) {
+        await call(`POST /${kind}`, { ammo, purchases }[kind]);
+      }
+
+      const { body } = await call(`PATCH /sessions/${id}?baseRev=${rev}`, {
+        notes: 'Windy'
+      });
+
+      assertHolds(body, {
+        pricePerRound: 0.12,
+        otherLots: [{ ...other, pricePerRound: 0.12 }]
+      });
+    }
+  });
+
   it('keeps the other lots of a session, each by rounds or by series', async () => {
     const { call } = await signUp(target);
     const post = (otherLots: object[]) =>
