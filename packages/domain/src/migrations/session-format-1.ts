@@ -91,10 +91,10 @@ function listCards({
 }
 
 /** A lone total could only be typed as one long series, which then stood for the first stage. */
-function upgradeTotals({
+export function upgradeTotals({
   seriesTotals: totals,
   disciplineCode
-}: SessionFormat1): Partial<Capture> {
+}: Pick<SessionFormat1, 'seriesTotals' | 'disciplineCode'>): Partial<Capture> {
   const [only, second] = totals ?? [];
   const discipline = BUILT_IN_CATALOGUE.find(disciplineCode);
 

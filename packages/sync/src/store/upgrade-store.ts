@@ -4,6 +4,7 @@ import {
   AccountUpgrader,
   upgradeContent
 } from '@shooting/domain/migrations/upgrade-records';
+import type { Session } from '@shooting/domain/schemas/session.schema';
 import { recordKey, type RecordState } from '../protocol/messages';
 import type { Entry, KeyValueStore } from './key-value-store';
 import {
@@ -101,6 +102,13 @@ function upgradeState<T extends RecordState>(kind: string, state: T): T {
   return { ...state, data: upgradeContent(kind, state.data) };
 }
 
+function readSession(device: KeyValueStore, id: string) {
+  const key = PREFIX.record + recordKey({ kind: 'sessions', id });
+  const data = read<LocalRecord>(device, key)?.data;
+
+  return data ? (upgradeContent('sessions', data) as Session) : undefined;
+}
+
 function* upgradeEach(device: KeyValueStore): Generator<Entry> {
   for (const { key, kind, record } of listRecords(device)) {
     const { sent } = record;
@@ -124,7 +132,11 @@ function* upgradeEach(device: KeyValueStore): Generator<Entry> {
       yield [
         key,
         JSON.stringify(
-          upgradeLocalValue(key.slice(PREFIX.local.length), read(device, key))
+          upgradeLocalValue(
+            key.slice(PREFIX.local.length),
+            read(device, key),
+            id => readSession(device, id)
+          )
         )
       ];
     }
