@@ -1,6 +1,5 @@
 import { changeOwner, listNewIds } from '@shooting/domain/changes/change-owner';
 import { replaceIds } from '@shooting/domain/changes/record-ids';
-import { settingsFrom } from '@shooting/domain/schemas/settings.schema';
 import { pickState } from '../protocol/record-state';
 import { editRecord } from './local-edit';
 import type { RecordStore } from './record-store';
@@ -14,7 +13,8 @@ interface OwnedStore {
 /** Of a session deleted for good only the id is left, which cannot be derived anew. Imports look for it by this setting. */
 function addFormerUser(from: OwnedStore, to: OwnedStore): Promise<void> {
   const earlier = [to, from].flatMap(
-    ({ store }) => settingsFrom(store.list('settings')).formerUserIds
+    ({ store }) =>
+      (store.get('settings', 'formerUserIds')?.value ?? []) as string[]
   );
 
   return to.store.save('settings', 'formerUserIds', {

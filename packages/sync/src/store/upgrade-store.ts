@@ -4,7 +4,7 @@ import {
   AccountUpgrader,
   upgradeContent
 } from '@shooting/domain/migrations/upgrade-records';
-import type { Session } from '@shooting/domain/schemas/session.schema';
+import type { Data } from '@shooting/domain/schemas/kinds';
 import { recordKey, type RecordState } from '../protocol/messages';
 import type { Entry, KeyValueStore } from './key-value-store';
 import {
@@ -106,7 +106,9 @@ function readSession(device: KeyValueStore, id: string) {
   const key = PREFIX.record + recordKey({ kind: 'sessions', id });
   const data = read<LocalRecord>(device, key)?.data;
 
-  return data ? (upgradeContent('sessions', data) as Session) : undefined;
+  return data
+    ? (upgradeContent('sessions', data) as Data<'sessions'>)
+    : undefined;
 }
 
 function* upgradeEach(device: KeyValueStore): Generator<Entry> {
