@@ -27,3 +27,12 @@ export function isSameJson(a: unknown, b: unknown): boolean {
     Object.keys(b).every(key => b[key] === undefined || a[key] !== undefined)
   );
 }
+
+export function listChangedFields<Data extends object>(
+  before: Data,
+  after: Data
+): (keyof Data & string)[] {
+  return (
+    Object.keys({ ...before, ...after }) as (keyof Data & string)[]
+  ).filter(field => !isSameJson(before[field], after[field]));
+}

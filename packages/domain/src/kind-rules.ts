@@ -25,7 +25,8 @@ interface KindRules {
 
 export const KIND_RULES: Partial<Record<Kind, KindRules>> = {
   sessions: { source: SESSION_SOURCE_RULES, deletion: SESSION_DELETION_RULES },
-  settings: { mergesUnasked: true }
+  settings: { mergesUnasked: true },
+  imports: { mergesUnasked: true }
 };
 
 export type Summary = SessionSummary;

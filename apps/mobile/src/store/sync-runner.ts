@@ -1,3 +1,4 @@
+import { tidyJournals } from '@shooting/files/import/tidy-journals';
 import type { ApiClient } from '@shooting/sync/client/api-client';
 import { retryDelayMs } from '@shooting/sync/client/backoff';
 import {
@@ -69,7 +70,10 @@ export function startSyncRunner(store: RecordStore, api: ApiClient) {
   }));
   const steps = new Set<() => Promise<unknown>>();
   const dropExpired = once(() =>
-    store.dropExpired('sessions').catch(console.warn)
+    store
+      .dropExpired('sessions')
+      .then(() => tidyJournals(store))
+      .catch(console.warn)
   );
   const tidyStore = debounce(() => {
     void dropExpired().then(() => store.summaries.pack());

@@ -52,6 +52,16 @@ const LINKED_FIELDS: { [K in Kind]?: (keyof Data<K>)[][] } = {
 /** A scoreboard's shots have no places to merge by, and its cards count them. */
 const SCOREBOARD_FIELDS: (keyof Session)[] = ['capture', 'cards'];
 
+/** The field, and any that must come from the same side as it. */
+export function listLinkedFields(kind: Kind, field: string): string[] {
+  const groups: string[][] = [
+    ...(LINKED_FIELDS[kind] ?? []),
+    SCOREBOARD_FIELDS
+  ];
+
+  return groups.find(group => group.includes(field)) ?? [field];
+}
+
 function findTree(kind: Kind, name: string, field: Versions): FieldTree {
   if (kind === 'settings') {
     const values = [field.mine, field.theirs];

@@ -10,6 +10,11 @@ import { getSummary, type SummarySource } from './summary-source';
 
 export const EXPORT_FORMAT = 3;
 
+/** Settings are in the header, and an import can be undone only in the account that made it. */
+const LISTED_KINDS = KINDS.filter(
+  kind => kind !== 'settings' && kind !== 'imports'
+);
+
 /** A record of an export, as it is stored. */
 export interface ExportedRecord {
   kind: Kind;
@@ -47,7 +52,7 @@ export function* accountJson(account: AccountContents): Generator<string> {
     settings
   });
 
-  for (const kind of KINDS.filter(each => each !== 'settings')) {
+  for (const kind of LISTED_KINDS) {
     const publicKind = PUBLIC_KINDS.find(each => each === kind);
     let separator = '\n';
 

@@ -16,8 +16,8 @@ import {
   type PublicShape
 } from './public-shape';
 
-/** Settings are part of the account instead, and dismissals are the app's own. */
-export type PublicKind = Exclude<Kind, 'settings' | 'dismissals'>;
+/** Settings are part of the account instead, and dismissals and imports are the app's own. */
+export type PublicKind = Exclude<Kind, 'settings' | 'dismissals' | 'imports'>;
 
 export const PUBLIC_SHAPES: Record<PublicKind, PublicShape<Fields>> = {
   sessions: SESSION_SHAPE,

@@ -7,6 +7,7 @@ import { ENTRY_PROBLEMS, recordId } from './fields';
 import { documentSchema } from './document.schema';
 import { firearmSchema } from './firearm.schema';
 import { goalSchema } from './goal.schema';
+import { importSchema } from './import.schema';
 import { licenceSchema } from './licence.schema';
 import { maintenanceSchema } from './maintenance.schema';
 import { purchaseSchema } from './purchase.schema';
@@ -29,7 +30,8 @@ export const KIND_SCHEMAS = {
   disciplines: disciplineSchema,
   goals: goalSchema,
   dismissals: dismissalSchema,
-  recommendations: recommendationSchema
+  recommendations: recommendationSchema,
+  imports: importSchema
 };
 
 export type Kind = keyof typeof KIND_SCHEMAS;

@@ -1,79 +1,168 @@
+import { LIMITS } from '@shooting/domain/limits';
+import { derivedId } from '@shooting/domain/schemas/derived-ids';
+import type {
+  ImportPart,
+  ImportUpdate
+} from '@shooting/domain/schemas/import.schema';
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import type { Session } from '@shooting/domain/schemas/session.schema';
-import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import type { RecordStore } from '@shooting/sync/store/record-store';
+import { chunk } from 'es-toolkit/array/chunk';
 
 /** Whether the account has something that a file holds. */
 export type Presence = 'new' | 'known' | 'deleted';
 
-export interface PastImport {
-  importedAt: number;
-  added: Partial<Record<Kind, number>>;
-  updatedSessions: number;
-}
-
-/** What undoing an import needs beyond the marks on its cards. It stays on the device, and names no file: that could be a person's name. */
+/** What undoing an import needs beyond the marks on its cards. It syncs, so any device can undo. */
 export interface Journal {
   added: Partial<Record<Kind, string[]>>;
-  /** Sessions that were there before. `before` has what the import changed of them. */
-  updated: { id: string; before: Partial<Session>; after: Partial<Session> }[];
-  /** Sessions that the user had deleted. */
+  updated: ImportUpdate[];
   restored: string[];
 }
 
-export const PAST_IMPORTS = 'imports';
-const UNDONE_IDS = 'imports/undone';
+type Contents = Omit<ImportPart, 'importedAt'>;
 
-function readIndex(store: RecordStore): PastImport[] {
-  return store.local.get<PastImport[]>(PAST_IMPORTS) ?? [];
+const IDS_PER_PART = 1000;
+/** A character takes up to three bytes. */
+const CHARACTERS_PER_PART = LIMITS.recordBytes / 4;
+
+function chunkUpdates(updates: readonly ImportUpdate[]): ImportUpdate[][] {
+  const chunks: ImportUpdate[][] = [];
+  let room = 0;
+
+  for (const update of updates) {
+    const { length } = JSON.stringify(update);
+
+    if (length > room) {
+      chunks.push([]);
+      room = CHARACTERS_PER_PART;
+    }
+
+    chunks.at(-1)?.push(update);
+    room -= length;
+  }
+
+  return chunks;
+}
+
+async function addParts(
+  store: RecordStore,
+  importedAt: number,
+  parts: readonly Contents[],
+  ...idParts: string[]
+): Promise<void> {
+  for (const [at, part] of parts.entries()) {
+    const id = derivedId('import', `${importedAt} ${at}`, ...idParts);
+
+    await store.saveMany(
+      [{ kind: 'imports', id, data: { importedAt, ...part } }],
+      'undo'
+    );
+  }
+}
+
+/** `change` gives null to delete a part, and undefined to leave it. */
+export async function changeParts(
+  store: RecordStore,
+  change: (part: ImportPart) => ImportPart | null | undefined
+): Promise<void> {
+  const writes = store.list('imports').flatMap(({ id, ...part }) => {
+    const data = change(part);
+
+    return data === undefined ? [] : { kind: 'imports' as const, id, data };
+  });
+
+  if (writes.length > 0) {
+    await store.saveMany(writes, 'undo');
+  }
+}
+
+export function joinParts(parts: readonly Contents[]): Journal {
+  const added: Record<string, string[]> = {};
+
+  for (const [kind, ids] of parts.flatMap(part =>
+    Object.entries(part.added ?? {})
+  )) {
+    (added[kind] ??= []).push(...ids);
+  }
+
+  return {
+    added,
+    updated: parts.flatMap(({ updated = [] }) => updated),
+    restored: parts.flatMap(({ restored = [] }) => restored)
+  };
 }
 
 export function readJournal(store: RecordStore, importedAt: number): Journal {
-  return (
-    store.local.get<Journal>(`imports/${importedAt}`) ?? {
-      added: {},
-      updated: [],
-      restored: []
-    }
+  return joinParts(
+    store.list('imports').filter(part => part.importedAt === importedAt)
   );
 }
 
-export async function saveJournal(
+export function saveJournal(
   store: RecordStore,
-  past: PastImport,
+  importedAt: number,
   journal: Journal
 ): Promise<void> {
-  await store.local.set(`imports/${past.importedAt}`, journal);
-  await store.local.set(PAST_IMPORTS, [past, ...readIndex(store)]);
+  return addParts(store, importedAt, [
+    ...Object.entries(journal.added).flatMap(([kind, all]) =>
+      chunk(all, IDS_PER_PART).map(ids => ({ added: { [kind]: ids } }))
+    ),
+    ...chunkUpdates(journal.updated).map(updated => ({ updated })),
+    ...chunk(journal.restored, IDS_PER_PART).map(restored => ({ restored }))
+  ]);
 }
 
-export async function forgetJournal(
+export function forgetJournal(
   store: RecordStore,
   importedAt: number
 ): Promise<void> {
-  await store.local.set(
-    PAST_IMPORTS,
-    readIndex(store).filter(each => each.importedAt !== importedAt)
+  return changeParts(store, part =>
+    part.importedAt === importedAt && !part.undone ? null : undefined
   );
-  await store.local.set(`imports/${importedAt}`, undefined);
 }
 
-/** Only a session's tombstone says why it was removed, so the device remembers that for the other kinds. */
 export function markUndone(
   store: RecordStore,
-  ids: readonly string[],
-  isUndone: boolean
+  importedAt: number,
+  ids: readonly string[]
 ): Promise<void> {
-  const undone = new Set(store.local.get<string[]>(UNDONE_IDS));
+  // An Undo that was interrupted has marked some already.
+  const marked = store
+    .list('imports')
+    .flatMap(part => (part.importedAt === importedAt && part.undone) || []);
 
-  ids.forEach(id => (isUndone ? undone.add(id) : undone.delete(id)));
+  return addParts(
+    store,
+    importedAt,
+    chunk([...new Set([...marked, ...ids])], IDS_PER_PART).map(undone => ({
+      undone
+    })),
+    'undone'
+  );
+}
 
-  return store.local.set(UNDONE_IDS, undone.size > 0 ? [...undone] : undefined);
+export function unmarkUndone(
+  store: RecordStore,
+  ids: readonly string[]
+): Promise<void> {
+  const back = new Set(ids);
+
+  return changeParts(store, ({ importedAt, undone: marked = [] }) => {
+    const undone = marked.filter(id => !back.has(id));
+
+    if (undone.length === marked.length) {
+      return undefined;
+    }
+
+    return undone.length > 0 ? { importedAt, undone } : null;
+  });
 }
 
 /** Undoing an import is no deletion: what it removed is new again. */
 export function createPresenceFinder(store: RecordStore) {
-  const undone = new Set(store.local.get<string[]>(UNDONE_IDS));
+  const undone = new Set(
+    store.list('imports').flatMap(part => part.undone ?? [])
+  );
 
   return (kind: Kind, id: string): Presence => {
     const record = store.database.read({ kind, id });
@@ -87,43 +176,4 @@ export function createPresenceFinder(store: RecordStore) {
       ? 'new'
       : 'deleted';
   };
-}
-
-/** The import that made the session, if one did by itself. */
-export function getImportTime({
-  cards
-}: Pick<Session, 'cards'>): number | undefined {
-  const own = cards?.filter(card => !card.mergedFrom);
-  const importedAt = own?.[0]?.importedAt;
-
-  return own?.every(card => card.importedAt === importedAt)
-    ? importedAt
-    : undefined;
-}
-
-/** Newest first: this device's imports, and those that the sessions show were made on another. */
-export function listPastImports(
-  own: readonly PastImport[],
-  summaries: readonly SessionSummary[]
-): PastImport[] {
-  const sessions = new Map<number, number>();
-
-  for (const summary of summaries) {
-    const importedAt = getImportTime(summary);
-
-    if (importedAt !== undefined) {
-      sessions.set(importedAt, (sessions.get(importedAt) ?? 0) + 1);
-    }
-  }
-
-  own.forEach(({ importedAt }) => sessions.delete(importedAt));
-
-  return [...sessions]
-    .map(([importedAt, count]): PastImport => ({
-      importedAt,
-      added: { sessions: count },
-      updatedSessions: 0
-    }))
-    .concat(own)
-    .sort((a, b) => b.importedAt - a.importedAt);
 }

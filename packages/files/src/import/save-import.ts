@@ -1,19 +1,20 @@
-import { isSameJson } from '@shooting/domain/json';
+import type { Fields } from '@shooting/domain/changes/field-tree';
+import { listChangedFields } from '@shooting/domain/json';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { compareText } from '@shooting/domain/sorted';
 import { finish, mapInSteps, type Steps } from '@shooting/domain/steps';
 import type { RecordWrite } from '@shooting/sync/store/record-store';
 import { partition } from 'es-toolkit/array';
-import { mapValues, pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object';
 import type { RunSteps } from '../open/open-file.types';
 import type { ImportDraft } from './import-draft';
 import {
   createPresenceFinder,
-  markUndone,
   saveJournal,
-  type Journal,
-  type PastImport
+  unmarkUndone,
+  type Journal
 } from './import-journal';
+import { countImport, type PastImport } from './past-imports';
 import { undoImport } from './undo-import';
 import { writeInBatches, type Pause } from './write-in-batches';
 
@@ -31,26 +32,25 @@ function* compileJournal({
   const findPresence = createPresenceFinder(store);
 
   yield* mapInSteps(writes, [0, 0], ({ kind, id, data }) => {
-    const presence = kind === 'sessions' ? findPresence(kind, id) : 'new';
+    const presence = findPresence(kind, id);
 
-    if (presence === 'new') {
-      (journal.added[kind] ??= []).push(id);
-    } else if (presence === 'deleted') {
-      journal.restored.push(id);
-    } else {
-      const [before, after] = [
-        store.peek(kind, id),
+    if (presence === 'known' && (kind === 'sessions' || kind === 'purchases')) {
+      const [before, after]: [Fields, Fields] = [
+        { ...store.peek(kind, id) },
         { ...data, id }
-      ] as unknown as [Session, Session];
-      const changed = (
-        Object.keys({ ...before, ...after }) as (keyof Session)[]
-      ).filter(field => !isSameJson(before[field], after[field]));
+      ];
+      const changed = listChangedFields(before, after);
 
       journal.updated.push({
+        kind,
         id,
         before: pick(before, changed),
         after: pick(after, changed)
       });
+    } else if (presence === 'deleted' && kind === 'sessions') {
+      journal.restored.push(id);
+    } else {
+      (journal.added[kind] ??= []).push(id);
     }
   });
 
@@ -78,14 +78,6 @@ export async function saveImport(
       )
     )
   );
-  const past: PastImport = {
-    importedAt: now,
-    added: {
-      ...mapValues(journal.added, ids => ids?.length),
-      sessions: sessions.length - journal.updated.length
-    },
-    updatedSessions: journal.updated.length
-  };
 
   // The store lists sessions newest first, so in this order each goes on the end.
   history.sort((a, b) =>
@@ -94,17 +86,16 @@ export async function saveImport(
 
   if (sessions.length + others.length > 0) {
     // First, so that an import that the system kills can still be undone.
-    await saveJournal(store, past, journal);
+    await saveJournal(store, now, journal);
 
     try {
       // Like an undo, this brings back what is not new, so it is never celebrated.
       await writeInBatches(store, [...others, ...history], 'undo', pause);
       // Last, so that a recent session is measured against the whole history.
       await writeInBatches(store, news, 'save');
-      await markUndone(
+      await unmarkUndone(
         store,
-        others.map(({ id }) => id),
-        false
+        others.map(({ id }) => id)
       );
     } catch (error) {
       await undoImport(store, now);
@@ -113,7 +104,7 @@ export async function saveImport(
   }
 
   return {
-    ...past,
+    ...countImport(now, journal),
     skipped: draft.skipped,
     sessionIds: sessions.map(({ id }) => id)
   };

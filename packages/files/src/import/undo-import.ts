@@ -1,6 +1,10 @@
+import type { Fields } from '@shooting/domain/changes/field-tree';
+import { listLinkedFields } from '@shooting/domain/changes/merge-record';
+import { listNamedIds } from '@shooting/domain/changes/record-ids';
 import { localDayAt } from '@shooting/domain/dates/time-zone';
 import { withOnlyCards } from '@shooting/domain/import/card-session';
-import { isSameJson } from '@shooting/domain/json';
+import { isSameJson, listChangedFields } from '@shooting/domain/json';
+import type { ImportUpdate } from '@shooting/domain/schemas/import.schema';
 import { KINDS, type Entity } from '@shooting/domain/schemas/kinds';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { unmergeSessions } from '@shooting/domain/scoreboard/merge';
@@ -13,16 +17,15 @@ import type {
   RecordStore,
   RecordWrite
 } from '@shooting/sync/store/record-store';
-import { chunk } from 'es-toolkit/array';
+import { chunk, difference } from 'es-toolkit/array';
 import { omit, pick } from 'es-toolkit/object';
 import {
   forgetJournal,
-  getImportTime,
   markUndone,
   readJournal,
   type Journal
 } from './import-journal';
-import { listNamedIds } from '@shooting/domain/changes/record-ids';
+import { getImportTime } from './past-imports';
 import { BATCH_SIZE, writeInBatches, type Pause } from './write-in-batches';
 
 type Stored = Entity<'sessions'>;
@@ -47,26 +50,18 @@ function remove({ id, date, day }: Stored): RecordWrite[] {
   ];
 }
 
-/** What has been changed again since stays. Shots and their cards go back together or not at all. */
-function revert(
-  session: Stored,
-  { before, after }: Journal['updated'][number]
-): Session {
-  const isUntouched = (field: keyof Session) =>
-    isSameJson(session[field], after[field]);
-  const changed = Object.keys({ ...before, ...after }) as (keyof Session)[];
-  const isCaptured = (field: keyof Session) =>
-    field === 'capture' || field === 'cards';
-  const fields = changed.filter(field =>
-    isCaptured(field)
-      ? changed.filter(isCaptured).every(isUntouched)
-      : isUntouched(field)
-  );
+/** What has been changed again since stays, with the fields that go with it. */
+function revert<Data extends Fields>(
+  record: Data,
+  { kind, before, after }: ImportUpdate
+): Data {
+  const changed = listChangedFields(before, after);
+  const touched = changed
+    .filter(field => !isSameJson(record[field], after[field]))
+    .flatMap(field => listLinkedFields(kind, field));
+  const fields = difference(changed, touched);
 
-  return {
-    ...(omit(session, fields) as unknown as Session),
-    ...pick(before, fields)
-  };
+  return { ...omit(record, fields), ...pick(before, fields) } as Data;
 }
 
 /** A half that another import joined stays, as a session by itself. */
@@ -113,7 +108,7 @@ function listUnusedRecords(
   store: RecordStore,
   { added }: Journal
 ): RecordWrite[] {
-  const kinds = KINDS.filter(kind => kind !== 'sessions');
+  const kinds = KINDS.filter(kind => kind !== 'sessions' && kind !== 'imports');
   const leaving = new Map(
     kinds.flatMap(kind => (added[kind] ?? []).map(id => [id, kind] as const))
   );
@@ -210,12 +205,18 @@ export async function undoImport(
     );
   }
 
+  for (const update of journal.updated) {
+    if (update.kind === 'purchases') {
+      await store.update(update.kind, update.id, data => revert(data, update));
+    }
+  }
+
   const unused = listUnusedRecords(store, journal);
 
   await markUndone(
     store,
-    unused.map(({ id }) => id),
-    true
+    importedAt,
+    unused.map(({ id }) => id)
   );
   await writeInBatches(store, unused, 'undo', pause && (() => pause(1)));
   await forgetJournal(store, importedAt);

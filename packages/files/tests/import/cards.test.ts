@@ -26,7 +26,7 @@ import {
   shotRows,
   SIGHTERS
 } from '@shooting/testing/files/siusdata-text';
-import { listPastImports } from '../../src/import/import-journal';
+import { listPastImports } from '../../src/import/past-imports';
 import { saveImport } from '../../src/import/save-import';
 import { undoImport } from '../../src/import/undo-import';
 import { openDevice, toSession } from '../support/device';
@@ -64,7 +64,8 @@ test('only a card of the last week is written as news', async () => {
   const causes: string[] = [];
 
   store.subscribe(
-    ({ cause, changed }) => changed.length > 0 && causes.push(cause)
+    ({ cause, changed }) =>
+      changed.some(({ kind }) => kind === 'sessions') && causes.push(cause)
   );
   await importFile(PRECISION, { day: '2026-11-20' });
   await importFile(DUEL, { day: '2026-11-28' });
@@ -327,7 +328,12 @@ test('an undone import can be made again, is not among the deleted sessions, and
 
   await other.store.save('sessions', id, store.get('sessions', id)!);
   assert.deepEqual(listPastImports([], other.listSummaries()), [
-    { importedAt, added: { sessions: 1 }, updatedSessions: 0 }
+    {
+      importedAt,
+      added: { sessions: 1 },
+      updatedSessions: 0,
+      updatedPurchases: 0
+    }
   ]);
   await undoImport(other.store, importedAt);
   await undoImport(store, importedAt);

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
@@ -18,10 +17,7 @@ import { importedSessionId } from '@shooting/domain/schemas/derived-ids';
 import { KINDS, type Entity, type Kind } from '@shooting/domain/schemas/kinds';
 import { settingsFrom } from '@shooting/domain/schemas/settings.schema';
 import { toggleWarmup } from '@shooting/domain/scoreboard/shot-edits';
-import { ApiClient } from '@shooting/sync/client/api-client';
-import { SyncEngine } from '@shooting/sync/engine/sync-engine';
 import type { RecordStore } from '@shooting/sync/store/record-store';
-import { createFakeServer } from '@shooting/testing/fake/fake-server';
 import {
   listSampleRecords,
   sampleHistory
@@ -34,6 +30,7 @@ import { replaceIds } from '@shooting/domain/changes/record-ids';
 import { undoImport } from '../../src/import/undo-import';
 import { openDevice } from '../support/device';
 import { findProblem, read, readCards, TODAY } from '../support/read';
+import { openSyncedAccount } from '../support/synced-account';
 
 // Release 0.2 wrote these, all from one phone. Never remake them.
 const load = (path: string) =>
@@ -63,7 +60,7 @@ function exportAccount(store: RecordStore): string {
 
 function listRecords(store: RecordStore, newIds = new Map<string, string>()) {
   return Object.fromEntries(
-    KINDS.map(kind => [
+    KINDS.filter(kind => kind !== 'imports').map(kind => [
       kind,
       sortBy(replaceIds(store.list(kind), newIds), ['id'])
     ])
@@ -107,27 +104,6 @@ function listScores(store: RecordStore) {
       ].join()
     )
     .sort();
-}
-
-async function openSyncedAccount() {
-  const fake = createFakeServer(Date.now);
-  const user = fake.accounts.create('shooter@example.com', 'ten point nine');
-
-  return async () => {
-    const device = await openDevice(user.id);
-    const api = new ApiClient({
-      tokens: await fake.accounts.grant(user),
-      keepTokens: async () => undefined,
-      server: fake
-    });
-    const engine = new SyncEngine({
-      store: device.store,
-      api,
-      newId: randomUUID
-    });
-
-    return { ...device, userId: user.id, sync: () => engine.run() };
-  };
 }
 
 test('an export holds the kinds that the API does not show', async () => {

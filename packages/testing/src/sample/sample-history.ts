@@ -172,6 +172,7 @@ export function sampleHistory({
     sessions: [],
     disciplines: [SAMPLE_DISCIPLINE],
     dismissals: [],
+    imports: [],
     recommendations: []
   };
   const events = SAMPLE_KITS.flatMap(kit => {

@@ -1,6 +1,6 @@
 import type { CardLabel } from '@shooting/files/cards/file-card';
 import type { FileProblem } from '@shooting/files/file-error';
-import type { PastImport } from '@shooting/files/import/import-journal';
+import type { PastImport } from '@shooting/files/import/past-imports';
 import { sum } from 'es-toolkit/math';
 import { joinFacts } from '@/lib/format/join-facts';
 import { i18n } from '@/locales/i18n';
@@ -38,7 +38,11 @@ export function nameCard(
 /** "40 sessions · 3 purchases". */
 export function listCounts(
   t: Translate,
-  { added, updatedSessions }: Omit<PastImport, 'importedAt'>
+  {
+    added,
+    updatedSessions,
+    updatedPurchases
+  }: Pick<PastImport, 'added'> & Partial<PastImport>
 ): string {
   const { sessions, purchases, firearms, ammo, ...others } = added;
   const counts = {
@@ -47,7 +51,8 @@ export function listCounts(
     firearms,
     ammo,
     others: sum(Object.values(others)),
-    updatedSessions
+    updatedSessions,
+    updatedPurchases
   };
 
   return joinFacts(

@@ -46,6 +46,7 @@ const FACTS: { [K in Kind]: (data: Data<K>, format: Formats) => Facts } = {
     format.editable(total)
   ],
   dismissals: () => [],
+  imports: () => [],
   recommendations: ({ text }) => [text]
 };
 

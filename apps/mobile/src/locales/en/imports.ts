@@ -194,6 +194,8 @@ export const imports = {
     others_other: '{{count, number}}\u00A0other records',
     updatedSessions_one: '{{count, number}}\u00A0session updated',
     updatedSessions_other: '{{count, number}}\u00A0sessions updated',
+    updatedPurchases_one: '{{count, number}}\u00A0purchase updated',
+    updatedPurchases_other: '{{count, number}}\u00A0purchases updated',
     cards_one: '{{count, number}} card',
     cards_other: '{{count, number}} cards',
     shots_one: '{{count, number}} shot',

@@ -77,6 +77,7 @@ export const sync = {
     sessions: 'Session',
     disciplines: 'Discipline',
     dismissals: 'Declined offer',
+    imports: 'Import',
     firearms: 'Firearm',
     ammo: 'Ammunition',
     purchases: 'Purchase',

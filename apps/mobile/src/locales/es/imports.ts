@@ -195,6 +195,8 @@ export const imports: typeof english = {
     others_other: '{{count, number}}\u00A0registros más',
     updatedSessions_one: '{{count, number}}\u00A0sesión actualizada',
     updatedSessions_other: '{{count, number}}\u00A0sesiones actualizadas',
+    updatedPurchases_one: '{{count, number}}\u00A0compra actualizada',
+    updatedPurchases_other: '{{count, number}}\u00A0compras actualizadas',
     cards_one: '{{count, number}} tirada',
     cards_other: '{{count, number}} tiradas',
     shots_one: '{{count, number}} disparo',

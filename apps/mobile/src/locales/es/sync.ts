@@ -80,6 +80,7 @@ export const sync: typeof english = {
     sessions: 'Sesión',
     disciplines: 'Modalidad',
     dismissals: 'Propuesta descartada',
+    imports: 'Importación',
     firearms: 'Arma',
     ammo: 'Munición',
     purchases: 'Compra',

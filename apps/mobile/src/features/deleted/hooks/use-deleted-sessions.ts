@@ -1,5 +1,6 @@
 import type { Entity } from '@shooting/domain/schemas/kinds';
 import { listRecentlyDeleted } from '@shooting/domain/sessions/deleted-sessions';
+import { tidyJournals } from '@shooting/files/import/tidy-journals';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm } from '@/components/ui/confirm.store';
 import { showSnack } from '@/components/ui/snackbar.store';
@@ -33,7 +34,9 @@ export function useDeletedSessions() {
 
     if (
       isConfirmed &&
-      (await attempt(() => store.deleteForGood('sessions', ids)))
+      (await attempt(() =>
+        store.deleteForGood('sessions', ids).then(() => tidyJournals(store))
+      ))
     ) {
       haptic('warning');
       showSnack({ message: t('bin.gone', { count: ids.length }) });

@@ -38,10 +38,7 @@ export function ExportSection({ listed, restoresDeleted }: Props) {
       <RowGroup>
         <ListRow
           icon={ArchiveRestore}
-          title={
-            listCounts(t, { added, updatedSessions: 0 }) ||
-            t('outcome.nothingNew')
-          }
+          title={listCounts(t, { added }) || t('outcome.nothingNew')}
           detail={
             known > 0 ? t('export.known', { count: known }) : t('export.adds')
           }

@@ -1,8 +1,7 @@
 import {
   listPastImports,
-  PAST_IMPORTS,
   type PastImport
-} from '@shooting/files/import/import-journal';
+} from '@shooting/files/import/past-imports';
 import { undoImport } from '@shooting/files/import/undo-import';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +11,10 @@ import { listCounts } from '@/features/import/import-words.utils';
 import { useAttempt } from '@/lib/actions';
 import { letScreenDraw } from '@/lib/run-in-slices';
 import { useUserStore } from '@/store/use-account';
-import { useLocalValue, useSessionSummaries } from '@/store/use-records';
+import { useRecords, useSessionSummaries } from '@/store/use-records';
 
 export function usePastImports(): PastImport[] {
-  const [own = []] = useLocalValue<PastImport[]>(PAST_IMPORTS);
-
-  return listPastImports(own, useSessionSummaries());
+  return listPastImports(useRecords('imports'), useSessionSummaries());
 }
 
 /** Asks first, because notes added to the import's sessions go with them. */
