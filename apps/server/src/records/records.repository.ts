@@ -188,7 +188,6 @@ export async function selectReceipts(
 }
 
 interface Changes {
-  counter: Counter;
   rows: readonly StoredRow[];
   receipts: readonly Receipt[];
 }
@@ -197,17 +196,13 @@ interface Changes {
 export function saveChanges(
   db: Database,
   userId: string,
-  { counter, rows, receipts: added }: Changes,
+  { rows, receipts: added }: Changes,
   nowMs: number
 ): Promise<unknown> {
   return db
     .execute(
       sql`
-    with counted as (
-      update ${users} set last_rev = ${counter.lastRev}, epoch = ${counter.epoch},
-        restores = ${JSON.stringify(counter.restores)}::text::jsonb
-      where id = ${userId}
-    ), stored as (
+    with stored as (
       insert into ${records} (user_id, kind, id, rev, edit_rev, fork_rev, data, deleted_at,
         edit_ids, expires_at)
       select ${userId}::uuid, * from unnest(
@@ -232,4 +227,19 @@ export function saveChanges(
       ${toSqlArray(added, 'bigint', receipt => receipt.editRev)})`
     )
     .execute();
+}
+
+/** Once a transaction, since each version of the user's row slows the key checks of later inserts. Gives the account's size. */
+export async function saveCounter(
+  db: Database,
+  userId: string,
+  { epoch, lastRev, restores }: Counter
+): Promise<number> {
+  const [user] = await db
+    .update(users)
+    .set({ epoch, lastRev, restores })
+    .where(eq(users.id, userId))
+    .returning({ storedBytes: users.storedBytes });
+
+  return user?.storedBytes ?? 0;
 }

@@ -1,11 +1,10 @@
 import { LIMITS } from '@shooting/domain/limits';
+import type { Row } from '@shooting/sync/protocol/apply-operations';
 import { recordKey, type Operation } from '@shooting/sync/protocol/messages';
 import { ApiError, refusal } from '@shooting/sync/service/api-error';
 import type { StoredRow } from '@shooting/sync/service/record-table';
-import { and, eq, gt } from 'drizzle-orm';
-import { users, type User } from '../account/users.table';
 import type { Database } from '../database/database';
-import { selectSizes } from './records.repository';
+import { selectRows, selectSizes } from './records.repository';
 
 // Only growth is refused: what is over a limit already can still be edited down or deleted.
 
@@ -24,16 +23,9 @@ export function listUnlimitedKeys(
 }
 
 /** Leaves out versions from before a restore, which devices are bringing back. */
-export function findLargeRows(
-  rows: readonly StoredRow[],
-  epoch: number,
-  unlimitedKeys: readonly string[] = []
-) {
+export function findLargeRows(rows: readonly StoredRow[], epoch: number) {
   return rows.filter(
-    row =>
-      row.editRev >= epoch &&
-      countBytes(row) > LIMITS.recordBytes &&
-      !unlimitedKeys.includes(recordKey(row))
+    row => row.editRev >= epoch && countBytes(row) > LIMITS.recordBytes
   );
 }
 
@@ -49,18 +41,12 @@ export async function refuseGrownRows(
   }
 }
 
-/** Call it at the end of a transaction, with the user as they were at its start. */
-export async function refuseGrownAccount(
-  transaction: Database,
-  { id, storedBytes }: User,
+export function refuseGrownAccount(
+  bytesBefore: number,
+  bytesAfter: number,
   maxMegabytes: number
-): Promise<void> {
-  const isOver = and(
-    eq(users.id, id),
-    gt(users.storedBytes, Math.max(storedBytes, maxMegabytes * MEGABYTE))
-  );
-
-  if (await transaction.$count(users, isOver)) {
+): void {
+  if (bytesAfter > Math.max(bytesBefore, maxMegabytes * MEGABYTE)) {
     throw new ApiError(
       413,
       'account_full',
@@ -74,16 +60,11 @@ export function isAccountFull(error: unknown): error is ApiError {
 }
 
 /** Each operation loads its record and may be answered with it. The app halves a batch that is refused. */
-export async function refuseHeavyBatch(
-  db: Database,
-  userId: string,
-  operations: readonly Operation[]
-): Promise<void> {
-  if (operations.length <= 1) {
-    return;
-  }
-
-  const stored = await selectSizes(db, userId, operations);
+function refuseHeavyBatch(
+  operations: readonly Operation[],
+  sizes: ReadonlyMap<string, number>
+): void {
+  const stored = new Map(sizes);
   const previous = new Map<string, Operation>();
   let total = 0;
 
@@ -104,4 +85,22 @@ export async function refuseHeavyBatch(
       'One request can change 5 MB of stored records at most.'
     );
   }
+}
+
+/** Sizes come first, so that a heavy batch is never loaded and a new record is looked up once. */
+export async function selectTargets(
+  db: Database,
+  userId: string,
+  operations: readonly Operation[]
+): Promise<Row[]> {
+  if (operations.length <= 1) {
+    return selectRows(db, userId, operations);
+  }
+
+  const sizes = await selectSizes(db, userId, operations);
+  const stored = operations.filter(each => sizes.has(recordKey(each)));
+
+  refuseHeavyBatch(operations, sizes);
+
+  return stored.length > 0 ? selectRows(db, userId, stored) : [];
 }

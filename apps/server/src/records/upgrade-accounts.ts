@@ -22,11 +22,7 @@ async function upgradeAccount(db: Database, user: User): Promise<void> {
     saveChanges(
       db,
       user.id,
-      {
-        counter: { ...user, lastRev },
-        rows: rows.map(toStoredRow),
-        receipts: []
-      },
+{ rows: rows.map(toStoredRow), receipts: [] },
       0
     );
 
@@ -68,7 +64,7 @@ async function upgradeAccount(db: Database, user: User): Promise<void> {
   );
   await db
     .update(users)
-    .set({ recordFormat: RECORD_FORMAT })
+    .set({ recordFormat: RECORD_FORMAT, lastRev })
     .where(eq(users.id, user.id));
 }
 

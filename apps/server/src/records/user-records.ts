@@ -1,9 +1,11 @@
+import { recordKey } from '@shooting/sync/protocol/messages';
 import { refusal } from '@shooting/sync/service/api-error';
 import type { Counter } from '@shooting/sync/service/epochs';
 import {
   toStoredRow,
   type RecordReader,
   type RecordWriter,
+  type StoredRow,
   type UserRecords
 } from '@shooting/sync/service/record-table';
 import { eq } from 'drizzle-orm';
@@ -14,6 +16,7 @@ import { pauseIfBusy } from '../pause';
 import { createKeyedQueue } from '../queues';
 import {
   saveChanges,
+  saveCounter,
   selectPage,
   selectReceipts,
   selectRows
@@ -21,7 +24,8 @@ import {
 import {
   findLargeRows,
   refuseGrownAccount,
-  refuseGrownRows
+  refuseGrownRows,
+  selectTargets
 } from './storage-limits';
 
 type Context = Pick<ServerContext, 'db' | 'now'>;
@@ -37,6 +41,44 @@ function createReader(
     page: query => selectPage(db, userId, query),
     pause: pauseIfBusy
   };
+}
+
+function createWriter(
+  { db, now }: Context,
+  user: User,
+  isLimited: (row: StoredRow) => boolean
+): RecordWriter {
+  let lastSave = Promise.resolve();
+
+  const writer: RecordWriter & { counter: Counter } = {
+    ...createReader(db, user.id, user),
+    targets: operations => selectTargets(db, user.id, operations),
+    receipts: opIds => selectReceipts(db, user.id, opIds),
+    save(counter, changed, receipts) {
+      if (
+        counter.lastRev === writer.counter.lastRev &&
+        changed.length + receipts.length === 0
+      ) {
+        return lastSave;
+      }
+
+      const rows = changed.map(toStoredRow);
+      const large = findLargeRows(rows, counter.epoch).filter(isLimited);
+
+      writer.counter = counter;
+      lastSave = lastSave.then(async () => {
+        if (large.length > 0) {
+          await refuseGrownRows(db, user.id, large);
+        }
+
+        await saveChanges(db, user.id, { rows, receipts }, now());
+      });
+
+      return lastSave;
+    }
+  };
+
+  return writer;
 }
 
 /**
@@ -62,36 +104,16 @@ export function withUserLock<T>(
       throw refusal('invalid_token');
     }
 
-    const writer: RecordWriter & { counter: Counter } = {
-      ...createReader(transaction, userId, user),
-      receipts: opIds => selectReceipts(transaction, userId, opIds),
-      async save(counter, rows, receipts) {
-        if (
-          counter.lastRev !== writer.counter.lastRev ||
-          rows.length + receipts.length > 0
-        ) {
-          const stored = rows.map(toStoredRow);
-          const large = findLargeRows(stored, counter.epoch, unlimitedKeys);
-
-          if (maxAccountMb && large.length > 0) {
-            await refuseGrownRows(transaction, userId, large);
-          }
-
-          await saveChanges(
-            transaction,
-            userId,
-            { counter, rows: stored, receipts },
-            now()
-          );
-          writer.counter = counter;
-        }
-      }
-    };
-
+    const writer = createWriter({ db: transaction, now }, user, row =>
+      maxAccountMb !== undefined && !unlimitedKeys?.includes(recordKey(row))
+    );
+    const { counter } = writer;
     const result = await work(writer, transaction);
 
-    if (maxAccountMb) {
-      await refuseGrownAccount(transaction, user, maxAccountMb);
+    if (writer.counter !== counter) {
+      const storedBytes = await saveCounter(transaction, userId, writer.counter);
+
+      refuseGrownAccount(user.storedBytes, storedBytes, maxAccountMb ?? Infinity);
     }
 
     return result;

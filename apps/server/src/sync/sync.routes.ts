@@ -5,7 +5,7 @@ import {
 import { answerSync } from '@shooting/sync/service/answer-sync';
 import type { Routes } from '../context';
 import { enqueuePage } from '../records/page-queue';
-import { listUnlimitedKeys, refuseHeavyBatch } from '../records/storage-limits';
+import { listUnlimitedKeys } from '../records/storage-limits';
 import { getUserRecords } from '../records/user-records';
 
 export const syncRoutes: Routes = async (app, context) => {
@@ -20,8 +20,6 @@ export const syncRoutes: Routes = async (app, context) => {
       }
     },
     async ({ user, device, body }) => {
-      await refuseHeavyBatch(context.db, user.id, body.operations);
-
       const records = getUserRecords(
         context,
         user,

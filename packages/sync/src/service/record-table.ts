@@ -52,7 +52,10 @@ export interface RecordReader {
 
 /** The same while no one else can write. All that is saved through it commits together. */
 export interface RecordWriter extends RecordReader {
+  /** The rows that these name. It may refuse a batch that would load too much. */
+  targets(operations: readonly Operation[]): Promise<Row[]>;
   receipts(opIds: readonly string[]): Promise<Receipt[]>;
+  /** May be called before the last save has ended. They are stored in order. */
   save(
     counter: Counter,
     rows: readonly Row[],
@@ -108,7 +111,7 @@ export async function writeOperations(
   }
 
   note({
-    rows: await writer.rows(operations),
+    rows: await writer.targets(operations),
     receipts: await writer.receipts(operations.map(({ opId }) => opId))
   });
 
@@ -123,8 +126,11 @@ export async function writeOperations(
       note(outcome);
       results.push(...outcome.results);
       counter = { ...counter, lastRev: outcome.lastRev };
-      await saving;
+
+      const earlier = saving;
+
       saving = writer.save(counter, outcome.rows, outcome.receipts);
+      await earlier;
     }
   } finally {
     await saving;

@@ -41,6 +41,10 @@ export class MemoryRecords implements UserRecords, RecordWriter {
       .map(parseRow);
   }
 
+  targets(operations: readonly RecordAddress[]) {
+    return this.rows(operations);
+  }
+
   async page({ after, upTo, limit, kind }: PageQuery) {
     const rows = [...this.state.rows.values()]
       .filter(row => row.rev > after && row.rev <= upTo)
