@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import { parseInput } from '@shooting/api/parse-input';
+import { constants } from 'node:zlib';
 import type { z } from 'zod';
 import { accountRoutes } from '../account/account.routes';
 import { authRoutes } from '../auth/auth.routes';
@@ -13,6 +14,9 @@ import { healthRoutes } from './health.routes';
 import { describeApi } from './openapi';
 import { acceptJson } from './request-body';
 
+/** Compression waits for the main thread after each. */
+const CHUNK_BYTES = 128 * 1024;
+
 const FEATURES: Routes[] = [
   healthRoutes,
   authRoutes,
@@ -24,10 +28,19 @@ const FEATURES: Routes[] = [
 
 export const api: Routes = async (app, context) => {
   await app.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
     globalDecompression: false,
-    // Half the time of the default, for 3% more bytes in a restore.
-    zlibOptions: { level: 1 }
+    // Packed shots gain little from more effort. Brotli takes a quarter of gzip's time.
+    brotliOptions: {
+      chunkSize: CHUNK_BYTES,
+      params: { [constants.BROTLI_PARAM_QUALITY]: 1 }
+    },
+    zlibOptions: {
+      chunkSize: CHUNK_BYTES,
+      level: 1,
+      memLevel: 9,
+      windowBits: 13
+    }
   });
   acceptJson(app);
   requireUser(app, context);
