@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// Before any schema is made. Checking an upload then takes a fraction of the time.
+import 'zod/compile';
 import { RESET_CODE_HOURS } from './auth/credentials';
 import { makeResetCode } from './auth/reset-code-command';
 import { backUpToFile, restoreFromFile } from './backup/backup-file';

@@ -14,8 +14,6 @@ import { limitUploadsUnderWay } from './upload-budget';
 /** Five megabytes of `{},` would take a second and 200 MB to parse and check. */
 const MAX_JSON_VALUES = 100_000;
 
-const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
-
 export function refuseLargeBody({ user }: FastifyRequest): ApiError {
   return user
     ? refusal('too_large')
@@ -26,18 +24,35 @@ export function refuseLargeBody({ user }: FastifyRequest): ApiError {
       );
 }
 
-function countJsonValues(bytes: Buffer): number {
+function findClosingQuote(json: string, opening: number): number {
+  for (
+    let at = json.indexOf('"', opening + 1);
+    at >= 0;
+    at = json.indexOf('"', at + 1)
+  ) {
+    let backslashes = 0;
+
+    while (json[at - 1 - backslashes] === '\\') {
+      backslashes += 1;
+    }
+
+    if (backslashes % 2 === 0) {
+      return at;
+    }
+  }
+
+  return json.length;
+}
+
+function countJsonValues(json: string): number {
   let count = 0;
-  let isInText = false;
 
-  for (let at = 0; at < bytes.length; at++) {
-    const byte = bytes[at];
+  for (let at = 0; at < json.length; at++) {
+    const character = json[at];
 
-    if (byte === QUOTE) {
-      isInText = !isInText;
-    } else if (isInText) {
-      at += Number(byte === BACKSLASH);
-    } else if (byte === COMMA || byte === BRACKET || byte === BRACE) {
+    if (character === '"') {
+      at = findClosingQuote(json, at);
+    } else if (character === ',' || character === '[' || character === '{') {
       count += 1;
     }
   }
@@ -83,7 +98,9 @@ export function acceptJson(app: FastifyInstance): void {
       throw invalidInput('The body is not UTF-8.');
     }
 
-    if (countJsonValues(bytes) > MAX_JSON_VALUES) {
+    const text = bytes.toString();
+
+    if (countJsonValues(text) > MAX_JSON_VALUES) {
       throw new ApiError(
         413,
         'too_large',
@@ -91,7 +108,7 @@ export function acceptJson(app: FastifyInstance): void {
       );
     }
 
-    return bytes.toString();
+    return text;
   }
 
   // Everything else, unknown addresses too, keeps the server's small limit.

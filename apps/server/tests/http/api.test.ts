@@ -145,6 +145,38 @@ describe('a request body', () => {
     );
   });
 
+  it('counts the values outside its texts, however those end', async () => {
+    const postWith = (unknown: unknown) =>
+      post(JSON.stringify(sampleOf('ammo', { unknown })));
+
+    assert.equal((await postWith(`"${','.repeat(100_000)}`)).status, 201);
+    assertRefused(
+      await postWith(['\\', ...Array<number>(100_000).fill(0)]),
+      413,
+      'too_large',
+      /100,000/
+    );
+  });
+
+  it('is answered in the best encoding that its sender takes', async () => {
+    const name = 'Club '.repeat(1000);
+
+    for (const [taken, used] of [
+      ['gzip, deflate, br', 'br'],
+      ['gzip', 'gzip']
+    ] as const) {
+      const { headers, body } = await post(
+        JSON.stringify(sampleOf('ammo', { name })),
+        { 'accept-encoding': taken }
+      );
+
+      assert.deepEqual(
+        [headers.get('content-encoding'), body.name],
+        [used, name]
+      );
+    }
+  });
+
   it('is refused with the cause when it cannot be read', async () => {
     assertRefused(await post('{"name":'), 400, 'invalid_input', /JSON/);
     assertRefused(
