@@ -11,9 +11,9 @@ import {
   type PageQuery,
   type StoredRow
 } from '@shooting/sync/service/record-table';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, count, eq, gt, lte, sql } from 'drizzle-orm';
 import { users } from '../account/users.table';
-import type { Database } from '../database/database';
+import { queryRows, type Database } from '../database/database';
 import { receipts, records } from './records.table';
 
 /** No stored id has other characters, and PostgreSQL refuses some of them. */
@@ -134,31 +134,37 @@ export async function selectPage(
       lte(records.rev, upTo),
       kind && eq(records.kind, kind)
     );
-  const size = sql`coalesce(octet_length(${records.data}), 0)`;
-  const candidates = db
+  const size = sql`coalesce(octet_length(data), 0)`;
+  // The query builder takes longer to map a page than the database does to find it.
+  const rows = await queryRows<StoredRow>(
+    db,
+    sql`
+    select kind, id, rev::float8, edit_rev::float8 as "editRev", fork_rev::float8 as "forkRev", data,
+      deleted_at as "deletedAt", edit_ids as "editIds", expires_at::float8 as "expiresAt"
+    from (
+      select *, sum(${size}) over (order by rev rows unbounded preceding) - ${size} as bytes_before
+      from (select * from ${records} where ${above(after)} order by rev limit ${limit}) first_rows
+    ) candidates
+    where bytes_before < ${PAGE_BYTES} order by candidates.rev`
+  );
+  const last = rows.at(-1)?.rev ?? upTo;
+
+  if (last >= upTo) {
+    return { rows, remaining: 0 };
+  }
+
+  const [{ remaining = 0, nextEnd = undefined } = {}] = await db
     .select({
-      ...pickRowFields(records),
-      bytesBefore:
-        sql`sum(${size}) over (order by ${records.rev} rows unbounded preceding) - ${size}`.as(
-          'bytes_before'
+      remaining: count(),
+      nextEnd:
+        sql`(array_agg(${records.rev} order by ${records.rev}))[${rows.length}::int]`.mapWith(
+          Number
         )
     })
     .from(records)
-    .where(above(after))
-    .orderBy(records.rev)
-    .limit(limit)
-    .as('candidates');
-  const rows = await db
-    .select(pickRowFields(candidates))
-    .from(candidates)
-    .where(lt(candidates.bytesBefore, PAGE_BYTES))
-    .orderBy(candidates.rev);
-  const last = rows.at(-1)?.rev ?? upTo;
+    .where(above(last));
 
-  return {
-    rows,
-    remaining: last < upTo ? await db.$count(records, above(last)) : 0
-  };
+  return { rows, remaining, ...(remaining > rows.length && { nextEnd }) };
 }
 
 export async function selectReceipts(

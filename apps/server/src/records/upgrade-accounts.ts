@@ -19,12 +19,7 @@ async function upgradeAccount(db: Database, user: User): Promise<void> {
   const upgrader = new AccountUpgrader();
   let { lastRev } = user;
   const save = (rows: Row[]) =>
-    saveChanges(
-      db,
-      user.id,
-{ rows: rows.map(toStoredRow), receipts: [] },
-      0
-    );
+    saveChanges(db, user.id, { rows: rows.map(toStoredRow), receipts: [] }, 0);
 
   // A device upgrades its own copy to the same content, so these keep their revs.
   for (let after = 0, hasMore = true; hasMore;) {

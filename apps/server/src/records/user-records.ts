@@ -104,16 +104,27 @@ export function withUserLock<T>(
       throw refusal('invalid_token');
     }
 
-    const writer = createWriter({ db: transaction, now }, user, row =>
-      maxAccountMb !== undefined && !unlimitedKeys?.includes(recordKey(row))
+    const writer = createWriter(
+      { db: transaction, now },
+      user,
+      row =>
+        maxAccountMb !== undefined && !unlimitedKeys?.includes(recordKey(row))
     );
     const { counter } = writer;
     const result = await work(writer, transaction);
 
     if (writer.counter !== counter) {
-      const storedBytes = await saveCounter(transaction, userId, writer.counter);
+      const storedBytes = await saveCounter(
+        transaction,
+        userId,
+        writer.counter
+      );
 
-      refuseGrownAccount(user.storedBytes, storedBytes, maxAccountMb ?? Infinity);
+      refuseGrownAccount(
+        user.storedBytes,
+        storedBytes,
+        maxAccountMb ?? Infinity
+      );
     }
 
     return result;

@@ -5,6 +5,7 @@ import {
   MAX_OPERATIONS,
   syncResponseSchema,
   type Operation,
+  type SyncRequest,
   type SyncResponse
 } from '../protocol/messages';
 import type { LocalDatabase } from '../store/local-database';
@@ -12,6 +13,7 @@ import type { RecordStore } from '../store/record-store';
 import type { SyncPosition } from '../store/store-format';
 import { readPosition } from '../store/sync-position';
 import { listSendable, takeOperations } from './push';
+import { ReadAhead } from './read-ahead';
 import { settleOperation } from './settle-operation';
 import { advancePosition, storeAnswer, type Exchange } from './store-answer';
 
@@ -64,7 +66,8 @@ export class SyncEngine {
       while (this.isAskedAgain) {
         this.isAskedAgain = false;
 
-        const isComplete = await this.round();
+        const pages = new ReadAhead(request => this.send(request));
+        const isComplete = await this.round(pages).finally(() => pages.ended);
 
         this.isAskedAgain ||=
           !isComplete || !listSendable(this.database).next().done;
@@ -75,10 +78,10 @@ export class SyncEngine {
   }
 
   /**
-   * One request is on its way at a time. Meanwhile the device stores the last answer and prepares
+   * One batch is on its way at a time. Meanwhile the device stores the last answer and prepares
    * the next batch. False when the server's answer means starting over.
    */
-  private async round(): Promise<boolean> {
+  private async round(pages: ReadAhead): Promise<boolean> {
     const { pause = nextTurn } = this.options;
     // An older server would strip what it does not know, so nothing goes to an untried one.
     let operations =
@@ -90,7 +93,7 @@ export class SyncEngine {
 
     do {
       const sent = operations;
-      const answer = this.exchange(asked, sent);
+      const answer = this.exchange(pages, asked, sent);
       const ended = answer.catch(() => undefined);
       const nextBatch = Promise.race([pause(), ended])
         .then(() => this.absorb(last))
@@ -130,18 +133,28 @@ export class SyncEngine {
     );
   }
 
+  private send(body: SyncRequest): Promise<SyncResponse> {
+    return this.options.api.call({
+      method: 'POST',
+      path: '/sync',
+      body,
+      answer: syncResponseSchema,
+      timeoutMs: SYNC_TIMEOUT_MS
+    });
+  }
+
   /** Undefined when the request was refused whole: halving the batch then finds the record to park. */
   private async exchange(
+    pages: ReadAhead,
     { epoch, cursor }: SyncPosition,
     operations: Operation[]
   ): Promise<SyncResponse | undefined> {
     try {
-      const response = await this.options.api.call({
-        method: 'POST',
-        path: '/sync',
-        body: { format: RECORD_FORMAT, epoch, cursor, operations },
-        answer: syncResponseSchema,
-        timeoutMs: SYNC_TIMEOUT_MS
+      const response = await pages.send({
+        format: RECORD_FORMAT,
+        epoch,
+        cursor,
+        operations
       });
 
       if (response.format !== RECORD_FORMAT) {

@@ -90,7 +90,9 @@ export const syncResponseSchema = z.object({
   changes: z.array(changeSchema),
   cursor: rev,
   /** How many rows still lie above the new cursor. */
-  remaining: rev
+  remaining: rev,
+  /** Where the next page will probably end, if another follows it. */
+  nextCursor: rev.optional()
 });
 
 export type RecordState = z.infer<typeof stateSchema>;

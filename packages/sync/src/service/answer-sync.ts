@@ -10,6 +10,7 @@ import { counterAfterRestore, findFloor, type Counter } from './epochs';
 import {
   parseRow,
   writeOperations,
+  type Page,
   type RecordReader,
   type UserRecords
 } from './record-table';
@@ -52,7 +53,7 @@ async function pageAnswer(
   results: OperationResult[]
 ): Promise<SyncResponse> {
   const { epoch, lastRev } = reader.counter;
-  const { rows, remaining } =
+  const { rows, remaining, nextEnd }: Page =
     after < upTo
       ? await reader.page({ after, upTo, limit: PAGE_ROWS })
       : { rows: [], remaining: 0 };
@@ -68,7 +69,9 @@ async function pageAnswer(
       .filter(row => !covered.has(row.rev))
       .map(row => toChange(parseRow(row))),
     cursor: remaining > 0 ? (rows.at(-1)?.rev ?? after) : lastRev,
-    remaining: remaining && remaining + lastRev - upTo
+    remaining: remaining && remaining + lastRev - upTo,
+    // Pages that end by size hold no steady number of rows.
+    ...(nextEnd && rows.length === PAGE_ROWS && { nextCursor: nextEnd })
   };
 }
 

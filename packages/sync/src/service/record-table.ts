@@ -39,6 +39,8 @@ export interface Page {
   /** In rev order. Fewer than the limit when they are large. */
   rows: StoredRow[];
   remaining: number;
+  /** The last rev of as many rows again, if more follow those. */
+  nextEnd?: number;
 }
 
 /** One user's records, as the server and its fake both keep them. */

@@ -63,6 +63,65 @@ test('a long upload sends each record once, gets none back, and keeps the answer
   assert.ok(newPhone.engine.isRestored);
 });
 
+test('a long download asks for each page once, two at a time, and goes on after a lost one', async () => {
+  const { fake, createDevice } = createAccount();
+  const requests: number[][] = [];
+  let underWay = 0;
+  const { store, engine } = await createDevice(0, async (url, init) => {
+    const { cursor }: SyncRequest = JSON.parse(init.body ?? '');
+    const isLost = requests.push([cursor, ++underWay]) === 2;
+    const response = await fake.fetch(url, init).finally(() => underWay--);
+
+    return isLost ? Response.error() : response;
+  });
+
+  await (await createDevice(3500)).engine.run();
+  await assert.rejects(engine.run(), UnreachableError);
+  assert.deepEqual(requests, [
+    [0, 1],
+    [1000, 1],
+    [2000, 2]
+  ]);
+  assert.deepEqual([store.list('ammo').length, underWay], [1000, 0]);
+  await engine.run();
+  assert.deepEqual(
+    requests.slice(3).map(([cursor]) => cursor),
+    [1000, 2000, 3000]
+  );
+  assert.equal(store.list('ammo').length, 3500);
+});
+
+test('a page that was read ahead does not undo an upload made after it', async () => {
+  const { fake, createDevice } = createAccount();
+  const tablet = await createDevice(3500);
+  const phone = await createDevice(0, async (url, init) => {
+    const { cursor, operations }: SyncRequest = JSON.parse(init.body ?? '');
+
+    // The page that holds the setting is on its way.
+    if (cursor === 3000 && operations.length === 0) {
+      void phone.store.database.write('save', batch =>
+        batch.put(
+          { kind: 'settings', id: 'theme' },
+          { data: { value: 'dark' }, rev: 3501, dirty: true }
+        )
+      );
+    }
+
+    return fake.fetch(url, init);
+  });
+
+  await tablet.store.save('settings', 'theme', { value: 'light' });
+
+  for (const { engine } of [tablet, phone, tablet]) {
+    await engine.run();
+  }
+
+  for (const { store } of [phone, tablet]) {
+    assert.equal(store.get('settings', 'theme')?.value, 'dark');
+    assert.equal(store.list('ammo').length, 3500);
+  }
+});
+
 test('a record edited after its batch was prepared ends as that edit', async () => {
   const { fake, user, createDevice } = createAccount();
   const { store, engine, ids } = await createDevice(1001, async (url, init) => {

@@ -53,7 +53,8 @@ export class MemoryRecords implements UserRecords, RecordWriter {
 
     return {
       rows: rows.slice(0, limit),
-      remaining: Math.max(0, rows.length - limit)
+      remaining: Math.max(0, rows.length - limit),
+      nextEnd: rows.slice(0, -1)[2 * limit - 1]?.rev
     };
   }
 
