@@ -39,15 +39,16 @@ async function copyTable(
 
     for (const batch of splitByBytes(sizes, ({ bytes }) => bytes)) {
       const ctids = batch.map(({ ctid }) => ctid).join(' ');
-      const rows = await queryRows<{ json: string }>(
+      const lines = await queryRows<{ line: string }>(
         transaction,
-        sql`select row_to_json(t)::text as json from ${name} t
-          where ctid = any(string_to_array(${ctids}::text, ' ')::tid[])`
+        sql`select row_to_json(batch)::text as line from (
+          select ${table}::text as "table", array_agg(t) as "rows" from ${name} t
+          where ctid = any(string_to_array(${ctids}::text, ' ')::tid[])) batch`
       );
 
-      await write(
-        `{"table":${JSON.stringify(table)},"rows":[${rows.map(({ json }) => json).join()}]}`
-      );
+      for (const { line } of lines) {
+        await write(line);
+      }
     }
   } while (sizes.length > 0);
 
