@@ -71,7 +71,12 @@ async function apply(
 
   const mayRepeat = write.idempotencyKey || action === 'create';
 
-  if (row && mayRepeat && (await writer.receipts([opId])).length > 0) {
+  if (
+    row &&
+    mayRepeat &&
+    (row.firstReceipt?.opId === opId ||
+      (await writer.receipts([opId])).length > 0)
+  ) {
     return 'done';
   }
 

@@ -23,28 +23,17 @@ const STORABLE_ID = /^[\w-]+$/;
 function pickRowFields<Source extends Record<keyof StoredRow, unknown>>(
   source: Source
 ): Pick<Source, keyof StoredRow> {
-  const {
-    kind,
-    id,
-    rev,
-    editRev,
-    forkRev,
-    data,
-    deletedAt,
-    editIds,
-    expiresAt
-  } = source;
-
   return {
-    kind,
-    id,
-    rev,
-    editRev,
-    forkRev,
-    data,
-    deletedAt,
-    editIds,
-    expiresAt
+    kind: source.kind,
+    id: source.id,
+    rev: source.rev,
+    editRev: source.editRev,
+    forkRev: source.forkRev,
+    data: source.data,
+    deletedAt: source.deletedAt,
+    editIds: source.editIds,
+    firstReceipt: source.firstReceipt,
+    expiresAt: source.expiresAt
   };
 }
 
@@ -210,7 +199,7 @@ export function saveChanges(
       sql`
     with stored as (
       insert into ${records} (user_id, kind, id, rev, edit_rev, fork_rev, data, deleted_at,
-        edit_ids, expires_at)
+        edit_ids, first_receipt, expires_at)
       select ${userId}::uuid, * from unnest(
         ${toSqlArray(rows, 'text', row => row.kind)},
         ${toSqlArray(rows, 'text', row => row.id)},
@@ -220,6 +209,7 @@ export function saveChanges(
         ${toSqlArray(rows, 'text', row => row.data)},
         ${toSqlArray(rows, 'text', row => row.deletedAt)},
         ${toSqlArray(rows, 'text', row => row.editIds)},
+        ${toSqlArray(rows, 'text', row => row.firstReceipt ?? null)},
         ${toSqlArray(rows, 'bigint', row => row.expiresAt)})
       on conflict (user_id, id, kind) do update set
         rev = excluded.rev, edit_rev = excluded.edit_rev, fork_rev = excluded.fork_rev,
@@ -230,7 +220,8 @@ export function saveChanges(
     select ${userId}::uuid, ${new Date(nowMs).toISOString()}::timestamptz, * from unnest(
       ${toSqlArray(added, 'text', receipt => JSON.stringify(receipt.opId))},
       ${toSqlArray(added, 'bigint', receipt => receipt.rev)},
-      ${toSqlArray(added, 'bigint', receipt => receipt.editRev)})`
+      ${toSqlArray(added, 'bigint', receipt => receipt.editRev)})
+    on conflict do nothing`
     )
     .execute();
 }

@@ -17,6 +17,7 @@ export const records = pgTable(
     data: text('data'),
     deletedAt: text('deleted_at'),
     editIds: text('edit_ids'),
+    firstReceipt: text('first_receipt'),
     expiresAt: bigint('expires_at', { mode: 'number' })
   },
   table => [
@@ -36,7 +37,7 @@ export const records = pgTable(
   ]
 );
 
-/** The outcome of each operation, so that one sent again is not applied again. */
+/** The outcome of each operation after a record's first, so that one sent again is not applied again. */
 export const receipts = pgTable(
   'receipts',
   {

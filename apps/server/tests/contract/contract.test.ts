@@ -1,3 +1,5 @@
+// As in the server's own process.
+import 'zod/compile';
 import { createFakeServer } from '@shooting/testing/fake/fake-server';
 import { after, before, describe } from 'node:test';
 import { backUp } from '../../src/backup/back-up';

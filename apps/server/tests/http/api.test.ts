@@ -301,8 +301,9 @@ describe('housekeeping', () => {
     const [away, active] = [await signUp(server), await signUp(server)];
     const refresh = (tokens: Json) =>
       clientOf(server)('POST /auth/refresh', tokens);
+    const added = newAmmo();
 
-    await away.sync({ operations: [newAmmo()] });
+    await away.sync({ operations: [added, { ...added, opId: 'again' }] });
     clock += 399 * DAY_MS;
 
     const { body: renewed } = await refresh(active);

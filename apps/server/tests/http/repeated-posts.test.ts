@@ -1,6 +1,7 @@
+// As in the server's own process, since the order of parsed fields matters.
+import 'zod/compile';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eq } from 'drizzle-orm';
 import { receipts, records } from '../../src/records/records.table';
 import { RELEASE_0_2 } from '../support/release-0.2';
 import { SAMPLES } from '../support/samples';
@@ -12,17 +13,23 @@ test('a POST that release 0.2 answered gives the edited record when it is sent a
 
   t.after(() => server.close());
 
-  const { call } = await signUp(server);
+  const { db } = server.context;
+  const { call, user } = await signUp(server);
 
   for (const { kind, body, opId } of RELEASE_0_2.posts) {
     const { rev } = (await call<{ rev: number }>(`POST /${kind}`, body)).body;
 
     // As 0.2 left them.
-    await server.context.db.update(records).set({ editIds: null });
-    await server.context.db
-      .update(receipts)
-      .set({ opId: JSON.stringify(opId) })
-      .where(eq(receipts.rev, rev));
+    await db.update(records).set({ editIds: null, firstReceipt: null });
+    await db
+      .insert(receipts)
+      .values({
+        userId: user.id,
+        opId: JSON.stringify(opId),
+        rev,
+        editRev: rev,
+        createdAt: new Date()
+      });
 
     const edited = await call(
       `PATCH /${kind}/${body.id}?baseRev=${rev}`,

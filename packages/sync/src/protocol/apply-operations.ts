@@ -31,6 +31,8 @@ export interface Row extends RecordAddress, RecordState {
   /** The version from before the last restore that this row descends from; else 0. */
   forkRev: number;
   editIds?: string[];
+  /** Of the operation that made the record, which spares most records a second row. */
+  firstReceipt?: Receipt;
 }
 
 export interface Receipt {
@@ -45,7 +47,7 @@ export interface Ledger {
   lastRev: number;
   /** By `recordKey`: the rows that the operations name. */
   rows: ReadonlyMap<string, Row>;
-  /** By operation id. */
+  /** By operation id, besides those that the rows hold. */
   receipts: ReadonlyMap<string, Receipt>;
 }
 
@@ -132,17 +134,19 @@ function createRow(
   rev: number,
   epoch: number
 ): Row {
-  const { kind, id, baseRev, isRecovery } = operation;
+  const { opId, kind, id, baseRev, isRecovery } = operation;
   const own = listEditIds(operation);
   const replaced = row?.editIds?.filter(each => !own.includes(each)) ?? [];
+  // A recovered version keeps its number, so other devices' copies still compare with it.
+  const editRev = isRecovery && baseRev >= (row?.editRev ?? 0) ? baseRev : rev;
 
   return {
     kind,
     id,
     ...state,
     rev,
-    // A recovered version keeps its number, so other devices' copies still compare with it.
-    editRev: isRecovery && baseRev >= (row?.editRev ?? 0) ? baseRev : rev,
+    editRev,
+    firstReceipt: row ? row.firstReceipt : { opId, rev, editRev },
     forkRev: baseRev < epoch ? baseRev : (row?.forkRev ?? 0),
     ...(own.length > 0 && {
       editIds: [...replaced, ...own].slice(-MAX_EDIT_IDS)
@@ -173,8 +177,11 @@ export function applyOperations(
   function apply(operation: Operation): OperationResult {
     const { opId, kind } = operation;
     const key = recordKey(operation);
-    const known = receipts.get(opId) ?? ledger.receipts.get(opId);
     let row = rows.get(key) ?? ledger.rows.get(key);
+    const known =
+      row?.firstReceipt?.opId === opId
+        ? row.firstReceipt
+        : (receipts.get(opId) ?? ledger.receipts.get(opId));
 
     if (known) {
       return applied(known, row);
@@ -204,7 +211,9 @@ export function applyOperations(
 
     const receipt = { opId, rev: row.rev, editRev: row.editRev };
 
-    receipts.set(opId, receipt);
+    if (row.firstReceipt?.opId !== opId) {
+      receipts.set(opId, receipt);
+    }
 
     return applied(
       receipt,

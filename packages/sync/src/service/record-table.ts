@@ -20,10 +20,15 @@ const SLICE = 125;
 export const PAGE_BYTES = 2_000_000;
 
 /** A row as its table holds it, with JSON as text. */
-export interface StoredRow extends Omit<Row, keyof RecordState | 'editIds'> {
+export interface StoredRow extends Omit<
+  Row,
+  keyof RecordState | 'editIds' | 'firstReceipt'
+> {
   data: string | null;
   deletedAt: string | null;
   editIds: string | null;
+  /** A page may leave it out, since it never changes. */
+  firstReceipt?: string | null;
   /** When a tombstone's content goes, in milliseconds since 1970. */
   expiresAt: number | null;
 }
@@ -77,6 +82,7 @@ export function toStoredRow(row: Row): StoredRow {
     data: row.data && JSON.stringify(row.data),
     deletedAt: row.deletedAt ?? null,
     editIds: row.editIds ? JSON.stringify(row.editIds) : null,
+    firstReceipt: row.firstReceipt ? JSON.stringify(row.firstReceipt) : null,
     expiresAt: Number.isFinite(expiresAt) ? expiresAt : null
   };
 }
@@ -92,7 +98,10 @@ export function parseRow(stored: StoredRow): Row {
     forkRev,
     data: data === null ? null : (JSON.parse(data) as RecordState['data']),
     ...(deletedAt && { deletedAt }),
-    ...(editIds && { editIds: JSON.parse(editIds) as string[] })
+    ...(editIds && { editIds: JSON.parse(editIds) as string[] }),
+    ...(stored.firstReceipt && {
+      firstReceipt: JSON.parse(stored.firstReceipt) as Receipt
+    })
   };
 }
 
@@ -101,7 +110,8 @@ export async function writeOperations(
   writer: RecordWriter,
   operations: readonly Operation[]
 ): Promise<OperationResult[]> {
-  const rows = new Map<string, Row>();
+  const targets = await writer.targets(operations);
+  const rows = new Map(targets.map(row => [recordKey(row), row]));
   const receipts = new Map<string, Receipt>();
   const results: OperationResult[] = [];
   let { counter } = writer;
@@ -112,10 +122,13 @@ export async function writeOperations(
     found.receipts.forEach(receipt => receipts.set(receipt.opId, receipt));
   }
 
-  note({
-    rows: await writer.targets(operations),
-    receipts: await writer.receipts(operations.map(({ opId }) => opId))
-  });
+  // A receipt is never stored without its record.
+  if (targets.length > 0) {
+    note({
+      rows: [],
+      receipts: await writer.receipts(operations.map(({ opId }) => opId))
+    });
+  }
 
   try {
     // The database stores one slice while the next is being checked.

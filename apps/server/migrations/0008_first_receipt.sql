@@ -1,0 +1,1 @@
+ALTER TABLE "records" ADD COLUMN "first_receipt" text;
