@@ -166,6 +166,21 @@ export function syncContract({ target, backUp, advanceClock }: Subject): void {
     );
   });
 
+  it('says where the next page ends while another follows it', async () => {
+    const { sync } = await signUp(target);
+
+    for (const length of [1000, 1000, 1]) {
+      await sync({ operations: Array.from({ length }, () => newAmmo()) });
+    }
+
+    assertHolds(await sync(), { cursor: 1000, nextCursor: 2000 });
+    assertHolds(await sync({ epoch: 0, cursor: 1000 }), {
+      cursor: 2000,
+      remaining: 1,
+      nextCursor: undefined
+    });
+  });
+
   it('tells a device what a restore lost, and applies nothing until it knows', async () => {
     const { sync } = await signUp(target);
     const [kept, lost] = [newAmmo(), newAmmo()];

@@ -21,15 +21,13 @@ test('a POST that release 0.2 answered gives the edited record when it is sent a
 
     // As 0.2 left them.
     await db.update(records).set({ editIds: null, firstReceipt: null });
-    await db
-      .insert(receipts)
-      .values({
-        userId: user.id,
-        opId: JSON.stringify(opId),
-        rev,
-        editRev: rev,
-        createdAt: new Date()
-      });
+    await db.insert(receipts).values({
+      userId: user.id,
+      opId: JSON.stringify(opId),
+      rev,
+      editRev: rev,
+      createdAt: new Date()
+    });
 
     const edited = await call(
       `PATCH /${kind}/${body.id}?baseRev=${rev}`,
