@@ -37,12 +37,11 @@ async function insertBatch(transaction: Database, line: string) {
     Object.keys(rows[0] ?? {}).map(column => sql.identifier(column)),
     sql`, `
   );
-  const texts = rows.map(row => JSON.stringify(row));
 
-  for (const batch of splitByBytes(texts, text => text.length)) {
+  for (const batch of splitByBytes(rows, row => JSON.stringify(row).length)) {
     await transaction.execute(sql`
       insert into ${name} (${columns})
-      select ${columns} from json_populate_recordset(null::${name}, ${`[${batch.join()}]`}::text::json)
+      select ${columns} from json_populate_recordset(null::${name}, ${JSON.stringify(batch)}::text::json)
       on conflict do nothing`);
   }
 }
