@@ -1,3 +1,5 @@
+// As in the server's own process.
+import 'zod/compile';
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import type { RunningServer } from '../../src/server';
