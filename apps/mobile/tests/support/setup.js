@@ -1,4 +1,4 @@
-/* global jest, beforeEach */
+/* global jest, afterEach, beforeEach */
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   useBottomSheetInternal: () => null
@@ -33,14 +33,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Before the library's own hook, which lets overdue timers fire on the mounted app.
+afterEach(() => require('@testing-library/react-native').cleanupAsync());
+
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000
 });
-// React Query tells its screens from a timer, which can fire between two of a test's steps.
-require('@tanstack/react-query').notifyManager.setNotifyFunction(
-  require('@testing-library/react-native').act
-);
 require('react-native-css/native').StyleCollection.inject(
   JSON.parse(process.env.NATIVE_STYLES)
 );

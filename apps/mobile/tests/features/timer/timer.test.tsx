@@ -11,6 +11,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, type AppStateStatus } from 'react-native';
 import { tones } from '@/platform/tones';
 import { device } from '../../support/fake-device';
+import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 
 jest.mock('expo-keep-awake', () => ({
@@ -104,8 +105,6 @@ test('Home leads back to a timer that is under way, and not to one that has ende
 
 test('the rest takes the series just shot and no more, and the run ends in a session', async () => {
   const { store } = await renderApp({ path: 'timer' });
-  const tap = async (name: string | RegExp) =>
-    fireEvent.press(await screen.findByRole('button', { name }));
 
   // The first series is over after 217 s.
   await act(() =>
@@ -121,21 +120,21 @@ test('the rest takes the series just shot and no more, and the run ends in a ses
     );
   }
 
-  await tap('Timer');
-  await tap('Stop');
-  await tap(/^Series 1, shot 2:/);
-  await tap(/^Erase/);
+  await press('Timer');
+  await press('Stop');
+  await press(/^Series 1, shot 2:/);
+  await press(/^Erase/);
   // Not awaited: Save settles only once its question is answered.
   fireEvent.press(screen.getByRole('button', { name: 'Save session' }));
   expect(await screen.findByText('Save with a gap?')).toBeOnTheScreen();
-  await tap('Keep editing');
+  await press('Keep editing');
   await waitFor(() =>
     expect(screen.queryByText('Save with a gap?')).toBeNull()
   );
   await act(async () =>
     fireEvent.press(within(screen.getByTestId('keypad')).getByText('9'))
   );
-  await tap('Save session');
+  await press('Save session');
 
   expect(await screen.findByTestId('session-total')).toHaveTextContent('46');
   expect(store.summaries.all()).toMatchObject([
