@@ -1,4 +1,5 @@
 // Usage: npm test [-- STEP...]
+import { availableParallelism } from 'node:os';
 import { findChromium } from './chromium.mjs';
 import {
   compilePhoneBundles,
@@ -6,7 +7,7 @@ import {
   hasHermesCompiler
 } from './phone-bundles.mjs';
 import { buildWebIfStale } from './web-build.mjs';
-import { install, PNPM, run } from './workspace.mjs';
+import { holdOutput, install, PNPM, run } from './workspace.mjs';
 
 const skipped = [];
 
@@ -58,14 +59,15 @@ async function phone() {
   await run('playwright test --config phone', { cwd: 'e2e' });
 }
 
+/** The longest starts first. */
 const STEPS = {
+  browser,
   types: () => run(`${PNPM} -r --no-bail run typecheck`),
   lint: () => run('eslint --max-warnings 0 .'),
   format: () => run('prettier --check .'),
   unused: () => run('knip'),
   unit,
   native: () => run('jest', { cwd: 'apps/mobile' }),
-  browser,
   prebuild: () =>
     run('npm run --silent check:prebuild', { cwd: 'apps/mobile' }),
   export: exportBundles,
@@ -75,29 +77,40 @@ const STEPS = {
 const chosen =
   process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
 const failed = [];
+const waiting = [...chosen];
 
-await install();
+// Most steps leave cores idle, and each needs a few gigabytes, so two run at a time.
+const isSideBySide = chosen.length > 1 && availableParallelism() >= 4;
 
-for (const name of chosen) {
+async function runStep(name) {
   const start = Date.now();
 
-  console.log(`\n=== ${name} ===`);
+  console.log(`=== ${name} starts ===`);
 
   try {
     if (!Object.hasOwn(STEPS, name)) {
       throw new Error(`Choose from: ${Object.keys(STEPS).join(', ')}.`);
     }
 
-    await STEPS[name]();
+    await (isSideBySide ? holdOutput(STEPS[name]) : STEPS[name]());
   } catch (error) {
     console.error(error.message);
     failed.push(name);
   }
 
   console.log(
-    `=== ${name} took ${Math.round((Date.now() - start) / 1000)} s ===`
+    `=== ${name} took ${Math.round((Date.now() - start) / 1000)} s ===\n`
   );
 }
+
+async function runWaitingSteps() {
+  while (waiting.length > 0) {
+    await runStep(waiting.shift());
+  }
+}
+
+await install();
+await Promise.all([runWaitingSteps(), isSideBySide && runWaitingSteps()]);
 
 skipped.forEach(what => console.warn(`*** SKIPPED: ${what} ***`));
 failed.forEach(name => console.error(`*** FAILED: ${name} ***`));

@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
@@ -12,15 +13,29 @@ const { packageManager } = JSON.parse(
 /** The pinned pnpm, through npx, so that Node and npm are all a machine needs. */
 export const PNPM = `npx --yes --prefer-offline ${packageManager}`;
 
+const heldOutput = new AsyncLocalStorage();
+
+/** Holds back what the commands of `work` print until it ends, so that jobs side by side stay readable. */
+export async function holdOutput(work) {
+  const chunks = [];
+
+  try {
+    await heldOutput.run(chunks, work);
+  } finally {
+    chunks.forEach(chunk => process.stdout.write(chunk));
+  }
+}
+
 /** Runs a shell command from the root and rejects if it fails. */
 export async function run(command, { stdio = 'inherit', env, cwd = '.' } = {}) {
   const binaries = [join(ROOT, cwd), ROOT].map(folder =>
     join(folder, 'node_modules/.bin')
   );
+  const chunks = heldOutput.getStore();
   const child = spawn(command, {
     cwd: join(ROOT, cwd),
     shell: true,
-    stdio,
+    stdio: chunks ? ['ignore', 'pipe', 'pipe'] : stdio,
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',
@@ -31,7 +46,11 @@ export async function run(command, { stdio = 'inherit', env, cwd = '.' } = {}) {
       ...env
     }
   });
-  const [code] = await once(child, 'exit');
+
+  child.stdout?.on('data', chunk => chunks.push(chunk));
+  child.stderr?.on('data', chunk => chunks.push(chunk));
+
+  const [code] = await once(child, 'close');
 
   if (code !== 0) {
     throw new Error(`Failed: ${command}`);
