@@ -8,8 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { declineOpenQuestion } from '@/components/ui/confirm.store';
 import {
-  awaitedState,
-  linkingFor,
+  getAwaitedState,
   noteAreaShown,
   type Area
 } from '@/navigation/linking';
@@ -48,14 +47,12 @@ export function AppNavigation({
 }: PropsWithChildren<{ area: Area }>) {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
-  const [initialState] = useState(() =>
-    area === 'main' ? awaitedState() : undefined
-  );
+  const [initialState] = useState(() => getAwaitedState(area));
 
   return (
     <NavigationContainer
       theme={theme}
-      linking={linkingFor(area)}
+      linking={area.linking}
       initialState={initialState}
       onReady={() => noteAreaShown(area)}
       onStateChange={declineOpenQuestion}

@@ -1,90 +1,81 @@
 import {
+  createPathConfigForStaticNavigation,
   getStateFromPath,
   type LinkingOptions,
-  type NavigatorScreenParams,
   type ParamListBase
 } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 import { APP_LINK_PREFIX, keepOneValueEach } from '@/lib/app-link';
 import { awaitedAddress, openWhenSignedIn } from '@/lib/awaited-address';
-import { STACK_ROUTES, TAB_ROUTES } from '@/navigation/route-tables';
-import type { AnyRoute } from '@/navigation/route.types';
-import { authRoutes, onboardingRoutes } from '@/navigation/routes/auth.routes';
+import { authRoutes } from '@/navigation/routes/auth.routes';
 import { incomingLinks } from '@/platform/incoming-links';
 
 /** The part of the app that the account's state allows. */
-export type Area = 'auth' | 'onboarding' | 'main';
+export interface Area {
+  name: 'auth' | 'onboarding' | 'main';
+  Screens: ComponentType;
+  linking: LinkingOptions<ParamListBase>;
+}
 
-type Linking = LinkingOptions<
-  Record<string, NavigatorScreenParams<ParamListBase>>
->;
+type Tree = Parameters<typeof createPathConfigForStaticNavigation>[0];
 
 const BASE = 'app';
 
-export const ROUTES_BY_AREA: Record<Area, Record<string, AnyRoute>> = {
-  auth: authRoutes,
-  onboarding: onboardingRoutes,
-  main: STACK_ROUTES
-};
+function createPathConfig(tree: Tree) {
+  const screens = createPathConfigForStaticNavigation(tree) ?? {};
 
-function listPaths(routes: Record<string, AnyRoute>) {
-  return Object.fromEntries(
-    Object.entries(routes).map(([name, { path, alias, parse }]) => [
-      name,
-      { path, ...(alias && { alias }), ...(parse && { parse }) }
-    ])
-  );
+  // The first screen lies under a deep link, so there is always a way back.
+  return { path: BASE, initialRouteName: Object.keys(screens)[0], screens };
 }
 
-// The initial route lies under a deep link, so there is always a way back.
-const CONFIGS: Record<Area, Linking['config']> = {
-  auth: {
-    path: BASE,
-    initialRouteName: 'SignIn',
-    screens: listPaths(authRoutes)
-  },
-  onboarding: { path: BASE, screens: listPaths(onboardingRoutes) },
-  main: {
-    path: BASE,
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: { screens: listPaths(TAB_ROUTES) },
-      ...listPaths(STACK_ROUTES)
-    }
-  }
-};
+const SIGNED_OUT_PATHS = createPathConfig({ config: { screens: authRoutes } });
 
-export function awaitedState() {
+export function defineArea(
+  name: Area['name'],
+  stack: Tree & { getComponent(): ComponentType }
+): Area {
+  return {
+    name,
+    Screens: stack.getComponent(),
+    linking: {
+      ...incomingLinks,
+      prefixes: [APP_LINK_PREFIX],
+      config: createPathConfig(stack),
+      getStateFromPath(linked, config) {
+        const path = keepOneValueEach(linked);
+        const state = getStateFromPath(path, config);
+
+        if (
+          name !== 'main' &&
+          !state &&
+          !getStateFromPath(path, SIGNED_OUT_PATHS)
+        ) {
+          openWhenSignedIn(path);
+        }
+
+        return state;
+      }
+    }
+  };
+}
+
+/** Where a link that arrived before sign-in leads. */
+export function getAwaitedState({ name, linking }: Area) {
   const path = awaitedAddress();
 
-  return path === undefined ? undefined : getStateFromPath(path, CONFIGS.main);
+  return name === 'main' && path !== undefined
+    ? getStateFromPath(path, linking.config)
+    : undefined;
 }
 
 let hasShownMain = false;
 
 /** The address left over from a sign-out is not a request, so the next user starts at Home. */
-export function noteAreaShown(area: Area): void {
-  if (area === 'main') {
+export function noteAreaShown({ name }: Area): void {
+  if (name === 'main') {
     hasShownMain = true;
     openWhenSignedIn(undefined);
   } else if (hasShownMain) {
-    openWhenSignedIn(`/${BASE}/${TAB_ROUTES.Home.path}`);
+    openWhenSignedIn(`/${BASE}/home`);
   }
-}
-
-export function linkingFor(area: Area): Linking {
-  return {
-    ...incomingLinks,
-    prefixes: [APP_LINK_PREFIX],
-    config: CONFIGS[area],
-    getStateFromPath(linked, config) {
-      const path = keepOneValueEach(linked);
-      const state = getStateFromPath(path, config);
-
-      if (!state && getStateFromPath(path, CONFIGS.main)) {
-        openWhenSignedIn(path);
-      }
-
-      return state;
-    }
-  };
 }

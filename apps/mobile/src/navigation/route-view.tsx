@@ -5,23 +5,28 @@ import { ScreenBarsContext } from '@/components/ui/screen.context';
 import { ErrorView } from '@/components/ui/states';
 import { useReloadHold } from '@/lib/reload-holds';
 import { LazyScreen } from '@/navigation/lazy-screen';
-import type { AnyRoute } from '@/navigation/route.types';
+
+/** A `form` rises from the bottom. A `bare` screen and a `tab` have no header. */
+export type ScreenKind = 'page' | 'form' | 'bare' | 'tab';
 
 interface Props {
-  route: AnyRoute;
+  load: () => unknown;
+  kind: ScreenKind;
   params: object | undefined;
-  inTabs?: boolean;
 }
 
-export function RouteView({ route, params, inTabs = false }: Props) {
+export function RouteView({ load, kind, params }: Props) {
   const { t } = useTranslation();
 
   // Any screen but a tab may hold input that is not saved.
-  useReloadHold(!inTabs);
+  useReloadHold(kind !== 'tab');
 
   return (
     <ScreenBarsContext
-      value={{ tabs: inTabs, header: !inTabs && route.kind !== 'bare' }}
+      value={{
+        tabs: kind === 'tab',
+        header: kind === 'page' || kind === 'form'
+      }}
     >
       <RenderGuard
         fallback={retry => (
@@ -34,7 +39,7 @@ export function RouteView({ route, params, inTabs = false }: Props) {
           </Screen>
         )}
       >
-        <LazyScreen load={route.screen} params={params} />
+        <LazyScreen load={load} params={params} />
       </RenderGuard>
     </ScreenBarsContext>
   );

@@ -13,13 +13,15 @@ import Animated, {
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import type { TabParams } from '@/navigation/route-tables';
+import type { tabRoutes } from '@/navigation/routes/tabs.routes';
 import { haptic } from '@/platform/haptics';
 import { MOTION, useCalmMotion } from '@/theme/motion';
 import { useColors } from '@/theme/use-theme';
 import { useWide } from '@/theme/use-wide';
 
-const ICONS: Record<keyof TabParams, LucideIcon> = {
+type TabName = keyof typeof tabRoutes;
+
+const ICONS: Record<TabName, LucideIcon> = {
   Home: House,
   Sessions: Target,
   Progress: ChartLine,
@@ -95,7 +97,7 @@ export function TabBar({
           <Tab
             key={key}
             label={descriptors[key]?.options.title}
-            icon={ICONS[name as keyof TabParams]}
+            icon={ICONS[name as TabName]}
             active={index === state.index}
             onPress={() => {
               haptic('selection');

@@ -5,8 +5,8 @@ import { hideSnack } from '@/components/ui/snackbar.store';
 import { LoadingView } from '@/components/ui/states';
 import { StoreUnavailableScreen } from '@/features/auth/screens/store-unavailable-screen';
 import { AppNavigation } from '@/navigation/app-navigation';
+import { authArea } from '@/navigation/auth-area';
 import { LazyScreen } from '@/navigation/lazy-screen';
-import { StackNavigator } from '@/navigation/stack-navigator';
 import { notifications } from '@/platform/notifications';
 import { clearSharedFiles } from '@/platform/sharing';
 import { hideSplash } from '@/platform/splash';
@@ -60,9 +60,9 @@ export function AccountGate() {
       );
     case 'signed-out':
       return (
-        <AppNavigation area="auth">
+        <AppNavigation area={authArea}>
           <SignedOutOverlays>
-            <StackNavigator area="auth" />
+            <authArea.Screens />
           </SignedOutOverlays>
         </AppNavigation>
       );

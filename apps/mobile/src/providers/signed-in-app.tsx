@@ -1,10 +1,12 @@
 import { addAllTexts } from '@/locales/add-all-texts';
 import { AppNavigation } from '@/navigation/app-navigation';
-import { StackNavigator } from '@/navigation/stack-navigator';
-import { TabNavigator } from '@/navigation/tab-navigator';
+import { onboardingArea } from '@/navigation/auth-area';
+import { mainArea } from '@/navigation/main-area';
 import { Overlays } from '@/providers/overlays';
 import { SignedInHosts } from '@/providers/signed-in-hosts';
 import { useUserSettings } from '@/store/settings';
+
+export { preloadScreens } from '@/navigation/main-area';
 
 addAllTexts();
 
@@ -12,15 +14,15 @@ export function SignedInApp() {
   const { mainDiscipline } = useUserSettings();
 
   return mainDiscipline === null ? (
-    <AppNavigation key="onboarding" area="onboarding">
+    <AppNavigation key="onboarding" area={onboardingArea}>
       <Overlays>
-        <StackNavigator area="onboarding" />
+        <onboardingArea.Screens />
       </Overlays>
     </AppNavigation>
   ) : (
-    <AppNavigation key="main" area="main">
+    <AppNavigation key="main" area={mainArea}>
       <Overlays>
-        <StackNavigator area="main" tabs={TabNavigator} />
+        <mainArea.Screens />
         <SignedInHosts />
       </Overlays>
     </AppNavigation>

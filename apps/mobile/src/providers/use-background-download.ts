@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { preload, useIsLoading } from '@/lib/use-loaded';
-import { STACK_ROUTES, TAB_ROUTES } from '@/navigation/route-tables';
 import { installation } from '@/platform/installation';
 import { loadSkia } from '@/platform/skia';
 import type { AccountState } from '@/store/account.store';
@@ -17,11 +16,9 @@ async function download(isSignedIn: boolean): Promise<void> {
 
   // The signal may go before the offline copy is whole, and plain HTTP allows no such copy.
   if (isSignedIn) {
-    const routes = Object.values({ ...TAB_ROUTES, ...STACK_ROUTES });
+    const { preloadScreens } = await import('@/providers/signed-in-app');
 
-    await Promise.all(
-      [...routes.map(route => route.screen), loadSkia].map(preload)
-    );
+    await Promise.all([preloadScreens(), preload(loadSkia)]);
     performance.mark('screens-loaded');
   }
 }
@@ -36,7 +33,7 @@ export function useBackgroundDownload(status: AccountState['status']): void {
     }
 
     const isSignedIn = status === 'signed-in';
-    const start = () => void download(isSignedIn);
+    const start = () => void download(isSignedIn).catch(console.warn);
     const timer = setTimeout(start, isSignedIn ? 0 : SIGN_IN_HEAD_START_MS);
 
     addEventListener('online', start);

@@ -1,35 +1,29 @@
-import type { RouteTable } from '@/navigation/route.types';
-
-export type DisciplinesParams = {
-  Disciplines: undefined;
-  DisciplineForm: { from?: string };
-  DisciplineEdit: { id: string };
-};
+import { defineScreen } from '@/navigation/define-screen';
 
 const loadForm = () =>
   import('@/features/disciplines/screens/discipline-form-screen').then(
     m => m.DisciplineFormScreen
   );
 
-export const disciplinesRoutes: RouteTable<DisciplinesParams> = {
-  Disciplines: {
+export const disciplinesRoutes = {
+  Disciplines: defineScreen({
     path: 'disciplines',
-    screen: () =>
+    load: () =>
       import('@/features/disciplines/screens/disciplines-screen').then(
         m => m.DisciplinesScreen
       ),
     title: t => t('route.disciplines')
-  },
-  DisciplineForm: {
+  }),
+  DisciplineForm: defineScreen({
     path: 'disciplines/new',
-    screen: loadForm,
+    load: loadForm,
     title: t => t('disciplines:new'),
     kind: 'form'
-  },
-  DisciplineEdit: {
+  }),
+  DisciplineEdit: defineScreen({
     path: 'disciplines/:id/edit',
-    screen: loadForm,
+    load: loadForm,
     title: t => t('disciplines:edit'),
     kind: 'form'
-  }
+  })
 };

@@ -1,39 +1,32 @@
-import type { RouteTable } from '@/navigation/route.types';
+import { defineScreen } from '@/navigation/define-screen';
 
-export type PracticeParams = {
-  Timer: undefined;
-  Recommendations: undefined;
-  Rules: undefined;
-  RulesChapter: { id: string };
-};
-
-export const practiceRoutes: RouteTable<PracticeParams> = {
-  Timer: {
+export const practiceRoutes = {
+  Timer: defineScreen({
     path: 'timer',
-    screen: () =>
+    load: () =>
       import('@/features/timer/screens/timer-screen').then(m => m.TimerScreen),
     title: t => t('route.timer')
-  },
-  Recommendations: {
+  }),
+  Recommendations: defineScreen({
     path: 'recommendations',
-    screen: () =>
+    load: () =>
       import('@/features/recommendations/screens/recommendations-screen').then(
         m => m.RecommendationsScreen
       ),
     title: t => t('route.recommendations')
-  },
-  Rules: {
+  }),
+  Rules: defineScreen({
     path: 'rules',
-    screen: () =>
+    load: () =>
       import('@/features/rules/screens/rules-screen').then(m => m.RulesScreen),
     title: t => t('route.rules')
-  },
-  RulesChapter: {
+  }),
+  RulesChapter: defineScreen({
     path: 'rules/:id',
-    screen: () =>
+    load: () =>
       import('@/features/rules/screens/rules-chapter-screen').then(
         m => m.RulesChapterScreen
       ),
     title: t => t('route.rules')
-  }
+  })
 };

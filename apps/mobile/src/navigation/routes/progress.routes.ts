@@ -1,77 +1,53 @@
-import type { CompareProps } from '@/features/progress/screens/compare-screen';
-import type { RecordDetailProps } from '@/features/progress/screens/record-detail-screen';
-import type { RouteTable } from '@/navigation/route.types';
+import { defineScreen } from '@/navigation/define-screen';
 
-export type ProgressTabParams = { Progress: undefined };
-
-export const progressTab: RouteTable<ProgressTabParams> = {
-  Progress: {
-    path: 'progress',
-    screen: () =>
-      import('@/features/progress/screens/progress-screen').then(
-        m => m.ProgressScreen
-      ),
-    title: t => t('route.progress')
-  }
-};
-
-export type ProgressParams = {
-  RecordDetail: RecordDetailProps;
-  Matches: { discipline?: string } | undefined;
-  Seasons: { discipline?: string } | undefined;
-  Compare: CompareProps | undefined;
-  Goals: undefined;
-  GoalForm: { id?: string } | undefined;
-};
-
-export const progressRoutes: RouteTable<ProgressParams> = {
-  RecordDetail: {
+export const progressRoutes = {
+  RecordDetail: defineScreen({
     path: 'progress/records/:discipline/:record',
-    screen: () =>
+    load: () =>
       import('@/features/progress/screens/record-detail-screen').then(
         m => m.RecordDetailScreen
       ),
     title: t => t('progress:records.record')
-  },
-  Matches: {
+  }),
+  Matches: defineScreen({
     path: 'progress/matches',
-    screen: () =>
+    load: () =>
       import('@/features/progress/screens/matches-screen').then(
         m => m.MatchesScreen
       ),
     title: t => t('progress:matches.title')
-  },
-  Seasons: {
+  }),
+  Seasons: defineScreen({
     path: 'progress/seasons',
-    screen: () =>
+    load: () =>
       import('@/features/progress/screens/seasons-screen').then(
         m => m.SeasonsScreen
       ),
     title: t => t('progress:seasons.title')
-  },
-  Compare: {
+  }),
+  Compare: defineScreen({
     path: 'progress/compare',
-    screen: () =>
+    load: () =>
       import('@/features/progress/screens/compare-screen').then(
         m => m.CompareScreen
       ),
     title: t => t('progress:compare.title')
-  },
-  Goals: {
+  }),
+  Goals: defineScreen({
     path: 'progress/goals',
-    screen: () =>
+    load: () =>
       import('@/features/progress/screens/goals-screen').then(
         m => m.GoalsScreen
       ),
     title: t => t('progress:goals.title')
-  },
-  GoalForm: {
+  }),
+  GoalForm: defineScreen({
     path: 'progress/goals/new',
-    screen: () =>
+    load: () =>
       import('@/features/progress/screens/goal-form-screen').then(
         m => m.GoalFormScreen
       ),
     title: t => t('progress:goals.add'),
     kind: 'form'
-  }
+  })
 };

@@ -1,14 +1,10 @@
-import type { RouteTable } from '@/navigation/route.types';
+import { defineScreen } from '@/navigation/define-screen';
 
-export type ScanParams = {
-  Scan: undefined;
-};
-
-export const scanRoutes: RouteTable<ScanParams> = {
-  Scan: {
+export const scanRoutes = {
+  Scan: defineScreen({
     path: 'scan',
-    screen: () =>
+    load: () =>
       import('@/features/scan/screens/scan-screen').then(m => m.ScanScreen),
     title: t => t('route.scan')
-  }
+  })
 };

@@ -1,45 +1,38 @@
-import type { RouteTable } from '@/navigation/route.types';
+import { defineScreen } from '@/navigation/define-screen';
 
-export type ScoreboardParams = {
-  Scoreboard: undefined;
-  ScoreboardMaker: { maker: string };
-  MarkMatches: undefined;
-  ScoreboardShots: { id: string };
-};
-
-export const scoreboardRoutes: RouteTable<ScoreboardParams> = {
-  Scoreboard: {
+export const scoreboardRoutes = {
+  Scoreboard: defineScreen({
     path: 'scoreboard',
-    screen: () =>
+    load: () =>
       import('@/features/scoreboard/screens/scoreboard-screen').then(
         m => m.ScoreboardScreen
       ),
     title: t => t('route.scoreboard')
-  },
-  ScoreboardMaker: {
+  }),
+  ScoreboardMaker: defineScreen({
     path: 'scoreboard/makers/:maker',
-    screen: () =>
+    load: () =>
       import('@/features/scoreboard/screens/maker-screen').then(
         m => m.MakerScreen
       ),
     title: t => t('scoreboard:yourTargets')
-  },
-  MarkMatches: {
+  }),
+  MarkMatches: defineScreen({
     path: 'scoreboard/matches',
-    screen: () =>
+    load: () =>
       import('@/features/scoreboard/screens/mark-matches-screen').then(
         m => m.MarkMatchesScreen
       ),
     title: t => t('scoreboard:matches.title'),
     kind: 'form'
-  },
-  ScoreboardShots: {
+  }),
+  ScoreboardShots: defineScreen({
     path: 'sessions/:id/shots',
-    screen: () =>
+    load: () =>
       import('@/features/scoreboard/screens/scoreboard-shots-screen').then(
         m => m.ScoreboardShotsScreen
       ),
     title: t => t('scoreboard:edit.title'),
     kind: 'form'
-  }
+  })
 };

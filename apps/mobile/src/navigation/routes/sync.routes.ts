@@ -1,25 +1,20 @@
-import type { RouteTable } from '@/navigation/route.types';
+import { defineScreen } from '@/navigation/define-screen';
 
-export type SyncParams = {
-  SyncStatus: undefined;
-  DeletedSessions: undefined;
-};
-
-export const syncRoutes: RouteTable<SyncParams> = {
-  DeletedSessions: {
+export const syncRoutes = {
+  DeletedSessions: defineScreen({
     path: 'sessions/deleted',
-    screen: () =>
+    load: () =>
       import('@/features/deleted/screens/deleted-sessions-screen').then(
         m => m.DeletedSessionsScreen
       ),
     title: t => t('route.deleted')
-  },
-  SyncStatus: {
+  }),
+  SyncStatus: defineScreen({
     path: 'sync',
-    screen: () =>
+    load: () =>
       import('@/features/sync/screens/sync-status-screen').then(
         m => m.SyncStatusScreen
       ),
     title: t => t('sync:title')
-  }
+  })
 };

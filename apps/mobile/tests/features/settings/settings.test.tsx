@@ -30,6 +30,11 @@ test('a change of language is saved and shows at once', async () => {
 
   expect(await screen.findByText('Modalidad principal')).toBeOnTheScreen();
   expect(store.get('settings', 'language')?.value).toBe('es');
+  // The navigators' own titles: the header, and a tab under it.
+  expect(screen.root.findAllByProps({ title: 'Ajustes' })).not.toHaveLength(0);
+  expect(
+    screen.getByText('Equipo', { includeHiddenElements: true })
+  ).toBeOnTheScreen();
 });
 
 test('signing out names unsent work and cancels only that user’s reminders', async () => {
