@@ -21,7 +21,7 @@ export interface CounterLine extends Supply {
 /** Buys all that it can for each firearm in turn, so that a shared limit counts once. */
 function countAllowed(
   ledger: QuotaLedger,
-  { calibre, profiles }: Supply,
+  calibre: string,
   date: PlainDate
 ): number | undefined {
   const getRoom = memoize((account: Account) => ({
@@ -33,7 +33,7 @@ function countAllowed(
   let allowed: number | undefined;
 
   for (const firearmId of firearmIds.length > 0 ? firearmIds : [undefined]) {
-    const purchase = { ammoProfileId: profiles[0]?.id, firearmId, date };
+    const purchase = { calibre, firearmId, date };
     const caps = listCapsInForce(ledger, purchase, date);
     const quotas = filterCovering(ledger.quotas, purchase);
     const charges: Account[][] = filterCovering(ledger.permits, purchase).map(
@@ -78,6 +78,29 @@ function listLicences(
   );
 }
 
+/** Adds the calibres of firearms that have no ammunition logged yet. */
+function addFirearmCalibres(index: GearIndex, logged: Supply[]): Supply[] {
+  const supplies = [...logged];
+
+  for (const { calibre, isArchived } of index.firearms.values()) {
+    const isListed = supplies.some(
+      each => each.calibre === calibre || isSameCalibre(each.calibre, calibre)
+    );
+
+    if (calibre && !isArchived && !isListed) {
+      supplies.push({
+        calibre,
+        profiles: [],
+        lots: [],
+        stock: null,
+        daysLeft: null
+      });
+    }
+  }
+
+  return supplies;
+}
+
 /** For each calibre: what may be bought today, what is in stock and how long that lasts. */
 export function listCounterLines(
   index: GearIndex,
@@ -93,7 +116,7 @@ export function listCounterLines(
       : listLicences(index, supply);
     const valid = licences.filter(({ expiryDate }) => expiryDate >= today);
     const amounts = valid.flatMap(
-      licence => countAllowed(getLedger(licence), supply, today) ?? []
+      licence => countAllowed(getLedger(licence), supply.calibre, today) ?? []
     );
 
     if (valid.length === 0) {
@@ -103,7 +126,7 @@ export function listCounterLines(
     return amounts.length > 0 ? sumBy(amounts, each => each) : 'no-limit';
   }
 
-  return listSupplies(index, today).map(supply => ({
+  return addFirearmCalibres(index, listSupplies(index, today)).map(supply => ({
     ...supply,
     allowed: getAllowed(supply)
   }));

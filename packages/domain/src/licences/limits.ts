@@ -6,9 +6,12 @@ import type { GearIndex } from '../gear/gear-index';
 import type { Firearm, Licence, Purchase } from '../gear/gear-records';
 import type { Limit } from '../schemas/licence.schema';
 
-export type PurchaseScope = Partial<
+export interface PurchaseScope extends Partial<
   Pick<Purchase, 'ammoProfileId' | 'firearmId'>
->;
+> {
+  /** For ammunition that has no profile yet. */
+  calibre?: string;
+}
 
 export type LimitScope = Omit<Extract<Limit, { basis: 'stock' }>, 'basis'>;
 
@@ -117,33 +120,38 @@ export function createCoverage(
   scope: LimitScope,
   firearms: readonly Firearm[]
 ): (purchase: PurchaseScope) => boolean {
-  const getCalibre = (id: string) => index.ammo.get(id)?.calibre;
-  const takes = (firearm: Firearm | undefined, profileId: string) =>
-    isSameCalibre(firearm?.calibre, getCalibre(profileId)) !== false;
+  const takes = (firearm: Firearm | undefined, calibre: string) =>
+    isSameCalibre(firearm?.calibre, calibre) !== false;
   const coversCalibre = memoize(
-    (profileId: string) =>
+    (calibre: string) =>
       !scope.calibre ||
-      isSameCalibre(scope.calibre, getCalibre(profileId)) !==
-        Boolean(scope.exceptsCalibre)
+      isSameCalibre(scope.calibre, calibre) !== Boolean(scope.exceptsCalibre)
   );
   const coversFirearm = memoize((id: string) =>
     scope.firearmId
       ? id === scope.firearmId
       : isOfKind(index.firearms.get(id), scope)
   );
-  const coversUnnamed = memoize((profileId: string) => {
+  const coversUnnamed = memoize((calibre: string) => {
     if (scope.firearmId) {
-      return takes(index.firearms.get(scope.firearmId), profileId);
+      return takes(index.firearms.get(scope.firearmId), calibre);
     }
 
     const takers = scope.firearmKind
-      ? firearms.filter(firearm => takes(firearm, profileId))
+      ? firearms.filter(firearm => takes(firearm, calibre))
       : [];
 
     return takers.length === 0 || takers.some(each => isOfKind(each, scope));
   });
 
-  return ({ ammoProfileId = '', firearmId }) =>
-    coversCalibre(ammoProfileId) &&
-    (firearmId ? coversFirearm(firearmId) : coversUnnamed(ammoProfileId));
+  return purchase => {
+    const { ammoProfileId, firearmId } = purchase;
+    const calibre =
+      (ammoProfileId ? index.ammo.get(ammoProfileId) : purchase)?.calibre ?? '';
+
+    return (
+      coversCalibre(calibre) &&
+      (firearmId ? coversFirearm(firearmId) : coversUnnamed(calibre))
+    );
+  };
 }

@@ -91,6 +91,25 @@ test('with 100 a year and a permit for 10,000, buying 1,000 leaves 100 and 9,000
   assert.deepEqual([left(), over], [[100, 9000], [0]]);
 });
 
+test("a firearm's calibre has its allowance before any ammunition is logged", () => {
+  const index = buildIndex({
+    licences: [licence({ extraLimits: [EACH_HANDGUN, PERMIT] })],
+    firearms: [
+      ...FIREARMS,
+      { ...PISTOL, id: 'sold', calibre: '.32', isArchived: true }
+    ],
+    ammo: []
+  });
+
+  assert.deepEqual(
+    listCounterLines(index, TODAY).map(line => [line.calibre, line.allowed]),
+    [
+      [PISTOL.calibre, 10_200],
+      ['9x19', 100]
+    ]
+  );
+});
+
 test('a purchase goes to a permit with room, else to a quota with room, else to the permit', () => {
   const { plan } = setUp([YEARLY, PERMIT], [purchase(TODAY, 9950)]);
 

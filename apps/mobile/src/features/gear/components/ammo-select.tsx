@@ -14,17 +14,24 @@ interface Props extends Omit<
   ChoiceProps<string | null> & PickerFieldProps,
   'label'
 > {
+  /** With nothing chosen, it starts by adding a profile of this calibre. */
+  calibre?: string;
   onAdd: (ammo: Ammo) => void;
 }
 
 function NewAmmo({
+  calibre,
   onAdd,
   onClose
-}: Pick<Props, 'onAdd'> & { onClose: () => void }) {
-  const form = useAmmoForm(undefined, ammo => {
-    onClose();
-    onAdd(ammo);
-  });
+}: Pick<Props, 'calibre' | 'onAdd'> & { onClose: () => void }) {
+  const form = useAmmoForm(
+    undefined,
+    ammo => {
+      onClose();
+      onAdd(ammo);
+    },
+    calibre
+  );
 
   return (
     <SheetForm form={form} onCancel={onClose}>
@@ -34,9 +41,15 @@ function NewAmmo({
 }
 
 /** A picker that can also add a profile without leaving the form around it. */
-export function AmmoSelect({ options, onChange, onAdd, ...field }: Props) {
+export function AmmoSelect({
+  options,
+  calibre,
+  onChange,
+  onAdd,
+  ...field
+}: Props) {
   const { t } = useTranslation('gear');
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState(Boolean(calibre) && !field.value);
   const close = () => setAdding(false);
 
   return (
@@ -50,7 +63,7 @@ export function AmmoSelect({ options, onChange, onAdd, ...field }: Props) {
         }
       />
       <Sheet open={adding} onClose={close} title={t('ammo.add')}>
-        <NewAmmo onAdd={onAdd} onClose={close} />
+        <NewAmmo calibre={calibre} onAdd={onAdd} onClose={close} />
       </Sheet>
     </>
   );

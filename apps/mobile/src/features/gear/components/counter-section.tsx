@@ -57,9 +57,12 @@ function CounterRow({ line }: { line: CounterLine }) {
       chevron={false}
       trailing={<Icon icon={Plus} tone="accent" />}
       onPress={() =>
-        navigation.navigate('PurchaseForm', {
-          ammoId: suggestAmmoId(index, profiles)
-        })
+        navigation.navigate(
+          'PurchaseForm',
+          profiles.length > 0
+            ? { ammoId: suggestAmmoId(index, profiles) }
+            : { calibre }
+        )
       }
     >
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
@@ -93,7 +96,7 @@ export function CounterSection({ lines }: { lines: CounterLine[] }) {
     <Section title={t('counter.title')} testID="counter">
       <RowGroup>
         {lines.map(line => (
-          <CounterRow key={line.profiles[0]?.id} line={line} />
+          <CounterRow key={line.profiles[0]?.id ?? line.calibre} line={line} />
         ))}
       </RowGroup>
     </Section>

@@ -14,7 +14,8 @@ const MAX_PRICE = 999;
 
 export function useAmmoForm(
   ammo: Ammo | undefined,
-  onSaved: (saved: Ammo) => void
+  onSaved: (saved: Ammo) => void,
+  startCalibre = ''
 ) {
   const format = useFormat();
   const store = useUserStore();
@@ -23,7 +24,7 @@ export function useAmmoForm(
   const [opened] = useState(ammo);
   const initial = {
     name: ammo?.name ?? '',
-    calibre: ammo?.calibre ?? '',
+    calibre: ammo?.calibre ?? startCalibre,
     velocityMs: ammo?.velocityMs
       ? format.editable(ammo.velocityMs / format.msPerSpeedUnit, 1)
       : '',

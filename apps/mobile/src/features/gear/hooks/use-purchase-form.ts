@@ -1,4 +1,4 @@
-import { isPellet } from '@shooting/domain/gear/calibres';
+import { isPellet, isSameCalibre } from '@shooting/domain/gear/calibres';
 import type { Purchase } from '@shooting/domain/gear/gear-records';
 import {
   affectsLimits,
@@ -28,6 +28,8 @@ import { useRecordWrites } from '@/lib/records/use-record-writes';
 
 export interface PurchaseStart {
   ammoId?: string;
+  /** In place of `ammoId`, for a calibre that has no profile yet. */
+  calibre?: string;
   licenceId?: string;
 }
 
@@ -64,7 +66,9 @@ export function usePurchaseForm(
   const initial = toDraft(purchase, start, today);
   const usualAmmoId = suggestAmmoId(
     index,
-    [...index.ammo.values()],
+    [...index.ammo.values()].filter(
+      ({ calibre }) => !start.calibre || isSameCalibre(calibre, start.calibre)
+    ),
     start.licenceId
   );
 

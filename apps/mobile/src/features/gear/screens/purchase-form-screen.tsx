@@ -70,6 +70,7 @@ function PurchaseForm({
       <AmmoSelect
         {...form.field('ammoProfileId')}
         value={ammoProfileId}
+        calibre={start.calibre}
         placeholder={ammoProfileId && t('ammo.unknown')}
         options={profiles.map(({ id, name, calibre }) => ({
           value: id,
