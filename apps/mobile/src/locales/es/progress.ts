@@ -19,7 +19,7 @@ export const progress: typeof english = {
     unknown: 'Datos insuficientes',
     beginner: 'Iniciación',
     development: 'Desarrollo',
-    competition: 'Nivel Competición',
+    competition: 'Competición',
     elite: 'Élite',
     missing_one: 'Con {{count}} sesión puntuada más tendrás nivel.',
     missing_other: 'Con {{count}} sesiones puntuadas más tendrás nivel.',
@@ -27,7 +27,7 @@ export const progress: typeof english = {
       'Tu última sesión con esta puntuación equivale a {{average}} sobre {{max}}.',
     average_other:
       'Tu media en las últimas {{count}} sesiones es {{average}} sobre {{max}}.',
-    next: '{{level}} empieza en {{needed}}.',
+    next: 'El nivel {{level}} empieza en {{needed}}.',
     top: 'Estás en el nivel más alto.'
   },
   metric: {

@@ -59,9 +59,9 @@ export function HomeScreen() {
       <ScoreboardReviewSection />
       <ExpiringLicencesSection />
       <ServiceDueSection />
+      <LastSessionSection />
       <HomeLevelCard />
       <NextGoalSection />
-      <LastSessionSection />
       <RecentRecordsSection />
       <TopRecommendationSection />
       {!wasCodeUsed && <RecoveryOfferNotice />}
