@@ -1,5 +1,15 @@
 import type { Fiber, NativeView } from './stand-ins/fabric';
 
+interface Route {
+  name: string;
+  params?: Record<string, string>;
+}
+
+interface PathConfig {
+  path?: string;
+  screens?: Record<string, PathConfig>;
+}
+
 const INACTIVE_TAB = 0;
 
 /** The views on show, in order: covered screens and other tabs are left out. */
@@ -29,18 +39,33 @@ export function readName(view: NativeView): string {
   return String(view.props.accessibilityLabel ?? readText([view]));
 }
 
-/** The address of the screen that holds a view, from the props of its RouteView. */
+/** A prop of the nearest component above a view that has it. */
+function findProp<Value>(
+  fiber: Fiber | null | undefined,
+  name: string
+): Value | undefined {
+  const props = fiber?.memoizedProps as Record<string, Value> | undefined;
+
+  return fiber ? (props?.[name] ?? findProp(fiber.return, name)) : undefined;
+}
+
+function findPath(
+  { screens = {} }: PathConfig,
+  name: string
+): string | undefined {
+  return (
+    screens[name]?.path ??
+    Object.values(screens)
+      .map(nested => findPath(nested, name))
+      .find(Boolean)
+  );
+}
+
+/** The address of the screen that holds a view, from its route and the app's link configuration. */
 export function findAddress(fiber?: Fiber | null): string | undefined {
-  if (!fiber) {
-    return undefined;
-  }
+  const route = findProp<Route>(fiber, 'route');
+  const linking = findProp<{ config: PathConfig }>(fiber, 'linking');
+  const path = route && linking && findPath(linking.config, route.name);
 
-  const { route, params } = (fiber.memoizedProps ?? {}) as {
-    route?: { path?: string; screen?: unknown };
-    params?: Record<string, string>;
-  };
-
-  return route?.screen
-    ? route.path?.replace(/:(\w+)/g, (_, name) => String(params?.[name]))
-    : findAddress(fiber.return);
+  return path?.replace(/:(\w+)/g, (_, name) => String(route?.params?.[name]));
 }
