@@ -22,6 +22,8 @@ const MESSAGES = {
   'unknown-format':
     'This kind of file is not known. These are: SIUSDATA, a SIUS result report, Meyton XML, DISAG XML, ShotMarker CSV, TargetScan CSV, PDF score cards of Megalink, SIUS and Meyton, a sheet with a date and a total in each row (CSV in UTF-8, or XLSX), and this app’s own exports.',
   damaged: 'The file is damaged or cut off. Copy or export it again.',
+  'not-utf8':
+    'The file is not in UTF-8, so its accents cannot be read. In Excel, save it as a workbook (XLSX) or as “CSV UTF-8”.',
   locked: 'The PDF is locked with a password. Print it to a new PDF first.',
   'no-text':
     'This PDF has no readable text: it is a scan, or its letters were printed as shapes. Ask the range for another PDF or for its data file.',

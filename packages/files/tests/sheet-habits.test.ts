@@ -31,14 +31,14 @@ const COLUMNS = [
   ['10;9;8;7;Total', '20;25;10;5;540', '540 60 -'],
   ['Puntos/disparo;Disparos;Puntos', '9,3;40;372', '372 40 -'],
   ['Score (40 shots);Points per shot', '372;9.3', '372 40 -'],
-  ['Total;Competición;Puesto', '560;S\uFFFD;3\uFFFD', '560 60 -'],
+  ['Total;Competición;Puesto', '560;Sí;3º', '560 60 -'],
   ['Total', '372/400', '372 40 -'],
   ['Total', '528/600 (4x)', '528 60 4'],
   ['Total', '528/4', '528 60 4'],
   ['Total', '528 pts', '528 60 -'],
   ['Total', '528x4', '528 60 4'],
   ['Total', '528,4x', '528 60 4'],
-  ['Total', '528\uFFFD4x', '528 60 4']
+  ['Total', '528–4x', '528 60 4']
 ];
 
 for (const [headings, cells, expected] of COLUMNS) {

@@ -56,8 +56,8 @@ const SPELLINGS = {
     'Fecha;Modalidad;1ª;2ª;3ª;4ª;5ª;6ª;Mouches\n2019-05-11;Standard;90;90;88;88;86;86;4',
   stages:
     'Date;Discipline;150";20";10";Total;X\n11.05.2019;Standard;180;176;172;528;4',
-  'accents lost in another encoding':
-    'D\uFFFDa;Modalidad;Puntuaci\uFFFDn;X\n11/05/2019;Pistola Est\uFFFDndar;528;4',
+  'a byte order mark and accents':
+    '\uFEFFDía;Modalidad;Puntuación;X\n11/05/2019;Pistola Estándar;528;4',
   'a workbook whose tab names the discipline': writeWorkbook({
     Notes: [['Buy pellets']],
     'Pistola Standard': [
@@ -91,6 +91,22 @@ for (const [name, content] of Object.entries(SPELLINGS)) {
   });
 }
 
+test('a sheet in Windows-1252 is read rightly, or refused for its encoding', async () => {
+  // Latin-1 has the same bytes, but for 0x80 (the euro sign) to 0x9f.
+  const save = (text: string) => Buffer.from(text, 'latin1');
+  const plain = 'Fecha;Modalidad;Total;Notas\r\n11/05/2019;Standard;528;\r\n';
+
+  assert.equal((await readSheet(save(plain))).items[0]?.total, 528);
+
+  for (const text of [
+    'Día;Modalidad;Total;Nº X\r\n11/05/2019;Standard;528;4',
+    'Fecha;Marca;Cantidad;Importe\r\n01/03/2026;SK;500;61,50 \x80',
+    `${plain.repeat(1000)}12/05/2019;Standard;530;Logroño`
+  ]) {
+    assert.deepEqual(await findProblem(save(text)), { code: 'not-utf8' });
+  }
+});
+
 test('the column settles the order of day and month, and else the locale does', async () => {
   const readDay = async (rows: string, order: DateOrder) =>
     (await readSheet(rows, order)).items[0]?.day;
@@ -119,7 +135,6 @@ test('each row that cannot be read is listed with its reason, and the rest go in
       '01/02/2020;LP;;;;550;61',
       '01/02/2020;LP;;;;',
       'Average;;;;;550',
-      '01/02/2020;LP;;;;550;;Espa\uFFFDa',
       'Date;Discipline;Shots;S1;S2;Total;X;Notes',
       '01/02/2020;LP;;90;91;181;;"Two\nlines"'
     ].join('\n')
@@ -134,8 +149,7 @@ test('each row that cannot be read is listed with its reason, and the rest go in
     '7 wrong-sum',
     '8 bad-inner-tens',
     '9 no-total',
-    '10 bad-date',
-    '11 lost-accents'
+    '10 bad-date'
   ]);
   assert.deepEqual(outline, ['2020-02-01 10m-air-pistol 20 181 null']);
 });

@@ -91,14 +91,11 @@ export function findMaximum(text: string): string | undefined {
   return OUT_OF.exec(text)?.[2];
 }
 
-/** Rarer spellings, as the usual one. U+FFFD is a long dash from another encoding. */
+/** Rarer spellings, as the usual one. */
 function respellTotal(text: string): string {
   return text
     .replace(/\s?(?:pts|ptos|puntos|points|ringe)\b\.?/i, '')
-    .replace(
-      /^(\d{3})\s?x\s?(\d\d?)$|^(\d+)[.,\uFFFD]\s?(\d+)\s?x$/i,
-      '$1$3-$2$4'
-    );
+    .replace(/^(\d{3})\s?x\s?(\d\d?)$|^(\d+)[.,]\s?(\d+)\s?x$/i, '$1$3-$2$4');
 }
 
 /** `528`, `528-4x`, `528/600`, `81.5-5*` or `1.148 (40x)`. */

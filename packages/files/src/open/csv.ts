@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import Papa from 'papaparse';
 import { FileError } from '../file-error';
-import type { OpenFile, Row, RowBatch } from './open-file.types';
+import type { Decoding, OpenFile, Row, RowBatch } from './open-file.types';
 
 /** The comma comes last, because it is also a decimal mark. */
 const SEPARATORS = [';', '\t', '|', ','];
@@ -92,10 +92,13 @@ export function* parseInBatches(
 }
 
 /** Every row, with its cells trimmed. */
-export function* readAllRows(file: OpenFile): Steps<Row[]> {
+export function* readAllRows(
+  file: OpenFile,
+  decoding?: Decoding
+): Steps<Row[]> {
   const all: Row[] = [];
 
-  for (const { rows, share } of file.readRows()) {
+  for (const { rows, share } of file.readRows(decoding)) {
     rows.forEach(cells => all.push(cells.map(cell => cell.trim())));
     yield share;
   }

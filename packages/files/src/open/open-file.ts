@@ -2,7 +2,12 @@ import type { PlainDate } from '@shooting/domain/dates/plain-date';
 import { LIMITS } from '@shooting/domain/limits';
 import { FileError } from '../file-error';
 import { findSeparator, parseHead, parseInBatches } from './csv';
-import type { GivenFile, OpenFile, RunSteps } from './open-file.types';
+import type {
+  Decoding,
+  GivenFile,
+  OpenFile,
+  RunSteps
+} from './open-file.types';
 
 const PIECE_BYTES = 16_384;
 const FIRST_ROWS = 100;
@@ -19,13 +24,20 @@ const BLANK = {
 };
 
 /** A phone decodes text in JavaScript, so a large file is decoded as it is read. */
-function* decodeInPieces(bytes: Uint8Array): Generator<string> {
-  const decoder = new TextDecoder();
+function* decodeInPieces(
+  bytes: Uint8Array,
+  decoding?: Decoding
+): Generator<string> {
+  const decoder = new TextDecoder('utf-8', decoding);
 
-  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
-    yield decoder.decode(bytes.subarray(at, at + PIECE_BYTES), {
-      stream: at + PIECE_BYTES < bytes.length
-    });
+  try {
+    for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+      yield decoder.decode(bytes.subarray(at, at + PIECE_BYTES), {
+        stream: at + PIECE_BYTES < bytes.length
+      });
+    }
+  } catch {
+    throw new FileError({ code: 'not-utf8' });
   }
 }
 
@@ -55,7 +67,8 @@ export function openText(
   return {
     ...text,
     firstRows: parseHead(head, separator),
-    readRows: () => parseInBatches(readText(), separator, named.size)
+    readRows: decoding =>
+      parseInBatches(readText(decoding), separator, named.size)
   };
 }
 
@@ -93,5 +106,5 @@ export async function openFile(
     };
   }
 
-  return openText(named, head, () => decodeInPieces(bytes));
+  return openText(named, head, decoding => decodeInPieces(bytes, decoding));
 }

@@ -27,6 +27,11 @@ export interface RowBatch {
   hasQuotes: boolean;
 }
 
+export interface Decoding {
+  /** Refuses bytes that are not UTF-8. For a file whose words are stored. */
+  fatal: boolean;
+}
+
 /** A file as text, as rows and as pages. A view that does not apply is empty. */
 export interface OpenFile {
   name: string;
@@ -36,8 +41,8 @@ export interface OpenFile {
   /** Enough of the text, and of the rows, to recognise a format by. */
   head: string;
   firstRows: Row[];
-  readText(): Iterable<string>;
-  readRows(): Iterable<RowBatch>;
+  readText(decoding?: Decoding): Iterable<string>;
+  readRows(decoding?: Decoding): Iterable<RowBatch>;
   tabs: Table[];
   pages: PdfPage[];
 }

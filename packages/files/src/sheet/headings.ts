@@ -4,20 +4,20 @@ import type { ColumnRole, SheetKind } from './sheet.types';
 
 type Rules<Kind extends SheetKind> = [ColumnRole<Kind> | null, RegExp][];
 
-const DATE = /\b(?:date|fecha|datum)\b|^(?:day|d.a|data|when)$/;
+const DATE = /\b(?:date|fecha|datum)\b|^(?:day|dia|data|when)$/;
 const TIME = /^(?:start )?(?:time|hora)\b/;
 const DISCIPLINE = /dis[cz]iplin|modalidad|modalitat|^mod$|especialidad/;
 const FIREARM =
   /^(?:firearm|gun|weapon|arma|waffe|pistola?|rifle|carabina)(?: used| usada| utilizada)?$/;
-const SESSION_ID = /^(?:session id|id de sesi.n)$/;
+const SESSION_ID = /^(?:session id|id de sesion)$/;
 
-/** The first match decides, and null is a column that is worked out from others. A dot stands for a letter whose accent was lost. */
+/** The first match decides, and null is a column that is worked out from others. */
 const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
   sessions: [
     ['sessionId', SESSION_ID],
     [
       null,
-      /%|\b(?:average|avg|mean|media|medio|promedio|poten[ct]ial|rhythm|ritmo|source|origen|best|mejor|worst|peor|diff?|acumulado|year|a.o|month|mes|week|semana)\b/
+      /%|\b(?:average|avg|mean|media|medio|promedio|poten[ct]ial|rhythm|ritmo|source|origen|best|mejor|worst|peor|diff?|acumulado|year|ano|month|mes|week|semana)\b/
     ],
     [null, /\b(?:per|por|points|puntos|pts|score) (?:shot|disparo|tiro)$/],
     [
@@ -46,7 +46,7 @@ const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
     ],
     [
       'stage',
-      /^(?:stage|fase|parte|half) ?\d|^\d ?(?:a|st|nd|rd)? (?:stage|fase|parte|half)|^(?:precisi.n|rapid|r.pid[oa]|duelo?|kneeling|prone|standing|rodillas?|tendido|(?:de )?pie)$|^(?:150|20|10) ?(?:s|se[cg]\w*)?$/
+      /^(?:stage|fase|parte|half) ?\d|^\d ?(?:a|st|nd|rd)? (?:stage|fase|parte|half)|^(?:precision|rapid|rapid[oa]|duelo?|kneeling|prone|standing|rodillas?|tendido|(?:de )?pie)$|^(?:150|20|10) ?(?:s|se[cg]\w*)?$/
     ],
     [
       'fieldSize',
@@ -54,16 +54,16 @@ const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
     ],
     [
       'rank',
-      /\b(?:rank|ranking|placing|position|posici.n|pos|puesto|clasif\w*|platz)\b/
+      /\b(?:rank|ranking|placing|position|posicion|pos|puesto|clasif\w*|platz)\b/
     ],
     [
       'total',
       /^(?:tot|pts|ptos|punt|marca$)|\b(?:total|scores?|results?|resultado|points|puntos|ringe|ergebnis|gesamt|suma?)\b/
     ],
-    ['matchLevel', /\b(?:level|nivel|.mbito)\b/],
+    ['matchLevel', /\b(?:level|nivel|ambito)\b/],
     [
       'venue',
-      /\b(?:venue|range|place|location|where|club|lugar|campo|galer.a|sede|ciudad|localidad|ort)\b/
+      /\b(?:venue|range|place|location|where|club|lugar|campo|galeria|sede|ciudad|localidad|ort)\b/
     ],
     ['matchName', /(?:match|competition|event) name|nombre de/],
     [
@@ -71,13 +71,13 @@ const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
       /match|competi|campeonato|tirada|torneo|trofeo|event|prueba|wettkampf|^(?:type|tipo)\b/
     ],
     ['firearm', FIREARM],
-    ['ammunition', /ammo|ammunition|munici|pellet|bal.n/]
+    ['ammunition', /ammo|ammunition|munici|pellet|balin/]
   ],
   purchases: [
     ['date', DATE],
     [
       null,
-      /\b(?:box|boxes|cajas?|stock|saldo|remaining|restante|acumulad[oa]s?|running|cumulative|anual|year|a.o)\b/
+      /\b(?:box|boxes|cajas?|stock|saldo|remaining|restante|acumulad[oa]s?|running|cumulative|anual|year|ano)\b/
     ],
     [
       'pricePerRound',
@@ -97,7 +97,7 @@ const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
     ['firearm', FIREARM],
     [
       'ammunition',
-      /ammo|ammunition|munici|cartridge|cartucho|brand|marca|model|product|art.culo|item|descrip/
+      /ammo|ammunition|munici|cartridge|cartucho|brand|marca|model|product|articulo|item|descrip/
     ]
   ],
   shots: [
@@ -124,8 +124,7 @@ export function findRole(
 ): ColumnRole | null | undefined {
   const key = nameKey(heading.slice(0, 60).replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/10\s?\*/, '10x')
-    .replace(/[^a-z\d%\uFFFD]+/g, ' ')
-    .replace(/(\d|\bn)\uFFFD/g, '$1')
+    .replace(/[^a-z\d%]+/g, ' ')
     .trim();
   const rules: [ColumnRole | null, RegExp][] = RULES[kind];
   const rule = rules.find(([, pattern]) => pattern.test(key));

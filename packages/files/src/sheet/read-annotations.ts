@@ -9,13 +9,13 @@ import type { RowCells } from './read-rows';
 import { readShotCount } from './read-score';
 
 const YES =
-  /^(?:y|yes|s|s[i\uFFFD]|x|1|true|verdadero|✓|match|competition|competici.n|comp\.?|tirada|oficial)$/;
-const NO = /^(?:n|no|0|false|falso)$|^(?:train|pr.cti[cs]|entren)/;
+  /^(?:y|yes|s|si|x|1|true|verdadero|✓|match|competition|competicion|comp\.?|tirada|oficial)$/;
+const NO = /^(?:n|no|0|false|falso)$|^(?:train|practi[cs]|entren)/;
 const RANK = /^#?(\d{1,5})\D{0,3}?(?:\s*(?:\/|de|of)\s*(\d{1,5}))?$/i;
 const LEVELS = [
   ['international', /interna[ct]ional/],
   ['national', /na[ct]ional/],
-  ['regional', /regional|auton.mic|provincial|territorial/],
+  ['regional', /regional|autonomic|provincial|territorial/],
   ['club', /club|social|local/]
 ] as const;
 

@@ -29,9 +29,7 @@ function checkText(text: string): string | undefined {
     refuseRow('long-text');
   }
 
-  return text.includes('\uFFFD')
-    ? refuseRow('lost-accents', text)
-    : text || undefined;
+  return text || undefined;
 }
 
 /** A step for each row. One that cannot be read is listed with its reason, and the rest go on. */

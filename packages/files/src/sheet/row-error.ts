@@ -17,9 +17,7 @@ const MESSAGES = {
   'no-ammunition': 'The row names no ammunition or calibre.',
   'bad-quantity': '"{value}" is not a number of rounds.',
   'bad-price': '"{value}" is not a clear price. Write it as 1250 or 1.25.',
-  'long-text': 'A text is longer than 10,000 characters.',
-  'lost-accents':
-    'The accents in "{value}" cannot be read. Save the sheet as XLSX or as CSV UTF-8.'
+  'long-text': 'A text is longer than 10,000 characters.'
 };
 
 export interface RowProblem {

@@ -219,6 +219,8 @@ export const imports: typeof english = {
       'No se reconoce este tipo de archivo. Se admiten: SIUSDATA, el informe de resultados de SIUS, XML de Meyton y de DISAG, CSV de ShotMarker y de TargetScan, tarjetas en PDF de Megalink, SIUS y Meyton, una hoja con fecha y total en cada fila (CSV en UTF-8 o XLSX) y las exportaciones de esta app.',
     damaged:
       'El archivo está dañado o cortado. Vuelve a copiarlo o exportarlo.',
+    'not-utf8':
+      'El archivo no está en UTF-8 y no se pueden leer sus tildes. En Excel, guárdalo como libro (XLSX) o como «CSV UTF-8».',
     locked: 'El PDF tiene contraseña. Imprímelo antes en un PDF nuevo.',
     'no-text':
       'Este PDF no tiene texto legible: es un escaneo o sus letras son dibujos. Pide en la galería otro PDF o su archivo de datos.',
@@ -278,8 +280,6 @@ export const imports: typeof english = {
     'bad-quantity': '«{{value}}» no es una cantidad de cartuchos.',
     'bad-price':
       '«{{value}}» no es un precio claro. Escríbelo como 1250 o 1,25.',
-    'long-text': 'Un texto pasa de 10 000 caracteres.',
-    'lost-accents':
-      'No se leen los acentos de «{{value}}». Guarda la hoja como XLSX o como CSV UTF-8.'
+    'long-text': 'Un texto pasa de 10 000 caracteres.'
   }
 };

@@ -24,7 +24,7 @@ function parseObject(text: string): Fields {
 function* readLines(file: OpenFile): Generator<string> {
   let pending = '';
 
-  for (const piece of file.readText()) {
+  for (const piece of file.readText({ fatal: true })) {
     const [first = '', ...others] = piece.split('\n');
 
     pending += first;
@@ -93,7 +93,7 @@ export function openExport(file: OpenFile): {
     return { header: parseObject(`${headerLine}}`), entries: readByLine(file) };
   }
 
-  const document = parseObject([...file.readText()].join(''));
+  const document = parseObject([...file.readText({ fatal: true })].join(''));
 
   return { header: document, entries: readLists(document) };
 }

@@ -12,7 +12,7 @@ export const ownSheet: Format = {
       tables:
         file.tabs.length > 0
           ? file.tabs.filter(({ rows }) => looksLikeLog(rows))
-          : [{ rows: yield* readAllRows(file) }]
+          : [{ rows: yield* readAllRows(file, { fatal: true }) }]
     };
   }
 };
