@@ -21,12 +21,24 @@ const TRUTH_VALUE = /^\s*(?:true|false|verdadero|falso)\s*$/i;
 const MISREAD = [FORMULA, NUMBER_LIKE, DATE_LIKE, TRUTH_VALUE];
 const PLAIN_DATE_OR_TIME = /^(?:\d{4}-\d\d-\d\d|\d\d:\d\d(?::\d\d)?)$/;
 
+/** Text that only looks guarded is guarded too, so that it is read back whole. */
+function needsApostrophe(text: string): boolean {
+  const bare = text.replace(/^'+/, '');
+
+  return MISREAD.some(pattern => pattern.test(bare));
+}
+
+/** A cell's text without the apostrophe that a table put before it. */
+export function parseTextCell(cell: string): string {
+  return cell.startsWith("'") && needsApostrophe(cell) ? cell.slice(1) : cell;
+}
+
 function formatText(text: string): string {
   if (PLAIN_DATE_OR_TIME.test(text)) {
     return text;
   }
 
-  const kept = MISREAD.some(pattern => pattern.test(text)) ? `'${text}` : text;
+  const kept = needsApostrophe(text) ? `'${text}` : text;
 
   // Quoted at any separator, so that another one cannot split a formula out of the text.
   return Papa.unparse([[kept]], { quotes: /[;,\t]/.test(kept) });

@@ -3,6 +3,7 @@ import { createInstantFormatter } from '../dates/instant-text';
 import { getZoneOffset } from '../dates/time-zone';
 import type { DisciplineReference } from '../disciplines/catalogue';
 import type { Entity } from '../schemas/kinds';
+import type { AmmoChoice } from '../schemas/session-ammo.schema';
 import type { Session, SessionSource } from '../schemas/session.schema';
 import { numberShots } from '../sessions/counted-shots';
 import { getFirstCard } from '../sessions/session-source';
@@ -14,6 +15,7 @@ import {
   type CsvCell,
   type DecimalMark
 } from './csv';
+import { formatOtherLots } from './other-lots-cell';
 import { getSummary, type SummarySource } from './summary-source';
 
 export type ShotRole = 'scored' | 'warmup' | 'setAside';
@@ -53,7 +55,8 @@ const SESSION_COLUMNS = [
   'matchLevel',
   'rank',
   'fieldSize',
-  'dryFireMin'
+  'dryFireMin',
+  'otherLots'
 ] as const;
 
 const SHOT_COLUMNS = [
@@ -117,6 +120,8 @@ function toSessionRow(
   { formatTime }: Table
 ): Record<SessionColumn, CsvCell> {
   const summary = getSummary(options, session.id, session);
+  const nameAmmo = ({ ammoLotId, ammoProfileId }: AmmoChoice) =>
+    options.gearName(ammoLotId ?? ammoProfileId);
 
   return {
     day: session.day,
@@ -139,11 +144,10 @@ function toSessionRow(
     meanRadius: toHundredths(summary.meanRadiusMm),
     rhythm: toHundredths(summary.rhythm?.meanSec),
     firearm: options.gearName(session.firearmId),
-    ammunition: [session, ...(session.otherLots ?? [])]
-      .flatMap(
-        ammo => options.gearName(ammo.ammoLotId ?? ammo.ammoProfileId) ?? []
-      )
-      .join(' | '),
+    ammunition: nameAmmo(session),
+    otherLots: formatOtherLots(
+      session.otherLots?.map(lot => ({ ...lot, name: nameAmmo(lot) })) ?? []
+    ),
     notes: session.notes,
     sessionId: session.id,
     isMatch: Number(summary.isMatch),

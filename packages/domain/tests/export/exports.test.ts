@@ -65,7 +65,7 @@ const linesOf = (parts: Iterable<string>) =>
 
 test('a session is one row of its figures, on its local day', () => {
   assert.deepEqual(linesOf(sessionsCsv([SESSION], OPTIONS)).slice(1), [
-    `2026-11-01;00:30:00;10m-air-pistol;manual;4;1;35;40;0;35;36;8,94;30;name of f1;;"'=cold; windy";s1;0;;;;;;`
+    `2026-11-01;00:30:00;10m-air-pistol;manual;4;1;35;40;0;35;36;8,94;30;name of f1;;"'=cold; windy";s1;0;;;;;;;`
   ]);
 });
 

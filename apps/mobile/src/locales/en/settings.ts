@@ -103,6 +103,7 @@ export const settings = {
       rank: 'Rank',
       fieldSize: 'Field size',
       dryFireMin: 'Dry fire (min)',
+      otherLots: 'Other lots',
       role: 'Kind',
       series: 'Series',
       shot: 'Shot',

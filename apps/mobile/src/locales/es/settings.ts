@@ -111,6 +111,7 @@ export const settings: typeof english = {
       rank: 'Clasificación',
       fieldSize: 'Participantes',
       dryFireMin: 'Tiro en seco (min)',
+      otherLots: 'Otros lotes',
       role: 'Tipo',
       series: 'Serie',
       shot: 'Disparo',
