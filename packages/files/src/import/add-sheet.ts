@@ -1,20 +1,18 @@
 import { DAY_MS, dayNumber } from '@shooting/domain/dates/plain-date';
 import { instantAtWallClock } from '@shooting/domain/dates/time-zone';
-import { nameKey } from '@shooting/domain/gear/names';
-import type { Card, CardAddress } from '@shooting/domain/import/card';
+import type { Card } from '@shooting/domain/import/card';
 import { createSession } from '@shooting/domain/import/card-session';
 import type { ImportHistory } from '@shooting/domain/import/import-history';
 import { findHolder, planImport } from '@shooting/domain/import/plan-import';
 import { toJson } from '@shooting/domain/json';
-import { derivedId } from '@shooting/domain/schemas/derived-ids';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import { unpackShots } from '@shooting/domain/sessions/packed-shots';
 import { getFirstCard } from '@shooting/domain/sessions/session-source';
 import { mapInSteps, type Steps } from '@shooting/domain/steps';
 import { NOON_MS, toShots } from '../cards/to-cards';
-import type { SheetPurchase, SheetSession } from '../sheet/sheet.types';
-import type { ImportDraft, ImportTarget } from './import-draft';
-import { createPresenceFinder, type Presence } from './import-journal';
+import type { SheetSession } from '../sheet/sheet.types';
+import type { ImportDraft } from './import-draft';
+import { createTurnCounter, SHEET, type KnownRow } from './known-row';
 import { createGearFinder } from './named-gear';
 
 /** The source of a row that one of the app's own tables holds. Its card's id is its session's. */
@@ -22,26 +20,6 @@ export const OWN_TABLE = 'own-table';
 
 /** Such a card's version says which of the two tables it has been read from. */
 const OWN_TABLES = { details: 1, shots: 2, both: 3 };
-
-/** A row with what identifies it in this sheet and in every later copy of it. */
-export interface KnownRow<Item> extends CardAddress {
-  item: Item;
-  presence: Presence;
-}
-
-/** Rows that say the same are told apart by their turn, so they can be sorted, and others put between them. */
-function createTurnCounter() {
-  const turns = new Map<string, number>();
-
-  return (...facts: unknown[]) => {
-    const key = facts.join(' ');
-    const turn = (turns.get(key) ?? 0) + 1;
-
-    turns.set(key, turn);
-
-    return `${key} #${turn}`;
-  };
-}
 
 function keepOwnIds(history: ImportHistory): ImportHistory {
   return {
@@ -51,60 +29,63 @@ function keepOwnIds(history: ImportHistory): ImportHistory {
   };
 }
 
-export function identifySessions(
+export function* identifySessions(
   items: readonly SheetSession[],
   stored: ImportHistory
 ): Steps<KnownRow<SheetSession>[]> {
   const history = keepOwnIds(stored);
   const takeTurn = createTurnCounter();
 
-  return mapInSteps(items, [1, 1], item => {
+  function identify(item: SheetSession): KnownRow<SheetSession> {
+    const facts = {
+      day: item.day,
+      name: item.discipline.code,
+      amount: item.total
+    };
     const address = item.sessionId
       ? { source: OWN_TABLE, id: item.sessionId }
-      : {
-          source: 'sheet',
-          id: takeTurn(item.day, item.discipline.code, item.total)
-        };
+      : { source: SHEET, id: takeTurn(facts) };
     const holder = findHolder(address, history);
 
     return {
       ...address,
       item,
-      presence: holder ? (holder.isDeleted ? 'deleted' : 'known') : 'new'
+      facts,
+      presence: holder ? (holder.isDeleted ? 'deleted' : 'known') : 'new',
+      holderId: holder?.id
     };
-  });
+  }
+
+  const rows = yield* mapInSteps(items, [1, 1], identify);
+  const claimed = new Set(rows.flatMap(row => history.findHolderId(row) ?? []));
+
+  // A corrected session keeps the id that its old row gave it. Beside the corrected row, that old one is another session.
+  function settle(row: KnownRow<SheetSession>): KnownRow<SheetSession> {
+    return row.source === SHEET &&
+      claimed.has(row.holderId ?? '') &&
+      !history.findHolderId(row)
+      ? settle(identify(row.item))
+      : row;
+  }
+
+  return rows.map(settle);
 }
 
-export function identifyPurchases(
-  items: readonly SheetPurchase[],
-  { store }: Pick<ImportTarget, 'store'>
-): Steps<KnownRow<SheetPurchase>[]> {
-  const findPresence = createPresenceFinder(store);
-  const [takeTurn, takeStoredTurn] = [createTurnCounter(), createTurnCounter()];
-  // One that the user has typed in already would count twice against a quota.
-  const stored = new Set(
-    store
-      .list('purchases')
-      .map(({ date, ammoProfileId, quantity }) =>
-        takeStoredTurn(
-          date,
-          nameKey(store.get('ammo', ammoProfileId)?.name ?? ''),
-          quantity
-        )
-      )
-  );
-
-  return mapInSteps(items, [1, 1], item => {
-    const key = takeTurn(item.day, nameKey(item.ammunition), item.quantity);
-    const id = derivedId('sheet-purchase', key);
-
-    return {
-      source: 'sheet',
-      id,
-      item,
-      presence: stored.has(key) ? 'known' : findPresence('purchases', id)
-    };
-  });
+export function getRowScore({
+  totals,
+  totalsBy,
+  innerTens,
+  scoring,
+  discipline
+}: SheetSession) {
+  return {
+    totals,
+    totalsBy,
+    innerTens: totals?.some(part => part.innerTens === undefined)
+      ? (innerTens ?? undefined)
+      : undefined,
+    scoring: scoring === discipline.scoring ? undefined : scoring
+  };
 }
 
 /** The app writes a session's details to one table and its shots to another. Either completes the other, once. */
@@ -143,7 +124,7 @@ export function* addSheetSessions(
   const findGear = createGearFinder(draft);
 
   yield* mapInSteps(rows, [0, 1], ({ source, id, item }) => {
-    const { discipline, totals, totalsBy, scoring, firearm, ammunition } = item;
+    const { discipline, firearm, ammunition, otherLots } = item;
     const holder = findHolder({ source, id }, history);
     const stored = holder?.isDeleted ? undefined : holder?.session;
     const version =
@@ -170,16 +151,15 @@ export function* addSheetSessions(
       startedAt,
       version,
       shots: toShots(item.shots ?? [], startedAt - clockMs),
-      totals,
-      totalsBy,
-      innerTens: totals?.some(part => part.innerTens === undefined)
-        ? (item.innerTens ?? undefined)
-        : undefined,
-      scoring: scoring === discipline.scoring ? undefined : scoring,
+      ...getRowScore(item),
       annotations: {
         ...item.annotations,
         firearmId: firearm && findGear('firearms', firearm),
-        ammoProfileId: ammunition && findGear('ammo', ammunition)
+        ammoProfileId: ammunition && findGear('ammo', ammunition),
+        otherLots: otherLots?.map(({ name, ...share }) => ({
+          ...share,
+          ammoProfileId: name && findGear('ammo', name)
+        }))
       }
     });
 
@@ -196,37 +176,6 @@ export function* addSheetSessions(
       planImport([card], history, { discipline, timeZone }).writes.forEach(
         write => draft.put('sessions', write.id, write.session)
       );
-    }
-  });
-}
-
-export function* addSheetPurchases(
-  draft: ImportDraft,
-  rows: readonly KnownRow<SheetPurchase>[],
-  findLicenceId: (purchase: SheetPurchase) => string | undefined
-): Steps<void> {
-  const findGear = createGearFinder(draft);
-
-  yield* mapInSteps(rows, [0, 1], ({ id, item, presence }) => {
-    const { day, quantity, totalPriceCents, lotNumber, firearm, calibre } =
-      item;
-
-    if (
-      presence === 'known' ||
-      draft.has('purchases', id) ||
-      draft.target.store.get('purchases', id)
-    ) {
-      draft.skipped.known += 1;
-    } else {
-      draft.put('purchases', id, {
-        date: day,
-        quantity,
-        totalPriceCents,
-        lotNumber,
-        ammoProfileId: findGear('ammo', item.ammunition, calibre),
-        firearmId: firearm && findGear('firearms', firearm, calibre),
-        licenceId: findLicenceId(item)
-      });
     }
   });
 }

@@ -3,6 +3,8 @@ import { nameKey } from '@shooting/domain/gear/names';
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
 import type { ImportDraft } from './import-draft';
 
+export type GearFinder = ReturnType<typeof createGearFinder>;
+
 /** Gives the id of the firearm or ammunition that a sheet names, and adds what the account lacks. */
 export function createGearFinder(draft: ImportDraft) {
   const { store } = draft.target;

@@ -15,6 +15,7 @@ const SESSION_ID = /^(?:session id|id de sesion)$/;
 const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
   sessions: [
     ['sessionId', SESSION_ID],
+    ['otherLots', /^(?:other lots|otros lotes)$/],
     [
       null,
       /%|\b(?:average|avg|mean|media|medio|promedio|poten[ct]ial|rhythm|ritmo|source|origen|best|mejor|worst|peor|diff?|acumulado|year|ano|month|mes|week|semana)\b/
@@ -92,7 +93,16 @@ const RULES: { [Kind in SheetKind]: Rules<Kind> } = {
       /\b(?:price|cost|paid|amount|total|precio|coste|importe|pagado|euros?|eur)\b/
     ],
     ['calibre', /^cal(?:ib\w+)?$/],
-    ['licence', /licen[cs]/],
+    ['licence', /licen[cs]|permiso de armas/],
+    [
+      'permit',
+      /\b(?:permit|permiso|autorizacion|authori[sz]ation|charged to|cargo)\b/
+    ],
+    ['atRange', /^(?:used|consum\w+) .*\b(?:range|campo|galeria)\b/],
+    [
+      'shop',
+      /\b(?:shop|store|dealer|seller|supplier|vendor|where|armeria|tienda|proveedor|vendedor|establecimiento|comercio|lugar|donde)\b/
+    ],
     ['lot', /\b(?:lote?|batch)\b/],
     ['firearm', FIREARM],
     [

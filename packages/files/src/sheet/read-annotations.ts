@@ -8,9 +8,9 @@ import { parseNumber } from '../cards/printed-values';
 import type { RowCells } from './read-rows';
 import { readShotCount } from './read-score';
 
-const YES =
+export const YES =
   /^(?:y|yes|s|si|x|1|true|verdadero|✓|match|competition|competicion|comp\.?|tirada|oficial)$/;
-const NO = /^(?:n|no|0|false|falso)$|^(?:train|practi[cs]|entren)/;
+export const NO = /^(?:n|no|0|false|falso)$|^(?:train|practi[cs]|entren)/;
 const RANK = /^#?(\d{1,5})\D{0,3}?(?:\s*(?:\/|de|of)\s*(\d{1,5}))?$/i;
 const LEVELS = [
   ['international', /interna[ct]ional/],

@@ -3,6 +3,7 @@ import {
   DAY_MS,
   type PlainDate
 } from '@shooting/domain/dates/plain-date';
+import { parseTextCell } from '@shooting/domain/export/csv';
 import { groupByKey } from '@shooting/domain/group-by';
 import { LIMITS } from '@shooting/domain/limits';
 import type { Steps } from '@shooting/domain/steps';
@@ -41,7 +42,6 @@ export function* readEachRow<Item>(
 ): Steps<SheetReading<Item>> {
   const reading: SheetReading<Item> = { items: [], problems: [] };
   const columns = groupByKey(range(roles.length), at => roles[at]);
-  // The app's own tables put an apostrophe before text that a spreadsheet would misread.
   const isOwnTable = columns.has('sessionId');
 
   for (let at = firstRow; at < rows.length; at++) {
@@ -54,12 +54,7 @@ export function* readEachRow<Item>(
     const get = (role: ColumnRole) => getCell(columns.get(role)?.[0]);
     const list = (role: ColumnRole) => columns.get(role)?.map(getCell) ?? [];
     const getText = (role: ColumnRole, separator = ' ') =>
-      checkText(
-        list(role)
-          .filter(Boolean)
-          .map(text => (isOwnTable ? text.replace(/^'/, '') : text))
-          .join(separator)
-      );
+      checkText(list(role).filter(Boolean).map(parseTextCell).join(separator));
 
     if (cells.every((cell, column) => !cell || cell === headings[column])) {
       continue;

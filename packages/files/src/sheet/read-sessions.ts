@@ -1,3 +1,4 @@
+import { parseOtherLots } from '@shooting/domain/export/other-lots-cell';
 import { groupBy } from '@shooting/domain/group-by';
 import { recordId } from '@shooting/domain/schemas/fields';
 import type { Steps } from '@shooting/domain/steps';
@@ -89,6 +90,7 @@ export function* readSessions(
     shots: findShotCountInName(name)
   }));
   const nameOrBlank = (text = '') => (guessDisciplineByName(text) ? text : '');
+  const hasLotsColumn = layout.roles.includes('otherLots');
   const tabName = nameOrBlank(table.name);
   const totalNames = layout.roles.flatMap((role, at) =>
     role === 'total' ? nameOrBlank(layout.headings[at]) : []
@@ -128,6 +130,7 @@ export function* readSessions(
       : undefined;
     const annotations = readAnnotations(cells);
     const ammunition = cells.getText('ammunition');
+    const lots = cells.getText('otherLots');
     const score =
       !totalText && (sessionId || annotations.dryFireMin)
         ? { shotCount: 0, total: null, innerTens: null }
@@ -146,8 +149,12 @@ export function* readSessions(
         unscoredRounds: shotCount - score.shotCount || undefined
       },
       firearm: cells.getText('firearm'),
-      // The app's own table lists every lot that was used, but not the rounds from each.
-      ammunition: sessionId ? ammunition?.split(' | ')[0] : ammunition,
+      // Before it had a column for other lots, the app's table listed them here, without their rounds.
+      ammunition:
+        sessionId && !hasLotsColumn ? ammunition?.split(' | ')[0] : ammunition,
+      otherLots: lots
+        ? (parseOtherLots(lots) ?? refuseRow('bad-lots', lots))
+        : undefined,
       sessionId
     };
   }

@@ -17,6 +17,7 @@ const MESSAGES = {
   'no-ammunition': 'The row names no ammunition or calibre.',
   'bad-quantity': '"{value}" is not a number of rounds.',
   'bad-price': '"{value}" is not a clear price. Write it as 1250 or 1.25.',
+  'bad-lots': '"{value}" is not a list of lots. Write it as 20 × Name.',
   'long-text': 'A text is longer than 10,000 characters.'
 };
 

@@ -1,5 +1,7 @@
 import type { PlainDate } from '@shooting/domain/dates/plain-date';
 import type { Discipline } from '@shooting/domain/disciplines/disciplines';
+import type { NamedLot } from '@shooting/domain/export/other-lots-cell';
+import type { Purchase } from '@shooting/domain/gear/gear-records';
 import type { Card } from '@shooting/domain/import/card';
 import type { Annotations } from '@shooting/domain/schemas/session.schema';
 import type { PlacedShot } from '../cards/file-card';
@@ -28,6 +30,7 @@ export const COLUMN_ROLES = {
     'fieldSize',
     'firearm',
     'ammunition',
+    'otherLots',
     'notes',
     'sessionId'
   ],
@@ -40,7 +43,10 @@ export const COLUMN_ROLES = {
     'pricePerRound',
     'licence',
     'firearm',
-    'lot'
+    'lot',
+    'shop',
+    'permit',
+    'atRange'
   ],
   shots: [
     'date',
@@ -97,19 +103,30 @@ export interface SheetSession
   shots?: PlacedShot[];
   annotations: Annotations;
   ammunition?: string;
+  otherLots?: NamedLot[];
   /** From one of the app's own tables. */
   sessionId?: string;
   /** The rows of its day that add up to it. */
   sumOfRows?: number[];
 }
 
-export interface SheetPurchase extends SheetRow {
+export interface SheetPurchase
+  extends
+    SheetRow,
+    Pick<
+      Purchase,
+      | 'quantity'
+      | 'totalPriceCents'
+      | 'lotNumber'
+      | 'shop'
+      | 'chargedTo'
+      | 'isUsedAtRange'
+      | 'isReload'
+    > {
   ammunition: string;
   calibre?: string;
-  quantity: number;
-  totalPriceCents?: number;
   licence?: string;
-  lotNumber?: string;
+  permit?: string;
 }
 
 export interface SheetReading<Item> {

@@ -9,14 +9,17 @@ import type { FileCard } from '../../src/cards/file-card';
 import { getCardDay, toCards } from '../../src/cards/to-cards';
 import { addAccount, identifyRecords } from '../../src/import/add-account';
 import { addCards, type CardPick } from '../../src/import/add-cards';
-import {
-  addSheetPurchases,
-  addSheetSessions,
-  identifyPurchases,
-  identifySessions
-} from '../../src/import/add-sheet';
+import { identifyPurchases } from '../../src/import/add-purchases';
+import { identifySessions } from '../../src/import/add-sheet';
 import { ImportDraft, readImportHistory } from '../../src/import/import-draft';
+import { findNamedPermitId } from '../../src/import/named-licence';
 import { saveImport } from '../../src/import/save-import';
+import {
+  addSheetRows,
+  findSheetCorrections,
+  type SheetRow,
+  type SheetRows
+} from '../../src/import/sheet-rows';
 import { guessLayout } from '../../src/sheet/guess-layout';
 import { readPurchases } from '../../src/sheet/read-purchases';
 import { readSessions } from '../../src/sheet/read-sessions';
@@ -48,6 +51,8 @@ interface Choices extends Partial<
 > {
   /** The place of the one card that is picked. */
   only?: number;
+  /** The answer for every changed row. */
+  corrects?: boolean;
 }
 
 /** A store, and the import as the app runs it when the user accepts every default. */
@@ -60,7 +65,7 @@ export async function openDevice(
 
   async function plan(
     contents: (string | Uint8Array)[],
-    { only, ...choices }: Choices = {}
+    { only, corrects, ...choices }: Choices = {}
   ) {
     const draft = new ImportDraft({
       store,
@@ -70,8 +75,7 @@ export async function openDevice(
     });
     const history = readImportHistory(store, userId);
     const picks: CardPick[] = [];
-    const isLive = ({ presence }: { presence: string }) =>
-      presence !== 'deleted';
+    const sheets: SheetRows[] = [];
 
     for (const content of contents) {
       const file = await read(content);
@@ -102,31 +106,47 @@ export async function openDevice(
         if (layout.kind === 'purchases') {
           const { items } = finish(readPurchases(table, layout, TODAY));
 
-          finish(
-            addSheetPurchases(
-              draft,
-              finish(identifyPurchases(items, draft.target)).filter(isLive),
-              () => store.list('licences')[0]?.id
-            )
-          );
+          sheets.push({
+            sessions: [],
+            purchases: finish(identifyPurchases(items, draft.target))
+          });
         } else {
           const { items } = finish(
             readSessions(table, layout, { today: TODAY, findDiscipline })
           );
 
-          finish(
-            addSheetSessions(
-              draft,
-              finish(identifySessions(items, history)).filter(isLive)
-            )
-          );
+          sheets.push({
+            sessions: finish(identifySessions(items, history)),
+            purchases: []
+          });
         }
       }
     }
 
-    finish(addCards(draft, picks));
+    const corrections = finish(
+      findSheetCorrections(new ImportDraft(draft.target), sheets)
+    );
+    const [licence] = store.list('licences');
+    const findCorrection = (_: number, row: SheetRow) => {
+      const correction = corrections.get(row);
 
-    return draft;
+      return (corrects ?? correction?.isSafe) ? correction : undefined;
+    };
+
+    finish(addCards(draft, picks));
+    finish(
+      addSheetRows(draft, sheets, {
+        isAdded: (at, row) =>
+          row.presence !== 'deleted' && !findCorrection(at, row),
+        findCorrection,
+        findCharge: item => ({
+          licenceId: licence?.id,
+          chargedTo: findNamedPermitId(item, licence)
+        })
+      })
+    );
+
+    return Object.assign(draft, { offers: [...corrections.values()] });
   }
 
   return {

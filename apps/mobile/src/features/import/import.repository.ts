@@ -1,11 +1,21 @@
 import { nameKey } from '@shooting/domain/gear/names';
 import { derivedId } from '@shooting/domain/schemas/derived-ids';
 import type { CardLabel } from '@shooting/files/cards/file-card';
+import { ImportDraft } from '@shooting/files/import/import-draft';
 import type { OpenAccount } from '@/store/account.store';
 import { readSettings, saveSetting } from '@/store/settings';
 
 const PICKED_NAMES = 'imports/picked-names';
 const MAX_PICKED_NAMES = 20;
+
+export function startDraft(account: OpenAccount): ImportDraft {
+  return new ImportDraft({
+    store: account.store,
+    userId: account.user.id,
+    timeZone: readSettings(account).timeZone,
+    now: Date.now()
+  });
+}
 
 /** Only a hash is kept, since the user may pick someone else's card. Ranges write the family name first or last. */
 function hashName({ user }: OpenAccount, name: string): string {

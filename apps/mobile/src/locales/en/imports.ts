@@ -123,8 +123,27 @@ export const imports = {
       totalPrice: 'Total price',
       pricePerRound: 'Price per round',
       licence: 'Licence',
-      lot: 'Lot number'
+      lot: 'Lot number',
+      otherLots: 'Other lots',
+      shop: 'Shop',
+      permit: 'Permit',
+      atRange: 'Used at the range'
     }
+  },
+  correction: {
+    title_one: 'Is this row a correction?',
+    title_other: 'Are these {{count, number}} rows corrections?',
+    explanation:
+      'A ticked row updates what you imported before. Whatever the row leaves blank stays.',
+    corrects: 'Corrects {{stored}}',
+    adds: 'Added beside {{stored}}',
+    keeps: 'Leaves {{stored}} as it is',
+    fields: 'Differs in: {{names}}'
+  },
+  permit: {
+    title: 'Which permit is this?',
+    anywhere: 'Wherever there is room',
+    needed: 'Choose what these purchases are charged to.'
   },
   licence: {
     title: 'Which licence do these count against?',
@@ -275,6 +294,7 @@ export const imports = {
     'no-ammunition': 'The row names no ammunition or calibre.',
     'bad-quantity': '“{{value}}” is not a number of rounds.',
     'bad-price': '“{{value}}” is not a clear price. Write it as 1250 or 1.25.',
+    'bad-lots': '“{{value}}” is not a list of lots. Write it as 20 × Name.',
     'long-text': 'A text is longer than 10,000 characters.'
   }
 };

@@ -125,8 +125,27 @@ export const imports: typeof english = {
       totalPrice: 'Precio total',
       pricePerRound: 'Precio por unidad',
       licence: 'Licencia',
-      lot: 'Lote'
+      lot: 'Lote',
+      otherLots: 'Otros lotes',
+      shop: 'Armería',
+      permit: 'Autorización',
+      atRange: 'Consumo en el campo'
     }
+  },
+  correction: {
+    title_one: '¿Esta fila es una corrección?',
+    title_other: '¿Estas {{count, number}} filas son correcciones?',
+    explanation:
+      'Una fila marcada actualiza lo que ya importaste. Lo que la fila deja en blanco se conserva.',
+    corrects: 'Corrige {{stored}}',
+    adds: 'Se añade además de {{stored}}',
+    keeps: 'Deja {{stored}} como está',
+    fields: 'Difiere en: {{names}}'
+  },
+  permit: {
+    title: '¿Qué autorización es?',
+    anywhere: 'Donde haya cupo',
+    needed: 'Elige a qué se cargan estas compras.'
   },
   licence: {
     title: '¿En qué licencia cuentan?',
@@ -280,6 +299,8 @@ export const imports: typeof english = {
     'bad-quantity': '«{{value}}» no es una cantidad de cartuchos.',
     'bad-price':
       '«{{value}}» no es un precio claro. Escríbelo como 1250 o 1,25.',
+    'bad-lots':
+      '«{{value}}» no es una lista de lotes. Escríbela como 20 × Nombre.',
     'long-text': 'Un texto pasa de 10 000 caracteres.'
   }
 };

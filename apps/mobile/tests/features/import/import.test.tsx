@@ -4,6 +4,14 @@ import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 import { choose } from '../sessions/session-fixtures';
 
+const LICENCE_ID = '3f2b8c1e-0d4a-4f6b-9c7e-1a2b3c4d5e6f';
+const LICENCE = {
+  class: 'F',
+  number: '1',
+  issueDate: '2020-01-01',
+  expiryDate: '2099-01-01'
+} as const;
+
 const mockCopy = { text: '', exists: true };
 
 jest.mock('expo-document-picker', () => ({
@@ -67,16 +75,8 @@ test('a card that several disciplines could have made waits for its discipline',
 
 test('a sheet’s purchases count against the one licence, and pellets against none', async () => {
   const { store } = await renderApp({ path: 'sessions/import' });
-  const licenceId = '3f2b8c1e-0d4a-4f6b-9c7e-1a2b3c4d5e6f';
 
-  await act(() =>
-    store.save('licences', licenceId, {
-      class: 'F',
-      number: '1',
-      issueDate: '2020-01-01',
-      expiryDate: '2099-01-01'
-    })
-  );
+  await act(() => store.save('licences', LICENCE_ID, LICENCE));
   await pickFile([
     'Date,Ammunition,Calibre,Quantity',
     '2025-03-01,SK,.22 LR,500',
@@ -87,8 +87,51 @@ test('a sheet’s purchases count against the one licence, and pellets against n
   await screen.findByTestId('import-outcome');
 
   expect(store.list('purchases').map(each => each.licenceId)).toEqual([
-    licenceId,
+    LICENCE_ID,
     undefined
+  ]);
+});
+
+test('a permit that the licence lacks is asked about', async () => {
+  const { store } = await renderApp({ path: 'sessions/import' });
+
+  await act(() => store.save('licences', LICENCE_ID, LICENCE));
+  await pickFile([
+    'Date,Ammunition,Calibre,Quantity,Permit,Shop',
+    '2025-03-01,SK,.22 LR,500,12/345,Álvarez'
+  ]);
+  await screen.findByText('Which permit is this?');
+  await press('Import');
+  await press(/^“12\/345”/);
+  await choose('radio', 'Ordinary quota');
+  await press('Import');
+  await screen.findByTestId('import-outcome');
+
+  expect(store.list('purchases')).toMatchObject([
+    { chargedTo: 'quota', shop: 'Álvarez' }
+  ]);
+});
+
+test('a row with a corrected total is asked about, and updates its session', async () => {
+  const { store } = await renderApp({ path: 'sessions/import' });
+  const start = ['Date,Discipline,Total', '2025-03-01,Air Rifle,601.2'];
+
+  await pickFile([...start, '2025-03-08,Air Rifle,605.4']);
+  await screen.findByTestId('rows-to-import');
+  await press('Import');
+  await screen.findByTestId('import-outcome');
+  await press('Import more');
+  await pickFile([...start, '2025-03-08,Air Rifle,615.4']);
+
+  expect(
+    await screen.findByRole('checkbox', { checked: true })
+  ).toHaveTextContent(/Corrects 605.4.*Differs in: Scores/);
+  await press('Import');
+  expect(await screen.findByTestId('import-outcome')).toHaveTextContent(
+    /1\ssession updated/
+  );
+  expect(store.summaries.all().map(({ total }) => total)).toEqual([
+    615.4, 601.2
   ]);
 });
 

@@ -10,7 +10,8 @@ import { ExportSection } from '@/features/import/components/export-section';
 import { RefusalNotices } from '@/features/import/components/refusal-notices';
 import {
   DisciplineQuestions,
-  LicenceQuestions
+  LicenceQuestions,
+  PermitQuestions
 } from '@/features/import/components/sheet-questions';
 import { SheetSection } from '@/features/import/components/sheet-section';
 import { useImportReview } from '@/features/import/hooks/use-import-review';
@@ -90,6 +91,7 @@ export function ImportReview({ batch, onSaved, onCancel }: Props) {
         attention={attention}
       />
       <LicenceQuestions licences={review.licences} attention={attention} />
+      <PermitQuestions licences={review.licences} attention={attention} />
       {sheets.sheets.map((sheet, at) => (
         <SheetSection key={at} {...{ sheet, at }} previews={sheets} />
       ))}

@@ -23,6 +23,8 @@ import { useFormat } from '@/lib/format/use-format';
 
 const KINDS = ['sessions', 'purchases'] as const;
 const DATE_ORDERS = ['day-first', 'month-first'] as const;
+/** Only the app's own table has these columns. */
+const OWN_ROLES: (ColumnRole | null)[] = ['sessionId', 'otherLots'];
 const MAX_SHOWN_LENGTH = 40;
 
 interface Props {
@@ -133,7 +135,7 @@ export function SheetColumns({ sheet: { table, layout }, onChange }: Props) {
         open={edited.isOpen}
         label={nameColumn(edited.column)}
         options={[null, ...COLUMN_ROLES[kind]]
-          .filter(role => role !== 'sessionId' || roles.includes(role))
+          .filter(role => !OWN_ROLES.includes(role) || roles.includes(role))
           .map(value => ({ value, label: nameRole(value) }))}
         value={roles[edited.column]}
         onChange={changeRole}

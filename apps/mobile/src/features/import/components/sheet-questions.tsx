@@ -1,4 +1,7 @@
+import { listPermits } from '@shooting/domain/licences/limits';
+import { ORDINARY_QUOTA } from '@shooting/domain/licences/quota-ledger';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
@@ -54,13 +57,12 @@ export function DisciplineQuestions({
   );
 }
 
-export function LicenceQuestions({
-  licences,
-  attention
-}: {
+interface LicenceProps {
   licences: PurchaseLicences;
   attention: number;
-}) {
+}
+
+export function LicenceQuestions({ licences, attention }: LicenceProps) {
   const { t } = useTranslation('imports');
   const text = useLicenceText();
   const navigation = useAppNavigation();
@@ -104,6 +106,50 @@ export function LicenceQuestions({
             onChange={chosen => licences.answer(name, chosen)}
           />
         ))}
+      </Section>
+    )
+  );
+}
+
+/** For the permits that a sheet names and its licence lacks. */
+export function PermitQuestions({ licences, attention }: LicenceProps) {
+  const { t } = useTranslation('imports');
+  const text = useLicenceText();
+  const navigation = useAppNavigation();
+  const [first] = licences.permitQuestions;
+
+  return (
+    first && (
+      <Section title={t('permit.title')}>
+        {licences.permitQuestions.map(({ key, name, licence, chargedTo }) => (
+          <SelectField<string | null>
+            key={key}
+            label={t('sheet.quoted', { name: name.slice(0, 60) })}
+            options={[
+              ...listPermits(licence).map(permit => ({
+                value: permit.id,
+                label: text.permitName(permit)
+              })),
+              { value: ORDINARY_QUOTA, label: text.t('charge.quota') },
+              { value: null, label: t('permit.anywhere') }
+            ]}
+            value={chargedTo}
+            error={
+              chargedTo === undefined && attention > 0
+                ? t('permit.needed')
+                : undefined
+            }
+            attention={chargedTo === undefined ? attention : 0}
+            onChange={chosen => licences.answerPermit(key, chosen)}
+          />
+        ))}
+        <Button
+          variant="secondary"
+          label={text.t('permit.add')}
+          onPress={() =>
+            navigation.navigate('LicenceDetail', { id: first.licence.id })
+          }
+        />
       </Section>
     )
   );

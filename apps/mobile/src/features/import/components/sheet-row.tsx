@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeRow } from '@/components/ui/badge-row';
 import { formatInnerTens, formatTotal } from '@/features/analysis';
@@ -11,9 +12,14 @@ interface Props {
   row: Row;
   isTicked: boolean;
   onPress: () => void;
+  children?: ReactNode;
 }
 
-export function SheetRow({ row: { item, presence }, ...tick }: Props) {
+export function SheetRow({
+  row: { item, presence },
+  children,
+  ...tick
+}: Props) {
   const { t } = useTranslation('imports');
   const format = useFormat();
   const names = useDisciplineNames();
@@ -49,7 +55,8 @@ export function SheetRow({ row: { item, presence }, ...tick }: Props) {
             format.day(item.day),
             item.calibre,
             item.totalPriceCents !== undefined &&
-              format.money(item.totalPriceCents)
+              format.money(item.totalPriceCents),
+            item.shop
           ],
           trailing: (
             <RowScore total={format.number(item.quantity)} innerTens={null} />
@@ -58,6 +65,7 @@ export function SheetRow({ row: { item, presence }, ...tick }: Props) {
 
   return (
     <TickRow testID="sheet-row" {...tick} {...facts}>
+      {children}
       <BadgeRow
         badges={[
           presence === 'deleted' && {

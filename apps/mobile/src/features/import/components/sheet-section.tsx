@@ -1,3 +1,4 @@
+import type { Correction } from '@shooting/files/import/corrections/find-corrections';
 import { partition } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import {
   SheetColumns,
   SheetDates
 } from '@/features/import/components/sheet-columns';
+import { SheetCorrections } from '@/features/import/components/sheet-corrections';
 import { SheetRow } from '@/features/import/components/sheet-row';
 import {
   startsTicked,
@@ -37,11 +39,20 @@ export function SheetSection({ sheet, at, previews }: Props) {
   }
 
   const { sessions, purchases, problems } = preview;
-  const [known, open] = partition<Row>(
-    [...sessions, ...purchases],
-    ({ presence }) => presence === 'known'
+  const rows: Row[] = [...sessions, ...purchases];
+  const changed = rows.flatMap((row): [Row, Correction][] => {
+    const correction = previews.findCorrection(row);
+
+    return correction ? [[row, correction]] : [];
+  });
+  const [known, open] = partition(
+    rows,
+    row => row.presence === 'known' && !previews.isCorrecting(at, row)
   );
-  const [usual, doubtful] = partition(open, startsTicked);
+  const [usual, doubtful] = partition(
+    open.filter(row => !previews.findCorrection(row)),
+    startsTicked
+  );
   const tickedCount = open.filter(row => previews.isTicked(at, row)).length;
   const layout = {
     sheet,
@@ -86,6 +97,7 @@ export function SheetSection({ sheet, at, previews }: Props) {
           ]}
         />
       </View>
+      <SheetCorrections {...{ changed, at, previews }} />
       {listRows(t('sheet.preview'), usual)}
       {listRows(t('sheet.doubtful'), doubtful)}
       {problems.length > 0 && (

@@ -2,15 +2,12 @@ import { mapInSteps, type Steps } from '@shooting/domain/steps';
 import { FileError } from '@shooting/files/file-error';
 import { addAccount } from '@shooting/files/import/add-account';
 import { addCards } from '@shooting/files/import/add-cards';
-import {
-  addSheetPurchases,
-  addSheetSessions
-} from '@shooting/files/import/add-sheet';
-import { ImportDraft } from '@shooting/files/import/import-draft';
+import type { ImportDraft } from '@shooting/files/import/import-draft';
 import {
   saveImport,
   type ImportResult
 } from '@shooting/files/import/save-import';
+import { addSheetRows, type SheetRow } from '@shooting/files/import/sheet-rows';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCardPicks } from '@/features/import/hooks/use-card-picks';
@@ -20,7 +17,8 @@ import { useSheetPreviews } from '@/features/import/hooks/use-sheet-previews';
 import { describeRefusal } from '@/features/import/import-words.utils';
 import {
   rememberDisciplines,
-  rememberOwner
+  rememberOwner,
+  startDraft
 } from '@/features/import/import.repository';
 import type { ImportBatch } from '@/features/import/import.types';
 import {
@@ -30,7 +28,6 @@ import {
 } from '@/features/import/sliced-work.utils';
 import { ExplainedError, useAttempt } from '@/lib/actions';
 import { useSlicedWork } from '@/lib/use-sliced-work';
-import { readSettings } from '@/store/settings';
 import { useAccount } from '@/store/use-account';
 
 const SHARE_WHEN_PLANNED = 0.3;
@@ -53,14 +50,14 @@ export function useImportReview(
   const { progress, track, cancel } = useSlicedWork();
   const cards = useCardPicks(batch.cards);
   const sheets = useSheetPreviews(batch.sheets);
-  const sessionRows = sheets.previews.flatMap(({ sessions }, at) =>
-    sessions.filter(row => sheets.isTicked(at, row))
-  );
-  const purchaseRows = sheets.previews.flatMap(({ purchases }, at) =>
-    purchases.filter(row => sheets.isTicked(at, row))
-  );
+  const isAdded = (at: number, row: SheetRow) =>
+    sheets.isTicked(at, row) && !sheets.isCorrecting(at, row);
   const licences = usePurchaseLicences(
-    purchaseRows.filter(row => row.presence !== 'known').map(({ item }) => item)
+    sheets.previews.flatMap(({ purchases }, at) =>
+      purchases
+        .filter(row => row.presence !== 'known' && isAdded(at, row))
+        .map(({ item }) => item)
+    )
   );
   const [isPicking, setIsPicking] = useState(cards.needsPicking);
   const [restoresDeleted, setRestoresDeleted] = useState(false);
@@ -68,7 +65,8 @@ export function useImportReview(
   const isComplete =
     cards.picked.every(({ discipline, day }) => discipline && day) &&
     sheets.questions.every(({ code }) => code !== undefined) &&
-    licences.questions.every(({ licenceId }) => licenceId !== undefined);
+    licences.questions.every(({ licenceId }) => licenceId !== undefined) &&
+    licences.permitQuestions.every(({ chargedTo }) => chargedTo !== undefined);
 
   useStepBack(
     cards.needsPicking && !isPicking && !busy
@@ -86,18 +84,16 @@ export function useImportReview(
       draft,
       (yield* mapInSteps(cards.picked, [0, 0], cards.toPick)).flat()
     );
-    yield* addSheetPurchases(draft, purchaseRows, licences.findLicenceId);
-    yield* addSheetSessions(draft, sessionRows);
+    yield* addSheetRows(draft, sheets.previews, {
+      isAdded,
+      findCorrection: (at, row) =>
+        sheets.isCorrecting(at, row) ? sheets.findCorrection(row) : undefined,
+      findCharge: licences.findCharge
+    });
   }
 
   async function save(slicing: Slicing) {
-    const { store, user } = account;
-    const draft = new ImportDraft({
-      store,
-      userId: user.id,
-      timeZone: readSettings(account).timeZone,
-      now: Date.now()
-    });
+    const draft = startDraft(account);
 
     await createStage(slicing, 0, SHARE_WHEN_PLANNED).run(plan(draft));
     onSaved(await saveImport(draft, createStage(slicing, SHARE_WHEN_PLANNED)));

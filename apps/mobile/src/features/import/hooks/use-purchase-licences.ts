@@ -1,5 +1,10 @@
 import { isPellet } from '@shooting/domain/gear/calibres';
 import { nameKey } from '@shooting/domain/gear/names';
+import type { Charge } from '@shooting/files/import/add-purchases';
+import {
+  findNamedLicence,
+  findNamedPermitId
+} from '@shooting/files/import/named-licence';
 import type { SheetPurchase } from '@shooting/files/sheet/sheet.types';
 import { uniqBy } from 'es-toolkit/array';
 import { useState } from 'react';
@@ -12,32 +17,28 @@ function getGroupName({ licence, calibre, ammunition }: SheetPurchase): string {
   return licence ?? calibre ?? ammunition;
 }
 
-/** Which licence each of a sheet's purchases counts against, so that quotas are right from the first day. */
+/** Which licence and permit each of a sheet's purchases counts against, so that quotas are right from the first day. */
 export function usePurchaseLicences(purchases: readonly SheetPurchase[]) {
   const index = useGearIndex();
   const [answers, setAnswers] = useState(new Map<string, string | null>());
+  const [charges, setCharges] = useState(new Map<string, string | null>());
   const licences = [...index.licences.values()];
 
   function guess({
-    licence = '',
+    licence,
     calibre,
     ammunition,
     firearm = '',
     day
   }: SheetPurchase) {
-    const key = nameKey(licence);
     const findNamed = <Gear extends { name: string }>(
       all: ReadonlyMap<string, Gear>,
       name: string
     ) => [...all.values()].find(each => nameKey(each.name) === nameKey(name));
     const ammo = findNamed(index.ammo, ammunition);
 
-    if (key) {
-      return licences.find(
-        each =>
-          nameKey(each.number) === key ||
-          key.split(' ').at(-1) === each.class.toLowerCase()
-      )?.id;
+    if (licence) {
+      return findNamedLicence(licence, licences)?.id;
     }
 
     return isPellet(calibre ?? ammo?.calibre)
@@ -60,6 +61,25 @@ export function usePurchaseLicences(purchases: readonly SheetPurchase[]) {
     };
   });
 
+  const findLicence = (purchase: SheetPurchase) =>
+    index.licences.get(
+      questions.find(({ name }) => name === getGroupName(purchase))
+        ?.licenceId ?? ''
+    );
+  const getPermitKey = (purchase: SheetPurchase) =>
+    `${findLicence(purchase)?.id} ${purchase.permit}`;
+  const permitQuestions = uniqBy(
+    purchases.flatMap(purchase => {
+      const { permit: name } = purchase;
+      const licence = name && findLicence(purchase);
+
+      return licence && !findNamedPermitId(purchase, licence)
+        ? { key: getPermitKey(purchase), name, licence }
+        : [];
+    }),
+    ({ key }) => key
+  ).map(question => ({ ...question, chargedTo: charges.get(question.key) }));
+
   return {
     licences,
     questions,
@@ -68,8 +88,19 @@ export function usePurchaseLicences(purchases: readonly SheetPurchase[]) {
       purchases.some(({ calibre }) => !isPellet(calibre)),
     answer: (name: string, licenceId: string | null) =>
       setAnswers(new Map(answers).set(name, licenceId)),
-    findLicenceId: (purchase: SheetPurchase) =>
-      questions.find(({ name }) => name === getGroupName(purchase))
-        ?.licenceId ?? undefined
+    permitQuestions,
+    answerPermit: (key: string, chargedTo: string | null) =>
+      setCharges(new Map(charges).set(key, chargedTo)),
+    findCharge: (purchase: SheetPurchase): Charge => {
+      const licence = findLicence(purchase);
+
+      return {
+        licenceId: licence?.id,
+        chargedTo:
+          findNamedPermitId(purchase, licence) ??
+          charges.get(getPermitKey(purchase)) ??
+          undefined
+      };
+    }
   };
 }

@@ -1,22 +1,24 @@
 import { guessDisciplineByName } from '@shooting/files/cards/discipline-names';
 import { nameKey } from '@shooting/domain/gear/names';
 import type { Steps } from '@shooting/domain/steps';
-import {
-  identifyPurchases,
-  identifySessions,
-  type KnownRow
-} from '@shooting/files/import/add-sheet';
+import { identifyPurchases } from '@shooting/files/import/add-purchases';
+import { identifySessions } from '@shooting/files/import/add-sheet';
+import type { Correction } from '@shooting/files/import/corrections/find-corrections';
 import { readImportHistory } from '@shooting/files/import/import-draft';
+import {
+  findSheetCorrections,
+  type SheetRow,
+  type SheetRows
+} from '@shooting/files/import/sheet-rows';
 import { readPurchases } from '@shooting/files/sheet/read-purchases';
 import { readSessions } from '@shooting/files/sheet/read-sessions';
 import type {
   SheetLayout,
-  SheetPurchase,
-  SheetReading,
-  SheetSession
+  SheetReading
 } from '@shooting/files/sheet/sheet.types';
 import { uniqBy, xor } from 'es-toolkit/array';
 import { useEffect, useState } from 'react';
+import { startDraft } from '@/features/import/import.repository';
 import type { ListedSheet } from '@/features/import/import.types';
 import { attempt } from '@/lib/actions';
 import { runInSlices } from '@/lib/run-in-slices';
@@ -42,15 +44,13 @@ export interface DisciplineQuestion {
   wasGuessed: boolean;
 }
 
-export interface SheetPreview {
-  sessions: KnownRow<SheetSession>[];
-  purchases: KnownRow<SheetPurchase>[];
+export interface SheetPreview extends SheetRows {
   problems: SheetReading<unknown>['problems'];
   questions: DisciplineQuestion[];
 }
 
 export type SheetPreviews = ReturnType<typeof useSheetPreviews>;
-export type SheetRow = KnownRow<SheetSession | SheetPurchase>;
+export type { SheetRow };
 
 /** A sum of other rows, and what the user has deleted, stay out unless ticked. */
 export function startsTicked({ presence, item }: SheetRow): boolean {
@@ -123,7 +123,12 @@ function* previewSheets(
     previews.push(yield* previewSheet(account, sheet, answers));
   }
 
-  return { sheets, answers, previews };
+  const corrections = yield* findSheetCorrections(
+    startDraft(account),
+    previews
+  );
+
+  return { sheets, answers, previews, corrections };
 }
 
 /** Each sheet as it would be imported, read again in slices whenever the user corrects something. */
@@ -135,11 +140,14 @@ export function useSheetPreviews(listed: readonly ListedSheet[]) {
     sheets: unknown;
     answers: Answers;
     previews: SheetPreview[];
+    corrections: Map<SheetRow, Correction>;
   }>();
   const [flipped, setFlipped] = useState<string[]>([]);
+  const [overruled, setOverruled] = useState<string[]>([]);
   const previews = read?.previews ?? [];
   const toRowKey = (sheet: number, { item }: SheetRow) =>
     `${sheet} ${item.row} ${'total' in item ? item.total : ''}`;
+  const findCorrection = (row: SheetRow) => read?.corrections.get(row);
 
   useEffect(() => {
     const reading = new AbortController();
@@ -182,6 +190,17 @@ export function useSheetPreviews(listed: readonly ListedSheet[]) {
     isTicked: (sheet: number, row: SheetRow) =>
       startsTicked(row) !==
       (flipped.length > 0 && flipped.includes(toRowKey(sheet, row))),
+    findCorrection,
+    isCorrecting(sheet: number, row: SheetRow) {
+      const correction = findCorrection(row);
+
+      return (
+        correction !== undefined &&
+        correction.isSafe !== overruled.includes(toRowKey(sheet, row))
+      );
+    },
+    toggleCorrection: (sheet: number, row: SheetRow) =>
+      setOverruled(xor(overruled, [toRowKey(sheet, row)])),
     toggle: (sheet: number, row: SheetRow) =>
       setFlipped(xor(flipped, [toRowKey(sheet, row)]))
   };
