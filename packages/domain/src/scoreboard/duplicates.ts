@@ -1,5 +1,4 @@
 import { groupBy } from '../group-by';
-import { getFirstCard } from '../sessions/session-source';
 import type { SessionSummary } from '../sessions/session-summary';
 
 export interface Duplicate {
@@ -15,14 +14,14 @@ function getSourceRank(session: SessionSummary): number {
     session.source === 'scoreboard',
     session.positionedShots > 0,
     session.lastShotAt !== null,
-    getFirstCard(session) === undefined
+    session.cardSource === undefined
   ].reduce((rank, holds) => 2 * rank + Number(holds), 0);
 }
 
 /** One source never gives an exercise twice, so two alike from it are two exercises. */
 function haveOneSource(a: SessionSummary, b: SessionSummary): boolean {
   return (
-    getFirstCard(a)?.source === getFirstCard(b)?.source &&
+    a.cardSource === b.cardSource &&
     (a.source === 'scoreboard') === (b.source === 'scoreboard')
   );
 }
@@ -36,7 +35,6 @@ export function findPair(
     a.scoredShots !== b.scoredShots ||
     a.disciplineCode !== b.disciplineCode ||
     a.disciplineCode === null ||
-    // Before the sources, which a stored summary has to unpack.
     (a.total !== b.total && a.scoring === b.scoring) ||
     haveOneSource(a, b)
   ) {

@@ -3,7 +3,6 @@ import { DAY_MS } from '../dates/plain-date';
 import { getSessionDiscipline } from '../disciplines/catalogue';
 import { groupBy } from '../group-by';
 import type { IsDismissed } from '../schemas/dismissal.schema';
-import { getFirstCard } from '../sessions/session-source';
 import type { SessionSummary } from '../sessions/session-summary';
 import { findDuplicates, type Duplicate } from './duplicates';
 
@@ -44,10 +43,10 @@ export function countToReview(items: readonly ReviewItem[]): number {
 export function listDisciplineQuestions(sessions: readonly SessionSummary[]) {
   return groupBy(
     sessions.filter(({ disciplineCode }) => disciplineCode === null),
-    session => getFirstCard(session)?.exerciseName || session.id
+    session => session.exerciseName || session.id
   ).map(named => ({
     kind: 'discipline' as const,
-    exerciseName: getFirstCard(named[0] ?? {})?.exerciseName || undefined,
+    exerciseName: named[0]?.exerciseName || undefined,
     sessions: named
   }));
 }

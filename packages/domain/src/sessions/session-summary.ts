@@ -19,7 +19,7 @@ import type {
 } from '../schemas/session.schema';
 import { sumOfTotals, sumShots } from '../scoring/totals';
 import { countShots, type CountedShots } from './counted-shots';
-import { getSource, isEditedSource } from './session-source';
+import { getFirstCard, getSource, isEditedSource } from './session-source';
 import { tallyScores, type SeriesTotal } from './session-totals';
 
 /** Raise this when a summary's fields or meaning change; stored ones are then rebuilt. */
@@ -39,6 +39,10 @@ export interface SessionSummary
   source: SessionSource;
   via: Capture['via'];
   cards?: CardEntry[];
+  /** The first card's, so that Home's questions read no session's `cards`. */
+  cardSource?: string;
+  /** Likewise, for a session that has no discipline. */
+  exerciseName?: string;
   /** Only in a session that is split between lots, in place of `otherLots`. */
   lotShares?: LotShare[];
   isMatch: boolean;
@@ -107,6 +111,7 @@ export function summariseSession(id: string, session: Session): SessionSummary {
   const tally = tallyScores(session.capture, counted);
   const { scoredShots } = tally;
   const source = getSource(session);
+  const card = getFirstCard(session);
   const isSynced = source === 'scoreboard';
   const knowsOtherTotal =
     shots.length > 0 &&
@@ -127,6 +132,9 @@ export function summariseSession(id: string, session: Session): SessionSummary {
     source,
     via: session.capture.via,
     cards: session.cards,
+    cardSource: card?.source,
+    exerciseName:
+      session.disciplineCode === null ? card?.exerciseName : undefined,
     isRemovedAtProvider: session.cards?.[0]?.status?.isRemoved,
     dryFireMin: session.dryFireMin,
     firearmId: session.firearmId,
