@@ -25,7 +25,13 @@ export interface Course {
   isFormer: boolean;
 }
 
-const courses = new WeakMap<Discipline, Map<string, Course>>();
+/** A level for each stage's shots, since joining them into a key takes most of the time of a long history's results. */
+interface CourseTree {
+  course?: Course;
+  branches: Map<unknown, CourseTree>;
+}
+
+const courses = new WeakMap<Discipline, CourseTree>();
 const stageCourses = new WeakMap<Course, { stage: number; course: Course }[]>();
 
 function createCourse(
@@ -56,24 +62,44 @@ function createCourse(
   };
 }
 
+function getBranch<Key>(
+  branches: {
+    get(key: Key): CourseTree | undefined;
+    set(key: Key, tree: CourseTree): unknown;
+  },
+  key: Key
+): CourseTree {
+  let tree = branches.get(key);
+
+  if (!tree) {
+    tree = { branches: new Map() };
+    branches.set(key, tree);
+  }
+
+  return tree;
+}
+
 export function getCourse(
   discipline: Discipline,
   scoring: ScoringMode,
   stageShots: readonly number[],
   isFormer = false
 ): Course {
-  const name = `${isFormer ? 'former' : ''}${scoring}${stageShots.join()}`;
-  let course = courses.get(discipline)?.get(name);
+  let tree = getBranch(
+    getBranch(courses, discipline).branches,
+    isFormer ? `former-${scoring}` : scoring
+  );
 
-  if (!course) {
-    course = createCourse(discipline, scoring, stageShots, isFormer);
-    courses.set(
-      discipline,
-      (courses.get(discipline) ?? new Map()).set(name, course)
-    );
+  for (const shots of stageShots) {
+    tree = getBranch(tree.branches, shots);
   }
 
-  return course;
+  return (tree.course ??= createCourse(
+    discipline,
+    scoring,
+    stageShots,
+    isFormer
+  ));
 }
 
 /** Stages match by place. Once one was added or removed, the name at that place must agree too. */
