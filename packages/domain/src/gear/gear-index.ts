@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { groupByKey } from '../group-by';
 import {
   oldestFirst,
@@ -43,6 +44,8 @@ export function buildGearIndex(
 ): GearIndex {
   const purchases = records.purchases.slice().sort(oldestFirst);
   const purchasesByAmmo = groupByKey(purchases, each => each.ammoProfileId);
+  // A pass over every session, which Home needs only for a holding cap.
+  const draw = once(() => drawOnLots(purchasesByAmmo, usage.sessions));
 
   return {
     firearms: byId(records.firearms),
@@ -59,7 +62,12 @@ export function buildGearIndex(
       records.sights.slice().sort(oldestFirst),
       entry => entry.firearmId
     ),
-    ...drawOnLots(purchasesByAmmo, usage.sessions),
+    get ledgers() {
+      return draw().ledgers;
+    },
+    get drawsBySession() {
+      return draw().drawsBySession;
+    },
     usage
   };
 }
