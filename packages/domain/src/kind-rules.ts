@@ -39,6 +39,6 @@ export const SUMMARY_RULES = {
   compare: newestFirst,
   toRow: toSummaryRow,
   fromRow: fromSummaryRow,
-  /** The large fields, which are read from the device when first used. */
+  /** The large fields, which are read from the device when first used. A spread of a summary leaves them out. */
   details: ['series', 'faces', 'rhythm', 'cards'] satisfies (keyof Summary)[]
 } as const;

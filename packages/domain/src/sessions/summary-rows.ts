@@ -28,6 +28,10 @@ export function toSummaryRow({
   potential,
   lastShotAt,
   bestSeries,
+  cardSource,
+  stageShots,
+  stageTotals,
+  stageInnerTens,
   ...others
 }: Partial<SessionSummary>) {
   const hasOthers = Object.values(others).some(value => value !== undefined);
@@ -57,6 +61,10 @@ export function toSummaryRow({
     potential,
     lastShotAt,
     bestSeries,
+    cardSource,
+    stageShots,
+    stageTotals,
+    stageInnerTens,
     hasOthers && others
   ] as const;
 }
@@ -69,8 +77,8 @@ export function fromSummaryRow(row: SummaryRow): Partial<SessionSummary> {
     day: row[3],
     source: row[4],
     via: row[5],
-    firearmId: row[6] ?? undefined,
-    ammoLotId: row[7] ?? undefined,
+    firearmId: row[6],
+    ammoLotId: row[7],
     isMatch: row[8],
     isEdited: row[9],
     shotCount: row[10],
@@ -86,8 +94,12 @@ export function fromSummaryRow(row: SummaryRow): Partial<SessionSummary> {
     meanRadiusMm: row[20],
     potential: row[21],
     lastShotAt: row[22],
-    bestSeries: row[23]
+    bestSeries: row[23],
+    cardSource: row[24],
+    stageShots: row[25],
+    stageTotals: row[26],
+    stageInnerTens: row[27]
   };
 
-  return row[24] ? Object.assign(summary, row[24]) : summary;
+  return row[28] ? Object.assign(summary, row[28]) : summary;
 }

@@ -4,8 +4,10 @@ export type Entry = readonly [key: string, value: string | null];
 export interface KeyValueStore {
   read(key: string): string | undefined;
   keys(): string[];
-  /** Writes in order. A kill or a failure may stop it after any entry. */
+  /** Writes in order, one call at a time. A kill or a failure may stop it after any entry. */
   write(entries: readonly Entry[]): Promise<void>;
+  /** Until this resolves, `read` and `keys` may lack those for which `isBulkKey` holds. */
+  loadBulk?: () => Promise<void>;
 }
 
 /** The device refused a write, most often because it is full. */

@@ -1,6 +1,8 @@
 import { SUMMARY_RULES } from '@shooting/domain/kind-rules';
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import { recordKey, type RecordAddress } from '../protocol/messages';
+import { Bulk } from './bulk';
+import { groupKeys } from './group-keys';
 import {
   StorageError,
   type Entry,
@@ -8,6 +10,7 @@ import {
 } from './key-value-store';
 import { Listeners } from './listeners';
 import {
+  isBulkKey,
   KEY,
   NewerStoreError,
   PREFIX,
@@ -47,19 +50,14 @@ export interface Batch {
   setValue(key: string, value: unknown): void;
 }
 
-const SUMMARISED = `${PREFIX.record}${SUMMARY_RULES.kind}/`;
-
-function toAddress(key: string, prefix: string): RecordAddress {
-  const slash = key.indexOf('/', prefix.length);
-
-  return {
-    kind: key.slice(prefix.length, slash) as Kind,
-    id: key.slice(slash + 1)
-  };
+export interface OpenOptions {
+  /** Opens without the bulk where it can. The caller must then wait for that before it reads a summarised record. */
+  defersBulk?: boolean;
 }
 
 /** Orders writes so that a kill between any two leaves a store that opens whole. */
 export class LocalDatabase {
+  readonly bulk: Bulk;
   readonly commits = new Listeners<Commit>();
   /** The dirty records, oldest first. */
   readonly queue = new Map<string, QueuedRecord>();
@@ -67,14 +65,18 @@ export class LocalDatabase {
   /** The records whose summary, or its stale mark, has a key of its own. */
   readonly looseSummaryIds = new Set<string>();
   private readonly idsByKind = new Map<Kind, Set<string>>();
-  /** Most keys are these, and the start has no need of their ids. */
-  private readonly summarisedKeys: string[] = [];
   private lastWrite: Promise<unknown> = Promise.resolve();
 
-  private constructor(private readonly device: KeyValueStore) {}
+  private constructor(private readonly device: KeyValueStore) {
+    this.bulk = new Bulk(device);
+  }
 
-  static async open(device: KeyValueStore): Promise<LocalDatabase> {
+  static async open(
+    device: KeyValueStore,
+    { defersBulk = false }: OpenOptions = {}
+  ): Promise<LocalDatabase> {
     const database = new LocalDatabase(device);
+    const { bulk } = database;
     const format = database.value<number>(KEY.format);
 
     if (format !== undefined && format > STORE_FORMAT) {
@@ -83,35 +85,30 @@ export class LocalDatabase {
       );
     }
 
+    if (!defersBulk || format !== STORE_FORMAT) {
+      await bulk.load();
+    }
+
     if (format === 1) {
       await upgradeStore(device);
     }
 
-    const upkeep: Entry[] =
-      format === undefined ? [[KEY.format, String(STORE_FORMAT)]] : [];
-    const queued: RecordAddress[] = [];
+    const keys = groupKeys(device.keys());
+    const pageCount = database.value<number>(KEY.pageCount) ?? NaN;
+    const lacksPages = bulk.isLoaded && keys.pages.length !== 2 * pageCount + 1;
+    const upkeep = keys.outdatedSummaries
+      .concat(lacksPages ? keys.pages : [])
+      .map((key): Entry => [key, null])
+      .concat(format === undefined ? [[KEY.format, String(STORE_FORMAT)]] : []);
 
-    for (const key of device.keys()) {
-      if (key.startsWith(SUMMARISED)) {
-        database.summarisedKeys.push(key);
-      } else if (key.startsWith(PREFIX.record)) {
-        const { kind, id } = toAddress(key, PREFIX.record);
-
-        database.ids(kind).add(id);
-      } else if (key.startsWith(PREFIX.summary)) {
-        database.looseSummaryIds.add(key.slice(PREFIX.summary.length));
-      } else if (key.startsWith(PREFIX.anySummary)) {
-        if (!key.startsWith(PREFIX.summaryPage)) {
-          upkeep.push([key, null]);
-        }
-      } else if (key.startsWith(PREFIX.queued)) {
-        queued.push(toAddress(key, PREFIX.queued));
-      } else if (key.startsWith(PREFIX.conflict)) {
-        database.conflictKeys.add(key);
-      }
+    if (!bulk.isLoaded && keys.queued.length + upkeep.length > 0) {
+      return LocalDatabase.open(device);
     }
 
-    queued.forEach(address => database.index(address, database.read(address)));
+    keys.records.forEach(({ kind, id }) => database.ids(kind).add(id));
+    keys.queued.forEach(each => database.index(each, database.read(each)));
+    keys.conflicts.forEach(key => database.conflictKeys.add(key));
+    keys.looseSummaryIds.forEach(id => database.looseSummaryIds.add(id));
 
     if (upkeep.length > 0) {
       await device.write(upkeep);
@@ -124,13 +121,7 @@ export class LocalDatabase {
   ids(kind: Kind): Set<string> {
     const ids =
       this.idsByKind.get(kind) ??
-      new Set(
-        kind === SUMMARY_RULES.kind
-          ? this.summarisedKeys
-              .splice(0)
-              .map(key => key.slice(SUMMARISED.length))
-          : []
-      );
+      new Set(kind === SUMMARY_RULES.kind ? this.listSummarisedIds() : []);
 
     this.idsByKind.set(kind, ids);
 
@@ -149,11 +140,15 @@ export class LocalDatabase {
   }
 
   readText(key: string): string | undefined {
+    if (isBulkKey(key)) {
+      this.bulk.assertLoaded();
+    }
+
     return this.device.read(key);
   }
 
   value<T>(key: string): T | undefined {
-    const text = this.device.read(key);
+    const text = this.readText(key);
 
     return text === undefined ? undefined : (JSON.parse(text) as T);
   }
@@ -164,11 +159,21 @@ export class LocalDatabase {
 
   /** Runs alone, after every earlier write, and resolves once the device holds the result. */
   write<T>(cause: ChangeCause, fill: (batch: Batch) => T): Promise<T> {
-    const done = this.lastWrite.then(() => this.commit(cause, fill));
+    const done = this.lastWrite
+      .then(this.bulk.load)
+      .then(() => this.commit(cause, fill));
 
     this.lastWrite = done.catch(() => undefined);
 
     return done;
+  }
+
+  private listSummarisedIds(): string[] {
+    this.bulk.assertLoaded();
+
+    return this.listKeys(PREFIX.summarised).map(key =>
+      key.slice(PREFIX.summarised.length)
+    );
   }
 
   private index(

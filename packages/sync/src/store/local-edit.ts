@@ -1,3 +1,4 @@
+import { KIND_RULES } from '@shooting/domain/kind-rules';
 import type { RecordAddress, RecordState } from '../protocol/messages';
 import { isSameState, pickState } from '../protocol/record-state';
 import type { Batch } from './local-database';
@@ -14,13 +15,19 @@ export function editRecord(
     return;
   }
 
+  const base = record?.dirty
+    ? record.base
+    : pickState(record ?? { data: null });
+  const isForGood = !state.data && KIND_RULES[address.kind]?.deletion;
+
   batch.put(address, {
     ...state,
     rev: record?.rev ?? 0,
     editRev: record?.editRev,
     editIds: record?.editIds,
     dirty: true,
-    base: record?.dirty ? record.base : pickState(record ?? { data: null }),
+    // A deletion for good has nothing to merge, and its base would keep the content.
+    base: isForGood ? undefined : base,
     sent: record?.sent && {
       ...record.sent,
       state: record.sent.state ?? pickState(record)

@@ -13,7 +13,12 @@ import { omit } from 'es-toolkit/object';
 import type { RecordState } from '../protocol/messages';
 import { findExpiry } from '../protocol/record-state';
 import type { KeyValueStore } from './key-value-store';
-import { LocalDatabase, type ChangeCause, type Commit } from './local-database';
+import {
+  LocalDatabase,
+  type ChangeCause,
+  type Commit,
+  type OpenOptions
+} from './local-database';
 import { editRecord } from './local-edit';
 import { LocalValues } from './local-values';
 import { Outbox } from './outbox';
@@ -92,9 +97,10 @@ export class RecordStore {
 
   static async open(
     device: KeyValueStore,
-    now: () => number
+    now: () => number,
+    options?: OpenOptions
   ): Promise<RecordStore> {
-    return new RecordStore(await LocalDatabase.open(device), now);
+    return new RecordStore(await LocalDatabase.open(device, options), now);
   }
 
   /** Called after every write, once reads show it. */

@@ -7,13 +7,17 @@ import type {
 
 export const STORE_FORMAT = 2;
 
+const PAGES = `s/${SUMMARY_RULES.version}-pages/`;
+
 export const KEY = {
   format: 'format',
-  position: 'position'
+  position: 'position',
+  pageCount: `${PAGES}length`
 } as const;
 
 export const PREFIX = {
   record: 'r/',
+  summarised: `r/${SUMMARY_RULES.kind}/`,
   /** Written before a record turns dirty and removed after, so start-up need not read every record. */
   queued: 'q/',
   conflict: 'c/',
@@ -21,8 +25,21 @@ export const PREFIX = {
   anySummary: 's/',
   /** One record's summary, which outranks the pages. */
   summary: `s/${SUMMARY_RULES.version}/`,
-  summaryPage: `s/${SUMMARY_RULES.version}-pages/`
+  summaryPage: PAGES,
+  pageRows: `${PAGES}rows/`,
+  pageDetails: `${PAGES}details/`
 } as const;
+
+/**
+ * What Home can show without: the summarised records, and the details of all but the newest page.
+ * A browser files each key by this, so one that it held for must not leave it.
+ */
+export function isBulkKey(key: string): boolean {
+  return (
+    key.startsWith(PREFIX.summarised) ||
+    (key.startsWith(PREFIX.pageDetails) && key !== `${PREFIX.pageDetails}0`)
+  );
+}
 
 /** Takes a summary's place before its record changes. */
 export const STALE_SUMMARY = 'false';

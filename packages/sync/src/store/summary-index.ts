@@ -1,16 +1,10 @@
 import { SUMMARY_RULES, type Summary } from '@shooting/domain/kind-rules';
 import type { Data } from '@shooting/domain/schemas/kinds';
 import { leadingCount } from '@shooting/domain/sorted';
-import { chunk } from 'es-toolkit/array';
 import { Listeners } from './listeners';
-import type {
-  Batch,
-  ChangeCause,
-  Commit,
-  LocalDatabase
-} from './local-database';
+import type { ChangeCause, Commit, LocalDatabase } from './local-database';
 import { PREFIX, type LocalRecord } from './store-format';
-import { packSummaries, unpackSummaries } from './summary-pages';
+import { SummaryPages } from './summary-pages';
 
 export interface SummaryChange {
   id: string;
@@ -28,11 +22,6 @@ const { kind, summarise, compare } = SUMMARY_RULES;
 /** From this many changes, one pass over the list is quicker than moving each. */
 const RESORT_FROM = 4;
 const MAX_LOOSE = 100;
-const PAGE_LENGTH = 250;
-const PAGE_COUNT = `${PREFIX.summaryPage}count`;
-
-const toPageKey = (at: number, part: 'rows' | 'details') =>
-  `${PREFIX.summaryPage}${at}/${part}`;
 
 function summariseRecord(
   id: string,
@@ -66,11 +55,13 @@ function mergeSorted(kept: Summary[], added: Summary[]): Summary[] {
 /** The summaries of the live records: a cache on the device that can always be rebuilt. */
 export class SummaryIndex {
   private readonly batches = new Listeners<SummaryBatch>();
+  private readonly pages: SummaryPages;
   private byId: Map<string, Summary> | undefined;
   private sorted: Summary[] = [];
   private snapshot: readonly Summary[] | undefined;
 
   constructor(private readonly database: LocalDatabase) {
+    this.pages = new SummaryPages(database);
     database.commits.subscribe(commit => this.follow(commit));
   }
 
@@ -94,52 +85,11 @@ export class SummaryIndex {
     return this.batches.subscribe(listener);
   };
 
-  /** Rewrites the summaries as pages, which open several times faster, once enough have changed. */
+  /** Rewrites the summaries as pages, once enough have changed. */
   async pack(maxLoose = MAX_LOOSE): Promise<void> {
-    const loose = this.database.looseSummaryIds;
-
-    if (loose.size <= maxLoose) {
-      return;
+    if (this.database.looseSummaryIds.size > maxLoose) {
+      await this.pages.replace(this.all);
     }
-
-    await this.keep(batch => {
-      const pages = chunk(this.all(), PAGE_LENGTH);
-      const oldCount = this.database.value<number>(PAGE_COUNT) ?? 0;
-
-      // Pages are believed only while their count is there.
-      batch.setValue(PAGE_COUNT, undefined);
-
-      for (let at = 0; at < Math.max(pages.length, oldCount); at++) {
-        const page = pages[at];
-        const packed = page && packSummaries(page);
-
-        batch.setValue(toPageKey(at, 'rows'), packed?.rows);
-        batch.setValue(toPageKey(at, 'details'), packed?.details);
-      }
-
-      batch.setValue(PAGE_COUNT, pages.length);
-      loose.forEach(id => batch.setValue(PREFIX.summary + id, undefined));
-      loose.clear();
-    });
-  }
-
-  private readPages(): Summary[] | undefined {
-    const { database } = this;
-    const count = database.value<number>(PAGE_COUNT);
-    const pages: Summary[][] = [];
-
-    for (let at = 0; at < (count ?? 0); at++) {
-      const rows = database.readText(toPageKey(at, 'rows'));
-      const details = database.readText(toPageKey(at, 'details'));
-
-      if (rows && details) {
-        pages.push(unpackSummaries(rows, details));
-      }
-    }
-
-    return pages.length === count
-      ? ([] as Summary[]).concat(...pages)
-      : undefined;
   }
 
   private load(): Map<string, Summary> {
@@ -148,11 +98,11 @@ export class SummaryIndex {
     }
 
     const { database } = this;
-    const paged = this.readPages();
+    const paged = this.pages.read();
     const byId = new Map<string, Summary>();
     const rebuilt: string[] = [];
 
-    this.sorted = paged ?? [];
+    this.sorted = ([] as Summary[]).concat(...(paged ?? []));
     this.sorted.forEach(summary => byId.set(summary.id, summary));
     this.apply(
       byId,
@@ -238,19 +188,22 @@ export class SummaryIndex {
 
   /** More than a few are left for `pack`, which would only remove them again. */
   private keepLoose(ids: string[]): void {
-    if (ids.length > 0 && ids.length <= MAX_LOOSE) {
-      void this.keep(batch => {
-        for (const id of ids) {
-          if (this.database.looseSummaryIds.has(id)) {
-            batch.setValue(PREFIX.summary + id, this.byId?.get(id) ?? null);
-          }
-        }
-      });
-    }
-  }
+    const { database } = this;
 
-  /** What could not be kept is rebuilt at the next start. */
-  private keep(fill: (batch: Batch) => void): Promise<void> {
-    return this.database.write('save', fill).catch(() => undefined);
+    if (ids.length === 0 || ids.length > MAX_LOOSE) {
+      return;
+    }
+
+    database
+      .write('save', batch => {
+        const loose = ids.filter(id => database.looseSummaryIds.has(id));
+
+        // The stale marks go last, so what could not be kept is done again at the next start.
+        this.pages.remove(batch, new Set(loose));
+        loose.forEach(id =>
+          batch.setValue(PREFIX.summary + id, this.get(id) ?? null)
+        );
+      })
+      .catch(() => undefined);
   }
 }

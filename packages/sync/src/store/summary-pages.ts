@@ -1,54 +1,98 @@
-import { SUMMARY_RULES, type Summary } from '@shooting/domain/kind-rules';
-import { omit } from 'es-toolkit/object';
+import type { Summary } from '@shooting/domain/kind-rules';
+import { chunk } from 'es-toolkit/array';
+import type { Batch, LocalDatabase } from './local-database';
+import {
+  packDetails,
+  packRows,
+  unpackSummaries,
+  type DetailsById,
+  type PackedRows
+} from './packed-summaries';
+import { KEY, PREFIX } from './store-format';
 
-const { details, toRow, fromRow } = SUMMARY_RULES;
+const PAGE_LENGTH = 250;
 
-type DetailsById = Record<string, unknown[]>;
+/** The summaries as the device holds them, newest first. They open several times faster than a key for each. */
+export class SummaryPages {
+  /** At least what each page holds. */
+  private known: Summary[][] | undefined;
+  private readonly detailReaders = new Map<
+    number,
+    () => DetailsById | undefined
+  >();
 
-export function packSummaries(summaries: readonly Summary[]) {
-  return {
-    rows: summaries.map(summary => toRow(omit(summary, details))),
-    details: Object.fromEntries(
-      summaries.map(summary => [
-        summary.id,
-        // JSON would turn undefined into null.
-        details.map(name => (summary[name] === undefined ? 0 : summary[name]))
-      ])
-    ) satisfies DetailsById
-  };
-}
+  constructor(private readonly database: LocalDatabase) {}
 
-/** Takes both parts as JSON. The details are parsed when one is first read. */
-export function unpackSummaries(
-  rowsText: string,
-  detailsText: string
-): Summary[] {
-  const rows = JSON.parse(rowsText) as ReturnType<typeof toRow>[];
-  let byId: DetailsById | undefined;
-  // Own and enumerable, so that a copy of a summary has them too.
-  const properties = details.map(
-    (name, at) =>
-      [
-        name,
-        {
-          enumerable: true,
-          get(this: Summary) {
-            byId ??= JSON.parse(detailsText) as DetailsById;
+  /** Undefined when there are none to believe. */
+  read(): Summary[][] | undefined {
+    const length = this.database.value<number>(KEY.pageCount);
 
-            const value = byId[this.id]?.[at];
+    return (this.known =
+      length === undefined
+        ? undefined
+        : Array.from({ length }, (_, at) => this.readPage(at)));
+  }
 
-            return value === 0 ? undefined : value;
-          }
+  /** Takes the place of the loose summaries too. */
+  async replace(listAll: () => readonly Summary[]): Promise<void> {
+    const { database } = this;
+    const loose = database.looseSummaryIds;
+
+    try {
+      await database.write('save', batch => {
+        const pages = chunk(listAll(), PAGE_LENGTH);
+        const oldCount = database.value<number>(KEY.pageCount) ?? 0;
+
+        // Pages are believed only while their count is there.
+        batch.setValue(KEY.pageCount, undefined);
+
+        for (let at = 0; at < Math.max(pages.length, oldCount); at++) {
+          this.writePage(batch, at, pages[at]);
         }
-      ] as const
-  );
-  const summaries = rows.map(fromRow) as Summary[];
 
-  for (const [name, property] of properties) {
-    for (const summary of summaries) {
-      Object.defineProperty(summary, name, property);
+        batch.setValue(KEY.pageCount, pages.length);
+        loose.forEach(id => batch.setValue(PREFIX.summary + id, undefined));
+        loose.clear();
+        this.known = pages;
+      });
+    } catch {
+      // What could not be kept is rebuilt at the next start.
+      this.known = undefined;
     }
   }
 
-  return summaries;
+  /** So that nothing of a deleted or changed record stays in its page. */
+  remove(batch: Batch, ids: ReadonlySet<string>): void {
+    const stays = ({ id }: Summary) => !ids.has(id);
+
+    (this.known ?? this.read())?.forEach((known, at) => {
+      const page = known.every(stays) ? [] : this.readPage(at);
+
+      if (!page.every(stays)) {
+        this.writePage(batch, at, page.filter(stays));
+      }
+    });
+  }
+
+  private readPage(at: number): Summary[] {
+    const { database, detailReaders } = this;
+    const rows = database.value<PackedRows>(PREFIX.pageRows + at);
+    let details: DetailsById | undefined;
+    const readDetails =
+      detailReaders.get(at) ??
+      (() => (details ??= database.value(PREFIX.pageDetails + at)));
+
+    detailReaders.set(at, readDetails);
+
+    return rows ? unpackSummaries(rows, readDetails) : [];
+  }
+
+  private writePage(batch: Batch, at: number, page?: Summary[]): void {
+    // Summaries of the old page may still be in use, and must keep their details.
+    this.detailReaders.get(at)?.();
+    this.detailReaders.delete(at);
+    // The rows go last, since they tell a later start what is left to remove.
+    batch.setValue(PREFIX.pageDetails + at, page && packDetails(page));
+    batch.setValue(PREFIX.pageRows + at, page && packRows(page));
+  }
 }
