@@ -2,22 +2,25 @@ import {
   createMemoryStore,
   type Entry
 } from '@shooting/sync/store/key-value-store';
+import { once } from 'es-toolkit/function';
+import { sumBy } from 'es-toolkit/math';
 import { deleteDB, openDB, type IDBPDatabase } from 'idb';
+import {
+  countCharacters,
+  Rows,
+  type Part,
+  type Row,
+  type RowKey
+} from '@/platform/storage-rows.web';
 import type { OpenDeviceStore } from '@/platform/storage.types';
 
-/**
- * A log with one row for each write, since IndexedDB is slow with many small rows.
- * Release 0.1 stored a row for each key. Those are read first: text sorts before arrays.
- */
+/** Release 0.1 stored a row for each key, and 0.2 one for each write. They sort in that order, before today's. */
 type Database = IDBPDatabase<{
   values: {
-    key: string | [version: number, place: number];
+    key: string | [version: number, place: number] | RowKey;
     value: string | readonly Entry[];
   };
 }>;
-
-/** A longer log is replaced by a single row when the store opens. */
-const MAX_ROWS = 500;
 
 /** Opening the next version closes every other tab's connection, so only one tab writes. */
 async function takeOver(
@@ -45,51 +48,68 @@ async function takeOver(
   return database;
 }
 
-async function replay(database: Database) {
+function readRange(database: Database, range: IDBKeyRange) {
   const { store } = database.transaction('values');
-  const [keys, rows] = await Promise.all([store.getAllKeys(), store.getAll()]);
-  const values = new Map<string, string>();
-  const copy = createMemoryStore(values);
 
-  await copy.write(
-    rows.flatMap((row, at) =>
-      typeof row === 'string' ? [[String(keys[at]), row] as const] : row
-    )
-  );
-
-  return { copy, values, rowCount: rows.length };
+  return Promise.all([store.getAllKeys(range), store.getAll(range)]);
 }
 
 /** IndexedDB behind a copy in memory, since MMKV's own web store is full at 5 MB. */
 export const openDeviceStore: OpenDeviceStore = async (name, onDisplaced) => {
   const database = await takeOver(name, onDisplaced);
-  const { copy, values, rowCount } = await replay(database);
-  let place = 0;
+  const rows = new Rows(database.version);
 
-  // Each opening raises the version, so these keys follow all earlier ones.
-  const nextKey = (): [number, number] => [database.version, place++];
+  async function load(part: Part): Promise<void> {
+    const range = IDBKeyRange.bound([part], [part, Infinity]);
+    const [keys, values] = await readRange(database, range);
+    const added = (values as Row['pairs'][]).map((pairs, at) => ({
+      key: keys[at] as RowKey,
+      pairs,
+      characters: sumBy(pairs, countCharacters)
+    }));
 
-  if (rowCount > MAX_ROWS) {
+    rows.apply({ added, removed: [] });
+  }
+
+  const loadBulk = once(() => load('bulk'));
+
+  async function write(entries: readonly Entry[], replaced?: IDBKeyRange) {
+    await loadBulk();
+
+    const change = rows.plan(entries);
     const { store, done } = database.transaction('values', 'readwrite');
-    const key = nextKey();
 
-    // If this fails, the log stays as it was.
-    Promise.all([
-      store.add([...values], key),
-      store.delete(IDBKeyRange.upperBound(key, true)),
+    await Promise.all([
+      ...change.added.map(({ key, pairs }) => store.add(pairs, key)),
+      ...change.removed.map(({ key }) => store.delete(key)),
+      replaced && store.delete(replaced),
       done
-    ]).catch(() => undefined);
+    ]);
+    rows.apply(change);
+  }
+
+  const earlier = IDBKeyRange.upperBound(['']);
+  const [[oldKeys, oldRows]] = await Promise.all([
+    readRange(database, earlier),
+    load('start')
+  ]);
+
+  if (oldRows.length > 0) {
+    await write(
+      oldRows.flatMap((row, at) =>
+        typeof row === 'string' ? [[String(oldKeys[at]), row] as const] : row
+      ),
+      earlier
+    );
   }
 
   // Asks the browser not to evict results that are not uploaded yet.
   void navigator.storage?.persist();
 
   return {
-    ...copy,
-    async write(entries) {
-      await database.add('values', entries, nextKey());
-      await copy.write(entries);
-    },
+    ...createMemoryStore(rows.values),
+    loadBulk,
+    write,
     close: () => database.close(),
     async destroy() {
       database.close();
