@@ -20,6 +20,7 @@ import { debounce, once } from 'es-toolkit/function';
 import { createStore } from 'zustand';
 import { newId } from '@/store/new-id';
 import { queryClient } from '@/store/query-client';
+import { dropOrphanedDrafts } from '@/store/unsaved-work';
 
 export interface SyncState {
   isSyncing: boolean;
@@ -76,7 +77,10 @@ export function startSyncRunner(store: RecordStore, api: ApiClient) {
       .catch(console.warn)
   );
   const tidyStore = debounce(() => {
-    void dropExpired().then(() => store.summaries.pack());
+    dropExpired()
+      .then(() => store.summaries.pack())
+      .then(() => dropOrphanedDrafts(store))
+      .catch(console.warn);
   }, TIDY_AFTER_MS);
   let isStopped = false;
   let latestAttempt: Promise<unknown> = Promise.resolve();

@@ -2,13 +2,14 @@ import type { RecordStore } from '@shooting/sync/store/record-store';
 import type { OpenAccount } from '@/store/account.store';
 
 const MAX_SYNC_WAIT_MS = 8000;
+const SESSION_DRAFT = 'session-draft.';
 
 /**
  * The session form neither shows nor drops an edit of a deleted session, or a new session that was
  * saved after all, so those do not count.
  */
 function isOpenDraft(store: RecordStore, name: string): boolean {
-  if (!name.startsWith('session-draft.')) {
+  if (!name.startsWith(SESSION_DRAFT)) {
     return true;
   }
 
@@ -22,6 +23,20 @@ function isOpenDraft(store: RecordStore, name: string): boolean {
     !store.isDeleted('sessions', id) &&
     (opened !== undefined || !store.get('sessions', id))
   );
+}
+
+/** An unfinished edit holds a copy of its session, which must go when that is deleted for good. */
+export async function dropOrphanedDrafts(store: RecordStore): Promise<void> {
+  for (const name of store.local.listDraftNames()) {
+    const id = name.slice(SESSION_DRAFT.length);
+
+    if (
+      name.startsWith(SESSION_DRAFT) &&
+      store.database.read({ kind: 'sessions', id })?.data === null
+    ) {
+      await store.local.set(name, undefined);
+    }
+  }
 }
 
 /** What only this device has. */

@@ -145,6 +145,26 @@ test('a draft that was dropped or saved, or whose session is deleted, does not',
   expect(holdsRecords()).toBe(false);
 });
 
+test('an unfinished edit goes when its session is deleted for good', async () => {
+  await startAsOwner();
+
+  const { store } = getAccount();
+  const [restorable, gone] = [newId(), newId()];
+
+  for (const id of [restorable, gone]) {
+    await store.save('sessions', id, makeSession({}));
+    await store.local.set(`session-draft.${id}`, { draft: { id } });
+    await store.remove('sessions', id);
+  }
+
+  await store.deleteForGood('sessions', [gone]);
+  await waitFor(
+    () => expect(store.local.get(`session-draft.${gone}`)).toBeUndefined(),
+    { timeout: 10_000 }
+  );
+  expect(store.local.get(`session-draft.${restorable}`)).toBeDefined();
+});
+
 test('a store that cannot be removed stays shut, and is not called removed', async () => {
   await startAsOwner();
   getAccount().device.destroy = () => Promise.reject(new Error('Disk error'));
