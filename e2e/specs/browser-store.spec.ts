@@ -140,13 +140,11 @@ test('Home shows the same at each start, with a draft too, and then syncs', asyn
   const expectHomeToStart = () =>
     Promise.all([
       page.waitForRequest('**/sync'),
-      page
-        .goto('/app/home')
-        .then(() =>
-          expect(level.locator('..')).toHaveText(figures, {
-            useInnerText: true
-          })
-        )
+      page.goto('/app/home').then(() =>
+        expect(level.locator('..')).toHaveText(figures, {
+          useInnerText: true
+        })
+      )
     ]);
 
   await expectHomeToStart();

@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenBarsContext } from '@/components/ui/screen.context';
 import { ErrorView } from '@/components/ui/states';
 import { useReloadHold } from '@/lib/reload-holds';
+import { BulkGate } from '@/navigation/bulk-gate';
 import { LazyScreen } from '@/navigation/lazy-screen';
 
 /** A `form` rises from the bottom. A `bare` screen and a `tab` have no header. */
@@ -39,7 +40,9 @@ export function RouteView({ load, kind, params }: Props) {
           </Screen>
         )}
       >
-        <LazyScreen load={load} params={params} />
+        <BulkGate>
+          <LazyScreen load={load} params={params} />
+        </BulkGate>
       </RenderGuard>
     </ScreenBarsContext>
   );

@@ -6,6 +6,7 @@ import { PreparationHost } from '@/features/progress/components/preparation-host
 import { ScoreboardHost } from '@/features/scoreboard/components/scoreboard-host';
 import { SyncHost } from '@/features/sync/components/sync-host';
 import { TimerHost } from '@/features/timer/components/timer-host';
+import { useIsBulkLoaded } from '@/store/use-bulk';
 
 /** Mounted once over the screens, for as long as a user is signed in. */
 const HOSTS: ComponentType[] = [
@@ -19,7 +20,9 @@ const HOSTS: ComponentType[] = [
 ];
 
 export function SignedInHosts() {
-  return HOSTS.map((Host, index) => (
+  const hosts = useIsBulkLoaded() ? HOSTS : [];
+
+  return hosts.map((Host, index) => (
     <RenderGuard key={index} fallback={() => null}>
       <Host />
     </RenderGuard>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { preload, useIsLoading } from '@/lib/use-loaded';
 import { installation } from '@/platform/installation';
 import { loadSkia } from '@/platform/skia';
-import type { AccountState } from '@/store/account.store';
+import { useAccountStore, type AccountState } from '@/store/account.store';
 
 /** Leaves a slow phone free for the first taps on Sign-in. */
 const SIGN_IN_HEAD_START_MS = 1500;
@@ -12,6 +12,7 @@ export const loadSignedInApp = () =>
 
 async function download(isSignedIn: boolean): Promise<void> {
   installation.keepOffline();
+  void useAccountStore.getState().account?.store.database.bulk.load();
   await preload(loadSignedInApp);
 
   // The signal may go before the offline copy is whole, and plain HTTP allows no such copy.
@@ -23,7 +24,7 @@ async function download(isSignedIn: boolean): Promise<void> {
   }
 }
 
-/** In a browser, fetches the rest of the app once the screen in front has what it needs. */
+/** In a browser, fetches the rest of the app and of the store once the screen in front is drawn. */
 export function useBackgroundDownload(status: AccountState['status']): void {
   const isLoading = useIsLoading();
 
@@ -34,11 +35,19 @@ export function useBackgroundDownload(status: AccountState['status']): void {
 
     const isSignedIn = status === 'signed-in';
     const start = () => void download(isSignedIn).catch(console.warn);
-    const timer = setTimeout(start, isSignedIn ? 0 : SIGN_IN_HEAD_START_MS);
+    // A hidden tab draws no frame.
+    let timer = setTimeout(start, SIGN_IN_HEAD_START_MS);
+    const frame = requestAnimationFrame(() => {
+      if (isSignedIn) {
+        clearTimeout(timer);
+        timer = setTimeout(start);
+      }
+    });
 
     addEventListener('online', start);
 
     return () => {
+      cancelAnimationFrame(frame);
       clearTimeout(timer);
       removeEventListener('online', start);
     };

@@ -100,7 +100,9 @@ async function openAccount({ user, ...tokens }: Grant): Promise<void> {
   const device = await openUserDevice(user.id, () =>
     switchTo({ status: 'displaced' })
   );
-  const store = await RecordStore.open(device, () => Date.now());
+  const store = await RecordStore.open(device, () => Date.now(), {
+    defersBulk: true
+  });
   const api = new ApiClient({
     server,
     tokens,
@@ -113,6 +115,9 @@ async function openAccount({ user, ...tokens }: Grant): Promise<void> {
     status: 'signed-in',
     account: { user, device, store, api, sync: startSyncRunner(store, api) }
   });
+  store.database.bulk.loaded.catch(
+    (error: unknown) => isCurrent() && switchTo({ status: 'failed', error })
+  );
 }
 
 /** Opens the account that was signed in last, with no network. */

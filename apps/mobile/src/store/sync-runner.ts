@@ -90,6 +90,8 @@ export function startSyncRunner(store: RecordStore, api: ApiClient) {
     tidyStore.cancel();
 
     try {
+      // The engine's first write would load it at once, ahead of Home.
+      await store.database.bulk.loaded;
       await engine.run();
       state.setState({ isSyncing: false, lastSyncAt: Date.now() });
 

@@ -66,7 +66,11 @@ export function useReviewAnswers() {
   const store = useUserStore();
   const { run } = useAttempt();
   const answer = (message: string, write: () => Promise<Undo>) =>
-    run(async () => offerUndo(message, await write()));
+    run(async () => {
+      // Home can ask before a browser has read the sessions.
+      await store.database.bulk.load();
+      offerUndo(message, await write());
+    });
 
   return {
     chooseDiscipline: (
