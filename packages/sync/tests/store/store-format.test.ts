@@ -3,17 +3,21 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { createMemoryStore } from '../../src/store/key-value-store';
 import { RecordStore } from '../../src/store/record-store';
+import { createLateDevice } from './late-device';
 
-// The fixture is a phone's store as release 0.1 wrote it. Never regenerate it.
-test('a store in format 1 opens whole, with its unsent work', async () => {
-  const saved = JSON.parse(
-    readFileSync(
-      new URL('../fixtures/store-format-1.json', import.meta.url),
-      'utf8'
-    )
+/** A phone's store as an earlier version wrote it. Never regenerate these. */
+function readFixture(format: number): Map<string, string> {
+  const file = new URL(
+    `../fixtures/store-format-${format}.json`,
+    import.meta.url
   );
+
+  return new Map(Object.entries(JSON.parse(readFileSync(file, 'utf8'))));
+}
+
+test('a store in format 1 opens whole, with its unsent work', async () => {
   const store = await RecordStore.open(
-    createMemoryStore(new Map(Object.entries(saved))),
+    createMemoryStore(readFixture(1)),
     Date.now
   );
   const sessions = store.summaries
@@ -47,3 +51,28 @@ test('a store in format 1 opens whole, with its unsent work', async () => {
   );
   assert.equal(store.local.get('note'), 'kept');
 });
+
+for (const [name, createDevice] of [
+  ['phone', createMemoryStore],
+  ['browser', createLateDevice]
+] as const) {
+  test(`a ${name}'s store with summaries of version 2 opens whole, and its old pages go`, async () => {
+    const values = readFixture(2);
+    const holdsDeleted = () => [...values].join().includes('Deleted for good');
+
+    assert.ok(holdsDeleted());
+
+    const store = await RecordStore.open(createDevice(values), Date.now, {
+      defersBulk: true
+    });
+    const summaries = store.summaries.all();
+
+    assert.deepEqual(
+      summaries.map(({ notes }) => notes === 'Changed since'),
+      [false, false, true]
+    );
+    assert.ok(summaries.every(({ cardSource }) => cardSource));
+    assert.equal(store.local.get('note'), 'kept');
+    assert.ok(!holdsDeleted());
+  });
+}
