@@ -1,6 +1,9 @@
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import type { RecordAddress } from '../protocol/messages';
-import { PREFIX } from './store-format';
+import type { KeyValueStore } from './key-value-store';
+import { KEY, PREFIX, STALE_SUMMARY } from './store-format';
+
+type KeyGroups = ReturnType<typeof groupKeys>;
 
 function toAddress(key: string, prefix: string): RecordAddress {
   const slash = key.indexOf('/', prefix.length);
@@ -19,7 +22,7 @@ export function groupKeys(keys: readonly string[]) {
     conflicts: [] as string[],
     looseSummaryIds: [] as string[],
     pages: [] as string[],
-    outdatedSummaries: [] as string[]
+    outdated: [] as string[]
   };
 
   for (const key of keys.filter(each => !each.startsWith(PREFIX.summarised))) {
@@ -33,10 +36,34 @@ export function groupKeys(keys: readonly string[]) {
       groups.looseSummaryIds.push(key.slice(PREFIX.summary.length));
     } else if (key.startsWith(PREFIX.summaryPage)) {
       groups.pages.push(key);
-    } else if (key.startsWith(PREFIX.anySummary)) {
-      groups.outdatedSummaries.push(key);
+    } else if (key.startsWith(PREFIX.anySummary) || key === KEY.upgradePlan) {
+      groups.outdated.push(key);
     }
   }
 
   return groups;
+}
+
+/** The keys that an earlier release or a kill left behind. Without the bulk, the pages cannot be counted. */
+export function listLeftovers(
+  device: KeyValueStore,
+  { outdated, pages }: KeyGroups,
+  hasBulk: boolean
+): string[] {
+  const pageCount = Number(device.read(KEY.pageCount));
+
+  return hasBulk && pages.length !== 2 * pageCount + 1
+    ? outdated.concat(pages)
+    : outdated;
+}
+
+/** Whether the start will read records anyway: unsent ones, or those that lack a summary. */
+export function needsBulk(device: KeyValueStore, keys: KeyGroups): boolean {
+  return (
+    keys.queued.length > 0 ||
+    device.read(KEY.pageCount) === undefined ||
+    keys.looseSummaryIds.some(
+      id => device.read(PREFIX.summary + id) === STALE_SUMMARY
+    )
+  );
 }

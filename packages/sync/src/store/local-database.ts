@@ -2,7 +2,7 @@ import { SUMMARY_RULES } from '@shooting/domain/kind-rules';
 import type { Kind } from '@shooting/domain/schemas/kinds';
 import { recordKey, type RecordAddress } from '../protocol/messages';
 import { Bulk } from './bulk';
-import { groupKeys } from './group-keys';
+import { groupKeys, listLeftovers, needsBulk } from './group-keys';
 import {
   StorageError,
   type Entry,
@@ -94,14 +94,11 @@ export class LocalDatabase {
     }
 
     const keys = groupKeys(device.keys());
-    const pageCount = database.value<number>(KEY.pageCount) ?? NaN;
-    const lacksPages = bulk.isLoaded && keys.pages.length !== 2 * pageCount + 1;
-    const upkeep = keys.outdatedSummaries
-      .concat(lacksPages ? keys.pages : [])
+    const upkeep = listLeftovers(device, keys, bulk.isLoaded)
       .map((key): Entry => [key, null])
       .concat(format === undefined ? [[KEY.format, String(STORE_FORMAT)]] : []);
 
-    if (!bulk.isLoaded && keys.queued.length + upkeep.length > 0) {
+    if (!bulk.isLoaded && (upkeep.length > 0 || needsBulk(device, keys))) {
       return LocalDatabase.open(device);
     }
 

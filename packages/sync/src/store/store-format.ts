@@ -12,6 +12,8 @@ const PAGES = `s/${SUMMARY_RULES.version}-pages/`;
 export const KEY = {
   format: 'format',
   position: 'position',
+  /** What the whole account's upgrade will write. It is worked out once, before anything changes. */
+  upgradePlan: 'upgrade',
   pageCount: `${PAGES}length`
 } as const;
 

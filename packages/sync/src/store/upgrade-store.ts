@@ -15,9 +15,6 @@ import {
   type LocalRecord
 } from './store-format';
 
-/** What the whole account's upgrade will write. It is worked out once, before anything changes. */
-const PLAN_KEY = 'upgrade';
-
 function read<T>(device: KeyValueStore, key: string): T | undefined {
   const text = device.read(key);
 
@@ -157,13 +154,14 @@ function* upgradeEach(device: KeyValueStore): Generator<Entry> {
 
 /** From format 1. A kill at any point leaves a store that the next start upgrades to the same result. */
 export async function upgradeStore(device: KeyValueStore): Promise<void> {
-  const plan = read<Entry[]>(device, PLAN_KEY) ?? planAccountUpgrade(device);
+  const plan =
+    read<Entry[]>(device, KEY.upgradePlan) ?? planAccountUpgrade(device);
 
   await device.write([
-    [PLAN_KEY, JSON.stringify(plan)],
+    [KEY.upgradePlan, JSON.stringify(plan)],
     ...upgradeEach(device),
     ...plan,
     [KEY.format, String(STORE_FORMAT)],
-    [PLAN_KEY, null]
+    [KEY.upgradePlan, null]
   ]);
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { createMemoryStore } from '../../src/store/key-value-store';
 import { RecordStore } from '../../src/store/record-store';
+import { KEY } from '../../src/store/store-format';
 import { createLateDevice } from './late-device';
 
 /** A phone's store as an earlier version wrote it. Never regenerate these. */
@@ -76,3 +77,10 @@ for (const [name, createDevice] of [
     assert.ok(!holdsDeleted());
   });
 }
+
+test("an upgrade's plan, which holds copies of records, goes if a kill left it", async () => {
+  const values = readFixture(2).set(KEY.upgradePlan, '[]');
+
+  await RecordStore.open(createMemoryStore(values), Date.now);
+  assert.ok(!values.has(KEY.upgradePlan));
+});

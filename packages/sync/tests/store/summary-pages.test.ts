@@ -13,7 +13,7 @@ import {
   type KeyValueStore
 } from '../../src/store/key-value-store';
 import { RecordStore } from '../../src/store/record-store';
-import { PREFIX } from '../../src/store/store-format';
+import { PREFIX, STALE_SUMMARY } from '../../src/store/store-format';
 import { createLateDevice } from './late-device';
 
 const kind = 'sessions';
@@ -169,4 +169,39 @@ test('a store with unsent work opens whole', async () => {
 
   assert.ok(store.outbox.isUnsent({ kind, id: old.id }));
   assertSummarised(store);
+});
+
+test('a store whose summaries must be rebuilt opens whole', async () => {
+  const unpaged = [...packed].filter(
+    ([key]) => !key.startsWith(PREFIX.summaryPage)
+  );
+  const stale = new Map(packed).set(PREFIX.summary + old.id, STALE_SUMMARY);
+
+  for (const values of [new Map(unpaged), stale]) {
+    assertSummarised(await open(createLateDevice(values), true));
+  }
+});
+
+test('on a full disk, a packing that fails loses no change', async () => {
+  const values = new Map(packed);
+  const device = createMemoryStore(values);
+  let isFull = false;
+  const store = await open({
+    ...device,
+    write: entries =>
+      isFull ? Promise.reject(new Error('Full')) : device.write(entries)
+  });
+
+  store.summaries.all();
+  await store.remove(kind, old.id);
+  await settle(store);
+  isFull = true;
+  await store.summaries.pack(0);
+  isFull = false;
+  assertSummarised(await open(createMemoryStore(new Map(values))));
+
+  await store.restore(kind, old.id);
+  await store.summaries.pack(0);
+  assertSummarised(store);
+  assertSummarised(await open(device));
 });
