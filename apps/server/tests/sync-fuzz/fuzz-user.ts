@@ -65,11 +65,9 @@ export class FuzzUser {
     } else if (!session || random.chance(0.15)) {
       await this.add(device);
     } else if (random.chance(0.2)) {
-      await this.write(device, session.id, () =>
-        'deletedAt' in session
-          ? store.deleteForGood(kind, [session.id])
-          : store.remove(kind, session.id)
-      );
+      await ('deletedAt' in session
+        ? this.deleteForGood(device, session.id)
+        : this.write(device, session.id, () => store.remove(kind, session.id)));
     } else {
       await this.write(device, session.id, notes =>
         store.save(kind, session.id, {
@@ -128,6 +126,22 @@ export class FuzzUser {
 
     if (version && version !== before) {
       this.judge.getLineage(id).add(version, before);
+    }
+  }
+
+  /** The user gives up the session's losing copies with it. */
+  private async deleteForGood(device: FuzzDevice, id: string): Promise<void> {
+    const { store } = device;
+    const copies = store.outbox
+      .state()
+      .conflicts.filter(each => each.id === id);
+
+    await this.write(device, id, () => store.deleteForGood(kind, [id]));
+
+    if (!device.store.database.read({ kind, id })?.data) {
+      copies.forEach(({ mine }) =>
+        this.judge.getLineage(id).giveUp(getVersion(mine))
+      );
     }
   }
 

@@ -12,12 +12,17 @@ const isDeletion = (version: string) => version.startsWith('deleted');
 /** Which version of one record was made from which: the truth that the sync is judged by. */
 export class Lineage {
   private readonly parents = new Map<string, string[]>();
+  private readonly givenUp = new Set<string | undefined>();
 
   add(version: string, parent: string | undefined): void {
     this.parents.set(version, [
       ...(this.parents.get(version) ?? []),
       ...(parent && parent !== version ? [parent] : [])
     ]);
+  }
+
+  giveUp(version: string | undefined): void {
+    this.givenUp.add(version);
   }
 
   descends(version: string, ancestor: string): boolean {
@@ -39,6 +44,7 @@ export class Lineage {
     return versions.filter(
       version =>
         !builtOn.has(version) &&
+        !this.givenUp.has(version) &&
         !kept.includes(version) &&
         !(isDeletion(version) && hasTwoDeletions)
     );

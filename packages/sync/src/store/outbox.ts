@@ -8,7 +8,7 @@ import { pickState } from '../protocol/record-state';
 import { planRestore } from './merge-states';
 import type { Edits, RecordEditor, Undo } from './record-editor';
 import { readPosition } from './sync-position';
-import type { LocalDatabase, QueuedRecord } from './local-database';
+import type { Batch, LocalDatabase, QueuedRecord } from './local-database';
 import { KEY, PREFIX, type Conflict } from './store-format';
 
 export interface OutboxState {
@@ -64,6 +64,14 @@ export class Outbox {
 
   keepServers(conflict: Conflict): Promise<Undo> {
     return this.resolve(conflict);
+  }
+
+  dropConflicts(batch: Batch, address: RecordAddress): void {
+    for (const conflict of this.state().conflicts) {
+      if (recordKey(conflict) === recordKey(address)) {
+        batch.setValue(PREFIX.conflict + conflict.conflictId, undefined);
+      }
+    }
   }
 
   /** Only the first answer to a conflict counts. */

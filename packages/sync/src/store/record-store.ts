@@ -174,6 +174,7 @@ export class RecordStore {
       for (const id of ids) {
         if (batch.read({ kind, id })?.deletedAt) {
           editRecord(batch, { kind, id }, { data: null, deletedAt });
+          this.outbox.dropConflicts(batch, { kind, id });
         }
       }
     });

@@ -286,3 +286,23 @@ test('a session deleted on one device is restored on another, until it is delete
   await sync();
   assert.deepEqual(tablet.get(kind, id), { ...synced, notes: 'Offline', id });
 });
+
+test('deleting a session for good takes the copy of it that lost a conflict', async () => {
+  const session = toSession([]);
+  const { phone, tablet, sync } = await shareSession(session);
+
+  await tablet.save(kind, id, { ...session, notes: 'First' });
+  await phone.save(kind, id, { ...session, notes: 'Second' });
+  await sync();
+  await phone.remove(kind, id);
+  assert.equal(phone.outbox.state().conflicts.length, 1);
+
+  await phone.deleteForGood(kind, [id]);
+  await sync();
+
+  for (const { database } of [phone, tablet]) {
+    const stored = database.listKeys('').map(key => database.readText(key));
+
+    assert.doesNotMatch(stored.join(), /First|Second/);
+  }
+});
