@@ -154,3 +154,23 @@ test('Home shows the same at each start, with a draft too, and then syncs', asyn
   await expectHomeToStart();
   await expect(page.getByText(/unfinished/i)).toBeVisible();
 });
+
+test('a second tab takes the store over with the first one’s unsent work', async ({
+  page,
+  shooter
+}) => {
+  await storeHistory(page, shooter);
+  await page.context().route('**/sync', route => route.abort());
+  await page.goto('/app/sessions/new');
+  await tapKeys(page, [10, 9]);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByTestId('session-total')).toHaveText(/19/);
+
+  const second = await page.context().newPage();
+
+  await second.goto('/app/sessions');
+  await expect(second.getByText('601 sessions')).toBeVisible();
+  await expect(page.getByTestId('session-total')).toBeHidden();
+  await page.goto('/app/sessions');
+  await expect(page.getByText('601 sessions')).toBeVisible();
+});

@@ -91,6 +91,7 @@ export const openDeviceStore: OpenDeviceStore = async name => {
         }
       }
     },
+    compact: () => mmkv.trim(),
     close() {
       isOpen = false;
     },

@@ -113,7 +113,13 @@ async function openAccount({ user, ...tokens }: Grant): Promise<void> {
 
   switchTo({
     status: 'signed-in',
-    account: { user, device, store, api, sync: startSyncRunner(store, api) }
+    account: {
+      user,
+      device,
+      store,
+      api,
+      sync: startSyncRunner(device, store, api)
+    }
   });
   store.database.bulk.loaded.catch(
     (error: unknown) => isCurrent() && switchTo({ status: 'failed', error })

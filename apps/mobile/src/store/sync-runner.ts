@@ -18,6 +18,8 @@ import {
 } from '@tanstack/react-query';
 import { debounce, once } from 'es-toolkit/function';
 import { createStore } from 'zustand';
+import type { DeviceStore } from '@/platform/storage.types';
+import { createCompaction } from '@/store/compaction';
 import { newId } from '@/store/new-id';
 import { queryClient } from '@/store/query-client';
 import { dropOrphanedDrafts } from '@/store/unsaved-work';
@@ -50,7 +52,11 @@ function toFailure(error: unknown): SyncState['failure'] {
 }
 
 /** Runs the engine on start, on returning to the app, on reconnecting and after a write. */
-export function startSyncRunner(store: RecordStore, api: ApiClient) {
+export function startSyncRunner(
+  device: DeviceStore,
+  store: RecordStore,
+  api: ApiClient
+) {
   const engine: SyncEngine = new SyncEngine({
     store,
     api,
@@ -76,10 +82,12 @@ export function startSyncRunner(store: RecordStore, api: ApiClient) {
       .then(() => tidyJournals(store))
       .catch(console.warn)
   );
+  const compaction = createCompaction(store, device);
   const tidyStore = debounce(() => {
     dropExpired()
       .then(() => store.summaries.pack())
       .then(() => dropOrphanedDrafts(store))
+      .then(compaction.runIfDue)
       .catch(console.warn);
   }, TIDY_AFTER_MS);
   let isStopped = false;
@@ -138,6 +146,7 @@ export function startSyncRunner(store: RecordStore, api: ApiClient) {
     observer.subscribe(() => undefined),
     onlineManager.subscribe(retryAtOnce),
     focusManager.subscribe(retryAtOnce),
+    store.subscribe(compaction.follow),
     store.subscribe(({ cause, isQueueChanged }) => {
       if (isQueueChanged && cause !== 'pull' && cause !== 'restore') {
         void syncRecords();

@@ -15,6 +15,7 @@ import { countUnsavedWork } from '@/store/unsaved-work';
 import { waitForPasswordHashes } from '@/store/user-devices';
 
 const mockStores = new Map<string, Map<string, string>>();
+const mockCompact = jest.fn();
 
 // Unlike MMKV's double, these stores last from one opening to the next.
 jest.mock('@/platform/storage', () => ({
@@ -28,6 +29,7 @@ jest.mock('@/platform/storage', () => ({
       ...jest
         .requireActual('@shooting/sync/store/key-value-store')
         .createMemoryStore(values),
+      compact: mockCompact,
       close: () => undefined,
       destroy: async () => mockStores.delete(name)
     };
@@ -163,6 +165,26 @@ test('an unfinished edit goes when its session is deleted for good', async () =>
     { timeout: 10_000 }
   );
   expect(store.local.get(`session-draft.${restorable}`)).toBeDefined();
+});
+
+test('the file is rewritten once a deletion is uploaded, also after a restart', async () => {
+  const { ammoId } = await startAsOwner();
+  const { store } = getAccount();
+  const pack = jest.spyOn(store.summaries, 'pack');
+
+  mockCompact.mockClear();
+  server.fail('offline');
+  await store.remove('ammo', ammoId);
+  await waitFor(() => expect(pack).toHaveBeenCalled(), { timeout: 10_000 });
+  await resumeAccount();
+  expect(mockCompact).not.toHaveBeenCalled();
+
+  server.fail(undefined);
+  await getAccount().sync.syncRecords();
+  await waitFor(() => expect(mockCompact).toHaveBeenCalledTimes(1), {
+    timeout: 10_000
+  });
+  expect(holdsRecords()).toBe(false);
 });
 
 test('a store that cannot be removed stays shut, and is not called removed', async () => {
