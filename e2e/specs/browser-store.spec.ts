@@ -152,7 +152,7 @@ test('Home shows the same at each start, with a draft too, and then syncs', asyn
   await tapKeys(page, [10]);
   await expect.poll(() => holds(page, 'session-draft.new')).toBe(true);
   await expectHomeToStart();
-  await expect(page.getByText(/unfinished/i)).toBeVisible();
+  await expect(page.getByText(/is not saved yet/)).toBeVisible();
 });
 
 test('a second tab takes the store over with the first one’s unsent work', async ({

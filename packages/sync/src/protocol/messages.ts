@@ -112,7 +112,7 @@ export function listEditIds({
   editIds: earlier = [],
   isRecovery,
   opId: own
-}: Operation): string[] {
+}: Pick<Operation, 'editIds' | 'isRecovery' | 'opId'>): string[] {
   return isRecovery ? earlier : [...earlier, own].slice(-MAX_EDIT_IDS);
 }
 

@@ -11,6 +11,7 @@ import { makeSession } from '@shooting/testing/sample/session-fields';
 import fc from 'fast-check';
 import { editRecord } from '../../src/store/local-edit';
 import { ClashError, NOTHING_TO_UNDO } from '../../src/store/record-editor';
+import type { RecordStore } from '../../src/store/record-store';
 import { createAccount } from '../support';
 
 const kind = 'sessions';
@@ -83,6 +84,12 @@ const twoEdits = fc
       both: { ...edit('mine', 'theirs'), id }
     };
   });
+
+const readAll = ({ database }: RecordStore) =>
+  database
+    .listKeys('')
+    .map(key => database.readText(key))
+    .join();
 
 async function shareSession(data: Record<string, unknown>) {
   const { createDevice, user } = createAccount();
@@ -299,10 +306,35 @@ test('deleting a session for good takes the copy of it that lost a conflict', as
 
   await phone.deleteForGood(kind, [id]);
   await sync();
-
-  for (const { database } of [phone, tablet]) {
-    const stored = database.listKeys('').map(key => database.readText(key));
-
-    assert.doesNotMatch(stored.join(), /First|Second/);
-  }
+  assert.doesNotMatch(readAll(phone) + readAll(tablet), /First|Second/);
 });
+
+for (const lost of ['request', 'answer']) {
+  test(`a deletion for good keeps nothing of an upload whose ${lost} was lost`, async () => {
+    const { createDevice, fake, user } = createAccount();
+    let isOffline = false;
+    const { store, engine } = await createDevice(0, async (...request) => {
+      if (isOffline && lost === 'answer') {
+        await fake.fetch(...request);
+      }
+
+      return isOffline
+        ? Promise.reject(new TypeError('Offline'))
+        : fake.fetch(...request);
+    });
+
+    await engine.run();
+    isOffline = true;
+    await store.save(kind, id, { ...toSession([]), notes: 'Private' });
+    await assert.rejects(engine.run());
+    await store.remove(kind, id);
+    await store.deleteForGood(kind, [id]);
+    assert.doesNotMatch(readAll(store), /Private/);
+
+    isOffline = false;
+    await engine.run();
+    assert.deepEqual(store.outbox.state(), { unsent: [], conflicts: [] });
+    assert.equal((await user.records.rows([{ kind, id }]))[0]?.data, null);
+    assert.doesNotMatch(readAll(store), /Private/);
+  });
+}
