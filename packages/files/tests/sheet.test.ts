@@ -107,6 +107,21 @@ test('a sheet in Windows-1252 is read rightly, or refused for its encoding', asy
   }
 });
 
+test('numbered series keep their order in any columns, and a rank may end in ,00', async () => {
+  const { items } = await readSheet(
+    'Fecha;Modalidad;Serie 3;Serie 1;Serie 2;Puesto;Participantes\n11/05/2019;LP;93;91;92;3,00;40.0'
+  );
+
+  assert.deepEqual(
+    items.map(({ totals, annotations: { rank, fieldSize } }) => [
+      totals?.map(({ total }) => total),
+      rank,
+      fieldSize
+    ]),
+    [[[91, 92, 93], 3, 40]]
+  );
+});
+
 test('the column settles the order of day and month, and else the locale does', async () => {
   const readDay = async (rows: string, order: DateOrder) =>
     (await readSheet(rows, order)).items[0]?.day;

@@ -11,7 +11,8 @@ import { readShotCount } from './read-score';
 export const YES =
   /^(?:y|yes|s|si|x|1|true|verdadero|✓|match|competition|competicion|comp\.?|tirada|oficial)$/;
 export const NO = /^(?:n|no|0|false|falso)$|^(?:train|practi[cs]|entren)/;
-const RANK = /^#?(\d{1,5})\D{0,3}?(?:\s*(?:\/|de|of)\s*(\d{1,5}))?$/i;
+const RANK =
+  /^#?(\d{1,5})(?:[.,]00?)?\D{0,3}?(?:\s*(?:\/|de|of)\s*(\d{1,5}))?$/i;
 const LEVELS = [
   ['international', /interna[ct]ional/],
   ['national', /na[ct]ional/],

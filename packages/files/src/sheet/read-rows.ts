@@ -33,6 +33,16 @@ function checkText(text: string): string | undefined {
   return text || undefined;
 }
 
+/** Series whose headings count from one stand in that order, wherever their columns are. */
+function orderSeries(columns: number[], headings: readonly string[]): number[] {
+  const getNumber = (at: number) => Number(/\d+/.exec(headings[at] ?? '')?.[0]);
+  const sorted = [...columns].sort((a, b) => getNumber(a) - getNumber(b));
+
+  return sorted.every((at, place) => getNumber(at) === place + 1)
+    ? sorted
+    : columns;
+}
+
 /** A step for each row. One that cannot be read is listed with its reason, and the rest go on. */
 export function* readEachRow<Item>(
   rows: readonly Row[],
@@ -43,6 +53,7 @@ export function* readEachRow<Item>(
   const reading: SheetReading<Item> = { items: [], problems: [] };
   const columns = groupByKey(range(roles.length), at => roles[at]);
   const isOwnTable = columns.has('sessionId');
+  const series = orderSeries(columns.get('series') ?? [], headings);
 
   for (let at = firstRow; at < rows.length; at++) {
     const cells = rows[at] ?? [];
@@ -52,7 +63,8 @@ export function* readEachRow<Item>(
       return cell.length < 4 && PLACEHOLDER.test(cell) ? '' : cell;
     };
     const get = (role: ColumnRole) => getCell(columns.get(role)?.[0]);
-    const list = (role: ColumnRole) => columns.get(role)?.map(getCell) ?? [];
+    const list = (role: ColumnRole) =>
+      (role === 'series' ? series : columns.get(role))?.map(getCell) ?? [];
     const getText = (role: ColumnRole, separator = ' ') =>
       checkText(list(role).filter(Boolean).map(parseTextCell).join(separator));
 
