@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Position } from '../scoring/score-position';
 
 export interface Ellipse {
@@ -19,6 +20,17 @@ export interface Group {
 
 const ELLIPSE_MIN_SHOTS = 3;
 const ELLIPSE_SIGMAS = 2;
+
+/** The mean radius of several groups, each about its own centre. */
+export function poolGroups(groups: readonly Group[]) {
+  const positionedShots = sumBy(groups, group => group.shots);
+  const radii = sumBy(groups, group => group.meanRadiusMm * group.shots);
+
+  return {
+    positionedShots,
+    meanRadiusMm: positionedShots > 0 ? radii / positionedShots : null
+  };
+}
 
 export function measureGroup(positions: readonly Position[]): Group | null {
   const shots = positions.length;

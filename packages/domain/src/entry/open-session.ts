@@ -180,7 +180,7 @@ function openTotals(
 }
 
 function openScores(session: Session): DraftScores {
-  const { capture, dryFireMin, extraWarmupRounds = 0 } = session;
+  const { capture, dryFireMin } = session;
   const counted = countShots(session);
   const { warmups, unscoredRounds } = counted;
   const empty: DraftScores = {
@@ -193,7 +193,7 @@ function openScores(session: Session): DraftScores {
     scoring: counted.scoring,
     setAsideShots: counted.setAside.length || undefined,
     storedWarmups: warmups.map(({ place, ...shot }) => shot),
-    warmupShots: String(warmups.length + extraWarmupRounds || ''),
+    warmupShots: String(counted.warmupRounds || ''),
     roundsFired: unscoredRounds
       ? String(tallyScores(capture, counted).scoredShots + unscoredRounds)
       : '',

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { MIN_GROUP_SHOTS, groupShotsByFace } from '../analysis/face-figures';
-import { measureGroup } from '../analysis/group';
+import { measureGroup, poolGroups } from '../analysis/group';
 import type { AmmoChoice } from '../schemas/session-ammo.schema';
 import type { Session } from '../schemas/session.schema';
 import type { CountedShot, CountedShots } from '../sessions/counted-shots';
@@ -29,7 +29,7 @@ function listRounds(session: Session, counted: CountedShots): Round[] {
     Array.from({ length }, () => ({ seriesNo }));
 
   return [
-    ...repeat(counted.warmups.length + (session.extraWarmupRounds ?? 0)),
+    ...repeat(counted.warmupRounds),
     ...counted.series.flat().map(shot => ({ seriesNo: shot.seriesNo, shot })),
     ...totals.flatMap(({ shots }, at) => repeat(shots, numbers[at])),
     ...repeat(counted.unscoredRounds)
@@ -43,13 +43,8 @@ function measureGroups(rounds: Round[], { discipline }: CountedShots) {
     .map(({ shots }) => shots.filter(hasPosition))
     .filter(shots => shots.length >= MIN_GROUP_SHOTS)
     .flatMap(shots => measureGroup(shots) ?? []);
-  const positionedShots = sumBy(groups, group => group.shots);
-  const radii = sumBy(groups, group => group.meanRadiusMm * group.shots);
 
-  return {
-    positionedShots,
-    meanRadiusMm: positionedShots > 0 ? radii / positionedShots : null
-  };
+  return poolGroups(groups);
 }
 
 /**

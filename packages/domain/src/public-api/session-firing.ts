@@ -23,8 +23,7 @@ export function getFiring(id: string, session: Session): Firing {
     pricePerRound: session.pricePerRound,
     shotCount:
       packedShotCount(session.capture.shots) +
-      sumBy(session.capture.totals ?? [], series => series.shots) +
-      (session.unscoredRounds ?? 0),
+      sumBy(session.capture.totals ?? [], series => series.shots),
     warmupShots: session.extraWarmupRounds ?? 0
   };
 }

@@ -24,6 +24,8 @@ export interface CountedShots {
   /** The scored shots, a list for each series. */
   series: CountedShot[][];
   warmups: CountedShot[];
+  /** Those shots, and the ones that were only counted. */
+  warmupRounds: number;
   setAside: CountedShot[];
   unscoredRounds: number;
 }
@@ -181,6 +183,7 @@ export function countShots(session: Session): CountedShots {
         : 'whole'),
     series: splitIntoSeries(scored, discipline),
     warmups,
+    warmupRounds: warmups.length + (session.extraWarmupRounds ?? 0),
     setAside,
     unscoredRounds
   };

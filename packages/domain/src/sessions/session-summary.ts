@@ -5,6 +5,7 @@ import {
   type FaceFigures,
   type FaceShots
 } from '../analysis/face-figures';
+import { poolGroups } from '../analysis/group';
 import { measureRhythm, type Rhythm } from '../analysis/rhythm';
 import { bestShotTenths, type ScoringMode } from '../disciplines/disciplines';
 import type { PlainDate } from '../dates/plain-date';
@@ -86,18 +87,13 @@ export interface SessionSummary
 /** Each shot is measured from the centre of its own face's group. */
 function groupFigures(byFace: FaceShots[], counted: CountedShots) {
   const faces = byFace.map(shots => measureFace(shots, counted));
-  const positionedShots = sumBy(faces, ({ group }) => group?.shots ?? 0);
-  const radii = sumBy(faces, ({ group }) =>
-    group ? group.meanRadiusMm * group.shots : 0
-  );
   const potentials = byFace.map(({ shots }, at) => ({
     total: faces[at]?.potential ?? sumShots(shots, counted.scoring)
   }));
 
   return {
     faces,
-    positionedShots,
-    meanRadiusMm: positionedShots > 0 ? radii / positionedShots : null,
+    ...poolGroups(faces.flatMap(({ group }) => group ?? [])),
     potential: faces.some(({ potential }) => potential !== null)
       ? sumOfTotals(potentials)
       : null
@@ -151,7 +147,7 @@ export function summariseSession(id: string, session: Session): SessionSummary {
     notes: session.notes,
     isEdited: isSynced && isEditedSource(session, counted.unscoredRounds),
     shotCount: scoredShots + counted.unscoredRounds,
-    warmupShots: warmups.length + (session.extraWarmupRounds ?? 0),
+    warmupShots: counted.warmupRounds,
     countsForScore:
       discipline !== null &&
       scoredShots >= (isSynced ? discipline.shotsPerSeries : 1),

@@ -1,9 +1,7 @@
 import { splitWhere } from '@shooting/domain/group-by';
-import { mapInSteps } from '@shooting/domain/steps';
 import { chunk, minBy } from 'es-toolkit/array';
 import {
   identifyShots,
-  readEachCard,
   type CardLabel,
   type FileCard
 } from '../../cards/file-card';
@@ -14,7 +12,6 @@ import {
   parseShotValue,
   parseTotal
 } from '../../cards/printed-values';
-import type { Format } from '../../format';
 import {
   getPageText,
   groupIntoLines,
@@ -23,6 +20,7 @@ import {
 } from '../../pdf/pdf-page';
 import { findPictures, listWordsBeside } from '../../pdf/pictures';
 import { placeShots } from '../../pdf/place-shots';
+import { defineScoreCardFormat } from '../../pdf/score-card-format';
 
 const FOOTER = /MLRes ?(.*?) ?(\d\d?[:.]\d\d) - (\d\d?\.\d\d?\.\d{4})/;
 
@@ -100,21 +98,16 @@ function readCard(pages: Page[], { exerciseName }: CardLabel): FileCard {
   };
 }
 
-export const megalinkPdf: Format = {
+export const megalinkPdf = defineScoreCardFormat({
   name: 'megalink-pdf',
-  recognises: ({ pages }) => pages.some(isScoreCard),
-  *read(file) {
-    const pages = yield* mapInSteps(
-      file.pages.filter(isScoreCard),
-      [1, 1],
-      readPage
-    );
-    const cards = splitWhere(
+  isScoreCard,
+  readPage,
+  splitCards: pages =>
+    splitWhere(
       pages.filter(({ shots }) => shots.length > 0),
       ({ shots }, before) =>
         shots[0]?.number !== (before.at(-1)?.shots.at(-1)?.number ?? 0) + 1
-    );
-
-    return yield* readEachCard(cards, readLabel, readCard);
-  }
-};
+    ),
+  readLabel,
+  readCard
+});

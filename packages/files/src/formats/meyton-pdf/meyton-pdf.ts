@@ -1,10 +1,8 @@
 import { DAY_MS } from '@shooting/domain/dates/plain-date';
 import { splitWhere } from '@shooting/domain/group-by';
-import { mapInSteps } from '@shooting/domain/steps';
 import { takeWhile } from 'es-toolkit/array';
 import { guessDisciplineByName } from '../../cards/discipline-names';
 import {
-  readEachCard,
   type CardLabel,
   type FileCard,
   type FileShot
@@ -16,7 +14,6 @@ import {
   parseShotValue,
   parseTotal
 } from '../../cards/printed-values';
-import type { Format } from '../../format';
 import {
   getPageText,
   groupIntoLines,
@@ -26,6 +23,7 @@ import {
 } from '../../pdf/pdf-page';
 import { findPictures, listWordsBeside } from '../../pdf/pictures';
 import { placeShots } from '../../pdf/place-shots';
+import { defineScoreCardFormat } from '../../pdf/score-card-format';
 
 const CARD_ID = /\bID: ?([\da-f]{8})\b/i;
 const RESULT = /Ergebnis: ?(\d[\d.,]*)(?: ?\( ?(\d[\d.,]*) ?\))?/;
@@ -164,20 +162,12 @@ function readCard(pages: Page[], { exerciseName }: CardLabel): FileCard {
   };
 }
 
-export const meytonPdf: Format = {
+export const meytonPdf = defineScoreCardFormat({
   name: 'meyton-pdf',
-  recognises: ({ pages }) => pages.some(isScoreCard),
-  *read(file) {
-    const pages = yield* mapInSteps(
-      file.pages.filter(isScoreCard),
-      [1, 1],
-      readPage
-    );
-
-    return yield* readEachCard(
-      splitWhere(pages, (page, [first]) => page.id !== first?.id),
-      readLabel,
-      readCard
-    );
-  }
-};
+  isScoreCard,
+  readPage,
+  splitCards: pages =>
+    splitWhere(pages, (page, [first]) => page.id !== first?.id),
+  readLabel,
+  readCard
+});

@@ -1,10 +1,5 @@
 import { splitWhere } from '@shooting/domain/group-by';
-import { mapInSteps } from '@shooting/domain/steps';
-import {
-  identifyShots,
-  readEachCard,
-  type FileCard
-} from '../../cards/file-card';
+import { identifyShots, type FileCard } from '../../cards/file-card';
 import { parseClock } from '@shooting/domain/dates/typed-date';
 import {
   addsUpTo,
@@ -12,7 +7,6 @@ import {
   parseLabelNumber,
   parseTotal
 } from '../../cards/printed-values';
-import type { Format } from '../../format';
 import {
   getPageText,
   groupIntoLines,
@@ -21,6 +15,7 @@ import {
 } from '../../pdf/pdf-page';
 import { findPictures, listWordsBeside } from '../../pdf/pictures';
 import { placeShots } from '../../pdf/place-shots';
+import { defineScoreCardFormat } from '../../pdf/score-card-format';
 import { readSeries } from './sius-series';
 
 const FOOTER = /© ?SIUS|www\.sius\.com/;
@@ -84,20 +79,11 @@ function readCard(pages: Page[]): FileCard {
   };
 }
 
-export const siusPdf: Format = {
+export const siusPdf = defineScoreCardFormat({
   name: 'sius-pdf',
-  recognises: ({ pages }) => pages.some(isScoreCard),
-  *read(file) {
-    const pages = yield* mapInSteps(
-      file.pages.filter(isScoreCard),
-      [1, 1],
-      readPage
-    );
-
-    return yield* readEachCard(
-      splitWhere(pages, startsCard),
-      ([page]) => page?.label ?? {},
-      readCard
-    );
-  }
-};
+  isScoreCard,
+  readPage,
+  splitCards: pages => splitWhere(pages, startsCard),
+  readLabel: ([page]) => page?.label ?? {},
+  readCard
+});
