@@ -2,6 +2,8 @@ import type { ScoringMode } from '@shooting/domain/disciplines/disciplines';
 import type { ShotScore } from '@shooting/domain/scoring/score-position';
 import type { Formats } from '@/lib/format/formats';
 
+export { formatTotal } from '@/lib/format/format-total';
+
 /** F-Class calls its centre a V. */
 export function getInnerTenSign(maxRing: number): string {
   return maxRing === 5 ? 'V' : 'X';
@@ -9,14 +11,6 @@ export function getInnerTenSign(maxRing: number): string {
 
 export function formatInnerTens(count: number, maxRing = 10): string {
   return `${count}${getInnerTenSign(maxRing)}`;
-}
-
-export function formatTotal(
-  format: Formats,
-  total: number,
-  scoring: ScoringMode
-): string {
-  return format.number(total, scoring === 'decimal' ? 1 : 0);
 }
 
 /** As on a score sheet: X or the ring, or the decimal value. */

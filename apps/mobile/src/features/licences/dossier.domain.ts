@@ -23,6 +23,7 @@ import type {
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import type { useLicenceText } from '@/features/gear';
+import { formatTotal } from '@/lib/format/format-total';
 import { joinFacts } from '@/lib/format/join-facts';
 import { filterPickable, listByName, reversed } from '@/lib/lists';
 import { i18n } from '@/locales/i18n';
@@ -167,9 +168,7 @@ function listMatches({ t, format }: Words, matches: Match[]) {
             format.day(day),
             joinFacts(matchName, venue),
             discipline,
-            total === null
-              ? undefined
-              : format.number(total, scoring === 'decimal' ? 1 : 0),
+            total === null ? undefined : formatTotal(format, total, scoring),
             rank ? [rank, fieldSize].filter(Boolean).join(' / ') : undefined
           ]
         )

@@ -1,3 +1,4 @@
+import { isSameJson } from '@shooting/domain/json';
 import {
   keepSentMarks,
   planReminders,
@@ -96,7 +97,7 @@ async function rebuild({
     )
   ]);
 
-  if (JSON.stringify(plan.marks) !== JSON.stringify(marks)) {
+  if (!isSameJson(plan.marks, marks)) {
     await store.local.set(SENT_MARKS, plan.marks);
   }
 

@@ -4,4 +4,7 @@ export { SessionBadges } from '@/features/sessions/components/session-badges';
 export { SessionPickerSheet } from '@/features/sessions/components/session-picker-sheet';
 export { SessionRow } from '@/features/sessions/components/session-row';
 export { useMatchText } from '@/features/sessions/hooks/use-match-text';
-export { useSessionFacts } from '@/features/sessions/hooks/use-session-facts';
+export {
+  useSessionFacts,
+  useSessionText
+} from '@/features/sessions/hooks/use-session-facts';

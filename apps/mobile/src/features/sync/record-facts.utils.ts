@@ -1,6 +1,7 @@
 import type { Data, Kind } from '@shooting/domain/schemas/kinds';
 import { summariseSession } from '@shooting/domain/sessions/session-summary';
 import { currentDisciplineNames } from '@/lib/discipline-names';
+import { formatTotal } from '@/lib/format/format-total';
 import type { Formats } from '@/lib/format/formats';
 
 type Facts = (string | false | null | undefined)[];
@@ -15,7 +16,7 @@ const FACTS: { [K in Kind]: (data: Data<K>, format: Formats) => Facts } = {
     return [
       currentDisciplineNames().session(session),
       format.day(session.day),
-      total !== null && format.number(total, scoring === 'decimal' ? 1 : 0),
+      total !== null && formatTotal(format, total, scoring),
       session.notes
     ];
   },

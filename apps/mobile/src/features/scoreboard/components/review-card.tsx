@@ -10,7 +10,7 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SelectSheet } from '@/components/ui/select-field';
 import { Question } from '@/features/scoreboard/components/question';
 import { useReviewAnswers } from '@/features/scoreboard/hooks/use-review';
-import { useSessionFacts } from '@/features/scoreboard/hooks/use-session-facts';
+import { useSessionLine } from '@/features/scoreboard/hooks/use-session-line';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 import { useDisciplineChoices } from '@/lib/use-discipline-choices';
 
@@ -19,7 +19,7 @@ type ItemOf<Kind> = Extract<ReviewItem, { kind: Kind }>;
 function DisciplineQuestion({ item }: { item: ItemOf<'discipline'> }) {
   const { t } = useTranslation('scoreboard');
   const answers = useReviewAnswers();
-  const describeSession = useSessionFacts();
+  const describeSession = useSessionLine();
   const options = useDisciplineChoices(suitsScoreboard);
   const [open, setOpen] = useState(false);
   const { exerciseName: name, sessions } = item;
@@ -61,7 +61,7 @@ interface Props {
 export function ReviewCard({ item, shownId, onMerged }: Props) {
   const { t } = useTranslation('scoreboard');
   const answers = useReviewAnswers();
-  const describeSession = useSessionFacts();
+  const describeSession = useSessionLine();
   const navigation = useAppNavigation();
 
   if (item.kind === 'discipline') {

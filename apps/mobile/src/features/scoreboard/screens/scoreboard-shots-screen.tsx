@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { ShotFlagGrid } from '@/features/scoreboard/components/shot-flag-grid';
-import { useSessionFacts } from '@/features/scoreboard/hooks/use-session-facts';
+import { useSessionLine } from '@/features/scoreboard/hooks/use-session-line';
 import {
   useScoreboardSession,
   useShotEditor
@@ -24,7 +24,7 @@ function ShotEditor({ stored }: { stored: Entity<'sessions'> }) {
   const { t } = useTranslation('scoreboard');
   const editor = useShotEditor(stored);
   const disciplines = useDisciplineChoices(suitsScoreboard);
-  const describeSession = useSessionFacts();
+  const describeSession = useSessionLine();
   const { form, summary, nameToRemember } = editor;
 
   return (

@@ -7,31 +7,44 @@ import { useDisciplineNames } from '@/lib/discipline-names';
 import { useFormat } from '@/lib/format/use-format';
 import { useIsUnsent } from '@/store/use-sync';
 
-/** A session in words, for its row and the top of its screen. */
-export function useSessionFacts(summary: SessionSummary) {
+/** Gives any session in words. */
+export function useSessionText() {
   const { t } = useTranslation('sessions');
   const names = useDisciplineNames();
   const matchText = useMatchText();
   const format = useFormat();
-  const { total, innerTens, shotCount } = summary;
-  const discipline = getSessionDiscipline(summary);
-  const source = summary.via === 'file' ? 'rangeFile' : summary.source;
+
+  return (summary: SessionSummary) => {
+    const { total, innerTens, shotCount } = summary;
+    const discipline = getSessionDiscipline(summary);
+    const source = summary.via === 'file' ? 'rangeFile' : summary.source;
+
+    return {
+      title: names.session(summary),
+      match: summary.isMatch
+        ? matchText.describe(summary)
+        : (summary.venue ?? ''),
+      source: t(`source.${source}`),
+      shots: summary.dryFireMin
+        ? t('dryFire', { minutes: summary.dryFireMin })
+        : shotCount > 0
+          ? t('shots', { count: shotCount })
+          : t('warmups', { count: summary.warmupShots }),
+      total:
+        total === null ? null : formatTotal(format, total, summary.scoring),
+      innerTens: innerTens
+        ? formatInnerTens(innerTens, discipline?.maxRing)
+        : null
+    };
+  };
+}
+
+/** For a session's row and the top of its screen. */
+export function useSessionFacts(summary: SessionSummary) {
+  const describe = useSessionText();
 
   return {
-    title: names.session(summary),
-    match: summary.isMatch
-      ? matchText.describe(summary)
-      : (summary.venue ?? ''),
-    source: t(`source.${source}`),
-    shots: summary.dryFireMin
-      ? t('dryFire', { minutes: summary.dryFireMin })
-      : shotCount > 0
-        ? t('shots', { count: shotCount })
-        : t('warmups', { count: summary.warmupShots }),
-    total: total === null ? null : formatTotal(format, total, summary.scoring),
-    innerTens: innerTens
-      ? formatInnerTens(innerTens, discipline?.maxRing)
-      : null,
+    ...describe(summary),
     isUnsent: useIsUnsent('sessions', summary.id)
   };
 }

@@ -1,32 +1,30 @@
 import type { SessionSummary } from '@shooting/domain/sessions/session-summary';
 import { useTranslation } from 'react-i18next';
-import { formatTotal } from '@/features/analysis';
-import { useDisciplineNames } from '@/lib/discipline-names';
+import { useSessionText } from '@/features/sessions';
+import { joinFacts } from '@/lib/format/join-facts';
 import { useFormat } from '@/lib/format/use-format';
 
 type Fact = 'day' | 'discipline' | 'total';
 
 /** One line that tells a session from its neighbours. Facts that it lacks are left out. */
-export function useSessionFacts() {
+export function useSessionLine() {
   const { t } = useTranslation('scoreboard');
-  const names = useDisciplineNames();
+  const describe = useSessionText();
   const format = useFormat();
 
   return (
-    { day, disciplineCode, scoredShots, total, scoring }: SessionSummary,
+    summary: SessionSummary,
     wanted: Fact[] = ['day', 'discipline', 'total']
   ): string => {
+    const { title, total } = describe(summary);
     const facts = {
-      day: format.day(day),
-      discipline: disciplineCode && names.discipline(disciplineCode),
+      day: format.day(summary.day),
+      discipline: summary.disciplineCode !== null && title,
       total:
         total !== null &&
-        t('totalOfShots', {
-          total: formatTotal(format, total, scoring),
-          count: scoredShots
-        })
+        t('totalOfShots', { total, count: summary.scoredShots })
     };
 
-    return wanted.flatMap(fact => facts[fact] || []).join(' · ');
+    return joinFacts(...wanted.map(fact => facts[fact]));
   };
 }
