@@ -18,6 +18,12 @@ import { readSettings } from '@/store/settings';
 
 export type ExportKind = 'everything' | 'sessions' | 'shots';
 
+interface ExportOptions {
+  decimalMark: DecimalMark;
+  /** False while the device is still downloading the history. The file's name then says so. */
+  isComplete: boolean;
+}
+
 type OnProgress = (shareDone: number) => void;
 
 const SESSIONS_PER_REPORT = 20;
@@ -69,14 +75,19 @@ function createTableOptions(
 export function exportFile(
   account: OpenAccount,
   kind: ExportKind,
-  decimalMark: DecimalMark,
+  { decimalMark, isComplete }: ExportOptions,
   onProgress: OnProgress
 ): SharedFile {
   const { store, user } = account;
   const { timeZone } = deviceLocale();
   const sessions = readSessionsOldestFirst(store, onProgress);
   const now = new Date();
-  const stem = `${i18n.t(`export.${kind}.file`, { ns: 'settings' })}-${localDayAt(now.getTime(), timeZone)}`;
+  const t = i18n.getFixedT(null, 'settings');
+  const stem = [
+    t(`export.${kind}.file`),
+    localDayAt(now.getTime(), timeZone),
+    ...(isComplete ? [] : [t('export.partial.file')])
+  ].join('-');
 
   if (kind === 'everything') {
     return {

@@ -65,6 +65,11 @@ export const settings = {
     title: 'Export my data',
     incomplete:
       'This device has not finished downloading your history, so an export may lack older records. Sync first.',
+    partial: {
+      question: 'Export only what is here?',
+      confirm: 'Export this part',
+      file: 'incomplete'
+    },
     writing: 'Writing the file…',
     copyTitle: 'Full copy',
     copyIntro:

@@ -73,6 +73,11 @@ export const settings: typeof english = {
     title: 'Exportar mis datos',
     incomplete:
       'Este dispositivo no ha terminado de descargar tu historial y a la exportación podrían faltarle datos. Sincroniza primero.',
+    partial: {
+      question: '¿Exportar solo lo que hay aquí?',
+      confirm: 'Exportar esta parte',
+      file: 'incompleto'
+    },
     writing: 'Creando el archivo…',
     copyTitle: 'Copia completa',
     copyIntro:

@@ -2,11 +2,7 @@ import { DAY_MS } from '@shooting/domain/dates/plain-date';
 import { splitWhere } from '@shooting/domain/group-by';
 import { takeWhile } from 'es-toolkit/array';
 import { guessDisciplineByName } from '../../cards/discipline-names';
-import {
-  type CardLabel,
-  type FileCard,
-  type FileShot
-} from '../../cards/file-card';
+import type { CardLabel, FileCard, FileShot } from '../../cards/file-card';
 import { parseClock } from '@shooting/domain/dates/typed-date';
 import {
   assertTotal,

@@ -1,5 +1,7 @@
 import type { DecimalMark } from '@shooting/domain/export/csv';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { askToConfirm } from '@/components/ui/confirm.store';
 import {
   exportFile,
   type ExportKind
@@ -12,6 +14,7 @@ import { useAccount } from '@/store/use-account';
 import { useSyncState } from '@/store/use-sync';
 
 export function useExport() {
+  const { t } = useTranslation('settings');
   const account = useAccount();
   const format = useFormat();
   const isComplete = useSyncState(state => state.isRestored);
@@ -22,17 +25,30 @@ export function useExport() {
   const { progress, track, cancel } = useSlicedWork();
   const { run, busy } = useAttempt();
 
-  const start = (kind: ExportKind) =>
+  const write = (kind: ExportKind) =>
     run(() => {
       setChosen(kind);
 
       return track(({ signal, onProgress }) =>
         shareFile({
-          ...exportFile(account, kind, decimalMark, onProgress),
+          ...exportFile(account, kind, { decimalMark, isComplete }, onProgress),
           signal
         })
       );
     });
+
+  async function start(kind: ExportKind) {
+    if (
+      isComplete ||
+      (await askToConfirm({
+        title: t('export.partial.question'),
+        message: t('export.incomplete'),
+        confirmLabel: t('export.partial.confirm')
+      }))
+    ) {
+      await write(kind);
+    }
+  }
 
   return {
     decimalMark,
