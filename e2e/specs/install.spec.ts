@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { ClubServer } from '../support/club-server';
 import { test as base, expect } from '../support/fixtures';
-import { waitForOfflineCopy } from '../support/offline';
+import { waitForOfflineCopy, waitForScreens } from '../support/offline';
 import { tapKeys } from '../support/session-form';
 import type { Shooter } from '../support/shooter';
 
@@ -237,4 +237,22 @@ test('a new release waits for a form in any tab and for the timer, and loses no 
       await waitForRelease(page, release);
     });
   }
+});
+
+test('with no offline copy, a screen that an upgrade took away opens in the new release', async ({
+  club,
+  shooter,
+  newDevice
+}) => {
+  const page = await newDevice({ serviceWorkers: 'block' });
+
+  await page.route('**/timer-screen-*', route =>
+    route.fulfill({ status: 404 })
+  );
+  await shooter.open(page);
+  await waitForScreens(page);
+  club.publish('without a copy');
+  await press(page, 'Timer');
+  await waitForRelease(page, 'without a copy');
+  await expect(page).toHaveURL(/\/app\/timer$/);
 });

@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 
-/** Cuts the connection once the signed-in page has fetched its other screens. */
-export async function goOffline(page: Page): Promise<void> {
+/** Waits until the signed-in page has fetched its other screens. */
+export async function waitForScreens(page: Page): Promise<void> {
   await page.waitForFunction(
     () => performance.getEntriesByName('screens-loaded').length > 0
   );
+}
+
+export async function goOffline(page: Page): Promise<void> {
+  await waitForScreens(page);
   await page.context().setOffline(true);
 }
 

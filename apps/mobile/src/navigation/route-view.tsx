@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenBarsContext } from '@/components/ui/screen.context';
 import { ErrorView } from '@/components/ui/states';
 import { useReloadHold } from '@/lib/reload-holds';
+import { useLoaded } from '@/lib/use-loaded';
 import { BulkGate } from '@/navigation/bulk-gate';
 import { LazyScreen } from '@/navigation/lazy-screen';
 
@@ -19,8 +20,8 @@ interface Props {
 export function RouteView({ load, kind, params }: Props) {
   const { t } = useTranslation();
 
-  // Any screen but a tab may hold input that is not saved.
-  useReloadHold(kind !== 'tab');
+  // Once it has been downloaded, any screen but a tab may hold input that is not saved.
+  useReloadHold(useLoaded(load).status === 'loaded' && kind !== 'tab');
 
   return (
     <ScreenBarsContext

@@ -4,6 +4,7 @@ import type {
   InstallationState
 } from '@/platform/installation.types';
 import { createOfflineCopy } from '@/platform/offline-copy.web';
+import { reloadIfReplaced } from '@/platform/release.web';
 
 /** Chromium's `beforeinstallprompt`. */
 interface InstallPrompt extends Event {
@@ -49,6 +50,15 @@ export const installation: Installation = {
     });
     addEventListener('appinstalled', () =>
       state.setState({ method: 'installed' })
+    );
+    addEventListener(
+      'error',
+      ({ target }) => {
+        if (target instanceof HTMLScriptElement) {
+          reloadIfReplaced().catch(console.warn);
+        }
+      },
+      true
     );
     await offlineCopy?.start();
   },

@@ -1,7 +1,7 @@
 import { reloadHolds } from '@/lib/reload-holds';
 import type { InstallationState } from '@/platform/installation.types';
+import { listScripts, reloadWhenFree, SCOPE } from '@/platform/release.web';
 
-const SCOPE = `${process.env.EXPO_BASE_URL ?? ''}/`;
 const BUSY_LOCK = 'reload-hold';
 /** After this long the app starts on the old release, and reloads at a safe moment. */
 const MAX_TAKEOVER_WAIT_MS = 3000;
@@ -31,22 +31,8 @@ async function isAnyTabBusy(): Promise<boolean> {
   );
 }
 
-function reloadWhenFree(): void {
-  // A moment later, since one hold often ends just as the next begins.
-  const check = () =>
-    setTimeout(() => reloadHolds.getState() === 0 && location.reload());
-
-  reloadHolds.subscribe(check);
-  check();
-}
-
 async function isThisReleaseCached(): Promise<boolean> {
-  const scripts = document.querySelectorAll<HTMLScriptElement>(
-    `script[src^="${SCOPE}_expo/"]`
-  );
-  const copies = await Promise.all(
-    Array.from(scripts, ({ src }) => caches.match(src))
-  );
+  const copies = await Promise.all(listScripts().map(src => caches.match(src)));
 
   return copies.every(Boolean);
 }
