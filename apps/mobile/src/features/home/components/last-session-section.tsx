@@ -2,6 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Link from 'lucide-react-native/icons/link';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -46,18 +47,20 @@ export function LastSessionSection() {
       message={t('empty.message')}
       className="gap-3 py-6"
     >
-      <Button
-        variant="secondary"
-        icon={Link}
-        label={t('empty.link')}
-        onPress={() => navigation.navigate('Scoreboard')}
-      />
-      <Button
-        variant="secondary"
-        icon={FileUp}
-        label={t('offer', { ns: 'imports' })}
-        onPress={() => navigation.navigate('Import')}
-      />
+      <View className="w-full max-w-form gap-3">
+        <Button
+          variant="secondary"
+          icon={Link}
+          label={t('empty.link')}
+          onPress={() => navigation.navigate('Scoreboard')}
+        />
+        <Button
+          variant="secondary"
+          icon={FileUp}
+          label={t('offer', { ns: 'imports' })}
+          onPress={() => navigation.navigate('Import')}
+        />
+      </View>
     </EmptyView>
   );
 }

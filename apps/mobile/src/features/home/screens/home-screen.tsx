@@ -60,12 +60,12 @@ export function HomeScreen() {
       <ExpiringLicencesSection />
       <ServiceDueSection />
       <LastSessionSection />
+      <InstallOfferNotice />
       <HomeLevelCard />
       <NextGoalSection />
       <RecentRecordsSection />
       <TopRecommendationSection />
       {!wasCodeUsed && <RecoveryOfferNotice />}
-      <InstallOfferNotice />
     </Screen>
   );
 }

@@ -19,7 +19,11 @@ export function useInstallation() {
 
   return {
     ...state,
-    isOfferDue: state.method !== 'installed' && !wasOffered,
+    // The offer promises a start with no signal.
+    isOfferDue:
+      state.method !== 'installed' &&
+      state.offlineCopy !== 'unsupported' &&
+      !wasOffered,
     settleOffer: () => attempt(() => setWasOffered(true)),
     prompt: () => attempt(installation.promptToInstall),
     retrySaving: installation.keepOffline,
