@@ -19,11 +19,12 @@ export function measureLabel(text: string, font: SkFont): number {
   return sum(font.getGlyphWidths(font.getGlyphIDs(text)));
 }
 
-/** The top left corner for a label along an area's top or bottom edge, as clear of the points as can be. */
+/** The top left corner for a label along an area's top or bottom edge, as clear of points and rules as can be. */
 export function findClearestPlace(
   { left, right, top, bottom }: ChartBounds,
   { width, height }: { width: number; height: number },
-  points: readonly Point[]
+  points: readonly Point[],
+  ruleHeights: readonly number[] = []
 ): Point {
   const places = COLUMNS.flatMap(share =>
     [top, bottom - height].map(y => ({
@@ -32,7 +33,7 @@ export function findClearestPlace(
     }))
   );
   const rooms = places.map(({ x, y }) =>
-    points.reduce(
+    [...points, ...ruleHeights.map(ruleY => ({ x, y: ruleY }))].reduce(
       (room, point) =>
         Math.min(
           room,

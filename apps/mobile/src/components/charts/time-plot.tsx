@@ -153,6 +153,7 @@ export function TimePlot({
                   y: bottom - FLAG_HEIGHT / 2
                 }))
               ]}
+              ruled={goals}
               font={axes.font}
               colors={colors}
             />

@@ -6,8 +6,8 @@ import { FONT_FILE } from '@/theme/fonts';
 import { useColors } from '@/theme/use-theme';
 
 export const CHART_HEIGHT = 192;
-/** Room for the half of the top label that stands above its gridline. */
-export const CHART_PADDING = { top: 8 };
+/** Room for the top label's upper half, and for a last label that is drawn wider than it measures. */
+export const CHART_PADDING = { top: 8, right: 4 };
 
 const LABEL_SIZE = 10;
 /** Larger labels would run into each other on a phone. */

@@ -21,6 +21,8 @@ interface Props {
   yScale: (value: number) => number;
   /** The labels keep clear of these. */
   drawn: readonly Pick<PointsArray[number], 'x' | 'y'>[];
+  /** And of the rules across the chart at these values. */
+  ruled: readonly number[];
   font: SkFont | null;
   colors: Palette;
 }
@@ -34,6 +36,7 @@ export function ValueBands({
   bounds,
   yScale,
   drawn,
+  ruled,
   font,
   colors
 }: Props) {
@@ -59,7 +62,8 @@ export function ValueBands({
           bottom: lower - INSET.y
         },
         { width: measureLabel(label, font), height },
-        points
+        points,
+        ruled.map(value => yScale(value))
       );
 
     return (

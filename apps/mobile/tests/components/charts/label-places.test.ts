@@ -13,6 +13,10 @@ test('a label leaves an edge that the line runs along', () => {
   expect(findClearestPlace(area, label, lineAt(5))).toEqual({ x: 0, y: 70 });
 });
 
+test("a label leaves an edge that a goal's rule runs along", () => {
+  expect(findClearestPlace(area, label, [], [5])).toEqual({ x: 0, y: 70 });
+});
+
 test('a label moves across when both corners of its side are taken', () => {
   const points = [
     { x: 30, y: 5 },
