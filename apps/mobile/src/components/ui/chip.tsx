@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ChoiceProps } from '@/components/ui/choice.types';
 import { Icon } from '@/components/ui/icon';
@@ -49,6 +50,24 @@ export function Chip({
   );
 }
 
+/** One row of chips, which scrolls out to the screen's edges. */
+export function ChipScroller({
+  className,
+  children
+}: PropsWithChildren<{ className?: string }>) {
+  return (
+    <View className={classes('-mx-4', className)}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View className="flex-row gap-x-2 px-4">{children}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
 /** One choice among chips. It scrolls out to the screen's edges, or wraps. */
 export function ChipRow<Value>({
   label,
@@ -61,7 +80,7 @@ export function ChipRow<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={classes('flex-row gap-x-2', wrap ? 'flex-wrap' : 'px-4')}
+      className={classes('flex-row gap-x-2', wrap && 'flex-wrap')}
     >
       {options.map(option => (
         <Chip
@@ -78,17 +97,5 @@ export function ChipRow<Value>({
     </View>
   );
 
-  return wrap ? (
-    group
-  ) : (
-    <View className="-mx-4">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        {group}
-      </ScrollView>
-    </View>
-  );
+  return wrap ? group : <ChipScroller>{group}</ChipScroller>;
 }

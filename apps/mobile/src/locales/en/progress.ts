@@ -184,6 +184,7 @@ export const progress = {
     isMatchOnly: 'Only matches count',
     totalBy: '{{total}} by {{day}}',
     reached: 'Reached',
+    aboveBest: '{{points}} above your best',
     ended: 'Date passed',
     facts: {
       match:

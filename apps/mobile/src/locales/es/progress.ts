@@ -189,6 +189,7 @@ export const progress: typeof english = {
     isMatchOnly: 'Solo en competición',
     totalBy: '{{total}} para el {{day}}',
     reached: 'Alcanzado',
+    aboveBest: 'A {{points}} de tu mejor marca',
     ended: 'Plazo cumplido',
     facts: {
       match:

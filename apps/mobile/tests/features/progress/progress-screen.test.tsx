@@ -1,10 +1,14 @@
+import { packShots } from '@shooting/domain/sessions/packed-shots';
 import {
   listSampleRecords,
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TimeChart } from '@/components/charts/time-chart';
+import type { TimePlotProps } from '@/components/charts/time-plot';
 import { useChoicesStore } from '@/features/progress/progress-choices.store';
 import { deviceToday } from '@/lib/use-today';
+import { newId } from '@/store/new-id';
 import { press } from '../../support/press';
 import { renderApp } from '../../support/render-app';
 import { LONG_AGO, match } from './matches';
@@ -58,6 +62,54 @@ test('two sessions give a chart that a screen reader can hear and step through',
   expect(screen.getByTestId('readout-total')).toHaveTextContent('550');
   expect(screen.getByText('555.5')).toBeOnTheScreen();
   expect(screen.getByText('No group sizes to chart')).toBeOnTheScreen();
+});
+
+test('in imperial units, group sizes are charted in inches, with ticks that differ', async () => {
+  const group = (radiusMm: number) =>
+    match(0, {
+      totals: undefined,
+      shots: packShots(
+        Array.from({ length: 10 }, (_, at) => ({
+          seriesNo: 1,
+          index: at + 1,
+          value: 10,
+          hasDecimal: false,
+          isX: false,
+          isWarmup: false,
+          xMm: at % 2 ? radiusMm : -radiusMm,
+          yMm: 0
+        }))
+      )
+    });
+
+  await renderApp({
+    path: 'progress',
+    records: [group(2.54), group(5.08)],
+    settings: { units: 'imperial' }
+  });
+
+  const { points, formatTick } = screen.UNSAFE_getAllByType(TimeChart).at(-1)
+    ?.props as TimePlotProps;
+
+  expect(points.map(({ value }) => value)).toEqual([
+    expect.closeTo(0.1),
+    expect.closeTo(0.2)
+  ]);
+  expect([0.1, 0.1025, 0.105].map(formatTick)).toEqual([
+    '0.1',
+    '0.1025',
+    '0.105'
+  ]);
+});
+
+test('an open goal says how far it lies above the best result', async () => {
+  const data = { disciplineCode: '10m-air-pistol' as const, total: 565 };
+
+  await renderApp({
+    records: [match(561), { kind: 'goals', id: newId(), data }]
+  });
+
+  expect(screen.getByText('4 above your best')).toBeOnTheScreen();
 });
 
 test('the season has a record of its own, and a record opens its runners-up', async () => {

@@ -1,5 +1,5 @@
 import { SESSION_KINDS } from '@shooting/domain/progress/filters';
-import { View } from 'react-native';
+import { ChipScroller } from '@/components/ui/chip';
 import { FilterChip } from '@/components/ui/filter-chip';
 import { useGearText } from '@/features/gear';
 import { PeriodChip } from '@/features/progress/components/period-chip';
@@ -22,7 +22,7 @@ export function FilterBar({ view, without = [], hasOneCourse }: Props) {
   const { filter, options, change } = view;
 
   return (
-    <View className="-my-1 flex-row flex-wrap gap-x-2">
+    <ChipScroller className="-my-1">
       {!without.includes('period') && (
         <PeriodChip
           view={view}
@@ -75,6 +75,6 @@ export function FilterBar({ view, without = [], hasOneCourse }: Props) {
             onChange={firearm => change({ firearm: firearm ?? undefined })}
           />
         )}
-    </View>
+    </ChipScroller>
   );
 }

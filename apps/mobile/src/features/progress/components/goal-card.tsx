@@ -11,6 +11,27 @@ import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
 import { joinFacts } from '@/lib/format/join-facts';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
+function GoalBadge({ standing }: { standing: GoalStanding }) {
+  const { t, format } = useProgressWords();
+  const { goal, reached, best, hasEnded } = standing;
+
+  if (reached > 0) {
+    return <Badge tone="success" label={t('goals.reached')} />;
+  }
+
+  if (hasEnded) {
+    return <Badge label={t('goals.ended')} />;
+  }
+
+  return best ? (
+    <Badge
+      label={t('goals.aboveBest', {
+        points: format.editable(goal.total - best, 1)
+      })}
+    />
+  ) : null;
+}
+
 export function GoalCard({
   standing,
   onPress
@@ -20,8 +41,7 @@ export function GoalCard({
 }) {
   const { t, format, words } = useProgressWords();
   const isFocused = useIsFocused();
-  const { goal, course, sessions, reached, best, recentAverage, hasEnded } =
-    standing;
+  const { goal, course, sessions, reached, best, recentAverage } = standing;
   const total = format.editable(goal.total);
   const scope = goal.isMatchOnly ? 'match' : 'any';
 
@@ -40,11 +60,7 @@ export function GoalCard({
             ? t('goals.totalBy', { total, day: format.day(goal.byDate) })
             : total}
         </Text>
-        {reached > 0 ? (
-          <Badge tone="success" label={t('goals.reached')} />
-        ) : (
-          hasEnded && <Badge label={t('goals.ended')} />
-        )}
+        <GoalBadge standing={standing} />
       </View>
       <Text variant="small" tone="muted">
         {sessions === 0

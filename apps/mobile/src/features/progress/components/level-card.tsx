@@ -10,16 +10,15 @@ import {
   type Level
 } from '@shooting/domain/progress/level';
 import { findDiscipline, getResults } from '@shooting/domain/progress/progress';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, TappableCard } from '@/components/ui/card';
-import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import {
   useLeadingDiscipline,
   useProgress
 } from '@/features/progress/hooks/use-progress';
 import { useProgressWords } from '@/features/progress/hooks/use-progress-words';
+import { joinFacts } from '@/lib/format/join-facts';
 import { useAppNavigation } from '@/lib/use-app-navigation';
 
 interface Props {
@@ -81,11 +80,15 @@ function LevelFigures({ discipline }: Props) {
     <>
       <View className="gap-1">
         <Text variant="caption" tone="muted">
-          {words.discipline(match)}
+          {joinFacts(t('level.title'), words.discipline(match))}
         </Text>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           {/* Home and Progress both stay mounted, and only one may carry the id. */}
-          <Text variant="heading" testID={isFocused ? 'level' : undefined}>
+          <Text
+            variant={level ? 'heading' : 'subhead'}
+            tone={level ? 'ink' : 'muted'}
+            testID={isFocused ? 'level' : undefined}
+          >
             {t(`level.${level?.band.name ?? 'unknown'}`)}
           </Text>
           {level && (
@@ -106,29 +109,22 @@ function LevelFigures({ discipline }: Props) {
 }
 
 export function LevelCard({ discipline }: Props) {
-  const { t } = useTranslation('progress');
-
   return (
-    <Section title={t('level.title')}>
-      <Card>
-        <LevelFigures discipline={discipline} />
-      </Card>
-    </Section>
+    <Card>
+      <LevelFigures discipline={discipline} />
+    </Card>
   );
 }
 
 export function HomeLevelCard() {
-  const { t } = useTranslation('progress');
   const navigation = useAppNavigation();
   const discipline = useLeadingDiscipline();
 
   return (
-    <Section title={t('level.title')}>
-      <TappableCard
-        onPress={() => navigation.popTo('Tabs', { screen: 'Progress' })}
-      >
-        <LevelFigures discipline={discipline} />
-      </TappableCard>
-    </Section>
+    <TappableCard
+      onPress={() => navigation.popTo('Tabs', { screen: 'Progress' })}
+    >
+      <LevelFigures discipline={discipline} />
+    </TappableCard>
   );
 }

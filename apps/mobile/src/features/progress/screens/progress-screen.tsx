@@ -60,7 +60,7 @@ export function ProgressScreen() {
 
   return (
     <Screen title={t('route.progress')}>
-      <View className="gap-4">
+      <View className="-mt-2 gap-3">
         {options.length > 1 && (
           <ChipRow
             label={t('word.discipline')}
