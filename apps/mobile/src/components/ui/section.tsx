@@ -22,7 +22,7 @@ export function Section({
           {title}
         </Text>
         {action && (
-          <Button {...action} variant="ghost" className="-my-4 -mr-2 px-2" />
+          <Button {...action} variant="ghost" className="-mx-2 -my-4 px-2" />
         )}
       </View>
       {children}

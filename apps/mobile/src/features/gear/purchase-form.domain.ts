@@ -71,23 +71,30 @@ export function suggestFirearmId(
   return (firearms.find(({ id }) => id === lastId) ?? findSole(firearms))?.id;
 }
 
-export function hasFirearmLimits(licence: Licence | undefined): boolean {
+function hasFirearmLimits(licence: Licence | undefined): boolean {
   return (licence?.extraLimits ?? []).some(
     limit => limit.firearmId ?? limit.firearmKind ?? limit.isPerFirearm
+  );
+}
+
+/** True where several firearms take the ammunition, and the licence's limits tell them apart. */
+export function dependsOnFirearm(
+  index: GearIndex,
+  { ammoProfileId, licenceId }: PlannedPurchase
+): boolean {
+  return (
+    hasFirearmLimits(index.licences.get(licenceId ?? '')) &&
+    listFirearmsTaking(index, ammoProfileId, licenceId).length > 1
   );
 }
 
 /** True where a purchase that named no firearm would count toward the quotas of several. */
 export function needsFirearm(
   index: GearIndex,
-  { ammoProfileId, licenceId }: PlannedPurchase,
+  purchase: PlannedPurchase,
   charge: string | undefined
 ): boolean {
-  return (
-    charge === ORDINARY_QUOTA &&
-    hasFirearmLimits(index.licences.get(licenceId ?? '')) &&
-    listFirearmsTaking(index, ammoProfileId, licenceId).length > 1
-  );
+  return charge === ORDINARY_QUOTA && dependsOnFirearm(index, purchase);
 }
 
 /**

@@ -95,20 +95,24 @@ function listPapers(
       [
         column(t('one'), 0.7),
         column(t('dossier.capacity'), 1.4),
-        column(t('issueDate'), 1.2),
         column(t('number')),
+        column(t('issueDate'), 1.2),
         ...expiryColumns
       ],
       licences.map(each => [
         className(each),
         capacity(each).text,
-        format.day(each.issueDate),
         each.number,
+        format.day(each.issueDate),
         ...describeExpiry(each)
       ])
     ),
     ...buildTable(
-      [column(t('document.title'), 3.3), column(t('number')), ...expiryColumns],
+      [
+        column(t('document.title'), 3.1),
+        column(t('number'), 1.2),
+        ...expiryColumns
+      ],
       documents.map(each => [
         joinFacts(each.name, index.firearms.get(each.firearmId ?? '')?.name),
         each.number,

@@ -88,11 +88,11 @@ export const gear: typeof english = {
     }
   },
   interval: {
-    title: 'Intervalos de mantenimiento',
+    title: 'Intervalos',
     one: 'Intervalo de mantenimiento',
     add: 'Añadir intervalo',
     empty:
-      'Fija uno por disparos o por días, e Inicio te avisará cuando toque.',
+      'Fija uno por disparos o por días, e Inicio te avisará cuando toque el mantenimiento.',
     everyRounds: 'Cada (disparos)',
     everyDays: 'Cada (días)',
     hint: 'Vence con lo que llegue antes, desde el último mantenimiento de este tipo.',

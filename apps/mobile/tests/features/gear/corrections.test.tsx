@@ -14,7 +14,7 @@ import {
 
 async function saveSheet() {
   fireEvent.press(screen.getAllByRole('button', { name: 'Save' })[0]!);
-  await screen.findByRole('button', { name: /^Firearm: New/ });
+  await screen.findByRole('button', { name: /: New/ });
 }
 
 test("a profile's corrected price is offered to past sessions, with Undo", async () => {
@@ -125,4 +125,35 @@ test("a licence's purchase starts with cartridges, though pellets were bought la
   expect(
     screen.getByRole('button', { name: 'Ammunition: Standard' })
   ).toBeTruthy();
+});
+
+test('a calibre with no ammunition yet is bought from its allowance', async () => {
+  const held = licence({ purchaseLimit: 1000, limitPeriodDays: 365 });
+  const { store } = await renderApp({
+    path: 'gear',
+    records: [held, pistol({ licenceId: held.id })]
+  });
+
+  fireEvent.press(screen.getByTestId('counter-line'));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'New');
+  await saveSheet();
+  await choose('100');
+  await press('Save');
+
+  const [ammo] = store.list('ammo');
+
+  expect(ammo).toMatchObject({ name: 'New', calibre: '.22 LR' });
+  expect(store.list('purchases')).toMatchObject([
+    { ammoProfileId: ammo?.id, licenceId: held.id, quantity: 100 }
+  ]);
+});
+
+test('the only firearm is offered to sessions with none, with no word of ammunition', async () => {
+  await renderApp({ path: 'gear', records: [pistol(), session(inDays(0))] });
+  expect(screen.getByText('1 session has no firearm.')).toBeOnTheScreen();
+  await press('Assign gear');
+
+  expect(
+    await screen.findByRole('button', { name: 'Firearm: Club pistol' })
+  ).toBeOnTheScreen();
 });

@@ -11,10 +11,18 @@ const COMMON_CARTRIDGES = [
   '.308 Win'
 ];
 
-export function CalibreField(field: TextFieldProps) {
+export function CalibreField({
+  cartridgesOnly = false,
+  ...field
+}: TextFieldProps & { cartridgesOnly?: boolean }) {
   const pellet = `${useFormat().editable(4.5)} mm`;
 
   return (
-    <SuggestField suggestions={[pellet, ...COMMON_CARTRIDGES]} {...field} />
+    <SuggestField
+      suggestions={
+        cartridgesOnly ? COMMON_CARTRIDGES : [pellet, ...COMMON_CARTRIDGES]
+      }
+      {...field}
+    />
   );
 }

@@ -21,7 +21,7 @@ import {
   type PurchaseStart
 } from '@/features/gear/hooks/use-purchase-form';
 import {
-  hasFirearmLimits,
+  dependsOnFirearm,
   suggestQuantities,
   suggestShops,
   suggestTotalCents,
@@ -48,8 +48,17 @@ function PurchaseForm({
   } = candidate;
   const profiles = filterPickable(listByName(index.ammo), ammoProfileId);
   const usualCents = suggestTotalCents(index, ammoProfileId, quantity);
-  // Where the firearm decides the allowance, it is asked for above it.
-  const decidesByFirearm = hasFirearmLimits(licence);
+  // A choice that decides the allowance is asked for above it. The others leave room for the quantity.
+  const asksLicenceFirst =
+    filterPickable([...index.licences.values()]).length > 1;
+  const asksFirearmFirst = dependsOnFirearm(index, candidate);
+  const licenceField = (takesLicence(index, ammoProfileId) || licence) && (
+    <LicenceSelect
+      {...form.field('licenceId')}
+      value={licenceId}
+      noneDetail={t('purchase.noLicenceHint')}
+    />
+  );
   const firearmField = (
     <FirearmSelect
       {...form.field('firearmId')}
@@ -90,14 +99,8 @@ function PurchaseForm({
           value={isReload}
         />
       )}
-      {(takesLicence(index, ammoProfileId) || licence) && (
-        <LicenceSelect
-          {...form.field('licenceId')}
-          value={licenceId}
-          noneDetail={t('purchase.noLicenceHint')}
-        />
-      )}
-      {decidesByFirearm && firearmField}
+      {asksLicenceFirst && licenceField}
+      {asksFirearmFirst && firearmField}
       {licence && licence.expiryDate < candidate.date && (
         <Notice
           tone="danger"
@@ -106,12 +109,6 @@ function PurchaseForm({
         />
       )}
       <View className="gap-3">
-        {plan && !isReload && (
-          <ChargeField
-            plan={plan}
-            onChange={chargedTo => form.update({ chargedTo })}
-          />
-        )}
         {licence && plan && (plan.charge ?? plan.allowance) && (
           <AllowanceNotice
             licence={licence}
@@ -143,8 +140,15 @@ function PurchaseForm({
         unit={currencySign}
         {...form.field('totalPriceCents')}
       />
+      {plan && !isReload && (
+        <ChargeField
+          plan={plan}
+          onChange={chargedTo => form.update({ chargedTo })}
+        />
+      )}
       <DateField label={t('word.date')} {...form.field('date')} />
-      {!decidesByFirearm && !isPellets && firearmField}
+      {!asksLicenceFirst && licenceField}
+      {!asksFirearmFirst && !isPellets && firearmField}
       <TextField
         label={t('lot.number')}
         optional

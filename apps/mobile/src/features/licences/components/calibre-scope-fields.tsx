@@ -14,7 +14,12 @@ export function CalibreScopeFields({ calibre, excepts }: Props) {
 
   return (
     <>
-      <CalibreField label={t('limit.calibre')} optional {...calibre} />
+      <CalibreField
+        label={t('limit.calibre')}
+        optional
+        cartridgesOnly
+        {...calibre}
+      />
       {calibre.value.trim() !== '' && (
         <SwitchRow
           label={t('limit.except')}
