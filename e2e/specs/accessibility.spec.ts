@@ -4,13 +4,16 @@ import {
   sampleHistory
 } from '@shooting/testing/sample/sample-history';
 import { en, es } from '../support/app-texts';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { enlargeText } from '../support/large-text';
+import { test } from '../support/scoreboard-fixtures';
 import { expectAccessible, expectTextToFit } from '../support/screen-checks';
+import { rangeFile, resultsSheet } from '../support/season-files';
 import type { Shooter } from '../support/shooter';
 import { tour, type Inspect } from '../support/tour';
 import {
   emptyStops,
+  importAndLinkStops,
   revealedStops,
   routeStops,
   SIGNED_OUT_STOPS
@@ -56,6 +59,19 @@ for (const { texts, locale, colorScheme, textScale } of PASSES) {
         .click();
       await expect(page.getByTestId('level')).toBeVisible();
       await tour(page, emptyStops(), texts, inspect);
+    });
+
+    test('in the steps of importing and linking', async ({
+      page,
+      shooter,
+      megalink
+    }) => {
+      const files = [resultsSheet(), rangeFile('2026-03-10')];
+
+      megalink.addRange().start({ lane: 4, name: 'Shooter A', fired: 15 });
+      page.on('filechooser', chooser => chooser.setFiles(files.splice(0, 1)));
+      await shooter.open(page);
+      await tour(page, importAndLinkStops(texts), texts, inspect);
     });
 
     test('on every route', async ({ page, shooter }) => {

@@ -21,6 +21,21 @@ export function rangeFile(date: string) {
   };
 }
 
+/** A match, and a row whose discipline must be asked for. */
+export function resultsSheet() {
+  const rows = [
+    'Fecha;Modalidad;Puntos;Competición',
+    '14/02/2026;Pistola Standard;541;Copa de invierno',
+    '21/02/2026;Liga social;528;'
+  ];
+
+  return {
+    name: 'tiradas.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(rows.join('\r\n'))
+  };
+}
+
 /** Two tens, two nines and an eight. */
 export async function cardPhoto() {
   const { width, height, data } = drawCard(

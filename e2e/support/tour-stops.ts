@@ -113,3 +113,24 @@ export function revealedStops(history: SampleHistory, texts: Texts): Stop[] {
     ['timer', timer.start]
   ];
 }
+
+/** Takes a spreadsheet and then a range file, and finds Shooter A at the stand-in's range. */
+export function importAndLinkStops({ common, imports }: Texts): Stop[] {
+  const { choose } = imports.start;
+
+  return [
+    ['scoreboard/makers/sius'],
+    ['scoreboard/makers/megalink', 'Riverside', 'Shooter A'],
+    [
+      'sessions/import',
+      choose,
+      'Liga social',
+      common.discipline['25m-pistol'],
+      imports.review.confirm,
+      imports.outcome.more,
+      choose,
+      imports.pick.all,
+      common.action.continue
+    ]
+  ];
+}
