@@ -155,6 +155,27 @@ test('Home shows the same at each start, with a draft too, and then syncs', asyn
   await expect(page.getByText(/is not saved yet/)).toBeVisible();
 });
 
+test('Home shows while the sessions are still being read', async ({
+  page,
+  shooter
+}) => {
+  await storeHistory(page, shooter);
+  await page.addInitScript(() => {
+    const { getAll } = IDBObjectStore.prototype;
+
+    Object.assign(IDBObjectStore.prototype, {
+      getAll(range: IDBKeyRange) {
+        return range.lower?.[0] === 'bulk'
+          ? new Promise(() => undefined)
+          : getAll.call(this, range);
+      }
+    });
+  });
+  await page.goto('/app/home');
+  await expect(page.getByTestId('level')).toBeVisible();
+  await expect(page.getByText('Top recommendation')).toBeVisible();
+});
+
 test('a second tab takes the store over with the first one’s unsent work', async ({
   page,
   shooter

@@ -22,10 +22,12 @@ export function readKeptEntry(
   editedId: string | undefined
 ): KeptEntry | undefined {
   const entry = store.local.get<KeptEntry>(getDraftName(editedId));
-  const id = entry?.draft.id ?? '';
+  const id = entry?.draft.id;
   // The app can be killed between saving a session and dropping its draft.
   const wasSaved =
-    !editedId && (store.get('sessions', id) ?? store.isDeleted('sessions', id));
+    id &&
+    !editedId &&
+    (store.get('sessions', id) ?? store.isDeleted('sessions', id));
 
   return wasSaved ? undefined : entry;
 }
