@@ -11,7 +11,10 @@ import {
   type SessionSummary
 } from './sessions/session-summary';
 import { SESSION_SOURCE_RULES, type SourceRules } from './sessions/source-part';
-import { fromSummaryRow, toSummaryRow } from './sessions/summary-rows';
+import {
+  fromSummaryColumns,
+  toSummaryColumns
+} from './sessions/summary-columns';
 
 /** What a kind tells the sync about itself. Most kinds need none of it. */
 interface KindRules {
@@ -37,8 +40,8 @@ export const SUMMARY_RULES = {
   version: SUMMARY_VERSION,
   summarise: summariseSession,
   compare: newestFirst,
-  toRow: toSummaryRow,
-  fromRow: fromSummaryRow,
+  toColumns: toSummaryColumns,
+  fromColumns: fromSummaryColumns,
   /** The large fields, which are read from the device when first used. A spread of a summary leaves them out. */
   details: ['series', 'faces', 'rhythm', 'cards'] satisfies (keyof Summary)[]
 } as const;

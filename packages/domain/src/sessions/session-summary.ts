@@ -24,7 +24,7 @@ import { getFirstCard, getSource, isEditedSource } from './session-source';
 import { tallyScores, type SeriesTotal } from './session-totals';
 
 /** Raise this when a summary's fields or meaning change; stored ones are then rebuilt. */
-export const SUMMARY_VERSION = 3;
+export const SUMMARY_VERSION = 4;
 
 /** All that lists, records, charts and costs need of a session. Null means unknown. */
 export interface SessionSummary

@@ -28,7 +28,7 @@ export const PREFIX = {
   /** One record's summary, which outranks the pages. */
   summary: `s/${SUMMARY_RULES.version}/`,
   summaryPage: PAGES,
-  pageRows: `${PAGES}rows/`,
+  pageColumns: `${PAGES}columns/`,
   pageDetails: `${PAGES}details/`
 } as const;
 

@@ -2,11 +2,11 @@ import type { Summary } from '@shooting/domain/kind-rules';
 import { chunk } from 'es-toolkit/array';
 import type { Batch, LocalDatabase } from './local-database';
 import {
+  packColumns,
   packDetails,
-  packRows,
   unpackSummaries,
-  type DetailsById,
-  type PackedRows
+  type Columns,
+  type DetailsById
 } from './packed-summaries';
 import { KEY, PREFIX } from './store-format';
 
@@ -76,7 +76,7 @@ export class SummaryPages {
 
   private readPage(at: number): Summary[] {
     const { database, detailReaders } = this;
-    const rows = database.value<PackedRows>(PREFIX.pageRows + at);
+    const columns = database.value<Columns>(PREFIX.pageColumns + at);
     let details: DetailsById | undefined;
     const readDetails =
       detailReaders.get(at) ??
@@ -84,15 +84,15 @@ export class SummaryPages {
 
     detailReaders.set(at, readDetails);
 
-    return rows ? unpackSummaries(rows, readDetails) : [];
+    return columns ? unpackSummaries(columns, readDetails) : [];
   }
 
   private writePage(batch: Batch, at: number, page?: Summary[]): void {
     // Summaries of the old page may still be in use, and must keep their details.
     this.detailReaders.get(at)?.();
     this.detailReaders.delete(at);
-    // The rows go last, since they tell a later start what is left to remove.
+    // The columns go last, since they tell a later start what is left to remove.
     batch.setValue(PREFIX.pageDetails + at, page && packDetails(page));
-    batch.setValue(PREFIX.pageRows + at, page && packRows(page));
+    batch.setValue(PREFIX.pageColumns + at, page && packColumns(page));
   }
 }
