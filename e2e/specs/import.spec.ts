@@ -96,6 +96,34 @@ test('a match comes offline from its two files, once, and a bad file blocks no o
     .toMatchObject({ items: [{ total: 570, source: 'scoreboard' }] });
 });
 
+test('a corrected row is not added again unasked', async ({
+  page,
+  shooter
+}) => {
+  const start =
+    'Fecha;Modalidad;Total;Lugar\n04/05/2019;Standard;519;\n11/05/2019;Standard;';
+
+  await shooter.open(page, 'sessions/import');
+  await chooseFiles(page, { 'tiradas.csv': `${start}528;Madrid` });
+  await confirm(page, '2 sessions');
+  await press(page, 'Import more');
+  await chooseFiles(page, { 'tiradas.csv': `${start}538;Logroño` });
+  await press(page, 'Import');
+
+  const question = page.getByText('Add the changed row as new?');
+
+  await expect(question).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(question).toBeHidden();
+  await page.getByRole('checkbox', { name: /Added beside 528/ }).click();
+  await confirm(page, '1 session updated');
+  await expect
+    .poll(() => shooter.call('GET', '/sessions'))
+    .toMatchObject({
+      items: [{ total: 519 }, { total: 538, venue: 'Logroño' }]
+    });
+});
+
 test('a workbook of 1,000 rows goes in with five taps, merges with a PDF card, and is undone after a restart', async ({
   page,
   shooter

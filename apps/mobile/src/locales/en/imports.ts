@@ -135,6 +135,11 @@ export const imports = {
     title_other: 'Are these {{count, number}} rows corrections?',
     explanation:
       'A ticked row updates what you imported before. Whatever the row leaves blank stays.',
+    addQuestion_one: 'Add the changed row as new?',
+    addQuestion_other: 'Add {{count, number}} changed rows as new?',
+    addConsequence:
+      'What you imported before stays too. To correct it instead, go back and tick the row.',
+    add: 'Add as new',
     corrects: 'Corrects {{stored}}',
     adds: 'Added beside {{stored}}',
     keeps: 'Leaves {{stored}} as it is',

@@ -137,6 +137,11 @@ export const imports: typeof english = {
     title_other: '¿Estas {{count, number}} filas son correcciones?',
     explanation:
       'Una fila marcada actualiza lo que ya importaste. Lo que la fila deja en blanco se conserva.',
+    addQuestion_one: '¿Añadir la fila cambiada como nueva?',
+    addQuestion_other: '¿Añadir {{count, number}} filas cambiadas como nuevas?',
+    addConsequence:
+      'Lo que ya importaste también se queda. Para corregirlo, vuelve y marca la fila.',
+    add: 'Añadir',
     corrects: 'Corrige {{stored}}',
     adds: 'Se añade además de {{stored}}',
     keeps: 'Deja {{stored}} como está',

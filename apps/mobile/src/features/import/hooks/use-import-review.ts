@@ -10,6 +10,7 @@ import {
 import { addSheetRows, type SheetRow } from '@shooting/files/import/sheet-rows';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { askToConfirm } from '@/components/ui/confirm.store';
 import { useCardPicks } from '@/features/import/hooks/use-card-picks';
 import { useStepBack } from '@/features/import/hooks/use-import-screen';
 import { usePurchaseLicences } from '@/features/import/hooks/use-purchase-licences';
@@ -116,6 +117,35 @@ export function useImportReview(
     ]);
   }
 
+  /** Were they corrections after all, they would count twice. */
+  async function askAboutChangedRows(): Promise<boolean> {
+    const count = sheets.previews.flatMap(({ sessions, purchases }, at) =>
+      [...sessions, ...purchases].filter(
+        row =>
+          row.presence === 'new' &&
+          sheets.findCorrection(row) &&
+          isAdded(at, row)
+      )
+    ).length;
+
+    return (
+      count === 0 ||
+      askToConfirm({
+        title: t('correction.addQuestion', { count }),
+        message: t('correction.addConsequence'),
+        confirmLabel: t('correction.add')
+      })
+    );
+  }
+
+  async function confirm() {
+    if (!isComplete) {
+      setAttention(attention + 1);
+    } else if (await askAboutChangedRows()) {
+      await run(() => track(save).catch(explain), t('failure.save'));
+    }
+  }
+
   return {
     cards,
     sheets,
@@ -127,9 +157,6 @@ export function useImportReview(
     busy: busy || sheets.isReading,
     progress,
     cancel,
-    confirm: () =>
-      isComplete
-        ? run(() => track(save).catch(explain), t('failure.save'))
-        : setAttention(attention + 1)
+    confirm
   };
 }
