@@ -39,6 +39,15 @@ test("a session's unknown cost leads to its gear", async () => {
   expect(await screen.findByRole('button', { name: /^Firearm/ })).toBeTruthy();
 });
 
+test('with no gear in the account, a session asks for none', async () => {
+  const bare = session(inDays(0));
+
+  await renderApp({ path: `sessions/${bare.id}`, records: [bare] });
+
+  expect(screen.getByRole('button', { name: 'More actions' })).toBeTruthy();
+  expect(screen.queryByTestId('session-cost')).toBeNull();
+});
+
 test('a session that outlasts its lot names the next one, and pays its price', async () => {
   const ammo = record('ammo', { name: 'Club', calibre: '.22 LR' });
   const lot = (lotNumber: string, quantity: number, totalPriceCents: number) =>

@@ -33,7 +33,8 @@ export function SessionCostSection({ sessionId }: { sessionId: string }) {
     navigation.navigate('SessionEdit', { id: sessionId, part: 'details' });
 
   if (!isPriced && !firearmId && !ammoLotId && !ammoProfileId) {
-    return (
+    // Someone who keeps no gear is not asked for it.
+    return index.firearms.size + index.ammo.size === 0 ? null : (
       <Section title={t('session')} testID="session-cost">
         <RowGroup>
           <ListRow
