@@ -70,11 +70,10 @@ export function CardRow({ listed, isTicked, isIncomplete, onPress }: Props) {
         <BadgeRow
           badges={[
             isIncomplete && { label: t('card.incomplete'), tone: 'warning' },
-            listed.isYours &&
-              isTicked !== undefined && {
-                label: t(card.shooter ? 'card.yourName' : 'card.yourNumber'),
-                tone: 'accent'
-              },
+            listed.isYours && {
+              label: t(card.shooter ? 'card.yourName' : 'card.yourNumber'),
+              tone: 'accent'
+            },
             card.isFinal && { label: t('card.final') },
             presence !== 'new' && {
               label: t(`presence.${presence}`),

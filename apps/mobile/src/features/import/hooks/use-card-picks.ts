@@ -112,6 +112,10 @@ export function useCardPicks(cards: readonly ListedCard[]) {
       needsPicking ||
       (cards.length > 1 &&
         cards.some(({ presence }) => presence === 'deleted')),
+    /** Each file has a card with the user's last name or number, so the review can come first. */
+    isRecognised: cards.every(({ fileCards }) =>
+      picked.some(each => each.fileCards === fileCards)
+    ),
     picked,
     pickedKeys,
     findGear,

@@ -60,7 +60,9 @@ export function useImportReview(
         .map(({ item }) => item)
     )
   );
-  const [isPicking, setIsPicking] = useState(cards.needsPicking);
+  const [isPicking, setIsPicking] = useState(
+    cards.needsPicking && (!cards.isRecognised || batch.refusals.length > 0)
+  );
   const [restoresDeleted, setRestoresDeleted] = useState(false);
   const [attention, setAttention] = useState(0);
   const isComplete =
