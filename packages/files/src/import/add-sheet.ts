@@ -57,7 +57,9 @@ export function* identifySessions(
   }
 
   const rows = yield* mapInSteps(items, [1, 1], identify);
-  const claimed = new Set(rows.flatMap(row => history.findHolderId(row) ?? []));
+  const claimed = new Set(
+    yield* mapInSteps(rows, [1, 1], history.findHolderId)
+  );
 
   // A corrected session keeps the id that its old row gave it. Beside the corrected row, that old one is another session.
   function settle(row: KnownRow<SheetSession>): KnownRow<SheetSession> {
