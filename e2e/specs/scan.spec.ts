@@ -137,7 +137,7 @@ test('a card is scanned, corrected and saved, and its photo is neither sent nor 
   await button('Take photo').click();
 
   await expect(total).toHaveText('46');
-  await button('It has 5 hits').click();
+  await button('I fired 5').click();
   await button(/^Firearm/).click();
   await page.getByRole('radio', { name: 'Match pistol' }).click();
   await expect(page.getByTestId('sight-correction')).toHaveText('3 left, 2 up');

@@ -3,12 +3,10 @@ import {
   type Discipline
 } from '@shooting/domain/disciplines/disciplines';
 import { getFace, type Face } from '@shooting/domain/disciplines/faces';
-import {
-  scorePosition,
-  type Position
-} from '@shooting/domain/scoring/score-position';
+import { scorePosition } from '@shooting/domain/scoring/score-position';
 import type { Shot } from '@shooting/domain/sessions/shot';
 import { getFaceLayout } from './geometry/face-layout';
+import { clamp } from './maths/order';
 import type { ScanHit } from './scan-picture';
 
 /** One scanned card of a session. */
@@ -18,9 +16,13 @@ export interface Card {
   hits: readonly ScanHit[];
   /** How many shots the user said that it holds. */
   shotCount?: number;
-  /** Hits were guessed or dropped to match that, and the user has yet to check them. */
+  /** How many of those the user said went wide of it. */
+  misses?: number;
+  /** Hits were guessed or dropped to match the count, and the user has yet to check them. */
   isUnsure?: boolean;
 }
+
+const MISS = { value: 0, isX: false };
 
 /** Null where the ring sizes are unknown, so that nothing can be scanned. */
 export function getStageFace(
@@ -54,6 +56,11 @@ export function turnCard(card: Card): Card {
   };
 }
 
+/** A hit that is added later takes the place of a miss. */
+export function countMisses({ hits, shotCount = 0, misses = 0 }: Card): number {
+  return clamp(shotCount - hits.length, 0, misses);
+}
+
 /**
  * A card does not show the order of its shots, so it is never split between
  * two series: that would invent series totals. Small cards share a series.
@@ -61,30 +68,38 @@ export function turnCard(card: Card): Card {
 export function scoreCards(
   discipline: Discipline,
   cards: readonly Card[]
-): (Shot & Position)[] {
-  const shots: (Shot & Position)[] = [];
+): Shot[] {
+  const shots: Shot[] = [];
 
-  for (const { stage, hits } of cards) {
+  for (const card of cards) {
+    const { stage, hits } = card;
     const face = getStageFace(discipline, stage);
-    const last = shots.at(-1);
-    const joins =
-      last?.stage === stage &&
-      last.index + hits.length <= getSeriesLength(discipline, stage);
-    const seriesNo = (last?.seriesNo ?? 0) + (joins ? 0 : 1);
-    const firstIndex = joins ? last.index + 1 : 1;
 
     if (!face) {
       throw new RangeError('This stage has no known face.');
     }
 
-    shots.push(
-      ...hits.map(({ xMm, yMm }, place) => ({
+    const scored = [
+      ...hits.map(({ xMm, yMm }) => ({
         ...scorePosition(face, discipline.gaugeMm, { xMm, yMm }),
+        xMm,
+        yMm
+      })),
+      ...Array.from({ length: countMisses(card) }, () => MISS)
+    ];
+    const last = shots.at(-1);
+    const joins =
+      last?.stage === stage &&
+      last.index + scored.length <= getSeriesLength(discipline, stage);
+    const seriesNo = (last?.seriesNo ?? 0) + (joins ? 0 : 1);
+    const firstIndex = joins ? last.index + 1 : 1;
+
+    shots.push(
+      ...scored.map((score, place) => ({
+        ...score,
         seriesNo,
         index: firstIndex + place,
         stage,
-        xMm,
-        yMm,
         hasDecimal: true,
         isWarmup: false
       }))

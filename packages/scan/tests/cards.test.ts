@@ -62,6 +62,22 @@ test('each card is scored on the face of its stage, in a series of that stage', 
   );
 });
 
+test('a miss is a zero with no position, until a hit takes its place', () => {
+  const score = (hits: number) =>
+    scoreCards(BUILT_IN['25m-pistol'], [
+      { ...card(hits), shotCount: 2, misses: 1 }
+    ]).map(({ index, value, xMm }) => [index, value, xMm]);
+
+  assert.deepEqual(score(1), [
+    [1, 10.9, 0],
+    [2, 0, undefined]
+  ]);
+  assert.deepEqual(score(2), [
+    [1, 10.9, 0],
+    [2, 10.9, 0]
+  ]);
+});
+
 test('F-Class has no face to score on', () => {
   assert.throws(
     () => scoreCards(BUILT_IN['f-class-50m'], [card(1)]),

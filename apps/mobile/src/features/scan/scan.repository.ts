@@ -24,7 +24,7 @@ export interface ScanDraft extends DisciplineReference {
   cards: readonly Card[];
   /** The cards before this place were shot before the sights last moved. */
   sightedFrom: number;
-  /** The places of those that were retaken or turned since, and so count again. */
+  /** The places of those that were retaken or turned since. */
   redone?: readonly number[];
   /** A face that the cards look like, and that the user said they are not. */
   ruledOutFace?: FaceCode;

@@ -35,8 +35,10 @@ export const scan = {
     differs_other: '{{count}} hits for {{shots}}',
     addMissing: 'Some may overlap or be too faint. Add the missing ones.',
     removeExtra: 'Remove the marks that are not your shots.',
-    accept_one: 'It has {{count}} hit',
-    accept_other: 'It has {{count}} hits',
+    accept_one: 'I fired {{count}}',
+    accept_other: 'I fired {{count}}',
+    missed_one: '{{count}} missed the card',
+    missed_other: '{{count}} missed the card',
     unsure: 'This score is unsure',
     unsureAdvice:
       'Hits were guessed or left out to match your number of shots. Compare them with the card.',
@@ -113,7 +115,7 @@ export const scan = {
   sights: {
     needsFirearm: 'Choose a firearm below to see this in clicks.',
     loggedBefore:
-      'An earlier correction from this card is already in the sight log.',
+      'An earlier correction from this card is already in the sight log. To use this one instead, undo those clicks first and delete that entry.',
     logged:
       'Written to the sight log. The next correction starts from the next card.'
   },

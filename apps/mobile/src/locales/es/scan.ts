@@ -37,8 +37,10 @@ export const scan: typeof english = {
     differs_other: '{{count}} impactos para {{shots}}',
     addMissing: 'Puede que se solapen o se vean poco. Añade los que falten.',
     removeExtra: 'Quita las marcas que no sean disparos tuyos.',
-    accept_one: 'Tiene {{count}} impacto',
-    accept_other: 'Tiene {{count}} impactos',
+    accept_one: 'He tirado {{count}}',
+    accept_other: 'He tirado {{count}}',
+    missed_one: '{{count}} se ha ido fuera',
+    missed_other: '{{count}} se han ido fuera',
     unsure: 'Esta puntuación es dudosa',
     unsureAdvice:
       'Se han supuesto o descartado impactos para cuadrar con tus disparos. Compáralos con el blanco.',
@@ -116,7 +118,7 @@ export const scan: typeof english = {
   sights: {
     needsFirearm: 'Elige un arma abajo para verlo en clics.',
     loggedBefore:
-      'El registro de miras ya tiene una corrección anterior de este blanco.',
+      'El registro de miras ya tiene una corrección anterior de este blanco. Para usar esta en su lugar, deshaz antes esos clics y borra esa anotación.',
     logged:
       'Anotado en el registro de miras. La próxima corrección parte del siguiente blanco.'
   },

@@ -86,14 +86,28 @@ test('a count that differs is told, and the right one is remembered', async () =
   await press('One shot fewer');
   await press('Take photo');
   expect(await screen.findByText('2 hits for 9 shots')).toBeOnTheScreen();
-  await press('It has 2 hits');
+  await press('I fired 2');
   expect(screen.queryByText(/hits for/)).toBeNull();
   await press('Next card');
 
   expect(screen.getByTestId('scan-shot-count')).toHaveTextContent('2');
 });
 
-test('an unsaved scan is on Home, and its correction returns after a retake and follows a turn', async () => {
+test('shots that missed the card are saved as zeros, and leave the count as it was', async () => {
+  const { store } = await renderApp({ path: 'scan' });
+
+  await press('Take photo');
+  await press('8 missed the card');
+  expect(screen.queryByText(/hits for/)).toBeNull();
+  await press('Next card');
+  expect(screen.getByTestId('scan-shot-count')).toHaveTextContent('10');
+  await press('Back to the hits');
+  await press('Save session');
+
+  expect(store.summaries.all()).toMatchObject([{ total: 17, shotCount: 10 }]);
+});
+
+test('an unsaved scan is on Home, and its correction returns after a retake, follows a turn and gives way to the next card', async () => {
   const { store } = await renderApp();
   const hits = [{ xMm: 1, yMm: 1, doubtful: true }];
 
@@ -124,6 +138,13 @@ test('an unsaved scan is on Home, and its correction returns after a retake and 
     /^[45]\.\d\smm right, 1[01]\.\d\smm up$/
   );
   expect(screen.getByTestId('scan-total')).toHaveTextContent('17');
+
+  await press('Next card');
+  await press('Take photo');
+  expect(await screen.findByTestId('sight-correction')).toHaveTextContent(
+    /^1[01]\.\d\smm left, [45]\.\d\smm up$/
+  );
+  expect(screen.queryByText(/already in the sight log/)).toBeNull();
 });
 
 test.each([
@@ -142,14 +163,34 @@ test.each([
       await screen.findByText('Is this a 10m air pistol target?')
     ).toBeOnTheScreen();
     expect(readDraft(store)).toBeUndefined();
+    await press('One shot fewer');
     await press(answer);
     await press('Next card');
     await press('Take photo');
     await screen.findByTestId('scan-total');
 
-    expect(readDraft(store)).toMatchObject({ disciplineCode, cards: [{}, {}] });
+    expect(readDraft(store)).toMatchObject({
+      disciplineCode,
+      cards: [{ shotCount: 4 }, {}]
+    });
   }
 );
+
+test('a card that cannot be read as the other face says so', async () => {
+  await renderApp({
+    path: 'scan',
+    settings: { mainDiscipline: '25m-standard-pistol' }
+  });
+
+  await press('Take photo');
+  await screen.findByText('Is this a 10m air pistol target?');
+  jest
+    .spyOn(jest.requireActual('@/features/scan/scan.service'), 'scanPhoto')
+    .mockResolvedValueOnce({ refusal: 'no-target', target: null });
+  await press('Score as 10m Air Pistol');
+
+  expect(await screen.findByText('No target found')).toBeOnTheScreen();
+});
 
 test.each([
   ['No hits found, retake', () => drawPhoto({})],

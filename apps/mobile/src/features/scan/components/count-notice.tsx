@@ -1,19 +1,31 @@
-import type { Card } from '@shooting/scan/cards';
+import { countMisses, type Card } from '@shooting/scan/cards';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
 
 interface Props {
   card: Card;
   onConfirm: () => void;
+  onChange: (card: Card) => void;
 }
 
 /** Says when the hits do not match the shots fired, or match only by a guess. */
-export function CountNotice({ card, onConfirm }: Props) {
+export function CountNotice({ card, onConfirm, onChange }: Props) {
   const { t } = useTranslation('scan');
   const found = card.hits.length;
+  const counted = found + countMisses(card);
   const { shotCount = found, isUnsure } = card;
 
-  if (found !== shotCount) {
+  if (counted !== shotCount) {
+    const misses = shotCount - found;
+    const accept = {
+      label: t('count.accept', { count: counted }),
+      onPress: onConfirm
+    };
+    const scoreAsMisses = {
+      label: t('count.missed', { count: misses }),
+      onPress: () => onChange({ ...card, misses, isUnsure: false })
+    };
+
     return (
       <Notice
         tone="warning"
@@ -21,19 +33,11 @@ export function CountNotice({ card, onConfirm }: Props) {
           count: found,
           shots: t('score.shots', { count: shotCount })
         })}
-        message={t(
-          found < shotCount ? 'count.addMissing' : 'count.removeExtra'
-        )}
-        actions={
-          found > 0
-            ? [
-                {
-                  label: t('count.accept', { count: found }),
-                  onPress: onConfirm
-                }
-              ]
-            : []
-        }
+        message={t(misses > 0 ? 'count.addMissing' : 'count.removeExtra')}
+        actions={[
+          ...(counted > 0 ? [accept] : []),
+          ...(misses > 0 ? [scoreAsMisses] : [])
+        ]}
       />
     );
   }

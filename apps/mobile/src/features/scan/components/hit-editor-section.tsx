@@ -7,7 +7,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import Trash from 'lucide-react-native/icons/trash';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -78,7 +78,7 @@ export function HitEditorSection({ session, card, face }: CardProps) {
         {!editor.hit && !editor.closeUp && (
           <IconButton
             variant="secondary"
-            icon={RotateCw}
+            icon={RotateCwSquare}
             repeats
             label={t('hits.turn')}
             onPress={() => session.turn(card)}

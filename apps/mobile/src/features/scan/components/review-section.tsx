@@ -45,7 +45,11 @@ export function ReviewSection({ session, card, face }: CardProps) {
 
   const footer = (
     <>
-      <CountNotice card={card} onConfirm={() => session.confirmCard(card)} />
+      <CountNotice
+        card={card}
+        onConfirm={() => session.confirmCard(card)}
+        onChange={session.setCard}
+      />
       {isTooLong && (
         <Notice
           tone="danger"

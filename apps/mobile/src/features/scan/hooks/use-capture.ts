@@ -27,13 +27,12 @@ export function useCapture(session: ScanSession) {
   const catalogue = useCatalogue();
   const { run, busy } = useAttempt();
   const { progress, track, cancel } = useSlicedWork();
-  const [lastStop, setStop] = useState<Stop>();
+  const [last, setLast] = useState<{ choice: string; stop?: Stop }>();
   const { discipline, stage, face, shotCount } = session;
-  const stop =
-    lastStop?.setup.discipline.code === discipline.code &&
-    lastStop.setup.stage === stage
-      ? lastStop
-      : undefined;
+  // A stop lasts while the fields stay as they are, whichever face the photo was read as.
+  const choice = `${discipline.code}:${stage}`;
+  const setStop = (stop?: Stop) => setLast({ choice, stop });
+  const stop = last?.choice === choice ? last.stop : undefined;
   const question = stop?.question;
 
   async function read(
@@ -81,7 +80,7 @@ export function useCapture(session: ScanSession) {
       setStop({ setup, refused: outcome });
     } else {
       haptic('light');
-      session.accept(outcome.target, setup);
+      session.accept(outcome.target, setup, ruledOut);
     }
   }
 
@@ -100,13 +99,20 @@ export function useCapture(session: ScanSession) {
     question: question && {
       other: question.other,
       onKeep: () =>
-        session.accept(question.target, stop.setup, question.other.face.code),
+        shotCount === stop.setup.shotCount
+          ? session.accept(
+              question.target,
+              stop.setup,
+              question.other.face.code
+            )
+          : start(
+              { ...stop.setup, shotCount },
+              async () => question.photo,
+              question.other.face.code
+            ),
       onSwitch: () =>
         start(
-          {
-            ...question.other,
-            shotCount: session.getShotCount(question.other)
-          },
+          { ...question.other, shotCount },
           async () => question.photo,
           face?.code
         )

@@ -11,6 +11,7 @@ import {
 import type { Face } from '@shooting/domain/disciplines/faces';
 import type { SessionGear } from '@shooting/domain/schemas/session.schema';
 import {
+  countMisses,
   getStageFace,
   getUsualShotCount,
   scoreCards,
@@ -84,6 +85,7 @@ export function useScanSession() {
   const stage = isCapturing
     ? (chosenStage ?? cards[place]?.stage ?? stageInCourse)
     : (cards[place]?.stage ?? 0);
+  const countKey = `${discipline.code}:${stage}`;
 
   function keep(next: ScanDraft | undefined) {
     setDraft(next);
@@ -107,18 +109,8 @@ export function useScanSession() {
     };
   }
 
-  function getShotCount(card: Pick<CardSetup, 'discipline' | 'stage'>) {
-    return (
-      chosenCount ??
-      counts?.[`${card.discipline.code}:${card.stage}`] ??
-      getUsualShotCount(card.discipline, card.stage)
-    );
-  }
-
   function rememberCount(count: number) {
-    void attempt(() =>
-      setCounts({ ...counts, [`${discipline.code}:${stage}`]: count })
-    );
+    void attempt(() => setCounts({ ...counts, [countKey]: count }));
   }
 
   function capture(at: number) {
@@ -143,7 +135,8 @@ export function useScanSession() {
     place,
     isCapturing,
     isFirstCard: place === 0 && cards.length <= 1,
-    shotCount: getShotCount({ discipline, stage }),
+    shotCount:
+      chosenCount ?? counts?.[countKey] ?? getUsualShotCount(discipline, stage),
     photo: photo?.place === place ? photo : undefined,
     isSaving: saving.busy,
     show,
@@ -161,8 +154,6 @@ export function useScanSession() {
       setChosenCount(undefined);
     },
 
-    getShotCount,
-
     setShotCount(count: number) {
       setChosenCount(count);
       rememberCount(count);
@@ -170,14 +161,10 @@ export function useScanSession() {
 
     /** The user vouches for the hits as they are. */
     confirmCard(card: Card) {
-      rememberCount(card.hits.length);
-      change({
-        cards: withCard({
-          ...card,
-          shotCount: card.hits.length,
-          isUnsure: false
-        })
-      });
+      const shotCount = card.hits.length + countMisses(card);
+
+      rememberCount(shotCount);
+      change({ cards: withCard({ ...card, shotCount, isUnsure: false }) });
     },
 
     turn(card: Card) {
