@@ -54,17 +54,23 @@ async function repaint(original: Sharp, paint: Paint) {
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
-  const bytes = new Uint8ClampedArray(data);
+  const colour = new Uint8ClampedArray(3);
 
-  for (let at = 0; at < width * height; at++) {
-    paint(
-      bytes.subarray(at * channels, at * channels + 3),
-      at % width,
-      Math.floor(at / width)
-    );
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, at += channels) {
+      for (let i = 0; i < 3; i++) {
+        colour[i] = data[at + i]!;
+      }
+
+      paint(colour, x, y);
+
+      for (let i = 0; i < 3; i++) {
+        data[at + i] = colour[i]!;
+      }
+    }
   }
 
-  return { picture: sharp(bytes, { raw: { width, height, channels } }).jpeg() };
+  return { picture: sharp(data, { raw: { width, height, channels } }).jpeg() };
 }
 
 /** A lamp's reflection on the black, speckled by the paper's grain. Its width is in black radii. */
@@ -87,7 +93,8 @@ function addGlare(
     return repaint(original, (colour, x, y) => {
       const along = ((x - centreX) * cos + (y - centreY) * sin) / length;
       const across = ((y - centreY) * cos - (x - centreX) * sin) / width;
-      const share = strength * Math.exp(-(along * along + across * across) / 2);
+      const fade = (along * along + across * across) / 2;
+      const share = fade < 7 ? strength * Math.exp(-fade) : 0;
 
       if (share > 0.002) {
         mix(colour, lamp, share * draw(1 - grain, 1 + grain));

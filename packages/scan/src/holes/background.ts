@@ -12,10 +12,14 @@ export interface Background {
   blue: Float32Array;
   /** The usual difference between neighbouring pixels: grain, sensor noise and glare. */
   grain: Float32Array;
+  /** The zone is no brighter than this by itself. A sheen brightens ink and adds no contrast. */
+  withoutSheen: number;
 }
 
 /** In cells. Wide enough that a few holes together stay a minority. */
 const WINDOW_REACH = 4;
+const SAME_SHADE = 2;
+const UNEVEN_LIGHT = 1.3;
 
 function emptyBackground(zone: number, cell: number, side: number): Background {
   const plane = () => new Float32Array(side * side).fill(NaN);
@@ -27,7 +31,8 @@ function emptyBackground(zone: number, cell: number, side: number): Background {
     luma: plane(),
     red: plane(),
     blue: plane(),
-    grain: plane()
+    grain: plane(),
+    withoutSheen: Infinity
   };
 }
 
@@ -78,19 +83,21 @@ function cellMeans(front: FrontView, zones: Zones, zone: number, cell: number) {
   return means;
 }
 
+function getLevel(plane: Float32Array, share: number): number {
+  return quantile(
+    plane.filter(value => !Number.isNaN(value)),
+    share
+  );
+}
+
 /**
  * A large group tears out more than a window's worth of the black. Cells that
  * are nearer to paper than to ink, however they are lit, take the usual ink's place.
  */
 function fillTornInk(ink: Background, paper: Background): void {
-  const usual = (plane: Float32Array, share: number) =>
-    quantile(
-      plane.filter(value => !Number.isNaN(value)),
-      share
-    );
   const planes = [ink.luma, ink.red, ink.blue, ink.grain];
-  const colour = planes.map(plane => usual(plane, 0.5));
-  const halfway = (usual(ink.luma, 0.5) + usual(paper.luma, 0.95)) / 2;
+  const colour = planes.map(plane => getLevel(plane, 0.5));
+  const halfway = (getLevel(ink.luma, 0.5) + getLevel(paper.luma, 0.95)) / 2;
 
   const pale: number[] = [];
 
@@ -121,8 +128,9 @@ export function sampleZones(front: FrontView, zones: Zones, cell: number) {
 
 /** A median keeps the edge of a shadow where it is, which a blur would smear. */
 export function estimateBackground(means: Background): Background {
-  const { zone, cell, side } = means;
+  const { zone, cell, side, luma: shades } = means;
   const background = emptyBackground(zone, cell, side);
+  const { luma, red, blue, grain } = background;
   const window = new Int32Array((2 * WINDOW_REACH + 1) ** 2);
   const values = new Float32Array(window.length);
 
@@ -135,35 +143,48 @@ export function estimateBackground(means: Background): Background {
   }
 
   for (let index = 0; index < side * side; index++) {
-    if (Number.isNaN(means.luma[index])) {
+    if (Number.isNaN(shades[index])) {
       continue;
     }
 
     const column = index % side;
     const row = (index - column) / side;
+    const bottom = Math.min(side - 1, row + WINDOW_REACH);
+    const left = Math.max(0, column - WINDOW_REACH);
+    const right = Math.min(side - 1, column + WINDOW_REACH);
     let count = 0;
 
     // Every other cell, as on a chessboard.
-    for (
-      let y = Math.max(0, row - WINDOW_REACH);
-      y <= row + WINDOW_REACH && y < side;
-      y++
-    ) {
-      for (
-        let x = column - WINDOW_REACH + ((y - row) & 1);
-        x <= column + WINDOW_REACH && x < side;
-        x += 2
-      ) {
-        if (x >= 0 && means.luma[y * side + x]! > 0) {
-          window[count++] = y * side + x;
+    for (let y = Math.max(0, row - WINDOW_REACH); y <= bottom; y++) {
+      const first = y * side + left + ((y - row + left - column) & 1);
+
+      for (let at = first, last = y * side + right; at <= last; at += 2) {
+        const shade = shades[at]!;
+
+        if (shade > 0) {
+          values[count] = shade;
+          window[count++] = at;
         }
       }
     }
 
-    background.luma[index] = findMedian(means.luma, count);
-    background.red[index] = findMedian(means.red, count);
-    background.blue[index] = findMedian(means.blue, count);
-    background.grain[index] = findMedian(means.grain, count);
+    luma[index] = quantile(values, 0.5, count);
+
+    // Evenly lit paper keeps its hue and grain, which spares every other cell three medians.
+    const isAsBefore =
+      zone === PAPER &&
+      column % 2 === 1 &&
+      Math.abs(luma[index]! - luma[index - 1]!) < SAME_SHADE;
+
+    red[index] = isAsBefore ? red[index - 1]! : findMedian(means.red, count);
+    blue[index] = isAsBefore ? blue[index - 1]! : findMedian(means.blue, count);
+    grain[index] = isAsBefore
+      ? grain[index - 1]!
+      : findMedian(means.grain, count);
+  }
+
+  if (zone === INK) {
+    background.withoutSheen = getLevel(luma, 0.25) * UNEVEN_LIGHT;
   }
 
   return background;

@@ -2,11 +2,11 @@ import { quantile } from '../maths/order';
 import type { Point } from '../picture';
 import { distinctShare } from './distinct-share';
 import { CLEAR, type MarkedView } from './evidence';
-import { measureIntactLines, measureSharpness, type Crossing } from './glare';
+import { describeEdge, isGlare, type Crossing, type Edge } from './glare';
 import { INK, PAPER } from './zones';
 
 /** A thick mark with a sharp outline: one hole, several that touch, or a blot. */
-export interface Blob extends Point {
+export interface Blob extends Point, Edge {
   /** Indices into the front view. */
   pixels: number[];
   /** The share of it that is really marked, and not a gap between strokes. */
@@ -19,8 +19,6 @@ export interface Blob extends Point {
   halo: number;
   /** The share of it whose colour is found nowhere just outside. */
   distinct: number;
-  /** The share of its contrast that is reached right at its outline. */
-  sharpness: number;
   /** Long axis over short axis. */
   elongation: number;
 }
@@ -40,10 +38,9 @@ const FIRST_THRESHOLD = CLEAR * 0.85;
 const OUTLINE_SHARE = 0.36;
 /** Any higher would cut off the shaded half of a bright hole. */
 const MAX_OUTLINE = CLEAR * 3.5;
-const MAX_HALO = 0.36;
+/** A hole keeps its shape in a shadow, which then counts as its halo. */
+const MAX_HALO = { any: 0.36, holeShaped: 0.5 };
 const MIN_DISTINCT = 0.45;
-/** Below these a mark is taken for glare. */
-const SHARPNESS = { any: 0.35, wide: 0.47, overLines: 0.8 };
 
 function isDense(
   { evidence, size, reach }: Search,
@@ -126,7 +123,8 @@ function describe(search: Search, pixels: number[], threshold: number): Blob {
         outside.push(at + directions[side]! * (reach + 2));
         crossings.push([
           at - directions[side]! * depth,
-          at + directions[side]! * (depth + 1)
+          at + directions[side]! * (depth + 1),
+          at + directions[side]! * (3 * depth + 2)
         ]);
       }
     }
@@ -155,7 +153,7 @@ function describe(search: Search, pixels: number[], threshold: number): Blob {
         0.6
       ) / strength,
     distinct: distinctShare(search, pixels, outside),
-    sharpness: measureSharpness(search, pixels, crossings),
+    ...describeEdge(search, pixels, crossings),
     elongation: Math.sqrt((mean + skew + 0.1) / (mean - skew + 0.1))
   };
 }
@@ -180,35 +178,34 @@ function weakerSide(
   );
 }
 
-/**
- * Glare fades in, and the ring lines run on under it. A single torn hole has
- * a soft outline too, but its fibres leave gaps.
- */
-function isGlare(blob: Blob, search: Search): boolean {
-  const isSmooth = blob.solidity > 0.9;
-  const isWide = blob.pixels.length > search.holeArea * 1.8;
-
-  if (
-    blob.sharpness <
-    (isSmooth && isWide && blob.halo > 0.15 ? SHARPNESS.wide : SHARPNESS.any)
-  ) {
-    return isSmooth || blob.pixels.length > search.holeArea * 2.2;
-  }
+function isVague(blob: Blob, search: Search): boolean {
+  const holeAreas = blob.pixels.length / search.holeArea;
+  const isRound = blob.elongation < 1.4;
+  // Glare never darkens, so this is a hole out of focus.
+  const isDarkSpot = isRound && blob.isDark && blob.strength > CLEAR * 2;
+  const isHoleShaped =
+    isRound && holeAreas < 1.3 && blob.peak > CLEAR * 3 && blob.distinct > 0.6;
+  // Its halo is only the glare that it lies in.
+  const isPunchedOut =
+    isRound && holeAreas > 0.6 && blob.sharpness > 0.7 && blob.distinct > 0.9;
 
   return (
-    isSmooth &&
-    blob.sharpness < SHARPNESS.overLines &&
-    measureIntactLines(search, blob.pixels) > 0.65
+    (blob.halo > MAX_HALO[isHoleShaped ? 'holeShaped' : 'any'] &&
+      !isPunchedOut) ||
+    blob.distinct < MIN_DISTINCT ||
+    (!isDarkSpot && isGlare(search, blob, holeAreas))
   );
 }
 
-/** Round and sharp, so a halo is only the glare that it lies in. */
-function isPunchedOut(blob: Blob, { holeArea }: Search): boolean {
+/** A bright hole in the black that has run together with the glare beside it. */
+function hasSkirt(
+  { pixels, peak, strength }: Blob,
+  { holeArea, zones }: Search
+): boolean {
   return (
-    blob.sharpness > 0.7 &&
-    blob.distinct > 0.9 &&
-    blob.elongation < 1.4 &&
-    blob.pixels.length > holeArea * 0.6
+    pixels.length > holeArea * 1.3 &&
+    peak > Math.max(CLEAR * 5, strength * 2) &&
+    pixels.every(at => zones.kinds[at] !== PAPER)
   );
 }
 
@@ -228,13 +225,13 @@ function outline(
     .map(pixels => describe(search, pixels, threshold));
 
   return blobs.flatMap(blob => {
-    const isVague =
-      (blob.halo > MAX_HALO && !isPunchedOut(blob, search)) ||
-      blob.distinct < MIN_DISTINCT ||
-      isGlare(blob, search);
-    const higher = isVague
+    const higher = isVague(blob, search)
       ? threshold * 1.5
-      : Math.min(MAX_OUTLINE, weakerSide(search, blob) * OUTLINE_SHARE);
+      : Math.min(
+          MAX_OUTLINE,
+          OUTLINE_SHARE *
+            (hasSkirt(blob, search) ? blob.peak : weakerSide(search, blob))
+        );
 
     return higher > threshold * 1.2
       ? outline(

@@ -77,11 +77,13 @@ function markSquare(
   const usual = background.luma[cellIndex]! + DARK_OFFSET;
   const redShare = background.red[cellIndex]! / usual;
   const blueShare = background.blue[cellIndex]! / usual;
-  const gain =
-    CLEAR /
-    (CLEAR_SHARE * (low + DARK_OFFSET) +
-      GRAIN_ALLOWANCE * background.grain[cellIndex]! +
-      SLOPE_ALLOWANCE * (high - low));
+  const getClearStep = (brightness: number) =>
+    CLEAR_SHARE * (brightness + DARK_OFFSET) +
+    GRAIN_ALLOWANCE * background.grain[cellIndex]! +
+    SLOPE_ALLOWANCE * (high - low);
+  const gain = CLEAR / getClearStep(Math.min(low, background.withoutSheen));
+  // Plain ink at the edge of a sheen is darker than its background too.
+  const darkGain = CLEAR / getClearStep(low);
   const top = row * cell + (cell >> 1);
   const left = column * cell + (cell >> 1);
   const bottom = Math.min(size, top + cell);
@@ -97,8 +99,12 @@ function markSquare(
         const hue =
           (reddish < 0 ? -reddish : reddish) + (bluish < 0 ? -bluish : bluish);
         const shade =
-          value < low ? low - value : value > high ? value - high : 0;
-        evidence[at] = (shade + hue * HUE_WEIGHT) * gain;
+          value < low
+            ? (low - value) * darkGain
+            : value > high
+              ? (value - high) * gain
+              : 0;
+        evidence[at] = shade + hue * HUE_WEIGHT * gain;
       }
     }
   }

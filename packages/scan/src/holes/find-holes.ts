@@ -1,25 +1,12 @@
 import type { FaceLayout } from '../geometry/face-layout';
-import type { TargetMap } from '../geometry/target-map';
+import { positionToPixel, type TargetMap } from '../geometry/target-map';
 import { distance, type Picture } from '../picture';
-import { estimateBackground, sampleZones } from './background';
 import { findBlobs } from './blobs';
-import { markDepartures } from './evidence';
 import { fitCount } from './fit-count';
-import {
-  emptyFrontView,
-  fillTileRow,
-  frontPicture,
-  frontToPosition,
-  packedPixels,
-  TILE
-} from './front-view';
+import { frontPicture, frontToPosition } from './front-view';
 import { learnHoleRadius, measureRoundHoles } from './hole-size';
+import { markCard } from './mark-card';
 import { pickMarks } from './pick-marks';
-import { erasePrint } from './print';
-import { eraseRingLines } from './ring-lines';
-import { mapZones } from './zones';
-
-const BACKGROUND_CELLS = 64;
 
 /** Yields the share of the whole scan that is done, from 0.25 on. */
 export function* findHoles(
@@ -29,32 +16,14 @@ export function* findHoles(
   gaugeMm: number,
   shotCount?: number
 ) {
-  const front = emptyFrontView(layout, gaugeMm);
-  const { size, pxPerMm } = front;
-  const pixels = packedPixels(picture);
-
-  for (let top = 0; top < size; top += TILE) {
-    fillTileRow(front, picture, pixels, map, top);
-    yield 0.25 + (0.2 * top) / size;
-  }
-
-  const zones = mapZones(front, layout);
-  const view = { front, zones, evidence: new Uint16Array(size * size) };
-  const gaugeRadius = (gaugeMm / 2) * pxPerMm;
-  const cell = Math.round(Math.max(size / BACKGROUND_CELLS, gaugeRadius));
-
-  yield 0.48;
-
-  for (const [index, means] of sampleZones(front, zones, cell).entries()) {
-    yield 0.52 + index * 0.08;
-    const background = estimateBackground(means);
-    yield 0.56 + index * 0.14;
-    markDepartures(view, background);
-  }
-
-  yield 0.8;
-  const numerals = erasePrint(view.evidence, front, layout, gaugeRadius);
-  eraseRingLines(view);
+  const { view, numerals, gaugeRadius } = yield* markCard(
+    picture,
+    map,
+    layout,
+    gaugeMm
+  );
+  const { front } = view;
+  const { pxPerMm } = front;
   yield 0.88;
 
   const found = findBlobs(view, gaugeRadius);
@@ -70,13 +39,25 @@ export function* findHoles(
 
   const blobs =
     holeRadius > gaugeRadius * 1.3 ? findBlobs(view, holeRadius) : found;
-  const marks = pickMarks(blobs, { ...view, layout, numerals, holeRadius });
+  const photoPxPerMm = distance(
+    positionToPixel(map, { xMm: 0, yMm: 0 }),
+    positionToPixel(map, { xMm: 1, yMm: 0 })
+  );
+  const marks = pickMarks(blobs, {
+    ...view,
+    layout,
+    numerals,
+    holeRadius,
+    photoPxPerMm
+  });
   yield 0.96;
 
   const { holes, isUnsure } = fitCount(marks, holeRadius, shotCount);
   // The holes in a larger face's card are too small to have been outlined so far.
   const roundRadius = measureRoundHoles(
-    holes.length > 0 ? uncut : findBlobs(view, gaugeRadius * 0.45),
+    marks.some(mark => !mark.isFaint)
+      ? uncut
+      : findBlobs(view, gaugeRadius * 0.45),
     view
   );
 

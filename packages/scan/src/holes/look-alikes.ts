@@ -1,5 +1,7 @@
+import type { FaceLayout } from '../geometry/face-layout';
 import type { Blob } from './blobs';
 import { CLEAR, type MarkedView } from './evidence';
+import type { DisturbedNumeral } from './print';
 import { LINE, PAPER } from './zones';
 
 export interface SizedView extends MarkedView {
@@ -7,11 +9,17 @@ export interface SizedView extends MarkedView {
   holeRadius: number;
 }
 
+export interface Scene extends SizedView {
+  layout: FaceLayout;
+  numerals: DisturbedNumeral[];
+  photoPxPerMm: number;
+}
+
 /** A faint smooth mark is a crease or a gleam. A faint hole shows as fibres. */
 const MIN_PEAK = { smooth: CLEAR * 2, fibrous: CLEAR * 1.6 };
 const STRONG_PEAK = CLEAR * 2.9;
 /** As elongations: one hole, two in a row, and the longest run that shots make. */
-const ROUND = 1.55;
+const ROUND = 1.7;
 const PAIR = 2.2;
 const MAX_CHAIN = 4;
 const MAX_CLUTTER = 0.07;
@@ -91,6 +99,8 @@ export function standsAlone(
   blob: Blob,
   { front, evidence, holeRadius }: SizedView
 ): boolean {
+  // The wipe round a hole is far fainter than its core, and is no clutter.
+  const clutter = Math.max(blob.strength * 0.55, blob.peak * 0.3);
   let marked = 0;
 
   for (let probe = 0; probe < CLUTTER_PROBES; probe++) {
@@ -98,8 +108,22 @@ export function standsAlone(
     const radius = holeRadius * (1.2 + (probe % 4) * 0.25);
     const x = Math.floor(blob.x + Math.cos(angle) * radius);
     const y = Math.floor(blob.y + Math.sin(angle) * radius);
-    marked += evidence[y * front.size + x]! > blob.strength * 0.55 ? 1 : 0;
+    marked += evidence[y * front.size + x]! > clutter ? 1 : 0;
   }
 
   return blob.elongation < ROUND && marked / CLUTTER_PROBES < MAX_CLUTTER;
+}
+
+/** Most of the card's plain holes are ragged, so others may have all but closed. Punched ones never do. */
+export function hasTornHoles(blobs: Blob[], view: SizedView): boolean {
+  const holes = blobs.filter(
+    blob => countHoleAreas(blob, view) > 0.6 && blob.elongation < 1.55
+  );
+  const torn = holes.filter(
+    blob => blob.strength < blob.peak * 0.75 && standsAlone(blob, view)
+  );
+
+  return (
+    torn.length > holes.filter(blob => blob.strength >= blob.peak * 0.8).length
+  );
 }

@@ -1,15 +1,16 @@
-import { isInk, type FaceLayout } from '../geometry/face-layout';
+import { isInk } from '../geometry/face-layout';
 import { distance, type Point } from '../picture';
 import type { Blob } from './blobs';
-import { coverWithDiscs, type Cover, type Spot } from './disc-cover';
+import { addDisc, coverWithDiscs, type Cover, type Spot } from './disc-cover';
 import {
   countHoleAreas,
+  hasTornHoles,
   isLookAlike,
   isWrittenOn,
   standsAlone,
-  type SizedView
+  type Scene
 } from './look-alikes';
-import type { DisturbedNumeral } from './print';
+import { findOpenings } from './openings';
 
 /** A mark that may be one hole or several. */
 export interface Mark {
@@ -21,11 +22,6 @@ export interface Mark {
   contrast: number;
   isFaint: boolean;
   isCleanCut: boolean;
-}
-
-interface Scene extends SizedView {
-  layout: FaceLayout;
-  numerals: DisturbedNumeral[];
 }
 
 /**
@@ -45,12 +41,22 @@ const MIN_FILL_AMONG_WRITING = {
   ...MIN_FILL,
   paper: { any: 0.82, alone: 0.65 }
 };
+const MIN_FILL_AMONG_TEARS = {
+  ...MIN_FILL,
+  paper: { ...MIN_FILL.paper, alone: 0.24 }
+};
 const SURE_FILL = 0.6;
 const SURE_CONTRAST = 0.35;
 /** Fill times contrast. A mark that is both small and pale beside the card's holes is not one of them. */
-const MIN_LIKENESS = 0.14;
+const MIN_LIKENESS = { punched: 0.14, torn: 0.07 };
 /** A mark with this share of the fill that it needs is kept in case a shot is missing. */
 const SPARE_FILL_SHARE = 0.7;
+/** A weaker opening counts only when a shot is missing. */
+const MIN_OPENING = { punched: 1.15, torn: 0.9 };
+/** Sharpening and compression make many weak openings, and a few of them pass that. */
+const RISE_PER_WEAK_OPENING = 0.15;
+/** The share of a torn hole that stays open. */
+const OPENING_FILL = 0.3;
 
 /** Thins the pixels to about the same count for any size of hole. */
 function sampleSpots(
@@ -117,10 +123,52 @@ function isStarred(blob: Blob, scene: Scene): boolean {
   );
 }
 
+/** Adds a mark for each opening that no hole explains, in place of any weak mark there. */
+function addOpenings(
+  marks: Mark[],
+  scene: Scene,
+  kind: 'punched' | 'torn'
+): Mark[] {
+  const { holeRadius } = scene;
+  const taken = marks.flatMap(mark => mark.covers.at(-1)?.centres ?? []);
+  const isNear = (point: Point, others: Point[], holeRadii: number) =>
+    others.some(other => distance(point, other) < holeRadius * holeRadii);
+  const openings = findOpenings(scene, kind === 'torn').filter(
+    opening => !isNear(opening, taken, 2)
+  );
+  const weak = openings.filter(({ strength }) => strength < MIN_OPENING[kind]);
+  const least =
+    MIN_OPENING[kind] + RISE_PER_WEAK_OPENING * Math.max(0, weak.length - 1);
+
+  return [
+    ...marks.filter(
+      ({ covers, spots }) =>
+        covers.length > 0 ||
+        !openings.some(opening => isNear(opening, spots, 1))
+    ),
+    ...openings.map(({ x, y, strength }) => {
+      const spots = [
+        { x, y, weight: OPENING_FILL * Math.PI * holeRadius ** 2 }
+      ];
+
+      return {
+        spots,
+        covers: strength < least ? [] : [addDisc(spots, undefined, holeRadius)],
+        holeAreas: OPENING_FILL,
+        contrast: Math.min(1, strength * SURE_CONTRAST),
+        isFaint: true,
+        isCleanCut: false
+      };
+    })
+  ];
+}
+
 export function pickMarks(blobs: Blob[], scene: Scene): Mark[] {
-  const least = isWrittenOn(blobs, scene) ? MIN_FILL_AMONG_WRITING : MIN_FILL;
-  const candidates = blobs
-    .filter(blob => !isLookAlike(blob, scene))
+  const likely = blobs.filter(blob => !isLookAlike(blob, scene));
+  const kind = hasTornHoles(likely, scene) ? 'torn' : 'punched';
+  const usual = kind === 'torn' ? MIN_FILL_AMONG_TEARS : MIN_FILL;
+  const least = isWrittenOn(blobs, scene) ? MIN_FILL_AMONG_WRITING : usual;
+  const candidates = likely
     .sort((a, b) => b.pixels.length - a.pixels.length)
     .map(blob => ({
       blob,
@@ -130,7 +178,7 @@ export function pickMarks(blobs: Blob[], scene: Scene): Mark[] {
     .filter(({ spots }) => spots.length > 0);
   const taken: Point[] = [];
 
-  return candidates.flatMap(({ blob, spots, isInInk }) => {
+  const marks = candidates.flatMap(({ blob, spots, isInInk }) => {
     const { covers, filled } = coverWithDiscs(spots, scene.holeRadius);
     const shown = isStarred(blob, scene) ? covers.slice(0, 1) : covers;
     const { centres } = shown.at(-1)!;
@@ -155,7 +203,7 @@ export function pickMarks(blobs: Blob[], scene: Scene): Mark[] {
           .filter(other => other.isInInk === isInInk)
           .map(other => other.blob.peak)
       );
-    const isHole = filled >= needed && filled * contrast >= MIN_LIKENESS;
+    const isHole = filled >= needed && filled * contrast >= MIN_LIKENESS[kind];
 
     taken.push(...(isHole ? centres : []));
 
@@ -168,4 +216,7 @@ export function pickMarks(blobs: Blob[], scene: Scene): Mark[] {
       isCleanCut: isHole && blob.solidity > 0.9 && blob.sharpness > 0.55
     };
   });
+
+  // Openings are too faint to show by themselves that a card was shot.
+  return taken.length > 0 ? addOpenings(marks, scene, kind) : marks;
 }
