@@ -8,6 +8,7 @@ import type { Kind } from '@shooting/domain/schemas/kinds';
 import type { Session } from '@shooting/domain/schemas/session.schema';
 import type { RecordStore } from '@shooting/sync/store/record-store';
 import { chunk } from 'es-toolkit/array/chunk';
+import type { Pause } from './write-in-batches';
 
 /** Whether the account has something that a file holds. */
 export type Presence = 'new' | 'known' | 'deleted';
@@ -48,11 +49,16 @@ async function addParts(
   store: RecordStore,
   importedAt: number,
   parts: readonly Contents[],
-  ...idParts: string[]
+  pause?: Pause
 ): Promise<void> {
   for (const [at, part] of parts.entries()) {
-    const id = derivedId('import', `${importedAt} ${at}`, ...idParts);
+    const id = derivedId(
+      'import',
+      `${importedAt} ${at}`,
+      ...(part.undone ? ['undone'] : [])
+    );
 
+    await pause?.(0);
     await store.saveMany(
       [{ kind: 'imports', id, data: { importedAt, ...part } }],
       'undo'
@@ -101,15 +107,21 @@ export function readJournal(store: RecordStore, importedAt: number): Journal {
 export function saveJournal(
   store: RecordStore,
   importedAt: number,
-  journal: Journal
+  journal: Journal,
+  pause?: Pause
 ): Promise<void> {
-  return addParts(store, importedAt, [
-    ...Object.entries(journal.added).flatMap(([kind, all]) =>
-      chunk(all, IDS_PER_PART).map(ids => ({ added: { [kind]: ids } }))
-    ),
-    ...chunkUpdates(journal.updated).map(updated => ({ updated })),
-    ...chunk(journal.restored, IDS_PER_PART).map(restored => ({ restored }))
-  ]);
+  return addParts(
+    store,
+    importedAt,
+    [
+      ...Object.entries(journal.added).flatMap(([kind, all]) =>
+        chunk(all, IDS_PER_PART).map(ids => ({ added: { [kind]: ids } }))
+      ),
+      ...chunkUpdates(journal.updated).map(updated => ({ updated })),
+      ...chunk(journal.restored, IDS_PER_PART).map(restored => ({ restored }))
+    ],
+    pause
+  );
 }
 
 export function forgetJournal(
@@ -136,8 +148,7 @@ export function markUndone(
     importedAt,
     chunk([...new Set([...marked, ...ids])], IDS_PER_PART).map(undone => ({
       undone
-    })),
-    'undone'
+    }))
   );
 }
 

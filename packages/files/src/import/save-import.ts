@@ -85,10 +85,9 @@ export async function saveImport(
   );
 
   if (sessions.length + others.length > 0) {
-    // First, so that an import that the system kills can still be undone.
-    await saveJournal(store, now, journal);
-
     try {
+      // First, so that an import that the system kills can still be undone.
+      await saveJournal(store, now, journal, pause);
       // Like an undo, this brings back what is not new, so it is never celebrated.
       await writeInBatches(store, [...others, ...history], 'undo', pause);
       // Last, so that a recent session is measured against the whole history.
