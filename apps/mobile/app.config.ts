@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import {
+  withAppBuildGradle,
+  withEntitlementsPlist,
+  type ConfigPlugin
+} from 'expo/config-plugins';
 import brand from './src/theme/brand-colors.json';
 
 const APP_ID = 'app.shootingsport.training';
@@ -101,9 +105,23 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app', reactCompiler: true }
 };
 
-// Every notification is local, so the push entitlement that the plugin adds goes.
-export default withEntitlementsPlist(config, project => {
-  delete project.modResults['aps-environment'];
+/** Every notification is local, so the push entitlement that the plugin adds goes. */
+const withoutPush: ConfigPlugin = base =>
+  withEntitlementsPlist(base, project => {
+    delete project.modResults['aps-environment'];
 
-  return project;
-});
+    return project;
+  });
+
+/** The template signs a release with a public key, with which anyone could sign an update. */
+const withUnsignedRelease: ConfigPlugin = base =>
+  withAppBuildGradle(base, project => {
+    project.modResults.contents = project.modResults.contents.replace(
+      /(\brelease \{[^}]*?)\s*signingConfig signingConfigs\.debug/,
+      '$1'
+    );
+
+    return project;
+  });
+
+export default withUnsignedRelease(withoutPush(config));

@@ -76,6 +76,15 @@ function checkAndroid() {
   assert.deepEqual([...asked].sort(), ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+
+  const debugSigned = read('android/app/build.gradle').matchAll(
+    /(\w+) \{[^{}]*signingConfig signingConfigs\.debug/g
+  );
+
+  assert.deepEqual(
+    [...debugSigned].map(([, buildType]) => buildType),
+    ['debug']
+  );
 }
 
 function checkIos() {
