@@ -21,6 +21,8 @@ const project = platform => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/tests/support/environment.js',
+  // Globals are slow to reach in Jest's sandbox, and the scan reaches Math for each pixel.
+  sandboxInjectedGlobals: ['Math'],
   resolver: '<rootDir>/tests/support/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
