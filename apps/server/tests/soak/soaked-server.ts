@@ -14,6 +14,7 @@ const USERS = 3;
 const WRITERS_PER_USER = 2;
 const WRITE_EVERY_MS = 40;
 const MAX_RECOVERY_MS = 30_000;
+const STEADY_REFUSALS = 20;
 
 /** A server process under steady writes, and every write that it has acknowledged. */
 export class SoakedServer {
@@ -25,6 +26,7 @@ export class SoakedServer {
   private writers: Promise<void>[] = [];
   private url: string | undefined;
   private isWriting = true;
+  private refusalCount = 0;
 
   constructor(private readonly databaseUrl?: string) {}
 
@@ -60,15 +62,34 @@ export class SoakedServer {
     );
   }
 
-  /** With no signal, the server has to exit by itself. */
-  async waitForExit(signal?: NodeJS.Signals) {
-    const ended = signal ? this.command?.stop(signal) : this.command?.ended;
+  async stop(signal: NodeJS.Signals): Promise<void> {
     const timeout = sleep(MAX_WAIT_MS, undefined, { ref: false });
 
-    return (
-      (await Promise.race([ended, timeout])) ??
-      assert.fail('The server did not exit.')
+    assert.ok(
+      await Promise.race([this.command?.stop(signal), timeout]),
+      'The server did not exit.'
     );
+  }
+
+  /** What it printed as it exited, or undefined when it stays up and answers 503. */
+  async waitForExitOrRefusals(): Promise<string | undefined> {
+    const deadline = performance.now() + MAX_WAIT_MS;
+    const enough = this.refusalCount + STEADY_REFUSALS;
+
+    while (this.refusalCount < enough) {
+      const exit = await Promise.race([this.command?.ended, sleep(10)]);
+
+      if (exit) {
+        return exit.errors;
+      }
+
+      assert.ok(
+        performance.now() < deadline,
+        'The server neither exited nor refused the writes.'
+      );
+    }
+
+    return undefined;
   }
 
   /** Until each user has had another write acknowledged. */
@@ -131,6 +152,8 @@ export class SoakedServer {
 
         if (answer?.status === 201) {
           ids.push(record.id);
+        } else if (answer?.status === 503) {
+          this.refusalCount += 1;
         }
       }
 
