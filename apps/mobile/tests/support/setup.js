@@ -5,6 +5,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('expo-audio', () => require('./fake-device').audio);
 jest.mock('expo-crypto', () => require('./fake-device').crypto);
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-localization', () => require('./fake-device').localization);
 jest.mock('expo-network', () => require('./fake-device').network);
 jest.mock('expo-notifications', () => require('./fake-device').notifications);
@@ -39,6 +40,13 @@ afterEach(() => require('@testing-library/react-native').cleanupAsync());
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000
+});
+// React Query cannot cancel the wait before a retry, which would outlive a file's last test.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, ms) => setInterval(callback, ms),
+  clearInterval: timer => clearInterval(timer)
 });
 require('react-native-css/native').StyleCollection.inject(
   JSON.parse(process.env.NATIVE_STYLES)
