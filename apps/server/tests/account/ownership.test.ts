@@ -102,6 +102,12 @@ for (const [engine, options] of ENGINES) {
     it('leaves one hash in all the tables when the account is deleted', async () => {
       const { db } = server.context;
       const owner = await shooterWithEverything(server, scoreboard);
+
+      // Only a record's later writes have a row among the receipts.
+      for (const hand of ['right', 'left']) {
+        await owner.call('PATCH /account', { hand });
+      }
+
       // The tables of followed ranges are covered in the Megalink tests.
       const {
         deleted_accounts: _none,
