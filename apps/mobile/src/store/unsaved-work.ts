@@ -2,7 +2,8 @@ import type { RecordStore } from '@shooting/sync/store/record-store';
 import type { OpenAccount } from '@/store/account.store';
 
 const MAX_SYNC_WAIT_MS = 8000;
-const SESSION_DRAFT = 'session-draft.';
+
+export const SESSION_DRAFT = 'session-draft.';
 
 /**
  * The session form neither shows nor drops an edit of a deleted session, or a new session that was

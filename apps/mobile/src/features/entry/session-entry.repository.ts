@@ -8,10 +8,11 @@ import type {
   EntryHabit,
   KeptEntry
 } from '@/features/entry/session-entry.store';
+import { SESSION_DRAFT } from '@/store/unsaved-work';
 
 /** One draft for a new session, and one for each session being edited. */
 const getDraftName = (editedId: string | undefined) =>
-  `session-draft.${editedId ?? 'new'}`;
+  `${SESSION_DRAFT}${editedId ?? 'new'}`;
 
 export function isUnsaved({ draft, opened }: KeptEntry): boolean {
   return opened ? !isSameJson(draft, opened) : hasContent(draft);
